@@ -1,0 +1,17 @@
+// The server enforces the same limits; see docs/server.md.
+export const LIMITS = {
+    shortTextLength: 120,
+    customerLength: 300,
+    notesLength: 5000,
+    productCount: 20,
+    weatherReadingCount: 200,
+    pointCount: 500000,
+    passCount: 5000,
+    minimumWidthM: 0.5,
+    maximumWidthM: 60,
+    rate: 10000000,
+    reentryHours: 8760,
+    windMph: 200,
+    minimumTempF: -80,
+    maximumTempF: 160
+};

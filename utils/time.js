@@ -1,0 +1,34 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+
+/**
+ * The wall-clock time at a stored UTC offset, as a Day.js object for
+ * formatting. It does not depend on this device's time zone.
+ */
+export const getLocalTime = (time, utcOffsetMinutes) =>
+    dayjs.utc(time).add(utcOffsetMinutes, 'minute');
+
+/** "May 14, 2027" */
+export const formatDate = (time, utcOffsetMinutes) =>
+    getLocalTime(time, utcOffsetMinutes).format('MMM D, YYYY');
+
+/** "2:05 PM" */
+export const formatTime = (time, utcOffsetMinutes) =>
+    getLocalTime(time, utcOffsetMinutes).format('h:mm A');
+
+/** "May 14, 2027, 2:05 PM" */
+export const formatDateTime = (time, utcOffsetMinutes) =>
+    `${formatDate(time, utcOffsetMinutes)}, ${formatTime(
+        time,
+        utcOffsetMinutes
+    )}`;
+
+/** "UTC-05:00" */
+export function formatUtcOffset(utcOffsetMinutes) {
+    const sign = utcOffsetMinutes < 0 ? '-' : '+';
+    return `UTC${sign}${getLocalTime(0, Math.abs(utcOffsetMinutes)).format(
+        'HH:mm'
+    )}`;
+}
