@@ -1,0 +1,11 @@
+import {toByteArray} from 'base64-js';
+
+/** A complete 1 x 1 px JPEG in field green. */
+export const TILE_BYTES = toByteArray(
+    '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDABALDA4MChAODQ4SERATGCgaGBYWGDEjJR0oOjM9PDkzODdASFxOQERXRTc4UG1RV19iZ2hnPk1xeXBkeFxlZ2P/2wBDARESEhgVGC8aGi9jQjhCY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2P/wAARCAABAAEDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAT/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAAAwT/xAAUEQEAAAAAAAAAAAAAAAAAAAAA/9oADAMBAAIRAxEAPwCQBEN//9k='
+);
+
+/** The default download source of the fake files adapter: every URL is a tile. */
+export async function fetchGeneratedTile() {
+    return {statusCode: 200, body: TILE_BYTES};
+}
