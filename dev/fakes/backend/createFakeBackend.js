@@ -1,0 +1,113 @@
+import {AxiosError} from 'axios';
+import {gunzipSync, strFromU8} from 'fflate';
+import {createAccountRoutes} from './createAccountRoutes';
+import {createFaultInjector} from './createFaultInjector';
+import {createJobRoutes} from './createJobRoutes';
+import {createErrorResponse, createResponse} from './responses';
+
+const WEATHER = {windMph: 6, windDir: 'NW', tempF: 68};
+
+const WEATHER_ROUTE = {
+    pattern: /^GET \/weather$/,
+    isPublic: true,
+    handle: () =>
+        createResponse(200, {...WEATHER, forecastAt: new Date().toISOString()})
+};
+
+const createStore = () => {
+    let tokenCount = 0;
+    return {
+        outbox: [],
+        signInRequests: new Set(),
+        usersByEmail: new Map(),
+        usersByAccessToken: new Map(),
+        createToken: prefix => `${prefix}-${++tokenCount}`
+    };
+};
+
+const parseBody = ({data, headers}) => {
+    if (!data) {
+        return null;
+    }
+    const isCompressed = headers.get('Content-Type') === 'application/gzip';
+    return JSON.parse(
+        isCompressed ? strFromU8(gunzipSync(new Uint8Array(data))) : data
+    );
+};
+
+/** An in-memory implementation of the server's API, reached through an axios adapter. */
+export const createFakeBackend = () => {
+    const store = createStore();
+    const routes = [
+        ...createAccountRoutes(store),
+        ...createJobRoutes(store),
+        WEATHER_ROUTE
+    ];
+    const {addFault, applyFault} = createFaultInjector();
+    const requests = [];
+
+    const routeRequest = (requestLine, config) => {
+        const route = routes.find(({pattern}) => pattern.test(requestLine));
+        const accessToken = config.headers
+            .get('Authorization')
+            ?.replace('Bearer ', '');
+        const user = store.usersByAccessToken.get(accessToken);
+        if (!route.isPublic && !user) {
+            return createErrorResponse(401, 'unauthorized');
+        }
+        return route.handle({
+            user,
+            accessToken,
+            jobId: route.pattern.exec(requestLine)[1],
+            query: config.params ?? {},
+            body: parseBody(config)
+        });
+    };
+
+    const httpAdapter = async config => {
+        const requestLine = `${config.method.toUpperCase()} ${config.url}`;
+        requests.push(requestLine);
+        const {status, body} = await applyFault(
+            requestLine,
+            () => routeRequest(requestLine, config),
+            config.signal
+        );
+        const response = {
+            status,
+            data: body ? JSON.stringify(body) : '',
+            headers: {},
+            config
+        };
+        if (!config.validateStatus(status)) {
+            throw new AxiosError(
+                `Status ${status}`,
+                undefined,
+                config,
+                null,
+                response
+            );
+        }
+        return response;
+    };
+
+    return {
+        httpAdapter,
+        addFault,
+        /** Sign-in mail as `{to, subject, link, code}`, newest first. */
+        outbox: store.outbox,
+        /** Every request received, as 'PUT /jobs/<id>', oldest first. */
+        requests,
+        /** Makes every access token issued so far answer 401. */
+        expireSessions: () => store.usersByAccessToken.clear(),
+        expireSignInLinks: () => store.signInRequests.clear(),
+        /** The jobs in an account, each with its `revision` and `shareToken`. */
+        listJobs: email =>
+            [...(store.usersByEmail.get(email)?.jobs.values() ?? [])].map(
+                ({job, revision, shareToken}) => ({
+                    ...job,
+                    revision,
+                    shareToken
+                })
+            )
+    };
+};

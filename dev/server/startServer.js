@@ -1,0 +1,78 @@
+import {once} from 'node:events';
+import net from 'node:net';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {
+    hasServerPackages,
+    MISSING_PACKAGES_MESSAGE,
+    spawnPython
+} from './python';
+
+const HOST = '127.0.0.1';
+const START_TIMEOUT_MS = 90000;
+const POLL_INTERVAL_MS = 100;
+
+const findFreePort = async () => {
+    const listener = net.createServer().listen(0, HOST);
+    await once(listener, 'listening');
+    const {port} = listener.address();
+    await once(listener.close(), 'close');
+    return port;
+};
+
+const checkHealth = url =>
+    fetch(`${url}/health`).then(
+        response => response.ok,
+        () => false
+    );
+
+const hasExited = child => child.exitCode !== null || child.signalCode !== null;
+
+/**
+ * Starts the dev server on a free port with a temporary database, which `stop` drops.
+ * `serverArguments` are further options of `python -m dev`.
+ */
+export const startServer = async (serverArguments = []) => {
+    if (!hasServerPackages()) {
+        throw new Error(MISSING_PACKAGES_MESSAGE);
+    }
+    const port = await findFreePort();
+    const url = `http://${HOST}:${port}`;
+    const python = spawnPython(
+        [
+            '-m',
+            'dev',
+            '--port',
+            String(port),
+            '--temporary-database',
+            ...serverArguments
+        ],
+        {stdio: ['ignore', 'ignore', 'pipe']}
+    );
+    let errorOutput = '';
+    python.stderr.on('data', chunk => {
+        errorOutput += chunk;
+    });
+
+    const stop = async () => {
+        if (!hasExited(python)) {
+            python.kill('SIGINT');
+            await once(python, 'exit');
+        }
+    };
+
+    const deadline = Date.now() + START_TIMEOUT_MS;
+    while (!(await checkHealth(url))) {
+        if (hasExited(python) || Date.now() > deadline) {
+            await stop();
+            throw new Error(
+                `The dev server did not start at ${url}:\n${errorOutput}`
+            );
+        }
+        await sleep(POLL_INTERVAL_MS);
+    }
+
+    const readOutbox = async () =>
+        (await fetch(`${url}/dev/outbox.json`)).json();
+
+    return {url, readOutbox, stop};
+};
