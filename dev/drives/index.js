@@ -1,0 +1,10 @@
+export {
+    DEFAULT_ORIGIN,
+    DEFAULT_START_TIME,
+    generateDrive
+} from './generateDrive';
+export {
+    generateCircleDrive,
+    generateFieldDrive,
+    generateStraightDrive
+} from './patterns';
