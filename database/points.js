@@ -1,0 +1,83 @@
+/** The most points that one statement reads or writes. */
+export const POINT_PAGE_SIZE = 500;
+
+const ROW_PLACEHOLDERS = '(?, ?, ?, ?, ?, ?, ?, ?, ?)';
+const MAXIMUM_LATITUDE = 90;
+const MAXIMUM_LONGITUDE = 180;
+const MAXIMUM_TIME_MS = Date.UTC(9999, 11, 31);
+
+const isInRange = (value, minimum, maximum) =>
+    Number.isFinite(value) && value >= minimum && value <= maximum;
+
+const isValidRow = row =>
+    isInRange(row.t, 0, MAXIMUM_TIME_MS) &&
+    isInRange(row.lat, -MAXIMUM_LATITUDE, MAXIMUM_LATITUDE) &&
+    isInRange(row.lon, -MAXIMUM_LONGITUDE, MAXIMUM_LONGITUDE);
+
+const decodeOptionalNumber = value => (Number.isFinite(value) ? value : null);
+
+const decodeRow = (row, startsSegment) => ({
+    t: row.t,
+    lat: row.lat,
+    lon: row.lon,
+    accuracyM: decodeOptionalNumber(row.accuracy_m),
+    speedMps: decodeOptionalNumber(row.speed_mps),
+    headingDeg: decodeOptionalNumber(row.heading_deg),
+    startsSegment
+});
+
+/** Inserts up to POINT_PAGE_SIZE points atomically, from `firstRowIndex` on. */
+export function insertPoints(connection, passKey, firstRowIndex, points) {
+    const parameters = points.flatMap((point, offset) => [
+        passKey,
+        firstRowIndex + offset,
+        point.t,
+        point.lat,
+        point.lon,
+        point.accuracyM ?? null,
+        point.speedMps ?? null,
+        point.headingDeg ?? null,
+        Number(point.startsSegment)
+    ]);
+    return connection.execute(
+        `INSERT INTO points (pass_key, point_index, t, lat, lon, accuracy_m,
+            speed_mps, heading_deg, starts_segment)
+        VALUES ${points.map(() => ROW_PLACEHOLDERS)}`,
+        parameters
+    );
+}
+
+/**
+ * Reads the points of a pass from `firstRowIndex` on, a page at a time. A
+ * corrupt row is skipped; if it started a segment, the next point does.
+ *
+ * @param {Function} handlePage awaited with `(points, nextRowIndex)`
+ */
+export async function readPointPages(
+    connection,
+    {passKey, firstRowIndex = 0},
+    handlePage
+) {
+    let nextRowIndex = firstRowIndex;
+    let startsSegment = firstRowIndex === 0;
+    let rows;
+    do {
+        ({rows} = await connection.execute(
+            `SELECT point_index, t, lat, lon, accuracy_m, speed_mps,
+                heading_deg, starts_segment
+            FROM points WHERE pass_key = ? AND point_index >= ?
+            ORDER BY point_index LIMIT ?`,
+            [passKey, nextRowIndex, POINT_PAGE_SIZE]
+        ));
+        const points = [];
+        for (const row of rows) {
+            startsSegment ||= Boolean(row.starts_segment);
+            if (isValidRow(row)) {
+                points.push(decodeRow(row, startsSegment));
+                startsSegment = false;
+            }
+            nextRowIndex = row.point_index + 1;
+        }
+        await handlePage(points, nextRowIndex);
+    } while (rows.length === POINT_PAGE_SIZE);
+}

@@ -1,0 +1,114 @@
+import initSqlJs from 'sql.js';
+
+const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP)\b/i;
+const TRANSACTION_START_PATTERN = /^\s*BEGIN\b/i;
+const TRANSACTION_END_PATTERN = /^\s*(COMMIT|ROLLBACK)\b/i;
+const COMMIT_PATTERN = /^\s*COMMIT\b/i;
+
+function readRows(sqlite, sql, parameters) {
+    const statement = sqlite.prepare(sql);
+    try {
+        statement.bind(parameters);
+        const rows = [];
+        let columnNames;
+        while (statement.step()) {
+            columnNames ??= statement.getColumnNames();
+            const row = {};
+            statement.get().forEach((value, index) => {
+                row[columnNames[index]] = value;
+            });
+            rows.push(row);
+        }
+        return rows;
+    } finally {
+        statement.free();
+    }
+}
+
+/**
+ * The SQL driver on sql.js, for Node, Jest and the browser.
+ *
+ * @param {Uint8Array} [options.bytes] a database file to open
+ * @param {Function} [options.locateFile] returns the URL of sql.js's wasm file
+ */
+export async function createSqlDriver({bytes, locateFile} = {}) {
+    const {Database} = await initSqlJs(locateFile && {locateFile});
+    // sql.js writes into the array that it is given.
+    const sqlite = new Database(bytes && Uint8Array.from(bytes));
+    let isInTransaction = false;
+    let isDiskFull = false;
+    let writeCount = 0;
+    let writeLimit = Infinity;
+
+    const readValue = sql => sqlite.exec(sql)[0].values[0][0];
+    const isProcessDead = () => writeCount >= writeLimit;
+    let resolveProcessDeath = () => {};
+
+    function executeStatement(sql, parameters) {
+        const isWrite = WRITE_PATTERN.test(sql);
+        if (isWrite && isDiskFull) {
+            throw new Error('database or disk is full');
+        }
+        const rows = readRows(sqlite, sql, parameters);
+        if (TRANSACTION_START_PATTERN.test(sql)) {
+            isInTransaction = true;
+        } else if (TRANSACTION_END_PATTERN.test(sql)) {
+            isInTransaction = false;
+        }
+        if (isWrite || COMMIT_PATTERN.test(sql)) {
+            writeCount += 1;
+        }
+        return {
+            rows,
+            insertId: isWrite ? readValue('SELECT last_insert_rowid()') : null,
+            rowsAffected: isWrite ? sqlite.getRowsModified() : 0
+        };
+    }
+
+    return {
+        async execute(sql, parameters = []) {
+            const result = isProcessDead()
+                ? null
+                : executeStatement(sql, parameters);
+            if (isProcessDead()) {
+                resolveProcessDeath();
+                // A dead process runs no further code, not even error handlers.
+                return new Promise(() => {});
+            }
+            return result;
+        },
+
+        isInTransaction: () => isInTransaction,
+
+        /** Returns the database file. Throws during a live transaction. */
+        exportBytes() {
+            if (isInTransaction && !isProcessDead()) {
+                throw new Error('exportBytes would abort the open transaction');
+            }
+            // export() reopens the connection, which rolls back an open
+            // transaction and resets the pragmas.
+            const foreignKeys = readValue('PRAGMA foreign_keys');
+            const exportedBytes = sqlite.export();
+            sqlite.run(`PRAGMA foreign_keys = ${foreignKeys}`);
+            return exportedBytes;
+        },
+
+        /** Counts the modifying statements and the commits that succeeded. */
+        getWriteCount: () => writeCount,
+
+        /**
+         * Simulates process death: from the `count`th further write on, no
+         * statement settles. Resolves then; relaunch from `exportBytes()`.
+         */
+        killAfterWrites(count) {
+            writeLimit = writeCount + count;
+            return new Promise(resolve => {
+                resolveProcessDeath = resolve;
+            });
+        },
+
+        setDiskFull(isFull) {
+            isDiskFull = isFull;
+        }
+    };
+}

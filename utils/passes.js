@@ -1,0 +1,19 @@
+/** Returns the points of a pass that are neither excluded nor trimmed. */
+export function getCountedPoints({points, isExcluded, trimIndex}) {
+    if (isExcluded) {
+        return [];
+    }
+    return trimIndex === null ? points : points.slice(0, trimIndex);
+}
+
+/** Splits points into the continuous lines between gaps. */
+export function splitIntoSegments(points) {
+    const segments = [];
+    for (const point of points) {
+        if (point.startsSegment || segments.length === 0) {
+            segments.push([]);
+        }
+        segments[segments.length - 1].push(point);
+    }
+    return segments;
+}
