@@ -29,7 +29,7 @@ const ALLOWED_LAYERS = {
     services: ['api', 'database', 'exporters', 'geometry', 'utils'],
     reducers: ['utils'],
     store: ['reducers'],
-    hooks: ['reducers', 'utils'],
+    hooks: ['reducers', 'screens', 'utils'],
     screens: ['geometry', 'hooks', 'reducers', 'routes', 'utils'],
     routes: ['hooks', 'reducers', 'screens'],
     native: ['geometry', 'utils']
@@ -54,6 +54,7 @@ module.exports = {
     extends: '@react-native',
     plugins: ['import'],
     env: {es2022: true},
+    globals: {performance: 'readonly'},
     ignorePatterns: [
         '/android/',
         '/ios/',

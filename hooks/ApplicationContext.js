@@ -1,0 +1,4 @@
+import {createContext} from 'react';
+
+/** Holds what `createApplication` returns. */
+export default createContext(null);

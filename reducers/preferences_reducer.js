@@ -1,0 +1,28 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+import {METERS_PER_FOOT} from '../utils/units';
+
+const initialState = {
+    units: 'acres',
+    defaultWidthM: 60 * METERS_PER_FOOT,
+    defaultWidthUnit: 'ft',
+    mapStyle: 'satellite',
+    isHeadingUp: false,
+    autoBackup: false,
+    hasSeenWarnings: false
+};
+
+const preferencesSlice = createSlice({
+    name: 'preferences',
+    initialState,
+    reducers: {
+        preferencesChanged: (state, action) => ({...state, ...action.payload})
+    }
+});
+
+export const {preferencesChanged} = preferencesSlice.actions;
+
+export const selectPreferences = state => state.preferences;
+export const selectUnits = state => state.preferences.units;
+
+export default preferencesSlice.reducer;

@@ -1,0 +1,51 @@
+import React from 'react';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+import {palette, radii, sizes, spacing} from './theme';
+
+/** An icon over a label. Tiles share a wrapping row, three to a line. */
+const ActionTile = ({icon, label, isPending = false, isDisabled, onPress}) => (
+    <Touchable
+        label={label}
+        aria-busy={isPending}
+        isDisabled={isDisabled}
+        onPress={() => !isPending && onPress()}
+        style={styles.tile}>
+        {isPending ? (
+            <ActivityIndicator
+                aria-hidden
+                color={palette.primary}
+                style={styles.spinner}
+            />
+        ) : (
+            <Icon name={icon} color={palette.primary} />
+        )}
+        <AppText
+            variant="smallStrong"
+            color={palette.primary}
+            style={styles.label}>
+            {label}
+        </AppText>
+    </Touchable>
+);
+
+const styles = StyleSheet.create({
+    tile: {
+        flexGrow: 1,
+        flexBasis: '30%',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: spacing.xs,
+        paddingVertical: spacing.md,
+        paddingHorizontal: spacing.xs,
+        borderRadius: radii.md,
+        backgroundColor: palette.card
+    },
+    spinner: {height: sizes.icon},
+    label: {textAlign: 'center'}
+});
+
+export default ActionTile;

@@ -1,0 +1,71 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+import {palette, spacing} from './theme';
+
+/**
+ * A pressable row. With `isSelected` (true or false) it is one option of
+ * several; otherwise it ends in `trailing`, a chevron by default.
+ */
+const ListRow = ({
+    icon,
+    title,
+    description,
+    color,
+    isSelected,
+    trailing,
+    onPress,
+    ...touchableProps
+}) => {
+    const isOption = isSelected !== undefined;
+    const optionIcon = isSelected ? 'check-circle' : 'circle-outline';
+    const defaultTrailing = (
+        <Icon
+            name={isOption ? optionIcon : 'chevron-right'}
+            color={isSelected ? palette.primary : palette.secondaryText}
+        />
+    );
+
+    return (
+        <Touchable
+            role={isOption ? 'radio' : 'button'}
+            aria-checked={isSelected}
+            label={title}
+            accessibilityHint={description ?? undefined}
+            onPress={() => onPress()}
+            style={[styles.row, isSelected && styles.selected]}
+            {...touchableProps}>
+            {icon ? (
+                <Icon name={icon} color={color ?? palette.primary} />
+            ) : null}
+            <View style={styles.text}>
+                <AppText variant="medium" color={color}>
+                    {title}
+                </AppText>
+                {description ? (
+                    <AppText variant="small" color={palette.secondaryText}>
+                        {description}
+                    </AppText>
+                ) : null}
+            </View>
+            {trailing === undefined ? defaultTrailing : trailing}
+        </Touchable>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.lg,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.md
+    },
+    selected: {backgroundColor: palette.primaryTint},
+    text: {flex: 1}
+});
+
+export default ListRow;

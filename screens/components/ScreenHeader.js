@@ -1,0 +1,64 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from 'react-i18next';
+
+import AppText from './AppText';
+import IconButton from './IconButton';
+import {palette, sizes, spacing} from './theme';
+
+/** The green bar. `action` is `{icon, label, onPress}`. */
+const ScreenHeader = ({title, onBack, action}) => {
+    const {t} = useTranslation();
+    const insets = useSafeAreaInsets();
+
+    return (
+        <View
+            style={[
+                styles.header,
+                {
+                    paddingTop: insets.top,
+                    paddingLeft: insets.left,
+                    paddingRight: insets.right
+                }
+            ]}>
+            {onBack ? (
+                <IconButton
+                    icon="chevron-left"
+                    label={t('Back')}
+                    color={palette.inverseText}
+                    onPress={onBack}
+                />
+            ) : null}
+            <View style={[styles.title, !onBack && styles.rootTitle]}>
+                <AppText
+                    role="heading"
+                    variant={onBack ? 'heading' : 'largeHeading'}
+                    color={palette.inverseText}
+                    numberOfLines={1}>
+                    {title}
+                </AppText>
+            </View>
+            {action ? (
+                <IconButton color={palette.inverseText} {...action} />
+            ) : null}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        backgroundColor: palette.primary
+    },
+    title: {
+        flex: 1,
+        minHeight: sizes.touchTarget,
+        justifyContent: 'center',
+        paddingRight: spacing.sm
+    },
+    rootTitle: {paddingLeft: spacing.lg}
+});
+
+export default ScreenHeader;

@@ -1,0 +1,86 @@
+import React, {useState} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
+
+import AppText from '../AppText';
+import Icon from '../Icon';
+import ListRow from '../ListRow';
+import Touchable from '../Touchable';
+import BottomSheet from '../overlays/BottomSheet';
+import {palette, radii, sizes, spacing} from '../theme';
+import Field from './Field';
+
+/** One choice of many `options`, each `{value, label, description?}`, made in a sheet. */
+const SelectField = ({
+    label,
+    options,
+    value,
+    onChange,
+    placeholder,
+    error,
+    style
+}) => {
+    const [isSheetVisible, setIsSheetVisible] = useState(false);
+    const selectedOption = options.find(option => option.value === value);
+
+    const handleOpen = () => {
+        Keyboard.dismiss();
+        setIsSheetVisible(true);
+    };
+
+    const handleSelect = option => {
+        setIsSheetVisible(false);
+        onChange(option.value);
+    };
+
+    return (
+        <Field label={label} error={error} style={style}>
+            <Touchable
+                label={label}
+                aria-valuetext={selectedOption?.label}
+                onPress={handleOpen}
+                style={styles.box}>
+                <AppText
+                    color={
+                        selectedOption ? palette.text : palette.secondaryText
+                    }
+                    style={styles.value}>
+                    {selectedOption?.label ?? placeholder}
+                </AppText>
+                <Icon name="menu-down" />
+            </Touchable>
+            <BottomSheet
+                isFlush
+                title={label}
+                isVisible={isSheetVisible}
+                onClose={() => setIsSheetVisible(false)}>
+                {options.map(option => (
+                    <ListRow
+                        key={option.label}
+                        title={option.label}
+                        description={option.description}
+                        isSelected={option === selectedOption}
+                        onPress={() => handleSelect(option)}
+                    />
+                ))}
+            </BottomSheet>
+        </Field>
+    );
+};
+
+const styles = StyleSheet.create({
+    box: {
+        // As tall as a TextField, whose border lies outside its input.
+        minHeight: sizes.touchTarget + 2,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingLeft: spacing.lg,
+        paddingRight: spacing.sm,
+        borderWidth: 1,
+        borderColor: palette.inputBorder,
+        borderRadius: radii.md,
+        backgroundColor: palette.card
+    },
+    value: {flex: 1}
+});
+
+export default SelectField;

@@ -1,0 +1,81 @@
+import React, {useEffect, useRef} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import ActionSheet from 'react-native-actions-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from 'react-i18next';
+
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+import {palette, radii, sizes, spacing} from '../theme';
+
+const OpenSheet = ({title, onClose, isFlush = false, footer, children}) => {
+    const {t} = useTranslation();
+    const insets = useSafeAreaInsets();
+    const sheetRef = useRef(null);
+
+    useEffect(() => {
+        sheetRef.current.show();
+    }, []);
+
+    return (
+        <ActionSheet
+            ref={sheetRef}
+            onClose={() => onClose()}
+            drawUnderStatusBar={false}
+            useBottomSafeAreaPadding={false}
+            overlayColor={palette.scrim}
+            defaultOverlayOpacity={1}
+            backdropProps={{role: 'button', 'aria-label': t('Close the sheet')}}
+            containerStyle={styles.sheet}>
+            <View style={styles.header}>
+                <AppText role="heading" variant="heading" style={styles.title}>
+                    {title}
+                </AppText>
+                <IconButton
+                    icon="close"
+                    label={t('Close')}
+                    color={palette.secondaryText}
+                    onPress={onClose}
+                />
+            </View>
+            <ScrollView
+                style={styles.scroll}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={!isFlush && styles.padded}>
+                {children}
+            </ScrollView>
+            {footer ? (
+                <View style={[styles.padded, styles.footer]}>{footer}</View>
+            ) : null}
+            <View style={{height: Math.max(insets.bottom, spacing.lg)}} />
+        </ActionSheet>
+    );
+};
+
+/**
+ * A titled, scrolling sheet. `isFlush` removes the padding, for ListRows, and
+ * `footer` stays in view. The content is mounted only while it is visible.
+ */
+const BottomSheet = ({isVisible, ...sheetProps}) =>
+    isVisible ? <OpenSheet {...sheetProps} /> : null;
+
+const styles = StyleSheet.create({
+    sheet: {
+        maxWidth: sizes.sheetWidth,
+        borderTopLeftRadius: radii.lg,
+        borderTopRightRadius: radii.lg,
+        backgroundColor: palette.card
+    },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingLeft: spacing.lg,
+        paddingTop: spacing.xs
+    },
+    title: {flex: 1},
+    scroll: {flexGrow: 0, flexShrink: 1},
+    padded: {paddingHorizontal: spacing.lg, gap: spacing.md},
+    footer: {paddingTop: spacing.md}
+});
+
+export default BottomSheet;

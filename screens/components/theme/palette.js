@@ -1,0 +1,30 @@
+export const palette = {
+    primary: '#1b7a43',
+    primaryTint: '#e3f6ea',
+    text: '#050916',
+    secondaryText: '#566180',
+    page: '#f5f7fa',
+    card: '#ffffff',
+    hairline: '#e5e7eb',
+    inputBorder: '#c3c9d6',
+    neutralTint: '#eaedf2',
+    error: '#c0392b',
+    errorTint: '#fdeeec',
+    warning: '#ffb020',
+    warningTint: '#fff1d6',
+    warningText: '#7a4a00',
+    inverseText: '#ffffff',
+    scrim: 'rgba(5, 9, 22, 0.55)',
+    transparent: 'transparent',
+
+    overlayPanel: 'rgba(5, 9, 22, 0.88)',
+    overlaySecondaryText: '#c9d0e0',
+    overlayInactive: '#3b4260',
+    goodSignal: '#3ddc84',
+
+    mapGround: '#55603f',
+    covered: 'rgba(53, 194, 255, 0.6)',
+    overlap: 'rgba(10, 63, 181, 0.7)',
+    missed: '#ff5a36',
+    guidance: '#ffd60a'
+};
