@@ -1,0 +1,48 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Platform} from 'react-native';
+import {v4 as createUuid} from 'uuid';
+import {createAndroidPermissions} from './androidPermissions';
+import {appState} from './appState';
+import {createBackgroundService} from './backgroundService';
+import {clock} from './clock';
+import {readConfiguration} from './configuration';
+import {files} from './files';
+import {createGeolocation} from './geolocation';
+import {iosPermissions} from './iosPermissions';
+import {createKeepAwake} from './keepAwake';
+import {keychain} from './keychain';
+import {links} from './links';
+import MapView from './map/MapView';
+import {createNetwork} from './network';
+import {share} from './share';
+import {createSqlDriver} from './sqlDriver';
+import {vibration} from './vibration';
+
+/** Builds everything that `createApplication` needs from the phone. */
+export function createNativeAdapters() {
+    const preferenceStorage = createAsyncStorage('preferences');
+
+    return {
+        configuration: readConfiguration(),
+        sqlDriver: createSqlDriver(),
+        preferenceStorage,
+        keychain,
+        geolocation: createGeolocation(),
+        permissions:
+            Platform.OS === 'android'
+                ? createAndroidPermissions({storage: preferenceStorage})
+                : iosPermissions,
+        backgroundService: createBackgroundService(),
+        appState,
+        network: createNetwork(),
+        keepAwake: createKeepAwake({appState}),
+        vibration,
+        files,
+        share,
+        links,
+        httpAdapter: 'xhr',
+        clock,
+        createId: () => createUuid(),
+        MapView
+    };
+}

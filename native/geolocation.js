@@ -1,0 +1,107 @@
+import Geolocation from '@react-native-community/geolocation';
+import {Platform} from 'react-native';
+
+const PERMISSION_DENIED = 1;
+const POSITION_UNAVAILABLE = 2;
+const RESTART_DELAY_MS = 2000;
+// The library's defaults are low accuracy and one fix in 100 m.
+const WATCH_OPTIONS = {enableHighAccuracy: true, distanceFilter: 0};
+
+function toFix({timestamp, coords}) {
+    // An unknown value is negative on iOS and 0 on Android. A speed of 0 is
+    // also a real reading, so the fix filter decides whether to trust it.
+    return {
+        t: Math.round(timestamp),
+        lat: coords.latitude,
+        lon: coords.longitude,
+        accuracyM: coords.accuracy > 0 ? coords.accuracy : null,
+        speedMps: coords.speed >= 0 ? coords.speed : null,
+        headingDeg: coords.heading > 0 ? coords.heading : null
+    };
+}
+
+function getErrorCode(error) {
+    if (error.code === PERMISSION_DENIED) {
+        return 'permissionDenied';
+    }
+    // iOS uses POSITION_UNAVAILABLE for a temporary loss of the signal.
+    return error.code === POSITION_UNAVAILABLE && Platform.OS === 'android'
+        ? 'locationDisabled'
+        : 'unavailable';
+}
+
+function watchPosition(onFix, onError) {
+    let watchId;
+    let restartTimer;
+    let lastErrorCode = null;
+
+    function handlePosition(position) {
+        // Core Location marks an invalid coordinate with a negative accuracy.
+        if (position.coords.accuracy < 0) {
+            return;
+        }
+        lastErrorCode = null;
+        onFix(toFix(position));
+    }
+
+    function handleError(error) {
+        const code = getErrorCode(error);
+        if (code === 'locationDisabled') {
+            // On Android a watch that starts with location off never begins.
+            clearTimeout(restartTimer);
+            restartTimer = setTimeout(restartWatch, RESTART_DELAY_MS);
+        }
+        if (code !== lastErrorCode) {
+            lastErrorCode = code;
+            onError({code});
+        }
+    }
+
+    function startWatch() {
+        watchId = Geolocation.watchPosition(
+            handlePosition,
+            handleError,
+            WATCH_OPTIONS
+        );
+    }
+
+    function stopWatch() {
+        clearTimeout(restartTimer);
+        Geolocation.clearWatch(watchId);
+    }
+
+    function restartWatch() {
+        stopWatch();
+        startWatch();
+    }
+
+    startWatch();
+    return stopWatch;
+}
+
+/**
+ * Resolves to whether Android has an enabled location provider. No library
+ * reports the system switch, but a position request fails at once with
+ * POSITION_UNAVAILABLE when it is off. Requires precise location permission.
+ */
+export function hasAndroidLocationProvider() {
+    return new Promise(resolve => {
+        Geolocation.getCurrentPosition(
+            () => resolve(true),
+            error => resolve(error.code !== POSITION_UNAVAILABLE),
+            {enableHighAccuracy: true, timeout: 1}
+        );
+    });
+}
+
+export function createGeolocation() {
+    Geolocation.setRNConfiguration({
+        skipPermissionRequests: true,
+        // Play services defaults to one fix in 10 s and can ignore receivers.
+        locationProvider: 'android',
+        // Takes effect on iOS through patches/@react-native-community+geolocation.
+        enableBackgroundLocationUpdates: true
+    });
+
+    return {watchPosition};
+}
