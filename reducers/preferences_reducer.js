@@ -8,7 +8,7 @@ const initialState = {
     defaultWidthUnit: 'ft',
     mapStyle: 'satellite',
     isHeadingUp: false,
-    autoBackup: false,
+    autoBackupUserId: null,
     hasSeenWarnings: false
 };
 
