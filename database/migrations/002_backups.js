@@ -1,5 +1,5 @@
-// Neither table references jobs: a pending action outlives its job, and a backup row outlives the
-// replacement of its job by the cloud version.
+// Neither table references jobs: a pending action outlives its job, and is derived from the job's
+// backup rows in the transaction that deletes the job.
 export default [
     `CREATE TABLE job_backups (
         user_id TEXT NOT NULL,

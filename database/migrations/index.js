@@ -1,5 +1,6 @@
 import jobs from './001_jobs';
+import backups from './002_backups';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
-export const MIGRATIONS = [jobs];
+export const MIGRATIONS = [jobs, backups];

@@ -1,0 +1,140 @@
+import axios from 'axios';
+import {ApplicationError} from '../utils/ApplicationError';
+import {convertHttpError} from './errors';
+
+export const REQUEST_TIMEOUT_MS = 20000;
+
+/**
+ * @typedef {object} Session
+ * @property {string} userId
+ * @property {string} accessToken
+ * @property {AbortSignal} signal Aborts the session's requests when the session ends.
+ * @property {() => Promise<void>} expire Called when the server answers 401 to this token.
+ */
+
+/** Aborts a request after the timeout, which `restartTimeout` renews, or when a signal aborts. */
+function createRequestGuard(signals) {
+    const controller = new AbortController();
+    let timeoutId;
+    let abortCode = null;
+    let isDisposed = false;
+
+    function abortRequest(code) {
+        abortCode = code;
+        controller.abort();
+    }
+    const cancelRequest = () => abortRequest('cancelled');
+
+    function restartTimeout() {
+        clearTimeout(timeoutId);
+        if (!isDisposed) {
+            timeoutId = setTimeout(
+                () => abortRequest('timeout'),
+                REQUEST_TIMEOUT_MS
+            );
+        }
+    }
+
+    signals.forEach(signal => signal.addEventListener('abort', cancelRequest));
+    restartTimeout();
+
+    return {
+        signal: controller.signal,
+        getAbortCode: () => abortCode,
+        restartTimeout,
+        dispose() {
+            isDisposed = true;
+            clearTimeout(timeoutId);
+            signals.forEach(signal =>
+                signal.removeEventListener('abort', cancelRequest)
+            );
+        }
+    };
+}
+
+// React Native reports download progress only to a request that has a progress listener.
+function createProgressListeners(guard, onProgress) {
+    return {
+        onUploadProgress({progress}) {
+            guard.restartTimeout();
+            onProgress?.(progress ?? 0);
+        },
+        onDownloadProgress: guard.restartTimeout
+    };
+}
+
+const getSignals = ({session, signal}) =>
+    [session?.signal, signal].filter(Boolean);
+
+export function createHttpClient({serverUrl, httpAdapter, connectivity}) {
+    const client = axios.create({
+        baseURL: serverUrl,
+        adapter: httpAdapter,
+        responseType: 'json',
+        transitional: {silentJSONParsing: false},
+        withCredentials: false
+    });
+
+    /** Throws the error that a request with these options would meet before it is sent. */
+    function assertCanSend(options) {
+        if (!serverUrl) {
+            throw new ApplicationError(
+                'notConfigured',
+                'configuration.serverUrl is not set'
+            );
+        }
+        if (getSignals(options).some(signal => signal.aborted)) {
+            throw new ApplicationError(
+                'cancelled',
+                'The request was cancelled'
+            );
+        }
+        if (!connectivity.getState().isOnline) {
+            throw new ApplicationError('offline', 'The device is offline');
+        }
+    }
+
+    /**
+     * Resolves to the response body and rejects with an ApplicationError. The timeout of a transfer
+     * (`isTransfer`) counts from its last progress; that of other requests, from their start.
+     */
+    async function sendRequest(method, url, options = {}) {
+        const {session, isTransfer, onProgress, headers, data, params} =
+            options;
+        const requestLine = `${method} ${url}`;
+        assertCanSend(options);
+
+        const guard = createRequestGuard(getSignals(options));
+        try {
+            const response = await client.request({
+                method,
+                url,
+                data,
+                params,
+                headers: {
+                    ...headers,
+                    Authorization: session && `Bearer ${session.accessToken}`
+                },
+                signal: guard.signal,
+                ...(isTransfer && createProgressListeners(guard, onProgress))
+            });
+            return response.data;
+        } catch (httpError) {
+            const abortCode = guard.getAbortCode();
+            const error = abortCode
+                ? new ApplicationError(
+                      abortCode,
+                      `${requestLine} was aborted: ${abortCode}`
+                  )
+                : convertHttpError(httpError, requestLine);
+            if (error.code === 'sessionExpired') {
+                await session?.expire?.();
+            }
+            throw error;
+        } finally {
+            guard.dispose();
+        }
+    }
+
+    return {assertCanSend, sendRequest};
+}

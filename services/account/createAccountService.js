@@ -1,0 +1,189 @@
+import {ApplicationError} from '../../utils/ApplicationError';
+import {createObservable} from '../../utils/createObservable';
+import {logError} from '../../utils/logError';
+import {createCredentialStore} from './createCredentialStore';
+import {createLinkHandler} from './createLinkHandler';
+import {createTokenRevoker} from './createTokenRevoker';
+
+const normalizeEmail = email => email.trim().toLowerCase();
+
+/** The credentials patch that ends the current session and lists its token for revocation. */
+const createSignOutPatch = ({account, tokensToRevoke}) => ({
+    account: null,
+    expiredEmail: null,
+    requestedEmail: null,
+    usedLinkToken: null,
+    tokensToRevoke: account
+        ? [...tokensToRevoke, account.accessToken]
+        : tokensToRevoke
+});
+
+export function createAccountService({
+    api,
+    connectivity,
+    adapters,
+    onAccountDeleted
+}) {
+    const {appState, configuration, keychain, links} = adapters;
+    const {getState, setState, subscribe} = createObservable({
+        isAvailable: Boolean(configuration.serverUrl),
+        userId: null,
+        email: null,
+        expiredEmail: null,
+        requestedEmail: null,
+        isKeychainUnreadable: false,
+        link: null
+    });
+    const credentialStore = createCredentialStore({
+        keychain,
+        onChange: applyCredentials
+    });
+    const {getCredentials, updateCredentials} = credentialStore;
+    const {revokePendingTokens, waitUntilIdle} = createTokenRevoker({
+        api,
+        credentialStore
+    });
+    const {handleUrl, ...linkCommands} = createLinkHandler({
+        api,
+        getCredentials,
+        signIn,
+        onChange: link => setState({link})
+    });
+    let session = null;
+    let sessionController = null;
+    let unsubscribers = [];
+
+    function replaceSession(account) {
+        sessionController?.abort();
+        sessionController = new AbortController();
+        session = account && {
+            ...account,
+            signal: sessionController.signal,
+            expire: () => expireToken(account.accessToken)
+        };
+    }
+
+    function applyCredentials({account, expiredEmail, requestedEmail}) {
+        if (account?.accessToken !== session?.accessToken) {
+            replaceSession(account);
+        }
+        setState({
+            userId: account?.userId ?? null,
+            email: account?.email ?? null,
+            expiredEmail,
+            requestedEmail,
+            isKeychainUnreadable: false
+        });
+    }
+
+    // A 401 can arrive after another sign-in, and then says nothing about the current token.
+    function expireToken(accessToken) {
+        return updateCredentials(
+            ({account}) =>
+                account?.accessToken === accessToken
+                    ? {account: null, expiredEmail: account.email}
+                    : {},
+            {shouldApplyOnFailure: true}
+        );
+    }
+
+    async function loadCredentials() {
+        try {
+            await credentialStore.loadCredentials();
+            revokePendingTokens();
+        } catch (error) {
+            logError('Keychain read failed', error);
+            setState({isKeychainUnreadable: true});
+        }
+    }
+
+    async function signIn(proof) {
+        const {userId, email, accessToken} = await api.verifySignIn(proof);
+        await updateCredentials(credentials => ({
+            ...createSignOutPatch(credentials),
+            account: {userId, email, accessToken},
+            usedLinkToken: proof.token ?? null
+        }));
+        revokePendingTokens();
+        return {email};
+    }
+
+    const setRequestedEmail = requestedEmail =>
+        updateCredentials(() => ({requestedEmail}), {
+            shouldApplyOnFailure: true
+        });
+
+    function requireSession() {
+        if (!session) {
+            throw new ApplicationError('signedOut', 'No account is signed in');
+        }
+        return session;
+    }
+
+    return {
+        getState,
+        subscribe,
+        waitUntilIdle,
+        ...linkCommands,
+
+        /** @returns {import('../../api/createHttpClient').Session|null} */
+        getSession: () => session,
+        requireSession,
+
+        async initialize() {
+            await loadCredentials();
+            unsubscribers = [
+                links.subscribe(handleUrl),
+                connectivity.subscribe(
+                    ({isOnline}) => isOnline && revokePendingTokens()
+                ),
+                appState.subscribe(
+                    isActive =>
+                        isActive &&
+                        getState().isKeychainUnreadable &&
+                        loadCredentials()
+                )
+            ];
+            Promise.resolve(links.getInitialUrl())
+                .then(handleUrl)
+                .catch(error =>
+                    logError('Reading the launch URL failed', error)
+                );
+        },
+
+        async requestSignIn(email) {
+            await api.requestSignIn(normalizeEmail(email));
+            await setRequestedEmail(normalizeEmail(email));
+        },
+
+        cancelSignIn: () => setRequestedEmail(null),
+
+        signInWithCode: code =>
+            signIn({
+                email: getCredentials().requestedEmail,
+                code: code.replace(/[\s-]/g, '')
+            }),
+
+        /** Needs no connection: the token is revoked when there is one. */
+        async signOut() {
+            await updateCredentials(createSignOutPatch);
+            revokePendingTokens();
+        },
+
+        async deleteAccount() {
+            const deletedSession = requireSession();
+            await api.deleteAccount(deletedSession);
+            await updateCredentials(
+                credentials =>
+                    createSignOutPatch({...credentials, account: null}),
+                {shouldApplyOnFailure: true}
+            );
+            await onAccountDeleted(deletedSession.userId);
+        },
+
+        dispose() {
+            unsubscribers.forEach(unsubscribe => unsubscribe());
+            replaceSession(null);
+        }
+    };
+}

@@ -1,0 +1,128 @@
+import {t} from 'i18next';
+
+import {
+    clearUploadedRevisions,
+    findBackup,
+    saveBackup
+} from '../../database/backups';
+import {ApplicationError} from '../../utils/ApplicationError';
+import {LIMITS} from '../../utils/limits';
+import {
+    createConflictPatch,
+    createSyncedPatch,
+    NO_CLOUD_COPY_PATCH
+} from './backupPatches';
+import {decodeJobDocument} from './jobDocument';
+
+const createCopyName = name =>
+    t('{{name}} (copy)', {
+        name: [...name]
+            .slice(
+                0,
+                LIMITS.shortTextLength - t('{{name}} (copy)', {name: ''}).length
+            )
+            .join('')
+    });
+
+/** Applies the user's choice between this device's version of a job and another device's. */
+export function createConflictResolver({api, createId, database, jobs, store}) {
+    /** Rejects, and updates the row, unless the server still holds the version that the user saw. */
+    async function downloadCloudVersion(session, key, conflict) {
+        const document = await api
+            .getJob(session, key.jobId)
+            .catch(async error => {
+                if (error.code === 'notFound') {
+                    await store.saveBackup(key, NO_CLOUD_COPY_PATCH);
+                }
+                throw error;
+            });
+        if (document.revision !== conflict.revision) {
+            await store.saveBackup(
+                key,
+                createConflictPatch({...conflict, ...document.job, ...document})
+            );
+            throw new ApplicationError(
+                'conflict',
+                `Job ${key.jobId} has revision ${document.revision}`
+            );
+        }
+        return document;
+    }
+
+    async function assertUnchanged(chosenJob) {
+        const job = await jobs.getJob(chosenJob.id);
+        if (job?.revision !== chosenJob.revision || job.status !== 'finished') {
+            throw new ApplicationError(
+                'jobChanged',
+                `Job ${chosenJob.id} changed or is not finished`
+            );
+        }
+    }
+
+    async function copyLocalVersion({userId, jobId}) {
+        const {job, passes, outline} = await jobs.readJobRecord(jobId);
+        const copyId = createId();
+        await jobs.importJobRecord(
+            {
+                job: {...job, id: copyId, name: createCopyName(job.name)},
+                passes: passes.map(pass => ({...pass, id: createId()})),
+                outline
+            },
+            {
+                inTransaction: connection =>
+                    saveBackup(
+                        connection,
+                        {userId, jobId: copyId},
+                        {uploadRequest: 'manual'}
+                    )
+            }
+        );
+        return copyId;
+    }
+
+    async function replaceLocalVersion(key, document, {uploadedAt}) {
+        await jobs.importJobRecord(decodeJobDocument(document), {
+            shouldReplace: true,
+            async inTransaction(connection, job) {
+                await clearUploadedRevisions(connection, key.jobId);
+                await saveBackup(
+                    connection,
+                    key,
+                    createSyncedPatch({...document, uploadedAt}, job.revision)
+                );
+            }
+        });
+        await store.refreshJob(key.jobId);
+    }
+
+    /**
+     * @param {'device'|'cloud'|'both'} choice With 'both', the cloud version keeps the job's id and
+     *     link, and this device's version becomes a new job.
+     * @returns {Promise<string|null>} The id of the job that has to be uploaded next, if any.
+     */
+    return async function resolveConflict(session, jobId, choice) {
+        const key = {userId: session.userId, jobId};
+        const conflict = (await findBackup(database, key))?.conflict;
+        if (!conflict) {
+            return null;
+        }
+        if (choice === 'device') {
+            await store.saveBackup(key, {
+                serverRevision: conflict.revision,
+                uploadedRevision: null,
+                uploadRequest: 'manual',
+                conflict: null
+            });
+            return jobId;
+        }
+
+        const job = await jobs.getJob(jobId);
+        const document = await downloadCloudVersion(session, key, conflict);
+        await assertUnchanged(job);
+        // The copy is committed first, so that process death between the two writes loses nothing.
+        const copyId = choice === 'both' ? await copyLocalVersion(key) : null;
+        await assertUnchanged(job);
+        await replaceLocalVersion(key, document, conflict);
+        return copyId;
+    };
+}

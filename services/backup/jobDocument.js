@@ -1,0 +1,53 @@
+import {summarizeJob} from '../../utils/record/summarizeJob';
+
+const COLUMN_NAMES = ['t', 'lat', 'lon', 'accuracyM', 'speedMps', 'headingDeg'];
+
+function encodePoints(points) {
+    const columns = {segmentStarts: []};
+    for (const name of COLUMN_NAMES) {
+        columns[name] = points.map(point => point[name]);
+    }
+    points.forEach((point, index) => {
+        if (point.startsSegment) {
+            columns.segmentStarts.push(index);
+        }
+    });
+    return columns;
+}
+
+function decodePoints(columns) {
+    const segmentStarts = new Set(columns.segmentStarts);
+    return columns.t.map((t, index) => ({
+        t,
+        lat: columns.lat[index],
+        lon: columns.lon[index],
+        accuracyM: columns.accuracyM[index],
+        speedMps: columns.speedMps[index],
+        headingDeg: columns.headingDeg[index],
+        startsSegment: segmentStarts.has(index)
+    }));
+}
+
+/**
+ * Converts a JobRecord to what the server stores: points as columns, which compress well, and no
+ * member that describes only this device's copy.
+ */
+export function encodeJobDocument({job, passes, outline}) {
+    const {revision, status, thumbnailPath, ...portableJob} = job;
+    return {
+        job: portableJob,
+        passes: passes.map(pass => ({
+            ...pass,
+            points: encodePoints(pass.points)
+        })),
+        outline,
+        summary: summarizeJob(job, passes)
+    };
+}
+
+/** @param {import('../../api/createApiClient').Schemas['JobDownload']} document */
+export const decodeJobDocument = ({job, passes, outline}) => ({
+    job,
+    passes: passes.map(pass => ({...pass, points: decodePoints(pass.points)})),
+    outline
+});
