@@ -1,0 +1,87 @@
+import {toRadians} from './ellipsoid';
+import {createGuidanceFrame} from './guidanceLine';
+
+// The active line changes only this far past the midpoint between two lines.
+const LINE_HYSTERESIS_WIDTHS = 0.15;
+// Within about 15 degrees of crossing the lines, the direction stays as it was.
+const MINIMUM_ALIGNMENT = 0.25;
+// Below this speed, a reported heading is noise.
+const MINIMUM_HEADING_SPEED_MPS = 0.5;
+const MAXIMUM_ACCURACY_M = 5;
+const MAXIMUM_ACCURACY_WIDTHS = 0.5;
+
+// The offset at which each light comes on. Narrow implements scale them down.
+const LIGHT_THRESHOLDS_M = [0.15, 0.5, 1, 2, 4];
+const FULL_SCALE_WIDTH_M = 9;
+export const LIGHTS_PER_SIDE = LIGHT_THRESHOLDS_M.length;
+
+function selectLineIndex(offsetWidths, previousIndex) {
+    const isNearPreviousLine =
+        previousIndex !== null &&
+        Math.abs(offsetWidths - previousIndex) < 0.5 + LINE_HYSTERESIS_WIDTHS;
+    // Adding 0 turns -0 into 0.
+    return isNearPreviousLine ? previousIndex : Math.round(offsetWidths) + 0;
+}
+
+/** 1 when driving from A toward B, -1 for the reverse, null while unknown. */
+function selectDirection(fix, bearingDeg, previousDirection) {
+    if (fix.headingDeg === null || fix.speedMps < MINIMUM_HEADING_SPEED_MPS) {
+        return previousDirection;
+    }
+    const alignment = Math.cos(toRadians(fix.headingDeg - bearingDeg));
+    return Math.abs(alignment) < MINIMUM_ALIGNMENT
+        ? previousDirection
+        : Math.sign(alignment);
+}
+
+function countLights(distanceM, widthM) {
+    const scale = Math.min(1, widthM / FULL_SCALE_WIDTH_M);
+    return LIGHT_THRESHOLDS_M.filter(
+        thresholdM => distanceM >= thresholdM * scale
+    ).length;
+}
+
+const isAccurateEnough = ({accuracyM}, widthM) =>
+    accuracyM === null ||
+    accuracyM <= Math.min(MAXIMUM_ACCURACY_M, widthM * MAXIMUM_ACCURACY_WIDTHS);
+
+/**
+ * Follows a drive along the parallel lines of `line`, `widthM` apart.
+ *
+ * `getSteering(fix)` returns `{lineIndex, alongM, distanceM, side, lightCount,
+ * isAccurate}`. `side` is the way to steer, 'left' or 'right', and null until
+ * the direction of travel is known. `lightCount` is 0 on the line. Repeating a
+ * call with the same fix returns the same object.
+ */
+export function createGuidance({line, widthM}) {
+    const frame = createGuidanceFrame(line);
+    let lineIndex = null;
+    let direction = null;
+    let latest = null;
+
+    function computeSteering(fix) {
+        const {alongM, acrossM} = frame.project(fix);
+        lineIndex = selectLineIndex(acrossM / widthM, lineIndex);
+        direction = selectDirection(fix, frame.bearingDeg, direction);
+        const correctionM = lineIndex * widthM - acrossM;
+        const side = correctionM * direction > 0 ? 'right' : 'left';
+
+        return {
+            lineIndex,
+            alongM,
+            distanceM: Math.abs(correctionM),
+            side: direction === null ? null : side,
+            lightCount: countLights(Math.abs(correctionM), widthM),
+            isAccurate: isAccurateEnough(fix, widthM)
+        };
+    }
+
+    return {
+        getSteering(fix) {
+            if (latest?.fix !== fix) {
+                latest = {fix, steering: computeSteering(fix)};
+            }
+            return latest.steering;
+        }
+    };
+}
