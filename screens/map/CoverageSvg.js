@@ -1,0 +1,126 @@
+import React, {memo, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {G, Path} from 'react-native-svg';
+import {useTranslation} from 'react-i18next';
+
+import {getBounds} from '../../geometry/measure';
+import {fitCamera, getMetersPerPixel} from '../../geometry/mercator';
+import {palette, spacing} from '../components';
+import AerialBackdrop from './components/AerialBackdrop';
+import CoverageLegend from './components/CoverageLegend';
+import NorthArrow from './components/NorthArrow';
+import ScaleBar from './components/ScaleBar';
+import useViewSize from './hooks/useViewSize';
+import {buildLinePath, buildRingsPath, createPixelProjection} from './svgPaths';
+
+const LAYERS = ['covered', 'overlap', 'missed'];
+const MAXIMUM_ZOOM = 18;
+// The scale bar and the legend each have a strip that the field stays out of.
+const MARGINS = {horizontal: spacing.xl, vertical: 44};
+const NO_LINES = [];
+
+function layOutMap(outline, lines, size) {
+    const bounds = size && getBounds([outline.covered, lines]);
+    if (!bounds) {
+        return null;
+    }
+    const camera = fitCamera(bounds, {
+        width: Math.max(size.width - 2 * MARGINS.horizontal, 1),
+        height: Math.max(size.height - 2 * MARGINS.vertical, 1),
+        maximumZoom: MAXIMUM_ZOOM
+    });
+    const project = createPixelProjection(camera);
+    const layers = LAYERS.filter(name => outline[name].length > 0).map(
+        name => ({name, path: buildRingsPath(outline[name].flat(), project)})
+    );
+    const linePath = lines.map(line => buildLinePath(line, project)).join('');
+    return {camera, layers, linePath};
+}
+
+/**
+ * A static, north-up map of a job's outline. `highlightedLines` are arrays of
+ * `[lon, lat]`, drawn over it. `style` must give the map a height.
+ */
+const CoverageSvg = ({outline, highlightedLines = NO_LINES, style}) => {
+    const {t} = useTranslation();
+    const [size, handleLayout] = useViewSize();
+    const map = useMemo(
+        () => layOutMap(outline, highlightedLines, size),
+        [outline, highlightedLines, size]
+    );
+
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={t('Coverage map')}
+            style={[styles.ground, style]}
+            onLayout={handleLayout}>
+            {map && (
+                <>
+                    <AerialBackdrop camera={map.camera} size={size} />
+                    <Svg {...size} style={StyleSheet.absoluteFill}>
+                        <G
+                            transform={`translate(${size.width / 2} ${
+                                size.height / 2
+                            })`}
+                            strokeLinejoin="round"
+                            strokeLinecap="round">
+                            {map.layers.map(({name, path}) => (
+                                <Path
+                                    key={name}
+                                    testID={`${name}-layer`}
+                                    d={path}
+                                    fill={palette[name]}
+                                    fillRule="evenodd"
+                                    // A strip under a pixel wide must stay visible.
+                                    stroke={
+                                        name === 'overlap'
+                                            ? 'none'
+                                            : palette[name]
+                                    }
+                                    strokeWidth={0.75}
+                                />
+                            ))}
+                            {map.linePath !== '' && (
+                                <G testID="highlighted-lines" fill="none">
+                                    <Path
+                                        d={map.linePath}
+                                        stroke={palette.scrim}
+                                        strokeWidth={4}
+                                    />
+                                    <Path
+                                        d={map.linePath}
+                                        stroke={palette.guidance}
+                                        strokeWidth={2}
+                                    />
+                                </G>
+                            )}
+                        </G>
+                    </Svg>
+                    <ScaleBar
+                        metersPerPixel={getMetersPerPixel(
+                            map.camera.lat,
+                            map.camera.zoom
+                        )}
+                        style={styles.scaleBar}
+                    />
+                    <NorthArrow style={styles.northArrow} />
+                    <CoverageLegend
+                        layers={map.layers.map(({name}) => name)}
+                        style={styles.legend}
+                    />
+                </>
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    ground: {backgroundColor: palette.mapGround, overflow: 'hidden'},
+    scaleBar: {position: 'absolute', top: spacing.sm, left: spacing.sm},
+    northArrow: {position: 'absolute', top: spacing.sm, right: spacing.sm},
+    legend: {position: 'absolute', bottom: spacing.sm, left: spacing.sm}
+});
+
+export default memo(CoverageSvg);

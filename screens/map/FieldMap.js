@@ -1,0 +1,99 @@
+import React, {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import useAdapters from '../../hooks/useAdapters';
+import {palette} from '../components';
+import MapAttribution from './components/MapAttribution';
+import SvgMap from './components/SvgMap';
+import SvgShapes from './components/SvgShapes';
+import useMapSource from './hooks/useMapSource';
+import {ShapesComponentContext} from './MapShapes';
+
+const READY_TIMEOUT_MS = 3000;
+const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
+
+/**
+ * The map in the preferred style, or on saved tiles while offline. `children`
+ * are MapShapes. `padding` is the margin that the screen's controls cover: the
+ * camera centers, and the attribution stays, inside it. Until a late native
+ * map becomes ready, an SVG map draws the shapes and follows the camera.
+ *
+ * The ref has `moveCamera(partialCamera, {durationMs})`.
+ */
+const FieldMap = ({
+    ref,
+    initialCamera,
+    padding = NO_PADDING,
+    isInteractive = true,
+    onUserGesture,
+    onCameraChange,
+    style,
+    children
+}) => {
+    const {MapView} = useAdapters();
+    const {platformMapType, tileLayers, provider} = useMapSource();
+    const nativeMapRef = useRef(null);
+    const svgMapRef = useRef(null);
+    const cameraRef = useRef(initialCamera);
+    const [isReady, setIsReady] = useState(false);
+    const [hasTimedOut, setHasTimedOut] = useState(false);
+    const isFallbackVisible = hasTimedOut && !isReady;
+
+    useEffect(() => {
+        if (isReady) {
+            return undefined;
+        }
+        const timer = setTimeout(() => setHasTimedOut(true), READY_TIMEOUT_MS);
+        return () => clearTimeout(timer);
+    }, [isReady]);
+
+    useImperativeHandle(
+        ref,
+        () => ({
+            moveCamera(partialCamera, options) {
+                cameraRef.current = {...cameraRef.current, ...partialCamera};
+                nativeMapRef.current?.moveCamera(partialCamera, options);
+                svgMapRef.current?.setCamera(cameraRef.current);
+            }
+        }),
+        []
+    );
+
+    return (
+        <View style={[styles.container, style]}>
+            <MapView
+                ref={nativeMapRef}
+                style={StyleSheet.absoluteFill}
+                initialCamera={initialCamera}
+                platformMapType={platformMapType}
+                tileLayers={tileLayers}
+                padding={padding}
+                isInteractive={isInteractive}
+                onReady={() => setIsReady(true)}
+                onUserGesture={onUserGesture}
+                onCameraChange={onCameraChange}>
+                <ShapesComponentContext value={MapView.Shapes}>
+                    {isFallbackVisible ? null : children}
+                </ShapesComponentContext>
+            </MapView>
+            {isFallbackVisible ? (
+                <SvgMap
+                    ref={svgMapRef}
+                    initialCamera={cameraRef.current}
+                    padding={padding}>
+                    <ShapesComponentContext value={SvgShapes}>
+                        {children}
+                    </ShapesComponentContext>
+                </SvgMap>
+            ) : (
+                <MapAttribution provider={provider} padding={padding} />
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    container: {backgroundColor: palette.mapGround, overflow: 'hidden'}
+});
+
+export default FieldMap;
