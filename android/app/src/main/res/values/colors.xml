@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#1b7a43</color>
+</resources>
