@@ -1,0 +1,42 @@
+import {getLocalTime} from '../time';
+
+/** "2027-05-14" at the given UTC offset. */
+export const getLocalDate = (time, utcOffsetMinutes) =>
+    getLocalTime(time, utcOffsetMinutes).format('YYYY-MM-DD');
+
+const hasCountedPoints = pass =>
+    !pass.isExcluded && (pass.trimIndex ?? pass.pointCount) > 0;
+
+const toDay = pass => ({
+    date: getLocalDate(pass.startedAt, pass.utcOffsetMinutes),
+    startedAt: pass.startedAt,
+    endedAt: pass.trimmedAt ?? pass.endedAt,
+    utcOffsetMinutes: pass.utcOffsetMinutes,
+    areaM2: pass.areaM2,
+    overlapM2: pass.overlapM2,
+    durationS: pass.durationS
+});
+
+/** One period with the earliest start, the latest end and the summed totals of `periods`. */
+export const mergePeriods = periods =>
+    periods.reduce((merged, period) => ({
+        ...(period.startedAt < merged.startedAt ? period : merged),
+        endedAt:
+            period.endedAt > merged.endedAt ? period.endedAt : merged.endedAt,
+        areaM2: merged.areaM2 + period.areaM2,
+        overlapM2: merged.overlapM2 + period.overlapM2,
+        durationS: merged.durationS + period.durationS
+    }));
+
+/**
+ * Times and totals for each local date, oldest first. A pass that runs past
+ * midnight belongs to the date on which it started.
+ */
+export function groupPassesByDay(passes) {
+    const daysByDate = new Map();
+    for (const day of passes.filter(hasCountedPoints).map(toDay)) {
+        const sameDay = daysByDate.get(day.date);
+        daysByDate.set(day.date, sameDay ? mergePeriods([sameDay, day]) : day);
+    }
+    return [...daysByDate.keys()].sort().map(date => daysByDate.get(date));
+}

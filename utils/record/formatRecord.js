@@ -1,0 +1,72 @@
+// The record's values as text, for Job Detail and the PDF. An absent value gives null.
+import {t} from 'i18next';
+
+import {formatNumber} from '../format';
+import {IMPLEMENT_TYPES} from '../implementTypes';
+import {formatDateTime, formatTime, formatUtcOffset} from '../time';
+import {UNIT_SYSTEMS} from '../units';
+import {formatWidth} from '../width';
+import {getLocalDate} from './days';
+
+const RATE_DECIMAL_COUNT = 6;
+
+/** Translation keys. */
+export const WEATHER_PHASE_LABELS = {start: 'Start', end: 'End'};
+export const WEATHER_SOURCE_LABELS = {typed: 'Typed in', forecast: 'Forecast'};
+
+/** Joins the texts that are present. */
+export const joinTexts = (texts, separator) =>
+    texts.filter(Boolean).join(separator) || null;
+
+/** "Spray · 90 ft" */
+export const formatEquipment = ({implementType, widthM, widthUnit}) =>
+    `${t(IMPLEMENT_TYPES[implementType].label)} · ${formatWidth(
+        widthM,
+        widthUnit
+    )}`;
+
+/** "15 gal/ac" */
+export const formatRate = (rate, rateUnit) =>
+    rate === null
+        ? null
+        : joinTexts([formatNumber(rate, RATE_DECIMAL_COUNT), rateUnit], ' ');
+
+/** "1,260 gal", "84.5 lb" or "0.125 pt" */
+export function formatTotal(total) {
+    if (total === null) {
+        return null;
+    }
+    const integerDigitCount = String(Math.floor(total.amount)).length;
+    const decimalCount = Math.max(0, 4 - integerDigitCount);
+    return `${formatNumber(total.amount, decimalCount)} ${total.unit}`;
+}
+
+export const formatHours = hours =>
+    hours === null ? null : t('{{hours}} h', {hours: formatNumber(hours)});
+
+function formatMeasurement(baseValue, {fromBase, symbol}) {
+    return baseValue === null
+        ? null
+        : `${formatNumber(fromBase(baseValue), 1)} ${symbol}`;
+}
+
+export const formatWindSpeed = (windMph, units) =>
+    formatMeasurement(windMph, UNIT_SYSTEMS[units].wind);
+
+export const formatTemperature = (tempF, units) =>
+    formatMeasurement(tempF, UNIT_SYSTEMS[units].temperature);
+
+/** "May 14, 2027, 2:05 PM (UTC-05:00)" */
+export const formatZonedTime = (time, utcOffsetMinutes) =>
+    `${formatDateTime(time, utcOffsetMinutes)} (${formatUtcOffset(
+        utcOffsetMinutes
+    )})`;
+
+export const formatReentryTime = ({reentryAt, days}) =>
+    reentryAt && formatZonedTime(reentryAt, days.at(-1).utcOffsetMinutes);
+
+/** The time at which a day's work ended, with its date when that is past midnight. */
+export const formatEndTime = ({date, endedAt, utcOffsetMinutes}) =>
+    getLocalDate(endedAt, utcOffsetMinutes) === date
+        ? formatTime(endedAt, utcOffsetMinutes)
+        : formatDateTime(endedAt, utcOffsetMinutes);

@@ -1,0 +1,37 @@
+import {calculateTotal, getAppliedAreaM2} from './amounts';
+import {groupPassesByDay, mergePeriods} from './days';
+
+const MS_PER_MINUTE = 60000;
+const MINUTES_PER_HOUR = 60;
+
+/**
+ * The longest restricted-entry interval, counted from the end of the
+ * application. It is rounded up, because times are shown without seconds.
+ */
+function calculateReentryAt(products, days) {
+    const intervals = products
+        .map(product => product.reentryHours)
+        .filter(hours => hours !== null);
+    if (intervals.length === 0 || days.length === 0) {
+        return null;
+    }
+    const minuteCount =
+        Date.parse(mergePeriods(days).endedAt) / MS_PER_MINUTE +
+        Math.max(...intervals) * MINUTES_PER_HOUR;
+    return new Date(Math.ceil(minuteCount) * MS_PER_MINUTE).toISOString();
+}
+
+/**
+ * The calculated part of a job's record. `productTotals` has one entry for
+ * each product: `{amount, unit}`, or null when it has no rate.
+ */
+export function summarizeJob(job, passes) {
+    const days = groupPassesByDay(passes);
+    return {
+        productTotals: job.products.map(product =>
+            calculateTotal(product, getAppliedAreaM2(job))
+        ),
+        reentryAt: calculateReentryAt(job.products, days),
+        days
+    };
+}
