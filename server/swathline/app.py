@@ -1,0 +1,59 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+
+from anyio import CapacityLimiter
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from sqlalchemy.orm import sessionmaker
+
+from swathline.api import api_router
+from swathline.body_limit import BodyLimitMiddleware
+from swathline.clock import Clock
+from swathline.context import Context
+from swathline.database import create_database_engine
+from swathline.error_handlers import add_error_handlers
+from swathline.jobs.limits import GZIP_LEVEL
+from swathline.live.notifications import ChangeListener
+from swathline.log_redaction import install_log_redaction
+from swathline.mail.message import Mailer
+from swathline.response_headers import ResponseHeadersMiddleware
+from swathline.settings import Settings
+from swathline.weather.forecast import ForecastClient
+
+# Parsing holds the interpreter lock, so more threads would only add memory and latency.
+CONCURRENT_UPLOAD_COUNT = 2
+
+
+def create_app(
+    settings: Settings, *, mailer: Mailer, forecast_client: ForecastClient, clock: Clock
+) -> FastAPI:
+    engine = create_database_engine(settings.database_url)
+    change_listener = ChangeListener(engine.url)
+
+    @asynccontextmanager
+    async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        listener_task = asyncio.create_task(change_listener.listen_forever())
+        yield
+        listener_task.cancel()
+        with suppress(asyncio.CancelledError):
+            await listener_task
+        engine.dispose()
+
+    app = FastAPI(lifespan=manage_lifespan, openapi_url=None)
+    app.state.context = Context(
+        settings=settings,
+        mailer=mailer,
+        forecast_client=forecast_client,
+        clock=clock,
+        database=sessionmaker(engine, expire_on_commit=False),
+        change_listener=change_listener,
+        upload_limiter=CapacityLimiter(CONCURRENT_UPLOAD_COUNT),
+    )
+    app.include_router(api_router)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(ResponseHeadersMiddleware, tile_url=settings.tile_url)
+    add_error_handlers(app)
+    install_log_redaction()
+    return app

@@ -1,0 +1,109 @@
+"""A job's details and totals, and the summary that the app derives from them."""
+
+from datetime import date
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from swathline.jobs import limits
+from swathline.schemas import NO_NUL_PATTERN, ApiModel, Latitude, Longitude, Timestamp
+from swathline.weather.forecast import CompassPoint
+
+# Far above any real total; it keeps unit conversions and sums finite.
+MAXIMUM_QUANTITY = 1e15
+
+Text = Annotated[str, Field(pattern=NO_NUL_PATTERN)]
+ShortText = Annotated[Text, Field(max_length=limits.MAXIMUM_SHORT_TEXT_LENGTH)]
+Rate = Annotated[float, Field(gt=0, le=10_000_000)]
+Quantity = Annotated[float, Field(ge=0, le=MAXIMUM_QUANTITY)]
+SignedQuantity = Annotated[float, Field(ge=-MAXIMUM_QUANTITY, le=MAXIMUM_QUANTITY)]
+PointCount = Annotated[int, Field(ge=0, le=limits.MAXIMUM_POINT_COUNT)]
+UtcOffsetMinutes = Annotated[int, Field(ge=-18 * 60, le=18 * 60)]
+WidthUnit = Literal["ft", "m"]
+
+
+class Product(ApiModel):
+    name: ShortText | None
+    rate: Rate | None
+    rate_unit: ShortText | None
+    registration_number: ShortText | None
+    active_ingredient: ShortText | None
+    reentry_hours: Annotated[float, Field(ge=0, le=8760)] | None
+
+
+class WeatherReading(ApiModel):
+    phase: Literal["start", "end"]
+    observed_at: Timestamp
+    utc_offset_minutes: UtcOffsetMinutes
+    source: Literal["typed", "forecast"]
+    wind_mph: Annotated[float, Field(ge=0, le=200)] | None
+    wind_dir: CompassPoint | None
+    temp_f: Annotated[float, Field(ge=-80, le=160)] | None
+
+
+class Position(ApiModel):
+    lat: Latitude
+    lon: Longitude
+
+
+class GuidanceLine(ApiModel):
+    a: Position
+    b: Position
+    shift_m: SignedQuantity
+
+
+class Job(ApiModel):
+    id: UUID
+    name: Annotated[ShortText, Field(min_length=1)]
+    implement_type: Literal["spray", "spread", "tillage", "plant"]
+    width_m: Annotated[float, Field(ge=0.5, le=60)]
+    width_unit: WidthUnit
+    crop: ShortText | None
+    operator: ShortText | None
+    license_number: ShortText | None
+    customer: Annotated[Text, Field(max_length=limits.MAXIMUM_CUSTOMER_LENGTH)] | None
+    target_pest: ShortText | None
+    spray_volume: Rate | None
+    spray_volume_unit: Literal["gal/ac", "L/ha"] | None
+    notes: Annotated[Text, Field(max_length=limits.MAXIMUM_NOTES_LENGTH)] | None
+    products: Annotated[
+        list[Product], Field(max_length=limits.MAXIMUM_PRODUCT_COUNT, fail_fast=True)
+    ]
+    weather_readings: Annotated[
+        list[WeatherReading], Field(max_length=limits.MAXIMUM_WEATHER_READING_COUNT, fail_fast=True)
+    ]
+    guidance_line: GuidanceLine | None
+    created_at: Timestamp
+    updated_at: Timestamp
+    finished_at: Timestamp
+    utc_offset_minutes: UtcOffsetMinutes
+    area_m2: Quantity
+    overlap_m2: Quantity
+    missed_m2: Quantity
+    distance_m: Quantity
+    duration_s: Quantity
+    point_count: PointCount
+
+
+class ProductTotal(ApiModel):
+    amount: Annotated[float, Field(ge=0)]
+    unit: ShortText
+
+
+class WorkDay(ApiModel):
+    date: date
+    started_at: Timestamp
+    ended_at: Timestamp
+    utc_offset_minutes: UtcOffsetMinutes
+    area_m2: SignedQuantity
+    overlap_m2: SignedQuantity
+    duration_s: Quantity
+
+
+class Summary(ApiModel):
+    product_totals: Annotated[
+        list[ProductTotal | None], Field(max_length=limits.MAXIMUM_PRODUCT_COUNT, fail_fast=True)
+    ]
+    reentry_at: Timestamp | None
+    days: Annotated[list[WorkDay], Field(max_length=limits.MAXIMUM_PASS_COUNT, fail_fast=True)]

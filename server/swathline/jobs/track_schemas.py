@@ -1,0 +1,70 @@
+"""A job's passes with their points, and its coverage outline."""
+
+from typing import Annotated, Self, TypeVar
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from swathline.jobs.job_schemas import PointCount, Quantity, SignedQuantity, UtcOffsetMinutes
+from swathline.jobs.limits import MAXIMUM_POINT_COUNT
+from swathline.schemas import ApiModel, Latitude, Longitude, Timestamp
+
+Value = TypeVar("Value")
+# Without `fail_fast`, a column of invalid values would allocate one error for each point.
+Column = Annotated[list[Value], Field(max_length=MAXIMUM_POINT_COUNT, fail_fast=True)]
+
+# The outline of a field on the antimeridian may continue past 180 degrees.
+OutlineLongitude = Annotated[float, Field(ge=-360, le=360)]
+Ring = Annotated[list[tuple[OutlineLongitude, Latitude]], Field(min_length=4, fail_fast=True)]
+Polygon = Annotated[list[Ring], Field(min_length=1, fail_fast=True)]
+MultiPolygon = Annotated[list[Polygon], Field(fail_fast=True)]
+
+
+class PointColumns(ApiModel):
+    """Columns of equal length, except `segmentStarts`, which holds indexes into them."""
+
+    t: Column[float]
+    lat: Column[Latitude]
+    lon: Column[Longitude]
+    accuracy_m: Column[float | None]
+    speed_mps: Column[float | None]
+    heading_deg: Column[float | None]
+    segment_starts: Column[PointCount]
+
+    @model_validator(mode="after")
+    def check_lengths(self) -> Self:
+        point_count = len(self.t)
+        columns = (self.lat, self.lon, self.accuracy_m, self.speed_mps, self.heading_deg)
+        if any(len(column) != point_count for column in columns):
+            raise ValueError(f"every point column must have the length of t, {point_count}")
+        if max(self.segment_starts, default=-1) >= point_count:
+            raise ValueError(f"segmentStarts must be below the length of t, {point_count}")
+        return self
+
+
+class PassDetails(ApiModel):
+    id: UUID
+    index: Annotated[int, Field(ge=0, le=2**31)]
+    started_at: Timestamp
+    ended_at: Timestamp | None
+    utc_offset_minutes: UtcOffsetMinutes
+    is_excluded: bool
+    trim_index: PointCount | None
+    trimmed_at: Timestamp | None
+    point_count: PointCount
+    area_m2: SignedQuantity
+    overlap_m2: SignedQuantity
+    distance_m: Quantity
+    duration_s: Quantity
+
+
+class Pass(PassDetails):
+    points: PointColumns
+
+
+class Outline(ApiModel):
+    """Each member holds the coordinates of a GeoJSON MultiPolygon."""
+
+    covered: MultiPolygon
+    overlap: MultiPolygon
+    missed: MultiPolygon

@@ -1,0 +1,58 @@
+"""Web Mercator projection of an outline into SVG coordinates."""
+
+import math
+from dataclasses import dataclass
+
+from swathline.jobs.track_schemas import MultiPolygon, Ring
+
+MAXIMUM_MERCATOR_LATITUDE = 85.0511
+EQUATOR_LENGTH_M = 40_075_016.686
+# About 40 m at the equator; it bounds the magnification of a tiny or degenerate outline.
+MINIMUM_EXTENT = 1e-6
+
+
+def project_position(lon: float, lat: float, reference_lon: float) -> tuple[float, float]:
+    """Project into a world of side 1, on the same side of the antimeridian as `reference_lon`."""
+    unwrapped_lon = reference_lon + math.remainder(lon - reference_lon, 360)
+    bounded_lat = min(max(lat, -MAXIMUM_MERCATOR_LATITUDE), MAXIMUM_MERCATOR_LATITUDE)
+    mercator_y = math.asinh(math.tan(math.radians(bounded_lat)))
+    return unwrapped_lon / 360 + 0.5, 0.5 - mercator_y / math.tau
+
+
+@dataclass(frozen=True)
+class Viewport:
+    """A view whose center is the origin of the SVG coordinates."""
+
+    center_lon: float
+    center_lat: float
+    world_size: float
+
+    def project_position(self, lon: float, lat: float) -> tuple[float, float]:
+        center_x, center_y = project_position(self.center_lon, self.center_lat, self.center_lon)
+        x, y = project_position(lon, lat, self.center_lon)
+        return (x - center_x) * self.world_size, (y - center_y) * self.world_size
+
+    def get_meters_per_unit(self) -> float:
+        return EQUATOR_LENGTH_M * math.cos(math.radians(self.center_lat)) / self.world_size
+
+
+def fit_viewport(polygons: MultiPolygon, width: float, height: float) -> Viewport:
+    """Return the viewport in which `polygons`, which is not empty, fills `width` or `height`."""
+    reference_lon = polygons[0][0][0][0]
+    lons = [math.remainder(lon - reference_lon, 360) for rings in polygons for lon, _ in rings[0]]
+    lats = [lat for rings in polygons for _, lat in rings[0]]
+    west, east = reference_lon + min(lons), reference_lon + max(lons)
+    left, top = project_position(west, max(lats), reference_lon)
+    right, bottom = project_position(east, min(lats), reference_lon)
+    return Viewport(
+        center_lon=math.remainder((west + east) / 2, 360),
+        center_lat=math.degrees(math.atan(math.sinh((0.5 - (top + bottom) / 2) * math.tau))),
+        world_size=min(
+            width / max(right - left, MINIMUM_EXTENT), height / max(bottom - top, MINIMUM_EXTENT)
+        ),
+    )
+
+
+def build_ring_path(viewport: Viewport, ring: Ring) -> str:
+    vertices = (viewport.project_position(lon, lat) for lon, lat in ring[:-1])
+    return "M" + " ".join(f"{x:.1f},{y:.1f}" for x, y in vertices) + "Z"
