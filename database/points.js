@@ -1,3 +1,5 @@
+import {yieldToEventLoop} from '../utils/runSteps';
+
 /** The most points that one statement reads or writes. */
 export const POINT_PAGE_SIZE = 500;
 
@@ -40,7 +42,7 @@ export function insertPoints(connection, passKey, firstRowIndex, points) {
         Number(point.startsSegment)
     ]);
     return connection.execute(
-        `INSERT INTO points (pass_key, point_index, t, lat, lon, accuracy_m,
+        `INSERT OR REPLACE INTO points (pass_key, point_index, t, lat, lon, accuracy_m,
             speed_mps, heading_deg, starts_segment)
         VALUES ${points.map(() => ROW_PLACEHOLDERS)}`,
         parameters
@@ -60,15 +62,14 @@ export async function readPointPages(
 ) {
     let nextRowIndex = firstRowIndex;
     let startsSegment = firstRowIndex === 0;
-    let rows;
-    do {
-        ({rows} = await connection.execute(
+    for (;;) {
+        const {rows} = await connection.execute(
             `SELECT point_index, t, lat, lon, accuracy_m, speed_mps,
                 heading_deg, starts_segment
             FROM points WHERE pass_key = ? AND point_index >= ?
             ORDER BY point_index LIMIT ?`,
             [passKey, nextRowIndex, POINT_PAGE_SIZE]
-        ));
+        );
         const points = [];
         for (const row of rows) {
             startsSegment ||= Boolean(row.starts_segment);
@@ -79,5 +80,9 @@ export async function readPointPages(
             nextRowIndex = row.point_index + 1;
         }
         await handlePage(points, nextRowIndex);
-    } while (rows.length === POINT_PAGE_SIZE);
+        if (rows.length < POINT_PAGE_SIZE) {
+            return;
+        }
+        await yieldToEventLoop();
+    }
 }

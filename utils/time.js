@@ -32,3 +32,6 @@ export function formatUtcOffset(utcOffsetMinutes) {
         'HH:mm'
     )}`;
 }
+
+/** The ISO UTC string in which times are stored. */
+export const formatIsoTime = timeMs => new Date(timeMs).toISOString();

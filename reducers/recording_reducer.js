@@ -1,0 +1,33 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const initialState = {
+    recordingJobId: null,
+    totalsByJobId: {},
+    resumePointByJobId: {},
+    storageError: null,
+    isRoadOfferVisible: false,
+    recoveredJobId: null,
+    notices: []
+};
+
+// Mirrors the state of the recorder.
+const recordingSlice = createSlice({
+    name: 'recording',
+    initialState,
+    reducers: {recordingStateChanged: (state, action) => action.payload}
+});
+
+export const {recordingStateChanged} = recordingSlice.actions;
+
+export const selectRecordingJobId = state => state.recording.recordingJobId;
+export const selectLiveTotals = (state, jobId) =>
+    state.recording.totalsByJobId[jobId] ?? null;
+export const selectResumePoint = (state, jobId) =>
+    state.recording.resumePointByJobId[jobId] ?? null;
+export const selectStorageError = state => state.recording.storageError;
+export const selectIsRoadOfferVisible = state =>
+    state.recording.isRoadOfferVisible;
+export const selectRecoveredJobId = state => state.recording.recoveredJobId;
+export const selectNotices = state => state.recording.notices;
+
+export default recordingSlice.reducer;

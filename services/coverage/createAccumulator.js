@@ -1,0 +1,153 @@
+import {getBearingDeg} from '../../geometry/measure';
+import {createPassMeter} from './createPassMeter';
+
+const INITIAL_STATE = {
+    totalsBeforePass: {
+        areaM2: 0,
+        overlapM2: 0,
+        distanceM: 0,
+        durationS: 0,
+        pointCount: 0
+    },
+    pass: null,
+    nextRowIndex: 0,
+    lastPoint: null,
+    lastPaintedStep: null
+};
+
+/**
+ * Derives everything that depends on a job's points, which it takes in stored
+ * order. Live recording and a rebuild from storage both go through it, so they
+ * give the same result.
+ *
+ * @param coverage a guarded coverage
+ * @param [initialState] the `state` of an earlier `getUnsavedChanges()`
+ */
+export function createAccumulator(coverage, initialState = INITIAL_STATE) {
+    let {totalsBeforePass, pass, nextRowIndex, lastPoint, lastPaintedStep} =
+        initialState;
+    let passMeter = pass && createPassMeter(pass, initialState.passMeter);
+    let isRebuilt = initialState === INITIAL_STATE;
+    let hasUnsavedPoints = false;
+    const unsavedRecords = new Map();
+    const unsavedPassTotals = new Map();
+
+    function getTotals() {
+        const totals = {...totalsBeforePass, ...coverage.getTotals()};
+        if (pass && !pass.isExcluded) {
+            const {distanceM, durationS} = passMeter.getMeasures();
+            totals.distanceM += distanceM;
+            totals.durationS += durationS;
+            totals.pointCount += passMeter.getUntrimmedPointCount();
+        }
+        return totals;
+    }
+
+    function collectPassTotals({areaM2, overlapM2}) {
+        if (pass) {
+            unsavedPassTotals.set(pass.passKey, {
+                ...passMeter.getMeasures(),
+                areaM2: Math.max(0, areaM2 - totalsBeforePass.areaM2),
+                overlapM2: Math.max(0, overlapM2 - totalsBeforePass.overlapM2)
+            });
+        }
+    }
+
+    function collectRecords() {
+        for (const {key, value} of coverage.takeChangedRecords()) {
+            unsavedRecords.set(key, value);
+        }
+    }
+
+    function beginPass({passKey, index, isExcluded, trimIndex}) {
+        const totals = getTotals();
+        collectPassTotals(totals);
+        totalsBeforePass = totals;
+        pass = {passKey, index, isExcluded, trimIndex};
+        passMeter = createPassMeter(pass);
+    }
+
+    function paintPoint(point) {
+        coverage.addPoint(point);
+        if (!point.startsSegment) {
+            lastPaintedStep = {from: lastPoint, to: point};
+        }
+        lastPoint = point;
+    }
+
+    return {
+        getTotals,
+        getPaint: coverage.getPaint,
+        buildOutline: coverage.buildOutline,
+        hasFailed: coverage.hasFailed,
+
+        /** Steps for runSteps. `endRowIndex` is the row after the last point. */
+        *addPoints(passRow, points, endRowIndex) {
+            if (points.length > 0 && passRow.passKey !== pass?.passKey) {
+                beginPass(passRow);
+            }
+            for (const point of points) {
+                if (passMeter.addPoint(point) && !pass.isExcluded) {
+                    paintPoint(point);
+                }
+                hasUnsavedPoints = true;
+                yield;
+            }
+            if (passRow.passKey === pass?.passKey) {
+                nextRowIndex = endRowIndex;
+            }
+        },
+
+        /** The first row of `passRow` not yet added; null for earlier passes. */
+        getNextRowIndex(passRow) {
+            if (!pass || passRow.index > pass.index) {
+                return 0;
+            }
+            return passRow.index === pass.index ? nextRowIndex : null;
+        },
+
+        /** Where the counted paint ends, or null if there is none. */
+        getResumePoint() {
+            if (!lastPaintedStep) {
+                return null;
+            }
+            const {from, to} = lastPaintedStep;
+            const headingDeg = to.headingDeg ?? getBearingDeg(from, to);
+            return {lat: to.lat, lon: to.lon, headingDeg};
+        },
+
+        hasUnsavedPoints: () => hasUnsavedPoints,
+
+        /** Returns the same changes again until `markSaved()` is called. */
+        getUnsavedChanges() {
+            const totals = getTotals();
+            collectPassTotals(totals);
+            collectRecords();
+            return {
+                isRebuilt,
+                totals,
+                passTotals: [...unsavedPassTotals],
+                records: [...unsavedRecords].map(([key, value]) => ({
+                    key,
+                    value
+                })),
+                state: {
+                    totals,
+                    totalsBeforePass,
+                    pass,
+                    passMeter: passMeter?.getState(),
+                    nextRowIndex,
+                    lastPoint,
+                    lastPaintedStep
+                }
+            };
+        },
+
+        markSaved() {
+            isRebuilt = false;
+            hasUnsavedPoints = false;
+            unsavedRecords.clear();
+            unsavedPassTotals.clear();
+        }
+    };
+}

@@ -1,0 +1,110 @@
+import {
+    deleteCheckpoint,
+    readCheckpoint,
+    writeCheckpoint
+} from '../../database/coverage';
+import {updateJobRow} from '../../database/jobs';
+import {listPassRows, updatePassRow} from '../../database/passes';
+import {readPointPages} from '../../database/points';
+import {logError} from '../../utils/logError';
+import {runSteps} from '../../utils/runSteps';
+import {createPointProgress} from '../passes/createPointProgress';
+import {createAccumulator} from './createAccumulator';
+import {guardCoverage} from './guardCoverage';
+
+/**
+ * Loads and saves accumulators. A checkpoint names the last point that it
+ * includes, so loading replays only the points after it.
+ */
+export function createAccumulatorStorage({database, createCoverage}) {
+    const createEmptyAccumulator = widthM =>
+        createAccumulator(guardCoverage(createCoverage({widthM})));
+
+    async function restoreCheckpoint({id, widthM}) {
+        const checkpoint = await database.runTransaction(connection =>
+            readCheckpoint(connection, id)
+        );
+        if (!checkpoint) {
+            return null;
+        }
+        const {state, records} = checkpoint;
+        const coverage = guardCoverage(createCoverage({widthM, records}));
+        const accumulator = createAccumulator(coverage, state);
+        if (
+            JSON.stringify(accumulator.getTotals()) !==
+            JSON.stringify(state.totals)
+        ) {
+            throw new Error('The restored totals differ from state.totals');
+        }
+        return accumulator;
+    }
+
+    /**
+     * Adds the stored points that `accumulator` does not include yet.
+     *
+     * @param {Function} [options.editPass] applies an unsaved edit to a pass row
+     */
+    async function addStoredPoints(
+        accumulator,
+        jobId,
+        {editPass = passRow => passRow, onProgress} = {}
+    ) {
+        const passRows = (await listPassRows(database, jobId))
+            .map(editPass)
+            .filter(passRow => accumulator.getNextRowIndex(passRow) !== null);
+        const reportPoints = createPointProgress(passRows, onProgress);
+        for (const passRow of passRows) {
+            const firstRowIndex = accumulator.getNextRowIndex(passRow);
+            await readPointPages(
+                database,
+                {passKey: passRow.passKey, firstRowIndex},
+                async (points, endRowIndex) => {
+                    await runSteps(
+                        accumulator.addPoints(passRow, points, endRowIndex)
+                    );
+                    reportPoints(points.length);
+                }
+            );
+        }
+    }
+
+    async function loadAccumulator(job, {onProgress} = {}) {
+        const restoredAccumulator = await restoreCheckpoint(job).catch(
+            error => {
+                logError(`The checkpoint of job ${job.id} is corrupt`, error);
+                return null;
+            }
+        );
+        const accumulator =
+            restoredAccumulator ?? createEmptyAccumulator(job.widthM);
+        await addStoredPoints(accumulator, job.id, {onProgress});
+        return accumulator;
+    }
+
+    /** Saves totals and checkpoint in one transaction with `inTransaction`. */
+    async function saveAccumulator(accumulator, jobId, inTransaction) {
+        const changes = accumulator.getUnsavedChanges();
+        const canCache = !accumulator.hasFailed();
+        await database.runTransaction(async connection => {
+            await updateJobRow(connection, jobId, changes.totals);
+            for (const [passKey, passTotals] of changes.passTotals) {
+                await updatePassRow(connection, passKey, passTotals);
+            }
+            if (changes.isRebuilt) {
+                await deleteCheckpoint(connection, jobId);
+            }
+            if (canCache) {
+                await writeCheckpoint(connection, jobId, changes);
+            }
+            await inTransaction?.(connection);
+        });
+        accumulator.markSaved();
+    }
+
+    return {
+        createEmptyAccumulator,
+        addStoredPoints,
+        loadAccumulator,
+        saveAccumulator
+    };
+}

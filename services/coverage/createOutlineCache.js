@@ -1,0 +1,121 @@
+import {
+    deleteOutline,
+    readOutline,
+    writeOutline
+} from '../../database/coverage';
+import {requireJob, updateJobRow} from '../../database/jobs';
+import {buildThumbnailPath} from '../../geometry/thumbnail';
+import {createKeyedQueue} from '../../utils/createKeyedQueue';
+import {logError} from '../../utils/logError';
+import {runSteps, scaleProgress} from '../../utils/runSteps';
+
+const LOAD_PROGRESS_SHARE = 0.3;
+
+const isPosition = ([lon, lat]) => Number.isFinite(lon) && Number.isFinite(lat);
+
+const isOutline = ({covered, overlap, missed}) =>
+    [covered, overlap, missed].every(polygons =>
+        polygons.every(rings => rings.every(ring => ring.every(isPosition)))
+    );
+
+/**
+ * Builds outlines and thumbnails and keeps them in the database. A build uses
+ * its own accumulator, so recording and edits need not wait for it.
+ */
+export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
+    const buildQueue = createKeyedQueue();
+    // Rises when the coverage changes, which tells a build that it is stale.
+    const versionByJobId = new Map();
+    const getVersion = jobId => versionByJobId.get(jobId) ?? 0;
+
+    async function findCachedOutline(jobId) {
+        try {
+            const outline = await readOutline(database, jobId);
+            return outline && isOutline(outline) ? outline : null;
+        } catch (error) {
+            logError(`The cached outline of job ${jobId} is corrupt`, error);
+            return null;
+        }
+    }
+
+    async function buildOutline(job, onProgress) {
+        const accumulator = await accumulatorStorage.loadAccumulator(job, {
+            onProgress: scaleProgress(onProgress, 0, LOAD_PROGRESS_SHARE)
+        });
+        return runSteps(accumulator.buildOutline(), {
+            onProgress: scaleProgress(onProgress, LOAD_PROGRESS_SHARE, 1)
+        });
+    }
+
+    async function storeOutline(connection, jobId, outline) {
+        await writeOutline(connection, jobId, outline);
+        await updateJobRow(connection, jobId, {
+            thumbnailPath: buildThumbnailPath(outline.covered)
+        });
+    }
+
+    async function cacheOutline(jobId, outline, version) {
+        try {
+            await database.runTransaction(async connection => {
+                if (getVersion(jobId) === version) {
+                    await storeOutline(connection, jobId, outline);
+                }
+            });
+            jobEvents.emit({type: 'saved', jobId});
+        } catch (error) {
+            logError(`The outline of job ${jobId} was not cached`, error);
+        }
+    }
+
+    async function resolveOutline(jobId, {shouldSkipRecording, onProgress}) {
+        for (;;) {
+            const version = getVersion(jobId);
+            const cachedOutline = await findCachedOutline(jobId);
+            if (cachedOutline) {
+                return cachedOutline;
+            }
+            const job = await requireJob(database, jobId);
+            if (job.status === 'recording') {
+                return shouldSkipRecording
+                    ? null
+                    : buildOutline(job, onProgress);
+            }
+            const outline = await buildOutline(job, onProgress);
+            if (getVersion(jobId) === version) {
+                await cacheOutline(jobId, outline, version);
+                return outline;
+            }
+        }
+    }
+
+    return {
+        getOutline: (jobId, {onProgress} = {}) =>
+            buildQueue.enqueue(jobId, () =>
+                resolveOutline(jobId, {onProgress})
+            ),
+
+        /** Fills the cache after a change. Never rejects: a reader retries. */
+        refreshOutline: (jobId, {onProgress} = {}) =>
+            buildQueue
+                .enqueue(jobId, () =>
+                    resolveOutline(jobId, {
+                        shouldSkipRecording: true,
+                        onProgress
+                    })
+                )
+                .catch(error => {
+                    if (error.code !== 'jobNotFound') {
+                        logError(`Outlining job ${jobId} failed`, error);
+                    }
+                }),
+
+        /** Call in each transaction that changes which ground is covered. */
+        invalidateOutline(connection, jobId) {
+            versionByJobId.set(jobId, getVersion(jobId) + 1);
+            return deleteOutline(connection, jobId);
+        },
+
+        storeOutline,
+        waitUntilIdle: buildQueue.waitUntilIdle
+    };
+}

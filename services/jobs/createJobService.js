@@ -1,0 +1,128 @@
+import {
+    deleteJobRow,
+    findJob,
+    insertJob,
+    listJobsWithPassInRange,
+    requireJob,
+    reviseJob,
+    searchJobs,
+    sumJobsOfYear
+} from '../../database/jobs';
+import {formatIsoTime} from '../../utils/time';
+import {collectSuggestions} from './collectSuggestions';
+import {
+    addSearchText,
+    foldText,
+    normalizeDetails,
+    validateDetails
+} from './jobDetails';
+
+const isSameJson = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+const splitSearchTerms = search => foldText(search ?? '').match(/\S+/g) ?? [];
+
+/** Creates, edits, lists and deletes jobs. */
+export function createJobService({
+    database,
+    clock,
+    createId,
+    jobQueue,
+    jobEvents,
+    passWriter,
+    coverageUpdater
+}) {
+    const getTimestamp = () => formatIsoTime(clock.getTime());
+
+    async function createJob(values) {
+        const details = normalizeDetails(values);
+        validateDetails(details);
+        const id = createId();
+        const createdAt = getTimestamp();
+        await insertJob(database, {
+            ...addSearchText(details),
+            id,
+            status: 'draft',
+            revision: 1,
+            createdAt,
+            updatedAt: createdAt,
+            utcOffsetMinutes: clock.getUtcOffsetMinutes()
+        });
+        jobEvents.emit({type: 'saved', jobId: id});
+        return requireJob(database, id);
+    }
+
+    async function saveDetails(job, details, onProgress) {
+        const writeDetails = connection =>
+            reviseJob(connection, job.id, {
+                ...addSearchText(details),
+                updatedAt: getTimestamp()
+            });
+        if (details.widthM === job.widthM) {
+            await database.runTransaction(writeDetails);
+            jobEvents.emit({type: 'saved', jobId: job.id});
+        } else {
+            await coverageUpdater.rebuildCoverage(
+                {...job, ...details},
+                {inTransaction: writeDetails, onProgress}
+            );
+        }
+    }
+
+    const updateJob = (jobId, changes, {onProgress} = {}) =>
+        jobQueue.enqueue(jobId, async () => {
+            const job = await requireJob(database, jobId);
+            const details = normalizeDetails({...job, ...changes});
+            validateDetails(details);
+            if (!isSameJson(details, normalizeDetails(job))) {
+                await saveDetails(job, details, onProgress);
+            }
+            return requireJob(database, jobId);
+        });
+
+    async function setGuidanceLine(jobId, guidanceLine) {
+        await database.runTransaction(async connection => {
+            const job = await requireJob(connection, jobId);
+            if (!isSameJson(guidanceLine, job.guidanceLine)) {
+                await reviseJob(connection, jobId, {
+                    guidanceLine,
+                    updatedAt: getTimestamp()
+                });
+            }
+        });
+        jobEvents.emit({type: 'saved', jobId});
+    }
+
+    const deleteJob = (jobId, {inTransaction} = {}) =>
+        jobQueue.enqueue(jobId, () =>
+            passWriter.runBetweenWrites(async () => {
+                await database.runTransaction(async connection => {
+                    await inTransaction?.(connection);
+                    await deleteJobRow(connection, jobId);
+                });
+                jobEvents.emit({type: 'deleted', jobId});
+            })
+        );
+
+    return {
+        createJob,
+        updateJob,
+        setGuidanceLine,
+        deleteJob,
+        getJob: jobId => findJob(database, jobId),
+        listJobs: ({search, limit, offset} = {}) =>
+            searchJobs(database, {
+                searchTerms: splitSearchTerms(search),
+                limit,
+                offset
+            }),
+        listJobsInRange: ({from, to}) =>
+            listJobsWithPassInRange(database, {
+                from: formatIsoTime(from),
+                to: formatIsoTime(to)
+            }),
+        getYearTotals: year => sumJobsOfYear(database, year),
+        getSuggestions: async () =>
+            collectSuggestions(await searchJobs(database, {})),
+        subscribe: jobEvents.subscribe
+    };
+}

@@ -1,0 +1,79 @@
+import {ApplicationError} from '../../utils/ApplicationError';
+import {LIMITS} from '../../utils/limits';
+
+const DEFAULT_DETAILS = {
+    name: null,
+    implementType: 'spray',
+    widthM: null,
+    widthUnit: 'm',
+    crop: null,
+    operator: null,
+    licenseNumber: null,
+    customer: null,
+    targetPest: null,
+    sprayVolume: null,
+    sprayVolumeUnit: null,
+    notes: null,
+    products: [],
+    weatherReadings: []
+};
+
+const DEFAULT_PRODUCT = {
+    name: null,
+    rate: null,
+    rateUnit: null,
+    registrationNumber: null,
+    activeIngredient: null,
+    reentryHours: null
+};
+
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+const pickWithDefaults = (values, defaults) =>
+    Object.fromEntries(
+        Object.keys(defaults).map(key => [key, values[key] ?? defaults[key]])
+    );
+
+/** Returns exactly the members of JobDetails, with defaults for absent ones. */
+export function normalizeDetails(values) {
+    const details = pickWithDefaults(values, DEFAULT_DETAILS);
+    return {
+        ...details,
+        products: details.products.map(product =>
+            pickWithDefaults(product, DEFAULT_PRODUCT)
+        )
+    };
+}
+
+/** Checks the two members without which a job cannot be listed or recorded. */
+export function validateDetails({name, widthM}) {
+    if (!name?.trim()) {
+        throw new ApplicationError(
+            'invalidJobDetails',
+            'name must not be blank'
+        );
+    }
+    const {minimumWidthM, maximumWidthM} = LIMITS;
+    if (!(widthM >= minimumWidthM && widthM <= maximumWidthM)) {
+        throw new ApplicationError(
+            'invalidJobDetails',
+            `widthM must be from ${minimumWidthM} to ${maximumWidthM}, not ${widthM}`
+        );
+    }
+}
+
+/** Removes case and accents, which SQLite itself cannot do beyond ASCII. */
+export const foldText = text =>
+    text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
+
+/** Adds the text that search looks through to the details to be stored. */
+export function addSearchText(details) {
+    const {name, crop, customer, operator, products} = details;
+    const texts = [name, crop, customer, operator];
+    return {
+        ...details,
+        searchText: foldText(
+            [...texts, ...products.map(product => product.name)].join('\n')
+        )
+    };
+}

@@ -1,0 +1,158 @@
+import {ApplicationError} from '../../utils/ApplicationError';
+import {createEmitter} from '../../utils/createEmitter';
+import {createObservable} from '../../utils/createObservable';
+import {logError} from '../../utils/logError';
+import {createSignalMonitor} from './createSignalMonitor';
+import {canReceiveFixes, hasLocationAccess} from './permissionRules';
+import {waitForFix} from './waitForFix';
+
+// Switching location off in Android's quick settings raises no event, so the
+// permission is polled while the watch is needed.
+const PERMISSION_POLL_INTERVAL_MS = 2000;
+const DEFAULT_FIX_TIMEOUT_MS = 15000;
+
+/** Owns the one location watch, which runs only while someone holds it. */
+export function createLocationService({geolocation, permissions, appState}) {
+    const observable = createObservable({
+        permission: null,
+        fix: null,
+        signal: 'waiting'
+    });
+    const fixEmitter = createEmitter();
+    const holders = new Set();
+    let stopWatch = null;
+    let pollTimer = null;
+
+    function startWatch() {
+        const signalMonitor = createSignalMonitor(observable.setState);
+        const stopWatching = geolocation.watchPosition(fix => {
+            fixEmitter.emit(fix);
+            signalMonitor.addFix(fix);
+        }, handleWatchError);
+        stopWatch = () => {
+            stopWatch = null;
+            stopWatching();
+            signalMonitor.dispose();
+        };
+    }
+
+    /** The next poll restarts the watch if the permission allows it. */
+    function handleWatchError({code}) {
+        if (code !== 'unavailable') {
+            stopWatch?.();
+            observable.setState({fix: null, signal: 'disabled'});
+            permissions.getLocationPermission().then(setPermission, logFailure);
+        }
+    }
+
+    function updateWatch() {
+        const {permission} = observable.getState();
+        const isAvailable = canReceiveFixes(permission);
+        const isNeeded = isAvailable && holders.size > 0;
+        if (isNeeded && stopWatch) {
+            return;
+        }
+        stopWatch?.();
+        if (isNeeded) {
+            startWatch();
+        }
+        observable.setState({
+            fix: null,
+            signal: isAvailable || !permission ? 'waiting' : 'disabled'
+        });
+    }
+
+    function setPermission(permission) {
+        const currentJson = JSON.stringify(observable.getState().permission);
+        if (JSON.stringify(permission) !== currentJson) {
+            observable.setState({permission});
+        }
+    }
+
+    async function applyPermission(permissionPromise) {
+        const permission = await permissionPromise;
+        setPermission(permission);
+        updateWatch();
+        return permission;
+    }
+
+    const refreshPermission = () =>
+        applyPermission(permissions.getLocationPermission());
+    const logFailure = error =>
+        logError('Reading the permission failed', error);
+    const pollPermission = () => refreshPermission().catch(logFailure);
+
+    function updateHolders(changeHolders) {
+        changeHolders();
+        clearInterval(pollTimer);
+        if (holders.size > 0) {
+            pollTimer = setInterval(
+                pollPermission,
+                PERMISSION_POLL_INTERVAL_MS
+            );
+        }
+        updateWatch();
+    }
+
+    /** @returns {Function} releases the watch; further calls do nothing */
+    function acquire() {
+        const holder = {};
+        updateHolders(() => holders.add(holder));
+        pollPermission();
+        return () => updateHolders(() => holders.delete(holder));
+    }
+
+    /** @throws {ApplicationError} 'locationPermissionDenied' */
+    async function requireAccess() {
+        const permission = await refreshPermission();
+        if (!hasLocationAccess(permission)) {
+            throw new ApplicationError(
+                'locationPermissionDenied',
+                `Location access is ${permission.access}`
+            );
+        }
+        return permission;
+    }
+
+    async function getCurrentFix({timeoutMs = DEFAULT_FIX_TIMEOUT_MS} = {}) {
+        const release = acquire();
+        try {
+            const {isLocationEnabled} = await requireAccess();
+            if (!isLocationEnabled) {
+                throw new ApplicationError(
+                    'locationDisabled',
+                    'Location is off'
+                );
+            }
+            return await waitForFix(observable, timeoutMs);
+        } finally {
+            release();
+        }
+    }
+
+    const unsubscribeFromAppState = appState.subscribe(isActive => {
+        if (isActive) {
+            pollPermission();
+        }
+    });
+
+    return {
+        getState: observable.getState,
+        subscribe: observable.subscribe,
+        /** Every fix exactly as the device reports it. */
+        subscribeToFixes: fixEmitter.subscribe,
+        initialize: pollPermission,
+        acquire,
+        refreshPermission,
+        requireAccess,
+        getCurrentFix,
+        requestForegroundPermission: () =>
+            applyPermission(permissions.requestForegroundLocation()),
+        requestBackgroundPermission: () =>
+            applyPermission(permissions.requestBackgroundLocation()),
+        dispose() {
+            unsubscribeFromAppState();
+            updateHolders(() => holders.clear());
+        }
+    };
+}

@@ -1,0 +1,46 @@
+import {createFixFilter, isValidFix} from '../../geometry/fixFilter';
+import {createReceiverMonitor} from './createReceiverMonitor';
+import {createRoadDetector} from './createRoadDetector';
+
+/**
+ * Feeds the fixes of one pass to the pass writer, from its creation until
+ * `stop()`, and holds the location watch for that time.
+ *
+ * @param {number} options.pointCapacity how many more points the job can take
+ * @param {Function} options.onFix called after each fix with
+ *     `{isReceiverLost, isAtPointLimit}`
+ */
+export function createRecordingSession({
+    location,
+    passWriter,
+    pointCapacity,
+    onFix
+}) {
+    const fixFilter = createFixFilter();
+    const roadDetector = createRoadDetector();
+    const receiverMonitor = createReceiverMonitor();
+    let remainingCapacity = pointCapacity;
+
+    const unsubscribe = location.subscribeToFixes(fix => {
+        if (!isValidFix(fix)) {
+            return;
+        }
+        const points = fixFilter.addFix(fix).slice(0, remainingCapacity);
+        remainingCapacity -= points.length;
+        passWriter.addPoints(points, fix.t);
+        points.forEach(roadDetector.addPoint);
+        onFix({
+            isReceiverLost: receiverMonitor.addFix(fix),
+            isAtPointLimit: remainingCapacity === 0
+        });
+    });
+    const releaseLocation = location.acquire();
+
+    return {
+        getRoadStartIndex: roadDetector.getStretchStartIndex,
+        stop() {
+            unsubscribe();
+            releaseLocation();
+        }
+    };
+}
