@@ -1,0 +1,39 @@
+import {readFile, writeFile} from 'node:fs/promises';
+import {createExportService} from '../../services/exports/createExportService';
+import {launchServices} from './launchServices';
+import {parseTrack} from './parseTrack';
+import {replayFixes} from './replayFixes';
+
+async function readTrack(trackPath) {
+    try {
+        return parseTrack(await readFile(trackPath, 'utf8'));
+    } catch (error) {
+        throw new Error(`${trackPath}: ${error.message}`, {cause: error});
+    }
+}
+
+async function writeExport(services, job, {format, outputPath}) {
+    if (job.pointCount === 0) {
+        throw new Error('Nothing recorded: the filter kept no fix to export');
+    }
+    const exportService = createExportService(services);
+    const exportedPath = await exportService.exportJob(job.id, format);
+    await writeFile(outputPath, services.adapters.files.readFile(exportedPath));
+}
+
+/** Replays a track file with parseArguments' options and returns its totals. */
+export async function runReplay({trackPath, widthM, name, exportRequest}) {
+    const fixes = await readTrack(trackPath);
+    const services = await launchServices();
+    try {
+        const job = await replayFixes(services, fixes, {name, widthM});
+        if (exportRequest) {
+            await writeExport(services, job, exportRequest);
+        }
+        const {areaM2, overlapM2, missedM2, distanceM, durationS, pointCount} =
+            job;
+        return {areaM2, overlapM2, missedM2, distanceM, durationS, pointCount};
+    } finally {
+        services.dispose();
+    }
+}
