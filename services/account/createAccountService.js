@@ -161,7 +161,7 @@ export function createAccountService({
         signInWithCode: code =>
             signIn({
                 email: getCredentials().requestedEmail,
-                code: code.replace(/[\s-]/g, '')
+                code
             }),
 
         /** Needs no connection: the token is revoked when there is one. */

@@ -1,0 +1,67 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import useServices from '../../../hooks/useServices';
+import {selectAccount} from '../../../reducers/account_reducer';
+import useInlineAction from '../../backup/hooks/useInlineAction';
+import {Banner, Dialog, ListRow, palette, showToast} from '../../components';
+
+const DeleteAccountRow = () => {
+    const {t} = useTranslation();
+    const {account} = useServices();
+    const {email} = useSelector(selectAccount);
+    const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+    const deletion = useInlineAction(async () => {
+        await account.deleteAccount();
+        showToast({
+            message: t('Account deleted. Your jobs are still on this device.')
+        });
+    });
+
+    const handleClose = () => {
+        deletion.clearError();
+        setIsDialogVisible(false);
+    };
+
+    return (
+        <>
+            <ListRow
+                icon="account-remove-outline"
+                title={t('Delete account')}
+                color={palette.error}
+                trailing={null}
+                onPress={() => setIsDialogVisible(true)}
+            />
+            <Dialog
+                isVisible={isDialogVisible}
+                title={t('Delete your account?')}
+                message={t(
+                    'Every backup and link of {{email}} will be deleted for good. Jobs on this device stay, so restore any others you need first.',
+                    {email}
+                )}
+                actions={[
+                    {
+                        label: t('Delete for good'),
+                        variant: 'danger',
+                        isPending: deletion.isPending,
+                        onPress: deletion.run
+                    },
+                    {
+                        label: t('Cancel'),
+                        variant: 'neutral',
+                        isDisabled: deletion.isPending,
+                        onPress: handleClose
+                    }
+                ]}
+                onClose={handleClose}>
+                {deletion.errorMessage ? (
+                    <Banner tone="error" message={deletion.errorMessage} />
+                ) : null}
+            </Dialog>
+        </>
+    );
+};
+
+export default DeleteAccountRow;

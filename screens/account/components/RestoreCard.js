@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import useServices from '../../../hooks/useServices';
+import {selectRestore} from '../../../reducers/backup_reducer';
+import useCloudAction from '../../backup/hooks/useCloudAction';
+import {
+    AppText,
+    Button,
+    Card,
+    palette,
+    ProgressBar,
+    spacing
+} from '../../components';
+import RestoreResult from './RestoreResult';
+
+const RestoreCard = () => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const {backup} = useServices();
+    const restore = useSelector(selectRestore);
+    const restoreJobs = useCloudAction(backup.restoreJobs);
+    const isRunning = Boolean(restore?.isRunning);
+
+    const getProgressLabel = () =>
+        restore.totalCount
+            ? t('Restoring job {{number}} of {{total}}', {
+                  number: restore.currentIndex + 1,
+                  total: restore.totalCount
+              })
+            : t('Looking for your jobs');
+
+    // The button stays in position, so that a double tap on it cannot land on Stop.
+    return (
+        <Card style={styles.card}>
+            <AppText color={palette.secondaryText}>
+                {t(
+                    'Download the jobs in your backup. Jobs already on this device are left as they are.'
+                )}
+            </AppText>
+            <Button
+                icon="cloud-download-outline"
+                label={t('Restore jobs')}
+                isPending={isRunning}
+                onPress={restoreJobs.run}
+            />
+            {isRunning && (
+                <>
+                    <ProgressBar
+                        label={getProgressLabel()}
+                        progress={restore.progress}
+                    />
+                    <Button
+                        variant="neutral"
+                        label={t('Stop')}
+                        onPress={backup.cancelRestore}
+                    />
+                </>
+            )}
+            {restore && !isRunning ? <RestoreResult restore={restore} /> : null}
+            {!isRunning && restore?.restoredCount > 0 && (
+                <Button
+                    variant="outline"
+                    label={t('View jobs')}
+                    onPress={navigation.popToTop}
+                />
+            )}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({card: {gap: spacing.md}});
+
+export default RestoreCard;

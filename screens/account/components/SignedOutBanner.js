@@ -1,0 +1,41 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import useServices from '../../../hooks/useServices';
+import {selectAccount} from '../../../reducers/account_reducer';
+import useCloudAction from '../../backup/hooks/useCloudAction';
+import {Banner} from '../../components';
+
+/** Explains a sign-out that the user did not ask for. */
+const SignedOutBanner = () => {
+    const {t} = useTranslation();
+    const {account} = useServices();
+    const {expiredEmail, isKeychainUnreadable} = useSelector(selectAccount);
+    const dismiss = useCloudAction(account.signOut);
+
+    if (expiredEmail) {
+        return (
+            <Banner
+                tone="warning"
+                title={t('Your sign-in has expired')}
+                message={t(
+                    'All your jobs are still on this device. Sign in again to keep backing up.'
+                )}
+                onDismiss={dismiss.run}
+            />
+        );
+    }
+
+    return isKeychainUnreadable ? (
+        <Banner
+            tone="warning"
+            title={t('Your sign-in could not be read')}
+            message={t(
+                'All your jobs are still on this device. Restart the app, or sign in again.'
+            )}
+        />
+    ) : null;
+};
+
+export default SignedOutBanner;

@@ -1,0 +1,142 @@
+import {useNavigation} from '@react-navigation/native';
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import useAdapters from '../../hooks/useAdapters';
+import useServices from '../../hooks/useServices';
+import {selectAccount} from '../../reducers/account_reducer';
+import {selectBackupState} from '../../reducers/backup_reducer';
+import {ActionTile, Dialog, showToast} from '../components';
+import ConflictDialog from './components/ConflictDialog';
+import ShareDialog from './components/ShareDialog';
+import useCloudAction from './hooks/useCloudAction';
+
+/** Job Detail's Upload and Share link actions. */
+const BackupTiles = ({job}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const {backup} = useServices();
+    const {share} = useAdapters();
+    const {isAvailable, userId} = useSelector(selectAccount);
+    const backupState = useSelector(state => selectBackupState(state, job));
+    const [visibleDialog, setVisibleDialog] = useState(null);
+    const closeDialog = () => setVisibleDialog(null);
+
+    /** Resolves to false when another device's version is in the way. */
+    const uploadJob = async () => {
+        try {
+            await backup.uploadJob(job.id);
+            return true;
+        } catch (error) {
+            if (error.code !== 'conflict') {
+                throw error;
+            }
+            setVisibleDialog(navigation.isFocused() ? 'conflict' : null);
+            return false;
+        }
+    };
+
+    const upload = useCloudAction(async () => {
+        if (await uploadJob()) {
+            showToast({
+                message: t('“{{name}}” is backed up.', {name: job.name})
+            });
+        }
+    });
+
+    const shareLink = useCloudAction(async ({shouldUpload}) => {
+        closeDialog();
+        if (shouldUpload && !(await uploadJob())) {
+            return;
+        }
+        const url = await backup.shareJob(job.id);
+        // A slow request must not open the share sheet over another screen.
+        if (navigation.isFocused()) {
+            await share.shareUrl({url, title: job.name});
+        }
+    });
+
+    const getBlockingDialog = () => {
+        if (job.status !== 'finished') {
+            return 'unfinished';
+        }
+        if (!userId) {
+            return 'signIn';
+        }
+        return backupState === 'conflict' ? 'conflict' : null;
+    };
+
+    const handleUpload = () =>
+        getBlockingDialog()
+            ? setVisibleDialog(getBlockingDialog())
+            : upload.run();
+
+    const handleShare = () =>
+        backupState === 'synced'
+            ? shareLink.run({shouldUpload: false})
+            : setVisibleDialog(getBlockingDialog() ?? 'share');
+
+    const handleSignIn = () => {
+        closeDialog();
+        navigation.navigate('SignIn');
+    };
+
+    if (!isAvailable) {
+        return null;
+    }
+
+    return (
+        <>
+            <ActionTile
+                icon="cloud-upload-outline"
+                label={t('Upload')}
+                isPending={backupState === 'uploading'}
+                onPress={handleUpload}
+            />
+            <ActionTile
+                icon="link-variant"
+                label={t('Share link')}
+                isPending={shareLink.isPending}
+                onPress={handleShare}
+            />
+            <Dialog
+                isVisible={visibleDialog === 'unfinished'}
+                title={t('Finish this job first')}
+                message={t(
+                    'Only finished jobs can be backed up or shared by link.'
+                )}
+                actions={[{label: t('OK'), onPress: closeDialog}]}
+                onClose={closeDialog}
+            />
+            <Dialog
+                isVisible={visibleDialog === 'signIn'}
+                title={t('Sign in first')}
+                message={t(
+                    'Backup and links are free and need only your email address.'
+                )}
+                actions={[
+                    {label: t('Sign in'), onPress: handleSignIn},
+                    {
+                        label: t('Cancel'),
+                        variant: 'neutral',
+                        onPress: closeDialog
+                    }
+                ]}
+                onClose={closeDialog}
+            />
+            {visibleDialog === 'share' && (
+                <ShareDialog
+                    job={job}
+                    onShare={shareLink.run}
+                    onClose={closeDialog}
+                />
+            )}
+            {visibleDialog === 'conflict' && (
+                <ConflictDialog job={job} onClose={closeDialog} />
+            )}
+        </>
+    );
+};
+
+export default BackupTiles;

@@ -1,0 +1,59 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import useServices from '../../../hooks/useServices';
+import {selectIsRevocationPending} from '../../../reducers/backup_reducer';
+import {Button} from '../../components';
+import useCloudAction from '../hooks/useCloudAction';
+import StatusLine from './StatusLine';
+
+/** The state of a job's link, which is on or waiting to be turned off. */
+const ShareStatus = ({jobId}) => {
+    const {t} = useTranslation();
+    const {backup} = useServices();
+    const isRevocationPending = useSelector(state =>
+        selectIsRevocationPending(state, jobId)
+    );
+    const revoke = useCloudAction(() => backup.revokeShareLink(jobId));
+    const retry = useCloudAction(backup.retryPendingActions);
+
+    return isRevocationPending ? (
+        <>
+            <StatusLine
+                icon="clock-outline"
+                tone="warning"
+                title={t('Waiting to turn off the link')}
+                description={t(
+                    'The link keeps working until this device reaches the backup service.'
+                )}
+            />
+            <Button
+                variant="outline"
+                label={t('Try now')}
+                isPending={retry.isPending}
+                onPress={retry.run}
+            />
+        </>
+    ) : (
+        <>
+            <StatusLine
+                icon="link-variant"
+                tone="success"
+                title={t('Shared by link')}
+                description={t(
+                    'Anyone with the link can view this job, except its customer and license number.'
+                )}
+            />
+            <Button
+                variant="outline"
+                icon="link-variant-off"
+                label={t('Turn off link')}
+                isPending={revoke.isPending}
+                onPress={revoke.run}
+            />
+        </>
+    );
+};
+
+export default ShareStatus;
