@@ -23,13 +23,13 @@ export function createApiClient(dependencies) {
         requestSignIn: email =>
             sendRequest('POST', '/auth/request', {data: {email}}),
 
-        /** @returns {Promise<Schemas['InspectResponse']>} */
+        /** @returns {Promise<Schemas['EmailAddress']>} */
         inspectLink: token =>
             sendRequest('POST', '/auth/inspect', {data: {token}}),
 
         /**
-         * @param {Schemas['VerifyRequest']} credentials
-         * @returns {Promise<Schemas['VerifyResponse']>}
+         * @param {Schemas['LinkCredentials']|Schemas['CodeCredentials']} credentials
+         * @returns {Promise<Schemas['SignInResult']>}
          */
         verifySignIn: credentials =>
             sendRequest('POST', '/auth/verify', {data: credentials}),
@@ -93,7 +93,7 @@ export function createApiClient(dependencies) {
         revokeShareLink: (session, jobId) =>
             sendRequest('DELETE', `${getJobPath(jobId)}/share`, {session}),
 
-        /** @returns {Promise<Schemas['Weather']>} */
+        /** @returns {Promise<Schemas['Forecast']>} */
         getWeather: ({lat, lon}) =>
             sendRequest('GET', '/weather', {params: {lat, lon}})
     };

@@ -1,6 +1,6 @@
 import {once} from 'node:events';
-import net from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
+import {findFreePort} from '../start/findFreePort';
 import {
     hasServerPackages,
     MISSING_PACKAGES_MESSAGE,
@@ -10,14 +10,6 @@ import {
 const HOST = '127.0.0.1';
 const START_TIMEOUT_MS = 90000;
 const POLL_INTERVAL_MS = 100;
-
-const findFreePort = async () => {
-    const listener = net.createServer().listen(0, HOST);
-    await once(listener, 'listening');
-    const {port} = listener.address();
-    await once(listener.close(), 'close');
-    return port;
-};
 
 const checkHealth = url =>
     fetch(`${url}/health`).then(

@@ -23,6 +23,7 @@ const MESSAGES_BY_CODE = {
         'The backup service did not accept this. Update the app, then try again.',
     notFound:
         'This job is no longer in your backup. Tap Upload to back it up again.',
+    jobNotFound: 'The job was deleted, so it was not uploaded.',
     notFinished: 'Finish this job first, then try again.',
     jobChanged:
         'This job changed in the meantime. Nothing was replaced. Choose again.',

@@ -7,6 +7,7 @@ import {
 } from '../../database/backups';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {LIMITS} from '../../utils/limits';
+import {assertFinished} from './assertFinished';
 import {
     createConflictPatch,
     createSyncedPatch,
@@ -14,15 +15,14 @@ import {
 } from './backupPatches';
 import {decodeJobDocument} from './jobDocument';
 
-const createCopyName = name =>
-    t('{{name}} (copy)', {
-        name: [...name]
-            .slice(
-                0,
-                LIMITS.shortTextLength - t('{{name}} (copy)', {name: ''}).length
-            )
-            .join('')
-    });
+function createCopyName(name) {
+    const suffix = ` ${t('(copy)')}`;
+    let baseName = name;
+    while (baseName.length + suffix.length > LIMITS.shortTextLength) {
+        baseName = [...baseName].slice(0, -1).join('');
+    }
+    return baseName + suffix;
+}
 
 /** Applies the user's choice between this device's version of a job and another device's. */
 export function createConflictResolver({api, createId, database, jobs, store}) {
@@ -49,23 +49,13 @@ export function createConflictResolver({api, createId, database, jobs, store}) {
         return document;
     }
 
-    async function assertUnchanged(chosenJob) {
-        const job = await jobs.getJob(chosenJob.id);
-        if (job?.revision !== chosenJob.revision || job.status !== 'finished') {
-            throw new ApplicationError(
-                'jobChanged',
-                `Job ${chosenJob.id} changed or is not finished`
-            );
-        }
-    }
-
     async function copyLocalVersion({userId, jobId}) {
         const {job, passes, outline} = await jobs.readJobRecord(jobId);
         const copyId = createId();
         await jobs.importJobRecord(
             {
                 job: {...job, id: copyId, name: createCopyName(job.name)},
-                passes: passes.map(pass => ({...pass, id: createId()})),
+                passes,
                 outline
             },
             {
@@ -80,10 +70,21 @@ export function createConflictResolver({api, createId, database, jobs, store}) {
         return copyId;
     }
 
-    async function replaceLocalVersion(key, document, {uploadedAt}) {
+    async function replaceLocalVersion(
+        key,
+        document,
+        {uploadedAt, localRevision}
+    ) {
         await jobs.importJobRecord(decodeJobDocument(document), {
             shouldReplace: true,
             async inTransaction(connection, job) {
+                // The import itself adds one revision; any other is an edit made after the choice.
+                if (job.revision !== localRevision + 1) {
+                    throw new ApplicationError(
+                        'jobChanged',
+                        `Job ${job.id} changed after revision ${localRevision}`
+                    );
+                }
                 await clearUploadedRevisions(connection, key.jobId);
                 await saveBackup(
                     connection,
@@ -117,12 +118,14 @@ export function createConflictResolver({api, createId, database, jobs, store}) {
         }
 
         const job = await jobs.getJob(jobId);
+        assertFinished(job, jobId);
         const document = await downloadCloudVersion(session, key, conflict);
-        await assertUnchanged(job);
         // The copy is committed first, so that process death between the two writes loses nothing.
         const copyId = choice === 'both' ? await copyLocalVersion(key) : null;
-        await assertUnchanged(job);
-        await replaceLocalVersion(key, document, conflict);
+        await replaceLocalVersion(key, document, {
+            uploadedAt: conflict.uploadedAt,
+            localRevision: job.revision
+        });
         return copyId;
     };
 }

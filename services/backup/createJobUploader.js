@@ -1,19 +1,10 @@
 import {findBackup} from '../../database/backups';
-import {ApplicationError} from '../../utils/ApplicationError';
 import {scaleProgress} from '../../utils/runSteps';
+import {assertFinished} from './assertFinished';
 import {createConflictPatch, createSyncedPatch} from './backupPatches';
 import {encodeJobDocument} from './jobDocument';
 
 const READ_PROGRESS = 0.2;
-
-function assertFinished(job, jobId) {
-    if (job?.status !== 'finished') {
-        throw new ApplicationError(
-            'notFinished',
-            `Job ${jobId} is absent or not finished`
-        );
-    }
-}
 
 /** Performs one upload and records its outcome in the job's backup row. */
 export function createJobUploader({

@@ -52,6 +52,7 @@ export const createAccountRoutes = store => {
             store.usersByEmail.set(email, {
                 id: store.createToken('user'),
                 email,
+                lastRevision: 0,
                 jobs: new Map()
             });
         }

@@ -7,20 +7,21 @@ import {createErrorResponse, createResponse} from './responses';
 
 const WEATHER = {windMph: 6, windDir: 'NW', tempF: 68};
 
-const WEATHER_ROUTE = {
+const createWeatherRoute = store => ({
     pattern: /^GET \/weather$/,
     isPublic: true,
     handle: () =>
-        createResponse(200, {...WEATHER, forecastAt: new Date().toISOString()})
-};
+        createResponse(200, {...WEATHER, forecastAt: store.getTimestamp()})
+});
 
-const createStore = () => {
+const createStore = clock => {
     let tokenCount = 0;
     return {
         outbox: [],
         signInRequests: new Set(),
         usersByEmail: new Map(),
         usersByAccessToken: new Map(),
+        getTimestamp: () => new Date(clock.getTime()).toISOString(),
         createToken: prefix => `${prefix}-${++tokenCount}`
     };
 };
@@ -36,12 +37,12 @@ const parseBody = ({data, headers}) => {
 };
 
 /** An in-memory implementation of the server's API, reached through an axios adapter. */
-export const createFakeBackend = () => {
-    const store = createStore();
+export const createFakeBackend = ({clock}) => {
+    const store = createStore(clock);
     const routes = [
         ...createAccountRoutes(store),
         ...createJobRoutes(store),
-        WEATHER_ROUTE
+        createWeatherRoute(store)
     ];
     const {addFault, applyFault} = createFaultInjector();
     const requests = [];

@@ -47,9 +47,9 @@ export const createJobRoutes = store => {
         const backup = {
             job: content.job,
             contentJson,
-            revision: (current?.revision ?? 0) + 1,
+            revision: ++user.lastRevision,
             uploadId,
-            uploadedAt: new Date().toISOString(),
+            uploadedAt: store.getTimestamp(),
             shareToken: current?.shareToken ?? null
         };
         user.jobs.set(jobId, backup);
