@@ -1,3 +1,5 @@
+import {createObservable} from '../../utils/createObservable';
+
 /**
  * A request grants the access that it asks for, unless `setRequestResult` has
  * set the members that requests change. `openedSettings` lists 'app' and
@@ -5,23 +7,23 @@
  */
 export function createFakePermissions() {
     const openedSettings = [];
-    let permission = {
+    const {getState, setState, subscribe} = createObservable({
         access: 'background',
         isPrecise: true,
         isLocationEnabled: true
-    };
+    });
     let requestResult = null;
 
     async function requestAccess(access) {
-        permission = {...permission, ...(requestResult ?? {access})};
-        return permission;
+        setState(requestResult ?? {access});
+        return getState();
     }
 
     return {
-        getLocationPermission: async () => permission,
+        getLocationPermission: async () => getState(),
         requestForegroundLocation: () =>
             requestAccess(
-                permission.access === 'background' ? 'background' : 'foreground'
+                getState().access === 'background' ? 'background' : 'foreground'
             ),
         requestBackgroundLocation: () => requestAccess('background'),
         async openAppSettings() {
@@ -30,9 +32,9 @@ export function createFakePermissions() {
         async openLocationSettings() {
             openedSettings.push('location');
         },
-        setPermission(changes) {
-            permission = {...permission, ...changes};
-        },
+        getPermission: getState,
+        subscribe,
+        setPermission: setState,
         setRequestResult(changes) {
             requestResult = changes;
         },

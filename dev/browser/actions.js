@@ -1,0 +1,77 @@
+import {generateFarmDrive} from '../sampleJobs/farmDrive';
+import {SPRAY_DETAILS} from '../sampleJobs/sampleDetails';
+
+const SAMPLE_EMAIL = 'operator@example.com';
+
+/** Calls a method of `window.swathline` by its dotted path, such as 'services.recorder.pause'. */
+export function callPreview(page, methodPath, ...parameters) {
+    return page.evaluate(
+        ([names, values]) => {
+            const owner = names
+                .slice(0, -1)
+                .reduce((object, name) => object[name], window.swathline);
+            return owner[names.at(-1)](...values);
+        },
+        [methodPath.split('.'), parameters]
+    );
+}
+
+export const navigate = (page, name, params) =>
+    callPreview(page, 'navigate', name, params);
+
+export const setPreferences = (page, patch) =>
+    callPreview(page, 'setPreferences', patch);
+
+export const setPermission = (page, changes) =>
+    callPreview(page, 'setPermission', changes);
+
+export const setOnline = (page, isOnline) =>
+    callPreview(page, 'adapters.network.setOnline', isOnline);
+
+export const setGpsQuality = (page, quality) =>
+    callPreview(page, 'simulator.setGpsQuality', quality);
+
+export const setTileFault = (page, fault) =>
+    callPreview(page, 'setTileFault', fault);
+
+export const showKeyboard = page =>
+    callPreview(page, 'setKeyboardVisible', true);
+
+export const loadSampleJobs = page => callPreview(page, 'loadSampleJobs');
+
+/** Delivers `fixes` at once. The vehicle then stays at the last one. */
+export const driveFixes = (page, fixes) =>
+    callPreview(page, 'driveFixes', fixes);
+
+export const pressButton = (page, name) =>
+    page.getByRole('button', {name, exact: true}).last().click();
+
+/**
+ * Records a job through the app's services and resolves to it. `details` are
+ * merged over a complete spray record. The drive is `passes` (arrays of fixes),
+ * or the home field with the `drive` options of `generateFarmDrive`.
+ */
+export function recordJob(page, {details, drive, passes, ...options} = {}) {
+    const jobDetails = {...SPRAY_DETAILS, ...details};
+    return callPreview(page, 'recordJob', {
+        ...options,
+        details: jobDetails,
+        passes: passes ?? [
+            generateFarmDrive({widthM: jobDetails.widthM, ...drive})
+        ]
+    });
+}
+
+/** Creates a draft job and resolves to it. */
+export const createJob = (page, details) =>
+    recordJob(page, {details, passes: []});
+
+/** Signs in with the mailed code, from the outbox of `server` or of the in-memory backend. */
+export async function signIn(page, {email = SAMPLE_EMAIL, server} = {}) {
+    await callPreview(page, 'services.account.requestSignIn', email);
+    const outbox = await (server
+        ? server.readOutbox()
+        : page.evaluate(() => window.swathline.adapters.backend.outbox));
+    const {code} = outbox.find(({to}) => to === email);
+    await callPreview(page, 'services.account.signInWithCode', code);
+}

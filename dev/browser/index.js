@@ -1,0 +1,10 @@
+export * from './actions';
+export {launchBrowser} from './launchBrowser';
+export {
+    assertNoPageError,
+    loadPreview,
+    openPage,
+    openPreview,
+    waitForLaunch
+} from './openPreview';
+export {startPreviewServer} from './startPreviewServer';

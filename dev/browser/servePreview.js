@@ -1,0 +1,41 @@
+/*
+ * The child process of startPreviewServer: Jest cannot load Vite, and drawing
+ * tiles would block the caller. Sends the addresses when both servers listen.
+ */
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {startTileServer} from '../tiles/tileServer';
+
+async function servePreview() {
+    const outputDirectory = mkdtempSync(
+        path.join(tmpdir(), 'swathline-preview-')
+    );
+    process.on('exit', () =>
+        rmSync(outputDirectory, {recursive: true, force: true})
+    );
+    process.on('disconnect', () => process.exit());
+    process.on('SIGINT', () => process.exit());
+
+    const config = {
+        configFile: path.join(__dirname, '../preview/vite.config.mjs'),
+        mode: process.env.NODE_ENV,
+        logLevel: 'error',
+        build: {outDir: outputDirectory, emptyOutDir: false},
+        preview: {port: 0}
+    };
+    const {build, preview} = await import('vite');
+    await build(config);
+    const [url] = (await preview(config)).resolvedUrls.local;
+    const tileServer = await startTileServer();
+    process.send({
+        url,
+        tileServerUrl: tileServer.url,
+        aerialTileUrl: tileServer.aerialTileUrl
+    });
+}
+
+servePreview().catch(error => {
+    console.error(error.message);
+    process.exit(1);
+});

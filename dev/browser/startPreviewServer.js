@@ -1,0 +1,36 @@
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
+import path from 'node:path';
+
+/**
+ * Serves a fresh build of the preview, and tiles. A build, unlike Vite's dev
+ * server, never reloads a page when a source file changes.
+ *
+ * @returns {Promise<{url, tileServerUrl, aerialTileUrl, stop}>}
+ */
+export async function startPreviewServer({isProduction = false} = {}) {
+    const child = fork(path.join(__dirname, 'servePreview.js'), {
+        execArgv: ['--import', 'tsx'],
+        env: {
+            ...process.env,
+            NODE_ENV: isProduction ? 'production' : 'development'
+        }
+    });
+    const exit = once(child, 'exit');
+    const [addresses] = await Promise.race([
+        once(child, 'message'),
+        exit.then(([exitCode]) => {
+            throw new Error(
+                `The preview build failed with exit code ${exitCode}`
+            );
+        })
+    ]);
+
+    return {
+        ...addresses,
+        async stop() {
+            child.kill('SIGINT');
+            await exit;
+        }
+    };
+}

@@ -1,0 +1,23 @@
+const OFFSET_KEY = 'clockOffsetMs';
+
+/**
+ * A running clock that can be set. Fast playback puts it ahead of real time;
+ * the offset is stored, so that a reload does not move it backwards.
+ */
+export function createRunningClock(startTime) {
+    let offsetMs = Number(
+        sessionStorage.getItem(OFFSET_KEY) ??
+            (startTime ?? Date.now()) - Date.now()
+    );
+    window.addEventListener('pagehide', () =>
+        sessionStorage.setItem(OFFSET_KEY, offsetMs)
+    );
+
+    return {
+        getTime: () => Date.now() + offsetMs,
+        getUtcOffsetMinutes: () => -new Date().getTimezoneOffset(),
+        setTime(time) {
+            offsetMs = time - Date.now();
+        }
+    };
+}

@@ -1,0 +1,81 @@
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import regularFontUrl from '../../../assets/fonts/Poppins-Regular.ttf?url';
+import semiBoldFontUrl from '../../../assets/fonts/Poppins-SemiBold.ttf?url';
+import {assembleFakeAdapters} from '../../fakes/assembleFakeAdapters';
+import {createFakeFiles} from '../../fakes/files';
+import {createFakeKeychain} from '../../fakes/keychain';
+import {createFakeNetwork} from '../../fakes/network';
+import {createSqlDriver} from '../../fakes/sqlDriver';
+import {createMapView} from '../map/createMapView';
+import {createRunningClock} from './clock';
+
+const FONT_URLS = {
+    'Poppins-Regular': regularFontUrl,
+    'Poppins-SemiBold': semiBoldFontUrl
+};
+
+const browserStorage = {
+    getItem: async key => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async key => localStorage.removeItem(key)
+};
+
+/** The download source of the files adapter. `fault` is a fault of the tile server. */
+export const createDownloadSource =
+    fault =>
+    async ({url, signal}) => {
+        const response = await fetch(fault ? `${url}?fault=${fault}` : url, {
+            signal
+        });
+        return {
+            statusCode: response.status,
+            body: new Uint8Array(await response.arrayBuffer())
+        };
+    };
+
+async function readFontFile(fontName) {
+    const response = await fetch(FONT_URLS[fontName]);
+    return new Uint8Array(await response.arrayBuffer());
+}
+
+function createFiles(network, persistence) {
+    const files = createFakeFiles({
+        network,
+        downloadSource: createDownloadSource(null),
+        readFontFile,
+        onChange(path, bytes) {
+            if (path.startsWith(files.tileDirectory)) {
+                persistence.saveFile(path, bytes);
+            }
+        }
+    });
+    persistence.files.forEach((bytes, path) => files.restoreFile(path, bytes));
+    return files;
+}
+
+export async function createBrowserAdapters(settings, persistence) {
+    const {serverUrl, tileServerUrl} = settings;
+    const network = createFakeNetwork();
+    const files = createFiles(network, persistence);
+    const sqlDriver = await createSqlDriver({
+        bytes: persistence.databaseBytes,
+        locateFile: () => wasmUrl
+    });
+    persistence.watchDatabase(sqlDriver);
+
+    return assembleFakeAdapters({
+        network,
+        files,
+        sqlDriver,
+        clock: createRunningClock(settings.startTime),
+        preferenceStorage: browserStorage,
+        keychain: createFakeKeychain(browserStorage),
+        MapView: createMapView({files, network, tileServerUrl}),
+        ...(serverUrl && {httpAdapter: 'xhr'}),
+        configuration: {
+            aerialTileUrl: `${tileServerUrl}/aerial/{z}/{y}/{x}`,
+            ...(serverUrl && {serverUrl}),
+            ...settings.configuration
+        }
+    });
+}

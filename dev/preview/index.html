@@ -1,0 +1,13 @@
+<!DOCTYPE html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>Swathline preview</title>
+        <link rel="icon" href="data:," />
+    </head>
+    <body>
+        <div id="root"></div>
+        <script type="module" src="./panel/main.js"></script>
+    </body>
+</html>

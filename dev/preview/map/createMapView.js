@@ -1,0 +1,171 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import {Map as MapLibreMap, setWorkerUrl} from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
+import {
+    createContext,
+    memo,
+    useContext,
+    useEffect,
+    useEffectEvent,
+    useImperativeHandle,
+    useRef,
+    useState,
+    useSyncExternalStore
+} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {createShapeRenderer} from './shapeRenderer';
+import {
+    createTileRenderer,
+    listTileSources,
+    registerSavedTileProtocol
+} from './tileRenderer';
+
+// MapLibre's zoom is for 512 px tiles; the adapter's is for 256 px.
+const ZOOM_OFFSET = 1;
+const NO_SHAPES = [];
+const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
+const MAP_OPTIONS = {
+    style: {version: 8, sources: {}, layers: []},
+    attributionControl: false,
+    keyboard: false,
+    maxPitch: 0,
+    fadeDuration: 0
+};
+
+const ShapeRendererContext = createContext(null);
+
+setWorkerUrl(workerUrl);
+
+function convertToMapCamera({lat, lon, zoom, headingDeg}) {
+    return {
+        ...(lat !== undefined && {center: [lon, lat]}),
+        ...(zoom !== undefined && {zoom: zoom - ZOOM_OFFSET}),
+        ...(headingDeg !== undefined && {bearing: headingDeg})
+    };
+}
+
+function readCamera(map) {
+    const {lat, lng: lon} = map.getCenter();
+    return {
+        lat,
+        lon,
+        zoom: map.getZoom() + ZOOM_OFFSET,
+        headingDeg: (map.getBearing() + 360) % 360
+    };
+}
+
+const Shapes = memo(({polygons = NO_SHAPES, polylines = NO_SHAPES}) => {
+    const shapeRenderer = useContext(ShapeRendererContext);
+    const [group] = useState(shapeRenderer.createGroup);
+
+    useEffect(
+        () => group.setShapes([...polygons, ...polylines]),
+        [group, polygons, polylines]
+    );
+    useEffect(() => () => group.setShapes(NO_SHAPES), [group]);
+    return null;
+});
+
+function useMap(containerRef, props) {
+    const [renderers, setRenderers] = useState(null);
+    const mapRef = useRef(null);
+    const [{initialCamera}] = useState(props);
+    const handleReady = useEffectEvent(() => props.onReady?.());
+    const handleUserGesture = useEffectEvent(() => props.onUserGesture?.());
+    const handleCameraChange = useEffectEvent(camera =>
+        props.onCameraChange?.(camera)
+    );
+
+    useEffect(() => {
+        const container = containerRef.current;
+        const map = new MapLibreMap({
+            container,
+            ...MAP_OPTIONS,
+            ...convertToMapCamera(initialCamera)
+        });
+        mapRef.current = map;
+        map.on('load', () => {
+            setRenderers({
+                tiles: createTileRenderer(map),
+                shapes: createShapeRenderer(map)
+            });
+            handleReady();
+        });
+        map.on(
+            'movestart',
+            event => event.originalEvent && handleUserGesture()
+        );
+        map.on('moveend', () => handleCameraChange(readCamera(map)));
+        // Screenshots wait for this attribute to clear.
+        container.ariaBusy = 'true';
+        map.on('dataloading', () => (container.ariaBusy = 'true'));
+        map.on('idle', () => (container.ariaBusy = 'false'));
+        return () => map.remove();
+    }, [containerRef, initialCamera]);
+
+    return {mapRef, renderers};
+}
+
+/** Builds the MapView adapter on MapLibre GL. */
+export function createMapView({files, network, tileServerUrl}) {
+    const MapView = ({
+        ref,
+        style,
+        padding = NO_PADDING,
+        isInteractive = true,
+        children,
+        ...props
+    }) => {
+        const containerRef = useRef(null);
+        const {mapRef, renderers} = useMap(containerRef, props);
+        const isOnline = useSyncExternalStore(
+            network.subscribe,
+            network.isOnline
+        );
+
+        useImperativeHandle(ref, () => ({
+            moveCamera(camera, {durationMs = 0} = {}) {
+                mapRef.current.easeTo({
+                    ...convertToMapCamera(camera),
+                    duration: durationMs,
+                    easing: progress => progress
+                });
+            }
+        }));
+
+        const {top, right, bottom, left} = padding;
+        useEffect(() => {
+            mapRef.current.setPadding({top, right, bottom, left});
+        }, [mapRef, top, right, bottom, left]);
+
+        useEffect(() => {
+            renderers?.tiles.setSources(
+                listTileSources(props, {isOnline, tileServerUrl})
+            );
+        });
+
+        return (
+            <View style={[style, !isInteractive && styles.inert]}>
+                <View ref={containerRef} style={styles.map} />
+                {renderers && (
+                    <ShapeRendererContext value={renderers.shapes}>
+                        <Shapes
+                            polygons={props.polygons}
+                            polylines={props.polylines}
+                        />
+                        {children}
+                    </ShapeRendererContext>
+                )}
+            </View>
+        );
+    };
+
+    registerSavedTileProtocol(files);
+    MapView.Shapes = Shapes;
+    return MapView;
+}
+
+const styles = StyleSheet.create({
+    map: {flex: 1},
+    inert: {pointerEvents: 'none'}
+});

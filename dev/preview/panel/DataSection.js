@@ -1,0 +1,74 @@
+import {useState, useSyncExternalStore} from 'react';
+import Glyph from './Glyph';
+import Outbox from './Outbox';
+import PanelButton from './PanelButton';
+
+const EVENT_ICONS = {
+    vibration: 'vibrate',
+    share: 'export-variant',
+    link: 'open-in-new',
+    settings: 'cog-outline'
+};
+
+const DataSection = ({controls, events}) => {
+    const {recorder} = controls.services;
+    const {recordingJobId} = useSyncExternalStore(
+        recorder.subscribe,
+        recorder.getState
+    );
+    const [isLoading, setIsLoading] = useState(false);
+
+    const handleLoadSampleJobs = async () => {
+        setIsLoading(true);
+        try {
+            await controls.loadSampleJobs();
+        } finally {
+            setIsLoading(false);
+        }
+    };
+
+    const handleReset = () => {
+        // eslint-disable-next-line no-alert
+        if (
+            window.confirm('Erase all jobs, maps and settings of the preview?')
+        ) {
+            controls.reset();
+        }
+    };
+
+    return (
+        <section>
+            <h2>Data</h2>
+            <div className="button-row">
+                <PanelButton
+                    icon="database-plus-outline"
+                    label={isLoading ? 'Recording…' : 'Sample jobs'}
+                    disabled={isLoading || recordingJobId !== null}
+                    onClick={handleLoadSampleJobs}
+                />
+                <Outbox controls={controls} />
+                <PanelButton
+                    icon="restore"
+                    label="Reset"
+                    variant="danger"
+                    onClick={handleReset}
+                />
+            </div>
+            <ul className="events" aria-label="Device events">
+                {events.map(({type, text, url}, index) => (
+                    <li key={index}>
+                        <Glyph name={EVENT_ICONS[type]} />
+                        {text}
+                        {url && (
+                            <a href={url} target="_blank" rel="noreferrer">
+                                {url}
+                            </a>
+                        )}
+                    </li>
+                ))}
+            </ul>
+        </section>
+    );
+};
+
+export default DataSection;

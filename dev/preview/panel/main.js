@@ -1,0 +1,5 @@
+import './panel.css';
+import {createRoot} from 'react-dom/client';
+import Preview from './Preview';
+
+createRoot(document.getElementById('root')).render(<Preview />);

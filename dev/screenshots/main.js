@@ -1,0 +1,81 @@
+import path from 'node:path';
+import {parseArgs} from 'node:util';
+import {listScenarios, startScenarioRunner} from './scenarioRunner';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const DEVICE_SCALE_FACTOR = 2;
+const VARIANTS = {
+    phone: {viewport: {width: 390, height: 844}},
+    small: {viewport: {width: 360, height: 640}},
+    landscape: {viewport: {width: 844, height: 390}},
+    tablet: {viewport: {width: 820, height: 1180}},
+    'large-text': {viewport: {width: 390, height: 844}, textScale: 1.3}
+};
+
+function listCaptures({only = '', variant}) {
+    if (variant && !VARIANTS[variant]) {
+        throw new Error(
+            `--variant must be one of ${Object.keys(VARIANTS).join(
+                ', '
+            )}; got '${variant}'`
+        );
+    }
+    const getVariants = scenario =>
+        scenario.isFullest ? Object.keys(VARIANTS) : ['phone'];
+    const captures = listScenarios(
+        feature => !only.includes('/') || only.startsWith(`${feature}/`)
+    )
+        .filter(({id}) => id.includes(only))
+        .flatMap(scenario =>
+            (variant ? [variant] : getVariants(scenario)).map(variantName => ({
+                scenario,
+                variantName
+            }))
+        );
+    if (captures.length === 0) {
+        throw new Error(`No scenario matches --only '${only}'`);
+    }
+    return captures;
+}
+
+async function captureScenario(runner, {scenario, variantName}) {
+    const name =
+        variantName === 'phone' ? scenario.id : `${scenario.id}.${variantName}`;
+    const saveScreenshot = (page, fileName) =>
+        page.screenshot({
+            path: path.join(OUTPUT_DIRECTORY, fileName),
+            fullPage: scenario.isFullPage
+        });
+    try {
+        await runner.runScenario(scenario, {
+            ...VARIANTS[variantName],
+            deviceScaleFactor: DEVICE_SCALE_FACTOR,
+            inspect: page => saveScreenshot(page, `${name}.png`),
+            onFailure: page => saveScreenshot(page, `failed/${name}.png`)
+        });
+        console.log(`screenshots/${name}.png`);
+    } catch (error) {
+        console.error(`FAILED screenshots/failed/${name}.png\n${error.stack}`);
+        process.exitCode = 1;
+    }
+}
+
+async function captureScreenshots() {
+    const {values} = parseArgs({
+        options: {only: {type: 'string'}, variant: {type: 'string'}}
+    });
+    const captures = listCaptures(values);
+    const runner = await startScenarioRunner();
+    try {
+        for (const capture of captures) {
+            await captureScenario(runner, capture);
+        }
+    } finally {
+        await runner.stop();
+    }
+}
+
+captureScreenshots().catch(error => {
+    console.error(error.message);
+    process.exitCode = 1;
+});

@@ -1,0 +1,83 @@
+import {readdirSync} from 'node:fs';
+import path from 'node:path';
+import {
+    assertNoPageError,
+    launchBrowser,
+    loadPreview,
+    openPage,
+    startPreviewServer
+} from '../browser';
+import {startServer} from '../server/startServer';
+
+const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+// Sheets and dialogs have finished sliding in after this time.
+const TRANSITION_DURATION_MS = 500;
+
+/** The scenarios of the files whose name passes `isIncluded`, each with `id` '<file>/<name>'. */
+export function listScenarios(isIncluded = () => true) {
+    return readdirSync(SCENARIO_DIRECTORY)
+        .filter(fileName => fileName.endsWith('.js'))
+        .map(fileName => path.basename(fileName, '.js'))
+        .filter(isIncluded)
+        .flatMap(feature =>
+            require(path.join(SCENARIO_DIRECTORY, feature)).default.map(
+                scenario => ({
+                    ...scenario,
+                    id: `${feature}/${scenario.name}`
+                })
+            )
+        );
+}
+
+async function waitUntilSettled(page) {
+    await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await page
+        .locator('.maplibregl-map[aria-busy=true]:visible')
+        .first()
+        .waitFor({state: 'hidden'});
+}
+
+/** Starts the preview and Chromium, and the dev server when a scenario first needs it. */
+export async function startScenarioRunner() {
+    const preview = await startPreviewServer();
+    const browser = await launchBrowser().catch(async error => {
+        await preview.stop();
+        throw error;
+    });
+    let server = null;
+
+    async function arrangeScenario(page, scenario, options) {
+        if (scenario.needsServer) {
+            server ??= await startServer(['--tile-url', preview.aerialTileUrl]);
+        }
+        const serverUrl = scenario.needsServer ? server.url : undefined;
+        await loadPreview(page, {...options, preview, serverUrl});
+        await scenario.arrange(page, {server, preview});
+        await waitUntilSettled(page);
+    }
+
+    return {
+        /** Arranges `scenario` on a new device and resolves to the result of `inspect(page)`. */
+        async runScenario(scenario, {inspect, onFailure, ...deviceOptions}) {
+            const options = {...deviceOptions, ...scenario.options};
+            const page = await openPage(browser, options);
+            try {
+                await arrangeScenario(page, scenario, options);
+                await assertNoPageError(page);
+                return await inspect(page);
+            } catch (error) {
+                await onFailure?.(page);
+                // An uncaught error explains a timeout better than the timeout does.
+                await assertNoPageError(page);
+                throw error;
+            } finally {
+                await page.close();
+            }
+        },
+
+        async stop() {
+            await browser.close();
+            await Promise.all([preview.stop(), server?.stop()]);
+        }
+    };
+}
