@@ -1,1 +1,8 @@
+import '@shopify/flash-list/jestSetup';
+
 import '../../i18n';
+
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default
+);

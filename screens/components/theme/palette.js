@@ -20,11 +20,16 @@ export const palette = {
     overlayPanel: 'rgba(5, 9, 22, 0.88)',
     overlaySecondaryText: '#c9d0e0',
     overlayInactive: '#3b4260',
+    overlayHairline: 'rgba(255, 255, 255, 0.16)',
+    attributionPanel: 'rgba(5, 9, 22, 0.7)',
+    overlayDimmed: '#8790a8',
     goodSignal: '#3ddc84',
 
     mapGround: '#55603f',
+    mapGrid: 'rgba(255, 255, 255, 0.08)',
     covered: 'rgba(53, 194, 255, 0.6)',
     overlap: 'rgba(10, 63, 181, 0.7)',
     missed: '#ff5a36',
-    guidance: '#ffd60a'
+    guidance: '#ffd60a',
+    guidanceInactive: 'rgba(255, 255, 255, 0.7)'
 };

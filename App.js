@@ -1,0 +1,35 @@
+import React from 'react';
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+
+import ApplicationContext from './hooks/ApplicationContext';
+import AppNavigator from './routes/AppNavigator';
+import {ToastHost} from './screens/components';
+import LaunchGate from './screens/launch/LaunchGate';
+import RenderErrorBoundary from './screens/recovery/RenderErrorBoundary';
+
+const App = ({application}) => (
+    <ApplicationContext value={application}>
+        <Provider store={application.store}>
+            <GestureHandlerRootView style={styles.root}>
+                <SafeAreaProvider>
+                    <StatusBar barStyle="light-content" />
+                    <LaunchGate launch={application.launch}>
+                        <RenderErrorBoundary>
+                            <AppNavigator />
+                        </RenderErrorBoundary>
+                    </LaunchGate>
+                    <ToastHost />
+                </SafeAreaProvider>
+            </GestureHandlerRootView>
+        </Provider>
+    </ApplicationContext>
+);
+
+const styles = StyleSheet.create({
+    root: {flex: 1}
+});
+
+export default App;

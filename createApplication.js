@@ -1,0 +1,99 @@
+import './i18n';
+import {openDatabase} from './database/openDatabase';
+import {accountStateChanged} from './reducers/account_reducer';
+import {backupStateChanged} from './reducers/backup_reducer';
+import {connectivityStateChanged} from './reducers/connectivity_reducer';
+import {locationStateChanged} from './reducers/location_reducer';
+import {
+    preferencesChanged,
+    selectPreferences
+} from './reducers/preferences_reducer';
+import {recordingStateChanged} from './reducers/recording_reducer';
+import {createConnectivityService} from './services/connectivity';
+import {createCloudServices} from './services/createCloudServices';
+import {createRecordingServices} from './services/createRecordingServices';
+import {createExportService} from './services/exports/createExportService';
+import {createStore} from './store';
+
+// The action that copies each service's state into its slice.
+const STATE_ACTION_BY_SERVICE = {
+    account: accountStateChanged,
+    backup: backupStateChanged,
+    connectivity: connectivityStateChanged,
+    location: locationStateChanged,
+    recorder: recordingStateChanged
+};
+
+const createAutoBackupSetting = store => ({
+    getUserId: () => selectPreferences(store.getState()).autoBackupUserId,
+    setUserId: userId =>
+        store.dispatch(preferencesChanged({autoBackupUserId: userId}))
+});
+
+/** Returns the services in the order of their initialization. */
+function createServices({adapters, database, store}) {
+    const connectivity = createConnectivityService(adapters);
+    const recordingServices = createRecordingServices({database, adapters});
+    const {jobs, passes, coverage} = recordingServices;
+
+    return {
+        connectivity,
+        ...recordingServices,
+        exports: createExportService({jobs, passes, coverage, adapters}),
+        ...createCloudServices({
+            database,
+            jobs,
+            connectivity,
+            adapters,
+            autoBackupSetting: createAutoBackupSetting(store)
+        })
+    };
+}
+
+function mirrorServiceStates(services, store) {
+    for (const [name, createAction] of Object.entries(
+        STATE_ACTION_BY_SERVICE
+    )) {
+        store.dispatch(createAction(services[name].getState()));
+        services[name].subscribe(state => store.dispatch(createAction(state)));
+    }
+}
+
+/**
+ * Builds everything that lives outside React from the device's adapters.
+ * `services` is empty until `launch` has resolved.
+ */
+export function createApplication(adapters) {
+    const services = {};
+    const {store, persistor, rehydration} = createStore({
+        preferenceStorage: adapters.preferenceStorage,
+        services
+    });
+    let launchPromise = null;
+
+    function dispose() {
+        Object.values(services).forEach(service => service.dispose?.());
+    }
+
+    async function startServices() {
+        const database = await openDatabase(adapters.sqlDriver);
+        await rehydration;
+        Object.assign(services, createServices({adapters, database, store}));
+        mirrorServiceStates(services, store);
+        for (const service of Object.values(services)) {
+            await service.initialize?.();
+        }
+    }
+
+    /** Runs once, however often the UI mounts; after a failure it can run again. */
+    function launch() {
+        launchPromise ??= startServices().catch(error => {
+            dispose();
+            launchPromise = null;
+            throw error;
+        });
+        return launchPromise;
+    }
+
+    return {adapters, services, store, persistor, launch, dispose};
+}

@@ -1,0 +1,32 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import {persistReducer} from 'redux-persist';
+
+import account from './account_reducer';
+import backup from './backup_reducer';
+import connectivity from './connectivity_reducer';
+import jobs from './jobs_reducer';
+import location from './location_reducer';
+import offlineMaps from './offline_maps_reducer';
+import preferences from './preferences_reducer';
+import recording from './recording_reducer';
+
+export function createRootReducer(preferenceStorage) {
+    const persistence = {
+        key: 'preferences',
+        version: 1,
+        storage: preferenceStorage,
+        // With a timeout, slow storage would be overwritten with the defaults.
+        timeout: 0
+    };
+
+    return combineReducers({
+        account,
+        backup,
+        connectivity,
+        jobs,
+        location,
+        offlineMaps,
+        preferences: persistReducer(persistence, preferences),
+        recording
+    });
+}

@@ -1,0 +1,64 @@
+import React from 'react';
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useSelector} from 'react-redux';
+
+import {selectPreferences} from '../reducers/preferences_reducer';
+import AccountNotices from '../screens/account/AccountNotices';
+import SignInScreen from '../screens/account/SignInScreen';
+import JobDetailScreen from '../screens/jobDetail/JobDetailScreen';
+import JobFormScreen from '../screens/jobForm/JobFormScreen';
+import JobsScreen from '../screens/jobs/JobsScreen';
+import MoreScreen from '../screens/more/MoreScreen';
+import PassScreen from '../screens/passes/PassScreen';
+import RecordingNotices from '../screens/recording/RecordingNotices';
+import RecordingScreen from '../screens/recording/RecordingScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
+import WelcomeScreen from '../screens/welcome/WelcomeScreen';
+import {navigationRef} from './navigationRef';
+
+const Stack = createNativeStackNavigator();
+
+// On these screens a drag pans the map, moves a slider or could discard typed text.
+const WITHOUT_BACK_SWIPE = {gestureEnabled: false};
+
+const AppNavigator = () => {
+    const hasSeenWarnings = useSelector(
+        state => selectPreferences(state).hasSeenWarnings
+    );
+
+    if (!hasSeenWarnings) {
+        return <WelcomeScreen />;
+    }
+
+    return (
+        <NavigationContainer ref={navigationRef}>
+            <Stack.Navigator screenOptions={{headerShown: false}}>
+                <Stack.Screen name="Jobs" component={JobsScreen} />
+                <Stack.Screen
+                    name="JobForm"
+                    component={JobFormScreen}
+                    options={WITHOUT_BACK_SWIPE}
+                />
+                <Stack.Screen
+                    name="Recording"
+                    component={RecordingScreen}
+                    options={WITHOUT_BACK_SWIPE}
+                />
+                <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+                <Stack.Screen
+                    name="Pass"
+                    component={PassScreen}
+                    options={WITHOUT_BACK_SWIPE}
+                />
+                <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="SignIn" component={SignInScreen} />
+                <Stack.Screen name="More" component={MoreScreen} />
+            </Stack.Navigator>
+            <RecordingNotices />
+            <AccountNotices />
+        </NavigationContainer>
+    );
+};
+
+export default AppNavigator;

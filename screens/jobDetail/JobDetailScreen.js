@@ -1,0 +1,66 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import useJob from '../../hooks/useJob';
+import useJobQuery from '../../hooks/useJobQuery';
+import BackupStatus from '../backup/BackupStatus';
+import DeleteJobDialog from '../backup/DeleteJobDialog';
+import {Screen} from '../components';
+import EndWeatherPrompt from '../record/EndWeatherPrompt';
+import JobRecordDetails from '../record/JobRecordDetails';
+import ContinueActions from './components/ContinueActions';
+import JobActions from './components/JobActions';
+import JobMap from './components/JobMap';
+import JobTotalsCard from './components/JobTotalsCard';
+import JobUnavailable from './components/JobUnavailable';
+import MapLayout from './components/MapLayout';
+import PassList from './components/PassList';
+import {readPasses} from './jobQueries';
+
+const JobDetailScreen = ({navigation, route}) => {
+    const {t} = useTranslation();
+    const {jobId, hasJustFinished = false} = route.params;
+    const {job, status, retry} = useJob(jobId);
+    const passes = useJobQuery(jobId, readPasses).value;
+    const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
+
+    if (!job) {
+        return <JobUnavailable status={status} onRetry={retry} />;
+    }
+
+    return (
+        <Screen
+            title={job.name}
+            isScrollable={false}
+            onBack={navigation.goBack}
+            action={{
+                icon: 'trash-can-outline',
+                label: t('Delete'),
+                onPress: () => setIsDeleteDialogVisible(true)
+            }}
+            footer={<ContinueActions job={job} />}>
+            <MapLayout map={<JobMap jobId={jobId} />}>
+                <JobTotalsCard job={job} />
+                <EndWeatherPrompt
+                    job={job}
+                    isVisible={hasJustFinished}
+                    onClose={() =>
+                        navigation.setParams({hasJustFinished: false})
+                    }
+                />
+                <BackupStatus job={job} />
+                <JobActions job={job} />
+                {passes && <JobRecordDetails job={job} passes={passes} />}
+                {passes && <PassList jobId={jobId} passes={passes} />}
+            </MapLayout>
+            <DeleteJobDialog
+                job={job}
+                isVisible={isDeleteDialogVisible}
+                onClose={() => setIsDeleteDialogVisible(false)}
+                onDeleted={() => navigation.popToTop()}
+            />
+        </Screen>
+    );
+};
+
+export default JobDetailScreen;

@@ -1,0 +1,82 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import useJobTotals from '../../../hooks/useJobTotals';
+import useUnits from '../../../hooks/useUnits';
+import {getAreaQuantity, joinQuantity} from '../../../utils/format';
+import {IMPLEMENT_TYPES} from '../../../utils/implementTypes';
+import {getLocalTime} from '../../../utils/time';
+import BackupIcon from '../../backup/BackupIcon';
+import {
+    AppText,
+    JOB_STATUSES,
+    Metric,
+    palette,
+    radii,
+    spacing,
+    StatusBadge,
+    Touchable
+} from '../../components';
+import JobThumbnail from './JobThumbnail';
+
+const JobRow = ({job}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const area = getAreaQuantity(useJobTotals(job).areaM2, useUnits());
+    const date = getLocalTime(job.createdAt, job.utcOffsetMinutes).format(
+        'MMM D'
+    );
+    const description = `${t(
+        IMPLEMENT_TYPES[job.implementType].label
+    )} · ${date}`;
+
+    return (
+        <Touchable
+            label={[
+                job.name,
+                description,
+                joinQuantity(area),
+                t(JOB_STATUSES[job.status].label)
+            ].join(', ')}
+            onPress={() => navigation.navigate('JobDetail', {jobId: job.id})}
+            style={styles.row}>
+            <JobThumbnail job={job} />
+            <View style={styles.text}>
+                <AppText variant="strong" numberOfLines={2}>
+                    {job.name}
+                </AppText>
+                <View style={styles.line}>
+                    <View style={styles.details}>
+                        <AppText variant="small" color={palette.secondaryText}>
+                            {description}
+                        </AppText>
+                        <StatusBadge status={job.status} />
+                    </View>
+                    <View style={styles.figures}>
+                        <Metric quantity={area} />
+                        <BackupIcon job={job} />
+                    </View>
+                </View>
+            </View>
+        </Touchable>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        padding: spacing.md,
+        borderRadius: radii.md,
+        backgroundColor: palette.card
+    },
+    text: {flex: 1},
+    line: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs},
+    details: {flex: 1, gap: spacing.xs},
+    figures: {alignItems: 'flex-end'}
+});
+
+export default JobRow;

@@ -1,0 +1,41 @@
+import React from 'react';
+import {StyleSheet} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import useUnits from '../../../hooks/useUnits';
+import {formatFixed, getAreaQuantity} from '../../../utils/format';
+import {Card, Metric, palette} from '../../components';
+
+const YearTotals = ({totals: {year, jobCount, areaM2, overlapM2}}) => {
+    const {t} = useTranslation();
+    const units = useUnits();
+    const overlapPercent = areaM2 > 0 ? (100 * overlapM2) / areaM2 : 0;
+
+    return (
+        <Card style={styles.card}>
+            <Metric
+                quantity={getAreaQuantity(areaM2, units)}
+                label={t('Covered in {{year}}', {year})}
+            />
+            <Metric
+                quantity={{value: formatFixed(jobCount, 0)}}
+                label={t('Jobs', {count: jobCount})}
+            />
+            <Metric
+                quantity={{value: formatFixed(overlapPercent, 1), unit: '%'}}
+                label={t('Overlap')}
+            />
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        backgroundColor: palette.primaryTint
+    }
+});
+
+export default YearTotals;

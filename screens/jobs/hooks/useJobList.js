@@ -1,0 +1,36 @@
+import {useCallback, useEffect} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import useAdapters from '../../../hooks/useAdapters';
+import useServices from '../../../hooks/useServices';
+import {
+    listEndReached,
+    loadJobs,
+    searchChanged,
+    selectJobList
+} from '../../../reducers/jobs_reducer';
+
+/** The jobs slice, read again after every change to a job, the search or the page count. */
+export default function useJobList() {
+    const dispatch = useDispatch();
+    const {jobs} = useServices();
+    const {clock} = useAdapters();
+    const jobList = useSelector(selectJobList);
+
+    const refresh = useCallback(
+        () => dispatch(loadJobs(clock.getTime())),
+        [dispatch, clock]
+    );
+
+    useEffect(() => {
+        refresh();
+        return jobs.subscribe(refresh);
+    }, [jobs, refresh, jobList.search, jobList.limit]);
+
+    return {
+        ...jobList,
+        refresh,
+        changeSearch: search => dispatch(searchChanged(search)),
+        loadMore: () => dispatch(listEndReached())
+    };
+}

@@ -1,0 +1,27 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {PERSIST, persistStore, REHYDRATE} from 'redux-persist';
+
+import {createRootReducer} from '../reducers';
+
+/** `rehydration` resolves once the stored preferences are in the store. */
+export function createStore({preferenceStorage, services}) {
+    const store = configureStore({
+        reducer: createRootReducer(preferenceStorage),
+        middleware: getDefaultMiddleware =>
+            getDefaultMiddleware({
+                thunk: {extraArgument: services},
+                // Both checks would walk the whole jobs list on every GPS fix.
+                immutableCheck: false,
+                serializableCheck: {
+                    ignoredActions: [PERSIST, REHYDRATE],
+                    ignoreState: true
+                }
+            })
+    });
+    let persistor;
+    const rehydration = new Promise(resolve => {
+        persistor = persistStore(store, null, resolve);
+    });
+
+    return {store, persistor, rehydration};
+}
