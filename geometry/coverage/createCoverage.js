@@ -1,0 +1,148 @@
+import {decodeRing, encodeRing} from '../polygons/rings';
+import {computeBatchUpdate} from './batchUpdate';
+import {createCenterline} from './centerline';
+import {createGrid} from './grid';
+import {buildOutline} from './outline/buildOutline';
+import {createPaint} from './paint/createPaint';
+import {createPlane} from './plane';
+import {createRecordStore} from './recordStore';
+import {toSquareMeters, toUnits} from './units';
+
+const COUNTERS_KEY = 'counters';
+const PREVIOUS_BATCH_KEY = 'previousBatch';
+const NO_AREAS = {covered: 0, missed: 0, swept: 0};
+
+function addAreas(a, b) {
+    return {
+        covered: a.covered + b.covered,
+        missed: a.missed + b.missed,
+        swept: a.swept + b.swept
+    };
+}
+
+function encodeSummary({coveredBefore, ...summary}) {
+    return {
+        ...summary,
+        coveredBefore: [...coveredBefore].map(([key, rings]) => [
+            key,
+            rings.map(encodeRing)
+        ])
+    };
+}
+
+function decodeSummary({coveredBefore, ...summary}) {
+    return {
+        ...summary,
+        coveredBefore: new Map(
+            coveredBefore.map(([key, rings]) => [key, rings.map(decodeRing)])
+        )
+    };
+}
+
+/**
+ * The ground that an implement `widthM` wide covers along a growing list of points; see docs/acres.md.
+ *
+ * Closed batches of the centerline are merged into the grid. The open batch is only previewed, so
+ * every result depends on the points alone and not on when it was asked for. `records` is the set
+ * that `takeChangedRecords()` has built up; if it is incomplete or damaged, this throws.
+ */
+export function createCoverage({widthM, records = []}) {
+    const halfWidth = toUnits(widthM / 2);
+    const store = createRecordStore({records, widthM});
+    const plane = createPlane(store);
+    const grid = createGrid({store, widthM});
+    const paint = createPaint({store, grid, plane});
+    const centerline = createCenterline({
+        store,
+        halfWidth,
+        onBatch: mergeBatch
+    });
+    const restoredSummary = store.readRestored(PREVIOUS_BATCH_KEY);
+    let previousBatch = restoredSummary && decodeSummary(restoredSummary);
+    let {pointCount = 0, areas = NO_AREAS} =
+        store.readRestored(COUNTERS_KEY) ?? {};
+    let preview = {};
+
+    function mergeBatch(batch) {
+        const update = computeBatchUpdate({
+            batch,
+            previousBatch,
+            grid,
+            halfWidth
+        });
+        update.addOverlapLayer();
+        update.changedCells.forEach((cell, key) => grid.setCell(key, cell));
+        areas = addAreas(areas, update.addedAreas);
+        previousBatch = update.summary;
+        store.scheduleWrite(PREVIOUS_BATCH_KEY, () =>
+            encodeSummary(previousBatch)
+        );
+        paint.registerChangedCells(update.changedCells.keys(), pointCount);
+    }
+
+    /** What the open batch would change, or null when it has no edge yet. */
+    function getOpenUpdate() {
+        if (preview.update === undefined) {
+            const batch = centerline.getOpenBatch();
+            preview.update =
+                batch &&
+                computeBatchUpdate({batch, previousBatch, grid, halfWidth});
+        }
+        return preview.update;
+    }
+
+    function getOpenCells() {
+        if (!preview.cells) {
+            const update = getOpenUpdate();
+            update?.addOverlapLayer();
+            preview.cells = update?.changedCells ?? new Map();
+        }
+        return preview.cells;
+    }
+
+    function addPoint(point) {
+        preview = {};
+        centerline.addPosition(plane.toVertex(point), point.startsSegment);
+        pointCount += 1;
+        store.scheduleWrite(COUNTERS_KEY, () => ({pointCount, areas}));
+    }
+
+    function getTotals() {
+        const {covered, missed, swept} = addAreas(
+            areas,
+            getOpenUpdate()?.addedAreas ?? NO_AREAS
+        );
+        return {
+            areaM2: toSquareMeters(covered),
+            overlapM2: toSquareMeters(Math.max(0, swept - covered)),
+            missedM2: toSquareMeters(Math.max(0, missed))
+        };
+    }
+
+    function getPaint() {
+        preview.polygons ??= paint.getPolygons(getOpenCells());
+        return preview.polygons;
+    }
+
+    /** A generator that yields its progress and returns the outline of the points added so far. */
+    function buildCurrentOutline() {
+        const openCells = getOpenCells();
+        return buildOutline({
+            cellKeys: [
+                ...new Set([...paint.listCellKeys(), ...openCells.keys()])
+            ],
+            getCell: grid.takeSnapshot(openCells),
+            cellSize: grid.cellSize,
+            plane,
+            widthM
+        });
+    }
+
+    return {
+        addPoint,
+        getTotals,
+        getPaint,
+        takeChangedRecords: store.takeChangedRecords,
+        buildOutline: buildCurrentOutline
+    };
+}

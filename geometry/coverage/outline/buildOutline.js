@@ -1,0 +1,108 @@
+import {nestRings} from '../../polygons/nesting';
+import {isThickerThan} from '../../polygons/rings';
+import {getSquareBox} from '../../polygons/squares';
+import {createStitcher} from '../../polygons/stitching';
+import {toCoordinates} from '../degreeRings';
+import {LAYERS} from '../grid';
+import {toUnits} from '../units';
+import {cutCellIntoTiles, DEGREE_SCALE, getTileSize, mergeTile} from './tiles';
+
+/** The simplification error, as a share of the implement's width and within limits. */
+const TOLERANCE_WIDTH_RATIO = 0.005;
+const MIN_TOLERANCE_M = 0.01;
+const MAX_TOLERANCE_M = 0.08;
+/** In degree units: thinner rings are remainders of rounding. */
+const MIN_RING_THICKNESS = 1;
+/** Clipping takes about this share of the time; the rest is stitching. */
+const CUTTING_SHARE = 0.2;
+const MERGING_SHARE = 0.7;
+const SILENT_STEPS_PER_YIELD = 20;
+
+/** Runs a generator of very short steps, yielding `progress` after every few, and returns its result. */
+function* runSteps(steps, progress) {
+    for (let count = 1; ; count += 1) {
+        const {done, value} = steps.next();
+        if (done) {
+            return value;
+        }
+        if (count % SILENT_STEPS_PER_YIELD === 0) {
+            yield progress;
+        }
+    }
+}
+
+function* convertRings(rings) {
+    const polygons = [];
+    const thickRings = [];
+    for (const ring of rings) {
+        if (isThickerThan(ring, MIN_RING_THICKNESS)) {
+            thickRings.push(ring);
+        }
+        yield;
+    }
+    for (const polygon of yield* nestRings(thickRings)) {
+        const coordinates = [];
+        for (const ring of polygon) {
+            coordinates.push(toCoordinates(ring, DEGREE_SCALE));
+            yield;
+        }
+        polygons.push(coordinates);
+    }
+    return polygons;
+}
+
+function* buildLayer(
+    layer,
+    {cellKeys, getCell, cellSize, plane, tolerance},
+    toProgress
+) {
+    const tileSize = getTileSize(cellSize);
+    const ringsByTile = new Map();
+    for (const [index, key] of cellKeys.entries()) {
+        const rings = getCell(key)[layer];
+        for (const [tileKey, tileRings] of cutCellIntoTiles({
+            rings,
+            cellBox: getSquareBox(key, cellSize),
+            plane,
+            tileSize
+        })) {
+            ringsByTile.set(tileKey, [
+                ...(ringsByTile.get(tileKey) ?? []),
+                ...tileRings
+            ]);
+        }
+        yield toProgress((CUTTING_SHARE * index) / cellKeys.length);
+    }
+    const stitcher = createStitcher(tileSize);
+    for (const [index, [key, rings]] of [...ringsByTile].entries()) {
+        mergeTile({key, rings, tileSize, tolerance}).forEach(stitcher.addRing);
+        yield toProgress(
+            CUTTING_SHARE + (MERGING_SHARE * index) / ringsByTile.size
+        );
+    }
+    const progress = toProgress(CUTTING_SHARE + MERGING_SHARE);
+    const rings = yield* runSteps(stitcher.buildRings(), progress);
+    return yield* runSteps(convertRings(rings), progress);
+}
+
+/**
+ * Merges the cells into `{covered, overlap, missed}`, each the coordinates of a GeoJSON MultiPolygon
+ * with one polygon a connected area, cut at the antimeridian. Yields its progress, from 0 to 1.
+ */
+export function* buildOutline({widthM, ...source}) {
+    const tolerance = toUnits(
+        Math.min(
+            MAX_TOLERANCE_M,
+            Math.max(MIN_TOLERANCE_M, widthM * TOLERANCE_WIDTH_RATIO)
+        )
+    );
+    const outline = {};
+    for (const [index, layer] of LAYERS.entries()) {
+        outline[layer] = yield* buildLayer(
+            layer,
+            {...source, tolerance},
+            ratio => (index + ratio) / LAYERS.length
+        );
+    }
+    return outline;
+}

@@ -1,0 +1,70 @@
+// Rings are open arrays of integer {x, y}: exteriors counterclockwise, holes clockwise.
+import {
+    Clipper64,
+    ClipType,
+    EndType,
+    FillRule,
+    inflatePaths,
+    JoinType,
+    PolyTree64,
+    rectClip
+} from 'clipper2-ts';
+
+function executeClipping(clipType, subjectRings, clipRings, solution) {
+    const clipper = new Clipper64();
+    clipper.preserveCollinear = false;
+    clipper.addSubject(subjectRings);
+    clipper.addClip(clipRings);
+    if (!clipper.execute(clipType, FillRule.Positive, solution)) {
+        throw new Error(
+            `Clipping failed: clipType ${clipType}, ${subjectRings.length} subject rings`
+        );
+    }
+    return solution;
+}
+
+export const uniteRings = rings =>
+    executeClipping(ClipType.Union, rings, [], []);
+
+export function subtractRings(rings, removedRings) {
+    return rings.length === 0
+        ? []
+        : executeClipping(ClipType.Difference, rings, removedRings, []);
+}
+
+export function intersectRings(rings, otherRings) {
+    return rings.length === 0 || otherRings.length === 0
+        ? []
+        : executeClipping(ClipType.Intersection, rings, otherRings, []);
+}
+
+function collectPolygons(parent) {
+    const listChildren = node =>
+        Array.from({length: node.count}, (_, index) => node.child(index));
+    return listChildren(parent).flatMap(exterior => {
+        const holes = listChildren(exterior);
+        return [
+            [exterior.poly, ...holes.map(hole => hole.poly)],
+            ...holes.flatMap(collectPolygons)
+        ];
+    });
+}
+
+/** The union of `rings` as polygons, each an exterior followed by its holes. */
+export function uniteIntoPolygons(rings) {
+    return collectPolygons(
+        executeClipping(ClipType.Union, rings, [], new PolyTree64())
+    );
+}
+
+/** The parts of `rings` inside `box`. They may run along its border twice until they are united. */
+export const clipToBox = (rings, box) => rectClip(box, rings);
+
+/** The rectangles along `vertices`, joined by the triangle outside each joint, with flat ends. */
+export function bufferLine(vertices, halfWidth) {
+    return inflatePaths([vertices], halfWidth, JoinType.Bevel, EndType.Butt);
+}
+
+export function shrinkRing(ring, distance) {
+    return inflatePaths([ring], -distance, JoinType.Miter, EndType.Polygon);
+}
