@@ -2,13 +2,16 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 
 import useJobTotals from '../../../hooks/useJobTotals';
 import useUnits from '../../../hooks/useUnits';
+import {selectBackupState} from '../../../reducers/backup_reducer';
 import {getAreaQuantity, joinQuantity} from '../../../utils/format';
 import {IMPLEMENT_TYPES} from '../../../utils/implementTypes';
 import {getLocalTime} from '../../../utils/time';
 import BackupIcon from '../../backup/BackupIcon';
+import {BACKUP_STATES} from '../../backup/backupStates';
 import {
     AppText,
     JOB_STATUSES,
@@ -25,6 +28,7 @@ const JobRow = ({job}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const area = getAreaQuantity(useJobTotals(job).areaM2, useUnits());
+    const backupState = useSelector(state => selectBackupState(state, job));
     const date = getLocalTime(job.createdAt, job.utcOffsetMinutes).format(
         'MMM D'
     );
@@ -40,6 +44,7 @@ const JobRow = ({job}) => {
                 joinQuantity(area),
                 t(JOB_STATUSES[job.status].label)
             ].join(', ')}
+            accessibilityHint={t(BACKUP_STATES[backupState].label)}
             onPress={() => navigation.navigate('JobDetail', {jobId: job.id})}
             style={styles.row}>
             <JobThumbnail job={job} />

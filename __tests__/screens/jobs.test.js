@@ -1,0 +1,148 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+
+import {generateStraightDrive} from '../../dev/drives';
+import {listEndReached, selectJobList} from '../../reducers/jobs_reducer';
+import {createTestApplication} from '../support/createTestApplication';
+import {recordJob} from '../support/recordJob';
+import {renderApp} from '../support/renderApp';
+
+const getListedNames = () =>
+    screen
+        .queryAllByRole('button', {name: /, Spray · /})
+        .map(row => row.props.accessibilityLabel.split(',')[0]);
+
+async function recordJobAt(application, isoTime, options) {
+    const startTime = Date.parse(isoTime);
+    application.adapters.clock.setTime(startTime);
+    return recordJob(application, {
+        drives: [generateStraightDrive({lengthM: 400, startTime})],
+        ...options
+    });
+}
+
+async function recordThreeJobs(application) {
+    await recordJobAt(application, '2025-10-01T15:00:00Z', {name: 'Home 80'});
+    await recordJobAt(application, '2026-04-20T15:00:00Z', {
+        name: 'Creek bottom',
+        crop: 'Soybeans'
+    });
+    await recordJobAt(application, '2026-05-12T15:00:00Z', {
+        name: 'North quarter'
+    });
+}
+
+test('jobs are listed newest first', async () => {
+    await renderApp({prepare: recordThreeJobs});
+
+    expect(getListedNames()).toEqual([
+        'North quarter',
+        'Creek bottom',
+        'Home 80'
+    ]);
+});
+
+test('jobs are grouped under Today and their month', async () => {
+    await renderApp({prepare: recordThreeJobs});
+
+    const headings = screen
+        .getAllByRole('heading')
+        .map(heading => heading.children[0]);
+    expect(headings).toEqual([
+        'Swathline',
+        'Today',
+        'April 2026',
+        'October 2025'
+    ]);
+});
+
+test('a row names the date, acres and status of its job', async () => {
+    await renderApp({
+        prepare: application => recordJob(application, {status: 'paused'})
+    });
+
+    expect(
+        screen.getByRole('button', {
+            name: 'North quarter, Spray · May 12, 0.99 ac, Paused'
+        })
+    ).toBeOnTheScreen();
+});
+
+test('the totals count the calendar year only', async () => {
+    await renderApp({prepare: recordThreeJobs});
+
+    expect(screen.getByText('Covered in 2026').parent).toHaveTextContent(
+        '1.98 acCovered in 2026'
+    );
+});
+
+test('search narrows the list', async () => {
+    const {user} = await renderApp({prepare: recordThreeJobs});
+
+    await user.type(screen.getByLabelText('Search jobs'), ' SOY');
+
+    await waitFor(() => expect(getListedNames()).toEqual(['Creek bottom']));
+});
+
+test('a search without a match offers all jobs again', async () => {
+    const {user} = await renderApp({prepare: recordThreeJobs});
+    await user.type(screen.getByLabelText('Search jobs'), 'rye');
+
+    await user.press(
+        await screen.findByRole('button', {name: 'Show all jobs'})
+    );
+
+    await waitFor(() => expect(getListedNames()).toHaveLength(3));
+});
+
+test('the list shows a change to a job', async () => {
+    const {services, prepared: job} = await renderApp({prepare: recordJob});
+
+    await act(() => services.jobs.updateJob(job.id, {name: 'West pivot'}));
+
+    await waitFor(() => expect(getListedNames()).toEqual(['West pivot']));
+});
+
+test('the end of the list loads the next page', async () => {
+    const {application} = await renderApp({
+        async prepare(preparedApplication) {
+            for (let index = 0; index < 45; index++) {
+                await recordJob(preparedApplication, {status: 'draft'});
+            }
+        }
+    });
+    const getLoadedCount = () =>
+        selectJobList(application.store.getState()).items.length;
+    expect(getLoadedCount()).toBe(30);
+
+    await act(async () => application.store.dispatch(listEndReached()));
+
+    await waitFor(() => expect(getLoadedCount()).toBe(45));
+});
+
+test('a recording job leads back to the map', async () => {
+    const {user} = await renderApp({
+        prepare: application => recordJob(application, {status: 'recording'})
+    });
+
+    await user.press(
+        await screen.findByRole('button', {name: 'Recording North quarter'})
+    );
+
+    expect(
+        await screen.findByRole('button', {name: 'Pause'})
+    ).toBeOnTheScreen();
+});
+
+test('a job interrupted by process death is announced as paused', async () => {
+    const firstApplication = await createTestApplication();
+    await recordJob(firstApplication, {status: 'recording'});
+    firstApplication.dispose();
+
+    await renderApp({
+        adapters: {sqlDriver: firstApplication.adapters.sqlDriver}
+    });
+
+    expect(
+        await screen.findByText('North quarter is paused')
+    ).toBeOnTheScreen();
+});

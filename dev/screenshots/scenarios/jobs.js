@@ -1,0 +1,120 @@
+import {
+    createJob,
+    loadSampleJobs,
+    pressButton,
+    recordJob,
+    waitForLaunch
+} from '../../browser';
+
+const LONG_NAME =
+    'Northeast quarter of section 14 behind the old machine shed, second application after the rain delay';
+
+/** Makes the read of the jobs list stall or fail. */
+async function breakJobList(page, fault) {
+    await page.evaluate(faultName => {
+        window.swathline.services.jobs.listJobs = () =>
+            faultName === 'stall'
+                ? new Promise(() => {})
+                : Promise.reject(new Error('Simulated read failure'));
+    }, fault);
+}
+
+export default [
+    {
+        name: 'first-launch',
+        isFullest: true,
+        options: {preferences: {hasSeenWarnings: false}},
+        arrange: page =>
+            page
+                .getByText('See every acre you cover')
+                .or(page.getByText('I understand'))
+                .first()
+                .waitFor()
+    },
+    {
+        name: 'loading',
+        options: {preferences: {hasSeenWarnings: false}},
+        async arrange(page) {
+            await breakJobList(page, 'stall');
+            await pressButton(page, 'I understand');
+        }
+    },
+    {
+        name: 'load-failed',
+        options: {preferences: {hasSeenWarnings: false}},
+        async arrange(page) {
+            await breakJobList(page, 'fail');
+            await pressButton(page, 'I understand');
+        }
+    },
+    {
+        name: 'empty',
+        isFullest: true,
+        arrange: page => page.getByText('No jobs yet').waitFor()
+    },
+    {name: 'list', isFullest: true, arrange: loadSampleJobs},
+    {
+        name: 'recording',
+        async arrange(page) {
+            await loadSampleJobs(page);
+            await recordJob(page, {
+                details: {name: 'South slope'},
+                status: 'recording',
+                drive: {completedRatio: 0.3}
+            });
+        }
+    },
+    {
+        name: 'recovered',
+        options: {isPersistent: true},
+        async arrange(page) {
+            await recordJob(page, {
+                status: 'recording',
+                drive: {completedRatio: 0.3}
+            });
+            await page.waitForTimeout(2000);
+            await page.reload();
+            await waitForLaunch(page);
+            await page.getByText(/is paused/).waitFor();
+        }
+    },
+    {
+        name: 'search-without-match',
+        async arrange(page) {
+            await createJob(page);
+            await page.getByLabel('Search jobs').fill('barley');
+            await page.getByText('No jobs match').waitFor();
+        }
+    },
+    {
+        name: 'long-names',
+        async arrange(page) {
+            await recordJob(page, {details: {name: LONG_NAME}});
+            await createJob(page, {name: LONG_NAME.replaceAll(' ', '')});
+        }
+    },
+    {
+        name: 'thousand-jobs',
+        async arrange(page) {
+            await page.evaluate(async () => {
+                for (let number = 1; number <= 995; number++) {
+                    await window.swathline.services.jobs.createJob({
+                        name: `Field ${number}`,
+                        implementType: 'tillage',
+                        widthM: 9,
+                        widthUnit: 'm'
+                    });
+                }
+            });
+            await loadSampleJobs(page);
+        }
+    },
+    {
+        name: 'menu',
+        isFullest: true,
+        async arrange(page) {
+            await createJob(page);
+            await pressButton(page, 'Menu');
+        }
+    }
+];

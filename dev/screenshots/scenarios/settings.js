@@ -1,0 +1,16 @@
+import {navigate} from '../../browser';
+
+export default [
+    {
+        name: 'signed-out',
+        isFullest: true,
+        arrange: page => navigate(page, 'Settings')
+    },
+    {
+        name: 'invalid-width',
+        async arrange(page) {
+            await navigate(page, 'Settings');
+            await page.getByLabel('Default width').fill('900');
+        }
+    }
+];
