@@ -5,8 +5,6 @@ import {createGuidanceFrame} from './guidanceLine';
 const LINE_HYSTERESIS_WIDTHS = 0.15;
 // Within about 15 degrees of crossing the lines, the direction stays as it was.
 const MINIMUM_ALIGNMENT = 0.25;
-// Below this speed, a reported heading is noise.
-const MINIMUM_HEADING_SPEED_MPS = 0.5;
 const MAXIMUM_ACCURACY_M = 5;
 const MAXIMUM_ACCURACY_WIDTHS = 0.5;
 
@@ -25,7 +23,7 @@ function selectLineIndex(offsetWidths, previousIndex) {
 
 /** 1 when driving from A toward B, -1 for the reverse, null while unknown. */
 function selectDirection(fix, bearingDeg, previousDirection) {
-    if (fix.headingDeg === null || fix.speedMps < MINIMUM_HEADING_SPEED_MPS) {
+    if (fix.headingDeg === null) {
         return previousDirection;
     }
     const alignment = Math.cos(toRadians(fix.headingDeg - bearingDeg));
@@ -77,6 +75,8 @@ export function createGuidance({line, widthM}) {
     }
 
     return {
+        line,
+        widthM,
         getSteering(fix) {
             if (latest?.fix !== fix) {
                 latest = {fix, steering: computeSteering(fix)};

@@ -2,7 +2,8 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import {palette, spacing} from '../../components';
+import {spacing} from '../../components';
+import LayerSwatch from './LayerSwatch';
 import MapChip, {MapChipText} from './MapChip';
 
 const LABELS = {covered: 'Covered', overlap: 'Overlap', missed: 'Missed'};
@@ -15,14 +16,7 @@ const CoverageLegend = ({layers, style}) => {
         <MapChip style={style}>
             {layers.map(layer => (
                 <View key={layer} style={styles.entry}>
-                    <View style={styles.swatchGround}>
-                        <View
-                            style={[
-                                styles.swatch,
-                                {backgroundColor: palette[layer]}
-                            ]}
-                        />
-                    </View>
+                    <LayerSwatch layer={layer} />
                     <MapChipText>{t(LABELS[layer])}</MapChipText>
                 </View>
             ))}
@@ -31,14 +25,7 @@ const CoverageLegend = ({layers, style}) => {
 };
 
 const styles = StyleSheet.create({
-    entry: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-    // The paint colors are translucent, and would vanish into the dark chip.
-    swatchGround: {
-        borderRadius: 3,
-        backgroundColor: palette.overlaySecondaryText,
-        overflow: 'hidden'
-    },
-    swatch: {width: spacing.md, height: spacing.md}
+    entry: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs}
 });
 
 export default CoverageLegend;

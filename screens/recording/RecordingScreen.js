@@ -1,0 +1,61 @@
+import React, {useCallback} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import useJob from '../../hooks/useJob';
+import useServices from '../../hooks/useServices';
+import {
+    Button,
+    EmptyState,
+    LoadingState,
+    ProgressBar,
+    Screen
+} from '../components';
+import RecordingView from './components/RecordingView';
+import useOpenJob from './hooks/useOpenJob';
+
+const RecordingScreen = ({navigation, route}) => {
+    const {jobId, shouldStart = false} = route.params;
+    const {t} = useTranslation();
+    const {location} = useServices();
+    const {job, status, retry} = useJob(jobId);
+    const paint = useOpenJob(jobId);
+
+    useFocusEffect(useCallback(() => location.acquire(), [location]));
+
+    if (job?.id === jobId && paint.status === 'ready') {
+        return (
+            <RecordingView key={jobId} job={job} shouldStart={shouldStart} />
+        );
+    }
+
+    const handleRetry = () => {
+        retry();
+        paint.retry();
+    };
+
+    return (
+        <Screen title={job?.name ?? ''} onBack={navigation.goBack}>
+            {status === 'failed' || paint.status === 'failed' ? (
+                <EmptyState
+                    icon="alert-outline"
+                    title={t('This job did not open')}
+                    hint={t('Try again, or go back and choose another job.')}>
+                    <Button label={t('Try again')} onPress={handleRetry} />
+                </EmptyState>
+            ) : (
+                <>
+                    <LoadingState label={t('Loading the map')} />
+                    {paint.progress > 0 && (
+                        <ProgressBar
+                            label={t('Drawing the coverage')}
+                            progress={paint.progress}
+                        />
+                    )}
+                </>
+            )}
+        </Screen>
+    );
+};
+
+export default RecordingScreen;

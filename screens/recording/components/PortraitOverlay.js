@@ -1,0 +1,96 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {palette, sizes, spacing} from '../../components';
+import {MAP_CAPTION_HEIGHT} from '../../map/components/MapCaption';
+import FollowButton from './controls/FollowButton';
+import GuidanceButtons from './controls/GuidanceButtons';
+import RecordButtons from './controls/RecordButtons';
+import StyleButton from './controls/StyleButton';
+import ZoomButtons from './controls/ZoomButtons';
+import StatusStrip from './hud/StatusStrip';
+import TopHud from './hud/TopHud';
+
+/** The controls over the map. `onWindowLayout` reports the part of the map between them. */
+const PortraitOverlay = ({
+    job,
+    status,
+    camera,
+    commands,
+    guidanceControls,
+    guidanceBar,
+    notices,
+    chips,
+    permissionCard,
+    onWindowLayout
+}) => {
+    const insets = useSafeAreaInsets();
+
+    return (
+        <View
+            style={[
+                styles.overlay,
+                {paddingBottom: Math.max(insets.bottom, spacing.sm)}
+            ]}>
+            <View style={[styles.statusBar, {height: insets.top}]} />
+            <View style={[styles.panels, styles.top]}>
+                <TopHud jobId={job.id} />
+                {guidanceBar}
+            </View>
+            <View style={styles.window} onLayout={onWindowLayout}>
+                {!permissionCard && (
+                    <View style={styles.controls}>
+                        <View style={styles.buttons}>
+                            <GuidanceButtons controls={guidanceControls} />
+                            <StyleButton />
+                        </View>
+                        <View style={styles.chips}>{chips}</View>
+                        <View style={styles.buttons}>
+                            <ZoomButtons camera={camera} />
+                            <FollowButton camera={camera} />
+                        </View>
+                    </View>
+                )}
+                <View style={[styles.panels, styles.notices]}>
+                    {notices}
+                    {permissionCard}
+                </View>
+            </View>
+            <View style={styles.panels}>
+                <StatusStrip job={job} status={status} />
+                <RecordButtons status={status} commands={commands} />
+            </View>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    overlay: {flex: 1, pointerEvents: 'box-none'},
+    statusBar: {backgroundColor: palette.scrim},
+    panels: {
+        width: '100%',
+        maxWidth: sizes.sheetWidth,
+        alignSelf: 'center',
+        paddingHorizontal: spacing.sm,
+        gap: spacing.xs + 2,
+        pointerEvents: 'box-none'
+    },
+    top: {paddingTop: spacing.xs + 2},
+    window: {flex: 1, pointerEvents: 'box-none'},
+    notices: {flex: 1, paddingVertical: spacing.xs + 2},
+    controls: {
+        position: 'absolute',
+        left: spacing.sm,
+        right: spacing.sm,
+        bottom: MAP_CAPTION_HEIGHT,
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+        gap: spacing.sm,
+        pointerEvents: 'box-none'
+    },
+    buttons: {gap: spacing.sm, pointerEvents: 'box-none'},
+    chips: {flex: 1, gap: spacing.xs, pointerEvents: 'none'}
+});
+
+export default PortraitOverlay;

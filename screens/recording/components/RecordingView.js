@@ -1,0 +1,125 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import useLayout from '../../../hooks/useLayout';
+import {selectRecordingJobId} from '../../../reducers/recording_reducer';
+import useBackgroundAlert from '../hooks/useBackgroundAlert';
+import useFollowCamera from '../hooks/useFollowCamera';
+import useGuidance from '../hooks/useGuidance';
+import useMapPadding from '../hooks/useMapPadding';
+import useRecordingCommands from '../hooks/useRecordingCommands';
+import useResumePoint from '../hooks/useResumePoint';
+import {selectLocationProblem} from '../selectors';
+import FinishDialog from './FinishDialog';
+import BaselineBar from './hud/BaselineBar';
+import Lightbar from './hud/Lightbar';
+import LandscapeOverlay from './LandscapeOverlay';
+import RecordingMap from './map/RecordingMap';
+import Notices from './notices/Notices';
+import OfflineChip from './notices/OfflineChip';
+import PermissionCard from './notices/PermissionCard';
+import ResumeChip from './notices/ResumeChip';
+import PortraitOverlay from './PortraitOverlay';
+import SwitchJobDialog from './SwitchJobDialog';
+
+/** The recorder knows first: the stored status lags while a write is pending. */
+function getStatus(job, isRecording) {
+    if (isRecording) {
+        return 'recording';
+    }
+    return job.status === 'recording' ? 'paused' : job.status;
+}
+
+/** The map and its controls for a loaded job. Nothing here reads the fix; the leaves do. */
+const RecordingView = ({job, shouldStart}) => {
+    const {isLandscape} = useLayout();
+    const isRecording = useSelector(selectRecordingJobId) === job.id;
+    const problem = useSelector(selectLocationProblem);
+    const camera = useFollowCamera(job);
+    const commands = useRecordingCommands({jobId: job.id, shouldStart});
+    const guidanceControls = useGuidance(job);
+    const backgroundAlert = useBackgroundAlert();
+    const {padding, onMapLayout, onWindowLayout} = useMapPadding();
+    const resumePoint = useResumePoint({
+        job,
+        isRecording,
+        isContinuing: shouldStart || job.status === 'finished'
+    });
+    const {guidance, pointA} = guidanceControls;
+    const Overlay = isLandscape ? LandscapeOverlay : PortraitOverlay;
+
+    return (
+        <View style={styles.screen} onLayout={onMapLayout}>
+            <RecordingMap
+                job={job}
+                camera={camera}
+                guidance={guidance}
+                pointA={pointA}
+                resumePoint={resumePoint}
+                padding={padding}
+            />
+            <Overlay
+                job={job}
+                status={getStatus(job, isRecording)}
+                camera={camera}
+                commands={commands}
+                guidanceControls={guidanceControls}
+                guidanceBar={
+                    !problem && (
+                        <>
+                            {guidance && <Lightbar guidance={guidance} />}
+                            {pointA && <BaselineBar pointA={pointA} />}
+                        </>
+                    )
+                }
+                notices={
+                    <Notices
+                        backgroundAlert={backgroundAlert}
+                        hasLocation={!problem}
+                        isRecording={isRecording}
+                    />
+                }
+                chips={
+                    <>
+                        {resumePoint && (
+                            <ResumeChip
+                                resumePoint={resumePoint}
+                                isHeadingUp={camera.isHeadingUp}
+                            />
+                        )}
+                        <OfflineChip />
+                    </>
+                }
+                permissionCard={
+                    problem && (
+                        <PermissionCard
+                            problem={problem}
+                            isRecording={isRecording}
+                        />
+                    )
+                }
+                onWindowLayout={onWindowLayout}
+            />
+            {commands.dialog === 'finish' && (
+                <FinishDialog
+                    job={job}
+                    isRecording={isRecording}
+                    finish={commands.finish}
+                    onClose={commands.closeDialog}
+                />
+            )}
+            {commands.dialog === 'switchJob' && (
+                <SwitchJobDialog
+                    job={job}
+                    onConfirm={commands.switchJob.run}
+                    onClose={commands.closeDialog}
+                />
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({screen: {flex: 1}});
+
+export default RecordingView;

@@ -1,0 +1,162 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {LIGHTS_PER_SIDE} from '../../../../geometry/guidance';
+import useUnits from '../../../../hooks/useUnits';
+import {joinQuantity} from '../../../../utils/format';
+import {Icon, palette, radii, spacing} from '../../../components';
+import {getSmallLengthQuantity} from '../../quantities';
+import {selectSteering} from '../../selectors';
+import OverlayPanel from '../OverlayPanel';
+import OverlayText from '../OverlayText';
+import FixedDigits from './FixedDigits';
+
+const LIGHT_INDEXES = [...Array(LIGHTS_PER_SIDE).keys()];
+const FONT_SIZE = 22;
+const ARROW_SIZE = 22;
+
+function describeSteering(steering, distance, t) {
+    if (steering === null) {
+        return t('No steering without GPS');
+    }
+    const values = {distance: joinQuantity(distance)};
+    if (steering.lightCount === 0) {
+        return t('On line');
+    }
+    if (steering.side === null) {
+        return t('{{distance}} off the line', values);
+    }
+    return steering.side === 'left'
+        ? t('Steer left {{distance}}', values)
+        : t('Steer right {{distance}}', values);
+}
+
+/** The lights and the arrow of one side, from the center outward. */
+const Lights = ({side, litCount, color}) => (
+    <View style={[styles.lights, side === 'left' && styles.leftLights]}>
+        <Icon
+            name={side === 'left' ? 'arrow-left-bold' : 'arrow-right-bold'}
+            size={ARROW_SIZE}
+            color={litCount > 0 ? color : palette.transparent}
+        />
+        {LIGHT_INDEXES.map(index => (
+            <View
+                key={index}
+                style={[
+                    styles.light,
+                    index < litCount && {backgroundColor: color}
+                ]}
+            />
+        ))}
+    </View>
+);
+
+/** Lights come on toward the active line. It dims when the fix is too poor to steer by. */
+const Lightbar = ({guidance}) => {
+    const {t} = useTranslation();
+    const steering = useSelector(state => selectSteering(state, guidance));
+    const distance = getSmallLengthQuantity(
+        steering?.distanceM ?? 0,
+        useUnits()
+    );
+    const isOnLine = steering?.lightCount === 0;
+    const isDimmed = !steering?.isAccurate;
+    const activeColor = isOnLine ? palette.goodSignal : palette.guidance;
+    const color = isDimmed ? palette.overlayDimmed : activeColor;
+    const description = describeSteering(steering, distance, t);
+    const getLitCount = side =>
+        steering?.side === side ? steering.lightCount : 0;
+
+    return (
+        <OverlayPanel
+            accessible
+            role="status"
+            aria-live="off"
+            aria-label={
+                steering && isDimmed
+                    ? `${description}. ${t('GPS too weak to steer by')}`
+                    : description
+            }
+            style={styles.panel}>
+            <View style={styles.row}>
+                <Lights
+                    side="left"
+                    litCount={getLitCount('left')}
+                    color={color}
+                />
+                <View style={styles.distance}>
+                    {isOnLine ? (
+                        <OverlayText
+                            variant="strong"
+                            color={color}
+                            maxFontSizeMultiplier={1}>
+                            {description}
+                        </OverlayText>
+                    ) : (
+                        <>
+                            <FixedDigits
+                                text={steering ? distance.value : '–'}
+                                fontSize={FONT_SIZE}
+                                color={color}
+                            />
+                            <OverlayText
+                                variant="strong"
+                                color={color}
+                                maxFontSizeMultiplier={1}>
+                                {distance.unit}
+                            </OverlayText>
+                        </>
+                    )}
+                </View>
+                <Lights
+                    side="right"
+                    litCount={getLitCount('right')}
+                    color={color}
+                />
+            </View>
+            {steering && isDimmed ? (
+                <OverlayText
+                    color={palette.overlaySecondaryText}
+                    style={styles.hint}>
+                    {t('GPS too weak to steer by')}
+                </OverlayText>
+            ) : null}
+        </OverlayPanel>
+    );
+};
+
+const styles = StyleSheet.create({
+    panel: {paddingHorizontal: spacing.md, pointerEvents: 'none'},
+    row: {height: 44, flexDirection: 'row', alignItems: 'center'},
+    lights: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: 2
+    },
+    leftLights: {flexDirection: 'row-reverse'},
+    light: {
+        flex: 1,
+        maxWidth: 18,
+        aspectRatio: 1,
+        borderRadius: radii.pill,
+        backgroundColor: palette.overlayInactive
+    },
+    distance: {
+        width: 64,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: spacing.xs
+    },
+    hint: {
+        marginTop: -spacing.sm,
+        marginBottom: spacing.xs,
+        textAlign: 'center'
+    }
+});
+
+export default Lightbar;

@@ -1,0 +1,74 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import useLayout from '../../../../hooks/useLayout';
+import {palette, spacing, typography} from '../../../components';
+import BackButton from '../controls/BackButton';
+import AccuracyReading from './AccuracyReading';
+import AreaReading from './AreaReading';
+import JobStatus from './JobStatus';
+import LayerTotal from './LayerTotal';
+import SpeedReading from './SpeedReading';
+
+const CONTENT_WIDTH = 160;
+const TABLET_SCALE = 1.4;
+
+/** The heads-up display of the landscape layout. */
+const SideHud = ({job, status}) => {
+    const insets = useSafeAreaInsets();
+    const {isTablet} = useLayout();
+    const scale = isTablet ? TABLET_SCALE : 1;
+    const fontSize = typography.figure.fontSize * scale;
+
+    return (
+        <View
+            style={[
+                styles.column,
+                {
+                    paddingTop: insets.top,
+                    paddingBottom: Math.max(insets.bottom, spacing.lg),
+                    paddingLeft: Math.max(insets.left, spacing.md)
+                }
+            ]}>
+            <View style={[styles.content, {width: CONTENT_WIDTH * scale}]}>
+                <View style={styles.header}>
+                    <BackButton style={styles.back} />
+                    <JobStatus name={job.name} status={status} />
+                </View>
+                <AreaReading
+                    jobId={job.id}
+                    fontSize={typography.largeFigure.fontSize * scale}
+                />
+                <View style={styles.row}>
+                    <SpeedReading fontSize={fontSize} />
+                    <AccuracyReading fontSize={fontSize} />
+                </View>
+                <View style={styles.totals}>
+                    <LayerTotal jobId={job.id} layer="overlap" />
+                    <LayerTotal jobId={job.id} layer="missed" />
+                </View>
+            </View>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    column: {paddingRight: spacing.md, backgroundColor: palette.overlayPanel},
+    content: {flex: 1, maxHeight: 480, justifyContent: 'space-between'},
+    header: {flexDirection: 'row', alignItems: 'center'},
+    back: {marginLeft: -spacing.xl + spacing.xs, marginRight: -spacing.sm},
+    row: {
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+        justifyContent: 'space-between'
+    },
+    totals: {
+        gap: spacing.xs,
+        paddingTop: spacing.md,
+        borderTopWidth: 1,
+        borderTopColor: palette.overlayHairline
+    }
+});
+
+export default SideHud;

@@ -1,0 +1,55 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import useLayout from '../../../../hooks/useLayout';
+import {spacing, typography} from '../../../components';
+import BackButton from '../controls/BackButton';
+import OverlayPanel from '../OverlayPanel';
+import AccuracyReading from './AccuracyReading';
+import AreaReading from './AreaReading';
+import SpeedReading from './SpeedReading';
+
+// What the figures need at their full size, and what the rest of the row takes.
+const READINGS_WIDTH = 280;
+const MARGINS_WIDTH = 80;
+const TABLET_SCALE = 1.3;
+
+/** The heads-up display of the portrait layout. */
+const TopHud = ({jobId}) => {
+    const {width, isTablet} = useLayout();
+    const scale = isTablet
+        ? TABLET_SCALE
+        : Math.min(1, (width - MARGINS_WIDTH) / READINGS_WIDTH);
+    const fontSize = typography.figure.fontSize * scale;
+
+    return (
+        <OverlayPanel style={styles.panel}>
+            <BackButton style={styles.back} />
+            <View style={styles.readings}>
+                <AreaReading
+                    jobId={jobId}
+                    fontSize={typography.largeFigure.fontSize * scale}
+                />
+                <SpeedReading fontSize={fontSize} />
+                <AccuracyReading fontSize={fontSize} />
+            </View>
+        </OverlayPanel>
+    );
+};
+
+const styles = StyleSheet.create({
+    panel: {flexDirection: 'row', alignItems: 'center'},
+    back: {marginLeft: -spacing.sm, marginRight: -spacing.sm},
+    readings: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+        justifyContent: 'space-between',
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.sm,
+        paddingRight: spacing.md,
+        pointerEvents: 'none'
+    }
+});
+
+export default TopHud;

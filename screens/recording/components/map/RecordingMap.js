@@ -1,0 +1,47 @@
+import React from 'react';
+import {StyleSheet} from 'react-native';
+
+import FieldMap from '../../../map/FieldMap';
+import {buildPointAMarker, buildResumeMarker} from '../../shapes';
+import GuidanceShapes from './GuidanceShapes';
+import MarkerShapes from './MarkerShapes';
+import PaintShapes from './PaintShapes';
+import VehicleShapes from './VehicleShapes';
+
+/** Each group of shapes reads the fix itself, so a fix never renders the map. */
+const RecordingMap = ({
+    job,
+    camera,
+    guidance,
+    pointA,
+    resumePoint,
+    padding
+}) => (
+    <FieldMap
+        ref={camera.mapRef}
+        initialCamera={camera.initialCamera}
+        padding={padding}
+        onUserGesture={camera.handleUserGesture}
+        onCameraChange={camera.handleCameraChange}
+        style={StyleSheet.absoluteFill}>
+        <PaintShapes jobId={job.id} />
+        {guidance && <GuidanceShapes guidance={guidance} />}
+        {pointA && (
+            <MarkerShapes
+                position={pointA}
+                zoom={camera.zoom}
+                buildMarker={buildPointAMarker}
+            />
+        )}
+        {resumePoint && (
+            <MarkerShapes
+                position={resumePoint}
+                zoom={camera.zoom}
+                buildMarker={buildResumeMarker}
+            />
+        )}
+        <VehicleShapes widthM={job.widthM} zoom={camera.zoom} />
+    </FieldMap>
+);
+
+export default RecordingMap;

@@ -1,0 +1,72 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import {Button, Icon, IconButton, palette, spacing} from '../../../components';
+import OverlayPanel from '../OverlayPanel';
+import OverlayText from '../OverlayText';
+
+/**
+ * Something that needs the operator. `title` and `message` are translation
+ * keys; `actions` are Button props, the main one first.
+ */
+const Alert = ({tone, icon, title, message, actions, onDismiss}) => {
+    const {t} = useTranslation();
+    const isError = tone === 'error';
+
+    return (
+        <OverlayPanel style={[styles.panel, isError && styles.error]}>
+            <View style={styles.row}>
+                <Icon
+                    name={icon}
+                    color={isError ? palette.inverseText : palette.warning}
+                />
+                <View accessible role="alert" style={styles.text}>
+                    <OverlayText variant="strong">{t(title)}</OverlayText>
+                    {message ? <OverlayText>{t(message)}</OverlayText> : null}
+                </View>
+                {onDismiss ? (
+                    <IconButton
+                        icon="close"
+                        label={t('Dismiss')}
+                        color={palette.inverseText}
+                        onPress={onDismiss}
+                        style={styles.dismiss}
+                    />
+                ) : null}
+            </View>
+            {actions ? (
+                <View style={styles.actions}>
+                    {actions.map((action, index) => (
+                        <Button
+                            key={action.label}
+                            style={index === 0 && styles.mainAction}
+                            {...action}
+                        />
+                    ))}
+                </View>
+            ) : null}
+        </OverlayPanel>
+    );
+};
+
+const styles = StyleSheet.create({
+    panel: {
+        padding: spacing.sm,
+        gap: spacing.sm,
+        backgroundColor: palette.text
+    },
+    error: {backgroundColor: palette.error},
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        paddingLeft: spacing.xs
+    },
+    text: {flex: 1},
+    dismiss: {margin: -spacing.sm},
+    actions: {flexDirection: 'row', gap: spacing.sm},
+    mainAction: {flex: 1}
+});
+
+export default Alert;

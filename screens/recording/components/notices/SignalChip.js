@@ -1,0 +1,38 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {selectSignal} from '../../../../reducers/location_reducer';
+import {palette} from '../../../components';
+import Chip from './Chip';
+
+const SIGNAL_CHIPS = {
+    waiting: {icon: 'crosshairs-question', title: 'Waiting for GPS…'},
+    weak: {
+        icon: 'alert',
+        title: 'Weak GPS. Coverage may be off.',
+        color: palette.text,
+        backgroundColor: palette.warning
+    },
+    lost: {
+        icon: 'crosshairs-off',
+        title: 'No signal. Move to open sky.',
+        recordingTitle: 'Painting stopped until GPS returns',
+        backgroundColor: palette.error
+    }
+};
+
+const SignalChip = ({isRecording}) => {
+    const {t} = useTranslation();
+    const chip = SIGNAL_CHIPS[useSelector(selectSignal)];
+
+    if (!chip) {
+        return null;
+    }
+    const {title, recordingTitle = title, ...chipProps} = chip;
+    return (
+        <Chip title={t(isRecording ? recordingTitle : title)} {...chipProps} />
+    );
+};
+
+export default SignalChip;

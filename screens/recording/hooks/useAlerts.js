@@ -1,0 +1,88 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import useAction from '../../../hooks/useAction';
+import useServices from '../../../hooks/useServices';
+import {
+    selectIsRoadOfferVisible,
+    selectNotices,
+    selectStorageError
+} from '../../../reducers/recording_reducer';
+import {showToast} from '../../components';
+
+// Titles and messages are translation keys.
+const STORAGE_ALERTS = {
+    storageFull: {
+        title: 'Storage is full',
+        message:
+            'New coverage is not saved yet. Free some space, and keep Swathline running.'
+    },
+    writeFailed: {
+        title: 'Saving failed',
+        message:
+            'New coverage is not saved yet. Keep Swathline running while it tries again.'
+    }
+};
+const NOTICE_ALERTS = {
+    receiverLost: {
+        icon: 'bluetooth-off',
+        title: 'GPS accuracy dropped',
+        message: 'Check that your receiver is on and connected.'
+    },
+    pointLimitReached: {
+        icon: 'pause-circle-outline',
+        title: 'This job is full',
+        message: 'Recording is paused. Finish it, then start a new job.'
+    },
+    backgroundUnavailable: {
+        icon: 'cellphone-lock',
+        title: 'Keep Swathline on screen',
+        message: 'Recording may stop if you leave or lock the phone.'
+    }
+};
+
+/** What the recorder has to tell the operator, most urgent first, as Alert props with an `id`. */
+export default function useAlerts() {
+    const {t} = useTranslation();
+    const {recorder} = useServices();
+    const storageError = useSelector(selectStorageError);
+    const isRoadOfferVisible = useSelector(selectIsRoadOfferVisible);
+    const notices = useSelector(selectNotices);
+
+    const removeRoadStretch = useAction(async () => {
+        await recorder.removeRoadStretch();
+        showToast({message: t('Paused, and the road stretch is removed.')});
+    });
+    const dismissRoadOffer = useAction(() => recorder.dismissRoadOffer());
+
+    const storageAlert = storageError && {
+        id: storageError,
+        tone: 'error',
+        icon: 'content-save-alert-outline',
+        ...STORAGE_ALERTS[storageError]
+    };
+    const roadOffer = isRoadOfferVisible && {
+        id: 'roadOffer',
+        icon: 'road-variant',
+        title: 'Driving on the road?',
+        actions: [
+            {
+                label: t('Pause and remove'),
+                variant: 'warning',
+                onPress: removeRoadStretch.run
+            },
+            {
+                label: t('Keep it'),
+                variant: 'light',
+                onPress: dismissRoadOffer.run
+            }
+        ]
+    };
+    const noticeAlerts = notices.map(({id, code}) => ({
+        id: `notice-${id}`,
+        ...NOTICE_ALERTS[code],
+        onDismiss: () => recorder.dismissNotice(id)
+    }));
+
+    return [storageAlert, roadOffer, ...noticeAlerts].filter(Boolean);
+}

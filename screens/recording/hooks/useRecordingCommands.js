@@ -1,0 +1,99 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import useAction from '../../../hooks/useAction';
+import useServices from '../../../hooks/useServices';
+import {selectLocationPermission} from '../../../reducers/location_reducer';
+import {selectLocationProblem} from '../selectors';
+
+const JOB_FULL_MESSAGE =
+    'This job is full. Finish it, then start a new job for the rest.';
+const START_ERROR_MESSAGES = {
+    locationPermissionDenied: 'Allow location to start recording.',
+    pointLimitReached: JOB_FULL_MESSAGE,
+    passLimitReached: JOB_FULL_MESSAGE
+};
+
+function openJobDetail(navigation, jobId) {
+    const {routes} = navigation.getState();
+    navigation.reset({
+        index: 1,
+        routes: [
+            // The existing route keeps the list's search and scroll position.
+            routes.find(({name}) => name === 'Jobs') ?? {name: 'Jobs'},
+            {name: 'JobDetail', params: {jobId, hasJustFinished: true}}
+        ]
+    });
+}
+
+/**
+ * Start, Pause and Finish. `dialog` is the confirmation to show: 'switchJob',
+ * 'finish' or null. With `shouldStart`, recording starts as soon as it may.
+ */
+export default function useRecordingCommands({jobId, shouldStart}) {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const {recorder} = useServices();
+    const [dialog, setDialog] = useState(null);
+    const canStart = useSelector(
+        state =>
+            selectLocationPermission(state) !== null &&
+            selectLocationProblem(state) === null
+    );
+    const startOptions = {
+        getErrorMessage: ({code}) =>
+            START_ERROR_MESSAGES[code] && t(START_ERROR_MESSAGES[code])
+    };
+
+    const start = useAction(async () => {
+        try {
+            await recorder.start(jobId);
+        } catch (error) {
+            if (error.code !== 'anotherJobRecording') {
+                throw error;
+            }
+            setDialog('switchJob');
+        }
+    }, startOptions);
+
+    const switchJob = useAction(async () => {
+        setDialog(null);
+        await recorder.pause();
+        await recorder.start(jobId);
+    }, startOptions);
+
+    const pause = useAction(() => recorder.pause());
+
+    const finish = useAction(async () => {
+        try {
+            await recorder.finish(jobId, {onProgress: finish.onProgress});
+        } finally {
+            setDialog(null);
+        }
+        openJobDetail(navigation, jobId);
+    });
+
+    const startOnce = useEffectEvent(() => {
+        navigation.setParams({shouldStart: false});
+        start.run();
+    });
+
+    useEffect(() => {
+        if (shouldStart && canStart) {
+            startOnce();
+        }
+    }, [shouldStart, canStart]);
+
+    return {
+        canStart,
+        start,
+        switchJob,
+        pause,
+        finish,
+        dialog,
+        confirmFinish: () => setDialog('finish'),
+        closeDialog: () => setDialog(null)
+    };
+}

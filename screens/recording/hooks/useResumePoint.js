@@ -1,0 +1,47 @@
+import {useEffect, useState} from 'react';
+import {useSelector} from 'react-redux';
+
+import {getDistanceM} from '../../../geometry/measure';
+import {selectFix} from '../../../reducers/location_reducer';
+import {selectResumePoint} from '../../../reducers/recording_reducer';
+import {selectTotal} from '../selectors';
+
+export const ARRIVAL_RADIUS_M = 8;
+// After this much recording, the operator is working elsewhere.
+const MAXIMUM_APPROACH_M = 500;
+
+function hasApproachEnded(state, jobId, startDistanceM) {
+    const fix = selectFix(state);
+    const resumePoint = selectResumePoint(state, jobId);
+    return (
+        (fix &&
+            resumePoint &&
+            getDistanceM(fix, resumePoint) <= ARRIVAL_RADIUS_M) ||
+        selectTotal(state, jobId, 'distanceM') - startDistanceM >
+            MAXIMUM_APPROACH_M
+    );
+}
+
+/**
+ * The resume point while it is of use: whenever the job is not recording, and
+ * after Continue until the vehicle gets there.
+ */
+export default function useResumePoint({job, isRecording, isContinuing}) {
+    const resumePoint = useSelector(state => selectResumePoint(state, job.id));
+    const [startDistanceM] = useState(job.distanceM);
+    const [isApproaching, setIsApproaching] = useState(isContinuing);
+    const shouldEndApproach = useSelector(
+        state =>
+            isApproaching &&
+            isRecording &&
+            hasApproachEnded(state, job.id, startDistanceM)
+    );
+
+    useEffect(() => {
+        if (shouldEndApproach) {
+            setIsApproaching(false);
+        }
+    }, [shouldEndApproach]);
+
+    return !isRecording || isApproaching ? resumePoint : null;
+}

@@ -1,0 +1,38 @@
+/**
+ * The words (translation keys) for each result of `selectLocationProblem`.
+ * `remedy` is 'request', 'appSettings' or 'locationSettings'.
+ */
+export const LOCATION_PROBLEMS = {
+    undetermined: {
+        icon: 'map-marker-radius',
+        title: 'Swathline needs your location',
+        message:
+            'It uses GPS to paint the ground you cover. Your track stays on this phone unless you upload it.',
+        actionLabel: 'Allow location',
+        remedy: 'request'
+    },
+    denied: {
+        icon: 'map-marker-off',
+        title: 'Location is not allowed',
+        message:
+            'Without it, Swathline cannot paint your passes. Allow location in settings, then come back.',
+        actionLabel: 'Open settings',
+        remedy: 'appSettings'
+    },
+    approximate: {
+        icon: 'map-marker-question',
+        title: 'Precise location is off',
+        message:
+            'An approximate position can be a mile off. Turn on precise location in settings, then come back.',
+        actionLabel: 'Open settings',
+        remedy: 'appSettings'
+    },
+    disabled: {
+        icon: 'crosshairs-off',
+        title: 'Location is turned off',
+        message:
+            'This phone’s location is switched off. Turn it on, then come back.',
+        actionLabel: 'Open location settings',
+        remedy: 'locationSettings'
+    }
+};

@@ -1,0 +1,33 @@
+import {
+    selectFix,
+    selectLocationPermission,
+    selectSignal
+} from '../../reducers/location_reducer';
+import {selectLiveTotals} from '../../reducers/recording_reducer';
+
+/** The latest fix, or null when it no longer says where the vehicle is. */
+export const selectLiveFix = state =>
+    ['good', 'weak'].includes(selectSignal(state)) ? selectFix(state) : null;
+
+export const selectTotal = (state, jobId, name) =>
+    selectLiveTotals(state, jobId)?.[name] ?? 0;
+
+export function selectSteering(state, guidance) {
+    const fix = selectLiveFix(state);
+    return fix && guidance.getSteering(fix);
+}
+
+/** Why recording cannot work: 'undetermined', 'denied', 'disabled', 'approximate' or null. */
+export function selectLocationProblem(state) {
+    const permission = selectLocationPermission(state);
+    if (permission === null) {
+        return null;
+    }
+    if (['undetermined', 'denied'].includes(permission.access)) {
+        return permission.access;
+    }
+    if (!permission.isLocationEnabled) {
+        return 'disabled';
+    }
+    return permission.isPrecise ? null : 'approximate';
+}

@@ -1,0 +1,147 @@
+import {buildParallelLine} from '../../geometry/guidanceLine';
+import {getDestination} from '../../geometry/measure';
+import {getMetersPerPixel} from '../../geometry/mercator';
+import {palette} from '../components';
+import {Z_INDEXES} from '../map/MapShapes';
+
+// Symbols are polygons, since Apple Maps cannot rotate a marker. Their vertices
+// are [right, ahead] in pixels.
+const ARROW_VERTICES = [
+    [0, 38],
+    [14, 5],
+    [0, 13],
+    [-14, 5]
+];
+const DIAMOND_VERTICES = [
+    [0, 13],
+    [13, 0],
+    [0, -13],
+    [-13, 0]
+];
+const DOT_VERTICES = Array.from({length: 16}, (_, index) => [
+    10 * Math.sin((index * Math.PI) / 8),
+    10 * Math.cos((index * Math.PI) / 8)
+]);
+const NEIGHBOR_LINE_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
+const LINE_HALF_LENGTH_M = 1250;
+
+const toCoordinate = ({lat, lon}) => [lon, lat];
+
+/** The coordinate `rightM` to the right of and `aheadM` ahead of a position. */
+function getOffsetCoordinate(position, rightM, aheadM) {
+    const headingDeg = position.headingDeg ?? 0;
+    const ahead = getDestination(position, aheadM, headingDeg);
+    return toCoordinate(getDestination(ahead, rightM, headingDeg + 90));
+}
+
+function buildSymbol({position, vertices, zoom, ...polygon}) {
+    const metersPerPixel = getMetersPerPixel(position.lat, zoom);
+    const ring = vertices.map(([rightPx, aheadPx]) =>
+        getOffsetCoordinate(
+            position,
+            rightPx * metersPerPixel,
+            aheadPx * metersPerPixel
+        )
+    );
+    return {
+        rings: [[...ring, ring[0]]],
+        strokeColor: palette.text,
+        strokeWidth: 2.5,
+        ...polygon
+    };
+}
+
+const paintShapes = new WeakMap();
+
+/** The shape of a paint polygon: the same object for as long as the polygon is. */
+export function getPaintShape(polygon) {
+    if (!paintShapes.has(polygon)) {
+        paintShapes.set(polygon, {
+            id: `paint-${polygon.id}`,
+            rings: polygon.rings,
+            fillColor: palette[polygon.layer],
+            zIndex: Z_INDEXES[polygon.layer]
+        });
+    }
+    return paintShapes.get(polygon);
+}
+
+/** The arrow and the boom at its true width, or a dot until the heading is known. */
+export function buildVehicleShapes({fix, widthM, zoom, isLive}) {
+    const color = isLive ? palette.card : palette.overlayDimmed;
+    const hasHeading = fix.headingDeg !== null;
+    const arrow = buildSymbol({
+        id: 'vehicle-arrow',
+        position: fix,
+        vertices: hasHeading ? ARROW_VERTICES : DOT_VERTICES,
+        zoom,
+        fillColor: color,
+        zIndex: Z_INDEXES.vehicle
+    });
+    const coordinates = [-widthM / 2, widthM / 2].map(rightM =>
+        getOffsetCoordinate(fix, rightM, 0)
+    );
+    const boom = [
+        {
+            id: 'vehicle-casing',
+            coordinates,
+            color: palette.text,
+            width: 8,
+            zIndex: Z_INDEXES.marker
+        },
+        {
+            id: 'vehicle-boom',
+            coordinates,
+            color,
+            width: 5,
+            zIndex: Z_INDEXES.vehicle
+        }
+    ];
+    return {polygons: [arrow], polylines: hasHeading ? boom : []};
+}
+
+/** The active line and its neighbors, centered `alongM` from A. */
+export const buildGuidanceLines = ({line, widthM, lineIndex, alongM}) =>
+    NEIGHBOR_LINE_OFFSETS.map(offset => ({
+        id: offset === 0 ? 'guidance-active' : `guidance-neighbor${offset}`,
+        coordinates: buildParallelLine(line, {
+            widthM,
+            lineIndex: lineIndex + offset,
+            startM: alongM - LINE_HALF_LENGTH_M,
+            endM: alongM + LINE_HALF_LENGTH_M
+        }),
+        color: offset === 0 ? palette.guidance : palette.guidanceInactive,
+        width: offset === 0 ? 3 : 1.5,
+        isDashed: offset !== 0,
+        zIndex: Z_INDEXES.lines
+    }));
+
+export const buildPointAMarker = (position, zoom) =>
+    buildSymbol({
+        id: 'point-a',
+        position,
+        vertices: DOT_VERTICES,
+        zoom,
+        fillColor: palette.guidance,
+        zIndex: Z_INDEXES.marker
+    });
+
+export const buildResumeMarker = (position, zoom) =>
+    buildSymbol({
+        id: 'resume-point',
+        position,
+        vertices: DIAMOND_VERTICES,
+        zoom,
+        fillColor: palette.goodSignal,
+        zIndex: Z_INDEXES.marker
+    });
+
+/** A dashed line from the vehicle to a marker, in the marker's color. */
+export const buildLeaderLine = (fix, position, marker) => ({
+    id: `${marker.id}-leader`,
+    coordinates: [fix, position].map(toCoordinate),
+    color: marker.fillColor,
+    width: 3,
+    isDashed: true,
+    zIndex: Z_INDEXES.lines
+});
