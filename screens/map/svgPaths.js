@@ -1,11 +1,6 @@
-import {ramerDouglasPeuckerD} from 'clipper2-ts';
-
 import {wrapDegrees} from '../../geometry/ellipsoid';
 import {projectToPixels} from '../../geometry/mercator';
-
-const TOLERANCE_PX = 0.2;
-// Simplification is quadratic at worst, so long rings go through it in parts.
-const SIMPLIFIED_RUN_LENGTH = 512;
+import {simplifyVertices} from '../../geometry/simplify';
 
 /** Returns a function from `[lon, lat]` to pixels relative to the camera's center. */
 export function createPixelProjection({lat, lon, zoom}) {
@@ -17,15 +12,6 @@ export function createPixelProjection({lat, lon, zoom}) {
         );
         return {x: x - center.x, y: y - center.y};
     };
-}
-
-function simplifyVertices(vertices) {
-    const runs = [];
-    for (let i = 0; i < vertices.length; i += SIMPLIFIED_RUN_LENGTH) {
-        const run = vertices.slice(i, i + SIMPLIFIED_RUN_LENGTH);
-        runs.push(ramerDouglasPeuckerD(run, TOLERANCE_PX));
-    }
-    return runs.flat();
 }
 
 const formatVertex = ({x, y}) =>

@@ -1,10 +1,9 @@
-import React, {useEffect, useState, useSyncExternalStore} from 'react';
+import React, {useState, useSyncExternalStore} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import useAdapters from '../../hooks/useAdapters';
 import {selectRecordingJobId} from '../../reducers/recording_reducer';
 import {navigationRef} from '../../routes/navigationRef';
 import {sizes, spacing} from '../components';
@@ -20,18 +19,6 @@ const subscribeToNavigation = listener =>
 const isRecordingScreenInFront = () =>
     navigationRef.isReady() &&
     navigationRef.getCurrentRoute()?.name === 'Recording';
-
-function useKeepAwake(isActive) {
-    const {keepAwake} = useAdapters();
-
-    useEffect(() => {
-        if (!isActive) {
-            return undefined;
-        }
-        keepAwake.activate();
-        return () => keepAwake.deactivate();
-    }, [keepAwake, isActive]);
-}
 
 function useLocationAlert(isRecording) {
     const {t} = useTranslation();
@@ -75,8 +62,8 @@ const FloatingAlert = ({alert}) => {
 };
 
 /**
- * Mounted once, above the screens. Keeps the display awake while a job records,
- * and shows the recorder's alerts while the Recording screen is not in front.
+ * Mounted once, above the screens. Shows the recorder's alerts while the
+ * Recording screen is not in front.
  */
 const RecordingNotices = () => {
     const isRecording = useSelector(selectRecordingJobId) !== null;
@@ -85,8 +72,6 @@ const RecordingNotices = () => {
         isRecordingScreenInFront
     );
     const alert = [useLocationAlert(isRecording), ...useAlerts()].find(Boolean);
-
-    useKeepAwake(isRecording);
 
     return alert && !isHidden ? (
         <FloatingAlert key={alert.id} alert={alert} />
