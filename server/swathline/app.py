@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager, suppress
 from anyio import CapacityLimiter
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.staticfiles import StaticFiles
 from sqlalchemy.orm import sessionmaker
 
 from swathline.api import api_router
@@ -20,6 +21,7 @@ from swathline.mail.message import Mailer
 from swathline.response_headers import ResponseHeadersMiddleware
 from swathline.settings import Settings
 from swathline.weather.forecast import ForecastClient
+from swathline.web.routes import web_router
 
 # Parsing holds the interpreter lock, so more threads would only add memory and latency.
 CONCURRENT_UPLOAD_COUNT = 2
@@ -51,6 +53,8 @@ def create_app(
         upload_limiter=CapacityLimiter(CONCURRENT_UPLOAD_COUNT),
     )
     app.include_router(api_router)
+    app.include_router(web_router)
+    app.mount("/static", StaticFiles(packages=[("swathline.web", "static")]))
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(ResponseHeadersMiddleware, tile_url=settings.tile_url)

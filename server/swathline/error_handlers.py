@@ -8,6 +8,7 @@ from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
 from swathline.errors import ApiError
+from swathline.web.rendering import render_error_page
 
 MAXIMUM_REPORTED_ERRORS = 5
 MAXIMUM_DETAIL_LENGTH = 1000
@@ -24,6 +25,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
 
 async def handle_api_error(request: Request, error: ApiError) -> Response:
+    if "text/html" in request.headers.get("accept", ""):
+        return render_error_page(request, error)
     return JSONResponse(error.body.model_dump(mode="json"), error.status_code, error.headers)
 
 

@@ -5,6 +5,7 @@
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>Outbox · Swathline</title>
   <link rel="stylesheet" href="/static/base.css">
+  <link rel="stylesheet" href="/static/controls.css">
 </head>
 <body>
   <main class="page page-narrow">

@@ -27,7 +27,7 @@ class StoredJob(Base):
     details: Mapped[dict[str, Any]] = mapped_column(JSON)
     thumbnail_path: Mapped[str]
 
-    # Loaded on first access, so that lists and ownership checks stay small.
+    # Loaded only on request, so that lists and ownership checks stay small.
     summary: Mapped[dict[str, Any]] = mapped_column(JSON, deferred=True)
     pass_details: Mapped[list[dict[str, Any]]] = mapped_column(JSON, deferred=True)
     outline_gzip: Mapped[bytes] = mapped_column(deferred=True)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from anyio import to_thread
 from fastapi import APIRouter, Query, Request, Response
+from sqlalchemy.orm import undefer
 from starlette.requests import ClientDisconnect
 
 from swathline.auth.access import BearerIdentity
@@ -12,7 +13,7 @@ from swathline.errors import ApiError, describe_errors
 from swathline.jobs import service
 from swathline.jobs.pagination import Cursor, list_stored_jobs
 from swathline.jobs.schemas import JobDownload, JobPage, JobSummary, RevisionConflict
-from swathline.jobs.serialization import build_job_summary, parse_upload
+from swathline.jobs.serialization import build_job_summary, parse_upload, serialize_download
 
 UPLOAD_REQUEST_BODY = {
     "required": True,
@@ -74,8 +75,8 @@ async def upload_job(
 @router.get("/{id}", response_model=JobDownload, responses=describe_errors(404))
 def download_job(id: UUID, context: AppContext, identity: BearerIdentity) -> Response:
     """Returns a job with all its points."""
-    content = service.read_job_json(context, identity.user.id, id)
-    return Response(content, media_type="application/json")
+    stored_job = service.read_stored_job(context, identity.user.id, id, undefer("*"))
+    return Response(serialize_download(context.settings, stored_job), media_type="application/json")
 
 
 @router.delete("/{id}", status_code=204, responses=describe_errors(404))

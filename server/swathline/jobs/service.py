@@ -1,7 +1,8 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy.orm import Session, undefer
+from sqlalchemy.orm import Session
+from sqlalchemy.orm.interfaces import ORMOption
 
 from swathline.auth.access import UnauthorizedError
 from swathline.auth.models import User
@@ -9,7 +10,7 @@ from swathline.context import Context
 from swathline.errors import ApiError
 from swathline.jobs.models import StoredJob
 from swathline.jobs.schemas import JobSummary, JobUpload, RevisionConflict
-from swathline.jobs.serialization import build_job_summary, build_stored_job, serialize_download
+from swathline.jobs.serialization import build_job_summary, build_stored_job
 from swathline.live.notifications import publish_change
 
 
@@ -41,8 +42,8 @@ def record_change(session: Session, user: User) -> None:
     publish_change(session, user.id)
 
 
-def get_stored_job(session: Session, user_id: UUID, job_id: UUID) -> StoredJob:
-    stored_job = session.get(StoredJob, (user_id, job_id))
+def get_stored_job(session: Session, user_id: UUID, job_id: UUID, *options: ORMOption) -> StoredJob:
+    stored_job = session.get(StoredJob, (user_id, job_id), options=options)
     if stored_job is None:
         raise JobNotFoundError(job_id)
     return stored_job
@@ -70,13 +71,12 @@ def save_job(context: Context, user_id: UUID, upload: JobUpload) -> JobSummary:
     return build_job_summary(context.settings, new_job)
 
 
-def read_job_json(context: Context, user_id: UUID, job_id: UUID) -> bytes:
+def read_stored_job(
+    context: Context, user_id: UUID, job_id: UUID, *options: ORMOption
+) -> StoredJob:
+    """Read in one query, so that a concurrent upload cannot mix the columns of two revisions."""
     with context.database.begin() as session:
-        # One query, so that a concurrent upload cannot mix the columns of two revisions.
-        stored_job = session.get(StoredJob, (user_id, job_id), options=[undefer("*")])
-    if stored_job is None:
-        raise JobNotFoundError(job_id)
-    return serialize_download(context.settings, stored_job)
+        return get_stored_job(session, user_id, job_id, *options)
 
 
 def delete_job(context: Context, user_id: UUID, job_id: UUID) -> None:

@@ -2,16 +2,17 @@
 
 import math
 from dataclasses import dataclass
+from functools import cached_property
 
 from swathline.jobs.track_schemas import MultiPolygon, Ring
 
 MAXIMUM_MERCATOR_LATITUDE = 85.0511
 EQUATOR_LENGTH_M = 40_075_016.686
-# About 40 m at the equator; it bounds the magnification of a tiny or degenerate outline.
-MINIMUM_EXTENT = 1e-6
+# About 120 m at the equator; it bounds the magnification of a tiny or degenerate outline.
+MINIMUM_EXTENT = 3e-6
 
 
-def project_position(lon: float, lat: float, reference_lon: float) -> tuple[float, float]:
+def project_to_world(lon: float, lat: float, reference_lon: float) -> tuple[float, float]:
     """Project into a world of side 1, on the same side of the antimeridian as `reference_lon`."""
     unwrapped_lon = reference_lon + math.remainder(lon - reference_lon, 360)
     bounded_lat = min(max(lat, -MAXIMUM_MERCATOR_LATITUDE), MAXIMUM_MERCATOR_LATITUDE)
@@ -27,9 +28,13 @@ class Viewport:
     center_lat: float
     world_size: float
 
+    @cached_property
+    def world_center(self) -> tuple[float, float]:
+        return project_to_world(self.center_lon, self.center_lat, self.center_lon)
+
     def project_position(self, lon: float, lat: float) -> tuple[float, float]:
-        center_x, center_y = project_position(self.center_lon, self.center_lat, self.center_lon)
-        x, y = project_position(lon, lat, self.center_lon)
+        center_x, center_y = self.world_center
+        x, y = project_to_world(lon, lat, self.center_lon)
         return (x - center_x) * self.world_size, (y - center_y) * self.world_size
 
     def get_meters_per_unit(self) -> float:
@@ -42,8 +47,8 @@ def fit_viewport(polygons: MultiPolygon, width: float, height: float) -> Viewpor
     lons = [math.remainder(lon - reference_lon, 360) for rings in polygons for lon, _ in rings[0]]
     lats = [lat for rings in polygons for _, lat in rings[0]]
     west, east = reference_lon + min(lons), reference_lon + max(lons)
-    left, top = project_position(west, max(lats), reference_lon)
-    right, bottom = project_position(east, min(lats), reference_lon)
+    left, top = project_to_world(west, max(lats), reference_lon)
+    right, bottom = project_to_world(east, min(lats), reference_lon)
     return Viewport(
         center_lon=math.remainder((west + east) / 2, 360),
         center_lat=math.degrees(math.atan(math.sinh((0.5 - (top + bottom) / 2) * math.tau))),

@@ -1,10 +1,16 @@
+import re
 import secrets
 from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.orm.interfaces import ORMOption
+
 from swathline.context import Context
+from swathline.jobs.models import StoredJob
 from swathline.jobs.service import get_stored_job, lock_user, record_change
 
 SHARE_TOKEN_BYTES = 24
+SHARE_TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]+")
 
 
 def share_job(context: Context, user_id: UUID, job_id: UUID) -> str:
@@ -23,3 +29,12 @@ def revoke_share_token(context: Context, user_id: UUID, job_id: UUID) -> None:
         user = lock_user(session, user_id)
         get_stored_job(session, user_id, job_id).share_token = None
         record_change(session, user)
+
+
+def find_shared_job(context: Context, token: str, *options: ORMOption) -> StoredJob | None:
+    if not SHARE_TOKEN_PATTERN.fullmatch(token):
+        return None
+    with context.database.begin() as session:
+        return session.scalar(
+            select(StoredJob).where(StoredJob.share_token == token).options(*options)
+        )

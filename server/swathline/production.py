@@ -1,0 +1,21 @@
+import httpx
+from fastapi import FastAPI
+
+from swathline.app import create_app
+from swathline.clock import SystemClock
+from swathline.mail.queue import QueueMailer
+from swathline.settings import ProductionSettings
+from swathline.weather.met_norway import MetNorwayClient
+
+
+def create_production_app() -> FastAPI:
+    settings = ProductionSettings()
+    clock = SystemClock()
+    # MET Norway's terms require a User-Agent that names the application and its site.
+    http_client = httpx.AsyncClient(headers={"User-Agent": f"Swathline/1.0 {settings.public_url}"})
+    return create_app(
+        settings,
+        mailer=QueueMailer(settings.redis_url),
+        forecast_client=MetNorwayClient(http_client, clock),
+        clock=clock,
+    )

@@ -1,0 +1,74 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Request, Response, WebSocket, status
+
+from swathline.auth.models import User
+from swathline.context import AppContext
+from swathline.errors import ApiError
+from swathline.jobs.job_schemas import Job
+from swathline.jobs.pagination import Cursor, list_stored_jobs
+from swathline.jobs.serialization import find_share_url
+from swathline.jobs.service import read_stored_job
+from swathline.live.stream import PageState, stream_versions
+from swathline.web.cookies import BrowserIdentity, find_browser_identity, render_form_page
+from swathline.web.job_view import JOB_VIEW_COLUMNS, build_geojson_response, build_page_values
+
+JOBS_PER_PAGE = 50
+
+router = APIRouter(prefix="/backups")
+
+
+async def require_owner(identity: BrowserIdentity) -> User:
+    if identity is None:
+        raise ApiError(HTTPStatus.SEE_OTHER, "unauthorized", "Sign in first.", {"Location": "/"})
+    return identity.user
+
+
+Owner = Annotated[User, Depends(require_owner)]
+
+
+@router.get("")
+def show_job_list(
+    request: Request, context: AppContext, owner: Owner, cursor: Cursor = None
+) -> Response:
+    stored_jobs, next_cursor = list_stored_jobs(context, owner.id, cursor, JOBS_PER_PAGE)
+    values = {
+        "owner": owner,
+        "rows": [(Job.model_validate(item.details), item) for item in stored_jobs],
+        "cursor": cursor,
+        "next_cursor": next_cursor,
+    }
+    return render_form_page(context, request, "job_list.html", values)
+
+
+@router.get("/{job_id}")
+def show_owned_job(job_id: UUID, request: Request, context: AppContext, owner: Owner) -> Response:
+    stored_job = read_stored_job(context, owner.id, job_id, *JOB_VIEW_COLUMNS)
+    values = {
+        **build_page_values(context.settings, stored_job, is_public=False),
+        "owner": owner,
+        "page_path": f"/backups/{job_id}",
+        "share_url": find_share_url(context.settings, stored_job),
+    }
+    return render_form_page(context, request, "owned_job.html", values)
+
+
+@router.get("/{job_id}/coverage.geojson")
+def download_owned_geojson(job_id: UUID, context: AppContext, owner: Owner) -> Response:
+    return build_geojson_response(read_stored_job(context, owner.id, job_id, *JOB_VIEW_COLUMNS))
+
+
+@router.websocket("/live")
+async def watch_account(websocket: WebSocket, context: AppContext) -> None:
+    # The same-origin policy does not cover WebSockets, and this one is authorized by a cookie.
+    if websocket.headers.get("origin") != context.settings.build_url(""):
+        await websocket.close(status.WS_1008_POLICY_VIOLATION)
+        return
+
+    def read_page_state() -> PageState | None:
+        identity = find_browser_identity(context, websocket)
+        return PageState(identity.user.id, identity.user.change_count) if identity else None
+
+    await stream_versions(websocket, context.change_listener, read_page_state)

@@ -1,0 +1,42 @@
+from collections.abc import Mapping
+from http import HTTPStatus
+
+from fastapi import Request, Response
+from fastapi.templating import Jinja2Templates
+from jinja2 import Environment, PackageLoader, StrictUndefined
+
+from swathline.errors import ApiError
+from swathline.web import local_times, units
+
+environment = Environment(
+    loader=PackageLoader("swathline.web"),
+    autoescape=True,
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+environment.filters.update(
+    date=local_times.format_date,
+    time=local_times.format_time,
+    date_time=local_times.format_date_time,
+    utc_offset=local_times.format_utc_offset,
+    duration=units.format_duration,
+    rate=units.format_rate,
+    total=units.format_total,
+    number=units.format_number,
+)
+environment.globals.update(UNIT_SYSTEMS=units.UNIT_SYSTEMS)
+templates = Jinja2Templates(env=environment)
+
+
+def render_page(
+    request: Request, template_name: str, values: Mapping[str, object], status: int = HTTPStatus.OK
+) -> Response:
+    return templates.TemplateResponse(request, template_name, dict(values), status)
+
+
+def render_error_page(request: Request, error: ApiError) -> Response:
+    values = {"status": error.status_code}
+    return templates.TemplateResponse(
+        request, "error.html", values, error.status_code, error.headers
+    )

@@ -1,0 +1,49 @@
+.job-list {
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(min(100%, 420px), 1fr));
+    gap: 12px;
+    padding: 0;
+    list-style: none;
+}
+.job-row {
+    display: flex;
+    align-items: center;
+    gap: 12px;
+    height: 100%;
+    padding: 12px 16px 12px 12px;
+    color: inherit;
+    break-inside: avoid;
+}
+.job-row:is(:hover, :active) {
+    box-shadow: 0 0 0 2px var(--primary);
+}
+.job-row-text {
+    display: grid;
+    flex: 1;
+    justify-items: start;
+    gap: 2px;
+}
+.job-row-text strong {
+    display: -webkit-box;
+    overflow: hidden;
+    line-height: 1.35;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+}
+.thumbnail {
+    flex: none;
+    width: 72px;
+    height: 72px;
+    border-radius: 8px;
+    background: var(--primary-tint);
+    fill: var(--primary);
+    fill-opacity: 0.55;
+    stroke: var(--primary);
+    stroke-width: 3;
+    stroke-linejoin: round;
+}
+.empty-list {
+    width: 100%;
+    max-width: 452px;
+    margin: clamp(0px, 4vw - 16px, 56px) auto 0;
+}

@@ -1,0 +1,19 @@
+{% from "job/table.html" import row, table %}
+{% set labels = ["Day", "Time", "Time zone", "Covered", "Overlap", "Duration"] %}
+<section class="card">
+  <h2>Days worked</h2>
+  {% call table(labels) %}
+  {% for day in summary.days %}
+  {% set offset = day.utc_offset_minutes %}
+  {% set is_overnight = day.ended_at|date(offset) != day.started_at|date(offset) %}
+  {{ row(labels, [
+    day.started_at|date(offset),
+    day.started_at|time(offset) ~ " to " ~ (day.ended_at|date_time(offset) if is_overnight else day.ended_at|time(offset)),
+    offset|utc_offset,
+    units.format_area(day.area_m2),
+    units.format_area(day.overlap_m2),
+    day.duration_s|duration,
+  ]) }}
+  {% endfor %}
+  {% endcall %}
+</section>

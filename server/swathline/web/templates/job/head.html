@@ -1,0 +1,4 @@
+<link rel="stylesheet" href="/static/job.css">
+<link rel="stylesheet" href="/static/map.css">
+<link rel="stylesheet" href="/static/print.css" media="print">
+<script src="/static/job.js"></script>
