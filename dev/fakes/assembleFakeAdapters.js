@@ -25,8 +25,8 @@ const DEFAULT_CONFIGURATION = {
  * hold `sqlDriver`, `files` and `network`.
  */
 export function assembleFakeAdapters(overrides) {
-    const {network, clock = createFakeClock()} = overrides;
-    const backend = overrides.backend ?? createFakeBackend({clock, network});
+    const {clock = createFakeClock()} = overrides;
+    const backend = overrides.backend ?? createFakeBackend({clock});
 
     return {
         preferenceStorage: createFakePreferenceStorage(),

@@ -1,10 +1,11 @@
+import {blendColor, COLORS, getBandCoverage, scaleColor} from './colors';
 import {
     FIELD_MARGIN_M,
     getParcel,
     PARCEL_SIZE_M,
     SECTION_PARCEL_COUNT
 } from './layout';
-import {clampRatio, hashCoordinates, interpolate, sampleNoise} from './noise';
+import {clampRatio, hashCoordinates, sampleNoise} from './noise';
 
 const SECTION_SIZE_M = PARCEL_SIZE_M * SECTION_PARCEL_COUNT;
 const ROAD_HALF_WIDTH_M = 4;
@@ -19,39 +20,6 @@ const BUILDINGS = [
     {x: 130, y: 62, halfWidth: 15, halfHeight: 7, color: [206, 208, 206]},
     {x: 102, y: 76, halfWidth: 6, halfHeight: 10, color: [146, 78, 62]}
 ];
-const COLORS = {
-    verge: [92, 112, 64],
-    gravel: [188, 177, 150],
-    tree: [38, 64, 36],
-    shadow: [24, 36, 26],
-    pivot: [62, 104, 54],
-    roadOverlay: [255, 244, 200],
-    mapLand: [238, 240, 226],
-    mapBoundary: [220, 226, 206],
-    mapTree: [196, 222, 178],
-    mapRoadCasing: [200, 200, 196],
-    mapRoad: [255, 255, 255]
-};
-
-function blendColor(color, overlay, ratio) {
-    for (let channel = 0; ratio > 0 && channel < 3; channel++) {
-        color[channel] = interpolate(color[channel], overlay[channel], ratio);
-    }
-}
-
-function scaleColor(color, factor) {
-    color[0] *= factor;
-    color[1] *= factor;
-    color[2] *= factor;
-}
-
-/** The share of a pixel inside a band, for an anti-aliased edge. */
-function getBandCoverage(distanceM, halfWidthM, pixelSizeM) {
-    return (
-        clampRatio((halfWidthM - distanceM) / pixelSizeM + 0.5) *
-        clampRatio((2 * halfWidthM) / pixelSizeM)
-    );
-}
 
 function getBoxCoverage({x, y, pixelSizeM}, box) {
     return (

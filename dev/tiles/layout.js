@@ -7,13 +7,13 @@ import {hashCoordinates} from './noise';
  */
 export const PARCEL_ZOOM = 16;
 export const PARCEL_SIZE_M = 454.4;
-export const PERIOD_PARCEL_COUNT = 16;
+export const PERIOD_PARCEL_COUNT = 8;
 export const SECTION_PARCEL_COUNT = 4;
 export const FIELD_MARGIN_M = 10;
 
 const HOME_PARCEL = {column: 15728, row: 24327};
 
-const CROPS = [
+export const CROPS = [
     {color: [128, 110, 80], rowContrast: 0.05},
     {color: [74, 99, 52], rowContrast: 0.09},
     {color: [97, 118, 62], rowContrast: 0.08},

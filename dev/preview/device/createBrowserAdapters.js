@@ -1,4 +1,5 @@
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import fallbackFontUrl from '../../../assets/fonts/NotoSans-Regular.ttf?url';
 import regularFontUrl from '../../../assets/fonts/Poppins-Regular.ttf?url';
 import semiBoldFontUrl from '../../../assets/fonts/Poppins-SemiBold.ttf?url';
 import {assembleFakeAdapters} from '../../fakes/assembleFakeAdapters';
@@ -10,6 +11,7 @@ import {createMapView} from '../map/createMapView';
 import {createRunningClock} from './clock';
 
 const FONT_URLS = {
+    'NotoSans-Regular': fallbackFontUrl,
     'Poppins-Regular': regularFontUrl,
     'Poppins-SemiBold': semiBoldFontUrl
 };

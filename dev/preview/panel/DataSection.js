@@ -28,10 +28,9 @@ const DataSection = ({controls, events}) => {
     };
 
     const handleReset = () => {
+        const question = 'Erase all jobs, maps and settings of the preview?';
         // eslint-disable-next-line no-alert
-        if (
-            window.confirm('Erase all jobs, maps and settings of the preview?')
-        ) {
+        if (window.confirm(question)) {
             controls.reset();
         }
     };

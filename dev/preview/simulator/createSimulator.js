@@ -61,6 +61,9 @@ export function createSimulator({geolocation, permissions, clock}) {
             vehicle = pendingFix;
             lastFixTime = vehicle.t;
             receiver.deliverFix(vehicle, getState().gpsQuality);
+            if (getState().isMoving) {
+                route.advance?.();
+            }
             pendingFix = scheduleFix();
         }
     }

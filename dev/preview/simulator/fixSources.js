@@ -3,6 +3,7 @@ import {getDestination} from '../../../geometry/measure';
 /*
  * A fix source has `getNextStep(vehicle, speedMps)`, which returns the next
  * `{fix, delayMs}`, or null when the source has ended. `vehicle` is the last fix.
+ * A finite source also has `getProgress()`, and `advance()` to consume the step.
  */
 
 const STATIONARY_INTERVAL_MS = 1000;
@@ -20,6 +21,9 @@ export function createTrackSource(fixes) {
 
     return {
         getProgress: () => index / fixes.length,
+        advance() {
+            index += 1;
+        },
         getNextStep() {
             if (index === fixes.length) {
                 return null;
@@ -27,7 +31,6 @@ export function createTrackSource(fixes) {
             const fix = fixes[index];
             const gapMs =
                 index > 0 ? fix.t - fixes[index - 1].t : STATIONARY_INTERVAL_MS;
-            index += 1;
             return {fix, delayMs: Math.min(gapMs, MAXIMUM_TRACK_GAP_MS)};
         }
     };
@@ -38,7 +41,7 @@ export function createPatternSource(fixes) {
     const track = createTrackSource(fixes);
 
     return {
-        getProgress: track.getProgress,
+        ...track,
         getNextStep(vehicle, speedMps) {
             const step = track.getNextStep();
             return (
