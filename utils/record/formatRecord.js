@@ -56,6 +56,16 @@ export const formatWindSpeed = (windMph, units) =>
 export const formatTemperature = (tempF, units) =>
     formatMeasurement(tempF, UNIT_SYSTEMS[units].temperature);
 
+/** "6 mph NW, 68 °F" */
+export const formatWeather = ({windMph, windDir, tempF}, units) =>
+    joinTexts(
+        [
+            joinTexts([formatWindSpeed(windMph, units), windDir], ' '),
+            formatTemperature(tempF, units)
+        ],
+        ', '
+    );
+
 /** "May 14, 2027, 2:05 PM (UTC-05:00)" */
 export const formatZonedTime = (time, utcOffsetMinutes) =>
     `${formatDateTime(time, utcOffsetMinutes)} (${formatUtcOffset(

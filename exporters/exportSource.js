@@ -1,0 +1,56 @@
+import {getCountedPoints, splitIntoSegments} from '../utils/passes';
+import {buildJobProperties} from './jobProperties';
+
+const BATCH_SIZE = 500;
+
+const countItems = lists => lists.reduce((sum, list) => sum + list.length, 0);
+
+const listSegments = passes =>
+    passes.flatMap((pass, passIndex) =>
+        splitIntoSegments(getCountedPoints(pass)).map((points, index) => ({
+            passNumber: passIndex + 1,
+            segmentNumber: index + 1,
+            points
+        }))
+    );
+
+/**
+ * What the track formats write from a job record: `properties`, `polygons`
+ * (the coverage), `segments` (the counted points between pauses and gaps) and
+ * `lines` (the segments with more than one point). Formats pass points and
+ * ring vertices through `splitIntoBatches`, which reports the progress.
+ */
+export function createExportSource(record, onProgress) {
+    const segments = listSegments(record.passes);
+    const polygons = record.outline.covered;
+    const totalCount =
+        countItems(segments.map(segment => segment.points)) +
+        countItems(polygons.flat());
+    let completedCount = 0;
+
+    function* splitIntoBatches(items) {
+        for (let start = 0; start < items.length; start += BATCH_SIZE) {
+            const batch = items.slice(start, start + BATCH_SIZE);
+            yield batch;
+            completedCount += batch.length;
+            onProgress(completedCount / totalCount);
+        }
+    }
+
+    return {
+        properties: buildJobProperties(record),
+        polygons,
+        segments,
+        lines: segments.filter(segment => segment.points.length > 1),
+        splitIntoBatches
+    };
+}
+
+export const getPosition = ({lon, lat}) => [lon, lat];
+
+export const getIsoTime = point => new Date(point.t).toISOString();
+
+export const getSegmentName = ({passNumber, segmentNumber}) =>
+    segmentNumber === 1
+        ? `Pass ${passNumber}`
+        : `Pass ${passNumber}, part ${segmentNumber}`;

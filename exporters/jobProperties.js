@@ -1,0 +1,81 @@
+import {mergePeriods} from '../utils/record/days';
+import {summarizeJob} from '../utils/record/summarizeJob';
+import {UNIT_SYSTEMS} from '../utils/units';
+import {cleanText} from './cleanText';
+import {roundNumber} from './roundNumber';
+
+const getProductProperties = (product, total) => ({
+    product: product.name,
+    rate: product.rate,
+    rate_unit: product.rateUnit,
+    calculated_total: total && roundNumber(total.amount, 3),
+    total_unit: total && total.unit,
+    registration_number: product.registrationNumber,
+    active_ingredient: product.activeIngredient,
+    reentry_hours: product.reentryHours
+});
+
+const getWeatherProperties = reading => ({
+    weather_phase: reading.phase,
+    weather_time: reading.observedAt,
+    weather_source: reading.source,
+    wind_mph: roundNumber(reading.windMph),
+    wind_dir: reading.windDir,
+    temp_f: roundNumber(reading.tempF)
+});
+
+/** `[{rate: 1}, {rate: 2}]` gives `{rate: 1, rate_2: 2}`. */
+const flattenList = items =>
+    Object.fromEntries(
+        items.flatMap((item, index) =>
+            Object.entries(item).map(([key, value]) => [
+                index === 0 ? key : `${key}_${index + 1}`,
+                value
+            ])
+        )
+    );
+
+/** A job's details as one flat object, as GIS attribute tables need. Absent values are left out. */
+export function buildJobProperties({job, passes}) {
+    const {productTotals, reentryAt, days} = summarizeJob(job, passes);
+    const period = mergePeriods(days);
+    const properties = {
+        name: job.name,
+        job_id: job.id,
+        status: job.status,
+        implement: job.implementType,
+        width_m: roundNumber(job.widthM, 3),
+        started_at: period.startedAt,
+        ended_at: period.endedAt,
+        area_m2: roundNumber(job.areaM2, 1),
+        area_ac: roundNumber(UNIT_SYSTEMS.acres.area.fromBase(job.areaM2), 3),
+        area_ha: roundNumber(
+            UNIT_SYSTEMS.hectares.area.fromBase(job.areaM2),
+            3
+        ),
+        overlap_m2: roundNumber(job.overlapM2, 1),
+        missed_m2: roundNumber(job.missedM2, 1),
+        distance_m: roundNumber(job.distanceM, 1),
+        duration_s: roundNumber(job.durationS, 0),
+        crop: job.crop,
+        customer: job.customer,
+        operator: job.operator,
+        license_number: job.licenseNumber,
+        target_pest: job.targetPest,
+        spray_volume: job.sprayVolume,
+        spray_volume_unit: job.sprayVolumeUnit,
+        ...flattenList(
+            job.products.map((product, index) =>
+                getProductProperties(product, productTotals[index])
+            )
+        ),
+        reentry_at: reentryAt,
+        ...flattenList(job.weatherReadings.map(getWeatherProperties)),
+        notes: job.notes
+    };
+    return Object.fromEntries(
+        Object.entries(properties)
+            .filter(([, value]) => value !== null)
+            .map(([key, value]) => [key, cleanText(value)])
+    );
+}

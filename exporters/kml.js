@@ -1,0 +1,100 @@
+import {getIsoTime, getPosition, getSegmentName} from './exportSource';
+import {XML_DECLARATION, formatDegrees, streamElement} from './xml';
+
+const KML_NAMESPACE = 'http://www.opengis.net/kml/2.2';
+
+// KML colors are alpha, blue, green, red.
+const STYLES = [
+    {
+        '@id': 'coverage',
+        LineStyle: {color: 'ffffc235', width: 1},
+        PolyStyle: {color: '99ffc235'}
+    },
+    {'@id': 'track', LineStyle: {color: 'ffb53f0a', width: 2}}
+];
+
+const formatPosition = ([lon, lat]) =>
+    `${formatDegrees(lon)},${formatDegrees(lat)} `;
+
+function* streamPositions(source, positions) {
+    for (const batch of source.splitIntoBatches(positions)) {
+        yield batch.map(formatPosition).join('');
+    }
+}
+
+const streamCoordinates = (source, positions) =>
+    streamElement('coordinates', {}, streamPositions(source, positions));
+
+function* streamBoundaries(source, rings) {
+    for (const [index, ring] of rings.entries()) {
+        yield* streamElement(
+            index === 0 ? 'outerBoundaryIs' : 'innerBoundaryIs',
+            {},
+            streamElement('LinearRing', {}, streamCoordinates(source, ring))
+        );
+    }
+}
+
+function* streamPolygons(source) {
+    for (const rings of source.polygons) {
+        yield* streamElement('Polygon', {}, streamBoundaries(source, rings));
+    }
+}
+
+function streamCoverage(source) {
+    const {properties} = source;
+    const details = Object.entries(properties).map(([name, value]) => ({
+        '@name': name,
+        value
+    }));
+    return streamElement(
+        'Placemark',
+        {
+            name: properties.name,
+            styleUrl: '#coverage',
+            ExtendedData: {Data: details}
+        },
+        streamElement('MultiGeometry', {}, streamPolygons(source))
+    );
+}
+
+function* streamLines(source) {
+    for (const line of source.lines) {
+        const {points} = line;
+        yield* streamElement(
+            'Placemark',
+            {
+                name: getSegmentName(line),
+                TimeSpan: {
+                    begin: getIsoTime(points[0]),
+                    end: getIsoTime(points.at(-1))
+                },
+                styleUrl: '#track'
+            },
+            streamElement(
+                'LineString',
+                {tessellate: 1},
+                streamCoordinates(source, points.map(getPosition))
+            )
+        );
+    }
+}
+
+function* streamFeatures(source) {
+    yield* streamCoverage(source);
+    yield* streamElement('Folder', {name: 'Track'}, streamLines(source));
+}
+
+/** Yields a KML 2.2 document in chunks. `source` comes from `createExportSource`. */
+export function* streamKml(source) {
+    yield XML_DECLARATION;
+    yield* streamElement(
+        'kml',
+        {'@xmlns': KML_NAMESPACE},
+        streamElement(
+            'Document',
+            {name: source.properties.name, Style: STYLES},
+            streamFeatures(source)
+        )
+    );
+}

@@ -1,0 +1,189 @@
+// The text of the PDF. A value of null becomes a blank to fill in.
+import {t} from 'i18next';
+
+import {wrapDegrees} from '../../geometry/ellipsoid';
+import {formatArea, formatDuration} from '../../utils/format';
+import {getAppliedAreaM2} from '../../utils/record/amounts';
+import {
+    WEATHER_PHASE_LABELS,
+    WEATHER_SOURCE_LABELS,
+    formatEndTime,
+    formatEquipment,
+    formatHours,
+    formatRate,
+    formatReentryTime,
+    formatTemperature,
+    formatTotal,
+    formatWindSpeed,
+    formatZonedTime,
+    joinTexts
+} from '../../utils/record/formatRecord';
+import {summarizeJob} from '../../utils/record/summarizeJob';
+import {formatDate, formatTime, formatUtcOffset} from '../../utils/time';
+import {getJobUnits} from '../../utils/units';
+
+const BLANK_PRODUCT_ROW_COUNT = 3;
+const COORDINATE_DECIMAL_COUNT = 5;
+const NO_VALUE = '–';
+
+const createField = (label, value, weight = 1) => ({label, value, weight});
+const createColumn = (label, weight) => ({label, weight});
+
+/** "80.00 ac (32.37 ha)" when `units` is 'acres'. */
+function formatInBothUnits(formatValue, value, units) {
+    const otherUnits = units === 'acres' ? 'hectares' : 'acres';
+    return value === null
+        ? null
+        : `${formatValue(value, units)} (${formatValue(value, otherUnits)})`;
+}
+
+function formatCoordinates({lat, lon}) {
+    return [lat, wrapDegrees(lon)]
+        .map(degrees => degrees.toFixed(COORDINATE_DECIMAL_COUNT))
+        .join(', ');
+}
+
+function describeFigures(job, center, units) {
+    const createAreaField = (label, areaM2) =>
+        createField(label, formatInBothUnits(formatArea, areaM2, units));
+    return [
+        createAreaField(t('Area covered'), job.areaM2),
+        createAreaField(t('Overlap'), job.overlapM2),
+        createAreaField(
+            t('Applied area (covered plus overlap)'),
+            getAppliedAreaM2(job)
+        ),
+        createAreaField(t('Missed strips'), job.missedM2),
+        createField(
+            t('Map center (latitude, longitude)'),
+            center ? formatCoordinates(center) : NO_VALUE
+        )
+    ];
+}
+
+function describeDays(days, units) {
+    return {
+        title: t('Dates and times'),
+        columns: [
+            createColumn(t('Date'), 70),
+            createColumn(t('Start'), 46),
+            createColumn(t('End'), 58),
+            createColumn(t('Time zone'), 56),
+            createColumn(t('Recorded'), 42),
+            createColumn(t('Area covered'), 104),
+            createColumn(t('Overlap'), 94)
+        ],
+        rows: days.map(day => [
+            formatDate(day.startedAt, day.utcOffsetMinutes),
+            formatTime(day.startedAt, day.utcOffsetMinutes),
+            formatEndTime(day),
+            formatUtcOffset(day.utcOffsetMinutes),
+            formatDuration(day.durationS),
+            formatInBothUnits(formatArea, day.areaM2, units),
+            formatInBothUnits(formatArea, day.overlapM2, units)
+        ])
+    };
+}
+
+function describeProducts(products, totals) {
+    const columns = [
+        createColumn(t('Product'), 108),
+        createColumn(t('Registration number'), 80),
+        createColumn(t('Active ingredient'), 96),
+        createColumn(t('Rate'), 72),
+        createColumn(t('Total (calculated)'), 74),
+        createColumn(t('Restricted entry'), 60)
+    ];
+    const rows = products.map((product, index) => [
+        product.name,
+        product.registrationNumber,
+        product.activeIngredient,
+        formatRate(product.rate, product.rateUnit),
+        formatTotal(totals[index]),
+        formatHours(product.reentryHours)
+    ]);
+    const blankRows = Array(BLANK_PRODUCT_ROW_COUNT).fill(
+        columns.map(() => null)
+    );
+    return {
+        title: t('Products'),
+        columns,
+        rows: rows.length > 0 ? rows : blankRows
+    };
+}
+
+function describeWeather(readings, units) {
+    const rows = readings.map(reading => [
+        t(WEATHER_PHASE_LABELS[reading.phase]),
+        formatZonedTime(reading.observedAt, reading.utcOffsetMinutes),
+        formatInBothUnits(formatWindSpeed, reading.windMph, units),
+        reading.windDir,
+        formatInBothUnits(formatTemperature, reading.tempF, units),
+        t(WEATHER_SOURCE_LABELS[reading.source])
+    ]);
+    const listBlankRows = phase =>
+        readings.some(reading => reading.phase === phase)
+            ? []
+            : [[t(WEATHER_PHASE_LABELS[phase]), null, null, null, null, null]];
+    return {
+        title: t('Weather'),
+        columns: [
+            createColumn(t('Reading'), 34),
+            createColumn(t('Time'), 164),
+            createColumn(t('Wind speed'), 100),
+            createColumn(t('Wind from'), 42),
+            createColumn(t('Temperature'), 82),
+            createColumn(t('Source'), 48)
+        ],
+        rows: [...listBlankRows('start'), ...rows, ...listBlankRows('end')]
+    };
+}
+
+/** `center` is the middle of the coverage, or null. */
+export function describeRecord({job, passes}, center) {
+    const units = getJobUnits(job);
+    const summary = summarizeJob(job, passes);
+    return {
+        heading: joinTexts(
+            [
+                t('Application record'),
+                job.status !== 'finished' && t('job not finished')
+            ],
+            ' · '
+        ),
+        title: job.name,
+        figures: describeFigures(job, center, units),
+        siteFields: [
+            // A row cannot continue on the next page, so its line count is kept low.
+            createField(
+                t('Customer name and address'),
+                job.customer?.replace(/,?\s*\n\s*/g, ', ') ?? null,
+                2
+            ),
+            createField(t('Crop or site'), job.crop),
+            createField(t('Target pest'), job.targetPest)
+        ],
+        days: describeDays(summary.days, units),
+        products: describeProducts(job.products, summary.productTotals),
+        applicationFields: [
+            createField(
+                t('Re-entry allowed from'),
+                formatReentryTime(summary),
+                2
+            ),
+            createField(
+                t('Spray volume'),
+                formatRate(job.sprayVolume, job.sprayVolumeUnit)
+            ),
+            createField(t('Equipment'), formatEquipment(job))
+        ],
+        weather: describeWeather(job.weatherReadings, units),
+        notes: job.notes,
+        signatureFields: [
+            createField(t('Applicator'), job.operator, 3),
+            createField(t('License number'), job.licenseNumber, 2),
+            createField(t('Signature'), null, 4),
+            createField(t('Date signed'), null, 2)
+        ]
+    };
+}

@@ -1,0 +1,146 @@
+import {t} from 'i18next';
+
+import {IMPLEMENT_TYPES} from '../utils/implementTypes';
+import {calculateTotal, getAppliedAreaM2} from '../utils/record/amounts';
+import {mergePeriods} from '../utils/record/days';
+import {
+    WEATHER_PHASE_LABELS,
+    WEATHER_SOURCE_LABELS,
+    formatWeather
+} from '../utils/record/formatRecord';
+import {summarizeJob} from '../utils/record/summarizeJob';
+import {formatUtcOffset, getLocalTime} from '../utils/time';
+import {UNIT_SYSTEMS} from '../utils/units';
+import {cleanText} from './cleanText';
+import {BYTE_ORDER_MARK, buildCsvLines} from './csv';
+import {roundNumber} from './roundNumber';
+
+// Spreadsheets read this notation as a date and time in every locale.
+const formatCellTime = (time, {utcOffsetMinutes}) =>
+    time && getLocalTime(time, utcOffsetMinutes).format('YYYY-MM-DD HH:mm');
+
+const describeReading = (reading, units) =>
+    `${t(WEATHER_PHASE_LABELS[reading.phase])} ${formatCellTime(
+        reading.observedAt,
+        reading
+    )}: ${formatWeather(reading, units)} (${t(
+        WEATHER_SOURCE_LABELS[reading.source]
+    )})`;
+
+/** Each column is `[heading, getCell(row)]`. */
+function createColumns(units) {
+    const {area, length} = UNIT_SYSTEMS[units];
+    const toAreaCell = areaM2 => roundNumber(area.fromBase(areaM2));
+    const unit = area.symbol;
+    return [
+        [t('Job'), ({job}) => job.name],
+        [t('Start'), ({period}) => formatCellTime(period.startedAt, period)],
+        [t('End'), ({period}) => formatCellTime(period.endedAt, period)],
+        [
+            t('Time zone'),
+            ({period}) => formatUtcOffset(period.utcOffsetMinutes)
+        ],
+        [t('Customer'), ({job}) => job.customer],
+        [t('Crop'), ({job}) => job.crop],
+        [t('Target pest'), ({job}) => job.targetPest],
+        [
+            t('Implement'),
+            ({job}) => t(IMPLEMENT_TYPES[job.implementType].label)
+        ],
+        [
+            t('Width ({{unit}})', {unit: length.symbol}),
+            ({job}) => roundNumber(length.fromBase(job.widthM))
+        ],
+        [
+            t('Covered ({{unit}})', {unit}),
+            ({period}) => toAreaCell(period.areaM2)
+        ],
+        [
+            t('Overlap ({{unit}})', {unit}),
+            ({period}) => toAreaCell(period.overlapM2)
+        ],
+        [
+            t('Applied ({{unit}})', {unit}),
+            ({period}) => toAreaCell(getAppliedAreaM2(period))
+        ],
+        [t('Row of job'), ({rowNumber}) => rowNumber],
+        [t('Product'), ({product}) => product?.name],
+        [t('Registration number'), ({product}) => product?.registrationNumber],
+        [t('Active ingredient'), ({product}) => product?.activeIngredient],
+        [t('Rate'), ({product}) => product?.rate],
+        [t('Rate unit'), ({product}) => product?.rateUnit],
+        [
+            t('Calculated total'),
+            ({total}) => total && roundNumber(total.amount, 3)
+        ],
+        [t('Total unit'), ({total}) => total?.unit],
+        [
+            t('Restricted-entry interval (h)'),
+            ({product}) => product?.reentryHours
+        ],
+        [
+            t('Re-entry allowed'),
+            ({period, reentryAt}) => formatCellTime(reentryAt, period)
+        ],
+        [t('Spray volume'), ({job}) => job.sprayVolume],
+        [t('Spray volume unit'), ({job}) => job.sprayVolumeUnit],
+        [t('Operator'), ({job}) => job.operator],
+        [t('License number'), ({job}) => job.licenseNumber],
+        [
+            t('Weather'),
+            ({job}) =>
+                job.weatherReadings
+                    .map(reading => describeReading(reading, units))
+                    .join('; ')
+        ],
+        [t('Notes'), ({job}) => job.notes],
+        [
+            t('Finished'),
+            ({job}) => (job.status === 'finished' ? t('Yes') : t('No'))
+        ],
+        [
+            t('Whole job in range'),
+            ({isWholeJob}) => (isWholeJob ? t('Yes') : t('No'))
+        ],
+        [t('Job ID'), ({job}) => job.id]
+    ];
+}
+
+/**
+ * A job's rows in the report: one for each product, or one when it has none.
+ * Only the days from `from` to `to` (local dates, inclusive) count, so the
+ * reports of adjacent ranges add up.
+ */
+export function listSeasonRows({job, passes}, {from, to}) {
+    const {days, reentryAt} = summarizeJob(job, passes);
+    const daysInRange = days.filter(({date}) => date >= from && date <= to);
+    if (daysInRange.length === 0) {
+        return [];
+    }
+    const period = mergePeriods(daysInRange);
+    const products = job.products.length > 0 ? job.products : [null];
+    return products.map((product, index) => ({
+        job,
+        period,
+        reentryAt,
+        product,
+        rowNumber: index + 1,
+        total: product && calculateTotal(product, getAppliedAreaM2(period)),
+        isWholeJob: daysInRange.length === days.length
+    }));
+}
+
+const compareStartTimes = (a, b) =>
+    Date.parse(a.period.startedAt) - Date.parse(b.period.startedAt);
+
+/** Yields the CSV of rows from `listSeasonRows` in chunks, oldest job first. */
+export function* streamSeasonReport(rows, units) {
+    const columns = createColumns(units);
+    yield BYTE_ORDER_MARK;
+    yield buildCsvLines([columns.map(([heading]) => heading)]);
+    for (const row of [...rows].sort(compareStartTimes)) {
+        yield buildCsvLines([
+            columns.map(([, getCell]) => cleanText(getCell(row)))
+        ]);
+    }
+}
