@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     segment: {
         alignItems: 'center',
         justifyContent: 'center',
+        paddingHorizontal: spacing.md,
         backgroundColor: palette.neutralTint
     },
     tile: {

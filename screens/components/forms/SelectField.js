@@ -16,6 +16,7 @@ const SelectField = ({
     value,
     onChange,
     placeholder,
+    isLabelHidden = false,
     error,
     style
 }) => {
@@ -33,7 +34,7 @@ const SelectField = ({
     };
 
     return (
-        <Field label={label} error={error} style={style}>
+        <Field label={isLabelHidden ? null : label} error={error} style={style}>
             <Touchable
                 label={label}
                 aria-valuetext={selectedOption?.label}

@@ -1,0 +1,25 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '../../components';
+
+const ExportError = ({errorCode, style}) => {
+    const {t} = useTranslation();
+
+    return (
+        <Banner
+            tone="error"
+            title={t('The file was not shared')}
+            message={
+                errorCode === 'storageFull'
+                    ? t(
+                          'This phone is out of storage. Free some space, then try again.'
+                      )
+                    : t('That did not work. Your jobs are safe. Try again.')
+            }
+            style={style}
+        />
+    );
+};
+
+export default ExportError;

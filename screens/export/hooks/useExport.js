@@ -1,0 +1,43 @@
+import {useEffect, useState} from 'react';
+
+import useAction from '../../../hooks/useAction';
+import {ApplicationError} from '../../../utils/ApplicationError';
+import {logError} from '../../../utils/logError';
+
+/**
+ * Runs `exportFile(request, {onProgress, signal})` for a sheet, which it closes
+ * after sharing. Unmounting cancels it. A failure is returned as `errorCode`,
+ * because a toast would be hidden behind the sheet.
+ */
+export default function useExport(exportFile, {onClose}) {
+    const [controller, setController] = useState(null);
+    const [errorCode, setErrorCode] = useState(null);
+
+    useEffect(() => () => controller?.abort(), [controller]);
+
+    const {run, isPending, progress, onProgress} = useAction(async request => {
+        const nextController = new AbortController();
+        const {signal} = nextController;
+        setController(nextController);
+        setErrorCode(null);
+        try {
+            await exportFile(request, {onProgress, signal});
+            if (!signal.aborted) {
+                onClose();
+            }
+        } catch (error) {
+            if (!(error instanceof ApplicationError)) {
+                logError('Export failed', error);
+            }
+            setErrorCode(error.code ?? 'unknown');
+        }
+    });
+
+    return {
+        startExport: run,
+        isPending,
+        progress,
+        errorCode,
+        clearError: () => setErrorCode(null)
+    };
+}

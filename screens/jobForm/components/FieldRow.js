@@ -1,0 +1,20 @@
+import React, {Children} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../../components';
+
+/** Fields side by side, in equal widths. */
+const FieldRow = ({children}) => (
+    <View style={styles.row}>
+        {Children.map(children, child => (
+            <View style={styles.column}>{child}</View>
+        ))}
+    </View>
+);
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', gap: spacing.md},
+    column: {flex: 1}
+});
+
+export default FieldRow;

@@ -1,0 +1,127 @@
+import {useNavigation} from '@react-navigation/native';
+import {FormikProvider, useFormik} from 'formik';
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+
+import {
+    Button,
+    ProgressBar,
+    Screen,
+    SectionHeading,
+    spacing
+} from '../../components';
+import useErrorScroll, {ErrorScrollContext} from '../hooks/useErrorScroll';
+import useSaveJob from '../hooks/useSaveJob';
+import {findFirstError, jobSchema} from '../jobSchema';
+import {hasRecordDetails} from '../jobValues';
+import FormTextField from './FormTextField';
+import ImplementFields from './ImplementFields';
+import OperatorField from './OperatorField';
+import ProductRateFields from './ProductRateFields';
+import RecordDetailsSection from './RecordDetailsSection';
+import UnsavedChangesDialog from './UnsavedChangesDialog';
+import WeatherFields from './WeatherFields';
+
+/** `job` is the job to update, or null for a new one. */
+const JobForm = ({title, job, initialValues, suggestions}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const save = useSaveJob(job);
+    const errorScroll = useErrorScroll();
+    const [isRecordExpanded, setIsRecordExpanded] = useState(
+        hasRecordDetails(initialValues)
+    );
+    const formik = useFormik({
+        initialValues,
+        validationSchema: jobSchema,
+        onSubmit: values => save.run(values)
+    });
+
+    const handleSave = async () => {
+        Keyboard.dismiss();
+        await formik.submitForm();
+        const firstError = findFirstError(
+            await formik.validateForm(),
+            formik.values
+        );
+        if (firstError) {
+            setIsRecordExpanded(
+                isRecordExpanded || firstError.isInRecordDetails
+            );
+            errorScroll.scrollToField(firstError.name);
+        }
+    };
+
+    const footer = (
+        <>
+            {save.isPending && save.progress > 0 && (
+                <ProgressBar
+                    label={t('Recalculating the coverage…')}
+                    progress={save.progress}
+                />
+            )}
+            <Button
+                label={t('Save')}
+                isPending={save.isPending}
+                onPress={handleSave}
+            />
+        </>
+    );
+
+    return (
+        <FormikProvider value={formik}>
+            <ErrorScrollContext value={errorScroll.context}>
+                <Screen
+                    title={title}
+                    onBack={navigation.goBack}
+                    scrollRef={errorScroll.scrollRef}
+                    footer={footer}>
+                    <View ref={errorScroll.contentRef} style={styles.fields}>
+                        <FormTextField
+                            name="name"
+                            label={t('Job name')}
+                            placeholder={t('Field or job')}
+                        />
+                        <ImplementFields job={job} />
+                        <SectionHeading>
+                            {t('Application (optional)')}
+                        </SectionHeading>
+                        <FormTextField name="crop" label={t('Crop')} />
+                        <ProductRateFields
+                            index={0}
+                            suggestions={suggestions.products}
+                        />
+                        <OperatorField suggestions={suggestions.operators} />
+                        <SectionHeading>
+                            {t('Weather at the start')}
+                        </SectionHeading>
+                        <WeatherFields />
+                        <FormTextField
+                            multiline
+                            name="notes"
+                            label={t('Notes')}
+                        />
+                        <RecordDetailsSection
+                            suggestions={suggestions}
+                            isExpanded={isRecordExpanded}
+                            onToggle={() =>
+                                setIsRecordExpanded(!isRecordExpanded)
+                            }
+                        />
+                    </View>
+                </Screen>
+            </ErrorScrollContext>
+            <UnsavedChangesDialog
+                hasChanges={formik.dirty && !save.isSaved}
+                isSaving={save.isPending}
+            />
+        </FormikProvider>
+    );
+};
+
+const styles = StyleSheet.create({
+    fields: {gap: spacing.md}
+});
+
+export default JobForm;

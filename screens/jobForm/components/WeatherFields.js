@@ -1,0 +1,100 @@
+import {useFormikContext} from 'formik';
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
+
+import {formatDateTime} from '../../../utils/time';
+import {Banner, Button, SelectField} from '../../components';
+import useFillWeather from '../hooks/useFillWeather';
+import {getMemberScale, hasForecastValue} from '../weatherValues';
+import FieldRow from './FieldRow';
+import FormTextField from './FormTextField';
+
+const COMPASS_POINTS =
+    'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
+
+// The decimal keypad has no minus sign.
+const SIGNED_KEYBOARD_TYPE = Platform.select({
+    ios: 'numbers-and-punctuation',
+    default: 'numeric'
+});
+
+// Translation keys, by error code.
+const FAILURE_CAUSES = {
+    offline: 'This phone has no connection.',
+    locationPermissionDenied: 'Swathline may not use your location.',
+    locationDisabled: 'Location is switched off.',
+    locationTimeout: 'GPS has not found your position yet.'
+};
+
+/** The fields of the Formik value `weather`, with the Fill weather button. */
+const WeatherFields = () => {
+    const {t} = useTranslation();
+    const {values, setFieldValue} = useFormikContext();
+    const {fillWeather, isPending, error} = useFillWeather();
+    const {windDir, units, baseline} = values.weather;
+    const directionOptions = [
+        {value: '', label: t('Not set')},
+        ...COMPASS_POINTS.map(point => ({value: point, label: point}))
+    ];
+
+    return (
+        <>
+            <Button
+                variant="outline"
+                icon="weather-windy"
+                label={
+                    isPending ? t('Getting the weather…') : t('Fill weather')
+                }
+                isPending={isPending}
+                onPress={fillWeather}
+            />
+            {error && (
+                <Banner
+                    tone="warning"
+                    title={t('Weather unavailable — enter manually')}
+                    message={t(
+                        FAILURE_CAUSES[error.code] ??
+                            'The forecast did not arrive.'
+                    )}
+                />
+            )}
+            {hasForecastValue(values.weather) && (
+                <Banner
+                    icon="weather-partly-cloudy"
+                    title={t('Forecast, {{time}}', {
+                        time: formatDateTime(
+                            baseline[0].observedAt,
+                            baseline[0].utcOffsetMinutes
+                        )
+                    })}
+                    message={t(
+                        'From MET Norway. Type over any value that you measure yourself.'
+                    )}
+                />
+            )}
+            <FieldRow>
+                <FormTextField
+                    name="weather.windMph"
+                    label={t('Wind speed')}
+                    suffix={getMemberScale('windMph', units).symbol}
+                    inputMode="decimal"
+                />
+                <SelectField
+                    label={t('Wind from')}
+                    options={directionOptions}
+                    value={windDir}
+                    onChange={point => setFieldValue('weather.windDir', point)}
+                />
+            </FieldRow>
+            <FormTextField
+                name="weather.tempF"
+                label={t('Temperature')}
+                suffix={getMemberScale('tempF', units).symbol}
+                keyboardType={SIGNED_KEYBOARD_TYPE}
+            />
+        </>
+    );
+};
+
+export default WeatherFields;

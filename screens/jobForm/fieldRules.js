@@ -1,0 +1,45 @@
+// Yup rules for typed text. Messages are built at validation time, in the current language.
+import {t} from 'i18next';
+import * as yup from 'yup';
+
+import {formatNumber} from '../../utils/format';
+import {parseNumber} from '../../utils/parseNumber';
+
+/** A rule for text whose message is `getError(text, siblingValues)`; undefined means valid. */
+export const createTextRule = getError =>
+    yup.string().test((text, {parent, createError}) => {
+        const message = getError(text ?? '', parent);
+        return message === undefined || createError({message});
+    });
+
+export const getLengthError = (text, maximumLength) =>
+    text.trim().length > maximumLength
+        ? t('Shorten this to {{maximum}} characters. It has {{length}}.', {
+              maximum: formatNumber(maximumLength),
+              length: formatNumber(text.trim().length)
+          })
+        : undefined;
+
+export const createLengthRule = maximumLength =>
+    createTextRule(text => getLengthError(text, maximumLength));
+
+/** Blank text is valid. `rangeMessage` is for a number outside `minimum` to `maximum`. */
+export function getNumberError(text, {minimum, maximum, rangeMessage}) {
+    const value = parseNumber(text);
+    if (Number.isNaN(value)) {
+        return t('Enter a number, such as 12.5');
+    }
+    const isInRange = value === null || (value >= minimum && value <= maximum);
+    return isInRange ? undefined : rangeMessage;
+}
+
+export const getRangeError = (text, {minimum, maximum, unit}) =>
+    getNumberError(text, {
+        minimum,
+        maximum,
+        rangeMessage: t('Enter {{minimum}} to {{maximum}} {{unit}}', {
+            minimum: formatNumber(minimum),
+            maximum: formatNumber(maximum),
+            unit
+        })
+    });

@@ -1,0 +1,101 @@
+import {getIn} from 'formik';
+import {t} from 'i18next';
+import * as yup from 'yup';
+
+import {formatNumber} from '../../utils/format';
+import {LIMITS} from '../../utils/limits';
+import {getWidthError} from '../../utils/width';
+import {
+    createLengthRule,
+    createTextRule,
+    getLengthError,
+    getNumberError,
+    getRangeError
+} from './fieldRules';
+import {weatherSchema} from './weatherValues';
+
+// The smallest rate that the record does not print as 0.
+const MINIMUM_RATE = 0.000001;
+
+const shortTextRule = createLengthRule(LIMITS.shortTextLength);
+
+const rateRule = createTextRule(text =>
+    getNumberError(text, {
+        minimum: MINIMUM_RATE,
+        maximum: LIMITS.rate,
+        rangeMessage: t('Enter more than 0, up to {{maximum}}', {
+            maximum: formatNumber(LIMITS.rate)
+        })
+    })
+);
+
+const productSchema = yup.object({
+    name: shortTextRule,
+    rate: rateRule,
+    registrationNumber: shortTextRule,
+    activeIngredient: shortTextRule,
+    reentryHours: createTextRule(text =>
+        getRangeError(text, {
+            minimum: 0,
+            maximum: LIMITS.reentryHours,
+            unit: t('hours')
+        })
+    )
+});
+
+export const jobSchema = yup.object({
+    name: createTextRule(text =>
+        text.trim() === ''
+            ? t('Enter a name for this job')
+            : getLengthError(text, LIMITS.shortTextLength)
+    ),
+    width: createTextRule((text, {widthUnit, storedWidthM}) =>
+        storedWidthM === null ? getWidthError(text, widthUnit) : undefined
+    ),
+    crop: shortTextRule,
+    operator: shortTextRule,
+    licenseNumber: shortTextRule,
+    customer: createLengthRule(LIMITS.customerLength),
+    targetPest: shortTextRule,
+    sprayVolume: rateRule,
+    notes: createLengthRule(LIMITS.notesLength),
+    products: yup.array(productSchema),
+    weather: weatherSchema
+});
+
+// Field paths, in the order in which the form shows them.
+const MAIN_FIELDS = [
+    'name',
+    'width',
+    'crop',
+    'products.0.name',
+    'products.0.rate',
+    'operator',
+    'weather.windMph',
+    'weather.tempF',
+    'notes'
+];
+const RECORD_FIELDS = [
+    'customer',
+    'licenseNumber',
+    'targetPest',
+    'sprayVolume'
+];
+const PRODUCT_FIELDS = [
+    'name',
+    'rate',
+    'registrationNumber',
+    'activeIngredient',
+    'reentryHours'
+];
+
+/** The topmost field with an error, as `{name, isInRecordDetails}`, or null. */
+export function findFirstError(errors, values) {
+    const productFields = values.products.flatMap((_, index) =>
+        PRODUCT_FIELDS.map(field => `products.${index}.${field}`)
+    );
+    const name = [...MAIN_FIELDS, ...RECORD_FIELDS, ...productFields].find(
+        path => getIn(errors, path)
+    );
+    return name ? {name, isInRecordDetails: !MAIN_FIELDS.includes(name)} : null;
+}

@@ -1,0 +1,116 @@
+import {FormikProvider, useFormik} from 'formik';
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import * as yup from 'yup';
+
+import useAction from '../../../hooks/useAction';
+import useAdapters from '../../../hooks/useAdapters';
+import useServices from '../../../hooks/useServices';
+import useUnits from '../../../hooks/useUnits';
+import {LIMITS} from '../../../utils/limits';
+import {logError} from '../../../utils/logError';
+import {WEATHER_PHASE_LABELS} from '../../../utils/record/formatRecord';
+import {Banner, BottomSheet, Button, SegmentedControl} from '../../components';
+import WeatherFields from '../../jobForm/components/WeatherFields';
+import {
+    listObservationReadings,
+    replaceObservation,
+    toWeatherReadings,
+    toWeatherValues,
+    weatherSchema
+} from '../../jobForm/weatherValues';
+
+const schema = yup.object({weather: weatherSchema});
+
+// An observation is stored as up to two readings, one for each source.
+export const canAddObservation = job =>
+    job.weatherReadings.length + 2 <= LIMITS.weatherReadingCount;
+
+/** Edits the observation that `reading` belongs to or, without one, adds one of `phase`. */
+const WeatherSheet = ({job, reading, phase, onSaved, onClose}) => {
+    const {t} = useTranslation();
+    const {jobs} = useServices();
+    const {clock} = useAdapters();
+    const units = useUnits();
+    const [hasFailed, setHasFailed] = useState(false);
+    const observation = listObservationReadings(job.weatherReadings, reading);
+    const phaseOptions = Object.entries(WEATHER_PHASE_LABELS).map(
+        ([value, label]) => ({value, label: t(label)})
+    );
+
+    const save = useAction(async readings => {
+        try {
+            await jobs.updateJob(job.id, {
+                weatherReadings: replaceObservation(
+                    job.weatherReadings,
+                    observation,
+                    readings
+                )
+            });
+            onClose();
+            onSaved?.();
+        } catch (error) {
+            // Shown in the sheet, which would hide a toast.
+            logError(`Saving the weather of job ${job.id} failed`, error);
+            setHasFailed(true);
+        }
+    });
+
+    const formik = useFormik({
+        initialValues: {
+            phase: reading?.phase ?? phase,
+            weather: toWeatherValues(observation, units)
+        },
+        validationSchema: schema,
+        onSubmit: values =>
+            save.run(
+                toWeatherReadings(values.weather, {phase: values.phase, clock})
+            )
+    });
+
+    const footer = (
+        <>
+            {hasFailed && (
+                <Banner
+                    tone="error"
+                    message={t(
+                        'The weather was not saved. Check that this phone has free storage, then try again.'
+                    )}
+                />
+            )}
+            <Button
+                label={t('Save weather')}
+                isPending={save.isPending}
+                onPress={formik.submitForm}
+            />
+        </>
+    );
+
+    return (
+        <BottomSheet
+            isVisible
+            title={t('Weather')}
+            footer={footer}
+            onClose={onClose}>
+            <FormikProvider value={formik}>
+                <SegmentedControl
+                    label={t('Time of the reading')}
+                    options={phaseOptions}
+                    value={formik.values.phase}
+                    onChange={value => formik.setFieldValue('phase', value)}
+                />
+                <WeatherFields />
+                {reading && (
+                    <Button
+                        variant="plain"
+                        icon="trash-can-outline"
+                        label={t('Remove this reading')}
+                        onPress={() => save.run([])}
+                    />
+                )}
+            </FormikProvider>
+        </BottomSheet>
+    );
+};
+
+export default WeatherSheet;
