@@ -6,6 +6,9 @@ const USGS_TILE_URL =
 
 const readSetting = name => Config[name]?.trim() || null;
 
+export const hasGoogleMapsKey = () =>
+    readSetting('GOOGLE_MAPS_API_KEY') !== null;
+
 /** Reads the values that the native build took from `.env`. */
 export function readConfiguration() {
     return {

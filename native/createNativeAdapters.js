@@ -5,7 +5,7 @@ import {createAndroidPermissions} from './androidPermissions';
 import {appState} from './appState';
 import {createBackgroundService} from './backgroundService';
 import {clock} from './clock';
-import {readConfiguration} from './configuration';
+import {hasGoogleMapsKey, readConfiguration} from './configuration';
 import {files} from './files';
 import {createGeolocation} from './geolocation';
 import {iosPermissions} from './iosPermissions';
@@ -13,6 +13,7 @@ import {createKeepAwake} from './keepAwake';
 import {keychain} from './keychain';
 import {links} from './links';
 import MapView from './map/MapView';
+import UnavailableMapView from './map/UnavailableMapView';
 import {createNetwork} from './network';
 import {share} from './share';
 import {createSqlDriver} from './sqlDriver';
@@ -20,6 +21,7 @@ import {vibration} from './vibration';
 
 /** Builds everything that `createApplication` needs from the phone. */
 export function createNativeAdapters() {
+    const isAndroid = Platform.OS === 'android';
     const preferenceStorage = createAsyncStorage('preferences');
 
     return {
@@ -28,10 +30,9 @@ export function createNativeAdapters() {
         preferenceStorage,
         keychain,
         geolocation: createGeolocation(),
-        permissions:
-            Platform.OS === 'android'
-                ? createAndroidPermissions({storage: preferenceStorage})
-                : iosPermissions,
+        permissions: isAndroid
+            ? createAndroidPermissions({storage: preferenceStorage})
+            : iosPermissions,
         backgroundService: createBackgroundService(),
         appState,
         network: createNetwork(),
@@ -43,6 +44,6 @@ export function createNativeAdapters() {
         httpAdapter: 'xhr',
         clock,
         createId: () => createUuid(),
-        MapView
+        MapView: isAndroid && !hasGoogleMapsKey() ? UnavailableMapView : MapView
     };
 }

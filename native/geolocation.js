@@ -3,7 +3,6 @@ import {Platform} from 'react-native';
 
 const PERMISSION_DENIED = 1;
 const POSITION_UNAVAILABLE = 2;
-const RESTART_DELAY_MS = 2000;
 // The library's defaults are low accuracy and one fix in 100 m.
 const WATCH_OPTIONS = {enableHighAccuracy: true, distanceFilter: 0};
 
@@ -30,53 +29,20 @@ function getErrorCode(error) {
         : 'unavailable';
 }
 
+/** On Android a watch that reports 'locationDisabled' must be started again. */
 function watchPosition(onFix, onError) {
-    let watchId;
-    let restartTimer;
-    let lastErrorCode = null;
+    const watchId = Geolocation.watchPosition(
+        position => {
+            // Core Location marks an invalid coordinate with a negative accuracy.
+            if (position.coords.accuracy >= 0) {
+                onFix(toFix(position));
+            }
+        },
+        error => onError({code: getErrorCode(error)}),
+        WATCH_OPTIONS
+    );
 
-    function handlePosition(position) {
-        // Core Location marks an invalid coordinate with a negative accuracy.
-        if (position.coords.accuracy < 0) {
-            return;
-        }
-        lastErrorCode = null;
-        onFix(toFix(position));
-    }
-
-    function handleError(error) {
-        const code = getErrorCode(error);
-        if (code === 'locationDisabled') {
-            // On Android a watch that starts with location off never begins.
-            clearTimeout(restartTimer);
-            restartTimer = setTimeout(restartWatch, RESTART_DELAY_MS);
-        }
-        if (code !== lastErrorCode) {
-            lastErrorCode = code;
-            onError({code});
-        }
-    }
-
-    function startWatch() {
-        watchId = Geolocation.watchPosition(
-            handlePosition,
-            handleError,
-            WATCH_OPTIONS
-        );
-    }
-
-    function stopWatch() {
-        clearTimeout(restartTimer);
-        Geolocation.clearWatch(watchId);
-    }
-
-    function restartWatch() {
-        stopWatch();
-        startWatch();
-    }
-
-    startWatch();
-    return stopWatch;
+    return () => Geolocation.clearWatch(watchId);
 }
 
 /**

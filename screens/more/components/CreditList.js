@@ -26,9 +26,9 @@ const CREDITS = [
     },
     {
         icon: 'format-font',
-        title: 'Typeface',
-        description: 'Poppins, SIL Open Font License',
-        url: 'https://github.com/itfoundry/Poppins'
+        title: 'Typefaces',
+        description: 'Poppins and Noto Sans, SIL Open Font License',
+        url: 'https://openfontlicense.org'
     },
     {
         icon: 'shape-outline',

@@ -1,0 +1,30 @@
+import {navigate} from '../../browser';
+
+async function scrollToText(page, text) {
+    await navigate(page, 'More');
+    await page
+        .getByText(text, {exact: true})
+        .evaluate(element => element.scrollIntoView({block: 'start'}));
+}
+
+export default [
+    {
+        name: 'antenna',
+        isFullest: true,
+        arrange: page => navigate(page, 'More')
+    },
+    {
+        name: 'no-store',
+        options: {configuration: {storeUrl: null}},
+        arrange: page => navigate(page, 'More')
+    },
+    {
+        name: 'receiver-help',
+        async arrange(page) {
+            await scrollToText(page, 'Connect an external receiver');
+            await page.getByRole('radio', {name: 'Android'}).click();
+        }
+    },
+    {name: 'about', arrange: page => scrollToText(page, 'About')},
+    {name: 'credits', arrange: page => scrollToText(page, 'Credits')}
+];
