@@ -8,6 +8,7 @@ import ApplicationContext from './hooks/ApplicationContext';
 import AppNavigator from './routes/AppNavigator';
 import {ToastHost} from './screens/components';
 import LaunchGate from './screens/launch/LaunchGate';
+import KeepAwake from './screens/recording/KeepAwake';
 import RenderErrorBoundary from './screens/recovery/RenderErrorBoundary';
 
 const App = ({application}) => (
@@ -17,6 +18,7 @@ const App = ({application}) => (
                 <SafeAreaProvider>
                     <StatusBar barStyle="light-content" />
                     <LaunchGate launch={application.launch}>
+                        <KeepAwake />
                         <RenderErrorBoundary>
                             <AppNavigator />
                         </RenderErrorBoundary>

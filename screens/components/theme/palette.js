@@ -26,7 +26,6 @@ export const palette = {
     goodSignal: '#3ddc84',
 
     mapGround: '#55603f',
-    mapGrid: 'rgba(255, 255, 255, 0.08)',
     covered: 'rgba(53, 194, 255, 0.6)',
     overlap: 'rgba(10, 63, 181, 0.7)',
     missed: '#ff5a36',
