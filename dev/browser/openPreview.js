@@ -1,6 +1,6 @@
 const PHONE_VIEWPORT = {width: 390, height: 844};
 const START_TIME = '2026-05-14T15:00:00Z';
-const ACTION_TIMEOUT_MS = 30000;
+const ACTION_TIMEOUT_MS = 60000;
 
 /** Opens a blank page in a new context: another device, with empty storage. */
 export async function openPage(
@@ -11,6 +11,8 @@ export async function openPage(
         viewport,
         deviceScaleFactor,
         isMobile,
+        // Also makes the map's camera jump, which saves software rendering.
+        reducedMotion: 'reduce',
         locale: 'en-US',
         timezoneId: 'America/Chicago'
     });

@@ -55,7 +55,7 @@ export function generateFarmDrive({
     widthM = DEFAULT_WIDTH_M,
     fieldWidthM = FIELD_SIZE_M,
     fieldLengthM = FIELD_SIZE_M,
-    overlapRatio = 0.03,
+    overlapRatio = 0.01,
     skippedPassIndexes,
     completedRatio = 1,
     origin = getFieldOrigin(),
@@ -64,7 +64,7 @@ export function generateFarmDrive({
 } = {}) {
     const driveOptions = {
         speedMps: DEFAULT_SPEED_MPS,
-        noiseM: 0.2,
+        noiseM: 0.1,
         headingDeg,
         ...options
     };

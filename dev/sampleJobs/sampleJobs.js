@@ -60,8 +60,7 @@ const SAMPLE_JOBS = [
         drive: {
             origin: getFieldOrigin({east: -1}),
             fieldLengthM: 320,
-            speedMps: 3,
-            overlapRatio: 0.01
+            speedMps: 3
         }
     },
     {

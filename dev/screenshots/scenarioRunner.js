@@ -29,8 +29,26 @@ export function listScenarios(isIncluded = () => true) {
         );
 }
 
-async function waitUntilSettled(page) {
-    await page.waitForTimeout(TRANSITION_DURATION_MS);
+/** Returns a set that holds the page's unfinished requests for map imagery. */
+function trackTileRequests(page, tileServerUrl) {
+    const requests = new Set();
+    page.on('request', request => {
+        const isImagery =
+            request.url().startsWith(tileServerUrl) &&
+            request.resourceType() === 'image';
+        if (isImagery) {
+            requests.add(request);
+        }
+    });
+    page.on('requestfinished', request => requests.delete(request));
+    page.on('requestfailed', request => requests.delete(request));
+    return requests;
+}
+
+async function waitUntilSettled(page, tileRequests) {
+    do {
+        await page.waitForTimeout(TRANSITION_DURATION_MS);
+    } while (tileRequests.size > 0);
     await page
         .locator('.maplibregl-map[aria-busy=true]:visible')
         .first()
@@ -51,9 +69,10 @@ export async function startScenarioRunner() {
             server ??= await startServer(['--tile-url', preview.aerialTileUrl]);
         }
         const serverUrl = scenario.needsServer ? server.url : undefined;
+        const tileRequests = trackTileRequests(page, preview.tileServerUrl);
         await loadPreview(page, {...options, preview, serverUrl});
         await scenario.arrange(page, {server, preview});
-        await waitUntilSettled(page);
+        await waitUntilSettled(page, tileRequests);
     }
 
     return {

@@ -22,6 +22,7 @@ import {
 
 // MapLibre's zoom is for 512 px tiles; the adapter's is for 256 px.
 const ZOOM_OFFSET = 1;
+const CAMERA_TOLERANCE = 1e-8;
 const NO_SHAPES = [];
 const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
 const MAP_OPTIONS = {
@@ -52,6 +53,18 @@ function readCamera(map) {
         zoom: map.getZoom() + ZOOM_OFFSET,
         headingDeg: (map.getBearing() + 360) % 360
     };
+}
+
+function isCameraAt(map, camera) {
+    const currentCamera = readCamera(map);
+    return (
+        !map.isMoving() &&
+        Object.keys(currentCamera).every(
+            key =>
+                camera[key] === undefined ||
+                Math.abs(camera[key] - currentCamera[key]) < CAMERA_TOLERANCE
+        )
+    );
 }
 
 const Shapes = memo(({polygons = NO_SHAPES, polylines = NO_SHAPES}) => {
@@ -125,6 +138,10 @@ export function createMapView({files, network, tileServerUrl}) {
 
         useImperativeHandle(ref, () => ({
             moveCamera(camera, {durationMs = 0} = {}) {
+                // Without a GPU, a frame for each fix of a parked vehicle is costly.
+                if (isCameraAt(mapRef.current, camera)) {
+                    return;
+                }
                 mapRef.current.easeTo({
                     ...convertToMapCamera(camera),
                     duration: durationMs,

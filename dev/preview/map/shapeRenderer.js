@@ -1,4 +1,3 @@
-const MAXIMUM_Z_INDEX = 5;
 const DASH_PATTERN = [3, 3];
 const LINE_PAINT = {
     'line-color': ['get', 'lineColor'],
@@ -25,6 +24,21 @@ const LAYERS = {
 };
 
 const getSourceId = zIndex => `shapes-${zIndex}`;
+
+const getZIndex = shape => shape.zIndex ?? 0;
+
+const isSameShape = (first, second) =>
+    first === second || JSON.stringify(first) === JSON.stringify(second);
+
+/** The members of `shapes` that have no equal with the same id in `otherShapes`. */
+function subtractShapes(shapes, otherShapes) {
+    const otherShapesById = new Map(
+        otherShapes.map(shape => [shape.id, shape])
+    );
+    return shapes.filter(
+        shape => !isSameShape(shape, otherShapesById.get(shape.id))
+    );
+}
 
 function convertPolygon({rings, fillColor, strokeColor, strokeWidth = 1}) {
     const stroke = strokeColor &&
@@ -53,71 +67,67 @@ function convertPolyline({coordinates, color, width, isDashed}) {
     };
 }
 
-function addShapeLayers(map, zIndex) {
+function addShapeLayers(map, zIndex, nextLayerId) {
     const source = getSourceId(zIndex);
     map.addSource(source, {
         type: 'geojson',
         data: {type: 'FeatureCollection', features: []},
+        // Simplifying abutting polygons would open gaps between them.
         tolerance: 0,
         maxzoom: 20
     });
     for (const [name, layer] of Object.entries(LAYERS)) {
-        map.addLayer({...layer, id: `${source}-${name}`, source});
+        map.addLayer({...layer, id: `${source}-${name}`, source}, nextLayerId);
     }
 }
 
 /**
  * Draws shapes with one GeoJSON source for each zIndex. A group sends only the
- * shapes whose identity changed, so an update does not copy the whole job.
+ * shapes that changed, so an update does not copy the whole job.
  */
 export function createShapeRenderer(map) {
-    let featureCount = 0;
-    for (let zIndex = 0; zIndex <= MAXIMUM_Z_INDEX; zIndex++) {
-        addShapeLayers(map, zIndex);
+    let groupCount = 0;
+    const zIndexes = [];
+
+    function getSource(zIndex) {
+        if (!zIndexes.includes(zIndex)) {
+            const nextZIndex = Math.min(
+                ...zIndexes.filter(other => other > zIndex)
+            );
+            const nextLayerId = Number.isFinite(nextZIndex)
+                ? `${getSourceId(nextZIndex)}-fill`
+                : undefined;
+            addShapeLayers(map, zIndex, nextLayerId);
+            zIndexes.push(zIndex);
+        }
+        return map.getSource(getSourceId(zIndex));
     }
 
     function createGroup() {
-        const featureIdsByShape = new Map();
-
-        function addFeature(shape) {
-            featureIdsByShape.set(shape, ++featureCount);
-            return {
-                type: 'Feature',
-                id: featureCount,
-                ...(shape.rings
-                    ? convertPolygon(shape)
-                    : convertPolyline(shape))
-            };
-        }
-
-        function removeFeature(shape) {
-            const featureId = featureIdsByShape.get(shape);
-            featureIdsByShape.delete(shape);
-            return featureId;
-        }
+        const groupId = ++groupCount;
+        const getFeatureId = shape => `${groupId}/${shape.id}`;
+        const createFeature = shape => ({
+            type: 'Feature',
+            id: getFeatureId(shape),
+            ...(shape.rings ? convertPolygon(shape) : convertPolyline(shape))
+        });
+        let drawnShapes = [];
 
         function setShapes(shapes) {
-            const currentShapes = new Set(shapes);
-            const changedShapes = [
-                ...featureIdsByShape
-                    .keys()
-                    .filter(shape => !currentShapes.has(shape)),
-                ...shapes.filter(shape => !featureIdsByShape.has(shape))
-            ];
-            Map.groupBy(changedShapes, shape => shape.zIndex ?? 0).forEach(
-                (layerShapes, zIndex) => {
-                    const diff = {
-                        remove: layerShapes
-                            .filter(shape => !currentShapes.has(shape))
-                            .map(removeFeature),
-                        add: layerShapes
-                            .filter(shape => currentShapes.has(shape))
-                            .map(addFeature)
-                    };
-                    // The map is removed before its groups unmount.
-                    map.getSource(getSourceId(zIndex))?.updateData(diff);
-                }
-            );
+            const removedShapes = subtractShapes(drawnShapes, shapes);
+            const addedShapes = subtractShapes(shapes, drawnShapes);
+            drawnShapes = shapes;
+
+            for (const zIndex of new Set(
+                [...removedShapes, ...addedShapes].map(getZIndex)
+            )) {
+                const isInLayer = shape => getZIndex(shape) === zIndex;
+                // The map is removed before its groups unmount.
+                getSource(zIndex)?.updateData({
+                    remove: removedShapes.filter(isInLayer).map(getFeatureId),
+                    add: addedShapes.filter(isInLayer).map(createFeature)
+                });
+            }
         }
 
         return {setShapes};
