@@ -66,5 +66,12 @@ export const startServer = async (serverArguments = []) => {
     const readOutbox = async () =>
         (await fetch(`${url}/dev/outbox.json`)).json();
 
-    return {url, readOutbox, stop};
+    /** Signs the app's account service in with the mailed code. */
+    const signIn = async (account, email) => {
+        await account.requestSignIn(email);
+        const {code} = (await readOutbox()).find(mail => mail.to === email);
+        await account.signInWithCode(code);
+    };
+
+    return {url, readOutbox, signIn, stop};
 };

@@ -1,7 +1,8 @@
-import React from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useServices from '../../hooks/useServices';
 import {selectAccount} from '../../reducers/account_reducer';
 import {Screen} from '../components';
 import CodeForm from './components/CodeForm';
@@ -11,18 +12,28 @@ import SignedOutBanner from './components/SignedOutBanner';
 
 const SignInScreen = ({navigation}) => {
     const {t} = useTranslation();
+    const {account} = useServices();
     const {email, expiredEmail, requestedEmail} = useSelector(selectAccount);
+    const [previousEmail, setPreviousEmail] = useState(null);
+
+    const handleChangeEmail = () => {
+        setPreviousEmail(requestedEmail);
+        account.cancelSignIn();
+    };
 
     const renderStep = () => {
         if (email) {
             return <SignedInView email={email} />;
         }
         return requestedEmail ? (
-            <CodeForm email={requestedEmail} />
+            <CodeForm
+                email={requestedEmail}
+                onChangeEmail={handleChangeEmail}
+            />
         ) : (
             <>
                 <SignedOutBanner />
-                <EmailForm initialEmail={expiredEmail} />
+                <EmailForm initialEmail={previousEmail ?? expiredEmail} />
             </>
         );
     };

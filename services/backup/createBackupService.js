@@ -3,6 +3,7 @@ import {
     findBackup,
     listUploadCandidates
 } from '../../database/backups';
+import {assertFinished} from './assertFinished';
 import {NO_CLOUD_COPY_PATCH} from './backupPatches';
 import {createAutomaticUploads} from './createAutomaticUploads';
 import {createBackupStore} from './createBackupStore';
@@ -86,8 +87,11 @@ export function createBackupService(dependencies) {
         }
     }
 
-    const uploadJob = async jobId =>
-        uploadQueue.enqueueUpload(account.requireSession(), jobId, 'manual');
+    async function uploadJob(jobId) {
+        const session = account.requireSession();
+        assertFinished(await jobs.getJob(jobId), jobId);
+        await uploadQueue.enqueueUpload(session, jobId, 'manual');
+    }
 
     return {
         getState: store.getState,

@@ -91,8 +91,25 @@ export const createFakeBackend = ({clock}) => {
         return response;
     };
 
+    /** Changes members of a job in every account that holds it, as another device's upload would. */
+    const simulateOtherDeviceUpload = (jobId, jobPatch) => {
+        for (const user of store.usersByEmail.values()) {
+            const backup = user.jobs.get(jobId);
+            if (backup) {
+                backup.job = {...backup.job, ...jobPatch};
+                backup.contentJson = JSON.stringify({
+                    ...JSON.parse(backup.contentJson),
+                    job: backup.job
+                });
+                backup.revision = ++user.lastRevision;
+                backup.uploadId = null;
+            }
+        }
+    };
+
     return {
         httpAdapter,
+        simulateOtherDeviceUpload,
         addFault,
         /** Sign-in mail as `{to, subject, link, code}`, newest first. */
         outbox: store.outbox,

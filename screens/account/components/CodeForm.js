@@ -19,7 +19,7 @@ const CODE_SCHEMA = Yup.object({
         .matches(/^\d{6}$/, INCOMPLETE_CODE_MESSAGE)
 });
 
-const CodeForm = ({email}) => {
+const CodeForm = ({email, onChangeEmail}) => {
     const {t} = useTranslation();
     const {account} = useServices();
 
@@ -85,7 +85,7 @@ const CodeForm = ({email}) => {
             <Button
                 variant="plain"
                 label={t('Use a different email')}
-                onPress={account.cancelSignIn}
+                onPress={onChangeEmail}
             />
         </>
     );

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import useUnits from '../../../hooks/useUnits';
-import {getAreaQuantity} from '../../../utils/format';
+import {getAreaQuantity, joinQuantity} from '../../../utils/format';
 import {AppText, Icon, Metric, palette, radii, spacing} from '../../components';
 import useDateTimeFormatter from '../hooks/useDateTimeFormatter';
 
@@ -14,23 +14,33 @@ const VersionCard = ({icon, title, version}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const formatLocalDateTime = useDateTimeFormatter();
+    const area = getAreaQuantity(version.areaM2, units);
+    const changeText = t('Changed {{time}}', {
+        time: formatLocalDateTime(version.updatedAt)
+    });
 
     return (
-        <View style={styles.card}>
+        <View
+            accessible
+            aria-label={[
+                title,
+                version.name,
+                joinQuantity(area),
+                changeText
+            ].join(', ')}
+            style={styles.card}>
             <View style={styles.heading}>
                 <Icon name={icon} color={palette.secondaryText} />
                 <AppText variant="strong" style={styles.title}>
                     {title}
                 </AppText>
-                <Metric quantity={getAreaQuantity(version.areaM2, units)} />
+                <Metric quantity={area} />
             </View>
             <AppText variant="smallStrong" numberOfLines={1}>
                 {version.name}
             </AppText>
             <AppText variant="small" color={palette.secondaryText}>
-                {t('Changed {{time}}', {
-                    time: formatLocalDateTime(version.updatedAt)
-                })}
+                {changeText}
             </AppText>
         </View>
     );

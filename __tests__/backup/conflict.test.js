@@ -1,0 +1,150 @@
+import {LIMITS} from '../../utils/limits';
+import {
+    countRequests,
+    createDivergedJob,
+    createSignedInDevice,
+    getBackupState,
+    listCloudJobs,
+    readPortableRecord,
+    relaunch,
+    waitForCloud,
+    waitForRequest
+} from '../support/cloud';
+
+let application, secondDevice, backup, jobs, job;
+
+beforeEach(async () => {
+    application = await createSignedInDevice();
+    ({backup, jobs} = application.services);
+    ({job, secondDevice} = await createDivergedJob(application));
+    await expect(backup.uploadJob(job.id)).rejects.toMatchObject({
+        code: 'conflict'
+    });
+});
+
+const listNotes = jobList => jobList.map(({notes}) => notes).sort();
+
+async function listAllNotes() {
+    await waitForCloud(application);
+    return {
+        device: listNotes(await jobs.listJobs()),
+        cloud: listNotes(listCloudJobs(application))
+    };
+}
+
+async function uploadFromSecondDevice(details) {
+    await secondDevice.services.jobs.updateJob(job.id, details);
+    await secondDevice.services.backup.uploadJob(job.id);
+}
+
+test('neither a relaunch nor auto backup overwrites either version', async () => {
+    await backup.setAutoBackup(true);
+    await waitForCloud(application);
+
+    const relaunched = await relaunch(application);
+
+    expect(await getBackupState(relaunched, job.id)).toBe('conflict');
+    expect(await listAllNotes()).toEqual({
+        device: ['Phone'],
+        cloud: ['Tablet']
+    });
+});
+
+test.each([
+    ['device', ['Phone']],
+    ['cloud', ['Tablet']],
+    ['both', ['Phone', 'Tablet']]
+])(
+    'choosing %s leaves %j on the device and in the cloud',
+    async (choice, expectedNotes) => {
+        await backup.resolveConflict(job.id, choice);
+
+        expect(await listAllNotes()).toEqual({
+            device: expectedNotes,
+            cloud: expectedNotes
+        });
+        expect(await getBackupState(application, job.id)).toBe('synced');
+    }
+);
+
+test('choosing the cloud version gives the record of the other device', async () => {
+    await backup.resolveConflict(job.id, 'cloud');
+
+    expect(await readPortableRecord(application, job.id)).toEqual(
+        await readPortableRecord(secondDevice, job.id)
+    );
+});
+
+test('choosing both twice at once makes one copy', async () => {
+    await Promise.all([
+        backup.resolveConflict(job.id, 'both'),
+        backup.resolveConflict(job.id, 'both')
+    ]);
+
+    expect((await listAllNotes()).device).toEqual(['Phone', 'Tablet']);
+});
+
+test('the name of a copy stays within the limit', async () => {
+    await jobs.updateJob(job.id, {name: 'x'.repeat(LIMITS.shortTextLength)});
+
+    await backup.resolveConflict(job.id, 'both');
+
+    const copy = (await jobs.listJobs()).find(({id}) => id !== job.id);
+    expect(copy.name).toBe(`${'x'.repeat(LIMITS.shortTextLength - 7)} (copy)`);
+});
+
+describe('when the cloud version has changed again since it was shown', () => {
+    beforeEach(() => uploadFromSecondDevice({notes: 'Tablet again'}));
+
+    test.each(['device', 'cloud', 'both'])(
+        'choosing %s overwrites nothing and asks again',
+        async choice => {
+            await backup.resolveConflict(job.id, choice).catch(() => {});
+
+            expect(await listAllNotes()).toEqual({
+                device: ['Phone'],
+                cloud: ['Tablet again']
+            });
+            expect(await getBackupState(application, job.id)).toBe('conflict');
+        }
+    );
+});
+
+test('a failed download of the cloud version changes nothing', async () => {
+    application.adapters.backend.addFault({type: 'disconnect'});
+
+    await expect(backup.resolveConflict(job.id, 'both')).rejects.toMatchObject({
+        code: 'unreachable'
+    });
+
+    expect(await listAllNotes()).toEqual({
+        device: ['Phone'],
+        cloud: ['Tablet']
+    });
+});
+
+test('an edit made while the cloud version downloads is not replaced', async () => {
+    const downloadCount = countRequests(application, 'GET /jobs/');
+    const release = application.adapters.backend.addFault({type: 'stall'});
+    const result = backup.resolveConflict(job.id, 'cloud');
+    await waitForRequest(application, 'GET /jobs/', downloadCount + 1);
+
+    await jobs.updateJob(job.id, {notes: 'Phone again'});
+    release();
+
+    await expect(result).rejects.toMatchObject({code: 'jobChanged'});
+    expect((await listAllNotes()).device).toEqual(['Phone again']);
+});
+
+test('the conflict ends when the other device has deleted the cloud version', async () => {
+    await secondDevice.services.backup.deleteJob(job.id, {
+        shouldDeleteCloudCopy: true
+    });
+    await waitForCloud(secondDevice);
+
+    await expect(backup.resolveConflict(job.id, 'cloud')).rejects.toMatchObject(
+        {code: 'notFound'}
+    );
+
+    expect(await getBackupState(application, job.id)).toBe('local');
+});

@@ -1,0 +1,96 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+
+import {
+    listCloudJobs,
+    recordSprayJob,
+    recordUploadedJob,
+    waitForCloud
+} from '../support/cloud';
+import {renderJobDetail} from '../support/renderCloudScreens';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const CLOUD_PROMPT_TITLE = 'Delete the cloud copy too?';
+
+async function confirmDeletion({pressButton}) {
+    await pressButton('Delete');
+    await screen.findByText('Delete “North quarter”?');
+    await pressButton('Delete');
+}
+
+test('a local job is deleted after one confirmation', async () => {
+    const app = await renderJobDetail();
+
+    await confirmDeletion(app);
+
+    expect(await screen.findByText('No jobs yet')).toBeOnTheScreen();
+});
+
+test.each([
+    ['Keep cloud copy', 1],
+    ['Delete both', 0]
+])('%s leaves %d jobs in the cloud', async (buttonName, expectedCount) => {
+    const app = await renderJobDetail(recordUploadedJob);
+
+    await confirmDeletion(app);
+    await app.pressButton(buttonName);
+
+    await screen.findByText('No jobs yet');
+    await act(() => waitForCloud(app));
+    expect(listCloudJobs(app)).toHaveLength(expectedCount);
+});
+
+test('cancelling the cloud prompt deletes nothing', async () => {
+    const app = await renderJobDetail(recordUploadedJob);
+
+    await confirmDeletion(app);
+    await app.pressButton('Cancel');
+
+    await waitFor(() =>
+        expect(screen.queryByText(CLOUD_PROMPT_TITLE)).toBeNull()
+    );
+    expect(await app.services.jobs.listJobs()).toHaveLength(1);
+});
+
+test('the cloud prompt appears after an upload whose response was lost', async () => {
+    const app = await renderJobDetail();
+    app.backend.addFault({type: 'dropResponse', count: 1});
+    await app.pressButton('Upload');
+    await screen.findByText('Upload failed');
+
+    await confirmDeletion(app);
+
+    expect(screen.getByText(CLOUD_PROMPT_TITLE)).toBeOnTheScreen();
+});
+
+test('a cloud copy in a signed-out account is mentioned', async () => {
+    const app = await renderJobDetail(recordUploadedJob);
+    await act(app.services.account.signOut);
+
+    await app.pressButton('Delete');
+
+    expect(
+        screen.getByText(/stays in an account that is signed out/)
+    ).toBeOnTheScreen();
+});
+
+test.each([
+    ['spray', 729, true],
+    ['spray', 732, false],
+    ['tillage', 1, false]
+])(
+    'for a %s job of %d days ago, record keeping is mentioned: %s',
+    async (implementType, ageDays, isMentioned) => {
+        const app = await renderJobDetail(application =>
+            recordSprayJob(application, {
+                implementType,
+                ageMs: ageDays * DAY_MS
+            })
+        );
+
+        await app.pressButton('Delete');
+
+        expect(screen.queryByText(/records may have to be kept/) !== null).toBe(
+            isMentioned
+        );
+    }
+);

@@ -1,0 +1,184 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+
+import {formatArea} from '../../utils/format';
+import {
+    countRequests,
+    createDivergedJob,
+    listCloudJobs,
+    recordSprayJob,
+    recordUploadedJob
+} from '../support/cloud';
+import {renderJobDetail} from '../support/renderCloudScreens';
+
+async function recordSharedJob(application) {
+    const job = await recordUploadedJob(application);
+    await application.services.backup.shareJob(job.id);
+    return job;
+}
+
+describe('Upload', () => {
+    test('shows progress, and a second tap sends nothing more', async () => {
+        const {application, backend, pressButton} = await renderJobDetail();
+        const release = backend.addFault({type: 'stall', request: 'PUT'});
+
+        await pressButton('Upload');
+        await screen.findByRole('progressbar', {name: 'Uploading'});
+        await pressButton('Upload');
+        await act(async () => release());
+
+        await screen.findByText('Backed up');
+        expect(countRequests(application, 'PUT')).toBe(1);
+    });
+
+    test('shows a failure with its cause', async () => {
+        const {backend, pressButton} = await renderJobDetail();
+        backend.addFault({type: 'disconnect'});
+
+        await pressButton('Upload');
+
+        await screen.findByText('Upload failed');
+        expect(screen.getByText(/could not be reached/)).toBeOnTheScreen();
+    });
+
+    test('asks for sign-in while signed out', async () => {
+        const {pressButton, services} = await renderJobDetail();
+        await act(services.account.signOut);
+
+        await pressButton('Upload');
+        await pressButton('Sign in');
+
+        expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+    });
+
+    test('explains that a paused job has to be finished', async () => {
+        const {pressButton} = await renderJobDetail(application =>
+            recordSprayJob(application, {status: 'paused'})
+        );
+
+        await pressButton('Upload');
+
+        expect(screen.getByText('Finish this job first')).toBeOnTheScreen();
+    });
+});
+
+test('an edit shows as changed since backup', async () => {
+    const {job, services} = await renderJobDetail(recordUploadedJob);
+
+    await act(() => services.jobs.updateJob(job.id, {notes: 'Edited'}));
+
+    expect(await screen.findByText('Changed since backup')).toBeOnTheScreen();
+});
+
+describe('a conflict', () => {
+    const renderDivergedJob = () =>
+        renderJobDetail(
+            async application => (await createDivergedJob(application)).job
+        );
+
+    test('shows the acres and date of both versions', async () => {
+        const {application, job, pressButton} = await renderDivergedJob();
+
+        await pressButton('Upload');
+
+        const [cloudJob] = listCloudJobs(application);
+        await screen.findByLabelText(
+            new RegExp(
+                `^This device, .*${formatArea(
+                    job.areaM2,
+                    'acres'
+                )}, Changed May 12, 2026`
+            )
+        );
+        expect(
+            screen.getByLabelText(
+                new RegExp(
+                    `^Backup, .*${formatArea(
+                        cloudJob.areaM2,
+                        'acres'
+                    )}, Changed May 12, 2026`
+                )
+            )
+        ).toBeOnTheScreen();
+    });
+
+    test.each([
+        ['Keep both', ['Phone', 'Tablet']],
+        ['Keep this device’s', ['Phone']],
+        ['Keep the backup’s', ['Tablet']]
+    ])('is resolved by %s', async (buttonName, expectedNotes) => {
+        const {application, pressButton} = await renderDivergedJob();
+
+        await pressButton('Upload');
+        await pressButton(buttonName);
+
+        await screen.findByText('Backed up');
+        await waitFor(() =>
+            expect(
+                listCloudJobs(application)
+                    .map(job => job.notes)
+                    .sort()
+            ).toEqual(expectedNotes)
+        );
+    });
+
+    test('can be decided later', async () => {
+        const {pressButton} = await renderDivergedJob();
+        await pressButton('Upload');
+        await pressButton('Decide later');
+
+        await pressButton('Compare versions');
+
+        expect(
+            screen.getByText('Which version do you want?')
+        ).toBeOnTheScreen();
+    });
+});
+
+describe('Share link', () => {
+    test('on a local job asks first, then uploads and opens the share sheet', async () => {
+        const {adapters, application, pressButton} = await renderJobDetail();
+
+        await pressButton('Share link');
+        await screen.findByText('Upload this job to share it?');
+        expect(countRequests(application, 'PUT')).toBe(0);
+        await pressButton('Upload and share');
+
+        await screen.findByText('Shared by link');
+        const [{shareToken}] = listCloudJobs(application);
+        expect(adapters.share.sharedUrls).toEqual([
+            {url: expect.stringContaining(shareToken), title: 'North quarter'}
+        ]);
+    });
+
+    test('on a changed job can share the older version without an upload', async () => {
+        const {application, job, pressButton, services} = await renderJobDetail(
+            recordUploadedJob
+        );
+        await act(() => services.jobs.updateJob(job.id, {notes: 'Edited'}));
+        await screen.findByText('Changed since backup');
+
+        await pressButton('Share link');
+        await pressButton('Share older version');
+
+        await screen.findByText('Shared by link');
+        expect(countRequests(application, 'PUT')).toBe(1);
+    });
+
+    test('turned off offline is shown as pending until it is revoked', async () => {
+        const {adapters, application, pressButton} = await renderJobDetail(
+            recordSharedJob
+        );
+        await act(async () => adapters.network.setOnline(false));
+
+        await pressButton('Turn off link');
+        await screen.findByText('Waiting to turn off the link');
+        await act(async () => adapters.network.setOnline(true));
+
+        await waitFor(() =>
+            expect(
+                screen.queryByText('Waiting to turn off the link')
+            ).toBeNull()
+        );
+        expect(listCloudJobs(application)).toMatchObject([{shareToken: null}]);
+    });
+});

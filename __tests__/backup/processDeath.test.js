@@ -1,0 +1,116 @@
+import {
+    createDivergedJob,
+    createSecondDevice,
+    createSignedInDevice,
+    getBackupState,
+    listCloudJobs,
+    readPortableRecord,
+    recordSprayJob,
+    recordUploadedJob,
+    relaunch,
+    waitForCloud
+} from '../support/cloud';
+
+/**
+ * Kills the process after the first write of `act`, then on a fresh `arrange` after the second,
+ * and so on until `act` completes. `verify` receives the relaunched application each time.
+ */
+async function verifyAfterEachWrite({arrange, act, verify}) {
+    let isComplete = false;
+    let writeCount = 0;
+    while (!isComplete) {
+        writeCount += 1;
+        const context = await arrange();
+        const {application} = context;
+        const death =
+            application.adapters.sqlDriver.killAfterWrites(writeCount);
+        const completion = act(context).then(() => waitForCloud(application));
+        isComplete = await Promise.race([
+            completion.then(() => true),
+            death.then(() => false)
+        ]);
+        await verify({...context, application: await relaunch(application)});
+    }
+    expect(writeCount).toBeGreaterThan(1);
+}
+
+test('an upload that has been requested completes at the next launch', () =>
+    verifyAfterEachWrite({
+        async arrange() {
+            const application = await createSignedInDevice();
+            return {application, job: await recordSprayJob(application)};
+        },
+        act: ({application, job}) =>
+            application.services.backup.uploadJob(job.id),
+        async verify({application, job}) {
+            const outcome = [
+                await getBackupState(application, job.id),
+                listCloudJobs(application).length
+            ];
+            // Death before the request is committed leaves the job as it was.
+            expect([
+                ['local', 0],
+                ['synced', 1]
+            ]).toContainEqual(outcome);
+        }
+    }));
+
+test('a restore leaves whole jobs only, and the next one gets the rest', async () => {
+    const firstDevice = await createSignedInDevice();
+    await recordUploadedJob(firstDevice);
+    await recordUploadedJob(firstDevice);
+
+    await verifyAfterEachWrite({
+        arrange: async () => ({
+            application: await createSecondDevice(firstDevice)
+        }),
+        act: ({application}) => application.services.backup.restoreJobs(),
+        async verify({application}) {
+            const {backup, jobs} = application.services;
+            for (const {id} of await jobs.listJobs()) {
+                expect(await readPortableRecord(application, id)).toEqual(
+                    await readPortableRecord(firstDevice, id)
+                );
+                expect(await getBackupState(application, id)).toBe('synced');
+            }
+            await backup.restoreJobs();
+            expect(await jobs.listJobs()).toHaveLength(2);
+        }
+    });
+});
+
+test('a deletion removes the job from both the device and the cloud, or from neither', () =>
+    verifyAfterEachWrite({
+        async arrange() {
+            const application = await createSignedInDevice();
+            return {application, job: await recordUploadedJob(application)};
+        },
+        act: ({application, job}) =>
+            application.services.backup.deleteJob(job.id, {
+                shouldDeleteCloudCopy: true
+            }),
+        async verify({application}) {
+            const localJobs = await application.services.jobs.listJobs();
+            expect(listCloudJobs(application)).toHaveLength(localJobs.length);
+        }
+    }));
+
+test('keeping both versions of a conflict loses neither', () =>
+    verifyAfterEachWrite({
+        async arrange() {
+            const application = await createSignedInDevice();
+            const {job} = await createDivergedJob(application);
+            await application.services.backup.uploadJob(job.id).catch(() => {});
+            return {application, job};
+        },
+        act: ({application, job}) =>
+            application.services.backup.resolveConflict(job.id, 'both'),
+        async verify({application}) {
+            expect(await application.services.jobs.listJobs()).toContainEqual(
+                expect.objectContaining({notes: 'Phone'})
+            );
+            expect(listCloudJobs(application)).toContainEqual(
+                expect.objectContaining({notes: 'Tablet'})
+            );
+        }
+    }));

@@ -1,0 +1,288 @@
+import {v4 as createId} from 'uuid';
+
+import {createApiClient} from '../../api/createApiClient';
+import {createFakeBackend} from '../../dev/fakes/backend/createFakeBackend';
+import {createFakeClock} from '../../dev/fakes/clock';
+import {startServer} from '../../dev/server/startServer';
+import {encodeJobDocument} from '../../services/backup/jobDocument';
+import {recordEditedJob} from '../support/cloud';
+import {createTestApplication} from '../support/createTestApplication';
+
+async function startFakeBackend() {
+    const {httpAdapter, outbox} = createFakeBackend({clock: createFakeClock()});
+    return {
+        url: 'https://backup.example.com',
+        httpAdapter,
+        readOutbox: async () => outbox,
+        stop() {}
+    };
+}
+
+const startRealServer = async () => ({
+    ...(await startServer()),
+    httpAdapter: 'http'
+});
+
+const createEmail = () => `${createId()}@example.com`;
+
+let sampleDocument;
+
+beforeAll(async () => {
+    const application = await createTestApplication();
+    const {id} = await recordEditedJob(application);
+    sampleDocument = encodeJobDocument(
+        await application.services.jobs.readJobRecord(id)
+    );
+});
+
+const createUpload = ({
+    baseRevision = null,
+    uploadId = createId(),
+    ...jobPatch
+} = {}) => ({
+    ...sampleDocument,
+    job: {...sampleDocument.job, ...jobPatch},
+    baseRevision,
+    uploadId
+});
+
+describe.each([
+    ['the in-memory backend', startFakeBackend],
+    ['the server', startRealServer]
+])('%s', (backendName, startBackend) => {
+    let backend, api, session, jobId;
+
+    async function requestMail(email) {
+        await api.requestSignIn(email);
+        const {link, code} = (await backend.readOutbox()).find(
+            mail => mail.to === email.toLowerCase()
+        );
+        return {code, token: new URL(link).searchParams.get('token')};
+    }
+
+    const signIn = async (email = createEmail()) =>
+        api.verifySignIn({token: (await requestMail(email)).token});
+
+    const expectRejection = (promise, code) =>
+        expect(promise).rejects.toMatchObject({code});
+
+    beforeAll(async () => {
+        backend = await startBackend();
+        api = createApiClient({
+            serverUrl: backend.url,
+            httpAdapter: backend.httpAdapter,
+            connectivity: {getState: () => ({isOnline: true})}
+        });
+        session = await signIn();
+    });
+
+    beforeEach(() => {
+        jobId = createId();
+    });
+
+    afterAll(() => backend.stop());
+
+    const putJob = members =>
+        api.putJob(session, createUpload({id: jobId, ...members}));
+
+    describe('sign-in', () => {
+        test('a code gives the user id, the normalized address and a token', async () => {
+            const email = createEmail();
+            const {code} = await requestMail(email.toUpperCase());
+
+            expect(await api.verifySignIn({email, code})).toEqual({
+                userId: expect.any(String),
+                email,
+                accessToken: expect.any(String)
+            });
+        });
+
+        test('a link can be inspected and then used once', async () => {
+            const email = createEmail();
+            const {token} = await requestMail(email);
+
+            expect(await api.inspectLink(token)).toEqual({email});
+            await api.verifySignIn({token});
+
+            await expectRejection(
+                api.verifySignIn({token}),
+                'invalidCredentials'
+            );
+            await expectRejection(api.inspectLink(token), 'invalidCredentials');
+        });
+
+        test('a wrong code is refused', async () => {
+            const email = createEmail();
+            const {code} = await requestMail(email);
+
+            await expectRejection(
+                api.verifySignIn({
+                    email,
+                    code: code === '000000' ? '111111' : '000000'
+                }),
+                'invalidCredentials'
+            );
+        });
+
+        test('a malformed address is refused', () =>
+            expectRejection(api.requestSignIn('operator'), 'rejected'));
+
+        test('signing out revokes that token only', async () => {
+            const first = await signIn();
+            const second = await signIn(first.email);
+
+            await api.revokeAccessToken(first.accessToken);
+
+            await expectRejection(api.listJobs(first), 'sessionExpired');
+            expect(await api.listJobs(second)).toEqual([]);
+        });
+
+        test('deleting the account ends its token and removes its jobs', async () => {
+            const owner = await signIn();
+            await api.putJob(owner, createUpload());
+
+            await api.deleteAccount(owner);
+
+            await expectRejection(api.listJobs(owner), 'sessionExpired');
+            expect(await api.listJobs(await signIn(owner.email))).toEqual([]);
+        });
+    });
+
+    describe('jobs', () => {
+        test('an upload answers with a summary', async () => {
+            const {name, areaM2, finishedAt, updatedAt, pointCount} =
+                sampleDocument.job;
+
+            expect(await putJob({uploadId: 'upload-1'})).toEqual({
+                id: jobId,
+                name,
+                areaM2,
+                finishedAt,
+                updatedAt,
+                pointCount,
+                uploadId: 'upload-1',
+                revision: expect.any(Number),
+                uploadedAt: expect.any(String),
+                shareToken: null,
+                shareUrl: null
+            });
+        });
+
+        test('a download equals the upload', async () => {
+            const {revision} = await putJob();
+
+            expect(await api.getJob(session, jobId)).toEqual({
+                ...sampleDocument,
+                job: {...sampleDocument.job, id: jobId},
+                revision,
+                shareToken: null,
+                shareUrl: null
+            });
+        });
+
+        test('repeating an upload keeps its revision', async () => {
+            const {revision} = await putJob();
+
+            expect(await putJob()).toMatchObject({revision});
+        });
+
+        test('an upload on the current revision raises it', async () => {
+            const {revision} = await putJob();
+
+            expect(
+                (await putJob({baseRevision: revision, name: 'Renamed'}))
+                    .revision
+            ).toBeGreaterThan(revision);
+        });
+
+        test('an upload on an older revision is refused with the current summary', async () => {
+            const {revision} = await putJob();
+            const current = await putJob({
+                baseRevision: revision,
+                name: 'Tablet'
+            });
+
+            await expect(
+                putJob({baseRevision: revision, name: 'Phone'})
+            ).rejects.toMatchObject({
+                code: 'conflict',
+                body: {current}
+            });
+        });
+
+        test('a deleted job is absent, and an upload on its old revision creates it again', async () => {
+            const {revision} = await putJob();
+
+            await api.deleteJob(session, jobId);
+
+            await expectRejection(api.getJob(session, jobId), 'notFound');
+            expect(
+                (await putJob({baseRevision: revision})).revision
+            ).toBeGreaterThan(revision);
+        });
+
+        test('the list continues past its first page', async () => {
+            const owner = await signIn();
+            const jobIds = Array.from({length: 51}, () => createId());
+            for (const id of jobIds) {
+                await api.putJob(owner, createUpload({id}));
+            }
+
+            expect(
+                (await api.listJobs(owner)).map(({id}) => id).sort()
+            ).toEqual(jobIds.sort());
+        });
+
+        test("another user's job behaves as absent", async () => {
+            await putJob();
+            const stranger = await signIn();
+
+            for (const call of [
+                api.getJob,
+                api.deleteJob,
+                api.createShareLink,
+                api.revokeShareLink
+            ]) {
+                await expectRejection(call(stranger, jobId), 'notFound');
+            }
+        });
+    });
+
+    describe('links', () => {
+        test('a link stays the same across requests and uploads', async () => {
+            const {revision} = await putJob();
+            const link = await api.createShareLink(session, jobId);
+
+            const summary = await putJob({
+                baseRevision: revision,
+                name: 'Renamed'
+            });
+
+            expect(summary).toMatchObject({
+                shareToken: link.token,
+                shareUrl: link.url
+            });
+            expect(await api.createShareLink(session, jobId)).toEqual(link);
+        });
+
+        test('a revoked link is not issued again', async () => {
+            await putJob();
+            const {token} = await api.createShareLink(session, jobId);
+
+            await api.revokeShareLink(session, jobId);
+
+            expect((await api.createShareLink(session, jobId)).token).not.toBe(
+                token
+            );
+        });
+    });
+
+    test('weather needs no sign-in', async () => {
+        expect(await api.getWeather({lat: 42.03, lon: -93.62})).toEqual({
+            windMph: expect.any(Number),
+            windDir: expect.any(String),
+            tempF: expect.any(Number),
+            forecastAt: expect.any(String)
+        });
+    });
+});

@@ -1,0 +1,100 @@
+import {
+    assertNoPageError,
+    callPreview,
+    launchBrowser,
+    navigate,
+    openPage,
+    openPreview,
+    pressButton,
+    recordJob,
+    startPreviewServer
+} from '../../dev/browser';
+import {startServer} from '../../dev/server/startServer';
+import {getAreaQuantity} from '../../utils/format';
+
+const EMAIL = 'operator@example.com';
+
+let preview, server, browser;
+
+beforeAll(async () => {
+    preview = await startPreviewServer();
+    server = await startServer(['--tile-url', preview.aerialTileUrl]);
+    browser = await launchBrowser();
+});
+
+afterAll(async () => {
+    await browser?.close();
+    await Promise.all([preview?.stop(), server?.stop()]);
+});
+
+/** Opens a new device and signs in through the mailed link and its landing page. */
+async function openSignedInDevice() {
+    const device = await openPreview(browser, {preview, serverUrl: server.url});
+    await navigate(device, 'SignIn');
+    await device.getByLabel('Email', {exact: true}).fill(EMAIL);
+    await pressButton(device, 'Send sign-in link');
+    await device.getByText('Check your email').waitFor();
+
+    const [mail] = await server.readOutbox();
+    const landingPage = await openPage(browser);
+    await landingPage.goto(mail.link);
+    const appLink = await landingPage
+        .getByRole('link', {name: 'Open in the Swathline app'})
+        .getAttribute('href');
+    await landingPage.close();
+
+    await callPreview(device, 'adapters.links.emitUrl', appLink);
+    await device.getByText(`Signed in as ${EMAIL}`).waitFor();
+    return device;
+}
+
+async function readAreaAndPoints(device, jobId) {
+    const {job, passes} = await callPreview(
+        device,
+        'services.jobs.readJobRecord',
+        jobId
+    );
+    return {areaM2: job.areaM2, points: passes.map(pass => pass.points)};
+}
+
+test('a job goes from one device to the web and to a second device, and its link can be revoked', async () => {
+    const firstDevice = await openSignedInDevice();
+    const job = await recordJob(firstDevice, {drive: {noiseM: 1}});
+    const areaText = getAreaQuantity(job.areaM2, 'acres').value;
+
+    await navigate(firstDevice, 'JobDetail', {jobId: job.id});
+    await pressButton(firstDevice, 'Upload');
+    await firstDevice.getByText('Backed up', {exact: true}).waitFor();
+    await pressButton(firstDevice, 'Share link');
+    await firstDevice.getByText('Shared by link').waitFor();
+    const [{url: shareUrl}] = await firstDevice.evaluate(
+        () => window.swathline.adapters.share.sharedUrls
+    );
+
+    const sharedPage = await openPage(browser);
+    await sharedPage.goto(shareUrl);
+    expect(await sharedPage.locator('body').innerText()).toEqual(
+        expect.stringContaining(areaText)
+    );
+
+    const secondDevice = await openSignedInDevice();
+    await pressButton(secondDevice, 'Account and restore');
+    await pressButton(secondDevice, 'Restore jobs');
+    await pressButton(secondDevice, 'View jobs');
+    await secondDevice
+        .getByRole('button', {name: job.name})
+        .getByText(areaText)
+        .waitFor();
+    expect(await readAreaAndPoints(secondDevice, job.id)).toEqual(
+        await readAreaAndPoints(firstDevice, job.id)
+    );
+
+    await pressButton(firstDevice, 'Turn off link');
+    await firstDevice
+        .getByText(/Shared by link|Waiting to turn off the link/)
+        .waitFor({state: 'hidden'});
+    expect((await fetch(shareUrl)).status).toBe(404);
+
+    await assertNoPageError(firstDevice);
+    await assertNoPageError(secondDevice);
+});

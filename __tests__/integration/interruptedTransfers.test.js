@@ -1,0 +1,91 @@
+import {v4 as createId} from 'uuid';
+
+import {startProxy} from '../../dev/server/startProxy';
+import {startServer} from '../../dev/server/startServer';
+import {
+    getBackupState,
+    readPortableRecord,
+    recordSprayJob,
+    relaunch
+} from '../support/cloud';
+import {createTestApplication} from '../support/createTestApplication';
+
+// Past the headers, and well short of the body of a 1,000-point job.
+const PARTIAL_BODY_BYTES = 1500;
+
+let server, proxy, email, device, job;
+
+async function createDevice() {
+    const application = await createTestApplication({
+        httpAdapter: 'http',
+        configuration: {serverUrl: proxy.url}
+    });
+    await server.signIn(application.services.account, email);
+    return application;
+}
+
+async function restoreOnNewDevice() {
+    const application = await createDevice();
+    await application.services.backup.restoreJobs();
+    return application;
+}
+
+beforeAll(async () => {
+    server = await startServer();
+    proxy = await startProxy(server.url);
+});
+
+beforeEach(async () => {
+    email = `${createId()}@example.com`;
+    device = await createDevice();
+    job = await recordSprayJob(device, {lengthM: 4000});
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+afterAll(async () => {
+    await proxy.stop();
+    await server.stop();
+});
+
+test('an upload cut in its body stores nothing and completes at the next launch', async () => {
+    proxy.disconnectAfter('request', PARTIAL_BODY_BYTES);
+    await expect(
+        device.services.backup.uploadJob(job.id)
+    ).rejects.toMatchObject({code: 'unreachable'});
+    expect(await (await restoreOnNewDevice()).services.jobs.listJobs()).toEqual(
+        []
+    );
+
+    expect(await getBackupState(await relaunch(device), job.id)).toBe('synced');
+});
+
+test('an upload cut before its response does not conflict with the next edit', async () => {
+    proxy.disconnectAfter('response', 0);
+    await expect(
+        device.services.backup.uploadJob(job.id)
+    ).rejects.toMatchObject({code: 'unreachable'});
+    await device.services.jobs.updateJob(job.id, {notes: 'Edited'});
+
+    await device.services.backup.uploadJob(job.id);
+
+    expect(
+        await readPortableRecord(await restoreOnNewDevice(), job.id)
+    ).toEqual(await readPortableRecord(device, job.id));
+});
+
+test('a download cut in its body leaves no job, and the next restore gets it', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    await device.services.backup.uploadJob(job.id);
+    const {backup, jobs} = (await createDevice()).services;
+    proxy.disconnectAfter('response', PARTIAL_BODY_BYTES);
+
+    await backup.restoreJobs();
+    expect(backup.getState().restore.failedJobNames).toEqual([job.name]);
+    expect(await jobs.listJobs()).toEqual([]);
+    await backup.restoreJobs();
+
+    expect(await jobs.listJobs()).toMatchObject([
+        {id: job.id, areaM2: job.areaM2}
+    ]);
+});

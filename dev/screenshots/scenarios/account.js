@@ -1,0 +1,174 @@
+import {
+    callPreview,
+    loadSampleJobs,
+    navigate,
+    pressButton,
+    recordJob,
+    setOnline,
+    showKeyboard,
+    signIn
+} from '../../browser';
+
+const EMAIL = 'operator@example.com';
+
+async function requestLink(page) {
+    await callPreview(page, 'services.account.requestSignIn', EMAIL);
+    await navigate(page, 'SignIn');
+}
+
+const openNewestLink = page =>
+    page.evaluate(() => {
+        const {backend, links} = window.swathline.adapters;
+        links.emitUrl(backend.outbox[0].link);
+    });
+
+async function openAccount(page) {
+    await signIn(page);
+    await navigate(page, 'SignIn');
+}
+
+async function openSettings(page) {
+    await navigate(page, 'Settings');
+    await page.getByText('GPS help').scrollIntoViewIfNeeded();
+}
+
+/** Leaves four jobs in the cloud and none of them on the device. Resolves to them. */
+async function moveJobsToCloud(page) {
+    await signIn(page);
+    const jobs = (await loadSampleJobs(page)).filter(
+        job => job.status === 'finished'
+    );
+    for (const {id} of jobs) {
+        await callPreview(page, 'services.backup.uploadJob', id);
+        await callPreview(page, 'services.backup.deleteJob', id);
+    }
+    await navigate(page, 'SignIn');
+    return jobs;
+}
+
+const arrangeRestore = (createFault, expectedText) => async page => {
+    const jobs = await moveJobsToCloud(page);
+    if (createFault) {
+        await callPreview(
+            page,
+            'adapters.backend.addFault',
+            createFault(`GET /jobs/${jobs[1].id}`)
+        );
+    }
+    await pressButton(page, 'Restore jobs');
+    await page.getByText(expectedText).waitFor();
+};
+
+export default [
+    {
+        name: 'signed-out',
+        isFullest: true,
+        arrange: page => navigate(page, 'SignIn')
+    },
+    {
+        name: 'invalid-email',
+        async arrange(page) {
+            await navigate(page, 'SignIn');
+            await page
+                .getByLabel('Email', {exact: true})
+                .fill('operator@example');
+            await pressButton(page, 'Send sign-in link');
+        }
+    },
+    {
+        name: 'keyboard-open',
+        async arrange(page) {
+            await navigate(page, 'SignIn');
+            await page.getByLabel('Email', {exact: true}).fill(EMAIL);
+            await showKeyboard(page);
+        }
+    },
+    {name: 'link-sent', arrange: requestLink},
+    {
+        name: 'wrong-code',
+        isFullest: true,
+        async arrange(page) {
+            await requestLink(page);
+            await page.getByLabel('6-digit code').fill('123456');
+            await pressButton(page, 'Sign in');
+        }
+    },
+    {
+        name: 'expired-link',
+        async arrange(page) {
+            await requestLink(page);
+            await callPreview(page, 'adapters.backend.expireSignInLinks');
+            await openNewestLink(page);
+        }
+    },
+    {
+        name: 'unrequested-link',
+        async arrange(page) {
+            await signIn(page, {email: 'manager@example.com'});
+            await callPreview(page, 'services.account.requestSignIn', EMAIL);
+            await callPreview(page, 'services.account.cancelSignIn');
+            await openNewestLink(page);
+        }
+    },
+    {name: 'signed-in', arrange: openAccount},
+    {
+        name: 'session-expired',
+        async arrange(page) {
+            await openAccount(page);
+            await callPreview(page, 'adapters.backend.expireSessions');
+            await pressButton(page, 'Restore jobs');
+        }
+    },
+    {
+        name: 'restoring',
+        arrange: arrangeRestore(
+            request => ({type: 'stall', request}),
+            'Restoring job 3 of 4'
+        )
+    },
+    {
+        name: 'restored',
+        isFullest: true,
+        arrange: arrangeRestore(null, '4 jobs restored')
+    },
+    {
+        name: 'restored-in-part',
+        arrange: arrangeRestore(
+            request => ({type: 'status', status: 500, request}),
+            '3 jobs restored'
+        )
+    },
+    {
+        name: 'delete-account',
+        async arrange(page) {
+            await openAccount(page);
+            await pressButton(page, 'Delete account');
+        }
+    },
+    {
+        name: 'auto-backup-prompt',
+        async arrange(page) {
+            await loadSampleJobs(page);
+            await openAccount(page);
+            await page.getByRole('switch', {name: 'Auto backup'}).click();
+        }
+    },
+    {
+        name: 'settings-pending-deletion',
+        async arrange(page) {
+            await signIn(page);
+            const {id} = await recordJob(page);
+            await callPreview(page, 'services.backup.uploadJob', id);
+            await setOnline(page, false);
+            await callPreview(page, 'services.backup.deleteJob', id, {
+                shouldDeleteCloudCopy: true
+            });
+            await openSettings(page);
+        }
+    },
+    {
+        name: 'settings-without-server',
+        options: {configuration: {serverUrl: null}},
+        arrange: openSettings
+    }
+];
