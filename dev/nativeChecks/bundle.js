@@ -8,11 +8,11 @@ const HERMESC_BY_HOST = {
 };
 const DEVELOPMENT_DIRECTORIES = ['dev', '__tests__'];
 
-/** The modules of a bundle, relative to the project's root. */
+/** The modules of a bundle's indexed source map, relative to the project's root. */
 const readBundledPaths = sourceMapPath =>
-    readJson(sourceMapPath).sources.map(source =>
-        path.relative(resolvePath(), resolvePath(source))
-    );
+    readJson(sourceMapPath)
+        .sections.flatMap(section => section.map.sources)
+        .map(source => path.relative(resolvePath(), resolvePath(source)));
 
 export function checkBundle(platform, outputDirectory) {
     const bundlePath = path.join(outputDirectory, `${platform}.js`);

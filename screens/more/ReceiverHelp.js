@@ -7,8 +7,7 @@ import StepList from './components/StepList';
 
 const MOUNT_STEP =
     'Mount the receiver on the roof, on the centerline, with a clear view of the sky.';
-const VERIFY_STEP =
-    'Open a job. The GPS figure at the top now shows the accuracy of the receiver.';
+const VERIFY_STEP = 'Open a job. Its GPS accuracy now comes from the receiver.';
 
 const HELP_BY_PLATFORM = {
     ios: {
@@ -27,11 +26,11 @@ const HELP_BY_PLATFORM = {
         steps: [
             MOUNT_STEP,
             'Switch it on and pair it in Settings, under Bluetooth.',
-            'Install the app that its maker names, and connect the receiver there.',
+            "Install the receiver's companion app and connect to it there.",
             'In Settings, under About phone, tap Build number seven times. Then, in Developer options, choose that app under Select mock location app.',
             VERIFY_STEP
         ],
-        note: 'Keep the app of the receiver running while you record. Menu names differ between phones.'
+        note: "Keep the receiver's app running while you record. Menu names differ between phones."
     }
 };
 

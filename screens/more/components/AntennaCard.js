@@ -8,9 +8,9 @@ import useOpenUrl from '../hooks/useOpenUrl';
 import PassSketch from './PassSketch';
 
 const BENEFITS = [
-    'Paint that stays closer to where you drove',
-    'Fewer false overlaps and missed strips',
-    'Steadier guidance from pass to pass'
+    'Paint closer to your true path',
+    'Fewer false skips and overlaps',
+    'Steadier guidance lines'
 ];
 
 const AntennaCard = () => {
@@ -21,8 +21,8 @@ const AntennaCard = () => {
     return (
         <Card>
             <View style={styles.row}>
-                <PassSketch label={t('Phone GPS')} drift={7} />
-                <PassSketch label={t('With a receiver')} drift={1} />
+                <PassSketch label={t('Phone GPS')} drift={11} />
+                <PassSketch label={t('With a receiver')} drift={2} />
             </View>
             <AppText role="heading" variant="heading">
                 {t('A truer map with an antenna')}

@@ -5,15 +5,23 @@ import Svg, {Path} from 'react-native-svg';
 import {AppText, palette, radii, spacing} from '../../components';
 
 const HEIGHT = 104;
-const PASS_WIDTH = 30;
-const PASS_CENTERS = [20, 50, 80, 110, 140];
-// The sideways error of each pass, as a fraction of `drift`.
-const PASS_ERRORS = [0.4, -1, 0.8, -0.3, 1];
+const PASS_BOUNDARIES = [32, 64, 96, 128];
+// `size` is the width of a strip as a fraction of `drift`.
+const STRIPS = [
+    {x: 32, top: -10, bottom: 52, size: 1, color: palette.overlap},
+    {x: 32, top: 52, bottom: 110, size: 0.6, color: palette.missed},
+    {x: 64, top: -20, bottom: 34, size: 0.6, color: palette.missed},
+    {x: 64, top: 34, bottom: 105, size: 1.1, color: palette.overlap},
+    {x: 96, top: -5, bottom: 44, size: 0.7, color: palette.overlap},
+    {x: 96, top: 44, bottom: 100, size: 0.8, color: palette.missed},
+    {x: 128, top: 6, bottom: 84, size: 1, color: palette.overlap}
+];
 
-function buildPassPath(center, error) {
-    return `M${center - error} -10C${center + 2 * error} 30 ${
-        center - 2 * error
-    } 60 ${center + error} 110`;
+function buildStripPath({x, top, bottom, size}, drift) {
+    const middle = (top + bottom) / 2;
+    const left = x - size * drift;
+    const right = x + size * drift;
+    return `M${x} ${top}Q${right} ${middle} ${x} ${bottom}Q${left} ${middle} ${x} ${top}`;
 }
 
 /** A sketch of five passes, not to scale. `drift` is how far they wander. */
@@ -25,13 +33,19 @@ const PassSketch = ({label, drift}) => (
                 height={HEIGHT}
                 viewBox="0 0 160 100"
                 preserveAspectRatio="none">
-                {PASS_CENTERS.map((center, index) => (
+                {PASS_BOUNDARIES.map(x => (
                     <Path
-                        key={center}
-                        d={buildPassPath(center, PASS_ERRORS[index] * drift)}
-                        fill="none"
-                        stroke={palette.covered}
-                        strokeWidth={PASS_WIDTH + 1}
+                        key={x}
+                        d={`M${x} 0v100`}
+                        stroke={palette.overlap}
+                        strokeWidth={0.6}
+                    />
+                ))}
+                {STRIPS.map((strip, index) => (
+                    <Path
+                        key={index}
+                        d={buildStripPath(strip, drift)}
+                        fill={strip.color}
                     />
                 ))}
             </Svg>
@@ -50,7 +64,7 @@ const styles = StyleSheet.create({
     field: {
         overflow: 'hidden',
         borderRadius: radii.sm,
-        backgroundColor: palette.mapGround
+        backgroundColor: palette.covered
     },
     label: {textAlign: 'center'}
 });
