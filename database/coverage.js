@@ -16,7 +16,7 @@ export async function readCheckpoint(connection, jobId) {
     return {state: JSON.parse(rows[0].state), records};
 }
 
-/** Writes the state and the changed records; a null value deletes a record. */
+/** Writes the state and the records that changed since the last write. */
 export async function writeCheckpoint(connection, jobId, {state, records}) {
     await connection.execute(
         'INSERT OR REPLACE INTO checkpoints (job_id, state) VALUES (?, ?)',
@@ -24,22 +24,11 @@ export async function writeCheckpoint(connection, jobId, {state, records}) {
     );
     for (let start = 0; start < records.length; start += RECORD_PAGE_SIZE) {
         const page = records.slice(start, start + RECORD_PAGE_SIZE);
-        const deleted = page.filter(({value}) => value === null);
-        const written = page.filter(({value}) => value !== null);
-        if (deleted.length > 0) {
-            await connection.execute(
-                `DELETE FROM coverage_records
-                WHERE job_id = ? AND key IN (${deleted.map(() => '?')})`,
-                [jobId, ...deleted.map(({key}) => key)]
-            );
-        }
-        if (written.length > 0) {
-            await connection.execute(
-                `INSERT OR REPLACE INTO coverage_records (job_id, key, value)
-                VALUES ${written.map(() => '(?, ?, ?)')}`,
-                written.flatMap(({key, value}) => [jobId, key, value])
-            );
-        }
+        await connection.execute(
+            `INSERT OR REPLACE INTO coverage_records (job_id, key, value)
+            VALUES ${page.map(() => '(?, ?, ?)')}`,
+            page.flatMap(({key, value}) => [jobId, key, value])
+        );
     }
 }
 
@@ -69,3 +58,11 @@ export const writeOutline = (connection, jobId, outline) =>
 
 export const deleteOutline = (connection, jobId) =>
     connection.execute('DELETE FROM outlines WHERE job_id = ?', [jobId]);
+
+export async function listJobIdsWithoutOutline(connection) {
+    const {rows} = await connection.execute(
+        `SELECT id FROM jobs
+        WHERE point_count > 0 AND id NOT IN (SELECT job_id FROM outlines)`
+    );
+    return rows.map(row => row.id);
+}

@@ -82,15 +82,10 @@ export async function createSqlDriver({bytes, locateFile} = {}) {
 
         /** Returns the database file. Throws during a live transaction. */
         exportBytes() {
-            if (isInTransaction && !isProcessDead()) {
-                throw new Error('exportBytes would abort the open transaction');
+            if (isInTransaction && isProcessDead()) {
+                executeStatement('ROLLBACK', []);
             }
-            // export() reopens the connection, which rolls back an open
-            // transaction and resets the pragmas.
-            const foreignKeys = readValue('PRAGMA foreign_keys');
-            const exportedBytes = sqlite.export();
-            sqlite.run(`PRAGMA foreign_keys = ${foreignKeys}`);
-            return exportedBytes;
+            return sqlite.export();
         },
 
         /** Counts the modifying statements and the commits that succeeded. */

@@ -1,6 +1,9 @@
 import {getBearingDeg} from '../../geometry/measure';
 import {createPassMeter} from './createPassMeter';
 
+// Serializing a long rebuild's records in one go would block the thread.
+const POINTS_PER_RECORD_COLLECTION = 2000;
+
 const INITIAL_STATE = {
     totalsBeforePass: {
         areaM2: 0,
@@ -28,7 +31,7 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
         initialState;
     let passMeter = pass && createPassMeter(pass, initialState.passMeter);
     let isRebuilt = initialState === INITIAL_STATE;
-    let hasUnsavedPoints = false;
+    let unsavedPointCount = 0;
     const unsavedRecords = new Map();
     const unsavedPassTotals = new Map();
 
@@ -90,7 +93,10 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
                 if (passMeter.addPoint(point) && !pass.isExcluded) {
                     paintPoint(point);
                 }
-                hasUnsavedPoints = true;
+                unsavedPointCount += 1;
+                if (unsavedPointCount % POINTS_PER_RECORD_COLLECTION === 0) {
+                    collectRecords();
+                }
                 yield;
             }
             if (passRow.passKey === pass?.passKey) {
@@ -116,7 +122,7 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
             return {lat: to.lat, lon: to.lon, headingDeg};
         },
 
-        hasUnsavedPoints: () => hasUnsavedPoints,
+        hasUnsavedPoints: () => unsavedPointCount > 0,
 
         /** Returns the same changes again until `markSaved()` is called. */
         getUnsavedChanges() {
@@ -145,7 +151,7 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
 
         markSaved() {
             isRebuilt = false;
-            hasUnsavedPoints = false;
+            unsavedPointCount = 0;
             unsavedRecords.clear();
             unsavedPassTotals.clear();
         }

@@ -1,5 +1,6 @@
 import {
     deleteOutline,
+    listJobIdsWithoutOutline,
     readOutline,
     writeOutline
 } from '../../database/coverage';
@@ -88,26 +89,33 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
         }
     }
 
+    /** Fills the cache after a change. Never rejects: a reader retries. */
+    async function refreshOutline(jobId, {onProgress} = {}) {
+        try {
+            await buildQueue.enqueue(jobId, () =>
+                resolveOutline(jobId, {shouldSkipRecording: true, onProgress})
+            );
+        } catch (error) {
+            if (error.code !== 'jobNotFound') {
+                logError(`Outlining job ${jobId} failed`, error);
+            }
+        }
+    }
+
     return {
         getOutline: (jobId, {onProgress} = {}) =>
             buildQueue.enqueue(jobId, () =>
                 resolveOutline(jobId, {onProgress})
             ),
 
-        /** Fills the cache after a change. Never rejects: a reader retries. */
-        refreshOutline: (jobId, {onProgress} = {}) =>
-            buildQueue
-                .enqueue(jobId, () =>
-                    resolveOutline(jobId, {
-                        shouldSkipRecording: true,
-                        onProgress
-                    })
-                )
-                .catch(error => {
-                    if (error.code !== 'jobNotFound') {
-                        logError(`Outlining job ${jobId} failed`, error);
-                    }
-                }),
+        refreshOutline,
+
+        /** Starts the builds that process death interrupted, for their thumbnails. */
+        async queueMissingOutlines() {
+            for (const jobId of await listJobIdsWithoutOutline(database)) {
+                refreshOutline(jobId);
+            }
+        },
 
         /** Call in each transaction that changes which ground is covered. */
         invalidateOutline(connection, jobId) {

@@ -45,10 +45,28 @@ export function createLocationService({geolocation, permissions, appState}) {
         }
     }
 
+    const isHeld = () =>
+        [...holders].some(
+            holder => holder.runsInBackground || appState.isActive()
+        );
+
+    function updatePolling() {
+        if (isHeld()) {
+            pollTimer ??= setInterval(
+                pollPermission,
+                PERMISSION_POLL_INTERVAL_MS
+            );
+        } else {
+            clearInterval(pollTimer);
+            pollTimer = null;
+        }
+    }
+
     function updateWatch() {
+        updatePolling();
         const {permission} = observable.getState();
         const isAvailable = canReceiveFixes(permission);
-        const isNeeded = isAvailable && holders.size > 0;
+        const isNeeded = isAvailable && isHeld();
         if (isNeeded && stopWatch) {
             return;
         }
@@ -82,24 +100,20 @@ export function createLocationService({geolocation, permissions, appState}) {
         logError('Reading the permission failed', error);
     const pollPermission = () => refreshPermission().catch(logFailure);
 
-    function updateHolders(changeHolders) {
-        changeHolders();
-        clearInterval(pollTimer);
-        if (holders.size > 0) {
-            pollTimer = setInterval(
-                pollPermission,
-                PERMISSION_POLL_INTERVAL_MS
-            );
-        }
+    /**
+     * Holds the watch: while the app is visible, or always with `runsInBackground`.
+     *
+     * @returns {Function} releases it; further calls do nothing
+     */
+    function acquire({runsInBackground = false} = {}) {
+        const holder = {runsInBackground};
+        holders.add(holder);
         updateWatch();
-    }
-
-    /** @returns {Function} releases the watch; further calls do nothing */
-    function acquire() {
-        const holder = {};
-        updateHolders(() => holders.add(holder));
         pollPermission();
-        return () => updateHolders(() => holders.delete(holder));
+        return () => {
+            holders.delete(holder);
+            updateWatch();
+        };
     }
 
     /** @throws {ApplicationError} 'locationPermissionDenied' */
@@ -131,6 +145,7 @@ export function createLocationService({geolocation, permissions, appState}) {
     }
 
     const unsubscribeFromAppState = appState.subscribe(isActive => {
+        updateWatch();
         if (isActive) {
             pollPermission();
         }
@@ -152,7 +167,8 @@ export function createLocationService({geolocation, permissions, appState}) {
             applyPermission(permissions.requestBackgroundLocation()),
         dispose() {
             unsubscribeFromAppState();
-            updateHolders(() => holders.clear());
+            holders.clear();
+            updateWatch();
         }
     };
 }

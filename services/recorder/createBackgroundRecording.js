@@ -15,6 +15,7 @@ export function createBackgroundRecording({
     appState,
     location,
     jobEvents,
+    passWriter,
     recorderState
 }) {
     const queue = createSerialQueue();
@@ -22,7 +23,11 @@ export function createBackgroundRecording({
     let lastPermission = null;
 
     async function findExpectedJobName() {
-        const {recordingJobId} = recorderState.getState();
+        const {recordingJobId, storageError} = recorderState.getState();
+        if (storageError && notifiedJobName !== null) {
+            // Also after Pause: the process must outlive its unwritten points.
+            return notifiedJobName;
+        }
         if (
             !recordingJobId ||
             !hasLocationAccess(location.getState().permission)
@@ -34,15 +39,14 @@ export function createBackgroundRecording({
 
     async function applyExpectedState() {
         const jobName = await findExpectedJobName();
-        const isDeferred = jobName !== null && !appState.isActive();
-        if (jobName === notifiedJobName || isDeferred) {
+        if (jobName === notifiedJobName) {
             return;
         }
-        if (notifiedJobName !== null) {
+        if (jobName === null) {
             notifiedJobName = null;
             await backgroundService.stop();
-        }
-        if (jobName !== null) {
+        } else if (appState.isActive()) {
+            // If the service is running, this updates its notification.
             await backgroundService.start({
                 title: t('Recording {{name}}', {name: jobName}),
                 description: t('Swathline is mapping your coverage.')
@@ -66,6 +70,7 @@ export function createBackgroundRecording({
             updateService();
         }
     });
+    passWriter.subscribe(updateService);
     jobEvents.subscribe(({jobId}) => {
         if (jobId === recorderState.getState().recordingJobId) {
             updateService();

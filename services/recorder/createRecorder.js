@@ -65,7 +65,6 @@ export function createRecorder({
     async function endRecording(status) {
         stopSession();
         await passWriter.endPass(status);
-        // The service keeps the process alive until the pass is written.
         await backgroundRecording.updateService();
     }
 
@@ -174,10 +173,8 @@ export function createRecorder({
         const recoveredJobId = await commandQueue.enqueue(() =>
             recoverInterruptedJob({database, coverageUpdater, passWriter})
         );
-        if (recoveredJobId) {
-            recorderState.setState({recoveredJobId});
-            updateCaches(recoveredJobId);
-        }
+        recorderState.setState({recoveredJobId});
+        await outlineCache.queueMissingOutlines();
     }
 
     function forgetJob(jobId) {

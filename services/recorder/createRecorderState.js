@@ -1,7 +1,5 @@
 import {createObservable} from '../../utils/createObservable';
 
-const isSignalAbsent = ({signal}) => signal === 'lost' || signal === 'disabled';
-
 /**
  * The recorder's published state. It vibrates when something begins that needs
  * the operator, who is watching the field.
@@ -22,7 +20,7 @@ export function createRecorderState({
     });
     const {getState, setState} = observable;
     let nextNoticeId = 1;
-    let wasSignalAbsent = false;
+    let hasReportedSignalLoss = false;
 
     openJobs.subscribe(setState);
     passWriter.subscribe(({storageError}) => {
@@ -31,12 +29,17 @@ export function createRecorderState({
         }
         setState({storageError});
     });
-    location.subscribe(locationState => {
-        const isAbsent = isSignalAbsent(locationState);
-        if (isAbsent && !wasSignalAbsent && getState().recordingJobId) {
+    location.subscribe(({signal}) => {
+        if (
+            !getState().recordingJobId ||
+            signal === 'good' ||
+            signal === 'weak'
+        ) {
+            hasReportedSignalLoss = false;
+        } else if (signal !== 'waiting' && !hasReportedSignalLoss) {
+            hasReportedSignalLoss = true;
             vibration.vibrate();
         }
-        wasSignalAbsent = isAbsent;
     });
 
     return {

@@ -34,7 +34,7 @@ export function createRecordingSession({
             isAtPointLimit: remainingCapacity === 0
         });
     });
-    const releaseLocation = location.acquire();
+    const releaseLocation = location.acquire({runsInBackground: true});
 
     return {
         getRoadStartIndex: roadDetector.getStretchStartIndex,

@@ -1,0 +1,168 @@
+import {
+    countRows,
+    createJobId,
+    expectArea,
+    generateStrip,
+    launch,
+    launchFinished,
+    launchRecording,
+    recordPasses,
+    relaunch,
+    STRIP_AREA_M2,
+    STRIP_FIX_COUNT
+} from '../support/recordingServices';
+
+const LONG_STRIP = generateStrip(0, {lengthM: 6000});
+
+async function createRecord(drives = [generateStrip(0), generateStrip(1)]) {
+    const {jobs, jobId} = await launchFinished(drives);
+    return jobs.readJobRecord(jobId);
+}
+
+test('a record holds the points of excluded passes too', async () => {
+    const {jobs, passes, jobId} = await launchFinished([
+        generateStrip(0),
+        generateStrip(1)
+    ]);
+    const [pass] = await passes.listPasses(jobId);
+    await passes.excludePass(jobId, pass.id, true);
+
+    const record = await jobs.readJobRecord(jobId);
+
+    expect(record.passes.map(({points}) => points.length)).toEqual([
+        STRIP_FIX_COUNT,
+        STRIP_FIX_COUNT
+    ]);
+    expect(record.job.pointCount).toBe(STRIP_FIX_COUNT);
+});
+
+test('a record is of one revision when the job changes during the read', async () => {
+    const {jobs, passes, coverage, jobId} = await launchFinished([LONG_STRIP]);
+    const [pass] = await passes.listPasses(jobId);
+    let trim;
+    const onProgress = () => {
+        trim ??= passes.trimPass(jobId, pass.id, 2);
+    };
+
+    const record = await jobs.readJobRecord(jobId, {onProgress});
+    await trim;
+
+    const isTrimmed = record.job.areaM2 < STRIP_AREA_M2;
+    const trimmedOutline = JSON.stringify(await coverage.getOutline(jobId));
+    expect(record.passes[0].trimIndex !== null).toBe(isTrimmed);
+    expect(JSON.stringify(record.outline) === trimmedOutline).toBe(isTrimmed);
+});
+
+test('an imported job reads back as its original', async () => {
+    const record = await createRecord([LONG_STRIP, generateStrip(5)]);
+    const {jobs} = await launch();
+
+    await jobs.importJobRecord(record);
+
+    expect(await jobs.readJobRecord(record.job.id)).toEqual({
+        ...record,
+        job: {...record.job, revision: 1}
+    });
+});
+
+test('an imported job can be continued', async () => {
+    const record = await createRecord();
+    const services = await launch();
+    const {id} = await services.jobs.importJobRecord(record);
+
+    await recordPasses(services, id, [generateStrip(2)]);
+
+    expectArea((await services.jobs.getJob(id)).areaM2, 3 * STRIP_AREA_M2);
+});
+
+test('an import does not overwrite a job unasked', async () => {
+    const {jobs, jobId} = await launchFinished();
+
+    await expect(
+        jobs.importJobRecord(await jobs.readJobRecord(jobId))
+    ).rejects.toMatchObject({code: 'jobExists'});
+});
+
+test('an import does not replace the recording job', async () => {
+    const record = await createRecord();
+    const {jobs, jobId} = await launchRecording();
+
+    await expect(
+        jobs.importJobRecord(
+            {...record, job: {...record.job, id: jobId}},
+            {shouldReplace: true}
+        )
+    ).rejects.toMatchObject({code: 'jobIsRecording'});
+});
+
+test('a replaced job continues from the imported points', async () => {
+    const services = await launchFinished();
+    const {jobs, jobId} = services;
+    const record = await jobs.readJobRecord(jobId);
+    await recordPasses(services, jobId, [generateStrip(1), generateStrip(2)]);
+
+    await jobs.importJobRecord(record, {shouldReplace: true});
+    await recordPasses(services, jobId, [generateStrip(3)]);
+
+    expectArea((await jobs.getJob(jobId)).areaM2, 2 * STRIP_AREA_M2);
+});
+
+test('a copy of a job gets its own pass ids', async () => {
+    const {jobs, passes, jobId} = await launchFinished();
+    const record = await jobs.readJobRecord(jobId);
+
+    await jobs.importJobRecord({...record, job: {...record.job, id: 'copy'}});
+
+    const [copiedPass] = await passes.listPasses('copy');
+    expect(copiedPass.id).not.toBe(record.passes[0].id);
+});
+
+test('a failed import leaves no points behind', async () => {
+    const record = await createRecord();
+    const services = await launch();
+    const inTransaction = () => Promise.reject(new Error('refused'));
+
+    await expect(
+        services.jobs.importJobRecord(record, {inTransaction})
+    ).rejects.toThrow('refused');
+    expect(await countRows(services, 'points')).toBe(0);
+});
+
+test('process death after each write of an import leaves all or nothing', async () => {
+    const record = await createRecord();
+    let isImported = false;
+    for (let writeCount = 1; !isImported; writeCount++) {
+        const original = await launch();
+        await Promise.race([
+            original.adapters.sqlDriver.killAfterWrites(writeCount),
+            original.jobs.importJobRecord(record)
+        ]);
+
+        const services = await relaunch(original);
+
+        isImported = (await services.jobs.getJob(record.job.id)) !== null;
+        expect(await countRows(services, 'points')).toBe(
+            isImported ? record.job.pointCount : 0
+        );
+    }
+});
+
+test("a long import does not hold up another job's points", async () => {
+    const record = await createRecord([LONG_STRIP]);
+    const services = await launch();
+    const jobId = await createJobId(services);
+    await services.recorder.start(jobId);
+    const fixes = generateStrip();
+    let recordedPointCount;
+
+    await services.jobs.importJobRecord(record, {
+        onProgress: () =>
+            fixes.splice(0).forEach(services.adapters.geolocation.emitFix),
+        async inTransaction(connection) {
+            const rowCount = await countRows({database: connection}, 'points');
+            recordedPointCount = rowCount - record.job.pointCount;
+        }
+    });
+
+    expect(recordedPointCount).toBe(STRIP_FIX_COUNT);
+});

@@ -1,0 +1,238 @@
+import {generateStrip, launch} from '../support/recordingServices';
+
+const POLL_INTERVAL_MS = 2000;
+const [FIRST_FIX] = generateStrip();
+
+beforeEach(() => {
+    jest.useFakeTimers();
+});
+
+async function launchWatching() {
+    const {location, adapters} = await launch();
+    const release = location.acquire();
+    await jest.advanceTimersByTimeAsync(0);
+    return {location, release, ...adapters};
+}
+
+async function readFixAfter(fixes) {
+    const {location, geolocation} = await launchWatching();
+    fixes.forEach(geolocation.emitFix);
+    return location.getState().fix;
+}
+
+describe('the watch', () => {
+    test('does not run until it is held', async () => {
+        const {adapters} = await launch();
+
+        expect(adapters.geolocation.getWatchCount()).toBe(0);
+    });
+
+    test('is shared, and outlasts a holder that releases twice', async () => {
+        const {location, geolocation, release} = await launchWatching();
+        location.acquire();
+
+        release();
+        release();
+
+        expect(geolocation.getWatchCount()).toBe(1);
+    });
+
+    test('stops with its timers when the last holder releases', async () => {
+        const {geolocation, release} = await launchWatching();
+
+        release();
+
+        expect(geolocation.getWatchCount()).toBe(0);
+        expect(jest.getTimerCount()).toBe(0);
+    });
+
+    test.each([
+        [false, 0],
+        [true, 1]
+    ])(
+        'with runsInBackground %p leaves %i watches while the app is hidden',
+        async (runsInBackground, watchCount) => {
+            const {location, adapters} = await launch();
+            location.acquire({runsInBackground});
+
+            adapters.appState.setActive(false);
+            expect(adapters.geolocation.getWatchCount()).toBe(watchCount);
+            adapters.appState.setActive(true);
+            expect(adapters.geolocation.getWatchCount()).toBe(1);
+        }
+    );
+
+    test('starts when the permission is granted', async () => {
+        const {location, adapters} = await launch();
+        adapters.permissions.setPermission({access: 'undetermined'});
+        await location.refreshPermission();
+        location.acquire();
+        expect(adapters.geolocation.getWatchCount()).toBe(0);
+
+        await location.requestForegroundPermission();
+
+        expect(adapters.geolocation.getWatchCount()).toBe(1);
+    });
+
+    test('restarts when location is switched on again', async () => {
+        const {location, geolocation, permissions} = await launchWatching();
+        permissions.setPermission({isLocationEnabled: false});
+        await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+        expect(location.getState().signal).toBe('disabled');
+
+        permissions.setPermission({isLocationEnabled: true});
+        await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+        geolocation.emitFix(FIRST_FIX);
+
+        expect(location.getState().signal).toBe('good');
+    });
+});
+
+describe('a revoked permission', () => {
+    test.each([
+        [
+            'a watch error',
+            ({geolocation}) => geolocation.emitError('permissionDenied')
+        ],
+        [
+            'a return to the app',
+            ({appState}) => [false, true].forEach(appState.setActive)
+        ]
+    ])('is noticed at once on %s', async (_, trigger) => {
+        const context = await launchWatching();
+        context.permissions.setPermission({access: 'denied'});
+
+        trigger(context);
+        await jest.advanceTimersByTimeAsync(0);
+
+        expect(context.location.getState()).toMatchObject({
+            signal: 'disabled',
+            permission: {access: 'denied'}
+        });
+    });
+});
+
+describe('the signal', () => {
+    test.each([
+        [3, 'good'],
+        [null, 'good'],
+        [11, 'weak'],
+        [45, 'weak']
+    ])('for accuracy %p is %s', async (accuracyM, signal) => {
+        const {location, geolocation} = await launchWatching();
+
+        geolocation.emitFix({...FIRST_FIX, accuracyM});
+
+        expect(location.getState().signal).toBe(signal);
+    });
+
+    test('is lost 10 s after the last fix', async () => {
+        const {location, geolocation} = await launchWatching();
+        geolocation.emitFix(FIRST_FIX);
+
+        await jest.advanceTimersByTimeAsync(9999);
+        expect(location.getState().signal).toBe('good');
+        await jest.advanceTimersByTimeAsync(1);
+        expect(location.getState().signal).toBe('lost');
+    });
+
+    test.each([
+        ['stays good while fix times differ from the clock', 3, 'good'],
+        ['is lost when the fixes are too inaccurate to paint', 45, 'lost']
+    ])('%s', async (_, accuracyM, signal) => {
+        const {location, geolocation, clock} = await launchWatching();
+
+        for (const fix of generateStrip(0, {accuracyM}).slice(0, 15)) {
+            clock.setTime(clock.getTime() + 3600000);
+            geolocation.emitFix(fix);
+            await jest.advanceTimersByTimeAsync(1000);
+        }
+
+        expect(location.getState().signal).toBe(signal);
+    });
+});
+
+describe('the displayed fix', () => {
+    test.each([null, -1, 0])(
+        'derives speed and heading reported as %p',
+        async unknown => {
+            const fixes = generateStrip(0, {headingDeg: 90}).map(fix => ({
+                ...fix,
+                speedMps: unknown,
+                headingDeg: unknown
+            }));
+
+            const fix = await readFixAfter(fixes);
+
+            expect(fix.speedMps).toBeCloseTo(4, 1);
+            expect(fix.headingDeg).toBeCloseTo(90, 0);
+        }
+    );
+
+    test('keeps its heading at a stop', async () => {
+        const fixes = generateStrip(0, {headingDeg: 90}).slice(0, 5);
+        const stoppedFix = {
+            ...fixes[4],
+            t: fixes[4].t + 1000,
+            speedMps: 0,
+            headingDeg: 200
+        };
+
+        expect(
+            (await readFixAfter([...fixes, stoppedFix])).headingDeg
+        ).toBeCloseTo(90, 0);
+    });
+
+    test('ignores a lone outlier', async () => {
+        const [first, second] = generateStrip();
+
+        expect((await readFixAfter([first, {...second, lat: 43}])).lat).toBe(
+            first.lat
+        );
+    });
+
+    test('follows a lasting shift', async () => {
+        const [first, ...rest] = generateStrip().slice(0, 3);
+
+        expect(
+            (
+                await readFixAfter([
+                    first,
+                    ...rest.map(fix => ({...fix, lat: 43}))
+                ])
+            ).lat
+        ).toBe(43);
+    });
+});
+
+describe('getCurrentFix', () => {
+    test('runs the watch until a fix arrives', async () => {
+        const {location, adapters} = await launch();
+
+        const fixPromise = location.getCurrentFix();
+        await jest.advanceTimersByTimeAsync(0);
+        adapters.geolocation.emitFix(FIRST_FIX);
+
+        expect((await fixPromise).lat).toBe(FIRST_FIX.lat);
+        expect(adapters.geolocation.getWatchCount()).toBe(0);
+    });
+
+    test.each([
+        [{}, 'locationTimeout'],
+        [{access: 'denied'}, 'locationPermissionDenied'],
+        [{isLocationEnabled: false}, 'locationDisabled']
+    ])(
+        'with the permission %p and no fix rejects with %s',
+        async (permission, code) => {
+            const {location, adapters} = await launch();
+            adapters.permissions.setPermission(permission);
+
+            const errorPromise = location
+                .getCurrentFix({timeoutMs: 500})
+                .catch(error => error);
+            await jest.advanceTimersByTimeAsync(500);
+
+            expect((await errorPromise).code).toBe(code);
+        }
+    );
+});

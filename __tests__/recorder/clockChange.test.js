@@ -1,0 +1,45 @@
+import {
+    expectArea,
+    generateStrip,
+    launchRecording,
+    STRIP_AREA_M2,
+    STRIP_DURATION_S
+} from '../support/recordingServices';
+
+const HOUR_MS = 3600000;
+
+async function recordAcrossClockChange(shiftMs) {
+    const {jobs, recorder, adapters, drive, jobId} = await launchRecording();
+    for (const [index, fix] of generateStrip().entries()) {
+        const t = fix.t + (index > 25 ? shiftMs : 0);
+        adapters.clock.setTime(t);
+        await drive([{...fix, t}]);
+    }
+    await recorder.finish(jobId);
+    return jobs.readJobRecord(jobId);
+}
+
+describe.each([HOUR_MS, -HOUR_MS])(
+    'a clock change of %i ms in a pass',
+    shiftMs => {
+        test('adds nothing to the duration', async () => {
+            const {job} = await recordAcrossClockChange(shiftMs);
+
+            expect(job.durationS).toBe(STRIP_DURATION_S - 1);
+        });
+
+        test('costs the paint of one step', async () => {
+            const {job} = await recordAcrossClockChange(shiftMs);
+
+            expectArea(job.areaM2, STRIP_AREA_M2 * 0.98);
+        });
+
+        test('leaves the pass ending after it starts', async () => {
+            const [pass] = (await recordAcrossClockChange(shiftMs)).passes;
+
+            expect(
+                Date.parse(pass.endedAt) - Date.parse(pass.startedAt)
+            ).toBeGreaterThanOrEqual(pass.durationS * 1000);
+        });
+    }
+);

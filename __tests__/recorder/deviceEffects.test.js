@@ -1,0 +1,148 @@
+import {
+    createJobId,
+    generateStrip,
+    launch,
+    launchRecording,
+    silenceErrorLog
+} from '../support/recordingServices';
+
+const listNoticeCodes = ({recorder}) =>
+    recorder.getState().notices.map(notice => notice.code);
+
+describe('the background service', () => {
+    test('names the recording job', async () => {
+        const {adapters} = await launchRecording();
+
+        expect(adapters.backgroundService.notification.title).toBe(
+            'Recording North field'
+        );
+    });
+
+    test('follows a new name', async () => {
+        const {jobs, recorder, adapters, jobId} = await launchRecording();
+
+        await jobs.updateJob(jobId, {name: 'Creek & hill'});
+        await recorder.waitUntilIdle();
+
+        expect(adapters.backgroundService.notification.title).toBe(
+            'Recording Creek & hill'
+        );
+    });
+
+    test.each(['pause', 'finish'])(
+        'and the watch stop on %s',
+        async command => {
+            const {recorder, adapters, jobId} = await launchRecording();
+
+            await recorder[command](jobId);
+
+            expect(adapters.backgroundService.notification).toBeNull();
+            expect(adapters.geolocation.getWatchCount()).toBe(0);
+        }
+    );
+
+    test('and the watch keep running when the app is left', async () => {
+        const {recorder, adapters} = await launchRecording();
+
+        adapters.appState.setActive(false);
+        await recorder.waitUntilIdle();
+
+        expect(adapters.backgroundService.notification).not.toBeNull();
+        expect(adapters.geolocation.getWatchCount()).toBe(1);
+    });
+
+    test('starts only once the app is visible', async () => {
+        const services = await launch();
+        const {recorder, adapters} = services;
+        adapters.appState.setActive(false);
+        await recorder.start(await createJobId(services));
+        expect(adapters.backgroundService.notification).toBeNull();
+
+        adapters.appState.setActive(true);
+        await recorder.waitUntilIdle();
+
+        expect(adapters.backgroundService.notification).not.toBeNull();
+    });
+
+    test('stops when the permission is revoked', async () => {
+        const {recorder, location, adapters} = await launchRecording();
+
+        adapters.permissions.setPermission({access: 'denied'});
+        await location.refreshPermission();
+        await recorder.waitUntilIdle();
+
+        expect(adapters.backgroundService.notification).toBeNull();
+    });
+
+    test('failing to start raises a notice, and recording goes on', async () => {
+        silenceErrorLog();
+        const backgroundService = {
+            start: () => Promise.reject(new Error('not allowed'))
+        };
+
+        const services = await launchRecording({backgroundService});
+
+        expect(services.recorder.getState().recordingJobId).toBe(
+            services.jobId
+        );
+        expect(listNoticeCodes(services)).toEqual(['backgroundUnavailable']);
+    });
+});
+
+describe('the receiver notice', () => {
+    async function recordAccuracies(getAccuracyM) {
+        const services = await launchRecording();
+        await services.drive(
+            generateStrip().map((fix, index) => ({
+                ...fix,
+                accuracyM: getAccuracyM(index)
+            }))
+        );
+        return services;
+    }
+
+    test('is raised once when accuracy falls from under 1 m to over 3 m', async () => {
+        const services = await recordAccuracies(index => (index < 5 ? 0.5 : 4));
+
+        expect(listNoticeCodes(services)).toEqual(['receiverLost']);
+    });
+
+    test('does not return after it is dismissed', async () => {
+        const services = await recordAccuracies(index => (index < 5 ? 0.5 : 4));
+        const [notice] = services.recorder.getState().notices;
+
+        services.recorder.dismissNotice(notice.id);
+        await services.drive(generateStrip(1, {accuracyM: 4}));
+
+        expect(listNoticeCodes(services)).toEqual([]);
+    });
+
+    test.each([
+        ['without a receiver', () => 4],
+        ['for lapses under 10 s', index => (index % 9 === 0 ? 0.5 : 4)],
+        ['for unknown accuracy', index => (index < 5 ? null : 4)]
+    ])('is not raised %s', async (_, getAccuracyM) => {
+        expect(listNoticeCodes(await recordAccuracies(getAccuracyM))).toEqual(
+            []
+        );
+    });
+});
+
+test('losing GPS while recording vibrates once', async () => {
+    jest.useFakeTimers();
+    const {adapters} = await launchRecording();
+
+    await jest.advanceTimersByTimeAsync(30000);
+
+    expect(adapters.vibration.count).toBe(1);
+});
+
+test('losing GPS while only viewing the map does not vibrate', async () => {
+    jest.useFakeTimers();
+    const {location, adapters} = await launch();
+    location.acquire();
+
+    await jest.advanceTimersByTimeAsync(30000);
+
+    expect(adapters.vibration.count).toBe(0);
+});

@@ -1,0 +1,30 @@
+import {parseArguments} from '../../dev/replay/parseArguments';
+
+const parseCommand = command => parseArguments(command.split(' '));
+
+test('reads the options as they are typed', () => {
+    expect(
+        parseCommand('north.csv --width-m 27,5 --export KML --output out.kml')
+    ).toEqual({
+        trackPath: 'north.csv',
+        widthM: 27.5,
+        name: 'north',
+        exportRequest: {format: 'kml', outputPath: 'out.kml'}
+    });
+});
+
+test.each([
+    ['a.csv', '--width-m is required'],
+    ['a.csv --width-m 0', '--width-m is "0"'],
+    ['a.csv --width-m wide', '--width-m is "wide"'],
+    ['--width-m 10', 'Expected one track file'],
+    ['a.csv --width-m 10 --speed 3', '--speed'],
+    ['a.csv --width-m 10 --export kml', '--output'],
+    ['a.csv --width-m 10 --export shp --output a.shp', '--export is "shp"'],
+    [
+        'a.csv --width-m 10 --export csv --output ./a.csv',
+        'would overwrite the track'
+    ]
+])('refuses %s', (command, message) => {
+    expect(() => parseCommand(command)).toThrow(message);
+});
