@@ -3,6 +3,7 @@ import {
     getDistance,
     getDotProduct,
     getLineLength,
+    getTurnCosine,
     interpolate,
     moveAlong,
     roundVertex
@@ -26,10 +27,10 @@ function canExtendBatch(vertices, vertex) {
     if (vertices.length < 2) {
         return true;
     }
-    const turnCosine = getDotProduct(
-        getDirection(vertices[0], vertices[1]),
-        getDirection(vertices[vertices.length - 1], vertex)
-    );
+    const turnCosine = getTurnCosine(vertices, [
+        vertices[vertices.length - 1],
+        vertex
+    ]);
     const isFull =
         vertices.length > MAX_BATCH_EDGE_COUNT ||
         getLineLength(vertices) > MAX_BATCH_LENGTH;
@@ -61,8 +62,9 @@ function extendToPosition(vertices, position, halfWidth) {
 }
 
 /**
- * Thins positions to vertices and cuts them into batches, `{leadIn, vertices}`. A batch starts at
- * the last vertex of the one before; `leadIn` is the vertex before that, or null at a segment's start.
+ * Thins positions to vertices and cuts them into batches, `{leadIn, vertices, endsSegment}`.
+ * A batch starts at the last vertex of the one before; `leadIn` is the vertex before that, or null
+ * at a segment's start.
  */
 export function createCenterline({store, halfWidth, onBatch}) {
     let {leadIn, vertices, lastPosition} =
@@ -90,7 +92,7 @@ export function createCenterline({store, halfWidth, onBatch}) {
     function startSegment(position) {
         const openBatch = getOpenBatch();
         if (openBatch) {
-            onBatch(openBatch);
+            onBatch({...openBatch, endsSegment: true});
         }
         leadIn = null;
         vertices = [position];

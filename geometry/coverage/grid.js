@@ -5,8 +5,8 @@ export const LAYERS = ['covered', 'overlap', 'missed'];
 
 const EMPTY_CELL = {covered: [], overlap: [], missed: []};
 /** A side proportional to the root of the width gives every width the same pass length in a cell. */
-const CELL_SIDE_FACTOR = 12;
-const MIN_CELL_SIDE_M = 12;
+const CELL_SIDE_FACTOR = 10;
+const MIN_CELL_SIDE_M = 7;
 
 const getRecordKey = key => `cell:${key}`;
 const encodeCell = cell => LAYERS.map(layer => cell[layer].map(encodeRing));

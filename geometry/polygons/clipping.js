@@ -6,12 +6,12 @@ import {
     FillRule,
     inflatePaths,
     JoinType,
-    PolyTree64,
     rectClip
 } from 'clipper2-ts';
 
-function executeClipping(clipType, subjectRings, clipRings, solution) {
+function executeClipping(clipType, subjectRings, clipRings) {
     const clipper = new Clipper64();
+    const solution = [];
     clipper.preserveCollinear = false;
     clipper.addSubject(subjectRings);
     clipper.addClip(clipRings);
@@ -23,38 +23,18 @@ function executeClipping(clipType, subjectRings, clipRings, solution) {
     return solution;
 }
 
-export const uniteRings = rings =>
-    executeClipping(ClipType.Union, rings, [], []);
+export const uniteRings = rings => executeClipping(ClipType.Union, rings, []);
 
 export function subtractRings(rings, removedRings) {
     return rings.length === 0
         ? []
-        : executeClipping(ClipType.Difference, rings, removedRings, []);
+        : executeClipping(ClipType.Difference, rings, removedRings);
 }
 
 export function intersectRings(rings, otherRings) {
     return rings.length === 0 || otherRings.length === 0
         ? []
-        : executeClipping(ClipType.Intersection, rings, otherRings, []);
-}
-
-function collectPolygons(parent) {
-    const listChildren = node =>
-        Array.from({length: node.count}, (_, index) => node.child(index));
-    return listChildren(parent).flatMap(exterior => {
-        const holes = listChildren(exterior);
-        return [
-            [exterior.poly, ...holes.map(hole => hole.poly)],
-            ...holes.flatMap(collectPolygons)
-        ];
-    });
-}
-
-/** The union of `rings` as polygons, each an exterior followed by its holes. */
-export function uniteIntoPolygons(rings) {
-    return collectPolygons(
-        executeClipping(ClipType.Union, rings, [], new PolyTree64())
-    );
+        : executeClipping(ClipType.Intersection, rings, otherRings);
 }
 
 /** The parts of `rings` inside `box`. They may run along its border twice until they are united. */

@@ -51,3 +51,7 @@ export function getPositionAlongLine(vertices, distance) {
         remainingDistance / edgeLength
     );
 }
+
+/** The cosine of the angle between the first edges of two lines. */
+export const getTurnCosine = ([a, b], [c, d]) =>
+    getDotProduct(getDirection(a, b), getDirection(c, d));

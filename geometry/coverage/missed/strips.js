@@ -1,15 +1,7 @@
 import {toExterior} from '../../polygons/rings';
-import {
-    getDirection,
-    getLeftNormal,
-    getLineLength,
-    getPositionAlongLine,
-    interpolate,
-    moveAlong,
-    roundVertex
-} from '../../polygons/vectors';
+import {moveAlong, roundVertex} from '../../polygons/vectors';
 import {toUnits} from '../units';
-import {findCrossings, getDistanceToCovered} from './rays';
+import {getDistanceToCovered} from './rays';
 
 export const MIN_STRIP_WIDTH = toUnits(0.3);
 export const MAX_STRIP_WIDTH_RATIO = 1.5;
@@ -20,7 +12,6 @@ const END_BISECTION_COUNT = 3;
 const MAX_WIDTH_SLOPE = 0.5;
 /** A strip's ring reaches this far into the paint on both sides, and is then cut to fit it. */
 const MAX_RING_MARGIN = toUnits(1);
-const ORIGIN = {x: 0, y: 0};
 
 const isGap = probe =>
     probe.gapWidth > MIN_STRIP_WIDTH && probe.gapWidth < Infinity;
@@ -84,72 +75,40 @@ function buildRunRing(run, margin) {
 }
 
 /**
- * Finds the missed strips beside a swath by probing sideways from its edges to the nearest covered
- * ground. The returned rings still include some paint. `hasIrregularGap` reports a narrow gap that
- * is no strip, which may be part of a pocket.
+ * Finds the missed strips along the `borders` of a swath by probing outward for covered ground. The
+ * returned rings still include some paint. `hasIrregularGap` reports a gap of a strip's width whose
+ * sides are not parallel, which may be part of a pocket.
  */
-export function findStrips({
-    line,
-    previousDirection,
-    swath,
-    halfWidth,
-    cellSize,
-    getCovered
-}) {
-    const length = getLineLength(line);
-    const isClosedLine =
-        line[0].x === line[line.length - 1].x &&
-        line[0].y === line[line.length - 1].y;
-    const direction = getDirection(
-        line[0],
-        line[isClosedLine ? 1 : line.length - 1]
-    );
+export function findStrips({borders, halfWidth, cellSize, getCovered}) {
     const maxDistance = MAX_STRIP_WIDTH_RATIO * 2 * halfWidth;
-    const intervalCount = Math.ceil(length / PROBE_SPACING);
+    const margin = Math.min(halfWidth, MAX_RING_MARGIN);
 
-    // Probes turn gradually from the previous batch's direction, so that a curve has no blind wedge.
-    function castProbe(offset, side) {
-        const left = getLeftNormal(
-            getDirection(
-                ORIGIN,
-                interpolate(
-                    previousDirection ?? direction,
-                    direction,
-                    offset / length
-                )
-            )
+    function findRuns({length, getRay}) {
+        function castProbe(offset) {
+            const {edge, normal} = getRay(offset);
+            const gapWidth = getDistanceToCovered({
+                origin: edge,
+                direction: normal,
+                maxDistance,
+                cellSize,
+                getCovered
+            });
+            return {offset, edge, normal, gapWidth};
+        }
+        const intervalCount = Math.ceil(length / PROBE_SPACING);
+        const probes = Array.from({length: intervalCount + 1}, (_, index) =>
+            castProbe((length * index) / intervalCount)
         );
-        const normal = {x: left.x * side, y: left.y * side};
-        const center = getPositionAlongLine(line, offset);
-        const edge = moveAlong(
-            center,
-            normal,
-            Math.max(halfWidth, ...findCrossings(swath, center, normal))
-        );
-        const gapWidth = getDistanceToCovered({
-            origin: edge,
-            direction: normal,
-            maxDistance,
-            cellSize,
-            getCovered
-        });
-        return {offset, edge, normal, gapWidth};
+        return groupIntoRuns(probes, castProbe);
     }
 
-    const runs = [1, -1].flatMap(side => {
-        const probes = Array.from({length: intervalCount + 1}, (_, index) =>
-            castProbe((length * index) / intervalCount, side)
-        );
-        return groupIntoRuns(probes, offset => castProbe(offset, side));
-    });
-    const margin = Math.min(halfWidth, MAX_RING_MARGIN);
+    const runs = borders.flatMap(findRuns);
     return {
-        direction,
         rings: runs
             .filter(run => run.length > 1)
             .map(run => buildRunRing(run, margin)),
         hasIrregularGap: runs.some(
-            run => run.length === 1 && run[0].gapWidth > 2 * margin
+            run => run.length === 1 && run[0].gapWidth > margin
         )
     };
 }

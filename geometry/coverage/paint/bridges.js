@@ -1,4 +1,8 @@
-import {uniteIntoPolygons} from '../../polygons/clipping';
+import {runStepsSync} from '../../../utils/runSteps';
+import {uniteRings} from '../../polygons/clipping';
+import {nestRings} from '../../polygons/nesting';
+import {getRingArea, isThickerThan} from '../../polygons/rings';
+import {createStitcher} from '../../polygons/stitching';
 import {
     getDirection,
     getDistance,
@@ -9,6 +13,7 @@ import {
 import {toUnits} from '../units';
 
 const BRIDGE_HALF_WIDTH = toUnits(0.003);
+const MIN_PIECE_THICKNESS = toUnits(0.02);
 
 /** The middle of a ring's longest edge, where a bridge meets it more surely than at a sharp tip. */
 function findAnchor(ring) {
@@ -54,17 +59,27 @@ function buildBridges(anchors) {
     });
 }
 
+function stitchCells(rings, cellSize) {
+    const stitcher = createStitcher(cellSize);
+    rings.forEach(stitcher.addRing);
+    return runStepsSync(stitcher.buildRings());
+}
+
 /**
- * Unites `rings` and joins the separate pieces with bridges too thin to see. A map mounts a native
- * view for each polygon, and a day's overlap and missed strips are thousands of pieces.
+ * Merges the rings of some cells and joins the separate pieces with bridges too thin to see. A map
+ * mounts a native view for each polygon, and a day's overlap and missed strips are thousands of pieces.
  */
-export function joinIntoPolygons(rings) {
-    const pieces = uniteIntoPolygons(rings);
-    if (pieces.length <= 1) {
-        return pieces;
-    }
-    const anchors = pieces
-        .map(([exterior]) => findAnchor(exterior))
+export function joinIntoPolygons(cellRings, cellSize) {
+    const rings = stitchCells(cellRings, cellSize).filter(ring =>
+        isThickerThan(ring, MIN_PIECE_THICKNESS)
+    );
+    const anchors = rings
+        .filter(ring => getRingArea(ring) > 0)
+        .map(findAnchor)
         .sort((a, b) => a.x - b.x);
-    return uniteIntoPolygons([...pieces.flat(), ...buildBridges(anchors)]);
+    const joinedRings =
+        anchors.length > 1
+            ? uniteRings([...rings, ...buildBridges(anchors)])
+            : rings;
+    return runStepsSync(nestRings(joinedRings));
 }

@@ -1,5 +1,5 @@
 const RECORD_KEY = 'chunks';
-const MIN_CHUNK_CELL_COUNT = 8;
+const MIN_CHUNK_CELL_COUNT = 6;
 /** With a polygon a layer in each chunk, 30,000 points are drawn with at most 375 polygons. */
 const POINTS_PER_CHUNK = 250;
 const INITIAL_CHUNK_ALLOWANCE = 4;

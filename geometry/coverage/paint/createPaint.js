@@ -39,7 +39,10 @@ export function createPaint({store, grid, plane}) {
             !mergedLayers.has(cacheKey) ||
             !hasSameItems(mergedLayers.get(cacheKey).sources, sources)
         ) {
-            const degreePolygons = joinIntoPolygons(sources.flat()).map(rings =>
+            const degreePolygons = joinIntoPolygons(
+                sources.flat(),
+                grid.cellSize
+            ).map(rings =>
                 rings.map(ring => toDegreeRing(ring, plane, DEGREE_SCALE))
             );
             mergedLayers.set(cacheKey, {
