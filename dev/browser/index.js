@@ -2,6 +2,7 @@ export * from './actions';
 export {launchBrowser} from './launchBrowser';
 export {
     assertNoPageError,
+    loadPanel,
     loadPreview,
     openPage,
     openPreview,

@@ -86,3 +86,11 @@ export async function openPreview(browser, options) {
     await loadPreview(page, options);
     return page;
 }
+
+/** Loads the framed app with its panel, as `npm run dev` serves it. Resolves to the app's frame. */
+export async function loadPanel(page, preview) {
+    const query = new URLSearchParams({tileServerUrl: preview.tileServerUrl});
+    await page.goto(`${preview.url}?${query}`);
+    await page.getByRole('button', {name: 'Drive field'}).waitFor();
+    return page.frameLocator('iframe');
+}

@@ -47,7 +47,10 @@ const DeviceFrame = ({width, height, isVibrating, onControlsChange}) => {
         <div className="device-area" ref={areaRef}>
             <div
                 className={isVibrating ? 'device vibrating' : 'device'}
-                style={{scale, padding: BEZEL_PX}}>
+                style={{
+                    transform: `translate(-50%, -50%) scale(${scale})`,
+                    padding: BEZEL_PX
+                }}>
                 <iframe
                     ref={iframeRef}
                     title="Swathline"

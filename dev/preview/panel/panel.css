@@ -62,7 +62,6 @@ strong {
     position: absolute;
     top: 50%;
     left: 50%;
-    translate: -50% -50%;
     border-radius: 48px;
     background: #14171f;
     box-shadow: 0 18px 44px #05091640;
@@ -81,10 +80,10 @@ strong {
 
 @keyframes vibration {
     25% {
-        rotate: 0.6deg;
+        translate: 3px;
     }
     75% {
-        rotate: -0.6deg;
+        translate: -3px;
     }
 }
 
