@@ -9,6 +9,7 @@ USGS_TILE_URL = (
     "https://basemap.nationalmap.gov/arcgis/rest/services/USGSImageryOnly/MapServer"
     "/tile/{z}/{y}/{x}"
 )
+TILE_URL_PATTERN = r"^https?://[^/{}]+/([^{}]|\{[xyz]\})+$"
 APP_LINK_PREFIX = "swathline://sign-in?token="
 MINIMUM_SECRET_LENGTH = 32
 MINIMUM_SECRET_DISTINCT_CHARACTERS = 10
@@ -26,7 +27,7 @@ class Settings(DatabaseSettings):
 
     secret_key: SecretStr
     public_url: AnyHttpUrl
-    tile_url: Annotated[str, Field(pattern=r"^https?://[^/{}]+/")] = USGS_TILE_URL
+    tile_url: Annotated[str, Field(pattern=TILE_URL_PATTERN)] = USGS_TILE_URL
     app_link_prefix: str = APP_LINK_PREFIX
     sign_ins_per_client_hour: PositiveInt = 60
     forecasts_per_client_hour: PositiveInt = 60

@@ -40,6 +40,10 @@ class UnauthorizedError(ApiError):
         )
 
 
+def load_signing_key(context: Context) -> jwt.Key:
+    return jwt.Key.load(context.settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 def grant_access(
     context: Context, session: Session, email: str, lifetime: timedelta
 ) -> SignInResult:
@@ -55,7 +59,7 @@ def grant_access(
     session.add(grant)
     session.flush()
     claims = {"sub": str(user_id), "jti": str(grant.id), "exp": grant.expires_at}
-    access_token = jwt.encode(claims, context.settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    access_token = jwt.encode(claims, load_signing_key(context), JWT_ALGORITHM)
     return SignInResult(user_id=user_id, email=email, access_token=access_token)
 
 
@@ -63,7 +67,7 @@ def find_identity(context: Context, access_token: str) -> Identity | None:
     try:
         claims = jwt.decode(
             access_token,
-            context.settings.secret_key.get_secret_value(),
+            load_signing_key(context),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["exp", "jti"]},
         )

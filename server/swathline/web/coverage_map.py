@@ -10,7 +10,9 @@ from swathline.maps.viewport import Viewport, build_ring_path, fit_viewport
 from swathline.web.units import Quantity, UnitSystem
 
 MAP_WIDTH = 1000
-MAP_HEIGHT = 800
+MAP_HEIGHT = 880
+# Beside a long list of details the map grows taller than its view box.
+IMAGERY_HEIGHT = 1200
 COVERAGE_FILL_RATIO = 0.82
 MAXIMUM_SCALE_WIDTH = MAP_WIDTH / 4
 SCALE_STEPS = (1, 2, 5)
@@ -42,7 +44,7 @@ def build_coverage_map(
     )
     return CoverageMap(
         viewport=viewport,
-        tiles=list_tiles(viewport, MAP_WIDTH, MAP_HEIGHT, tile_url),
+        tiles=list_tiles(viewport, MAP_WIDTH, IMAGERY_HEIGHT, tile_url),
         paths_by_layer={layer: build_layer_path(viewport, polygons) for layer, polygons in outline},
         guidance_path=build_guidance_path(viewport, guidance_line) if guidance_line else None,
         scale_bar=build_scale_bar(viewport, units),

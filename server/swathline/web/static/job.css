@@ -140,14 +140,30 @@ table + p {
 
 @media print, (width >= 900px) {
     .job-overview {
-        grid-template: 'map totals' auto 'map details' 1fr 'map actions' auto / minmax(
+        grid-template: 'title actions' auto 'map totals' auto 'map details' 1fr / minmax(
                 0,
                 3fr
             ) minmax(0, 2fr);
     }
+    .job-overview .actions {
+        grid-area: actions;
+        align-self: end;
+    }
+    .job-title {
+        grid-area: title;
+    }
     .map,
     .map-empty {
         grid-area: map;
+    }
+    .totals {
+        grid-area: totals;
+    }
+    .details {
+        grid-area: details;
+    }
+    thead th:first-child {
+        width: 22%;
     }
 }
 

@@ -1,17 +1,18 @@
 .map {
     display: flex;
     flex-direction: column;
-    align-self: start;
     overflow: hidden;
     border-radius: var(--radius);
     background: var(--overlay);
     color: var(--card);
     print-color-adjust: exact;
 }
-/* The ratio of the view box; the scale bar's width is a percentage of this element's. */
+/* Never wider than the view box's ratio, since the scale bar is a percentage of this width. */
 .map-view {
     position: relative;
-    aspect-ratio: 5 / 4;
+    flex: auto;
+    width: 100%;
+    aspect-ratio: 1000 / 880;
     background: var(--map-ground);
 }
 .map-view > * {

@@ -42,7 +42,10 @@ h2 + * {
 .job-overview {
     grid-template-columns: minmax(0, 11fr) minmax(0, 9fr);
     gap: 0 16px;
-    break-inside: avoid;
+}
+.job-title {
+    grid-column: 1 / -1;
+    margin-bottom: 8px;
 }
 .map {
     background: none;

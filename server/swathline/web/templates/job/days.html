@@ -1,5 +1,5 @@
 {% from "job/table.html" import row, table %}
-{% set labels = ["Day", "Time", "Time zone", "Covered", "Overlap", "Duration"] %}
+{% set labels = ["Day", "Time", "Duration", "Covered", "Overlap"] %}
 <section class="card">
   <h2>Days worked</h2>
   {% call table(labels) %}
@@ -9,11 +9,11 @@
   {{ row(labels, [
     day.started_at|date(offset),
     day.started_at|time(offset) ~ " to " ~ (day.ended_at|date_time(offset) if is_overnight else day.ended_at|time(offset)),
-    offset|utc_offset,
+    day.duration_s|duration,
     units.format_area(day.area_m2),
     units.format_area(day.overlap_m2),
-    day.duration_s|duration,
   ]) }}
   {% endfor %}
   {% endcall %}
+  <p class="secondary caption">Times are local to the field ({{ summary.days|map(attribute="utc_offset_minutes")|unique|map("utc_offset")|join(", then ") }}).</p>
 </section>

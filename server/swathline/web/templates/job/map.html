@@ -2,7 +2,7 @@
 {% if map %}
 <figure class="map">
   <div class="map-view">
-    <svg class="map-layers" viewBox="{{ map.view_box }}" preserveAspectRatio="xMidYMid slice" role="img" aria-label="Map of the covered ground, overlap and missed strips">
+    <svg class="map-layers" viewBox="{{ map.view_box }}" role="img" aria-label="Map of the covered ground, overlap and missed strips">
       {% for tile in map.tiles %}
       {# One unit of overlap hides the seams between tiles. #}
       <image href="{{ tile.url }}" x="{{ tile.x|round(1) }}" y="{{ tile.y|round(1) }}" width="{{ (tile.size + 1)|round(1) }}" height="{{ (tile.size + 1)|round(1) }}"/>

@@ -1,5 +1,5 @@
 {% from "job/table.html" import row, table %}
-{% set labels = ["Pass", "Started", "Status", "Covered", "Distance", "Duration"] %}
+{% set labels = ["Pass", "Started", "Duration", "Distance", "Covered"] %}
 {% set excluded_count = passes|selectattr("is_excluded")|list|length %}
 {% set trimmed_count = passes|rejectattr("is_excluded")|rejectattr("trim_index", "none")|list|length %}
 <details class="card passes">
@@ -10,12 +10,11 @@
   {% call table(labels) %}
   {% for pass in passes %}
   {{ row(labels, [
-    "Pass " ~ loop.index,
+    "Pass " ~ loop.index ~ (", end trimmed" if pass.trim_index is not none and not pass.is_excluded else ""),
     pass.started_at|date_time(pass.utc_offset_minutes),
-    "Excluded" if pass.is_excluded else "Counted" if pass.trim_index is none else "End trimmed",
-    not pass.is_excluded and units.format_area(pass.area_m2),
-    units.format_distance(pass.distance_m),
     pass.duration_s|duration,
+    units.format_distance(pass.distance_m),
+    "Excluded" if pass.is_excluded else units.format_area(pass.area_m2),
   ], is_muted=pass.is_excluded) }}
   {% endfor %}
   {% endcall %}

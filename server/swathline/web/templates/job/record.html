@@ -1,17 +1,17 @@
 {% from "graphics.html" import icon %}
 {% set started_at = summary.days[0].started_at if summary.days else job.created_at %}
-<div>
-  <h1>{{ job.name }}</h1>
-  <p class="secondary">{{ job.implement_type|capitalize }} · {{ started_at|date(job.utc_offset_minutes) }}{{ " · " ~ job.crop if job.crop }}</p>
-</div>
 <div class="job-overview">
+  <div class="job-title">
+    <h1>{{ job.name }}</h1>
+    <p class="secondary">{{ job.implement_type|capitalize }} · {{ started_at|date(job.utc_offset_minutes) }}{{ " · " ~ job.crop if job.crop }}</p>
+  </div>
   {% include "job/map.html" %}
   {% include "job/totals.html" %}
-  {% include "job/details.html" %}
   <div class="actions screen-only">
     <a class="button button-outline" href="{{ page_path }}/coverage.geojson" aria-label="Download GeoJSON">{{ icon("download") }}GeoJSON</a>
     <button class="button" type="button" data-print>{{ icon("print") }}Print</button>
   </div>
+  {% include "job/details.html" %}
 </div>
 {% if job.products %}
 {% include "job/products.html" %}

@@ -7,7 +7,7 @@
 {% set area = units.format_area(job.area_m2) %}
 <section class="card totals" aria-label="Totals">
   <p class="total-area">
-    <span class="figure">{{ area.value }}<small>{{ "acres" if job.width_unit == "ft" else "hectares" }} covered</small></span>
+    <span class="figure">{{ area.value }}<small>{{ "acres" if job.width_unit == "ft" else "hectares" }}</small></span>
     <span class="badge">{{ other_units.format_area(job.area_m2) }}</span>
   </p>
   <dl class="metrics">

@@ -1,0 +1,135 @@
+import {randomUUID} from 'node:crypto';
+import {
+    callPreview,
+    loadSampleJobs,
+    pressButton,
+    recordJob,
+    signIn
+} from '../../browser';
+import {generateFarmDrive} from '../../sampleJobs/farmDrive';
+import {SPRAY_DETAILS} from '../../sampleJobs/sampleDetails';
+
+const DESKTOP = {viewport: {width: 1280, height: 800}, isMobile: false};
+// The printable area of a Letter page with 12 mm margins.
+const PAPER = {viewport: {width: 725, height: 965}, isMobile: false};
+
+// The server limits the mails to one address.
+const createEmail = () => `farm-${randomUUID().slice(0, 4)}@example.com`;
+
+async function submitEmail(page, server, email) {
+    await page.goto(server.url);
+    await page.getByLabel('Email').fill(email);
+    await pressButton(page, 'Email me a link');
+    await page.waitForLoadState();
+}
+
+async function openMailedLink(page, server, email) {
+    const outbox = await server.readOutbox();
+    await page.goto(outbox.find(({to}) => to === email).link);
+}
+
+async function openJobList(page, server, email) {
+    await submitEmail(page, server, email);
+    await page.getByLabel('6-digit code').waitFor();
+    await openMailedLink(page, server, email);
+    await pressButton(page, 'See my jobs in this browser');
+    await page.waitForURL('**/backups');
+}
+
+/** Uploads `jobs` to a new account and shares the first. */
+async function uploadJobs(page, server, jobs) {
+    const email = createEmail();
+    await signIn(page, {email, server});
+    for (const job of jobs) {
+        await callPreview(page, 'services.backup.uploadJob', job.id);
+    }
+    const shareUrl = await callPreview(
+        page,
+        'services.backup.shareJob',
+        jobs[0].id
+    );
+    return {email, shareUrl};
+}
+
+/** Uploads a complete spray record with a skipped pass and an A-B line. */
+async function uploadSprayJob(page, server) {
+    const fixes = generateFarmDrive({
+        widthM: SPRAY_DETAILS.widthM,
+        skippedPassIndexes: [5]
+    });
+    const middleIndex = Math.floor(fixes.length / 2);
+    const job = await recordJob(page, {
+        passes: [fixes.slice(0, middleIndex + 1), fixes.slice(middleIndex)]
+    });
+    const [a, b] = [fixes[5], fixes[45]].map(({lat, lon}) => ({lat, lon}));
+    await callPreview(page, 'services.jobs.setGuidanceLine', job.id, {
+        a,
+        b,
+        shiftM: 0
+    });
+    return uploadJobs(page, server, [job]);
+}
+
+async function openOwnedJob(page, server) {
+    const {email} = await uploadSprayJob(page, server);
+    await openJobList(page, server, email);
+    await page.getByRole('link', {name: SPRAY_DETAILS.name}).click();
+    await page.waitForURL('**/backups/*');
+}
+
+const ARRANGERS_BY_STATE = {
+    'sign-in': (page, server) => page.goto(server.url),
+    'invalid-email': (page, server) =>
+        submitEmail(page, server, 'farm@example'),
+    async 'wrong-code'(page, server) {
+        await submitEmail(page, server, createEmail());
+        await page.getByLabel('6-digit code').fill('0');
+        await pressButton(page, 'Sign in');
+        await page.getByRole('alert').waitFor();
+    },
+    async 'link-landing'(page, server) {
+        const email = createEmail();
+        await callPreview(page, 'services.account.requestSignIn', email);
+        await openMailedLink(page, server, email);
+    },
+    'expired-link': (page, server) =>
+        page.goto(`${server.url}/sign-in/link?token=expired`),
+    'empty-list': (page, server) => openJobList(page, server, createEmail()),
+    async 'job-list'(page, server) {
+        const jobs = await loadSampleJobs(page);
+        const finishedJobs = jobs.filter(job => job.status === 'finished');
+        const {email} = await uploadJobs(page, server, finishedJobs);
+        await openJobList(page, server, email);
+    },
+    async 'owned-job'(page, server) {
+        await openOwnedJob(page, server);
+        await page.getByRole('heading', {name: 'Passes'}).click();
+    },
+    async 'shared-job'(page, server) {
+        const {shareUrl} = await uploadSprayJob(page, server);
+        await page.goto(shareUrl);
+    },
+    'revoked-link': (page, server) => page.goto(`${server.url}/s/revoked`),
+    'not-found': (page, server) => page.goto(`${server.url}/missing`)
+};
+
+const createScenario = (name, arrangePage, options) => ({
+    name,
+    options,
+    needsServer: true,
+    isFullPage: true,
+    arrange: (page, {server}) => arrangePage(page, server)
+});
+
+async function openPrintLayout(page, server) {
+    await openOwnedJob(page, server);
+    await page.emulateMedia({media: 'print'});
+}
+
+export default [
+    ...Object.entries(ARRANGERS_BY_STATE).flatMap(([name, arrangePage]) => [
+        createScenario(name, arrangePage),
+        createScenario(`${name}-desktop`, arrangePage, DESKTOP)
+    ]),
+    createScenario('print', openPrintLayout, PAPER)
+];

@@ -1,0 +1,33 @@
+from urllib.parse import parse_qs, urlsplit
+
+
+class Account:
+    """Sends API requests with one access token."""
+
+    def __init__(self, client, access_token):
+        self.client = client
+        self.access_token = access_token
+
+    def request(self, method, path, headers=None, **options):
+        authorization = {"Authorization": f"Bearer {self.access_token}"}
+        return self.client.request(method, path, headers=authorization | (headers or {}), **options)
+
+    def upload_job(self, upload):
+        return self.request("PUT", f"/jobs/{upload['job']['id']}", json=upload)
+
+    def list_job_names(self):
+        return [item["name"] for item in self.request("GET", "/jobs").json()["items"]]
+
+
+def get_link_token(link):
+    return parse_qs(urlsplit(link).query)["token"][0]
+
+
+def request_mail(client, mailer, email):
+    client.post("/auth/request", json={"email": email}).raise_for_status()
+    return mailer.mails[0]
+
+
+def sign_in_account(client, mailer, email):
+    token = get_link_token(request_mail(client, mailer, email).link)
+    return Account(client, client.post("/auth/verify", json={"token": token}).json()["accessToken"])

@@ -1,0 +1,5 @@
+OWNER_EMAIL = "owner@example.com"
+PUBLIC_URL = "https://backup.example.com"
+SOCKET_URL = "wss://backup.example.com"
+SECRET_KEY = "key-of-the-test-suite-0123456789abcdef"
+TILE_URL = "https://tiles.example.com/{z}/{y}/{x}"

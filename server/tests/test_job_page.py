@@ -1,0 +1,71 @@
+import pytest
+
+from tests.support.pages import get_page_text
+from tests.support.uploads import replace_member
+
+
+@pytest.fixture
+def open_shared_page(client, owner, upload, share_path):
+    def open_page(changes):
+        changed_upload = upload | {"baseRevision": 1}
+        for path, value in changes.items():
+            changed_upload = replace_member(changed_upload, path, value)
+        owner.upload_job(changed_upload).raise_for_status()
+        return client.get(share_path).raise_for_status()
+
+    return open_page
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_text"),
+    [
+        ({}, "80.00 acres 32.37 ha"),
+        ({}, "Overlap 4.00 ac Missed 0.40 ac"),
+        ({}, "Covered Overlap Missed A-B line"),
+        ({}, "Implement Spray · 90 ft"),
+        ({}, "Target pest Waterhemp Spray volume 15 gal/ac"),
+        ({}, "Glufosinate 280 SL 32 fl oz/ac 2,688 fl oz 00000-123 Glufosinate-ammonium 12 h"),
+        ({}, "applied area of 84.00 ac"),
+        ({}, "Re-entry allowed May 14, 2026, 9:05 PM"),
+        ({}, "9:05 AM 6 mph NW 68 °F Forecast"),
+        ({}, "May 14, 2026 9:05 AM to 9:05 AM 10 s 80.00 ac 4.00 ac"),
+        ({}, "local to the field (UTC-05:00)"),
+        ({"job.widthUnit": "m"}, "32.37 hectares 80.00 ac"),
+        ({"job.widthUnit": "m"}, "9.7 km/h NW 20 °C"),
+        ({"job.areaM2": 4_046_856}, "1,000.0 acres"),
+        ({"job.distanceM": 16_093.44, "job.durationS": 7500}, "10.0 mi Duration 2:05 h"),
+        ({"job.weatherReadings.0.windMph": 0, "job.weatherReadings.0.tempF": 0}, "0 mph NW 0 °F"),
+        ({"job.products.0.reentryHours": 0}, "Glufosinate-ammonium 0 h"),
+        ({"summary.days.0.endedAt": "2026-05-15T06:00:00.000Z"}, "to May 15, 2026, 1:00 AM"),
+        ({"passes.0.isExcluded": True}, "1 recorded, 1 excluded"),
+        ({"passes.0.trimIndex": 0}, "Pass 1, end trimmed"),
+        ({"outline.covered": []}, "no covered ground"),
+    ],
+)
+def test_page_shows_the_record(open_shared_page, changes, expected_text):
+    assert expected_text in get_page_text(open_shared_page(changes))
+
+
+@pytest.mark.parametrize("layer", ["covered", "overlap", "missed", "guidance"])
+def test_map_draws_each_layer(open_shared_page, layer):
+    assert f'<path class="layer-{layer}" d="M' in open_shared_page({}).text
+
+
+@pytest.mark.parametrize(
+    "path", ["job.name", "job.notes", "job.crop", "job.products.0.name", "job.products.0.rateUnit"]
+)
+def test_user_text_is_escaped(open_shared_page, path):
+    html = open_shared_page({path: "<b>bold</b>"}).text
+    assert "&lt;b&gt;bold" in html
+    assert "<b>" not in html
+
+
+def test_absent_values_leave_no_trace(open_shared_page, upload):
+    changes = {
+        "job.products.0": dict.fromkeys(upload["job"]["products"][0]),
+        "summary": {"productTotals": [None], "reentryAt": None, "days": []},
+        **{f"job.{name}": None for name in ("crop", "operator", "sprayVolumeUnit", "notes")},
+        **{f"job.weatherReadings.0.{name}": None for name in ("windMph", "windDir", "tempF")},
+    }
+    words = get_page_text(open_shared_page(changes)).split()
+    assert {"None", "False", "Operator", "Notes"}.isdisjoint(words)

@@ -1,0 +1,58 @@
+from pathlib import Path
+
+import psycopg
+import pytest
+from alembic import command
+from sqlalchemy import inspect
+
+from dev.databases import create_alembic_config, create_temporary_database, migrate_database
+from swathline.database import create_database_engine
+from tests.support.accounts import sign_in_account
+from tests.support.constants import OWNER_EMAIL
+from tests.support.pages import get_page_text
+
+RELEASE_FIXTURE = Path(__file__).parent / "fixtures" / "release_1_0_0.sql"
+
+
+@pytest.fixture(scope="module")
+def upgraded_database_url():
+    with create_temporary_database() as database_url:
+        with psycopg.connect(database_url) as connection:
+            connection.execute(RELEASE_FIXTURE.read_text())
+        migrate_database(database_url)
+        yield database_url
+
+
+@pytest.fixture
+def upgraded_client(upgraded_database_url, create_client):
+    return create_client(database_url=upgraded_database_url)
+
+
+def test_models_match_the_migrations(database_url):
+    command.check(create_alembic_config(database_url))
+
+
+def test_models_match_an_upgraded_release_database(upgraded_database_url):
+    command.check(create_alembic_config(upgraded_database_url))
+
+
+def test_job_of_the_release_database_can_be_restored(upgraded_client, mailer):
+    owner = sign_in_account(upgraded_client, mailer, OWNER_EMAIL)
+    (summary,) = owner.request("GET", "/jobs").json()["items"]
+    download = owner.request("GET", f"/jobs/{summary['id']}").json()
+    assert download["job"]["areaM2"] == 323_748.48
+    assert len(download["passes"][0]["points"]["lat"]) == 10
+
+
+def test_link_of_the_release_database_opens(upgraded_client):
+    assert "80.00 acres" in get_page_text(upgraded_client.get("/s/release-fixture"))
+
+
+def test_downgrade_removes_every_table():
+    with create_temporary_database() as database_url:
+        migrate_database(database_url)
+        command.downgrade(create_alembic_config(database_url), "base")
+        engine = create_database_engine(database_url)
+        table_names = inspect(engine).get_table_names()
+        engine.dispose()
+    assert table_names == ["alembic_version"]

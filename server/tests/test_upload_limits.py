@@ -1,0 +1,114 @@
+import gzip
+import json
+from uuid import uuid4
+
+import pytest
+
+from swathline.jobs import limits
+from tests.support.uploads import replace_member
+
+GZIP_HEADERS = {"Content-Encoding": "gzip"}
+
+
+def resize_passes(upload, point_counts):
+    def build_pass(point_count):
+        points = {name: [0] * point_count for name in upload["passes"][0]["points"]}
+        return upload["passes"][0] | {"id": str(uuid4()), "points": points | {"segmentStarts": []}}
+
+    return upload | {"baseRevision": 1, "passes": [build_pass(count) for count in point_counts]}
+
+
+@pytest.mark.parametrize(
+    ("path", "value"),
+    [
+        ("job.id", "00000000-0000-4000-8000-000000000000"),
+        ("job.name", ""),
+        ("job.name", "x" * 121),
+        ("job.name", "a\0b"),
+        ("job.notes", "line\n\0"),
+        ("job.notes", "x" * 5001),
+        ("job.customer", "x" * 301),
+        ("job.widthM", 0.49),
+        ("job.widthM", 60.01),
+        ("job.areaM2", float("nan")),
+        ("job.areaM2", "12"),
+        ("job.finishedAt", None),
+        ("job.createdAt", "0001-01-01T00:00:00+05:00"),
+        ("job.createdAt", "2026-05-14T14:05:00"),
+        ("job.unknown", 1),
+        ("job.products.0.rate", 0),
+        ("job.products.0.name", "\0"),
+        ("job.weatherReadings.0.windDir", "UP"),
+        ("job.guidanceLine.shiftM", float("inf")),
+        ("passes.0.points.lat.0", 91),
+        ("passes.0.points.t.0", float("nan")),
+        ("passes.0.points.speedMps.0", float("-inf")),
+        ("passes.0.points.speedMps.0", 10**400),
+        ("outline.covered.0.0.0.1", float("nan")),
+        ("outline.covered.0.0", [[0, 0]]),
+        ("uploadId", "\0"),
+    ],
+    ids=lambda value: repr(value)[:30],
+)
+def test_invalid_member_is_refused_by_name(owner, upload, job_path, path, value):
+    body = json.dumps(replace_member(upload, path, value) | {"baseRevision": 1})
+    response = owner.request("PUT", job_path, content=body)
+    assert response.status_code == 422
+    assert response.json()["detail"].startswith(f"{path}:")
+
+
+@pytest.mark.parametrize(
+    ("path", "value", "expected_detail"),
+    [
+        ("passes.0.points.lat", [1], "length of t"),
+        ("passes.0.points.segmentStarts", [10], "segmentStarts"),
+        ("summary.productTotals", [], "productTotals"),
+    ],
+)
+def test_inconsistent_members_are_refused(owner, upload, path, value, expected_detail):
+    assert expected_detail in owner.upload_job(replace_member(upload, path, value)).json()["detail"]
+
+
+def test_duplicate_pass_is_refused(owner, upload):
+    assert owner.upload_job(upload | {"passes": upload["passes"] * 2}).status_code == 422
+
+
+@pytest.mark.parametrize(("extra_count", "expected_status"), [(0, 200), (1, 422)])
+def test_point_limit_applies_to_the_sum_of_passes(owner, upload, extra_count, expected_status):
+    response = owner.upload_job(resize_passes(upload, [250_000, 250_000 + extra_count]))
+    assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    "body",
+    [b"", b"plain", gzip.compress(b"{}")[:-4], gzip.compress(b"\xff"), gzip.compress(b"[]")],
+    ids=["empty", "not gzip", "truncated", "not UTF-8", "not an object"],
+)
+def test_unreadable_body_is_refused_and_keeps_the_stored_job(owner, job_path, body):
+    assert owner.request("PUT", job_path, GZIP_HEADERS, content=body).status_code == 422
+    assert owner.request("GET", job_path).json()["revision"] == 1
+
+
+def test_unknown_encoding_is_refused(owner, job_path):
+    response = owner.request("PUT", job_path, {"Content-Encoding": "br"}, content=b"{}")
+    assert response.status_code == 415
+
+
+def test_body_over_the_limit_after_decompression_is_refused(owner, job_path):
+    body = gzip.compress(b" " * (limits.MAXIMUM_DECOMPRESSED_BYTES + 1), 1)
+    response = owner.request("PUT", job_path, GZIP_HEADERS, content=body)
+    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+
+
+def test_declared_length_over_the_limit_is_refused_unread(owner, job_path):
+    headers = {"Content-Length": str(limits.MAXIMUM_UPLOAD_BYTES + 1)}
+    assert owner.request("PUT", job_path, headers, content=b"{}").status_code == 413
+
+
+def test_chunked_body_over_the_limit_is_refused(owner, job_path):
+    chunks = iter([b" " * limits.MAXIMUM_UPLOAD_BYTES, b" "])
+    assert owner.request("PUT", job_path, content=chunks).status_code == 413
+
+
+def test_other_routes_take_small_bodies_only(client):
+    assert client.post("/auth/request", json={"email": "x" * 20_000}).status_code == 413
