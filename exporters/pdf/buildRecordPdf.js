@@ -7,17 +7,22 @@ import {cleanText} from '../cleanText';
 import {createPageFlow, drawTextLine} from './createPageFlow';
 import {createTypesetter} from './createTypesetter';
 import {describeRecord} from './describeRecord';
-import {drawFields, drawHeading, drawParagraph, drawTable} from './drawBlocks';
+import {
+    drawBlankLine,
+    drawFields,
+    drawHeading,
+    drawParagraph,
+    drawTable
+} from './drawBlocks';
 import {drawCoverageMap, locateCoverage} from './drawCoverageMap';
 import {FOOTER_HEIGHT, MARGIN, TEXT_STYLES} from './pdfTheme';
 
 const PAGE_SIZES = {acres: PageSizes.Letter, hectares: PageSizes.A4};
-const MAP_HEIGHT = 190;
+const MAP_HEIGHT = 205;
 const MAP_GAP = 6;
 const FIGURE_COLUMN_WIDTH = 180;
 const FIGURE_COLUMN_GAP = 16;
 const SIGNATURE_HEIGHT = 22;
-const BLANK_NOTE_FIELD = {label: '', value: null, weight: 1};
 
 function drawFigures({page, layoutText}, figures, {x, y}) {
     const rowHeight = MAP_HEIGHT / figures.length;
@@ -53,7 +58,7 @@ function* drawNotes(flow, notes) {
     if (notes) {
         yield* drawParagraph(flow, notes, TEXT_STYLES.value);
     } else {
-        drawFields(flow, [BLANK_NOTE_FIELD], {blankHeight: 0});
+        drawBlankLine(flow);
     }
 }
 

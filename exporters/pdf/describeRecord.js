@@ -89,10 +89,10 @@ function describeProducts(products, totals) {
     const columns = [
         createColumn(t('Product'), 108),
         createColumn(t('Registration number'), 80),
-        createColumn(t('Active ingredient'), 96),
-        createColumn(t('Rate'), 72),
+        createColumn(t('Active ingredient'), 94),
+        createColumn(t('Rate'), 70),
         createColumn(t('Total (calculated)'), 74),
-        createColumn(t('Restricted entry'), 60)
+        createColumn(t('Restricted entry'), 64)
     ];
     const rows = products.map((product, index) => [
         product.name,

@@ -74,6 +74,13 @@ export function* drawParagraph(flow, text, style) {
     }
 }
 
+export function drawBlankLine(flow) {
+    drawRow(flow, {
+        cells: [{x: MARGIN, width: flow.width, lines: null}],
+        height: BLANK_HEIGHT
+    });
+}
+
 export function* drawHeading(flow, text) {
     flow.y -= SECTION_GAP;
     flow.reserveHeight(HEADING_KEEP_HEIGHT);

@@ -4,10 +4,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from 'react-i18next';
 
 import AppText from './AppText';
+import Button from './Button';
 import IconButton from './IconButton';
 import {palette, sizes, spacing} from './theme';
 
-/** The green bar. `action` is `{icon, label, onPress}`. */
+/** The green bar. `action` is `{icon, label, onPress}`; without an icon, its label is shown. */
 const ScreenHeader = ({title, onBack, action}) => {
     const {t} = useTranslation();
     const insets = useSafeAreaInsets();
@@ -39,8 +40,11 @@ const ScreenHeader = ({title, onBack, action}) => {
                     {title}
                 </AppText>
             </View>
-            {action ? (
+            {action?.icon ? (
                 <IconButton color={palette.inverseText} {...action} />
+            ) : null}
+            {action && !action.icon ? (
+                <Button style={styles.textAction} {...action} />
             ) : null}
         </View>
     );
@@ -58,7 +62,8 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         paddingRight: spacing.sm
     },
-    rootTitle: {paddingLeft: spacing.lg}
+    rootTitle: {paddingLeft: spacing.lg},
+    textAction: {paddingHorizontal: spacing.xl}
 });
 
 export default ScreenHeader;

@@ -1,16 +1,8 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import useServices from '../../hooks/useServices';
-import {
-    Banner,
-    BottomSheet,
-    Button,
-    ListRow,
-    ProgressBar,
-    spacing
-} from '../components';
+import {Banner, BottomSheet, ListRow, ProgressBar} from '../components';
 import ExportError from './components/ExportError';
 import useExport from './hooks/useExport';
 
@@ -20,7 +12,7 @@ const FORMAT_OPTIONS = [
         format: 'pdf',
         icon: 'file-document-outline',
         title: 'Record (PDF)',
-        description: 'For a customer or an inspector, ready to sign'
+        description: 'For a customer or an inspector'
     },
     {
         format: 'kml',
@@ -76,32 +68,27 @@ const OpenExportSheet = ({job, onClose}) => {
             </BottomSheet>
         );
     }
-    if (isPending) {
-        return (
-            <BottomSheet {...sheetProps}>
-                <ProgressBar
-                    label={t('Preparing {{format}}…', {format: t(formatTitle)})}
-                    progress={progress}
-                />
-                <Button
-                    variant="neutral"
-                    label={t('Cancel')}
-                    onPress={onClose}
-                />
-            </BottomSheet>
-        );
-    }
+
+    const footer = isPending ? (
+        <ProgressBar
+            label={t('Preparing {{format}}…', {format: t(formatTitle)})}
+            progress={progress}
+        />
+    ) : (
+        errorCode && <ExportError errorCode={errorCode} />
+    );
+
+    // The rows stay while the file is written: a shorter sheet would let a
+    // second tap land on the backdrop, which closes it and cancels the export.
     return (
-        <BottomSheet {...sheetProps} isFlush>
-            {errorCode && (
-                <ExportError errorCode={errorCode} style={styles.error} />
-            )}
+        <BottomSheet {...sheetProps} isFlush footer={footer}>
             {FORMAT_OPTIONS.map(option => (
                 <ListRow
                     key={option.format}
                     icon={option.icon}
                     title={t(option.title)}
                     description={t(option.description)}
+                    isDisabled={isPending}
                     onPress={() => startExport(option)}
                 />
             ))}
@@ -111,9 +98,5 @@ const OpenExportSheet = ({job, onClose}) => {
 
 const ExportSheet = ({isVisible, ...sheetProps}) =>
     isVisible ? <OpenExportSheet {...sheetProps} /> : null;
-
-const styles = StyleSheet.create({
-    error: {marginHorizontal: spacing.lg, marginBottom: spacing.sm}
-});
 
 export default ExportSheet;

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import useAdapters from '../../hooks/useAdapters';
+import useLayout from '../../hooks/useLayout';
 import useServices from '../../hooks/useServices';
 import useUnits from '../../hooks/useUnits';
 import {getLocalTime} from '../../utils/time';
@@ -26,6 +27,7 @@ const OpenSeasonReportSheet = ({onClose}) => {
     const services = useServices();
     const {clock} = useAdapters();
     const units = useUnits();
+    const {isShort} = useLayout();
     const today = getLocalTime(clock.getTime(), clock.getUtcOffsetMinutes());
     // `quickRange` is null while the dates are the user's own.
     const [{quickRange, from, to}, setSelection] = useState({
@@ -83,11 +85,13 @@ const OpenSeasonReportSheet = ({onClose}) => {
             title={t('Season report')}
             footer={footer}
             onClose={onClose}>
-            <AppText color={palette.secondaryText} style={styles.section}>
-                {t(
-                    'One spreadsheet (CSV) with a row for each job and product.'
-                )}
-            </AppText>
+            {!isShort && (
+                <AppText color={palette.secondaryText} style={styles.section}>
+                    {t(
+                        'One spreadsheet (CSV) with a row for each job and product.'
+                    )}
+                </AppText>
+            )}
             {quickRange ? (
                 <>
                     {QUICK_RANGES.map(option => (

@@ -34,11 +34,14 @@ export function createExportWriter(files) {
 
     async function appendBlocks(path, blocks, signal) {
         for (const block of blocks) {
-            if (signal?.aborted) {
-                throw new ApplicationError('cancelled');
-            }
             await files.appendFile(path, block);
             await yieldToEventLoop();
+            if (signal?.aborted) {
+                throw new ApplicationError(
+                    'cancelled',
+                    `Export to ${path} was cancelled`
+                );
+            }
         }
     }
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../../components';
 
-const ExportError = ({errorCode, style}) => {
+const ExportError = ({errorCode}) => {
     const {t} = useTranslation();
 
     return (
@@ -17,7 +17,6 @@ const ExportError = ({errorCode, style}) => {
                       )
                     : t('That did not work. Your jobs are safe. Try again.')
             }
-            style={style}
         />
     );
 };

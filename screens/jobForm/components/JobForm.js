@@ -4,6 +4,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
+import useLayout from '../../../hooks/useLayout';
 import {
     Button,
     ProgressBar,
@@ -27,6 +28,7 @@ import WeatherFields from './WeatherFields';
 const JobForm = ({title, job, initialValues, suggestions}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
+    const {isShort} = useLayout();
     const save = useSaveJob(job);
     const errorScroll = useErrorScroll();
     const [isRecordExpanded, setIsRecordExpanded] = useState(
@@ -53,21 +55,28 @@ const JobForm = ({title, job, initialValues, suggestions}) => {
         }
     };
 
-    const footer = (
-        <>
-            {save.isPending && save.progress > 0 && (
-                <ProgressBar
-                    label={t('Recalculating the coverage…')}
-                    progress={save.progress}
-                />
-            )}
-            <Button
-                label={t('Save')}
-                isPending={save.isPending}
-                onPress={handleSave}
-            />
-        </>
+    const saveAction = {
+        label: t('Save'),
+        isPending: save.isPending,
+        onPress: handleSave
+    };
+    const progressBar = save.isPending && save.progress > 0 && (
+        <ProgressBar
+            label={t('Recalculating the coverage…')}
+            progress={save.progress}
+        />
     );
+    // On a phone on its side, a footer and the keyboard leave no room for a field.
+    const saveProps = isShort
+        ? {action: saveAction, footer: progressBar}
+        : {
+              footer: (
+                  <>
+                      {progressBar}
+                      <Button {...saveAction} />
+                  </>
+              )
+          };
 
     return (
         <FormikProvider value={formik}>
@@ -76,7 +85,7 @@ const JobForm = ({title, job, initialValues, suggestions}) => {
                     title={title}
                     onBack={navigation.goBack}
                     scrollRef={errorScroll.scrollRef}
-                    footer={footer}>
+                    {...saveProps}>
                     <View ref={errorScroll.contentRef} style={styles.fields}>
                         <FormTextField
                             name="name"

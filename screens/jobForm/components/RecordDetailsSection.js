@@ -60,9 +60,7 @@ const RecordDetailsSection = ({suggestions, isExpanded, onToggle}) => {
                 <ListRow
                     icon="clipboard-text-outline"
                     title={t('Record details')}
-                    description={t(
-                        'Customer, license, target pest, more products'
-                    )}
+                    description={t('Customer, license, more products')}
                     aria-expanded={isExpanded}
                     trailing={
                         <Icon

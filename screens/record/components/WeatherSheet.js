@@ -5,6 +5,7 @@ import * as yup from 'yup';
 
 import useAction from '../../../hooks/useAction';
 import useAdapters from '../../../hooks/useAdapters';
+import useLayout from '../../../hooks/useLayout';
 import useServices from '../../../hooks/useServices';
 import useUnits from '../../../hooks/useUnits';
 import {LIMITS} from '../../../utils/limits';
@@ -32,6 +33,7 @@ const WeatherSheet = ({job, reading, phase, onSaved, onClose}) => {
     const {jobs} = useServices();
     const {clock} = useAdapters();
     const units = useUnits();
+    const {isShort} = useLayout();
     const [hasFailed, setHasFailed] = useState(false);
     const observation = listObservationReadings(job.weatherReadings, reading);
     const phaseOptions = Object.entries(WEATHER_PHASE_LABELS).map(
@@ -90,7 +92,7 @@ const WeatherSheet = ({job, reading, phase, onSaved, onClose}) => {
         <BottomSheet
             isVisible
             title={t('Weather')}
-            footer={footer}
+            footer={!isShort && footer}
             onClose={onClose}>
             <FormikProvider value={formik}>
                 <SegmentedControl
@@ -100,6 +102,8 @@ const WeatherSheet = ({job, reading, phase, onSaved, onClose}) => {
                     onChange={value => formik.setFieldValue('phase', value)}
                 />
                 <WeatherFields />
+                {/* A fixed footer and the keyboard would leave no room for a field. */}
+                {isShort && footer}
                 {reading && (
                     <Button
                         variant="plain"

@@ -1,0 +1,67 @@
+import {
+    callPreview,
+    createJob,
+    navigate,
+    pressButton,
+    recordJob
+} from '../../browser';
+
+async function openExportSheet(page, job) {
+    await navigate(page, 'JobDetail', {jobId: job.id});
+    await pressButton(page, 'Export');
+}
+
+async function openSeasonReport(page) {
+    await recordJob(page);
+    await pressButton(page, 'Menu');
+    await pressButton(page, 'Season report');
+}
+
+export default [
+    {
+        name: 'formats',
+        isFullest: true,
+        arrange: async page => openExportSheet(page, await recordJob(page))
+    },
+    {
+        name: 'nothing-recorded',
+        arrange: async page => openExportSheet(page, await createJob(page))
+    },
+    {
+        name: 'exporting',
+        async arrange(page) {
+            await openExportSheet(page, await recordJob(page));
+            await page.evaluate(() => {
+                window.swathline.adapters.files.appendFile = () =>
+                    new Promise(() => {});
+            });
+            await pressButton(page, 'GPX');
+        }
+    },
+    {
+        name: 'storage-full',
+        async arrange(page) {
+            await openExportSheet(page, await recordJob(page));
+            await callPreview(page, 'adapters.files.setFreeBytes', 0);
+            await pressButton(page, 'Record (PDF)');
+            await page.getByText('out of storage').waitFor();
+        }
+    },
+    {name: 'season-report', isFullest: true, arrange: openSeasonReport},
+    {
+        name: 'season-report-dates',
+        isFullest: true,
+        async arrange(page) {
+            await openSeasonReport(page);
+            await pressButton(page, 'Choose dates');
+        }
+    },
+    {
+        name: 'season-report-no-jobs',
+        async arrange(page) {
+            await openSeasonReport(page);
+            await page.getByRole('radio', {name: 'Last year'}).click();
+            await pressButton(page, 'Export report');
+        }
+    }
+];

@@ -1,0 +1,54 @@
+import {navigate, pressButton, recordJob} from '../../browser';
+
+async function openJobDetail(page, params) {
+    const job = await recordJob(page);
+    await navigate(page, 'JobDetail', {jobId: job.id, ...params});
+}
+
+const scrollToText = (page, text, block) =>
+    page
+        .getByText(text)
+        .last()
+        .evaluate(
+            (element, value) => element.scrollIntoView({block: value}),
+            block
+        );
+
+export default [
+    {
+        name: 'products',
+        isFullest: true,
+        async arrange(page) {
+            await openJobDetail(page);
+            await scrollToText(page, 'Totals are the rate', 'end');
+        }
+    },
+    {
+        name: 're-entry',
+        async arrange(page) {
+            await openJobDetail(page);
+            await scrollToText(page, 'Re-entry allowed', 'center');
+        }
+    },
+    {
+        name: 'days-and-weather',
+        async arrange(page) {
+            await openJobDetail(page);
+            await scrollToText(page, 'Dates and times', 'start');
+        }
+    },
+    {
+        name: 'end-weather-offer',
+        arrange: page => openJobDetail(page, {hasJustFinished: true})
+    },
+    {
+        name: 'end-weather-sheet',
+        isFullest: true,
+        async arrange(page) {
+            await openJobDetail(page, {hasJustFinished: true});
+            await pressButton(page, 'Add end weather');
+            await pressButton(page, 'Fill weather');
+            await page.getByText('MET Norway').waitFor();
+        }
+    }
+];
