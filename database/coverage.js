@@ -41,19 +41,20 @@ export async function deleteCheckpoint(connection, jobId) {
     ]);
 }
 
-/** @returns {Promise<object|null>} throws if the cached outline is not JSON */
+/** @returns {Promise<object|null>} each layer of the outline as JSON text */
 export async function readOutline(connection, jobId) {
     const {rows} = await connection.execute(
-        'SELECT outline FROM outlines WHERE job_id = ?',
+        'SELECT covered, overlap, missed FROM outlines WHERE job_id = ?',
         [jobId]
     );
-    return rows.length > 0 ? JSON.parse(rows[0].outline) : null;
+    return rows[0] ?? null;
 }
 
-export const writeOutline = (connection, jobId, outline) =>
+export const writeOutline = (connection, jobId, {covered, overlap, missed}) =>
     connection.execute(
-        'INSERT OR REPLACE INTO outlines (job_id, outline) VALUES (?, ?)',
-        [jobId, JSON.stringify(outline)]
+        `INSERT OR REPLACE INTO outlines (job_id, covered, overlap, missed)
+        VALUES (?, ?, ?, ?)`,
+        [jobId, covered, overlap, missed]
     );
 
 export const deleteOutline = (connection, jobId) =>

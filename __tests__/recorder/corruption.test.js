@@ -23,17 +23,16 @@ async function relaunchCorrupted(sql) {
     return {...(await relaunch(original)), jobId: original.jobId, record};
 }
 
-test.each([
-    '{"covered": [[',
-    '{}',
-    '{"covered":[[[["x",1]]]],"overlap":[],"missed":[]}'
-])('the cached outline %s is rebuilt', async text => {
-    const {coverage, jobId, record} = await relaunchCorrupted(
-        `UPDATE outlines SET outline = '${text}'`
-    );
+test.each(['[[', '{}', '[[[["x",1]]]]'])(
+    'an outline with the cached layer %s is rebuilt',
+    async text => {
+        const {coverage, jobId, record} = await relaunchCorrupted(
+            `UPDATE outlines SET covered = '${text}'`
+        );
 
-    expect(await coverage.getOutline(jobId)).toEqual(record.outline);
-});
+        expect(await coverage.getOutline(jobId)).toEqual(record.outline);
+    }
+);
 
 test.each([
     `UPDATE coverage_records SET value = 'x' WHERE rowid = (SELECT max(rowid) FROM coverage_records)`,

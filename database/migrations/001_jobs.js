@@ -84,6 +84,8 @@ export default [
     )`,
     `CREATE TABLE outlines (
         job_id TEXT PRIMARY KEY NOT NULL REFERENCES jobs (id) ON DELETE CASCADE,
-        outline TEXT NOT NULL
+        covered TEXT NOT NULL,
+        overlap TEXT NOT NULL,
+        missed TEXT NOT NULL
     )`
 ];

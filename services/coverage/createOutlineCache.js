@@ -1,23 +1,15 @@
-import {
-    deleteOutline,
-    listJobIdsWithoutOutline,
-    readOutline,
-    writeOutline
-} from '../../database/coverage';
-import {requireJob, updateJobRow} from '../../database/jobs';
-import {buildThumbnailPath} from '../../geometry/thumbnail';
+import {deleteOutline, listJobIdsWithoutOutline} from '../../database/coverage';
+import {requireJob} from '../../database/jobs';
 import {createKeyedQueue} from '../../utils/createKeyedQueue';
 import {logError} from '../../utils/logError';
 import {runSteps, scaleProgress} from '../../utils/runSteps';
+import {
+    findStoredOutline,
+    serializeOutline,
+    storeOutline
+} from './outlineStorage';
 
 const LOAD_PROGRESS_SHARE = 0.3;
-
-const isPosition = ([lon, lat]) => Number.isFinite(lon) && Number.isFinite(lat);
-
-const isOutline = ({covered, overlap, missed}) =>
-    [covered, overlap, missed].every(polygons =>
-        polygons.every(rings => rings.every(ring => ring.every(isPosition)))
-    );
 
 /**
  * Builds outlines and thumbnails and keeps them in the database. A build uses
@@ -29,16 +21,6 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
     const versionByJobId = new Map();
     const getVersion = jobId => versionByJobId.get(jobId) ?? 0;
 
-    async function findCachedOutline(jobId) {
-        try {
-            const outline = await readOutline(database, jobId);
-            return outline && isOutline(outline) ? outline : null;
-        } catch (error) {
-            logError(`The cached outline of job ${jobId} is corrupt`, error);
-            return null;
-        }
-    }
-
     async function buildOutline(job, onProgress) {
         const accumulator = await accumulatorStorage.loadAccumulator(job, {
             onProgress: scaleProgress(onProgress, 0, LOAD_PROGRESS_SHARE)
@@ -48,18 +30,12 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
         });
     }
 
-    async function storeOutline(connection, jobId, outline) {
-        await writeOutline(connection, jobId, outline);
-        await updateJobRow(connection, jobId, {
-            thumbnailPath: buildThumbnailPath(outline.covered)
-        });
-    }
-
     async function cacheOutline(jobId, outline, version) {
         try {
+            const serializedOutline = await serializeOutline(outline);
             await database.runTransaction(async connection => {
                 if (getVersion(jobId) === version) {
-                    await storeOutline(connection, jobId, outline);
+                    await storeOutline(connection, jobId, serializedOutline);
                 }
             });
             jobEvents.emit({type: 'saved', jobId});
@@ -71,7 +47,7 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
     async function resolveOutline(jobId, {shouldSkipRecording, onProgress}) {
         for (;;) {
             const version = getVersion(jobId);
-            const cachedOutline = await findCachedOutline(jobId);
+            const cachedOutline = await findStoredOutline(database, jobId);
             if (cachedOutline) {
                 return cachedOutline;
             }
@@ -123,7 +99,6 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
             return deleteOutline(connection, jobId);
         },
 
-        storeOutline,
         waitUntilIdle: buildQueue.waitUntilIdle
     };
 }

@@ -12,6 +12,7 @@ import {ApplicationError} from '../../utils/ApplicationError';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {logError} from '../../utils/logError';
 import {yieldToEventLoop} from '../../utils/runSteps';
+import {serializeOutline, storeOutline} from '../coverage/outlineStorage';
 import {createPointProgress} from '../passes/createPointProgress';
 import {addSearchText, normalizeDetails, validateDetails} from './jobDetails';
 
@@ -96,6 +97,7 @@ export function createJobImporter({
             options.shouldReplace
         );
         const reportPoints = createPointProgress(passes, options.onProgress);
+        const serializedOutline = await serializeOutline(outline);
         const stagedPasses = [];
         for (const pass of passes) {
             stagedPasses.push(await stagePass(pass, reportPoints));
@@ -106,7 +108,7 @@ export function createJobImporter({
                 await attachPass(connection, job.id, stagedPass);
             }
             await outlineCache.invalidateOutline(connection, job.id);
-            await outlineCache.storeOutline(connection, job.id, outline);
+            await storeOutline(connection, job.id, serializedOutline);
             const importedJob = await requireJob(connection, job.id);
             await options.inTransaction?.(connection, importedJob);
             return importedJob;
