@@ -1,5 +1,5 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {PERSIST, persistStore, REHYDRATE} from 'redux-persist';
+import {FLUSH, PERSIST, persistStore, REHYDRATE} from 'redux-persist';
 
 import {createRootReducer} from '../reducers';
 
@@ -13,7 +13,7 @@ export function createStore({preferenceStorage, services}) {
                 // Both checks would walk the whole jobs list on every GPS fix.
                 immutableCheck: false,
                 serializableCheck: {
-                    ignoredActions: [PERSIST, REHYDRATE],
+                    ignoredActions: [FLUSH, PERSIST, REHYDRATE],
                     ignoreState: true
                 }
             })

@@ -6,10 +6,10 @@ export const readOutline = (services, jobId, options) =>
 /** The job's passes, each with `isRecording`. */
 export async function readPasses(services, jobId) {
     const passes = await services.passes.listPasses(jobId);
-    const {status} = await services.jobs.getJob(jobId);
+    const job = await services.jobs.getJob(jobId);
 
     return passes.map((pass, index) => ({
         ...pass,
-        isRecording: status === 'recording' && index === passes.length - 1
+        isRecording: job.status === 'recording' && index === passes.length - 1
     }));
 }

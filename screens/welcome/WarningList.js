@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {AppText, Icon, palette, radii, spacing} from '../components';
 
-const ICON_BOX_SIZE = 48;
+const ICON_BOX_SIZE = 44;
 
 const WARNINGS = [
     {
@@ -51,7 +51,7 @@ const WarningList = () => {
 
 const styles = StyleSheet.create({
     list: {gap: spacing.lg},
-    row: {flexDirection: 'row', gap: spacing.lg},
+    row: {flexDirection: 'row', gap: spacing.md},
     iconBox: {
         width: ICON_BOX_SIZE,
         height: ICON_BOX_SIZE,

@@ -8,10 +8,13 @@ import {preferencesChanged} from '../../reducers/preferences_reducer';
 import {Button, Card, EmptyState, Screen, spacing} from '../components';
 import WarningList from './WarningList';
 
+// On a shorter screen the illustration would push a warning out of view.
+const MINIMUM_HEIGHT_FOR_ILLUSTRATION = 800;
+
 const WelcomeScreen = () => {
     const {t} = useTranslation();
     const dispatch = useDispatch();
-    const {isShort} = useLayout();
+    const {height} = useLayout();
 
     const handleAccept = () =>
         dispatch(preferencesChanged({hasSeenWarnings: true}));
@@ -23,13 +26,11 @@ const WelcomeScreen = () => {
                 <Button label={t('I understand')} onPress={handleAccept} />
             }>
             <View style={styles.content}>
-                {!isShort && (
+                {height >= MINIMUM_HEIGHT_FOR_ILLUSTRATION && (
                     <View>
                         <EmptyState
                             title={t('See every acre you cover')}
-                            hint={t(
-                                'Three things to know before your first pass.'
-                            )}
+                            hint={t('Three things to know first.')}
                         />
                     </View>
                 )}

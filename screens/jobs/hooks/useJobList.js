@@ -1,4 +1,5 @@
 import {useCallback, useEffect} from 'react';
+import {useIsFocused} from '@react-navigation/native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import useAdapters from '../../../hooks/useAdapters';
@@ -10,11 +11,15 @@ import {
     selectJobList
 } from '../../../reducers/jobs_reducer';
 
-/** The jobs slice, read again after every change to a job, the search or the page count. */
+/**
+ * The jobs slice, read again after every change to a job, the search or the
+ * page count, and on focus, since a recording job's totals grow without an event.
+ */
 export default function useJobList() {
     const dispatch = useDispatch();
     const {jobs} = useServices();
     const {clock} = useAdapters();
+    const isFocused = useIsFocused();
     const jobList = useSelector(selectJobList);
 
     const refresh = useCallback(
@@ -25,7 +30,7 @@ export default function useJobList() {
     useEffect(() => {
         refresh();
         return jobs.subscribe(refresh);
-    }, [jobs, refresh, jobList.search, jobList.limit]);
+    }, [jobs, refresh, isFocused, jobList.search, jobList.limit]);
 
     return {
         ...jobList,
