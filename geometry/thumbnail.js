@@ -38,12 +38,12 @@ export function buildThumbnailPath(polygons) {
     const toView = createViewTransform(bounds);
     return polygons
         .flat()
-        .map(ring => ring.map(toView))
+        .map(closedRing => closedRing.slice(0, -1).map(toView))
         .map(ring => ({ring, area: Math.abs(areaD(ring))}))
         .sort((a, b) => b.area - a.area)
         .filter(({area}, index) => index === 0 || area >= MIN_RING_AREA)
         .slice(0, MAX_RING_COUNT)
         .map(({ring, area}) => simplifyRing(ring, area))
-        .map(ring => `M${ring.slice(0, -1).map(formatVertex).join('L')}Z`)
+        .map(ring => `M${ring.map(formatVertex).join('L')}Z`)
         .join('');
 }

@@ -4,10 +4,10 @@ import {getSquareBox} from '../polygons/squares';
 import {toUnits} from './units';
 
 /** Simplification keeps the vertices of a cell from growing with every lap over it. */
-const TOLERANCES = {
-    covered: toUnits(0.005),
-    overlap: toUnits(0.03),
-    missed: toUnits(0.01)
+const SIMPLIFICATIONS = {
+    covered: {tolerance: toUnits(0.005), minThickness: toUnits(0.003)},
+    overlap: {tolerance: toUnits(0.03), minThickness: toUnits(0.015)},
+    missed: {tolerance: toUnits(0.01), minThickness: toUnits(0.01)}
 };
 /** A smaller change of a cell's area is rounding. */
 const MIN_AREA_CHANGE = toUnits(0.05) ** 2;
@@ -22,8 +22,8 @@ export function createCellChanges(grid) {
         const cell = getCell(key);
         const simplifiedRings = simplifyInBox(
             rings,
-            TOLERANCES[layer],
-            getSquareBox(key, grid.cellSize)
+            getSquareBox(key, grid.cellSize),
+            SIMPLIFICATIONS[layer]
         );
         const addedArea = getArea(simplifiedRings) - getArea(cell[layer]);
         if (Math.abs(addedArea) >= MIN_AREA_CHANGE) {

@@ -134,7 +134,8 @@ export function createCoverage({widthM, records = []}) {
             getCell: grid.takeSnapshot(openCells),
             cellSize: grid.cellSize,
             plane,
-            widthM
+            widthM,
+            pointCount
         });
     }
 

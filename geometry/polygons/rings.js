@@ -1,6 +1,8 @@
 import {ramerDouglasPeuckerD} from 'clipper2-ts';
 import {getDistance} from './vectors';
 
+const MAX_TOLERANCE_THICKNESS_RATIO = 0.3;
+
 /** Positive for an exterior, negative for a hole. Relative to the first vertex, to stay exact. */
 export function getRingArea(ring) {
     const {x, y} = ring[0];
@@ -63,13 +65,22 @@ function simplifyRing(ring, tolerance, box) {
 }
 
 /**
- * Simplifies rings that lie inside `box` and drops slivers. Vertices on the border stay, so that
- * the rings still meet those of the adjacent boxes.
+ * Simplifies rings that lie inside `box` by at most `tolerance`, less where a ring is thin, and drops
+ * those thinner than `minThickness`. Vertices on the border stay, so that the rings still meet those
+ * of the adjacent boxes.
  */
-export function simplifyInBox(rings, tolerance, box) {
+export function simplifyInBox(rings, box, {tolerance, minThickness}) {
     return rings
-        .map(ring => simplifyRing(ring, tolerance, box))
-        .filter(ring => isThickerThan(ring, tolerance / 2));
+        .map(ring => ({ring, thickness: getThickness(ring)}))
+        .filter(({thickness}) => thickness > minThickness)
+        .map(({ring, thickness}) =>
+            simplifyRing(
+                ring,
+                Math.min(tolerance, thickness * MAX_TOLERANCE_THICKNESS_RATIO),
+                box
+            )
+        )
+        .filter(ring => ring.length >= 3);
 }
 
 /** A ring as a flat list of coordinate differences, which is short in JSON. */

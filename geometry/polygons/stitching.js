@@ -1,4 +1,7 @@
+import {getDirection, getDotProduct, getLeftNormal} from './vectors';
+
 const VERTICES_PER_STEP = 5000;
+const HASH_MULTIPLIER = 1000003;
 
 const getVertexKey = ({x, y}) => `${x},${y}`;
 
@@ -26,6 +29,33 @@ function findRemainingEdges(ends, toVertex) {
         }
     );
     return edges;
+}
+
+/** Returns a predicate for the vertices at which `rings` may touch; a hash collision is harmless. */
+function createJunctionTest(rings) {
+    const hashVertex = ({x, y}) => x * HASH_MULTIPLIER + y;
+    const counts = new Map();
+    rings
+        .flat()
+        .map(hashVertex)
+        .forEach(hash => counts.set(hash, (counts.get(hash) ?? 0) + 1));
+    return vertex => counts.get(hashVertex(vertex)) > 1;
+}
+
+/** Removes and returns the chain that turns furthest left, which keeps touching areas apart. */
+function takeNextChain(chains, previousChain) {
+    if (chains.length === 1 || !previousChain) {
+        return chains.pop();
+    }
+    const incoming = getDirection(...previousChain.slice(-2));
+    const angles = chains.map(([start, next]) => {
+        const outgoing = getDirection(start, next);
+        return Math.atan2(
+            getDotProduct(getLeftNormal(incoming), outgoing),
+            getDotProduct(incoming, outgoing)
+        );
+    });
+    return chains.splice(angles.indexOf(Math.max(...angles)), 1)[0];
 }
 
 /**
@@ -67,17 +97,24 @@ export function createStitcher(squareSize) {
         return false;
     }
 
-    function addRing(ring) {
+    function addRing(ring, isJunction) {
         let chain = [ring[0]];
         ring.forEach((vertex, index) => {
             const nextVertex = ring[(index + 1) % ring.length];
-            if (addBorderEdge(vertex, nextVertex)) {
+            const isBorderEdge = addBorderEdge(vertex, nextVertex);
+            if (isBorderEdge || isJunction(vertex)) {
                 addChain(chain);
-                chain = [];
+                chain = isBorderEdge ? [] : [vertex];
             }
             chain.push(nextVertex);
         });
         addChain(chain);
+    }
+
+    /** Adds all the rings of one or more squares. */
+    function addRings(rings) {
+        const isJunction = createJunctionTest(rings);
+        rings.forEach(ring => addRing(ring, isJunction));
     }
 
     /** Follows chains from `startKey` until it returns there, closing a ring at each repeated vertex. */
@@ -85,8 +122,9 @@ export function createStitcher(squareSize) {
         const path = [];
         const indexesByKey = new Map();
         let key = startKey;
+        let chain = null;
         while (chainsByStart.get(key).length > 0) {
-            const chain = chainsByStart.get(key).pop();
+            chain = takeNextChain(chainsByStart.get(key), chain);
             for (const vertex of path.length === 0 ? chain : chain.slice(1)) {
                 key = getVertexKey(vertex);
                 if (indexesByKey.has(key)) {
@@ -124,5 +162,5 @@ export function createStitcher(squareSize) {
         return rings;
     }
 
-    return {addRing, buildRings};
+    return {addRings, buildRings};
 }

@@ -5,21 +5,40 @@ import {createStitcher} from '../../polygons/stitching';
 import {toCoordinates} from '../degreeRings';
 import {LAYERS} from '../grid';
 import {toUnits} from '../units';
-import {cutCellIntoTiles, DEGREE_SCALE, getTileSize, mergeTile} from './tiles';
+import {
+    cutCellIntoTiles,
+    DEGREE_SCALE,
+    getTileSize,
+    mergeTile,
+    MIN_RING_THICKNESS
+} from './tiles';
 
-/** The simplification error, as a share of the implement's width and within limits. */
-const TOLERANCE_WIDTH_RATIO = 0.005;
+/** A job of this many points is simplified the most, to keep its backup small. */
+const LARGE_JOB_POINT_COUNT = 30000;
 const MIN_TOLERANCE_M = 0.01;
-const MAX_TOLERANCE_M = 0.08;
-/** In degree units: thinner rings are remainders of rounding. */
-const MIN_RING_THICKNESS = 1;
+const MAX_TOLERANCE_M = 0.3;
+const MAX_TOLERANCE_WIDTH_RATIO = 0.04;
+const MAX_AREA_ERROR_RATIOS = {covered: 0.0015, overlap: 0.1, missed: 0.05};
 /** Clipping takes about this share of the time; the rest is stitching. */
 const CUTTING_SHARE = 0.2;
 const MERGING_SHARE = 0.7;
 const SILENT_STEPS_PER_YIELD = 20;
 
+function getTolerance(widthM, pointCount) {
+    const largeJobToleranceM = Math.min(
+        MAX_TOLERANCE_M,
+        widthM * MAX_TOLERANCE_WIDTH_RATIO
+    );
+    return toUnits(
+        Math.max(
+            MIN_TOLERANCE_M,
+            largeJobToleranceM * Math.min(1, pointCount / LARGE_JOB_POINT_COUNT)
+        )
+    );
+}
+
 /** Runs a generator of very short steps, yielding `progress` after every few, and returns its result. */
-function* runSteps(steps, progress) {
+function* groupSteps(steps, progress) {
     for (let count = 1; ; count += 1) {
         const {done, value} = steps.next();
         if (done) {
@@ -75,27 +94,30 @@ function* buildLayer(
     }
     const stitcher = createStitcher(tileSize);
     for (const [index, [key, rings]] of [...ringsByTile].entries()) {
-        mergeTile({key, rings, tileSize, tolerance}).forEach(stitcher.addRing);
+        stitcher.addRings(
+            mergeTile({
+                key,
+                rings,
+                tileSize,
+                tolerance,
+                maxAreaErrorRatio: MAX_AREA_ERROR_RATIOS[layer]
+            })
+        );
         yield toProgress(
             CUTTING_SHARE + (MERGING_SHARE * index) / ringsByTile.size
         );
     }
     const progress = toProgress(CUTTING_SHARE + MERGING_SHARE);
-    const rings = yield* runSteps(stitcher.buildRings(), progress);
-    return yield* runSteps(convertRings(rings), progress);
+    const rings = yield* groupSteps(stitcher.buildRings(), progress);
+    return yield* groupSteps(convertRings(rings), progress);
 }
 
 /**
  * Merges the cells into `{covered, overlap, missed}`, each the coordinates of a GeoJSON MultiPolygon
  * with one polygon a connected area, cut at the antimeridian. Yields its progress, from 0 to 1.
  */
-export function* buildOutline({widthM, ...source}) {
-    const tolerance = toUnits(
-        Math.min(
-            MAX_TOLERANCE_M,
-            Math.max(MIN_TOLERANCE_M, widthM * TOLERANCE_WIDTH_RATIO)
-        )
-    );
+export function* buildOutline({widthM, pointCount, ...source}) {
+    const tolerance = getTolerance(widthM, pointCount);
     const outline = {};
     for (const [index, layer] of LAYERS.entries()) {
         outline[layer] = yield* buildLayer(

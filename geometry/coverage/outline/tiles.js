@@ -1,6 +1,7 @@
 import {translatePaths} from 'clipper2-ts';
 import {uniteRings} from '../../polygons/clipping';
-import {simplifyInBox} from '../../polygons/rings';
+import {getArea, simplifyInBox} from '../../polygons/rings';
+import {uniteWithoutCrossings} from '../../polygons/snapping';
 import {
     cutIntoSquares,
     getSquareBox,
@@ -11,6 +12,8 @@ import {toUnits} from '../units';
 
 /** Outlines have 7 decimals: one degree unit is about 1.1 cm of latitude. */
 export const DEGREE_SCALE = 1e7;
+/** In degree units: thinner rings are remainders of rounding. */
+export const MIN_RING_THICKNESS = 1;
 const UNITS_PER_DEGREE_UNIT = toUnits(0.0111);
 const HALF_TURN = 180 * DEGREE_SCALE;
 /** Each size divides 180 degrees, so that the antimeridian is a border between tiles. */
@@ -71,10 +74,35 @@ export function cutCellIntoTiles({rings, cellBox, plane, tileSize}) {
     );
 }
 
-/** Unites and simplifies the rings of a tile. The second union repairs what simplification crossed. */
-export function mergeTile({key, rings, tileSize, tolerance}) {
+/**
+ * Unites and simplifies the rings of a tile. The tolerance is lowered until the area changes by at
+ * most `maxAreaErrorRatio`.
+ */
+export function mergeTile({
+    key,
+    rings,
+    tileSize,
+    tolerance,
+    maxAreaErrorRatio
+}) {
     const box = getSquareBox(key, tileSize);
-    return uniteRings(
-        simplifyInBox(uniteRings(rings), tolerance / UNITS_PER_DEGREE_UNIT, box)
+    const unitedRings = uniteRings(rings);
+    const area = getArea(unitedRings);
+
+    function simplifyRings(degreeTolerance) {
+        const simplifiedRings = simplifyInBox(unitedRings, box, {
+            tolerance: degreeTolerance,
+            minThickness: MIN_RING_THICKNESS
+        });
+        const isAccurate =
+            Math.abs(getArea(simplifiedRings) - area) <=
+            area * maxAreaErrorRatio;
+        return isAccurate || degreeTolerance < 1
+            ? simplifiedRings
+            : simplifyRings(degreeTolerance / 2);
+    }
+
+    return uniteWithoutCrossings(
+        simplifyRings(tolerance / UNITS_PER_DEGREE_UNIT)
     );
 }

@@ -61,7 +61,7 @@ function buildBridges(anchors) {
 
 function stitchCells(rings, cellSize) {
     const stitcher = createStitcher(cellSize);
-    rings.forEach(stitcher.addRing);
+    stitcher.addRings(rings);
     return runStepsSync(stitcher.buildRings());
 }
 
