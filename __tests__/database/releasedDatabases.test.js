@@ -1,0 +1,96 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+import {openDatabase} from '../../database/openDatabase';
+import {createSqlDriver} from '../../dev/fakes/sqlDriver';
+import {
+    countRows,
+    expectArea,
+    generateStrip,
+    launch,
+    recordPasses,
+    STRIP_AREA_M2
+} from '../support/recordingServices';
+
+// dev/databaseFixture/main.js writes these files and defines their content.
+const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures/databases');
+const FINISHED_AREA_M2 = 1400;
+
+async function readSchema(sqlDriver) {
+    const database = await openDatabase(sqlDriver);
+    const {rows} = await database.execute(
+        'SELECT name, sql FROM sqlite_schema ORDER BY name'
+    );
+    return rows.map(({name, sql}) => [name, sql?.replace(/\s+/g, ' ')]);
+}
+
+describe.each(readdirSync(FIXTURE_DIRECTORY))('the database %s', fileName => {
+    const openFixture = () =>
+        createSqlDriver({
+            bytes: readFileSync(path.join(FIXTURE_DIRECTORY, fileName))
+        });
+
+    async function launchFixture() {
+        const services = await launch({sqlDriver: await openFixture()});
+        await services.recorder.waitUntilIdle();
+        const [finishedJob] = await services.jobs.listJobs({search: 'pena'});
+        return {...services, jobId: finishedJob.id};
+    }
+
+    test('is upgraded to the schema of a fresh one', async () => {
+        expect(await readSchema(await openFixture())).toEqual(
+            await readSchema(await createSqlDriver())
+        );
+    });
+
+    test('lists every job with its totals', async () => {
+        const {jobs} = await launchFixture();
+
+        expect(await jobs.listJobs()).toMatchObject([
+            {
+                name: 'Interrupted',
+                status: 'paused',
+                areaM2: expect.closeTo(1000, -1)
+            },
+            {name: 'Draft', status: 'draft', areaM2: 0},
+            {
+                name: 'Peña east',
+                status: 'finished',
+                areaM2: expect.closeTo(FINISHED_AREA_M2, -1)
+            }
+        ]);
+    });
+
+    test('holds the whole record of the finished job', async () => {
+        const {jobs, jobId} = await launchFixture();
+
+        expect(await jobs.readJobRecord(jobId)).toMatchObject({
+            job: {
+                customer: 'Hill Farm',
+                products: [{name: 'Urea', rate: 120}],
+                weatherReadings: [{windDir: 'NW'}],
+                guidanceLine: {a: {lat: 42.03}}
+            },
+            passes: [
+                {pointCount: 26},
+                {pointCount: 26, isExcluded: true},
+                {pointCount: 26, trimIndex: 11}
+            ],
+            outline: {covered: [expect.any(Array), expect.any(Array)]}
+        });
+    });
+
+    test('keeps the backup state', async () => {
+        expect(await countRows(await launchFixture(), 'job_backups')).toBe(1);
+    });
+
+    test('lets the finished job continue', async () => {
+        const services = await launchFixture();
+
+        await recordPasses(services, services.jobId, [generateStrip(5)]);
+
+        expectArea(
+            (await services.jobs.getJob(services.jobId)).areaM2,
+            FINISHED_AREA_M2 + STRIP_AREA_M2
+        );
+    });
+});
