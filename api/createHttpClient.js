@@ -4,6 +4,17 @@ import {convertHttpError} from './errors';
 
 export const REQUEST_TIMEOUT_MS = 20000;
 
+// Upload progress counts the bytes handed to the socket. Its buffer then drains with no progress
+// event, which on a slow link takes longer than the timeout.
+const MAX_SOCKET_BUFFER_BYTES = 1000000;
+const MIN_UPLOAD_BYTES_PER_MS = 5;
+
+const getDrainTimeoutMs = byteCount =>
+    Math.max(
+        REQUEST_TIMEOUT_MS,
+        Math.min(byteCount, MAX_SOCKET_BUFFER_BYTES) / MIN_UPLOAD_BYTES_PER_MS
+    );
+
 /**
  * @typedef {object} Session
  * @property {string} userId
@@ -25,13 +36,10 @@ function createRequestGuard(signals) {
     }
     const cancelRequest = () => abortRequest('cancelled');
 
-    function restartTimeout() {
+    function restartTimeout(timeoutMs = REQUEST_TIMEOUT_MS) {
         clearTimeout(timeoutId);
         if (!isDisposed) {
-            timeoutId = setTimeout(
-                () => abortRequest('timeout'),
-                REQUEST_TIMEOUT_MS
-            );
+            timeoutId = setTimeout(() => abortRequest('timeout'), timeoutMs);
         }
     }
 
@@ -55,11 +63,11 @@ function createRequestGuard(signals) {
 // React Native reports download progress only to a request that has a progress listener.
 function createProgressListeners(guard, onProgress) {
     return {
-        onUploadProgress({progress}) {
-            guard.restartTimeout();
+        onUploadProgress({progress, loaded}) {
+            guard.restartTimeout(getDrainTimeoutMs(loaded));
             onProgress?.(progress ?? 0);
         },
-        onDownloadProgress: guard.restartTimeout
+        onDownloadProgress: () => guard.restartTimeout()
     };
 }
 

@@ -66,11 +66,12 @@ test('Sign out keeps the jobs', async () => {
 
 describe('Delete account', () => {
     test('removes the cloud copies after confirmation', async () => {
-        const {application, pressButton} = await renderSettings(
+        const {application, pressButton, user} = await renderSettings(
             recordUploadedJob
         );
 
         await pressButton('Delete account');
+        await user.press(screen.getByRole('checkbox', {name: 'I understand'}));
         await pressButton('Delete for good');
 
         await screen.findByText(
@@ -80,10 +81,13 @@ describe('Delete account', () => {
     });
 
     test('shows a failure in its dialog', async () => {
-        const {backend, pressButton} = await renderSettings(recordUploadedJob);
+        const {backend, pressButton, user} = await renderSettings(
+            recordUploadedJob
+        );
         backend.addFault({type: 'status', status: 503});
 
         await pressButton('Delete account');
+        await user.press(screen.getByRole('checkbox', {name: 'I understand'}));
         await pressButton('Delete for good');
 
         expect(

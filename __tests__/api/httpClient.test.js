@@ -60,6 +60,19 @@ describe('timeout', () => {
         await expect(result).rejects.toMatchObject({code: 'timeout'});
     });
 
+    test('of a large upload allows for the bytes still in the socket buffer', async () => {
+        const {api, nextRequest} = createManualClient();
+        const result = api.putJob(SESSION, UPLOAD);
+        const {config} = await nextRequest;
+
+        config.onUploadProgress({progress: 1, loaded: 500000});
+        jest.advanceTimersByTime(99999);
+        expect(config.signal.aborted).toBe(false);
+        jest.advanceTimersByTime(1);
+
+        await expect(result).rejects.toMatchObject({code: 'timeout'});
+    });
+
     describe.each([
         ['an upload', api => api.putJob(SESSION, UPLOAD), 'onUploadProgress'],
         [
@@ -75,7 +88,7 @@ describe('timeout', () => {
 
             for (const progress of [0.2, 0.4, 0.6, 0.8]) {
                 jest.advanceTimersByTime(REQUEST_TIMEOUT_MS - 1);
-                config[listenerName]({progress});
+                config[listenerName]({progress, loaded: 1000 * progress});
             }
             respond(200, '{"revision": 1}');
 
@@ -87,7 +100,7 @@ describe('timeout', () => {
             const result = startTransfer(api);
             const {config} = await nextRequest;
 
-            config[listenerName]({progress: 0.5});
+            config[listenerName]({progress: 0.5, loaded: 500});
             jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
 
             await expect(result).rejects.toMatchObject({code: 'timeout'});

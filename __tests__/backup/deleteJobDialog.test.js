@@ -6,7 +6,7 @@ import {
     recordUploadedJob,
     waitForCloud
 } from '../support/cloud';
-import {renderJobDetail} from '../support/renderCloudScreens';
+import {renderSignedInJobDetail} from '../support/renderCloudScreens';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOUD_PROMPT_TITLE = 'Delete the cloud copy too?';
@@ -18,7 +18,7 @@ async function confirmDeletion({pressButton}) {
 }
 
 test('a local job is deleted after one confirmation', async () => {
-    const app = await renderJobDetail();
+    const app = await renderSignedInJobDetail();
 
     await confirmDeletion(app);
 
@@ -26,21 +26,31 @@ test('a local job is deleted after one confirmation', async () => {
 });
 
 test.each([
-    ['Keep cloud copy', 1],
-    ['Delete both', 0]
-])('%s leaves %d jobs in the cloud', async (buttonName, expectedCount) => {
-    const app = await renderJobDetail(recordUploadedJob);
+    ['Keep the cloud copy', 1],
+    ['Delete it too', 0]
+])('%s leaves %d jobs in the cloud', async (optionName, expectedCount) => {
+    const app = await renderSignedInJobDetail(recordUploadedJob);
 
     await confirmDeletion(app);
-    await app.pressButton(buttonName);
+    await app.user.press(screen.getByRole('radio', {name: optionName}));
+    await app.pressButton('Delete');
 
     await screen.findByText('No jobs yet');
     await act(() => waitForCloud(app));
     expect(listCloudJobs(app)).toHaveLength(expectedCount);
 });
 
+test('a double tap on Delete does not answer the cloud prompt', async () => {
+    const app = await renderSignedInJobDetail(recordUploadedJob);
+
+    await confirmDeletion(app);
+    await app.pressButton('Delete');
+
+    expect(screen.getByText(CLOUD_PROMPT_TITLE)).toBeOnTheScreen();
+});
+
 test('cancelling the cloud prompt deletes nothing', async () => {
-    const app = await renderJobDetail(recordUploadedJob);
+    const app = await renderSignedInJobDetail(recordUploadedJob);
 
     await confirmDeletion(app);
     await app.pressButton('Cancel');
@@ -52,7 +62,7 @@ test('cancelling the cloud prompt deletes nothing', async () => {
 });
 
 test('the cloud prompt appears after an upload whose response was lost', async () => {
-    const app = await renderJobDetail();
+    const app = await renderSignedInJobDetail();
     app.backend.addFault({type: 'dropResponse', count: 1});
     await app.pressButton('Upload');
     await screen.findByText('Upload failed');
@@ -63,7 +73,7 @@ test('the cloud prompt appears after an upload whose response was lost', async (
 });
 
 test('a cloud copy in a signed-out account is mentioned', async () => {
-    const app = await renderJobDetail(recordUploadedJob);
+    const app = await renderSignedInJobDetail(recordUploadedJob);
     await act(app.services.account.signOut);
 
     await app.pressButton('Delete');
@@ -80,7 +90,7 @@ test.each([
 ])(
     'for a %s job of %d days ago, record keeping is mentioned: %s',
     async (implementType, ageDays, isMentioned) => {
-        const app = await renderJobDetail(application =>
+        const app = await renderSignedInJobDetail(application =>
             recordSprayJob(application, {
                 implementType,
                 ageMs: ageDays * DAY_MS

@@ -15,7 +15,7 @@ export const renderRoute = (name, options) =>
     renderWithButtons({route: {name}, ...options});
 
 /** Opens Job Detail, signed in, on the job that `createJob(application)` resolves to. */
-export async function renderJobDetail(createJob = recordSprayJob) {
+export async function renderSignedInJobDetail(createJob = recordSprayJob) {
     const app = await renderWithButtons({
         async prepare(application) {
             await signIn(application);

@@ -9,6 +9,8 @@ import {getCloudErrorMessage} from '../backup/cloudErrorMessages';
 import {showToast} from '../components';
 import LinkDialog from './components/LinkDialog';
 
+const ROUTES_WITH_EXPIRY_BANNER = ['Settings', 'SignIn'];
+
 /** Account events that can occur over any screen: an opened sign-in link and an expired session. */
 const AccountNotices = () => {
     const {t} = useTranslation();
@@ -24,7 +26,12 @@ const AccountNotices = () => {
     }, [account, link, t]);
 
     useEffect(() => {
-        if (expiredEmail) {
+        if (
+            expiredEmail &&
+            !ROUTES_WITH_EXPIRY_BANNER.includes(
+                navigationRef.getCurrentRoute()?.name
+            )
+        ) {
             showToast({
                 tone: 'error',
                 message: getCloudErrorMessage({code: 'sessionExpired'})

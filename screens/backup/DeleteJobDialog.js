@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useServices from '../../hooks/useServices';
-import {selectBackup, selectBackupState} from '../../reducers/backup_reducer';
+import {selectBackup} from '../../reducers/backup_reducer';
 import {selectIsOnline} from '../../reducers/connectivity_reducer';
-import {AppText, Dialog, palette, showToast} from '../components';
+import {Dialog, showToast} from '../components';
+import CloudCopyOptions from './components/CloudCopyOptions';
 import DeletionNotes from './components/DeletionNotes';
 import useCloudAction from './hooks/useCloudAction';
 
@@ -15,8 +16,8 @@ const DeleteJobDialog = ({job, isVisible, onClose, onDeleted}) => {
     const services = useServices();
     const isOnline = useSelector(selectIsOnline);
     const backup = useSelector(state => selectBackup(state, job.id));
-    const backupState = useSelector(state => selectBackupState(state, job));
     const [isCloudPromptVisible, setIsCloudPromptVisible] = useState(false);
+    const [cloudChoice, setCloudChoice] = useState(null);
     const mayHaveCloudCopy = Boolean(
         backup?.serverRevision ||
             backup?.unconfirmedUploadId ||
@@ -25,10 +26,12 @@ const DeleteJobDialog = ({job, isVisible, onClose, onDeleted}) => {
 
     const handleClose = () => {
         setIsCloudPromptVisible(false);
+        setCloudChoice(null);
         onClose();
     };
 
-    const deletion = useCloudAction(async shouldDeleteCloudCopy => {
+    const deletion = useCloudAction(async () => {
+        const shouldDeleteCloudCopy = cloudChoice === 'delete';
         const isCloudChangePending =
             !isOnline && (shouldDeleteCloudCopy || backup?.shareUrl);
         handleClose();
@@ -43,49 +46,15 @@ const DeleteJobDialog = ({job, isVisible, onClose, onDeleted}) => {
         onDeleted();
     });
 
-    const describeCloudCopy = () => {
-        if (backupState === 'synced') {
-            return t(
-                'If you keep the cloud copy, you can restore this job later.'
-            );
-        }
-        if (backupState === 'conflict') {
-            return t('The cloud copy is another device’s version of this job.');
-        }
-        return backup?.serverRevision
-            ? t('The cloud copy does not have your latest changes.')
-            : t(
-                  'The upload did not finish, so there may be no cloud copy to restore.'
-              );
+    const deleteAction = {
+        label: t('Delete'),
+        variant: 'danger',
+        onPress: deletion.run
     };
-
     const cancelAction = {
         label: t('Cancel'),
         variant: 'neutral',
         onPress: handleClose
-    };
-
-    const cloudPrompt = {
-        title: t('Delete the cloud copy too?'),
-        message: describeCloudCopy(),
-        actions: [
-            {
-                label: t('Keep cloud copy'),
-                variant: 'outline',
-                onPress: () => deletion.run(false)
-            },
-            {
-                label: t('Delete both'),
-                variant: 'danger',
-                onPress: () => deletion.run(true)
-            },
-            cancelAction
-        ],
-        children: backup?.shareUrl ? (
-            <AppText color={palette.secondaryText}>
-                {t('Its link is turned off either way.')}
-            </AppText>
-        ) : null
     };
 
     const confirmation = {
@@ -94,17 +63,28 @@ const DeleteJobDialog = ({job, isVisible, onClose, onDeleted}) => {
             'Its coverage and details will be removed from this device. This cannot be undone.'
         ),
         actions: [
-            {
-                label: t('Delete'),
-                variant: 'danger',
-                onPress: () =>
-                    mayHaveCloudCopy
-                        ? setIsCloudPromptVisible(true)
-                        : deletion.run(false)
-            },
+            mayHaveCloudCopy
+                ? {
+                      ...deleteAction,
+                      onPress: () => setIsCloudPromptVisible(true)
+                  }
+                : deleteAction,
             cancelAction
         ],
         children: <DeletionNotes job={job} />
+    };
+
+    const cloudPrompt = {
+        title: t('Delete the cloud copy too?'),
+        message: backup?.shareUrl && t('Its link is turned off either way.'),
+        actions: [{...deleteAction, isDisabled: !cloudChoice}, cancelAction],
+        children: (
+            <CloudCopyOptions
+                job={job}
+                value={cloudChoice}
+                onChange={setCloudChoice}
+            />
+        )
     };
 
     return (

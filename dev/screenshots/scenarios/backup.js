@@ -59,7 +59,7 @@ async function openConflict(page) {
         notes: 'Edited on this device.'
     });
     await pressButton(page, 'Upload');
-    await page.getByText('Which version do you want?').waitFor();
+    await page.getByText('Keep which version?').waitFor();
 }
 
 /** Arranges the screen with `arrangeScreen`, then presses the buttons in order. */

@@ -38,8 +38,8 @@ const AutoBackupRow = ({onSignInNeeded}) => {
                 title={t('Auto backup')}
                 description={
                     isOn
-                        ? t('Finished jobs upload by themselves')
-                        : t('Jobs upload only when you tap Upload')
+                        ? t('Uploads each finished job')
+                        : t('Only when you tap Upload')
                 }
                 value={isOn}
                 onChange={email ? change.run : onSignInNeeded}

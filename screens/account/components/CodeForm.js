@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import React from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as Yup from 'yup';
 
@@ -22,6 +22,7 @@ const CODE_SCHEMA = Yup.object({
 const CodeForm = ({email, onChangeEmail}) => {
     const {t} = useTranslation();
     const {account} = useServices();
+    const [isTyping, setIsTyping] = useState(false);
 
     const verification = useInlineAction(account.signInWithCode, error =>
         error.code === 'invalidCredentials'
@@ -50,6 +51,7 @@ const CodeForm = ({email, onChangeEmail}) => {
     return (
         <>
             <SignInIntro
+                isTyping={isTyping}
                 icon="email-check-outline"
                 title={t('Check your email')}
                 hint={t(
@@ -68,6 +70,7 @@ const CodeForm = ({email, onChangeEmail}) => {
                 inputMode="numeric"
                 autoComplete="one-time-code"
                 enterKeyHint="done"
+                onFocus={() => setIsTyping(true)}
                 onChangeText={handleChange}
                 onSubmitEditing={form.submitForm}
             />

@@ -12,6 +12,8 @@ const DeleteAccountRow = () => {
     const {account} = useServices();
     const {email} = useSelector(selectAccount);
     const [isDialogVisible, setIsDialogVisible] = useState(false);
+    // Without this step, a double tap on the row could land on the dialog's delete button.
+    const [isAcknowledged, setIsAcknowledged] = useState(false);
 
     const deletion = useInlineAction(async () => {
         await account.deleteAccount();
@@ -22,6 +24,7 @@ const DeleteAccountRow = () => {
 
     const handleClose = () => {
         deletion.clearError();
+        setIsAcknowledged(false);
         setIsDialogVisible(false);
     };
 
@@ -45,6 +48,7 @@ const DeleteAccountRow = () => {
                     {
                         label: t('Delete for good'),
                         variant: 'danger',
+                        isDisabled: !isAcknowledged,
                         isPending: deletion.isPending,
                         onPress: deletion.run
                     },
@@ -56,6 +60,18 @@ const DeleteAccountRow = () => {
                     }
                 ]}
                 onClose={handleClose}>
+                <ListRow
+                    role="checkbox"
+                    aria-checked={isAcknowledged}
+                    icon={
+                        isAcknowledged
+                            ? 'checkbox-marked'
+                            : 'checkbox-blank-outline'
+                    }
+                    title={t('I understand')}
+                    trailing={null}
+                    onPress={() => setIsAcknowledged(!isAcknowledged)}
+                />
                 {deletion.errorMessage ? (
                     <Banner tone="error" message={deletion.errorMessage} />
                 ) : null}

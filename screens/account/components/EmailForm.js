@@ -1,5 +1,5 @@
 import {useFormik} from 'formik';
-import React from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as Yup from 'yup';
 
@@ -24,6 +24,7 @@ const EMAIL_SCHEMA = Yup.object({
 const EmailForm = ({initialEmail}) => {
     const {t} = useTranslation();
     const {account} = useServices();
+    const [isTyping, setIsTyping] = useState(false);
 
     const request = useInlineAction(account.requestSignIn, error =>
         error.code === 'rejected'
@@ -44,6 +45,7 @@ const EmailForm = ({initialEmail}) => {
     return (
         <>
             <SignInIntro
+                isTyping={isTyping}
                 icon="cloud-upload-outline"
                 title={t('Free backup, no password')}
                 hint={t(
@@ -65,6 +67,7 @@ const EmailForm = ({initialEmail}) => {
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="send"
+                onFocus={() => setIsTyping(true)}
                 onChangeText={handleChange}
                 onSubmitEditing={form.submitForm}
             />

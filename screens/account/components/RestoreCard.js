@@ -38,7 +38,7 @@ const RestoreCard = () => {
         <Card style={styles.card}>
             <AppText color={palette.secondaryText}>
                 {t(
-                    'Download the jobs in your backup. Jobs already on this device are left as they are.'
+                    'Get the jobs in your backup. Those already here stay as they are.'
                 )}
             </AppText>
             <Button

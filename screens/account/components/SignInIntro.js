@@ -4,12 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import useLayout from '../../../hooks/useLayout';
 import {AppText, FieldIllustration, palette, spacing} from '../../components';
 
-const SignInIntro = ({icon, title, hint}) => {
-    const {isShort} = useLayout();
+/** While the user types (`isTyping`), the illustration gives its room to the form. */
+const SignInIntro = ({icon, title, hint, isTyping}) => {
+    const hasIllustration = !useLayout().isShort && !isTyping;
 
     return (
-        <View style={[styles.intro, !isShort && styles.spacious]}>
-            {!isShort && <FieldIllustration icon={icon} />}
+        <View style={[styles.intro, hasIllustration && styles.spacious]}>
+            {hasIllustration && <FieldIllustration icon={icon} />}
             <View style={styles.text}>
                 <AppText
                     role="heading"

@@ -1,64 +1,82 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import useLayout from '../../../hooks/useLayout';
 import useServices from '../../../hooks/useServices';
+import useUnits from '../../../hooks/useUnits';
 import {selectBackup} from '../../../reducers/backup_reducer';
-import {Banner, Dialog, showToast, spacing} from '../../components';
+import {formatArea} from '../../../utils/format';
+import {Banner, Dialog, showToast} from '../../components';
+import useDateTimeFormatter from '../hooks/useDateTimeFormatter';
 import useInlineAction from '../hooks/useInlineAction';
-import VersionCard from './VersionCard';
+import OptionGroup from './OptionGroup';
 
 const CHOICES = {
     both: {
-        label: 'Keep both',
-        variant: 'primary',
+        action: 'Keep both',
         result: 'Both are kept. This device’s version is now a separate job, marked “copy”.'
     },
     device: {
-        label: 'Keep this device’s',
-        variant: 'outline',
+        action: 'Replace the backup',
         result: 'This device’s version is replacing the backup.'
     },
     cloud: {
-        label: 'Keep the backup’s',
-        variant: 'outline',
+        action: 'Replace this device’s',
         result: 'This device now has the version from your backup.'
     }
 };
 
-/** Shows this device's version of a job beside another device's, and keeps either or both. */
+/** Shows this device's version of a job and another device's, and keeps either or both. */
 const ConflictDialog = ({job, onClose}) => {
     const {t} = useTranslation();
     const {backup} = useServices();
+    const {isShort} = useLayout();
+    const units = useUnits();
+    const formatLocalDateTime = useDateTimeFormatter();
     const conflict = useSelector(
         state => selectBackup(state, job.id)?.conflict
     );
-    const [pendingChoice, setPendingChoice] = useState(null);
+    const [choice, setChoice] = useState('both');
 
-    const resolve = useInlineAction(async choice => {
-        setPendingChoice(choice);
+    const resolve = useInlineAction(async () => {
         await backup.resolveConflict(job.id, choice);
         showToast({message: t(CHOICES[choice].result)});
         onClose();
     });
 
-    const choiceActions = Object.entries(CHOICES).map(
-        ([choice, {label, variant}]) => ({
-            label: t(label),
-            variant,
-            isPending: resolve.isPending && choice === pendingChoice,
-            isDisabled: !conflict,
-            onPress: () => resolve.run(choice)
-        })
-    );
+    const describeVersion = (title, {name, areaM2, updatedAt}) => ({
+        title: t(title, {area: formatArea(areaM2, units)}),
+        description: [
+            conflict.name !== job.name && name,
+            formatLocalDateTime(updatedAt)
+        ]
+            .filter(Boolean)
+            .join('\n')
+    });
+
+    const createOptions = () => [
+        {value: 'device', ...describeVersion('This device: {{area}}', job)},
+        {value: 'cloud', ...describeVersion('Backup: {{area}}', conflict)},
+        {
+            value: 'both',
+            title: t('Both'),
+            description: t('As two separate jobs')
+        }
+    ];
 
     return (
         <Dialog
             isVisible
-            title={t('Which version do you want?')}
+            title={t('Keep which version?')}
+            message={!isShort && t('Another device also changed this job.')}
             actions={[
-                ...choiceActions,
+                {
+                    label: t(CHOICES[choice].action),
+                    isPending: resolve.isPending,
+                    isDisabled: !conflict,
+                    onPress: resolve.run
+                },
                 {label: t('Decide later'), variant: 'neutral', onPress: onClose}
             ]}
             onClose={onClose}>
@@ -66,25 +84,15 @@ const ConflictDialog = ({job, onClose}) => {
                 <Banner tone="error" message={resolve.errorMessage} />
             ) : null}
             {conflict ? (
-                <View style={styles.versions}>
-                    <VersionCard
-                        icon="cellphone"
-                        title={t('This device')}
-                        version={job}
-                    />
-                    <VersionCard
-                        icon="cloud-outline"
-                        title={t('Backup')}
-                        version={conflict}
-                    />
-                </View>
+                <OptionGroup
+                    label={t('Version to keep')}
+                    options={createOptions()}
+                    value={choice}
+                    onChange={setChoice}
+                />
             ) : null}
         </Dialog>
     );
 };
-
-const styles = StyleSheet.create({
-    versions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm}
-});
 
 export default ConflictDialog;
