@@ -8,8 +8,7 @@ export const Z_INDEXES = {
     overlap: 2,
     missed: 3,
     lines: 4,
-    marker: 5,
-    vehicle: 7
+    symbols: 5
 };
 
 /**

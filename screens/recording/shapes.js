@@ -76,7 +76,7 @@ export function buildVehicleShapes({fix, widthM, zoom, isLive}) {
         vertices: hasHeading ? ARROW_VERTICES : DOT_VERTICES,
         zoom,
         fillColor: color,
-        zIndex: Z_INDEXES.vehicle
+        zIndex: Z_INDEXES.symbols
     });
     const coordinates = [-widthM / 2, widthM / 2].map(rightM =>
         getOffsetCoordinate(fix, rightM, 0)
@@ -87,14 +87,14 @@ export function buildVehicleShapes({fix, widthM, zoom, isLive}) {
             coordinates,
             color: palette.text,
             width: 8,
-            zIndex: Z_INDEXES.marker
+            zIndex: Z_INDEXES.lines
         },
         {
             id: 'vehicle-boom',
             coordinates,
             color,
             width: 5,
-            zIndex: Z_INDEXES.vehicle
+            zIndex: Z_INDEXES.symbols
         }
     ];
     return {polygons: [arrow], polylines: hasHeading ? boom : []};
@@ -123,7 +123,7 @@ export const buildPointAMarker = (position, zoom) =>
         vertices: DOT_VERTICES,
         zoom,
         fillColor: palette.guidance,
-        zIndex: Z_INDEXES.marker
+        zIndex: Z_INDEXES.symbols
     });
 
 export const buildResumeMarker = (position, zoom) =>
@@ -133,7 +133,7 @@ export const buildResumeMarker = (position, zoom) =>
         vertices: DIAMOND_VERTICES,
         zoom,
         fillColor: palette.goodSignal,
-        zIndex: Z_INDEXES.marker
+        zIndex: Z_INDEXES.symbols
     });
 
 /** A dashed line from the vehicle to a marker, in the marker's color. */

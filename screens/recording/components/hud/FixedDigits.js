@@ -7,6 +7,8 @@ import {AppText, palette} from '../../../components';
 const DIGIT_WIDTH_EM = 0.64;
 const SEPARATOR_WIDTH_EM = 0.26;
 const LINE_HEIGHT_EM = 1.22;
+// Digits have no descenders, so they sit above the middle of their line.
+const BASELINE_SHIFT_EM = 0.06;
 // Cells overlap by this much, so that the widest glyph is never clipped.
 const CELL_BLEED_EM = 0.1;
 
@@ -19,7 +21,7 @@ export const measureDigits = (text, fontSize) =>
 
 /** A number whose digits keep their positions as it changes. Its parent labels it. */
 const FixedDigits = ({text, fontSize, color = palette.inverseText}) => (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, {top: BASELINE_SHIFT_EM * fontSize}]}>
         {[...text].map((character, index) => (
             <AppText
                 key={index}

@@ -23,7 +23,12 @@ const Reading = ({label, caption, captionIcon, style, children}) => (
 );
 
 const styles = StyleSheet.create({
-    caption: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs}
+    caption: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.xs,
+        marginTop: -spacing.xs
+    }
 });
 
 export default Reading;

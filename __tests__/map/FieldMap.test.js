@@ -1,0 +1,196 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {DEFAULT_ORIGIN, generateStraightDrive} from '../../dev/drives';
+import {offlineMapsStateChanged} from '../../reducers/offline_maps_reducer';
+import {createFakeMapView} from '../support/FakeMapView';
+import {renderRecordingScreen} from '../support/recordingScreen';
+
+const FIXES = generateStraightDrive({lengthM: 80});
+const HIDDEN = {includeHiddenElements: true};
+const FALLBACK_CAPTION = 'Map imagery did not load';
+const AREA = {
+    centerLat: DEFAULT_ORIGIN.lat,
+    centerLon: DEFAULT_ORIGIN.lon,
+    radiusMi: 10,
+    zoomMax: 16,
+    bytes: 1000,
+    state: 'ready'
+};
+
+async function renderMap({mapStyle = 'satellite', areas = [], adapters} = {}) {
+    const app = await renderRecordingScreen({
+        adapters,
+        preferences: {mapStyle}
+    });
+    const {store} = app.application;
+    await act(() =>
+        store.dispatch(
+            offlineMapsStateChanged({...store.getState().offlineMaps, areas})
+        )
+    );
+    await app.tap('Start');
+    await app.drive(FIXES.slice(0, 10));
+    return app;
+}
+
+const setOnline = ({adapters}, isOnline) =>
+    act(async () => adapters.network.setOnline(isOnline));
+const getLayerIds = ({MapView}) =>
+    MapView.getProps().tileLayers.map(({id}) => id);
+
+test.each(['satellite', 'hybrid', 'standard'])(
+    'without a token, %s is the platform map',
+    async mapStyle => {
+        const {MapView} = await renderMap({mapStyle});
+
+        expect(MapView.getProps()).toMatchObject({
+            platformMapType: mapStyle,
+            tileLayers: []
+        });
+        expect(screen.queryByLabelText('Map credits')).toBeNull();
+    }
+);
+
+describe('with a Mapbox token', () => {
+    const adapters = {configuration: {mapboxToken: 'pk.test'}};
+
+    test.each([
+        ['satellite', 'satellite-v9'],
+        ['hybrid', 'satellite-streets-v12'],
+        ['standard', 'streets-v12']
+    ])('%s uses the tiles of %s', async (mapStyle, styleId) => {
+        const {MapView} = await renderMap({mapStyle, adapters});
+
+        expect(MapView.getProps().tileLayers[0].urlTemplate).toBe(
+            `https://api.mapbox.com/styles/v1/mapbox/${styleId}/tiles/256/{z}/{x}/{y}?access_token=pk.test`
+        );
+    });
+
+    test('the credits lead to their links', async () => {
+        const app = await renderMap({adapters});
+
+        await app.tap('Map credits');
+        await app.user.press(
+            await screen.findByRole('link', {name: '© OpenStreetMap'})
+        );
+
+        expect(app.adapters.links.openedUrls).toEqual([
+            'https://www.openstreetmap.org/copyright'
+        ]);
+    });
+});
+
+test('government aerial is credited, and enlarged past zoom 16', async () => {
+    const {MapView, adapters} = await renderMap({mapStyle: 'aerial'});
+
+    expect(MapView.getProps()).toMatchObject({
+        platformMapType: null,
+        tileLayers: [
+            {
+                urlTemplate: adapters.configuration.aerialTileUrl,
+                maximumNativeZoom: 16
+            }
+        ]
+    });
+    expect(screen.getByText('Imagery: USGS, USDA')).toBeVisible();
+});
+
+test('saved tiles cover network tiles, unless they are less sharp', async () => {
+    const app = await renderMap({
+        mapStyle: 'aerial',
+        areas: [AREA, {...AREA, zoomMax: 14}]
+    });
+
+    expect(getLayerIds(app)).toEqual(['saved-14', 'aerial', 'saved-16']);
+});
+
+test('losing the connection switches to saved tiles with the banner', async () => {
+    const app = await renderMap({areas: [AREA]});
+
+    await setOnline(app, false);
+
+    expect(app.MapView.getProps()).toMatchObject({
+        platformMapType: null,
+        tileLayers: [{directory: app.adapters.files.tileDirectory}]
+    });
+    expect(screen.getByText('Offline map')).toBeVisible();
+});
+
+test('the switch keeps the paint and the camera', async () => {
+    const app = await renderMap({areas: [AREA]});
+    await app.MapView.panTo({lat: 42.031, zoom: 15});
+    const camera = app.MapView.getCamera();
+    const paint = app.MapView.getPolygons('paint');
+
+    await setOnline(app, false);
+
+    expect(app.MapView.getCamera()).toBe(camera);
+    expect(app.MapView.getPolygons('paint')).toEqual(paint);
+});
+
+test('the chosen style returns with the connection', async () => {
+    const app = await renderMap({areas: [AREA]});
+    await setOnline(app, false);
+
+    await setOnline(app, true);
+
+    expect(app.MapView.getProps().platformMapType).toBe('satellite');
+    expect(screen.queryByText('Offline map')).toBeNull();
+});
+
+test.each([
+    ['outside the saved area', {...AREA, centerLat: 43}],
+    ['in an area with no tile', {...AREA, state: 'failed', bytes: 0}]
+])('offline %s, the map says so and still paints', async (_, area) => {
+    const app = await renderMap({areas: [area]});
+    await setOnline(app, false);
+
+    await app.drive(FIXES.slice(10));
+
+    expect(screen.getByText('No saved map here')).toBeVisible();
+    expect(screen.getByLabelText('0.20 acres')).toBeVisible();
+    expect(app.MapView.getPolygons('paint')).not.toHaveLength(0);
+});
+
+describe('when the native map does not become ready', () => {
+    async function renderFallback() {
+        const app = await renderMap({
+            adapters: {MapView: createFakeMapView({isReady: false})}
+        });
+        await screen.findByText(FALLBACK_CAPTION, {}, {timeout: 10000});
+        return app;
+    }
+    const getSvgPaint = () =>
+        screen.queryAllByTestId(/^paint-/, HIDDEN).map(({props}) => props.d);
+
+    test('an SVG map goes on painting', async () => {
+        const app = await renderFallback();
+        const previousPaint = getSvgPaint();
+
+        await app.drive(FIXES.slice(10));
+
+        expect(previousPaint).not.toHaveLength(0);
+        expect(getSvgPaint()).not.toEqual(previousPaint);
+        expect(app.MapView.getPolygons()).toHaveLength(0);
+    });
+
+    test('the SVG map follows the vehicle', async () => {
+        const app = await renderFallback();
+        const getOffsetY = () =>
+            screen.getByTestId('svg-map-camera', HIDDEN).props.matrix[5];
+        const previousY = getOffsetY();
+
+        await app.drive(FIXES.slice(10));
+
+        expect(getOffsetY()).toBeGreaterThan(previousY);
+    });
+
+    test('a native map that becomes ready late takes over', async () => {
+        const {MapView} = await renderFallback();
+
+        await MapView.emitReady();
+
+        expect(screen.queryByText(FALLBACK_CAPTION)).toBeNull();
+        expect(MapView.getPolygons('paint')).not.toHaveLength(0);
+    });
+});

@@ -1,0 +1,162 @@
+import {screen} from '@testing-library/react-native';
+
+import {DEFAULT_START_TIME, generateDrive} from '../../dev/drives';
+import {
+    relaunchRecordingScreen,
+    renderRecordingScreen
+} from '../support/recordingScreen';
+
+/** Adds `driveAlong(x, fromY, toY)`, in meters east and north of the origin. */
+function addDriver(app) {
+    let startTime = DEFAULT_START_TIME;
+    return {
+        ...app,
+        driveAlong(x, fromY, toY, options) {
+            startTime += 600000;
+            const waypoints = [
+                {x, y: fromY},
+                {x, y: toY}
+            ];
+            return app.drive(generateDrive(waypoints, {startTime, ...options}));
+        }
+    };
+}
+
+async function setPointA(job) {
+    const app = addDriver(
+        await renderRecordingScreen({job, preferences: {units: 'hectares'}})
+    );
+    await app.driveAlong(0, -8, 0);
+    await app.tap('Set point A');
+    return app;
+}
+
+/** A line north through the origin, for a 10 m implement. */
+async function setLine(job) {
+    const app = await setPointA(job);
+    await app.driveAlong(0, 0, 100);
+    await app.tap('Set point B');
+    await screen.findByRole('button', {name: 'Shift lines here'});
+    return app;
+}
+
+const readLine = async ({services, job}) =>
+    (await services.jobs.getJob(job.id)).guidanceLine;
+
+test('A cannot be set before there is a good fix', async () => {
+    await renderRecordingScreen();
+
+    expect(screen.getByRole('button', {name: 'Set point A'})).toBeDisabled();
+});
+
+test('A, a drive and B draw parallel lines with the nearest highlighted', async () => {
+    const {MapView} = await setLine();
+
+    const lines = MapView.getPolylines('guidance');
+
+    expect(lines).toHaveLength(7);
+    expect(lines.filter(({isDashed}) => !isDashed)).toHaveLength(1);
+    expect(screen.getByLabelText('On line')).toBeVisible();
+});
+
+test('the highlighted line moves to the next pass', async () => {
+    const app = await setLine();
+    const [nextLine] = app.MapView.getPolylines('guidance-neighbor1');
+
+    await app.driveAlong(10, 100, 80);
+
+    expect(app.MapView.getPolylines('guidance-active')[0].coordinates).toEqual(
+        nextLine.coordinates
+    );
+});
+
+test.each([
+    [0, 20, 'Steer left 2.0 m'],
+    [20, 0, 'Steer right 2.0 m']
+])(
+    '2 m east of a line, from %d to %d m north, the lightbar says "%s"',
+    async (fromY, toY, label) => {
+        const app = await setLine();
+
+        await app.driveAlong(12, fromY, toY);
+
+        expect(screen.getByLabelText(label)).toBeVisible();
+    }
+);
+
+test('the lightbar dims when accuracy is too poor to steer by', async () => {
+    const app = await setLine();
+
+    await app.driveAlong(12, 0, 20, {accuracyM: 8});
+
+    expect(screen.getByText('GPS too weak to steer by')).toBeVisible();
+});
+
+test('one tap shifts the lines to the vehicle', async () => {
+    const app = await setLine();
+    await app.driveAlong(12, 0, 20);
+
+    await app.tap('Shift lines here');
+
+    expect(await screen.findByLabelText('On line')).toBeVisible();
+    expect((await readLine(app)).shiftM).toBeCloseTo(2, 2);
+});
+
+test('B too close to A is refused, and A is kept', async () => {
+    const app = await setPointA();
+    await app.driveAlong(0, 0, 12);
+
+    await app.tap('Set point B');
+
+    expect(await screen.findByText(/^B is too close to A/)).toBeOnTheScreen();
+    expect(await readLine(app)).toBeNull();
+    expect(app.MapView.getPolygons('point-a')).toHaveLength(1);
+});
+
+test('a double tap on A does not try B', async () => {
+    const app = await setPointA();
+
+    await app.user.press(screen.getByRole('button', {name: 'Set point B'}));
+
+    expect(screen.queryByText(/^B is too close to A/)).toBeNull();
+});
+
+test('point A can be cancelled', async () => {
+    const app = await setPointA();
+
+    await app.tap('Cancel point A');
+
+    expect(screen.getByRole('button', {name: 'Set point A'})).toBeVisible();
+    expect(app.MapView.getPolygons('point-a')).toHaveLength(0);
+});
+
+test('clearing the line asks first, then removes it', async () => {
+    const app = await setLine();
+
+    await app.tap('Clear the A-B line');
+    expect(await readLine(app)).not.toBeNull();
+    await app.tap('Clear line');
+
+    await screen.findByRole('button', {name: 'Set point A'});
+    expect(await readLine(app)).toBeNull();
+    expect(app.MapView.getPolylines('guidance')).toHaveLength(0);
+});
+
+test('guidance works while paused', async () => {
+    const app = await setLine({status: 'paused'});
+
+    await app.driveAlong(19, 0, 20);
+
+    expect(screen.getByLabelText('Steer right 1.0 m')).toBeVisible();
+});
+
+test('the line and its shift survive a restart', async () => {
+    const app = await setLine();
+    await app.driveAlong(2, 0, 20);
+    await app.tap('Shift lines here');
+
+    const relaunchedApp = addDriver(await relaunchRecordingScreen(app));
+    await relaunchedApp.driveAlong(22, 0, 20);
+
+    expect(screen.getByLabelText('On line')).toBeVisible();
+});

@@ -1,0 +1,122 @@
+import {screen} from '@testing-library/react-native';
+
+import {DEFAULT_START_TIME, generateStraightDrive} from '../../dev/drives';
+import {MAX_GAP_MS} from '../../geometry/fixFilter';
+import {renderRecordingScreen} from '../support/recordingScreen';
+
+const ROAD_DRIVE = generateStraightDrive({lengthM: 500, speedMps: 14});
+const WEAK_BANNER = /^Weak GPS/;
+
+async function startRecording(options) {
+    const app = await renderRecordingScreen(options);
+    await app.tap('Start');
+    return app;
+}
+
+test('the screen waits for GPS until the first fix', async () => {
+    const app = await renderRecordingScreen();
+    expect(screen.getByText('Waiting for GPS…')).toBeVisible();
+
+    await app.drive(generateStraightDrive({lengthM: 4}));
+
+    expect(screen.queryByText('Waiting for GPS…')).toBeNull();
+});
+
+test.each([
+    ['acres', ['0.99 acres', '8.9 mph', 'GPS accuracy 10 ft']],
+    ['hectares', ['0.40 hectares', '14.4 km/h', 'GPS accuracy 3.0 m']]
+])('with %s, the HUD shows %j', async (units, labels) => {
+    const app = await startRecording({preferences: {units}});
+
+    await app.drive(generateStraightDrive({lengthM: 400}));
+
+    labels.forEach(label => expect(screen.getByLabelText(label)).toBeVisible());
+});
+
+test('a banner warns while accuracy is above 10 m', async () => {
+    const app = await startRecording();
+    const fixes = generateStraightDrive({lengthM: 8});
+
+    await app.drive([fixes[0], {...fixes[1], accuracyM: 11}]);
+    expect(screen.getByText(WEAK_BANNER)).toBeVisible();
+
+    await app.drive([{...fixes[2], accuracyM: 10}]);
+    expect(screen.queryByText(WEAK_BANNER)).toBeNull();
+});
+
+test('10 s without a fix shows No GPS and vibrates', async () => {
+    const app = await startRecording();
+    await app.drive(generateStraightDrive({lengthM: 8}));
+
+    await screen.findByText('No GPS', {}, {timeout: 3 * MAX_GAP_MS});
+
+    expect(
+        screen.getByText('Painting stopped until GPS returns')
+    ).toBeVisible();
+    expect(app.adapters.vibration.count).toBe(1);
+});
+
+test('full storage shows at once, until a write succeeds', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const app = await startRecording();
+    const fixes = generateStraightDrive({lengthM: 40});
+
+    app.adapters.sqlDriver.setDiskFull(true);
+    await app.drive(fixes.slice(0, 5));
+    expect(screen.getByText('Storage is full')).toBeVisible();
+
+    app.adapters.sqlDriver.setDiskFull(false);
+    await app.drive(fixes.slice(5));
+    expect(screen.queryByText('Storage is full')).toBeNull();
+});
+
+test('a lost receiver raises one notice that can be dismissed', async () => {
+    const app = await startRecording();
+    const fixes = generateStraightDrive({lengthM: 200}).map((fix, index) => ({
+        ...fix,
+        accuracyM: index < 5 ? 0.3 : 4
+    }));
+    await app.drive(fixes.slice(0, 20));
+    expect(screen.getByText('GPS accuracy dropped')).toBeVisible();
+
+    await app.tap('Dismiss');
+    await app.drive(fixes.slice(20));
+
+    expect(screen.queryByText('GPS accuracy dropped')).toBeNull();
+});
+
+test('one tap on the road offer pauses and removes the stretch', async () => {
+    const app = await startRecording();
+    await app.drive(ROAD_DRIVE);
+
+    await app.tap('Pause and remove');
+
+    expect(await screen.findByLabelText('0.00 acres')).toBeVisible();
+    expect(screen.getByRole('button', {name: 'Resume'})).toBeVisible();
+    expect(app.MapView.getPolygons('paint')).toHaveLength(0);
+});
+
+test('declining the road offer silences it for the job', async () => {
+    const app = await startRecording();
+    await app.drive(ROAD_DRIVE);
+
+    await app.tap('Keep it');
+    await app.drive(
+        generateStraightDrive({
+            lengthM: 600,
+            speedMps: 14,
+            startTime: DEFAULT_START_TIME + 600000
+        })
+    );
+
+    expect(screen.queryByText('Driving on the road?')).toBeNull();
+});
+
+test('the road offer shows over another screen', async () => {
+    const app = await startRecording();
+    await app.tap('Back');
+
+    await app.drive(ROAD_DRIVE);
+
+    expect(screen.getByText('Driving on the road?')).toBeVisible();
+});
