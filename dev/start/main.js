@@ -33,11 +33,12 @@ async function startMetro() {
             'node_modules/react-native/cli.js',
             'start',
             '--no-interactive',
+            '--host=127.0.0.1',
             `--port=${port}`
         ],
         {cwd: PROJECT_DIRECTORY, stdio: CHILD_STDIO}
     );
-    await superviseChild(metro, /Dev server ready/);
+    await superviseChild(metro, /Welcome to Metro/);
     return getLocalUrl(port);
 }
 

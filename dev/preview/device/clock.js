@@ -15,7 +15,8 @@ export function createRunningClock(startTime) {
 
     return {
         getTime: () => Date.now() + offsetMs,
-        getUtcOffsetMinutes: () => -new Date().getTimezoneOffset(),
+        getUtcOffsetMinutes: () =>
+            -new Date(Date.now() + offsetMs).getTimezoneOffset(),
         setTime(time) {
             offsetMs = time - Date.now();
         }

@@ -7,6 +7,7 @@ import {
     useContext,
     useEffect,
     useEffectEvent,
+    useId,
     useImperativeHandle,
     useRef,
     useState,
@@ -69,13 +70,12 @@ function isCameraAt(map, camera) {
 
 const Shapes = memo(({polygons = NO_SHAPES, polylines = NO_SHAPES}) => {
     const shapeRenderer = useContext(ShapeRendererContext);
-    const [group] = useState(shapeRenderer.createGroup);
+    const groupId = useId();
 
-    useEffect(
-        () => group.setShapes([...polygons, ...polylines]),
-        [group, polygons, polylines]
-    );
-    useEffect(() => () => group.setShapes(NO_SHAPES), [group]);
+    useEffect(() => {
+        shapeRenderer.setShapes(groupId, [...polygons, ...polylines]);
+        return () => shapeRenderer.setShapes(groupId, NO_SHAPES);
+    }, [shapeRenderer, groupId, polygons, polylines]);
     return null;
 });
 

@@ -1,137 +1,126 @@
-const DASH_PATTERN = [3, 3];
-const LINE_PAINT = {
-    'line-color': ['get', 'lineColor'],
-    'line-width': ['get', 'lineWidth']
-};
-const LAYERS = {
-    fill: {
-        type: 'fill',
-        filter: ['has', 'fillColor'],
-        // Anti-aliasing draws each edge twice, a seam between translucent chunks.
-        paint: {'fill-color': ['get', 'fillColor'], 'fill-antialias': false}
-    },
-    solid: {
-        type: 'line',
-        filter: ['==', ['get', 'lineStyle'], 'solid'],
-        layout: {'line-join': 'round'},
-        paint: LINE_PAINT
-    },
-    dashed: {
-        type: 'line',
-        filter: ['==', ['get', 'lineStyle'], 'dashed'],
-        paint: {...LINE_PAINT, 'line-dasharray': DASH_PATTERN}
-    }
-};
+import {MercatorCoordinate} from 'maplibre-gl';
 
-const getSourceId = zIndex => `shapes-${zIndex}`;
+// Canvas paths are single precision, so each is relative to its first vertex,
+// in pixels of the map at PATH_ZOOM.
+const PATH_ZOOM = 17;
+const PATH_WORLD_SIZE = 512 * 2 ** PATH_ZOOM;
+const DASH_PATTERN = [10, 8];
 
-const getZIndex = shape => shape.zIndex ?? 0;
+const tracesByShape = new WeakMap();
 
-const isSameShape = (first, second) =>
-    first === second || JSON.stringify(first) === JSON.stringify(second);
-
-/** The members of `shapes` that have no equal with the same id in `otherShapes`. */
-function subtractShapes(shapes, otherShapes) {
-    const otherShapesById = new Map(
-        otherShapes.map(shape => [shape.id, shape])
-    );
-    return shapes.filter(
-        shape => !isSameShape(shape, otherShapesById.get(shape.id))
-    );
+function projectCoordinate(coordinate) {
+    const {x, y} = MercatorCoordinate.fromLngLat(coordinate);
+    return {x: x * PATH_WORLD_SIZE, y: y * PATH_WORLD_SIZE};
 }
 
-function convertPolygon({rings, fillColor, strokeColor, strokeWidth = 1}) {
-    const stroke = strokeColor &&
-        strokeWidth > 0 && {
-            lineStyle: 'solid',
-            lineColor: strokeColor,
-            lineWidth: strokeWidth
-        };
-    return {
-        geometry: {
-            type: 'Polygon',
-            coordinates: rings.map(ring => [...ring, ring[0]])
-        },
-        properties: {fillColor, ...stroke}
-    };
-}
-
-function convertPolyline({coordinates, color, width, isDashed}) {
-    return {
-        geometry: {type: 'LineString', coordinates},
-        properties: {
-            lineStyle: isDashed ? 'dashed' : 'solid',
-            lineColor: color,
-            lineWidth: width
+function traceShape({rings, coordinates}) {
+    const lines = (rings ?? [coordinates]).map(line =>
+        line.map(projectCoordinate)
+    );
+    const [[origin]] = lines;
+    const path = new Path2D();
+    let radius = 0;
+    for (const line of lines) {
+        line.forEach((vertex, index) => {
+            const [x, y] = [vertex.x - origin.x, vertex.y - origin.y];
+            path[index === 0 ? 'moveTo' : 'lineTo'](x, y);
+            radius = Math.max(radius, Math.hypot(x, y));
+        });
+        if (rings) {
+            path.closePath();
         }
+    }
+    return {path, origin, radius};
+}
+
+function getTrace(shape) {
+    if (!tracesByShape.has(shape)) {
+        tracesByShape.set(shape, traceShape(shape));
+    }
+    return tracesByShape.get(shape);
+}
+
+/** Returns a function that joins the visible ones of some shapes into a path on the screen. */
+function createPathBuilder(map) {
+    const {clientWidth, clientHeight} = map.getContainer();
+    const center = projectCoordinate(map.getCenter());
+    const screenCenter = map.project(map.getCenter());
+    const scale = 2 ** (map.getZoom() - PATH_ZOOM);
+    const viewRadius = Math.hypot(clientWidth, clientHeight) / scale;
+    const viewMatrix = new DOMMatrix()
+        .translate(screenCenter.x, screenCenter.y)
+        .rotate(-map.getBearing())
+        .scale(scale);
+
+    return shapes => {
+        const screenPath = new Path2D();
+        for (const {path, origin, radius} of shapes.map(getTrace)) {
+            const [x, y] = [origin.x - center.x, origin.y - center.y];
+            if (Math.hypot(x, y) < radius + viewRadius) {
+                screenPath.addPath(path, viewMatrix.translate(x, y));
+            }
+        }
+        return screenPath;
     };
 }
 
-function addShapeLayers(map, zIndex, nextLayerId) {
-    const source = getSourceId(zIndex);
-    map.addSource(source, {
-        type: 'geojson',
-        data: {type: 'FeatureCollection', features: []},
-        // Simplifying abutting polygons would open gaps between them.
-        tolerance: 0,
-        maxzoom: 20
-    });
-    for (const [name, layer] of Object.entries(LAYERS)) {
-        map.addLayer({...layer, id: `${source}-${name}`, source}, nextLayerId);
+function drawLayer(context, shapes, buildPath) {
+    // One fill for all chunks of a color: separate anti-aliased fills leave seams.
+    const polygons = shapes.filter(shape => shape.fillColor);
+    for (const [color, chunks] of Map.groupBy(
+        polygons,
+        shape => shape.fillColor
+    )) {
+        context.fillStyle = color;
+        context.fill(buildPath(chunks), 'evenodd');
+    }
+    context.lineJoin = 'round';
+    for (const shape of shapes.filter(
+        ({width, strokeWidth}) => width || strokeWidth
+    )) {
+        context.strokeStyle = shape.color ?? shape.strokeColor;
+        context.lineWidth = shape.width ?? shape.strokeWidth;
+        context.setLineDash(shape.isDashed ? DASH_PATTERN : []);
+        context.stroke(buildPath([shape]));
     }
 }
 
 /**
- * Draws shapes with one GeoJSON source for each zIndex. A group sends only the
- * shapes that changed, so an update does not copy the whole job.
+ * Draws groups of shapes on a canvas over the map. MapLibre's own fill layers
+ * round vertices to a tile grid, which breaks narrow polygons when zoomed out.
  */
 export function createShapeRenderer(map) {
-    let groupCount = 0;
-    const zIndexes = [];
+    const canvas = document.createElement('canvas');
+    const context = canvas.getContext('2d');
+    const shapesByGroup = new Map();
+    let frameId = null;
 
-    function getSource(zIndex) {
-        if (!zIndexes.includes(zIndex)) {
-            const nextZIndex = Math.min(
-                ...zIndexes.filter(other => other > zIndex)
-            );
-            const nextLayerId = Number.isFinite(nextZIndex)
-                ? `${getSourceId(nextZIndex)}-fill`
-                : undefined;
-            addShapeLayers(map, zIndex, nextLayerId);
-            zIndexes.push(zIndex);
-        }
-        return map.getSource(getSourceId(zIndex));
+    function drawShapes() {
+        cancelAnimationFrame(frameId);
+        // Assigning the size also clears the canvas.
+        canvas.width = map.getCanvas().width;
+        canvas.height = map.getCanvas().height;
+        context.scale(map.getPixelRatio(), map.getPixelRatio());
+
+        const buildPath = createPathBuilder(map);
+        const shapes = [...shapesByGroup.values()]
+            .flat()
+            .sort((first, second) => first.zIndex - second.zIndex);
+        Map.groupBy(shapes, shape => shape.zIndex).forEach(layerShapes =>
+            drawLayer(context, layerShapes, buildPath)
+        );
     }
 
-    function createGroup() {
-        const groupId = ++groupCount;
-        const getFeatureId = shape => `${groupId}/${shape.id}`;
-        const createFeature = shape => ({
-            type: 'Feature',
-            id: getFeatureId(shape),
-            ...(shape.rings ? convertPolygon(shape) : convertPolyline(shape))
-        });
-        let drawnShapes = [];
+    canvas.style.cssText =
+        'position: absolute; width: 100%; height: 100%; pointer-events: none';
+    map.getCanvasContainer().append(canvas);
+    map.on('render', drawShapes);
 
-        function setShapes(shapes) {
-            const removedShapes = subtractShapes(drawnShapes, shapes);
-            const addedShapes = subtractShapes(shapes, drawnShapes);
-            drawnShapes = shapes;
-
-            for (const zIndex of new Set(
-                [...removedShapes, ...addedShapes].map(getZIndex)
-            )) {
-                const isInLayer = shape => getZIndex(shape) === zIndex;
-                // The map is removed before its groups unmount.
-                getSource(zIndex)?.updateData({
-                    remove: removedShapes.filter(isInLayer).map(getFeatureId),
-                    add: addedShapes.filter(isInLayer).map(createFeature)
-                });
-            }
+    return {
+        setShapes(groupId, shapes) {
+            shapesByGroup.set(groupId, shapes);
+            cancelAnimationFrame(frameId);
+            frameId = requestAnimationFrame(drawShapes);
         }
-
-        return {setShapes};
-    }
-
-    return {createGroup};
+    };
 }

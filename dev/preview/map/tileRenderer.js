@@ -42,7 +42,7 @@ export function listTileSources(
         }));
 }
 
-/** Keeps the map's raster layers equal to a list of sources, below all shapes. */
+/** Keeps the map's raster layers equal to a list of sources. */
 export function createTileRenderer(map) {
     let sourcesKey = null;
     let layerIds = [];
@@ -55,18 +55,14 @@ export function createTileRenderer(map) {
         sourcesKey = key;
         layerIds.forEach(id => map.removeLayer(id).removeSource(id));
 
-        const [lowestShapeLayerId] = map.getLayersOrder();
         layerIds = sources.map((source, index) => {
             const id = `tiles-${index}`;
-            map.addLayer(
-                {
-                    id,
-                    type: 'raster',
-                    source,
-                    paint: {'raster-fade-duration': 0}
-                },
-                lowestShapeLayerId
-            );
+            map.addLayer({
+                id,
+                type: 'raster',
+                source,
+                paint: {'raster-fade-duration': 0}
+            });
             return id;
         });
     }
