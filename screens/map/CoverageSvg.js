@@ -15,26 +15,40 @@ import {buildLinePath, buildRingsPath, createPixelProjection} from './svgPaths';
 
 const LAYERS = ['covered', 'overlap', 'missed'];
 const MAXIMUM_ZOOM = 18;
-// The scale bar and the legend each have a strip that the field stays out of.
-const MARGINS = {horizontal: spacing.xl, vertical: 44};
+// The field stays out of the strips that hold the scale bar and the legend:
+// above and below a wide field, or beside a tall one.
+const ARRANGEMENTS = [
+    {isStacked: false, marginX: spacing.lg, marginY: 44},
+    {isStacked: true, marginX: 104, marginY: spacing.lg}
+];
 const NO_LINES = [];
+
+/** The arrangement in which the field is largest, with its camera. */
+function selectArrangement(bounds, {width, height}) {
+    return ARRANGEMENTS.map(({isStacked, marginX, marginY}) => ({
+        isStacked,
+        camera: fitCamera(bounds, {
+            width: Math.max(width - 2 * marginX, 1),
+            height: Math.max(height - 2 * marginY, 1),
+            maximumZoom: MAXIMUM_ZOOM
+        })
+    })).reduce((best, other) =>
+        other.camera.zoom > best.camera.zoom ? other : best
+    );
+}
 
 function layOutMap(outline, lines, size) {
     const bounds = size && getBounds([outline.covered, lines]);
     if (!bounds) {
         return null;
     }
-    const camera = fitCamera(bounds, {
-        width: Math.max(size.width - 2 * MARGINS.horizontal, 1),
-        height: Math.max(size.height - 2 * MARGINS.vertical, 1),
-        maximumZoom: MAXIMUM_ZOOM
-    });
+    const {camera, isStacked} = selectArrangement(bounds, size);
     const project = createPixelProjection(camera);
     const layers = LAYERS.filter(name => outline[name].length > 0).map(
         name => ({name, path: buildRingsPath(outline[name].flat(), project)})
     );
     const linePath = lines.map(line => buildLinePath(line, project)).join('');
-    return {camera, layers, linePath};
+    return {camera, isStacked, layers, linePath};
 }
 
 /**
@@ -103,11 +117,13 @@ const CoverageSvg = ({outline, highlightedLines = NO_LINES, style}) => {
                             map.camera.lat,
                             map.camera.zoom
                         )}
+                        isStacked={map.isStacked}
                         style={styles.scaleBar}
                     />
                     <NorthArrow style={styles.northArrow} />
                     <CoverageLegend
                         layers={map.layers.map(({name}) => name)}
+                        isStacked={map.isStacked}
                         style={styles.legend}
                     />
                 </>

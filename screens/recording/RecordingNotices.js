@@ -6,7 +6,7 @@ import {useSelector} from 'react-redux';
 
 import {selectRecordingJobId} from '../../reducers/recording_reducer';
 import {navigationRef} from '../../routes/navigationRef';
-import {sizes, spacing} from '../components';
+import {palette, radii, sizes, spacing} from '../components';
 import Alert from './components/notices/Alert';
 import useAlerts from './hooks/useAlerts';
 import useLocationRemedy from './hooks/useLocationRemedy';
@@ -83,7 +83,9 @@ const styles = StyleSheet.create({
         position: 'absolute',
         alignSelf: 'center',
         width: '92%',
-        maxWidth: sizes.dialogWidth
+        maxWidth: sizes.dialogWidth,
+        borderRadius: radii.md,
+        boxShadow: `0 4px 16px ${palette.scrim}`
     }
 });
 

@@ -9,11 +9,11 @@ import MapChip, {MapChipText} from './MapChip';
 const LABELS = {covered: 'Covered', overlap: 'Overlap', missed: 'Missed'};
 
 /** Names the colors of the `layers` that a map shows. */
-const CoverageLegend = ({layers, style}) => {
+const CoverageLegend = ({layers, isStacked, style}) => {
     const {t} = useTranslation();
 
     return layers.length === 0 ? null : (
-        <MapChip style={style}>
+        <MapChip isStacked={isStacked} style={style}>
             {layers.map(layer => (
                 <View key={layer} style={styles.entry}>
                     <LayerSwatch layer={layer} />

@@ -4,8 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, palette, radii, spacing} from '../../components';
 
 /** A dark pill on a static map, for its legend, scale and north arrow. */
-const MapChip = ({style, children}) => (
-    <View style={[styles.chip, style]}>{children}</View>
+const MapChip = ({isStacked = false, style, children}) => (
+    <View style={[styles.chip, isStacked && styles.stacked, style]}>
+        {children}
+    </View>
 );
 
 export const MapChipText = ({children}) => (
@@ -26,7 +28,8 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.xs,
         borderRadius: radii.sm,
         backgroundColor: palette.overlayPanel
-    }
+    },
+    stacked: {flexDirection: 'column', alignItems: 'flex-start', gap: 0}
 });
 
 export default MapChip;

@@ -6,21 +6,21 @@ import {selectScaleBar} from '../../../utils/scaleBar';
 import {palette} from '../../components';
 import MapChip, {MapChipText} from './MapChip';
 
-const MAXIMUM_WIDTH_PX = 90;
+const MAXIMUM_WIDTH_PX = 76;
 
-const ScaleBar = ({metersPerPixel, style}) => {
+const ScaleBar = ({metersPerPixel, isStacked, style}) => {
     const {lengthM, label} = selectScaleBar(
         MAXIMUM_WIDTH_PX * metersPerPixel,
         useUnits()
     );
 
     return (
-        <MapChip style={style}>
+        <MapChip isStacked={isStacked} style={style}>
+            <MapChipText>{label}</MapChipText>
             <View
                 testID="scale-bar"
                 style={[styles.bar, {width: lengthM / metersPerPixel}]}
             />
-            <MapChipText>{label}</MapChipText>
         </MapChip>
     );
 };
@@ -28,6 +28,7 @@ const ScaleBar = ({metersPerPixel, style}) => {
 const styles = StyleSheet.create({
     bar: {
         height: 7,
+        marginBottom: 3,
         borderWidth: 2,
         borderTopWidth: 0,
         borderColor: palette.inverseText

@@ -23,7 +23,7 @@ const LandscapeOverlay = ({
     guidanceBar,
     notices,
     chips,
-    permissionCard,
+    hasMapButtons,
     onWindowLayout
 }) => {
     const insets = useSafeAreaInsets();
@@ -36,7 +36,7 @@ const LandscapeOverlay = ({
         <View style={styles.overlay}>
             <SideHud job={job} status={status} />
             <View style={[styles.window, margins]} onLayout={onWindowLayout}>
-                {!permissionCard && (
+                {hasMapButtons && (
                     <View style={styles.bottom}>
                         <GuidanceButtons controls={guidanceControls} />
                         <View style={styles.chips}>{chips}</View>
@@ -45,7 +45,6 @@ const LandscapeOverlay = ({
                 <View style={styles.notices}>
                     {guidanceBar}
                     {notices}
-                    {permissionCard}
                 </View>
             </View>
             <View
@@ -54,7 +53,7 @@ const LandscapeOverlay = ({
                     margins,
                     {marginRight: Math.max(insets.right, spacing.sm)}
                 ]}>
-                {!permissionCard && (
+                {hasMapButtons && (
                     <View style={styles.mapButtons}>
                         <View style={styles.row}>
                             <StyleButton />

@@ -22,7 +22,7 @@ const PortraitOverlay = ({
     guidanceBar,
     notices,
     chips,
-    permissionCard,
+    hasMapButtons,
     onWindowLayout
 }) => {
     const insets = useSafeAreaInsets();
@@ -39,7 +39,7 @@ const PortraitOverlay = ({
                 {guidanceBar}
             </View>
             <View style={styles.window} onLayout={onWindowLayout}>
-                {!permissionCard && (
+                {hasMapButtons && (
                     <View style={styles.controls}>
                         <View style={styles.buttons}>
                             <GuidanceButtons controls={guidanceControls} />
@@ -52,10 +52,7 @@ const PortraitOverlay = ({
                         </View>
                     </View>
                 )}
-                <View style={[styles.panels, styles.notices]}>
-                    {notices}
-                    {permissionCard}
-                </View>
+                <View style={[styles.panels, styles.notices]}>{notices}</View>
             </View>
             <View style={styles.panels}>
                 <StatusStrip job={job} status={status} />

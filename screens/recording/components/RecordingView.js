@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 
 import useLayout from '../../../hooks/useLayout';
 import {selectRecordingJobId} from '../../../reducers/recording_reducer';
+import useAlerts from '../hooks/useAlerts';
 import useBackgroundAlert from '../hooks/useBackgroundAlert';
 import useFollowCamera from '../hooks/useFollowCamera';
 import useGuidance from '../hooks/useGuidance';
@@ -16,12 +17,16 @@ import BaselineBar from './hud/BaselineBar';
 import Lightbar from './hud/Lightbar';
 import LandscapeOverlay from './LandscapeOverlay';
 import RecordingMap from './map/RecordingMap';
-import Notices from './notices/Notices';
+import Alert from './notices/Alert';
 import OfflineChip from './notices/OfflineChip';
 import PermissionCard from './notices/PermissionCard';
 import ResumeChip from './notices/ResumeChip';
+import SignalChip from './notices/SignalChip';
 import PortraitOverlay from './PortraitOverlay';
 import SwitchJobDialog from './SwitchJobDialog';
+
+// In a lower window, an alert with buttons would cover the map's buttons.
+const COMPACT_HEIGHT_LIMIT = 720;
 
 /** The recorder knows first: the stored status lags while a write is pending. */
 function getStatus(job, isRecording) {
@@ -33,13 +38,15 @@ function getStatus(job, isRecording) {
 
 /** The map and its controls for a loaded job. Nothing here reads the fix; the leaves do. */
 const RecordingView = ({job, shouldStart}) => {
-    const {isLandscape} = useLayout();
+    const {isLandscape, height} = useLayout();
     const isRecording = useSelector(selectRecordingJobId) === job.id;
     const problem = useSelector(selectLocationProblem);
     const camera = useFollowCamera(job);
     const commands = useRecordingCommands({jobId: job.id, shouldStart});
     const guidanceControls = useGuidance(job);
     const backgroundAlert = useBackgroundAlert();
+    // One alert at a time leaves room for the map.
+    const [alert = problem ? null : backgroundAlert] = useAlerts();
     const {padding, onMapLayout, onWindowLayout} = useMapPadding();
     const resumePoint = useResumePoint({
         job,
@@ -74,11 +81,20 @@ const RecordingView = ({job, shouldStart}) => {
                     )
                 }
                 notices={
-                    <Notices
-                        backgroundAlert={backgroundAlert}
-                        hasLocation={!problem}
-                        isRecording={isRecording}
-                    />
+                    <>
+                        {alert && <Alert key={alert.id} {...alert} />}
+                        {problem ? (
+                            <PermissionCard
+                                problem={problem}
+                                isRecording={isRecording}
+                            />
+                        ) : (
+                            <SignalChip
+                                guidance={guidance}
+                                isRecording={isRecording}
+                            />
+                        )}
+                    </>
                 }
                 chips={
                     <>
@@ -91,13 +107,9 @@ const RecordingView = ({job, shouldStart}) => {
                         <OfflineChip />
                     </>
                 }
-                permissionCard={
-                    problem && (
-                        <PermissionCard
-                            problem={problem}
-                            isRecording={isRecording}
-                        />
-                    )
+                hasMapButtons={
+                    !problem &&
+                    !(alert?.actions && height < COMPACT_HEIGHT_LIMIT)
                 }
                 onWindowLayout={onWindowLayout}
             />

@@ -25,8 +25,13 @@ function getInitialZoom(widthM) {
     return Math.min(zoom, MAXIMUM_INITIAL_ZOOM);
 }
 
+const selectPosition = (state, job) =>
+    selectFix(state) ?? selectResumePoint(state, job.id);
+
+const clampZoom = zoom => Math.max(MINIMUM_ZOOM, Math.min(zoom, MAXIMUM_ZOOM));
+
 function getInitialCamera(state, job) {
-    const position = selectFix(state) ?? selectResumePoint(state, job.id);
+    const position = selectPosition(state, job);
     if (!position) {
         return OVERVIEW_CAMERA;
     }
@@ -59,6 +64,9 @@ export default function useFollowCamera(job) {
     );
     const [zoom, setZoom] = useState(() => getInitialZoom(job.widthM));
     const [isFollowing, setIsFollowing] = useState(true);
+    const hasPosition = useSelector(
+        state => selectPosition(state, job) !== null
+    );
     const isHeadingUp = useSelector(
         state => selectPreferences(state).isHeadingUp
     );
@@ -77,13 +85,11 @@ export default function useFollowCamera(job) {
         });
     }, [store, isFollowing, isHeadingUp, zoom]);
 
-    const clampZoom = value =>
-        Math.max(MINIMUM_ZOOM, Math.min(value, MAXIMUM_ZOOM));
-
     return {
         mapRef,
         initialCamera,
         zoom,
+        hasPosition,
         isFollowing,
         isHeadingUp,
         handleUserGesture: () => setIsFollowing(false),

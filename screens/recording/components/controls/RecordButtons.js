@@ -59,7 +59,12 @@ const styles = StyleSheet.create({
     wide: {flex: 3},
     narrow: {flex: 2},
     fill: {flexGrow: 1},
-    stacked: {flexDirection: 'column', gap: 0, minHeight: 96}
+    stacked: {
+        flexDirection: 'column',
+        gap: 0,
+        minHeight: 84,
+        paddingHorizontal: 0
+    }
 });
 
 export default RecordButtons;

@@ -12,11 +12,13 @@ const ZoomButtons = ({camera, isRow}) => {
         <MapButtonGroup isRow={isRow}>
             <MapButton
                 icon="minus"
+                isDisabled={!camera.hasPosition}
                 label={t('Zoom out')}
                 onPress={() => camera.changeZoom(-1)}
             />
             <MapButton
                 icon="plus"
+                isDisabled={!camera.hasPosition}
                 label={t('Zoom in')}
                 onPress={() => camera.changeZoom(1)}
             />

@@ -12,11 +12,17 @@ import OverlayText from '../OverlayText';
 import FixedDigits, {measureDigits} from './FixedDigits';
 import Reading from './Reading';
 
+const NO_FIX_ICON = {
+    name: 'circle-outline',
+    color: palette.overlaySecondaryText
+};
 const SIGNAL_ICONS = {
     good: {name: 'circle', color: palette.goodSignal},
     weak: {name: 'alert', color: palette.warning},
-    waiting: {name: 'circle-outline', color: palette.overlaySecondaryText}
+    waiting: NO_FIX_ICON,
+    disabled: NO_FIX_ICON
 };
+// Three digits of feet are all that fit.
 const MAXIMUM_ACCURACY_M = 300;
 
 const AccuracyReading = ({fontSize}) => {
@@ -31,7 +37,7 @@ const AccuracyReading = ({fontSize}) => {
     );
     const cellStyle = {width: measureDigits('±000', fontSize)};
 
-    if (!SIGNAL_ICONS[signal]) {
+    if (signal === 'lost') {
         return (
             <View style={[styles.lost, cellStyle]}>
                 <Icon name="crosshairs-off" color={palette.inverseText} />

@@ -21,7 +21,10 @@ export const measureDigits = (text, fontSize) =>
 
 /** A number whose digits keep their positions as it changes. Its parent labels it. */
 const FixedDigits = ({text, fontSize, color = palette.inverseText}) => (
-    <View aria-hidden style={[styles.row, {top: BASELINE_SHIFT_EM * fontSize}]}>
+    <View
+        aria-hidden
+        testID="fixed-digits"
+        style={[styles.row, {top: BASELINE_SHIFT_EM * fontSize}]}>
         {[...text].map((character, index) => (
             <AppText
                 key={index}

@@ -74,62 +74,50 @@ const Lightbar = ({guidance}) => {
             accessible
             role="status"
             aria-live="off"
-            aria-label={
-                steering && isDimmed
-                    ? `${description}. ${t('GPS too weak to steer by')}`
-                    : description
-            }
+            aria-label={description}
             style={styles.panel}>
-            <View style={styles.row}>
-                <Lights
-                    side="left"
-                    litCount={getLitCount('left')}
-                    color={color}
-                />
-                <View style={styles.distance}>
-                    {isOnLine ? (
+            <Lights side="left" litCount={getLitCount('left')} color={color} />
+            <View style={styles.distance}>
+                {isOnLine ? (
+                    <OverlayText
+                        variant="strong"
+                        color={color}
+                        maxFontSizeMultiplier={1}>
+                        {description}
+                    </OverlayText>
+                ) : (
+                    <>
+                        <FixedDigits
+                            text={steering ? distance.value : '–'}
+                            fontSize={FONT_SIZE}
+                            color={color}
+                        />
                         <OverlayText
                             variant="strong"
                             color={color}
                             maxFontSizeMultiplier={1}>
-                            {description}
+                            {distance.unit}
                         </OverlayText>
-                    ) : (
-                        <>
-                            <FixedDigits
-                                text={steering ? distance.value : '–'}
-                                fontSize={FONT_SIZE}
-                                color={color}
-                            />
-                            <OverlayText
-                                variant="strong"
-                                color={color}
-                                maxFontSizeMultiplier={1}>
-                                {distance.unit}
-                            </OverlayText>
-                        </>
-                    )}
-                </View>
-                <Lights
-                    side="right"
-                    litCount={getLitCount('right')}
-                    color={color}
-                />
+                    </>
+                )}
             </View>
-            {steering && isDimmed ? (
-                <OverlayText
-                    color={palette.overlaySecondaryText}
-                    style={styles.hint}>
-                    {t('GPS too weak to steer by')}
-                </OverlayText>
-            ) : null}
+            <Lights
+                side="right"
+                litCount={getLitCount('right')}
+                color={color}
+            />
         </OverlayPanel>
     );
 };
 
 const styles = StyleSheet.create({
-    panel: {paddingHorizontal: spacing.md, pointerEvents: 'none'},
-    row: {height: 44, flexDirection: 'row', alignItems: 'center'},
+    panel: {
+        height: 44,
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingHorizontal: spacing.md,
+        pointerEvents: 'none'
+    },
     lights: {
         flex: 1,
         flexDirection: 'row',
@@ -151,11 +139,6 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: spacing.xs
-    },
-    hint: {
-        marginTop: -spacing.sm,
-        marginBottom: spacing.xs,
-        textAlign: 'center'
     }
 });
 

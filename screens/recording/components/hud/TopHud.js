@@ -45,8 +45,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'flex-end',
         justifyContent: 'space-between',
-        paddingTop: spacing.xs,
-        paddingBottom: spacing.sm,
+        paddingBottom: spacing.xs + 2,
         paddingRight: spacing.md,
         pointerEvents: 'none'
     }

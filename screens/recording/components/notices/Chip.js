@@ -1,5 +1,5 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Icon, palette, spacing} from '../../../components';
 import OverlayPanel from '../OverlayPanel';
@@ -9,7 +9,6 @@ import OverlayText from '../OverlayText';
 const Chip = ({
     icon,
     title,
-    detail,
     color = palette.inverseText,
     backgroundColor = palette.overlayPanel
 }) => (
@@ -18,12 +17,9 @@ const Chip = ({
         role="alert"
         style={[styles.chip, {backgroundColor}]}>
         <Icon name={icon} size={20} color={color} />
-        <View style={styles.text}>
-            <OverlayText variant="smallStrong" color={color}>
-                {title}
-            </OverlayText>
-            {detail ? <OverlayText color={color}>{detail}</OverlayText> : null}
-        </View>
+        <OverlayText variant="smallStrong" color={color} style={styles.text}>
+            {title}
+        </OverlayText>
     </OverlayPanel>
 );
 
@@ -34,7 +30,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         alignSelf: 'center',
         gap: spacing.sm,
-        paddingHorizontal: spacing.md,
+        paddingHorizontal: spacing.sm + 2,
         paddingVertical: spacing.xs + 2,
         pointerEvents: 'none'
     },

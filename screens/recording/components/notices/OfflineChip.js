@@ -27,11 +27,7 @@ const OfflineChip = () => {
     return hasSavedMap ? (
         <Chip icon="cloud-off-outline" title={t('Offline map')} />
     ) : (
-        <Chip
-            icon="image-off-outline"
-            title={t('No saved map here')}
-            detail={t('Painting still works')}
-        />
+        <Chip icon="image-off-outline" title={t('No saved map here')} />
     );
 };
 

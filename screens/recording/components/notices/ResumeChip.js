@@ -52,7 +52,7 @@ const ResumeChip = ({resumePoint, isHeadingUp}) => {
                 <OverlayText color={palette.overlaySecondaryText}>
                     {t('Resume point')}
                 </OverlayText>
-                <OverlayText variant="strong">
+                <OverlayText variant="strong" style={styles.distance}>
                     {hasArrived
                         ? t('You are here')
                         : `${formatDistance(distanceM, units)} ${t(
@@ -66,7 +66,7 @@ const ResumeChip = ({resumePoint, isHeadingUp}) => {
 
 const styles = StyleSheet.create({
     chip: {
-        minWidth: 168,
+        minWidth: 156,
         maxWidth: '100%',
         flexDirection: 'row',
         alignItems: 'center',
@@ -76,7 +76,8 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.xs,
         pointerEvents: 'none'
     },
-    text: {flexShrink: 1}
+    text: {flexShrink: 1},
+    distance: {marginTop: -spacing.xs}
 });
 
 export default ResumeChip;

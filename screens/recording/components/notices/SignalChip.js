@@ -4,10 +4,12 @@ import {useSelector} from 'react-redux';
 
 import {selectSignal} from '../../../../reducers/location_reducer';
 import {palette} from '../../../components';
+import {selectSteering} from '../../selectors';
 import Chip from './Chip';
 
 const SIGNAL_CHIPS = {
     waiting: {icon: 'crosshairs-question', title: 'Waiting for GPS…'},
+    tooWeakToSteer: {icon: 'steering-off', title: 'GPS too weak to steer by'},
     weak: {
         icon: 'alert',
         title: 'Weak GPS. Coverage may be off.',
@@ -22,9 +24,19 @@ const SIGNAL_CHIPS = {
     }
 };
 
-const SignalChip = ({isRecording}) => {
+function selectChipName(state, guidance) {
+    const signal = selectSignal(state);
+    const isTooWeakToSteer =
+        signal === 'good' &&
+        guidance &&
+        selectSteering(state, guidance)?.isAccurate === false;
+    return isTooWeakToSteer ? 'tooWeakToSteer' : signal;
+}
+
+const SignalChip = ({guidance, isRecording}) => {
     const {t} = useTranslation();
-    const chip = SIGNAL_CHIPS[useSelector(selectSignal)];
+    const chip =
+        SIGNAL_CHIPS[useSelector(state => selectChipName(state, guidance))];
 
     if (!chip) {
         return null;

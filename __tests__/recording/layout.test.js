@@ -1,0 +1,43 @@
+import {act, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+
+import {generateStraightDrive} from '../../dev/drives';
+import {renderRecordingScreen} from '../support/recordingScreen';
+
+const setWindowSize = (width, height) =>
+    act(() =>
+        Dimensions.set({window: {width, height, scale: 2, fontScale: 1}})
+    );
+
+const listLabels = role =>
+    screen
+        .getAllByRole(role)
+        .map(({props}) => props['aria-label'] ?? props.accessibilityLabel)
+        .sort();
+
+beforeEach(() => setWindowSize(360, 640));
+
+test('turning the phone keeps every control, reading and a pending point A', async () => {
+    const app = await renderRecordingScreen({job: {status: 'recording'}});
+    await app.tap('Set point A');
+    const portraitLabels = ['button', 'status'].map(listLabels);
+
+    await setWindowSize(844, 390);
+
+    expect(['button', 'status'].map(listLabels)).toEqual(portraitLabels);
+    expect(portraitLabels[0]).toContain('Set point B');
+});
+
+test('on a small phone, the map buttons give way to a question until it is answered', async () => {
+    const app = await renderRecordingScreen({
+        job: {
+            status: 'recording',
+            drives: [generateStraightDrive({lengthM: 500, speedMps: 14})]
+        }
+    });
+    expect(listLabels('button')).not.toContain('Zoom in');
+
+    await app.tap('Keep it');
+
+    expect(listLabels('button')).toContain('Zoom in');
+});
