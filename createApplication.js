@@ -4,6 +4,7 @@ import {accountStateChanged} from './reducers/account_reducer';
 import {backupStateChanged} from './reducers/backup_reducer';
 import {connectivityStateChanged} from './reducers/connectivity_reducer';
 import {locationStateChanged} from './reducers/location_reducer';
+import {offlineMapsStateChanged} from './reducers/offline_maps_reducer';
 import {
     preferencesChanged,
     selectPreferences
@@ -13,6 +14,7 @@ import {createConnectivityService} from './services/connectivity';
 import {createCloudServices} from './services/createCloudServices';
 import {createRecordingServices} from './services/createRecordingServices';
 import {createExportService} from './services/exports/createExportService';
+import {createOfflineMapService} from './services/offlineMaps/createOfflineMapService';
 import {createStore} from './store';
 
 // The action that copies each service's state into its slice.
@@ -21,6 +23,7 @@ const STATE_ACTION_BY_SERVICE = {
     backup: backupStateChanged,
     connectivity: connectivityStateChanged,
     location: locationStateChanged,
+    offlineMaps: offlineMapsStateChanged,
     recorder: recordingStateChanged
 };
 
@@ -40,6 +43,11 @@ function createServices({adapters, database, store}) {
         connectivity,
         ...recordingServices,
         exports: createExportService({jobs, passes, coverage, adapters}),
+        offlineMaps: createOfflineMapService({
+            database,
+            connectivity,
+            adapters
+        }),
         ...createCloudServices({
             database,
             jobs,

@@ -1,8 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+// Mirrors the state of the offline maps service.
 const offlineMapsSlice = createSlice({
     name: 'offlineMaps',
-    initialState: {areas: []},
+    initialState: {areas: [], freeBytes: null, isRetrying: false},
     reducers: {
         offlineMapsStateChanged: (state, action) => action.payload
     }
@@ -11,5 +12,10 @@ const offlineMapsSlice = createSlice({
 export const {offlineMapsStateChanged} = offlineMapsSlice.actions;
 
 export const selectOfflineAreas = state => state.offlineMaps.areas;
+export const selectFreeBytes = state => state.offlineMaps.freeBytes;
+export const selectIsDownloadRetrying = state => state.offlineMaps.isRetrying;
+export const selectDownloadingAreaId = state =>
+    selectOfflineAreas(state).find(area => area.state === 'downloading')?.id ??
+    null;
 
 export default offlineMapsSlice.reducer;

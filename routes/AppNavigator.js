@@ -10,6 +10,8 @@ import JobDetailScreen from '../screens/jobDetail/JobDetailScreen';
 import JobFormScreen from '../screens/jobForm/JobFormScreen';
 import JobsScreen from '../screens/jobs/JobsScreen';
 import MoreScreen from '../screens/more/MoreScreen';
+import DownloadNotices from '../screens/offlineMaps/DownloadNotices';
+import OfflineMapsScreen from '../screens/offlineMaps/OfflineMapsScreen';
 import PassScreen from '../screens/passes/PassScreen';
 import RecordingNotices from '../screens/recording/RecordingNotices';
 import RecordingScreen from '../screens/recording/RecordingScreen';
@@ -51,12 +53,17 @@ const AppNavigator = () => {
                     component={PassScreen}
                     options={WITHOUT_BACK_SWIPE}
                 />
+                <Stack.Screen
+                    name="OfflineMaps"
+                    component={OfflineMapsScreen}
+                />
                 <Stack.Screen name="Settings" component={SettingsScreen} />
                 <Stack.Screen name="SignIn" component={SignInScreen} />
                 <Stack.Screen name="More" component={MoreScreen} />
             </Stack.Navigator>
             <RecordingNotices />
             <AccountNotices />
+            <DownloadNotices />
         </NavigationContainer>
     );
 };

@@ -1,6 +1,7 @@
 import jobs from './001_jobs';
 import backups from './002_backups';
+import offlineAreas from './003_offline_areas';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
-export const MIGRATIONS = [jobs, backups];
+export const MIGRATIONS = [jobs, backups, offlineAreas];

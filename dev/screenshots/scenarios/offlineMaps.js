@@ -1,0 +1,160 @@
+import {getDestination} from '../../../geometry/measure';
+import {
+    callPreview,
+    navigate,
+    pressButton,
+    setGpsQuality,
+    setOnline,
+    setPermission
+} from '../../browser';
+import {getFieldOrigin} from '../../sampleJobs/farmDrive';
+
+const HOME_AREA = {center: getFieldOrigin(), radiusMi: 10, zoomMax: 16};
+const EASTERN_AREA = {
+    ...HOME_AREA,
+    center: getDestination(getFieldOrigin(), 24000, 70)
+};
+const SASKATCHEWAN = {lat: 51.2, lon: -105.4};
+const PARTIAL_TILE_COUNT = 2400;
+
+/**
+ * Answers the first `tileCount` downloads with one tile, which is much quicker
+ * than rendering each, and the rest with a fault of the tile server.
+ */
+const serveTiles = (page, {tileCount = Infinity, fault} = {}) =>
+    page.evaluate(
+        async options => {
+            const {adapters, settings, setTileFault} = window.swathline;
+            const response = await fetch(
+                `${settings.tileServerUrl}/aerial/16/0/0`
+            );
+            const body = new Uint8Array(await response.arrayBuffer());
+            let requestCount = 0;
+            adapters.files.setDownloadSource(async () => {
+                if (++requestCount === options.tileCount) {
+                    setTileFault(options.fault);
+                }
+                return {statusCode: 200, body};
+            });
+        },
+        {tileCount, fault}
+    );
+
+async function saveAreas(page, areas) {
+    await serveTiles(page);
+    for (const area of areas) {
+        await callPreview(page, 'services.offlineMaps.downloadArea', area);
+        await callPreview(page, 'services.offlineMaps.waitUntilIdle');
+    }
+}
+
+async function openScreen(page, expectedText = 'Estimated') {
+    await navigate(page, 'OfflineMaps');
+    await page.getByText(expectedText).first().waitFor();
+}
+
+const selectOption = (page, name) => page.getByRole('radio', {name}).click();
+
+async function startPartialDownload(page, fault) {
+    await serveTiles(page, {tileCount: PARTIAL_TILE_COUNT, fault});
+    await openScreen(page);
+    await pressButton(page, 'Download');
+    await page.getByText(/^2,\d+ of/).waitFor();
+}
+
+async function selectLargeArea(page) {
+    await openScreen(page);
+    await selectOption(page, '60 mi');
+    await selectOption(page, 'Good');
+    await page.getByText('Over 500 MB').scrollIntoViewIfNeeded();
+}
+
+export default [
+    {name: 'empty', arrange: page => openScreen(page)},
+    {
+        name: 'no-fix',
+        async arrange(page) {
+            await setGpsQuality(page, 'off');
+            await openScreen(page, 'Waiting for GPS');
+        }
+    },
+    {
+        name: 'location-denied',
+        async arrange(page) {
+            await setPermission(page, {access: 'denied'});
+            await openScreen(page, 'Location is not allowed');
+        }
+    },
+    {
+        name: 'no-connection',
+        async arrange(page) {
+            await setOnline(page, false);
+            await openScreen(page, 'No connection');
+        }
+    },
+    {
+        name: 'no-imagery',
+        async arrange(page) {
+            await callPreview(page, 'simulator.placeVehicle', SASKATCHEWAN);
+            await openScreen(page, 'No imagery here');
+        }
+    },
+    {
+        name: 'storage-low',
+        async arrange(page) {
+            await callPreview(page, 'adapters.files.setFreeBytes', 310e6);
+            await openScreen(page, 'more storage needed');
+        }
+    },
+    {
+        name: 'estimate',
+        isFullest: true,
+        async arrange(page) {
+            await saveAreas(page, [EASTERN_AREA]);
+            await openScreen(page);
+            await selectOption(page, '30 mi');
+        }
+    },
+    {name: 'over-500-mb', arrange: selectLargeArea},
+    {
+        name: 'over-500-mb-prompt',
+        async arrange(page) {
+            await selectLargeArea(page);
+            await pressButton(page, 'Download');
+        }
+    },
+    {
+        name: 'downloading',
+        isFullest: true,
+        arrange: page => startPartialDownload(page, 'stall')
+    },
+    {
+        name: 'failed',
+        async arrange(page) {
+            await startPartialDownload(page, 'fail');
+            await page.getByText('Download failed').waitFor();
+        }
+    },
+    {
+        name: 'cancelled',
+        async arrange(page) {
+            await startPartialDownload(page, 'stall');
+            await callPreview(page, 'services.offlineMaps.cancelDownload');
+        }
+    },
+    {
+        name: 'saved-areas',
+        async arrange(page) {
+            await saveAreas(page, [EASTERN_AREA, HOME_AREA]);
+            await openScreen(page, 'This area is saved');
+        }
+    },
+    {
+        name: 'delete-prompt',
+        async arrange(page) {
+            await saveAreas(page, [HOME_AREA]);
+            await openScreen(page, 'This area is saved');
+            await pressButton(page, 'Delete 10 mi area');
+        }
+    }
+];

@@ -1,0 +1,135 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {findEqualArea} from '../../geometry/offlineAreas';
+import {
+    selectDownloadingAreaId,
+    selectOfflineAreas
+} from '../../reducers/offline_maps_reducer';
+import {Button, Screen} from '../components';
+import MapLayout from '../jobDetail/components/MapLayout';
+import AreaChooser from './components/AreaChooser';
+import AreaMap from './components/AreaMap';
+import DeleteAreaDialog from './components/DeleteAreaDialog';
+import DownloadButton from './components/DownloadButton';
+import DownloadCard from './components/DownloadCard';
+import LocationNotice from './components/LocationNotice';
+import PlanNotice from './components/PlanNotice';
+import SavedAreaList from './components/SavedAreaList';
+import {canRetry} from './describeArea';
+import useAreaSelection from './hooks/useAreaSelection';
+import useDownloadCommands from './hooks/useDownloadCommands';
+import useDownloadPlan from './hooks/useDownloadPlan';
+import usePosition from './hooks/usePosition';
+
+const OfflineMapsScreen = ({navigation}) => {
+    const {t} = useTranslation();
+    const position = usePosition();
+    const areas = useSelector(selectOfflineAreas);
+    const downloadingAreaId = useSelector(selectDownloadingAreaId);
+    const selection = useAreaSelection(position);
+    const plan = useDownloadPlan(downloadingAreaId ? null : selection.area);
+    const {guardTap, download, retry, cancel, deletion} = useDownloadCommands();
+    const [areaToDelete, setAreaToDelete] = useState(null);
+
+    // The download that runs, or the selected one if it has stopped, leads the
+    // screen and has its action in the footer.
+    const currentArea = downloadingAreaId
+        ? areas.find(({id}) => id === downloadingAreaId)
+        : selection.area &&
+          findEqualArea(areas.filter(canRetry), selection.area);
+    const otherAreas = areas.filter(area => area !== currentArea);
+
+    const handleRetry = area => guardTap(() => retry.run(area.id))();
+    const handleDelete = () => {
+        setAreaToDelete(null);
+        deletion.run(areaToDelete.id);
+    };
+
+    const renderFooter = () => {
+        if (downloadingAreaId) {
+            return (
+                <Button
+                    variant="outline"
+                    label={t('Cancel')}
+                    isPending={cancel.isPending}
+                    onPress={guardTap(cancel.run)}
+                />
+            );
+        }
+        if (currentArea) {
+            return (
+                <Button
+                    icon="refresh"
+                    label={t('Retry')}
+                    isPending={retry.isPending}
+                    onPress={() => handleRetry(currentArea)}
+                />
+            );
+        }
+        const {radiusMi, zoomMax} = selection;
+        return (
+            <DownloadButton
+                plan={plan}
+                isPending={download.isPending}
+                guardTap={guardTap}
+                onDownload={() =>
+                    download.run({center: position, radiusMi, zoomMax})
+                }
+            />
+        );
+    };
+
+    return (
+        <Screen
+            title={t('Offline Maps')}
+            isScrollable={false}
+            onBack={navigation.goBack}
+            footer={renderFooter()}>
+            <MapLayout
+                map={
+                    <AreaMap
+                        areas={areas}
+                        outlinedArea={currentArea ?? selection.area}
+                        position={position}
+                    />
+                }>
+                {currentArea && (
+                    <DownloadCard
+                        area={currentArea}
+                        position={position}
+                        onDelete={
+                            downloadingAreaId
+                                ? null
+                                : () => setAreaToDelete(currentArea)
+                        }
+                    />
+                )}
+                {!downloadingAreaId && (
+                    <>
+                        {plan ? <PlanNotice plan={plan} /> : <LocationNotice />}
+                        <AreaChooser selection={selection} plan={plan} />
+                    </>
+                )}
+                {(otherAreas.length > 0 || !currentArea) && (
+                    <SavedAreaList
+                        areas={otherAreas}
+                        position={position}
+                        onRetry={downloadingAreaId ? null : handleRetry}
+                        onDelete={setAreaToDelete}
+                    />
+                )}
+            </MapLayout>
+            {areaToDelete && (
+                <DeleteAreaDialog
+                    area={areaToDelete}
+                    onConfirm={guardTap(handleDelete)}
+                    onClose={() => setAreaToDelete(null)}
+                />
+            )}
+        </Screen>
+    );
+};
+
+export default OfflineMapsScreen;

@@ -1,0 +1,103 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {TOP_ZOOMS_BY_RADIUS} from '../../../geometry/offlineAreas';
+import useUnits from '../../../hooks/useUnits';
+import {selectFreeBytes} from '../../../reducers/offline_maps_reducer';
+import {formatBytes, formatNumber} from '../../../utils/format';
+import {
+    Card,
+    Field,
+    Metric,
+    palette,
+    SegmentedControl,
+    spacing
+} from '../../components';
+import {DETAIL_LABELS, formatRadius} from '../describeArea';
+
+const RADII_MI = Object.keys(TOP_ZOOMS_BY_RADIUS).map(Number);
+
+function getBytesQuantity(byteCount) {
+    const [value, unit] = formatBytes(byteCount).split(' ');
+    return {value, unit};
+}
+
+const Estimate = ({area, plan}) => {
+    const {t} = useTranslation();
+    const freeBytes = useSelector(selectFreeBytes);
+
+    return (
+        <View style={styles.estimate}>
+            <Metric
+                quantity={getBytesQuantity(plan.downloadBytes)}
+                label={t('Estimated')}
+            />
+            <Metric
+                quantity={{value: formatNumber(area.tileCount)}}
+                label={t('Tiles')}
+            />
+            {freeBytes !== null && (
+                <Metric
+                    quantity={getBytesQuantity(freeBytes)}
+                    label={t('Free space')}
+                    color={
+                        plan.missingBytes > 0 ? palette.error : palette.primary
+                    }
+                />
+            )}
+        </View>
+    );
+};
+
+/** The radius and detail of a new area, and what it takes to download. */
+const AreaChooser = ({selection, plan}) => {
+    const {t} = useTranslation();
+    const units = useUnits();
+    const topZooms = TOP_ZOOMS_BY_RADIUS[selection.radiusMi];
+
+    return (
+        <Card>
+            <Field label={t('Radius around you')}>
+                <SegmentedControl
+                    label={t('Radius around you')}
+                    value={selection.radiusMi}
+                    onChange={selection.setRadius}
+                    options={RADII_MI.map(value => ({
+                        value,
+                        label: formatRadius(value, units)
+                    }))}
+                />
+            </Field>
+            {plan && plan.refusal !== 'alreadySaved' && (
+                <Estimate area={selection.area} plan={plan} />
+            )}
+            {topZooms.length > 1 && (
+                <Field label={t('Detail')}>
+                    <SegmentedControl
+                        label={t('Detail')}
+                        value={selection.zoomMax}
+                        onChange={selection.setTopZoom}
+                        options={topZooms.map(value => ({
+                            value,
+                            label: t(DETAIL_LABELS[value])
+                        }))}
+                    />
+                </Field>
+            )}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    estimate: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.xs
+    }
+});
+
+export default AreaChooser;

@@ -1,0 +1,45 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {Banner, Button} from '../../components';
+import useLocationRemedy from '../../recording/hooks/useLocationRemedy';
+import {LOCATION_PROBLEMS} from '../../recording/locationProblems';
+import {selectLocationProblem} from '../../recording/selectors';
+
+/** Why there is no position yet, and the remedy if there is one. */
+const LocationNotice = () => {
+    const {t} = useTranslation();
+    const problem = useSelector(selectLocationProblem);
+    const applyRemedy = useLocationRemedy();
+
+    if (!problem) {
+        return (
+            <Banner
+                icon="crosshairs-question"
+                title={t('Waiting for GPS')}
+                message={t(
+                    'The area is centered on where you are. Indoors, try near a window.'
+                )}
+            />
+        );
+    }
+
+    const {icon, title, actionLabel, remedy} = LOCATION_PROBLEMS[problem];
+    return (
+        <Banner
+            tone={problem === 'undetermined' ? 'neutral' : 'warning'}
+            icon={icon}
+            title={t(title)}
+            message={t('Your location is needed to save the map around you.')}>
+            <Button
+                variant="outline"
+                label={t(actionLabel)}
+                isPending={applyRemedy.isPending}
+                onPress={() => applyRemedy.run(remedy)}
+            />
+        </Banner>
+    );
+};
+
+export default LocationNotice;

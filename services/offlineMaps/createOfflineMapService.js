@@ -1,0 +1,131 @@
+import {deleteOfflineArea} from '../../database/offlineAreas';
+import {
+    buildArea,
+    findEqualArea,
+    planDownload
+} from '../../geometry/offlineAreas';
+import {ApplicationError} from '../../utils/ApplicationError';
+import {createSerialQueue} from '../../utils/createSerialQueue';
+import {logError} from '../../utils/logError';
+import {formatIsoTime} from '../../utils/time';
+import {createAreaDownloader} from './createAreaDownloader';
+import {createAreaStore} from './createAreaStore';
+import {createTileFetcher} from './createTileFetcher';
+import {createTileStore} from './createTileStore';
+
+const DOWNLOADING = {state: 'downloading', errorCode: null};
+
+/**
+ * Downloads and deletes areas of government imagery. A failed area's `errorCode`
+ * is 'interrupted', 'offline', 'requestFailed', 'storageLow' or 'noImagery'.
+ */
+export function createOfflineMapService({database, connectivity, adapters}) {
+    const {clock, configuration, createId, files} = adapters;
+    const areaStore = createAreaStore({database, files});
+    const tileStore = createTileStore({files, createId});
+    const downloader = createAreaDownloader({
+        areaStore,
+        tileStore,
+        connectivity,
+        fetchTile: createTileFetcher({files, configuration, tileStore})
+    });
+    const commandQueue = createSerialQueue();
+    const deletionQueue = createSerialQueue();
+
+    const findArea = id => areaStore.getAreas().find(area => area.id === id);
+
+    async function assertCanDownload(area) {
+        const freeBytes = await areaStore.refreshFreeBytes();
+        const areas = areaStore.getAreas();
+        const {isOnline} = connectivity.getState();
+        const refusal = areas.some(({state}) => state === 'downloading')
+            ? 'anotherAreaDownloading'
+            : planDownload(area, {areas, freeBytes, isOnline}).refusal;
+        if (refusal) {
+            throw new ApplicationError(refusal, `Download refused: ${refusal}`);
+        }
+    }
+
+    async function retryDownload(id) {
+        const area = findArea(id);
+        if (area?.state === 'failed' || area?.state === 'cancelled') {
+            await assertCanDownload(area);
+            await areaStore.saveArea(id, DOWNLOADING);
+            downloader.start(area);
+        }
+    }
+
+    async function downloadArea(selection) {
+        const area = {
+            ...buildArea(selection),
+            ...DOWNLOADING,
+            id: createId(),
+            createdAt: formatIsoTime(clock.getTime())
+        };
+        const equalArea = findEqualArea(areaStore.getAreas(), area);
+        if (equalArea) {
+            await retryDownload(equalArea.id);
+            return;
+        }
+        await assertCanDownload(area);
+        await areaStore.addArea(area);
+        downloader.start(area);
+    }
+
+    /** A failure leaves the row, so that the next launch tries again. */
+    function scheduleDeletion(area) {
+        deletionQueue
+            .enqueue(async () => {
+                await tileStore.deleteTiles(area, areaStore.getAreas);
+                await deleteOfflineArea(database, area.id);
+                await areaStore.refreshFreeBytes();
+            })
+            .catch(error =>
+                logError(`Deleting offline area ${area.id} failed`, error)
+            );
+    }
+
+    async function deleteArea(id) {
+        const area = findArea(id);
+        if (!area) {
+            return;
+        }
+        if (area.state === 'downloading') {
+            await downloader.cancel();
+        }
+        await areaStore.markDeleting(id);
+        scheduleDeletion(area);
+    }
+
+    const serializeCommand = command => parameter =>
+        commandQueue.enqueue(() => command(parameter));
+
+    return {
+        getState: areaStore.getState,
+        subscribe: areaStore.subscribe,
+        refreshFreeBytes: areaStore.refreshFreeBytes,
+        dispose: downloader.dispose,
+
+        async initialize() {
+            (await areaStore.loadAreas()).forEach(scheduleDeletion);
+        },
+
+        /**
+         * Starts the download of `{center, radiusMi, zoomMax}`, or retries an equal
+         * area. It resolves at the start; the state shows progress and outcome.
+         *
+         * @throws {ApplicationError} 'anotherAreaDownloading', or a refusal of `planDownload`
+         */
+        downloadArea: serializeCommand(downloadArea),
+        retryDownload: serializeCommand(retryDownload),
+        cancelDownload: serializeCommand(downloader.cancel),
+        /** The area leaves the state at once; its files are deleted in the background. */
+        deleteArea: serializeCommand(deleteArea),
+
+        async waitUntilIdle() {
+            await commandQueue.waitUntilIdle();
+            await downloader.waitUntilIdle();
+            await deletionQueue.waitUntilIdle();
+        }
+    };
+}

@@ -1,0 +1,77 @@
+import {getRowRange, listColumns} from '../../geometry/tiles';
+import {createSerialQueue} from '../../utils/createSerialQueue';
+import {createTimeSlicer} from './createTimeSlicer';
+
+// An empty file with this suffix records that the service has no such tile.
+const ABSENT_SUFFIX = '.absent';
+
+const parseRowIndex = fileName => parseInt(fileName, 10);
+
+/** The tile files, at `{tileDirectory}/{zoom}/{x}/{y}` and shared by all areas. */
+export function createTileStore({files, createId}) {
+    const temporaryDirectory = `${files.tileDirectory}/temporary`;
+    // Keeps a download from listing a tile that a deletion is about to remove.
+    const columnQueue = createSerialQueue();
+
+    const getColumnPath = ({zoom, x}) => `${files.tileDirectory}/${zoom}/${x}`;
+    const getTilePath = tile => `${getColumnPath(tile)}/${tile.y}`;
+
+    async function deleteColumn(column, retainedAreas, yieldIfDue) {
+        const directory = getColumnPath(column);
+        const ranges = retainedAreas
+            .map(area => getRowRange(area, column))
+            .filter(Boolean);
+        if (ranges.length === 0) {
+            await files.deletePath(directory);
+            return;
+        }
+        for (const {name} of await files.listFiles(directory)) {
+            const y = parseRowIndex(name);
+            if (!ranges.some(({first, last}) => y >= first && y <= last)) {
+                await files.deletePath(`${directory}/${name}`);
+                await yieldIfDue();
+            }
+        }
+    }
+
+    return {
+        /** Creates a column's directory and maps its rows to their sizes, 0 for an absent tile. */
+        openColumn: column =>
+            columnQueue.enqueue(async () => {
+                await files.createDirectory(getColumnPath(column));
+                const entries = await files.listFiles(getColumnPath(column));
+                // A power loss can leave a renamed tile empty.
+                const validEntries = entries.filter(
+                    ({name, bytes}) => bytes > 0 || name.endsWith(ABSENT_SUFFIX)
+                );
+                return new Map(
+                    validEntries.map(({name, bytes}) => [
+                        parseRowIndex(name),
+                        bytes
+                    ])
+                );
+            }),
+
+        createTemporaryDirectory: () =>
+            files.createDirectory(temporaryDirectory),
+        deleteTemporaryDirectory: () => files.deletePath(temporaryDirectory),
+        // Never reused, since an aborted request may still write to its path.
+        createTemporaryPath: () => `${temporaryDirectory}/${createId()}`,
+
+        saveTile: (tile, temporaryPath) =>
+            files.moveFile(temporaryPath, getTilePath(tile)),
+        markAbsent: tile =>
+            files.writeFile(getTilePath(tile) + ABSENT_SUFFIX, ''),
+
+        /** Deletes the tiles of `area` that no area of `getRetainedAreas()` needs by then. */
+        async deleteTiles(area, getRetainedAreas) {
+            const yieldIfDue = createTimeSlicer();
+            for (const column of listColumns(area)) {
+                await columnQueue.enqueue(() =>
+                    deleteColumn(column, getRetainedAreas(), yieldIfDue)
+                );
+                await yieldIfDue();
+            }
+        }
+    };
+}

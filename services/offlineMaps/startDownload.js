@@ -1,0 +1,129 @@
+import {iterateTiles, OVERVIEW_MAXIMUM_ZOOM} from '../../geometry/tiles';
+import {ApplicationError} from '../../utils/ApplicationError';
+import {createBackoff} from './createBackoff';
+import {createTimeSlicer} from './createTimeSlicer';
+
+const WORKER_COUNT = 4;
+const CHECKPOINT_TILE_COUNT = 100;
+// The service has overview tiles even where it has no imagery. When this many
+// of the nearest detailed tiles are absent, and none is present, it has none.
+const IMAGERY_PROBE_TILE_COUNT = 40;
+
+function createImageryCheck() {
+    let absentCount = 0;
+    let hasImagery = false;
+
+    return function checkImagery(tile, bytes) {
+        if (hasImagery || tile.zoom <= OVERVIEW_MAXIMUM_ZOOM) {
+            return;
+        }
+        hasImagery = bytes > 0;
+        if (!hasImagery && ++absentCount >= IMAGERY_PROBE_TILE_COUNT) {
+            throw new ApplicationError(
+                'noImagery',
+                `The ${absentCount} nearest tiles are absent`
+            );
+        }
+    };
+}
+
+function createColumnCache(tileStore) {
+    const columns = new Map();
+
+    return function readColumn(tile) {
+        const key = `${tile.zoom}/${tile.x}`;
+        if (!columns.has(key)) {
+            columns.set(key, tileStore.openColumn(tile));
+        }
+        return columns.get(key);
+    };
+}
+
+/**
+ * Fetches the tiles of `area` that are not yet stored.
+ *
+ * @param options.onProgress receives `{completedTileCount, bytes}`, counted from 0, after each tile
+ * @param options.onCheckpoint awaited after the first fetched tile and then regularly
+ * @param options.onFailure awaited after each failed request; like `onCheckpoint`, it can throw to end the download
+ * @returns `{completion, cancel}`. `completion` settles once all requests have
+ *     ended, and rejects with the first error: 'cancelled' after `cancel`.
+ */
+export function startDownload(
+    area,
+    {tileStore, fetchTile, onProgress, onCheckpoint, onFailure}
+) {
+    const controller = new AbortController();
+    const {signal} = controller;
+    const tiles = iterateTiles(area);
+    const backoff = createBackoff({signal, onFailure});
+    const readColumn = createColumnCache(tileStore);
+    const checkImagery = createImageryCheck();
+    const yieldIfDue = createTimeSlicer();
+    let completedTileCount = 0;
+    let totalBytes = 0;
+    let fetchedTileCount = 0;
+    let firstError = null;
+
+    function stopWorkers(error) {
+        firstError ??= error;
+        controller.abort();
+    }
+
+    async function processTile(tile) {
+        const storedBytes = (await readColumn(tile)).get(tile.y);
+        const bytes =
+            storedBytes ??
+            (await backoff.runWithRetries(() => fetchTile(tile, signal)));
+        if (bytes === null) {
+            return;
+        }
+        backoff.resetFailureCount();
+        completedTileCount += 1;
+        totalBytes += bytes;
+        onProgress({completedTileCount, bytes: totalBytes});
+        checkImagery(tile, bytes);
+        if (
+            storedBytes === undefined &&
+            fetchedTileCount++ % CHECKPOINT_TILE_COUNT === 0
+        ) {
+            await onCheckpoint();
+        }
+    }
+
+    async function runWorker() {
+        while (!signal.aborted) {
+            const {value: tile, done} = tiles.next();
+            if (done) {
+                return;
+            }
+            await processTile(tile);
+            await yieldIfDue();
+        }
+    }
+
+    async function runWorkers() {
+        await tileStore.createTemporaryDirectory();
+        await Promise.all(
+            Array.from({length: WORKER_COUNT}, () =>
+                runWorker().catch(stopWorkers)
+            )
+        );
+        await tileStore.deleteTemporaryDirectory();
+        if (completedTileCount < area.tileCount) {
+            throw (
+                firstError ??
+                new ApplicationError(
+                    'requestFailed',
+                    `${area.tileCount - completedTileCount} of ${
+                        area.tileCount
+                    } tiles failed`
+                )
+            );
+        }
+    }
+
+    return {
+        completion: runWorkers(),
+        cancel: () => stopWorkers(new ApplicationError('cancelled'))
+    };
+}
