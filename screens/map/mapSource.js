@@ -1,5 +1,6 @@
 import {getDistanceM} from '../../geometry/measure';
 import {TILE_SIZE_PX} from '../../geometry/mercator';
+import {getAreaCenter} from '../../geometry/offlineAreas';
 import {METERS_PER_MILE} from '../../utils/units';
 
 export const AERIAL_MAXIMUM_ZOOM = 16;
@@ -17,10 +18,7 @@ export const isInSavedArea = (areas, position) =>
     areas.some(
         area =>
             hasTiles(area) &&
-            getDistanceM(
-                {lat: area.centerLat, lon: area.centerLon},
-                position
-            ) <=
+            getDistanceM(getAreaCenter(area), position) <=
                 area.radiusMi * METERS_PER_MILE
     );
 

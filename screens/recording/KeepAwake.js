@@ -2,20 +2,28 @@ import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
 
 import useAdapters from '../../hooks/useAdapters';
+import {selectDownloadingAreaId} from '../../reducers/offline_maps_reducer';
 import {selectRecordingJobId} from '../../reducers/recording_reducer';
 
-/** Keeps the display awake while a job records, whichever screen is in front. */
+/**
+ * Keeps the display awake while a job records, and while a map downloads,
+ * which locking an iPhone would suspend.
+ */
 const KeepAwake = () => {
     const {keepAwake} = useAdapters();
-    const isRecording = useSelector(selectRecordingJobId) !== null;
+    const isNeeded = useSelector(
+        state =>
+            selectRecordingJobId(state) !== null ||
+            selectDownloadingAreaId(state) !== null
+    );
 
     useEffect(() => {
-        if (!isRecording) {
+        if (!isNeeded) {
             return undefined;
         }
         keepAwake.activate();
         return () => keepAwake.deactivate();
-    }, [keepAwake, isRecording]);
+    }, [keepAwake, isNeeded]);
 
     return null;
 };

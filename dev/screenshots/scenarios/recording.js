@@ -1,69 +1,22 @@
-import {getDestination} from '../../../geometry/measure';
 import {
     callPreview,
-    createJob,
     driveFixes,
-    navigate,
     pressButton,
     recordJob,
     setGpsQuality,
     setOnline,
     setPermission
 } from '../../browser';
-import {generateDrive, generateStraightDrive} from '../../drives';
-import {DEFAULT_WIDTH_M, generateFarmDrive} from '../../sampleJobs/farmDrive';
-
-const FIXES = generateFarmDrive({completedRatio: 0.66});
-const LAST_FIX = FIXES.at(-1);
-
-async function openJob(page, job) {
-    await navigate(page, 'Recording', {jobId: job.id});
-    await page.getByRole('button', {name: 'Finish', exact: true}).waitFor();
-}
-
-const waitForFix = page => page.getByLabel(/^GPS accuracy \d/).waitFor();
-
-async function openDraft(page) {
-    await openJob(page, await createJob(page));
-}
-
-async function openRecordedJob(
-    page,
-    {status = 'recording', fixes = FIXES} = {}
-) {
-    const job = await recordJob(page, {status, passes: [fixes]});
-    await openJob(page, job);
-    await waitForFix(page);
-    return job;
-}
-
-/** A job in which one pass ran wide, with guidance lines 2 ft from the vehicle. */
-async function openGuidedJob(page, status) {
-    const fixes = generateDrive(
-        [0, 0.93, 2.1, 3.05]
-            .flatMap((widthCount, index) => {
-                const x = widthCount * DEFAULT_WIDTH_M;
-                const ends = [
-                    {x, y: 0},
-                    {x, y: 380}
-                ];
-                return index % 2 === 0 ? ends : ends.reverse();
-            })
-            .concat([
-                {x: 3.95 * DEFAULT_WIDTH_M, y: 0},
-                {x: 3.95 * DEFAULT_WIDTH_M, y: 230}
-            ]),
-        {origin: FIXES[4], speedMps: 5, noiseM: 0.2}
-    );
-    const job = await openRecordedJob(page, {status, fixes});
-    const a = getDestination(fixes.at(-1), 0.6, 90);
-    await callPreview(page, 'services.jobs.setGuidanceLine', job.id, {
-        a,
-        b: getDestination(a, 200, 0),
-        shiftM: 0
-    });
-    return fixes.at(-1);
-}
+import {generateStraightDrive} from '../../drives';
+import {generateFarmDrive} from '../../sampleJobs/farmDrive';
+import {
+    FIXES,
+    LAST_FIX,
+    openDraft,
+    openGuidedJob,
+    openRecordedJob,
+    waitForFix
+} from '../recordingSteps';
 
 const createPermissionScenario = (name, permission, isFullest) => ({
     name,
@@ -73,6 +26,30 @@ const createPermissionScenario = (name, permission, isFullest) => ({
         await openDraft(page);
     }
 });
+
+async function saveNearestTiles(page, {lat, lon}) {
+    await callPreview(page, 'services.offlineMaps.downloadArea', {
+        center: {lat, lon},
+        radiusMi: 10,
+        zoomMax: 16
+    });
+    await page.waitForFunction(
+        () =>
+            window.swathline.services.offlineMaps.getState().areas[0]
+                .completedTileCount >= 50
+    );
+    await callPreview(page, 'services.offlineMaps.cancelDownload');
+}
+
+/** No request reaches Mapbox. */
+const serveMapboxTilesLocally = (page, tileServerUrl) =>
+    page.route('https://api.mapbox.com/**', async route => {
+        const [zoom, x, y] = new URL(route.request().url()).pathname
+            .split('/')
+            .slice(-3);
+        const url = `${tileServerUrl}/satellite/${zoom}/${y}/${x}`;
+        await route.fulfill({response: await route.fetch({url})});
+    });
 
 export default [
     createPermissionScenario(
@@ -107,52 +84,6 @@ export default [
     },
     {name: 'recording', arrange: page => openRecordedJob(page)},
     {
-        name: 'guidance',
-        isFullest: true,
-        arrange: page => openGuidedJob(page, 'recording')
-    },
-    {
-        name: 'guidance-point-a',
-        async arrange(page) {
-            await openRecordedJob(page);
-            await pressButton(page, 'Set point A');
-            await driveFixes(
-                page,
-                generateStraightDrive({
-                    lengthM: 60,
-                    origin: LAST_FIX,
-                    headingDeg: LAST_FIX.headingDeg
-                })
-            );
-        }
-    },
-    {
-        name: 'guidance-clear',
-        async arrange(page) {
-            await openGuidedJob(page, 'recording');
-            await pressButton(page, 'Clear the A-B line');
-        }
-    },
-    {
-        name: 'everything-active',
-        isFullest: true,
-        async arrange(page) {
-            const origin = await openGuidedJob(page, 'paused');
-            await driveFixes(
-                page,
-                generateStraightDrive({
-                    lengthM: 60,
-                    origin,
-                    headingDeg: 20,
-                    accuracyM: 14
-                })
-            );
-            await setGpsQuality(page, 'weak');
-            await setOnline(page, false);
-            await page.getByText('Weak GPS').waitFor();
-        }
-    },
-    {
         name: 'heading-up-hectares',
         options: {
             preferences: {
@@ -186,8 +117,8 @@ export default [
     {
         name: 'weak-gps',
         async arrange(page) {
-            await openRecordedJob(page);
-            await setGpsQuality(page, 'weak');
+            const fixes = [...FIXES.slice(0, -1), {...LAST_FIX, accuracyM: 14}];
+            await openRecordedJob(page, {fixes});
             await page.getByText('Weak GPS').waitFor();
         }
     },
@@ -199,6 +130,15 @@ export default [
             await page
                 .getByText('No GPS', {exact: true})
                 .waitFor({timeout: 15000});
+        }
+    },
+    {
+        name: 'offline-with-tiles',
+        async arrange(page) {
+            await saveNearestTiles(page, LAST_FIX);
+            await openRecordedJob(page);
+            await setOnline(page, false);
+            await page.getByText('Offline map', {exact: true}).waitFor();
         }
     },
     {
@@ -276,7 +216,10 @@ export default [
     {
         name: 'mapbox-attribution',
         options: {configuration: {mapboxToken: 'preview'}},
-        arrange: page => openRecordedJob(page)
+        async arrange(page, {preview}) {
+            await serveMapboxTilesLocally(page, preview.tileServerUrl);
+            await openRecordedJob(page);
+        }
     },
     {
         name: 'another-job-recording',

@@ -3,6 +3,7 @@ import {Image, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {projectToPixels, TILE_SIZE_PX} from '../../../geometry/mercator';
+import {formatTileUrl} from '../../../geometry/tiles';
 import useAdapters from '../../../hooks/useAdapters';
 import {selectIsOnline} from '../../../reducers/connectivity_reducer';
 import {AERIAL_MAXIMUM_ZOOM} from '../mapSource';
@@ -29,10 +30,11 @@ function listTiles(camera, {width, height}, urlTemplate) {
 
     return listSpans(center.y, height, tileSizePx).flatMap(row =>
         listSpans(center.x, width, tileSizePx).map(column => ({
-            uri: urlTemplate
-                .replace('{z}', zoom)
-                .replace('{x}', column.index)
-                .replace('{y}', row.index),
+            uri: formatTileUrl(urlTemplate, {
+                zoom,
+                x: column.index,
+                y: row.index
+            }),
             frame: {
                 left: column.start,
                 top: row.start,

@@ -1,0 +1,62 @@
+import {driveFixes, pressButton, setOnline} from '../../browser';
+import {generateStraightDrive} from '../../drives';
+import {LAST_FIX, openGuidedJob, openRecordedJob} from '../recordingSteps';
+
+export default [
+    {
+        name: 'lightbar',
+        isFullest: true,
+        arrange: page => openGuidedJob(page, 'recording')
+    },
+    {
+        name: 'point-a',
+        async arrange(page) {
+            await openRecordedJob(page);
+            await pressButton(page, 'Set point A');
+            await driveFixes(
+                page,
+                generateStraightDrive({
+                    lengthM: 60,
+                    origin: LAST_FIX,
+                    headingDeg: LAST_FIX.headingDeg
+                })
+            );
+        }
+    },
+    {
+        name: 'clear',
+        async arrange(page) {
+            await openGuidedJob(page, 'recording');
+            await pressButton(page, 'Clear the A-B line');
+        }
+    },
+    {
+        name: 'everything-active',
+        isFullest: true,
+        async arrange(page) {
+            const origin = await openGuidedJob(page, 'paused');
+            await driveFixes(
+                page,
+                generateStraightDrive({
+                    lengthM: 60,
+                    origin,
+                    headingDeg: 20,
+                    accuracyM: 14
+                })
+            );
+            await setOnline(page, false);
+            await page.getByText('Weak GPS').waitFor();
+        }
+    },
+    {
+        name: 'dimmed',
+        async arrange(page) {
+            const origin = await openGuidedJob(page, 'recording');
+            await driveFixes(
+                page,
+                generateStraightDrive({lengthM: 8, origin, accuracyM: 8})
+            );
+            await page.getByText('GPS too weak to steer by').waitFor();
+        }
+    }
+];
