@@ -35,7 +35,9 @@ def make_consistent(upload):
         job_pass["points"] = {name: [] for name in job_pass["points"]}
     upload["job"]["id"] = str(uuid4())
     # JSON Schema has no bounds for times either.
-    return json.loads(re.sub(r'"\d{4}(-\d\d-\d\dT)', r'"2028\1', json.dumps(upload)))
+    text = re.sub(r'"\d{4}(-\d\d-\d\dT)', r'"2028\1', json.dumps(upload))
+    # JavaScript writes a whole number without a fraction, and integer members require that.
+    return json.loads(text, parse_float=lambda number: json.loads(number.removesuffix(".0")))
 
 
 def test_committed_document_is_current():

@@ -23,7 +23,7 @@ def browser(client, mailer):
 
 def test_list_links_to_each_job(browser, page_path):
     response = browser.get("/backups")
-    assert "North quarter Spray · May 14, 2026 · Soybeans 80.00 ac" in get_page_text(response)
+    assert "North quarter Spray · May 14, 2026 80.00 ac" in get_page_text(response)
     assert f'href="{page_path}"' in response.text
 
 

@@ -146,6 +146,13 @@ a {
     border-radius: 20px;
     text-align: center;
 }
+.dialog p {
+    text-wrap: pretty;
+}
+/* Keeps an email address on one line when it fits. */
+.dialog strong {
+    display: inline-block;
+}
 .dialog h1 {
     font-size: 1.5rem;
 }

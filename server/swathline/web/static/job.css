@@ -64,6 +64,7 @@
 .details dd {
     font-weight: 500;
     text-align: right;
+    text-wrap: pretty;
 }
 
 h2 + * {
@@ -140,10 +141,12 @@ table + p {
 
 @media print, (width >= 900px) {
     .job-overview {
-        grid-template: 'title actions' auto 'map totals' auto 'map details' 1fr / minmax(
+        grid-template:
+            'title actions' auto 'map totals' auto 'map details' 1fr / minmax(
                 0,
                 3fr
-            ) minmax(0, 2fr);
+            )
+            minmax(0, 2fr);
     }
     .job-overview .actions {
         grid-area: actions;

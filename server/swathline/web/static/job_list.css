@@ -1,6 +1,6 @@
 .job-list {
     display: grid;
-    grid-template-columns: repeat(auto-fill, minmax(min(100%, 420px), 1fr));
+    grid-template-columns: minmax(0, 1fr);
     gap: 12px;
     padding: 0;
     list-style: none;
@@ -46,4 +46,33 @@
     width: 100%;
     max-width: 452px;
     margin: clamp(0px, 4vw - 16px, 56px) auto 0;
+}
+
+@media screen and (width >= 640px) {
+    .job-list {
+        grid-template-columns: repeat(auto-fill, minmax(250px, 1fr));
+        gap: 16px;
+    }
+    .job-row {
+        position: relative;
+        display: grid;
+        grid-template: auto 1fr auto / minmax(0, 1fr);
+        align-items: start;
+        gap: 8px;
+        padding: 12px 12px 16px;
+    }
+    .job-row > span {
+        padding-inline: 4px;
+    }
+    .job-row .badge {
+        position: absolute;
+        top: 20px;
+        right: 20px;
+        background: var(--card);
+    }
+    .thumbnail {
+        width: 100%;
+        height: 168px;
+        stroke-width: 1.5;
+    }
 }

@@ -9,7 +9,7 @@
 {% if rows %}
 <div>
   <h1>Backed-up jobs</h1>
-  <p class="secondary">New uploads from {{ owner.email }} appear here on their own.</p>
+  <p class="secondary">Signed in as {{ owner.email }}</p>
 </div>
 <ul class="job-list">
   {% for job, stored_job in rows %}
@@ -20,7 +20,7 @@
       <svg class="thumbnail" viewBox="-66 -66 132 132" aria-hidden="true"><path d="{{ stored_job.thumbnail_path }}"/></svg>
       <span class="job-row-text">
         <strong>{{ job.name }}</strong>
-        <span class="secondary caption">{{ job.implement_type|capitalize }} · {{ job.created_at|date(job.utc_offset_minutes) }}{{ " · " ~ job.crop if job.crop }}</span>
+        <span class="secondary caption">{{ job.implement_type|capitalize }} · {{ job.created_at|date(job.utc_offset_minutes) }}</span>
         {% if stored_job.share_token %}
         <span class="badge">{{ icon("link") }}Shared</span>
         {% endif %}

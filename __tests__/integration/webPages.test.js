@@ -1,0 +1,116 @@
+import {
+    callPreview,
+    launchBrowser,
+    openPage,
+    openPreview,
+    pressButton,
+    recordJob,
+    signIn,
+    startPreviewServer
+} from '../../dev/browser';
+import {startServer} from '../../dev/server/startServer';
+
+const EMAIL = 'operator@example.com';
+
+let preview, server, browser, device, page;
+
+beforeAll(async () => {
+    preview = await startPreviewServer();
+    server = await startServer(['--tile-url', preview.aerialTileUrl]);
+    browser = await launchBrowser();
+    device = await openPreview(browser, {preview, serverUrl: server.url});
+    await signIn(device, {email: EMAIL, server});
+});
+
+beforeEach(async () => {
+    page = await openPage(browser);
+});
+
+afterEach(() => page.close());
+
+afterAll(async () => {
+    await browser?.close();
+    await Promise.all([preview?.stop(), server?.stop()]);
+});
+
+async function uploadJob(name) {
+    const job = await recordJob(device, {
+        details: {name},
+        drive: {completedRatio: 0.1}
+    });
+    await callPreview(device, 'services.backup.uploadJob', job.id);
+    return job;
+}
+
+async function openSharedJob() {
+    const job = await uploadJob('Shared field');
+    await page.goto(
+        await callPreview(device, 'services.backup.shareJob', job.id)
+    );
+    return job;
+}
+
+async function signInBrowser() {
+    await page.goto(server.url);
+    await page.getByLabel('Email').fill(EMAIL);
+    await pressButton(page, 'Email me a link');
+    const codeField = page.getByLabel('6-digit code');
+    await codeField.waitFor();
+    const [{code}] = await server.readOutbox();
+    await codeField.fill(code);
+    await pressButton(page, 'Sign in');
+    await page.waitForURL('**/backups');
+}
+
+test('an open job list shows a new upload', async () => {
+    await signInBrowser();
+
+    const job = await uploadJob('South eighty');
+
+    const link = page.getByRole('link', {name: 'South eighty'});
+    expect(await link.getAttribute('href')).toBe(`/backups/${job.id}`);
+});
+
+test('an open shared page shows an uploaded change', async () => {
+    const job = await openSharedJob();
+
+    await callPreview(device, 'services.jobs.updateJob', job.id, {
+        name: 'Renamed field'
+    });
+    await callPreview(device, 'services.backup.uploadJob', job.id);
+
+    await page.getByRole('heading', {name: 'Renamed field'}).waitFor();
+    expect(await page.title()).toBe('Renamed field · Swathline');
+});
+
+test('an open shared page closes when its link is revoked', async () => {
+    const job = await openSharedJob();
+
+    await callPreview(device, 'services.backup.revokeShareLink', job.id);
+
+    await page.getByText('This job is not shared').waitFor();
+    expect(await page.content()).not.toContain(job.name);
+});
+
+test('imagery requests carry no referrer', async () => {
+    const tileRequest = page.waitForRequest(`${preview.tileServerUrl}/**`);
+
+    await openSharedJob();
+
+    expect(await (await tileRequest).allHeaders()).not.toHaveProperty(
+        'referer'
+    );
+});
+
+test('coverage is drawn without broken images where imagery is absent', async () => {
+    await page.route(`${preview.tileServerUrl}/**`, route =>
+        route.fulfill({status: 404})
+    );
+
+    await openSharedJob();
+
+    await page.waitForFunction(
+        () => !document.querySelector('.map-layers image')
+    );
+    expect(await page.locator('.layer-covered').isVisible()).toBe(true);
+});
