@@ -4,15 +4,28 @@ const MIN_SPEED_MPS = 0.3;
 /** Without a reported speed, drift is told from driving by the displacement over this window. */
 const WINDOW_MS = 10000;
 const MIN_DISPLACEMENT_M = (MIN_SPEED_MPS * WINDOW_MS) / 1000;
+/** A stop ends only this many accuracy radii away, since drift seldom goes so far. */
+const STOP_RADIUS_FACTOR = 2.5;
+const MAX_STOP_RADIUS_M = 20;
 
 /** The speed that the positions and times of two fixes imply. */
 export const getImpliedSpeedMps = (from, to) =>
     (getDistanceM(from, to) * 1000) / (to.t - from.t);
 
+function isWithinStop(fix, stopFix) {
+    const radiusM = Math.min(
+        MAX_STOP_RADIUS_M,
+        STOP_RADIUS_FACTOR * (fix.accuracyM ?? 0)
+    );
+    return stopFix !== null && getDistanceM(stopFix, fix) < radiusM;
+}
+
 /** Selects, from the plausible fixes of each segment, those of a moving machine. */
 export function createMotionDetector() {
     let hasReportedMotion = false;
     let recentFixes = [];
+    let isWindowFull = false;
+    let stopFix = null;
     let hasSegmentStarted = false;
 
     // Android reports 0 for an unknown speed, so 0 counts only after a positive speed.
@@ -20,10 +33,23 @@ export function createMotionDetector() {
         fix.speedMps > 0 || (fix.speedMps === 0 && hasReportedMotion);
     const isReportedStationary = fix =>
         hasKnownSpeed(fix) && fix.speedMps < MIN_SPEED_MPS;
-    const hasLeftRecentPositions = fix =>
-        recentFixes.some(
+
+    function detectMotion(fix, derivedSpeedMps) {
+        if (hasKnownSpeed(fix)) {
+            return !isReportedStationary(fix);
+        }
+        const isDisplaced = recentFixes.some(
             recentFix => getDistanceM(recentFix, fix) >= MIN_DISPLACEMENT_M
         );
+        if (!isDisplaced && isWindowFull) {
+            stopFix ??= fix;
+        }
+        return (
+            isDisplaced &&
+            derivedSpeedMps >= MIN_SPEED_MPS &&
+            !isWithinStop(fix, stopFix)
+        );
+    }
 
     function toPoint(fix, derivedSpeedMps, startsSegment) {
         return {
@@ -33,19 +59,8 @@ export function createMotionDetector() {
         };
     }
 
-    function selectPoints(fix, previousFix) {
-        const derivedSpeedMps = getImpliedSpeedMps(previousFix, fix);
-        const isMoving = hasKnownSpeed(fix)
-            ? !isReportedStationary(fix)
-            : derivedSpeedMps >= MIN_SPEED_MPS && hasLeftRecentPositions(fix);
-        if (!isMoving) {
-            return [];
-        }
-        if (hasSegmentStarted) {
-            return [toPoint(fix, derivedSpeedMps, false)];
-        }
-        hasSegmentStarted = true;
-        // The ground driven before the motion was certain belongs to the segment.
+    /** The ground driven before the motion was certain belongs to the segment too. */
+    function selectFirstPoints(fix, derivedSpeedMps) {
         const firstFix = recentFixes.find(
             recentFix => !isReportedStationary(recentFix)
         );
@@ -57,8 +72,23 @@ export function createMotionDetector() {
             : [toPoint(fix, derivedSpeedMps, true)];
     }
 
+    function selectPoints(fix, previousFix) {
+        const derivedSpeedMps = getImpliedSpeedMps(previousFix, fix);
+        if (!detectMotion(fix, derivedSpeedMps)) {
+            return [];
+        }
+        const points = hasSegmentStarted
+            ? [toPoint(fix, derivedSpeedMps, false)]
+            : selectFirstPoints(fix, derivedSpeedMps);
+        hasSegmentStarted = true;
+        stopFix = null;
+        return points;
+    }
+
     function startSegment() {
         recentFixes = [];
+        isWindowFull = false;
+        stopFix = null;
         hasSegmentStarted = false;
     }
 
@@ -67,6 +97,7 @@ export function createMotionDetector() {
         hasReportedMotion ||= fix.speedMps > 0;
         while (recentFixes.length > 1 && fix.t - recentFixes[0].t > WINDOW_MS) {
             recentFixes.shift();
+            isWindowFull = true;
         }
         const previousFix = recentFixes[recentFixes.length - 1];
         const points = previousFix ? selectPoints(fix, previousFix) : [];

@@ -1,5 +1,5 @@
 import {areaD, ramerDouglasPeuckerD} from 'clipper2-ts';
-import {toRadians, wrapDegrees} from './ellipsoid';
+import {getCurvatureRadii, toRadians, wrapDegrees} from './ellipsoid';
 import {getBounds} from './measure';
 
 const VIEW_SIZE = 100;
@@ -15,7 +15,9 @@ const formatVertex = ({x, y}) =>
 function createViewTransform({west, south, east, north}) {
     const centerLat = (south + north) / 2;
     const centerLon = (west + east) / 2;
-    const lonScale = Math.cos(toRadians(centerLat));
+    const {primeVerticalM, meridianM} = getCurvatureRadii(toRadians(centerLat));
+    const lonScale =
+        (Math.cos(toRadians(centerLat)) * primeVerticalM) / meridianM;
     const scale = VIEW_SIZE / Math.max((east - west) * lonScale, north - south);
     return ([lon, lat]) => ({
         x: VIEW_SIZE / 2 + wrapDegrees(lon - centerLon) * lonScale * scale,
