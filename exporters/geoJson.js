@@ -12,9 +12,9 @@ function* streamArray(items, streamItem) {
     yield ']';
 }
 
-const streamPositions = (source, positions) =>
-    streamArray(source.splitIntoBatches(positions), batch => [
-        JSON.stringify(batch).slice(1, -1)
+const streamPositions = (source, items, toPosition = item => item) =>
+    streamArray(source.splitIntoBatches(items), batch => [
+        JSON.stringify(batch.map(toPosition)).slice(1, -1)
     ]);
 
 function* streamFeature({properties, type, coordinateChunks}) {
@@ -47,7 +47,7 @@ function* generateFeatures(source) {
                 started_at: getIsoTime(points[0]),
                 ended_at: getIsoTime(points.at(-1))
             },
-            coordinateChunks: streamPositions(source, points.map(getPosition))
+            coordinateChunks: streamPositions(source, points, getPosition)
         };
     }
 }

@@ -1,7 +1,7 @@
+import {cleanText} from '../utils/cleanText';
 import {mergePeriods} from '../utils/record/days';
 import {summarizeJob} from '../utils/record/summarizeJob';
 import {UNIT_SYSTEMS} from '../utils/units';
-import {cleanText} from './cleanText';
 import {roundNumber} from './roundNumber';
 
 const getProductProperties = (product, total) => ({

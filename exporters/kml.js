@@ -16,21 +16,31 @@ const STYLES = [
 const formatPosition = ([lon, lat]) =>
     `${formatDegrees(lon)},${formatDegrees(lat)} `;
 
-function* streamPositions(source, positions) {
-    for (const batch of source.splitIntoBatches(positions)) {
-        yield batch.map(formatPosition).join('');
+const formatPoint = point => formatPosition(getPosition(point));
+
+function* streamPositions(source, items, formatItem) {
+    for (const batch of source.splitIntoBatches(items)) {
+        yield batch.map(formatItem).join('');
     }
 }
 
-const streamCoordinates = (source, positions) =>
-    streamElement('coordinates', {}, streamPositions(source, positions));
+const streamCoordinates = (source, items, formatItem) =>
+    streamElement(
+        'coordinates',
+        {},
+        streamPositions(source, items, formatItem)
+    );
 
 function* streamBoundaries(source, rings) {
     for (const [index, ring] of rings.entries()) {
         yield* streamElement(
             index === 0 ? 'outerBoundaryIs' : 'innerBoundaryIs',
             {},
-            streamElement('LinearRing', {}, streamCoordinates(source, ring))
+            streamElement(
+                'LinearRing',
+                {},
+                streamCoordinates(source, ring, formatPosition)
+            )
         );
     }
 }
@@ -74,7 +84,7 @@ function* streamLines(source) {
             streamElement(
                 'LineString',
                 {tessellate: 1},
-                streamCoordinates(source, points.map(getPosition))
+                streamCoordinates(source, points, formatPoint)
             )
         );
     }

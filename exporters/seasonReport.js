@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 
+import {cleanText} from '../utils/cleanText';
 import {IMPLEMENT_TYPES} from '../utils/implementTypes';
 import {calculateTotal, getAppliedAreaM2} from '../utils/record/amounts';
 import {mergePeriods} from '../utils/record/days';
@@ -11,7 +12,6 @@ import {
 import {summarizeJob} from '../utils/record/summarizeJob';
 import {formatUtcOffset, getLocalTime} from '../utils/time';
 import {UNIT_SYSTEMS} from '../utils/units';
-import {cleanText} from './cleanText';
 import {BYTE_ORDER_MARK, buildCsvLines} from './csv';
 import {roundNumber} from './roundNumber';
 

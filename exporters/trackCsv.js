@@ -32,22 +32,22 @@ const getPointCells = (point, segment) => [
  */
 export function* streamTrackCsv(source) {
     const {name, ...details} = source.properties;
-    const firstPoint = source.segments[0].points[0];
     const detailCells = Object.values(details);
     const blankCells = detailCells.map(() => null);
+    let isFirstBatch = true;
 
     yield BYTE_ORDER_MARK;
     yield buildCsvLines([[...POINT_COLUMNS, 'name', ...Object.keys(details)]]);
     for (const segment of source.segments) {
         for (const points of source.splitIntoBatches(segment.points)) {
-            yield buildCsvLines(
-                points.map(point =>
-                    getPointCells(point, segment).concat(
-                        name,
-                        point === firstPoint ? detailCells : blankCells
-                    )
-                )
-            );
+            const rows = points.map(point => getPointCells(point, segment));
+            if (isFirstBatch) {
+                yield buildCsvLines([rows.shift()], [name, ...detailCells]);
+                isFirstBatch = false;
+            }
+            if (rows.length > 0) {
+                yield buildCsvLines(rows, [name, ...blankCells]);
+            }
         }
     }
 }

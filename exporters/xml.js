@@ -2,7 +2,9 @@ import XmlBuilder from 'fast-xml-builder';
 
 const builder = new XmlBuilder({
     ignoreAttributes: false,
-    attributeNamePrefix: '@'
+    attributeNamePrefix: '@',
+    // No callback needs each element's path as text, which is slow to build.
+    jPath: false
 });
 
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';

@@ -1,9 +1,9 @@
 import {PDFDocument, PageSizes} from '@cantoo/pdf-lib';
 import {t} from 'i18next';
 
+import {cleanText} from '../../utils/cleanText';
 import {runSteps} from '../../utils/runSteps';
 import {getJobUnits} from '../../utils/units';
-import {cleanText} from '../cleanText';
 import {createPageFlow, drawTextLine} from './createPageFlow';
 import {createTypesetter} from './createTypesetter';
 import {describeRecord} from './describeRecord';

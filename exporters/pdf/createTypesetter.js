@@ -1,7 +1,7 @@
 import * as fontkit from '@cantoo/fontkit';
 
+import {cleanText} from '../../utils/cleanText';
 import {yieldToEventLoop} from '../../utils/runSteps';
-import {cleanText} from '../cleanText';
 import {wrapText} from './wrapText';
 
 const FONT_NAMES = {

@@ -27,7 +27,13 @@ const COORDINATE_DECIMAL_COUNT = 5;
 const NO_VALUE = '–';
 
 const createField = (label, value, weight = 1) => ({label, value, weight});
-const createColumn = (label, weight) => ({label, weight});
+
+/** The keys are translation keys, and the values relative widths. */
+const createColumns = weightByLabel =>
+    Object.entries(weightByLabel).map(([label, weight]) => ({
+        label: t(label),
+        weight
+    }));
 
 /** "80.00 ac (32.37 ha)" when `units` is 'acres'. */
 function formatInBothUnits(formatValue, value, units) {
@@ -64,15 +70,15 @@ function describeFigures(job, center, units) {
 function describeDays(days, units) {
     return {
         title: t('Dates and times'),
-        columns: [
-            createColumn(t('Date'), 70),
-            createColumn(t('Start'), 46),
-            createColumn(t('End'), 58),
-            createColumn(t('Time zone'), 56),
-            createColumn(t('Recorded'), 42),
-            createColumn(t('Area covered'), 104),
-            createColumn(t('Overlap'), 94)
-        ],
+        columns: createColumns({
+            Date: 70,
+            Start: 46,
+            End: 58,
+            'Time zone': 56,
+            Recorded: 42,
+            'Area covered': 104,
+            Overlap: 94
+        }),
         rows: days.map(day => [
             formatDate(day.startedAt, day.utcOffsetMinutes),
             formatTime(day.startedAt, day.utcOffsetMinutes),
@@ -86,14 +92,14 @@ function describeDays(days, units) {
 }
 
 function describeProducts(products, totals) {
-    const columns = [
-        createColumn(t('Product'), 108),
-        createColumn(t('Registration number'), 80),
-        createColumn(t('Active ingredient'), 94),
-        createColumn(t('Rate'), 70),
-        createColumn(t('Total (calculated)'), 74),
-        createColumn(t('Restricted entry'), 64)
-    ];
+    const columns = createColumns({
+        Product: 108,
+        'Registration number': 80,
+        'Active ingredient': 94,
+        Rate: 70,
+        'Total (calculated)': 74,
+        'Restricted entry': 64
+    });
     const rows = products.map((product, index) => [
         product.name,
         product.registrationNumber,
@@ -127,14 +133,14 @@ function describeWeather(readings, units) {
             : [[t(WEATHER_PHASE_LABELS[phase]), null, null, null, null, null]];
     return {
         title: t('Weather'),
-        columns: [
-            createColumn(t('Reading'), 34),
-            createColumn(t('Time'), 164),
-            createColumn(t('Wind speed'), 100),
-            createColumn(t('Wind from'), 42),
-            createColumn(t('Temperature'), 82),
-            createColumn(t('Source'), 48)
-        ],
+        columns: createColumns({
+            Reading: 34,
+            Time: 164,
+            'Wind speed': 100,
+            'Wind from': 42,
+            Temperature: 82,
+            Source: 48
+        }),
         rows: [...listBlankRows('start'), ...rows, ...listBlankRows('end')]
     };
 }

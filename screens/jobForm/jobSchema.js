@@ -2,6 +2,7 @@ import {getIn} from 'formik';
 import {t} from 'i18next';
 import * as yup from 'yup';
 
+import {cleanText} from '../../utils/cleanText';
 import {formatNumber} from '../../utils/format';
 import {LIMITS} from '../../utils/limits';
 import {getWidthError} from '../../utils/width';
@@ -45,7 +46,7 @@ const productSchema = yup.object({
 
 export const jobSchema = yup.object({
     name: createTextRule(text =>
-        text.trim() === ''
+        cleanText(text).trim() === ''
             ? t('Enter a name for this job')
             : getLengthError(text, LIMITS.shortTextLength)
     ),

@@ -1,4 +1,5 @@
 // Conversions between a job's details and the form's values, which are text.
+import {cleanText} from '../../utils/cleanText';
 import {parseNumber} from '../../utils/parseNumber';
 import {
     DEFAULT_RATE_UNITS,
@@ -23,7 +24,7 @@ const TEXT_FIELDS = [
 ];
 
 export const toText = value => String(value ?? '');
-const fromText = text => text.trim() || null;
+const fromText = text => cleanText(text).trim() || null;
 
 const mapTextFields = (source, convert) =>
     Object.fromEntries(

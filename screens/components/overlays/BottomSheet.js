@@ -8,7 +8,14 @@ import AppText from '../AppText';
 import IconButton from '../IconButton';
 import {palette, radii, sizes, spacing} from '../theme';
 
-const OpenSheet = ({title, onClose, isFlush = false, footer, children}) => {
+const OpenSheet = ({
+    title,
+    onClose,
+    isFlush = false,
+    hasChanges = false,
+    footer,
+    children
+}) => {
     const {t} = useTranslation();
     const insets = useSafeAreaInsets();
     const sheetRef = useRef(null);
@@ -21,6 +28,7 @@ const OpenSheet = ({title, onClose, isFlush = false, footer, children}) => {
         <ActionSheet
             ref={sheetRef}
             onClose={() => onClose()}
+            closeOnTouchBackdrop={!hasChanges}
             drawUnderStatusBar={false}
             useBottomSafeAreaPadding={false}
             overlayColor={palette.scrim}
@@ -54,7 +62,8 @@ const OpenSheet = ({title, onClose, isFlush = false, footer, children}) => {
 
 /**
  * A titled, scrolling sheet. `isFlush` removes the padding, for ListRows, and
- * `footer` stays in view. The content is mounted only while it is visible.
+ * `footer` stays in view. With `hasChanges`, a stray tap outside does not
+ * close it. The content is mounted only while it is visible.
  */
 const BottomSheet = ({isVisible, ...sheetProps}) =>
     isVisible ? <OpenSheet {...sheetProps} /> : null;

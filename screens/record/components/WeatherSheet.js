@@ -92,6 +92,7 @@ const WeatherSheet = ({job, reading, phase, onSaved, onClose}) => {
         <BottomSheet
             isVisible
             title={t('Weather')}
+            hasChanges={formik.dirty}
             footer={!isShort && footer}
             onClose={onClose}>
             <FormikProvider value={formik}>

@@ -1,0 +1,105 @@
+import {parseCsv, readSharedText, setUpExport} from '../support/exportFiles';
+import {
+    FULL_DETAILS,
+    HOUR_MS,
+    createProduct,
+    generatePass,
+    generateTwoDays
+} from '../support/jobRecord';
+import {recordJob} from '../support/recordJob';
+
+async function exportRows({services, adapters}, request) {
+    await services.exports.exportSeasonReport({
+        from: '2026-01-01',
+        to: '2026-12-31',
+        units: 'hectares',
+        ...request
+    });
+    return parseCsv(readSharedText(adapters));
+}
+
+test('there is a row for each job and product, oldest job first', async () => {
+    const context = await setUpExport({
+        ...FULL_DETAILS,
+        name: 'Later',
+        drives: [generatePass({delayMs: HOUR_MS})]
+    });
+    await recordJob(context.application, {name: 'Earlier'});
+
+    const rows = await exportRows(context);
+
+    expect(rows.map(row => [row.Job, row.Product])).toEqual([
+        ['Earlier', ''],
+        ['Later', 'Herbicide A'],
+        ['Later', 'Adjuvant B']
+    ]);
+});
+
+test("a row holds the record in the job's local time", async () => {
+    const [row] = await exportRows(await setUpExport(FULL_DETAILS));
+
+    expect(row).toMatchObject({
+        Start: '2026-05-05 10:00',
+        'Time zone': 'UTC-05:00',
+        'Covered (ha)': '0.4',
+        'Registration number': '00000-001',
+        'Calculated total': '1',
+        'Total unit': 'L',
+        'Re-entry allowed': '2026-05-05 22:02',
+        Weather: 'Start 2026-05-05 09:55: 9.7 km/h NW, 20 °C (Typed in)',
+        'Whole job in range': 'Yes'
+    });
+});
+
+test('areas follow the units', async () => {
+    const [row] = await exportRows(await setUpExport(), {units: 'acres'});
+
+    expect(row['Covered (ac)']).toBe('0.99');
+});
+
+test('a job that straddles the range counts only its days inside it', async () => {
+    const context = await setUpExport({
+        ...FULL_DETAILS,
+        drives: generateTwoDays()
+    });
+
+    const [row] = await exportRows(context, {from: '2026-05-06'});
+
+    expect(row).toMatchObject({
+        'Covered (ha)': '0.4',
+        'Calculated total': '1',
+        'Whole job in range': 'No'
+    });
+});
+
+test('a job late in the evening belongs to its local date', async () => {
+    const context = await setUpExport({
+        drives: [generatePass({delayMs: 13 * HOUR_MS})]
+    });
+
+    expect(
+        await exportRows(context, {from: '2026-05-05', to: '2026-05-05'})
+    ).toHaveLength(1);
+});
+
+test('a range without recorded work is refused', async () => {
+    await expect(
+        exportRows(await setUpExport(), {from: '2026-05-06'})
+    ).rejects.toMatchObject({code: 'nothingRecorded'});
+});
+
+test('formulas in any text stay text', async () => {
+    const context = await setUpExport({
+        name: '=A1',
+        customer: '@A1\nFarm',
+        products: [createProduct({name: '+A1'})]
+    });
+
+    const [row] = await exportRows(context);
+
+    expect(row).toMatchObject({
+        Job: "'=A1",
+        Customer: "'@A1\nFarm",
+        Product: "'+A1"
+    });
+});

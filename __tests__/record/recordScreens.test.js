@@ -1,0 +1,145 @@
+import {screen, waitFor} from '@testing-library/react-native';
+
+import {fillFields, getButton} from '../support/jobForm';
+import {
+    FULL_DETAILS,
+    createProduct,
+    createReading,
+    generatePass,
+    generateTwoDays,
+    HOUR_MS
+} from '../support/jobRecord';
+import {renderJobDetail} from '../support/renderJobDetail';
+
+const readReadings = async ({services, job}) =>
+    (await services.jobs.getJob(job.id)).weatherReadings;
+
+async function pressAndWaitForClose({user}, name) {
+    await user.press(getButton(name));
+    await waitFor(() =>
+        expect(screen.queryByRole('button', {name: 'Save weather'})).toBeNull()
+    );
+}
+
+describe('Job Detail', () => {
+    test('shows every field of the record', async () => {
+        await renderJobDetail(FULL_DETAILS);
+
+        for (const text of [
+            'Spray · 10 m',
+            'Soybeans',
+            'Waterhemp',
+            '15 gal/ac',
+            /Example Farms/,
+            'Lead applicator',
+            'CA-123',
+            'Herbicide A',
+            'Reg. no. 00000-001',
+            'Glyphosate',
+            'Restricted entry 12 h',
+            'Start: 6 mph NW, 68 °F',
+            'Typed in · May 5, 2026, 9:55 AM',
+            FULL_DETAILS.notes
+        ]) {
+            expect(await screen.findByText(text)).toBeOnTheScreen();
+        }
+    });
+
+    test('a total counts overlap and is labeled as calculated', async () => {
+        await renderJobDetail({
+            products: [createProduct({rate: 100, rateUnit: 'L/ha'})],
+            drives: [generatePass(), generatePass({delayMs: HOUR_MS})]
+        });
+
+        expect(await screen.findByText('80 L')).toBeOnTheScreen();
+        expect(screen.getByText('Calculated total')).toBeOnTheScreen();
+    });
+
+    test('shows when re-entry is allowed', async () => {
+        await renderJobDetail(FULL_DETAILS);
+
+        expect(
+            await screen.findByText(
+                /Re-entry allowed from May 5, 2026, 10:02 PM/
+            )
+        ).toBeOnTheScreen();
+    });
+
+    test("shows each day's times and area", async () => {
+        await renderJobDetail({drives: generateTwoDays()});
+
+        expect(await screen.findByText('May 6, 2026')).toBeOnTheScreen();
+        expect(screen.getAllByText('10:00 AM to 10:01 AM')).toHaveLength(2);
+        expect(screen.getAllByText('0.99 ac')).toHaveLength(2);
+    });
+
+    test('hectares bring km/h and Celsius', async () => {
+        await renderJobDetail(FULL_DETAILS, {preferences: {units: 'hectares'}});
+
+        expect(
+            await screen.findByText('Start: 9.7 km/h NW, 20 °C')
+        ).toBeOnTheScreen();
+    });
+
+    test('a corrected reading keeps its time', async () => {
+        const app = await renderJobDetail(FULL_DETAILS);
+
+        await app.user.press(
+            await screen.findByRole('button', {name: /Start: 6 mph/})
+        );
+        await fillFields({'Wind speed': '8'});
+        await pressAndWaitForClose(app, 'Save weather');
+
+        expect(await readReadings(app)).toEqual([createReading({windMph: 8})]);
+    });
+
+    test('a reading can be removed', async () => {
+        const app = await renderJobDetail(FULL_DETAILS);
+
+        await app.user.press(
+            await screen.findByRole('button', {name: /Start: 6 mph/})
+        );
+        await pressAndWaitForClose(app, 'Remove this reading');
+
+        expect(await readReadings(app)).toEqual([]);
+    });
+});
+
+describe('after Finish', () => {
+    const renderFinishedJob = () =>
+        renderJobDetail(FULL_DETAILS, {
+            route: job => ({
+                name: 'JobDetail',
+                params: {jobId: job.id, hasJustFinished: true}
+            })
+        });
+
+    test('an end reading is saved without the network', async () => {
+        const app = await renderFinishedJob();
+
+        await app.user.press(getButton('Add end weather'));
+        await fillFields({'Wind speed': '11'});
+        await pressAndWaitForClose(app, 'Save weather');
+
+        expect(await readReadings(app)).toMatchObject([
+            createReading(),
+            {
+                phase: 'end',
+                source: 'typed',
+                windMph: 11,
+                observedAt: '2026-05-12T14:00:00.000Z'
+            }
+        ]);
+        expect(app.adapters.backend.requests).toEqual([]);
+    });
+
+    test('one tap skips the end reading', async () => {
+        const {user} = await renderFinishedJob();
+
+        await user.press(getButton('Dismiss'));
+
+        expect(
+            screen.queryByRole('button', {name: 'Add end weather'})
+        ).toBeNull();
+    });
+});
