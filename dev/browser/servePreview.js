@@ -19,7 +19,6 @@ async function servePreview() {
 
     const config = {
         configFile: path.join(__dirname, '../preview/vite.config.mjs'),
-        mode: process.env.NODE_ENV,
         logLevel: 'error',
         build: {outDir: outputDirectory, emptyOutDir: false},
         preview: {port: 0}

@@ -3,17 +3,17 @@ import {once} from 'node:events';
 import path from 'node:path';
 
 /**
- * Serves a fresh build of the preview, and tiles. A build, unlike Vite's dev
+ * Serves a fresh production build of the preview, and tiles. A build, unlike Vite's dev
  * server, never reloads a page when a source file changes.
  *
  * @returns {Promise<{url, tileServerUrl, aerialTileUrl, stop}>}
  */
-export async function startPreviewServer({isProduction = false} = {}) {
+export async function startPreviewServer() {
     const child = fork(path.join(__dirname, 'servePreview.js'), {
         execArgv: ['--import', 'tsx'],
         env: {
             ...process.env,
-            NODE_ENV: isProduction ? 'production' : 'development'
+            NODE_ENV: 'production'
         }
     });
     const exit = once(child, 'exit');
