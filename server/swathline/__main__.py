@@ -11,6 +11,9 @@ from swathline.settings import ProductionSettings
 
 # A worker that parses the largest upload on a loaded host must not be taken for a hung one.
 WORKER_HEALTHCHECK_TIMEOUT_S = 30
+# Longer than the 60 s for which proxies keep an idle connection, so that none is closed as a
+# request arrives on it.
+KEEP_ALIVE_TIMEOUT_S = 75
 
 
 def check_settings() -> None:
@@ -37,5 +40,6 @@ if __name__ == "__main__":
         port=arguments.port,
         workers=arguments.workers,
         timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_S,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
         ws_max_size=MAXIMUM_BODY_BYTES,
     )

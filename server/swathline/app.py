@@ -24,7 +24,7 @@ from swathline.weather.forecast import ForecastClient
 from swathline.web.routes import web_router
 
 # Parsing holds the interpreter lock, so more threads would only add memory and latency.
-CONCURRENT_UPLOAD_COUNT = 2
+CONCURRENT_UPLOAD_COUNT = 1
 
 
 def create_app(

@@ -1,3 +1,5 @@
+import gc
+
 import httpx
 from fastapi import FastAPI
 
@@ -13,9 +15,13 @@ def create_production_app() -> FastAPI:
     clock = SystemClock()
     # MET Norway's terms require a User-Agent that names the application and its site.
     http_client = httpx.AsyncClient(headers={"User-Agent": f"Swathline/1.0 {settings.public_url}"})
-    return create_app(
+    app = create_app(
         settings,
         mailer=QueueMailer(settings.redis_url),
         forecast_client=MetNorwayClient(http_client, clock),
         clock=clock,
     )
+    # An upload allocates enough objects to trigger full collections, which would otherwise
+    # traverse every imported module while the event loop waits.
+    gc.freeze()
+    return app

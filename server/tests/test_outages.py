@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import event, make_url
+from sqlalchemy import Engine, event, make_url
 
 from dev.processes import find_free_port
 from swathline.mail.queue import QueueMailer
@@ -56,15 +56,13 @@ def test_database_outage_asks_a_socket_to_reconnect(proxied_owner, proxy, share_
 
 @pytest.mark.usefixtures("job_path")
 def test_outage_before_commit_keeps_the_stored_job_and_allows_a_retry(proxied_owner, proxy, upload):
-    engine = proxied_owner.client.app.state.context.database.kw["bind"]
-
     def drop_connection(statement, **_):
         if statement.startswith("UPDATE jobs"):
             proxy.is_available = False
 
-    event.listen(engine, "after_cursor_execute", drop_connection, named=True)
+    event.listen(Engine, "after_cursor_execute", drop_connection, named=True)
     assert proxied_owner.upload_job(rename_job(upload, "Renamed", 1)).status_code == 503
-    event.remove(engine, "after_cursor_execute", drop_connection)
+    event.remove(Engine, "after_cursor_execute", drop_connection)
     proxy.is_available = True
 
     assert proxied_owner.list_job_names() == ["North quarter"]

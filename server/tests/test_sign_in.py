@@ -61,11 +61,18 @@ def test_invalid_address_is_refused(client, mailer, email):
 
 @pytest.mark.parametrize("path", ["/auth/verify", "/auth/inspect"])
 @pytest.mark.parametrize(
-    "body", ["{}", '{"token": NaN}', r'{"token": "\u0000"}', r'{"token": "\ud800"}', "{"]
+    "body",
+    ["{}", '{"token": NaN}', r'{"token": "\u0000"}', r'{"token": "\ud800"}', r'{"\ud800": 1}', "{"],
 )
 def test_malformed_credentials_are_refused(client, path, body):
     response = client.post(path, content=body, headers={"Content-Type": "application/json"})
     assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+
+
+@pytest.mark.parametrize("body", [b"\xff", b"[" * 10_000], ids=["not UTF-8", "deeply nested"])
+def test_unparsable_body_is_refused(client, body):
+    headers = {"Content-Type": "application/json"}
+    assert client.post("/auth/verify", content=body, headers=headers).is_client_error
 
 
 @pytest.mark.parametrize("path", ["/auth/verify", "/auth/inspect"])

@@ -20,6 +20,8 @@ from swathline.jobs.track_schemas import Pass
 from swathline.maps.thumbnail import build_thumbnail_path
 from swathline.settings import Settings
 
+DECOMPRESSION_CHUNK_BYTES = 1024 * 1024
+
 passes_adapter = TypeAdapter(list[Pass])
 
 
@@ -43,13 +45,19 @@ def decode_body(body: bytes, content_encoding: str) -> bytes:
             "Content-Encoding must be gzip or absent.",
         )
     try:
-        with gzip.open(io.BytesIO(body)) as stream:
-            content = stream.read(MAXIMUM_DECOMPRESSED_BYTES + 1)
+        return decompress_within_limit(body)
     except (gzip.BadGzipFile, EOFError, zlib.error) as error:
         raise RequestValidationError([{"loc": (), "msg": f"invalid gzip: {error}"}]) from error
-    if len(content) > MAXIMUM_DECOMPRESSED_BYTES:
-        raise BodyTooLargeError(MAXIMUM_DECOMPRESSED_BYTES)
-    return content
+
+
+def decompress_within_limit(body: bytes) -> bytes:
+    content = io.BytesIO()
+    with gzip.open(io.BytesIO(body)) as stream:
+        while chunk := stream.read(DECOMPRESSION_CHUNK_BYTES):
+            content.write(chunk)
+            if content.tell() > MAXIMUM_DECOMPRESSED_BYTES:
+                raise BodyTooLargeError(MAXIMUM_DECOMPRESSED_BYTES)
+    return content.getvalue()
 
 
 def build_stored_job(user_id: UUID, record: JobRecord) -> StoredJob:

@@ -18,7 +18,7 @@ FORECAST_URL = "https://api.met.no/weatherapi/locationforecast/2.0/compact"
 TIMEOUT_S = 8.0
 # About 1 km: neighboring requests share a cache entry, and the source learns no exact position.
 COORDINATE_DECIMALS = 2
-MAXIMUM_CACHE_SIZE = 500
+MAXIMUM_CACHE_SIZE = 200
 DEFAULT_CACHE_LIFETIME = timedelta(minutes=30)
 MAXIMUM_FORECAST_OFFSET = timedelta(hours=3)
 MPH_PER_MPS = 3600 / 1609.344

@@ -76,3 +76,14 @@
         stroke-width: 1.5;
     }
 }
+
+@media (width < 380px) {
+    .job-row {
+        gap: 8px;
+        padding-inline: 8px 12px;
+    }
+    .thumbnail {
+        width: 56px;
+        height: 56px;
+    }
+}
