@@ -14,8 +14,6 @@ import AreaMap from './components/AreaMap';
 import DeleteAreaDialog from './components/DeleteAreaDialog';
 import DownloadButton from './components/DownloadButton';
 import DownloadCard from './components/DownloadCard';
-import LocationNotice from './components/LocationNotice';
-import PlanNotice from './components/PlanNotice';
 import SavedAreaList from './components/SavedAreaList';
 import {canRetry} from './describeArea';
 import useAreaSelection from './hooks/useAreaSelection';
@@ -107,10 +105,7 @@ const OfflineMapsScreen = ({navigation}) => {
                     />
                 )}
                 {!downloadingAreaId && (
-                    <>
-                        {plan ? <PlanNotice plan={plan} /> : <LocationNotice />}
-                        <AreaChooser selection={selection} plan={plan} />
-                    </>
+                    <AreaChooser selection={selection} plan={plan} />
                 )}
                 {(otherAreas.length > 0 || !currentArea) && (
                     <SavedAreaList

@@ -8,7 +8,11 @@ import {METERS_PER_MILE, UNIT_SYSTEMS} from '../../utils/units';
 const COORDINATE_DECIMAL_COUNT = 2;
 
 /** Translation keys, by an area's top zoom. */
-export const DETAIL_LABELS = {14: 'Basic', 15: 'Good', 16: 'Sharpest'};
+export const DETAIL_LABELS = {
+    14: 'Basic detail',
+    15: 'Good detail',
+    16: 'Sharpest detail'
+};
 
 /** "10 mi" or "16 km". */
 export function formatRadius(radiusMi, units) {

@@ -45,7 +45,7 @@ export function createAreaDownloader({
             completedTileCount: area.completedTileCount,
             bytes: area.bytes
         };
-        let publishedAtMs = -Infinity;
+        let publishTimer = null;
 
         function handleProgress(currentProgress) {
             // A retry counts the stored tiles again; the display does not go back.
@@ -55,11 +55,11 @@ export function createAreaDownloader({
             ) {
                 progress = currentProgress;
             }
-            if (performance.now() - publishedAtMs >= PUBLISH_INTERVAL_MS) {
-                publishedAtMs = performance.now();
-                areaStore.setRetrying(false);
+            areaStore.setRetrying(false);
+            publishTimer ??= setTimeout(() => {
+                publishTimer = null;
                 areaStore.publishArea(area.id, progress);
-            }
+            }, PUBLISH_INTERVAL_MS);
         }
 
         download = startDownload(area, {
@@ -67,7 +67,7 @@ export function createAreaDownloader({
             fetchTile,
             onProgress: handleProgress,
             async onCheckpoint() {
-                await areaStore.saveArea(area.id, progress);
+                await areaStore.writeArea(area.id, progress);
                 await assertReserveIsFree();
             },
             async onFailure() {
@@ -79,6 +79,7 @@ export function createAreaDownloader({
             () => ({state: 'ready'}),
             describeFailure
         );
+        clearTimeout(publishTimer);
         if (!isDisposed) {
             await areaStore.saveArea(area.id, {...progress, ...outcome});
             areaStore.setRetrying(false);

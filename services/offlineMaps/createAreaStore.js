@@ -27,11 +27,18 @@ export function createAreaStore({database, files}) {
             )
         });
 
+    // After a failed write, the next launch offers Retry, which recounts the files.
+    const writeArea = (id, patch) =>
+        updateOfflineArea(database, id, patch).catch(error =>
+            logError(`Saving offline area ${id} failed`, error)
+        );
+
     return {
         getState,
         subscribe,
         getAreas,
         publishArea,
+        writeArea,
         setRetrying: isRetrying => setState({isRetrying}),
 
         /** Resolves to the areas whose deletion was interrupted, which the state omits. */
@@ -51,11 +58,8 @@ export function createAreaStore({database, files}) {
             setState({areas: [area, ...getAreas()]});
         },
 
-        /** After a failed write, the next launch offers Retry, which recounts the files. */
         async saveArea(id, patch) {
-            await updateOfflineArea(database, id, patch).catch(error =>
-                logError(`Saving offline area ${id} failed`, error)
-            );
+            await writeArea(id, patch);
             publishArea(id, patch);
         },
 

@@ -107,6 +107,11 @@ export function createOfflineMapService({database, connectivity, adapters}) {
         dispose: downloader.dispose,
 
         async initialize() {
+            await tileStore
+                .deleteTemporaryDirectory()
+                .catch(error =>
+                    logError('Deleting partial tiles failed', error)
+                );
             (await areaStore.loadAreas()).forEach(scheduleDeletion);
         },
 

@@ -12,7 +12,10 @@ const HTTP_NOT_FOUND = 404;
 export function createTileFetcher({files, configuration, tileStore}) {
     async function downloadWithTimeout(url, path, signal) {
         const controller = new AbortController();
-        const abort = () => controller.abort();
+        const abort = () => {
+            clearTimeout(timer);
+            controller.abort();
+        };
         const timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
         signal.addEventListener('abort', abort);
         try {

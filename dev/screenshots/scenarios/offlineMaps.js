@@ -40,17 +40,18 @@ const serveTiles = (page, {tileCount = Infinity, fault} = {}) =>
         {tileCount, fault}
     );
 
-async function saveAreas(page, areas) {
+async function openScreen(page, expectedText = 'Estimated') {
+    await navigate(page, 'OfflineMaps');
+    await page.getByText(expectedText).first().waitFor();
+}
+
+async function openWithAreas(page, areas) {
+    await openScreen(page);
     await serveTiles(page);
     for (const area of areas) {
         await callPreview(page, 'services.offlineMaps.downloadArea', area);
         await callPreview(page, 'services.offlineMaps.waitUntilIdle');
     }
-}
-
-async function openScreen(page, expectedText = 'Estimated') {
-    await navigate(page, 'OfflineMaps');
-    await page.getByText(expectedText).first().waitFor();
 }
 
 const selectOption = (page, name) => page.getByRole('radio', {name}).click();
@@ -65,7 +66,7 @@ async function startPartialDownload(page, fault) {
 async function selectLargeArea(page) {
     await openScreen(page);
     await selectOption(page, '60 mi');
-    await selectOption(page, 'Good');
+    await selectOption(page, 'Good detail');
     await page.getByText('Over 500 MB').scrollIntoViewIfNeeded();
 }
 
@@ -110,8 +111,7 @@ export default [
         name: 'estimate',
         isFullest: true,
         async arrange(page) {
-            await saveAreas(page, [EASTERN_AREA]);
-            await openScreen(page);
+            await openWithAreas(page, [EASTERN_AREA]);
             await selectOption(page, '30 mi');
         }
     },
@@ -145,15 +145,14 @@ export default [
     {
         name: 'saved-areas',
         async arrange(page) {
-            await saveAreas(page, [EASTERN_AREA, HOME_AREA]);
-            await openScreen(page, 'This area is saved');
+            await openWithAreas(page, [EASTERN_AREA, HOME_AREA]);
+            await page.getByText('mi away').scrollIntoViewIfNeeded();
         }
     },
     {
         name: 'delete-prompt',
         async arrange(page) {
-            await saveAreas(page, [HOME_AREA]);
-            await openScreen(page, 'This area is saved');
+            await openWithAreas(page, [HOME_AREA]);
             await pressButton(page, 'Delete 10 mi area');
         }
     }

@@ -16,8 +16,12 @@ import {
     spacing
 } from '../../components';
 import {DETAIL_LABELS, formatRadius} from '../describeArea';
+import LocationNotice from './LocationNotice';
+import PlanNotice from './PlanNotice';
 
 const RADII_MI = Object.keys(TOP_ZOOMS_BY_RADIUS).map(Number);
+// Other notices go below the controls, which would move when one appeared.
+const REFUSALS_OF_ANY_CHOICE = ['noImagery', 'offline'];
 
 function getBytesQuantity(byteCount) {
     const [value, unit] = formatBytes(byteCount).split(' ');
@@ -33,6 +37,7 @@ const Estimate = ({area, plan}) => {
             <Metric
                 quantity={getBytesQuantity(plan.downloadBytes)}
                 label={t('Estimated')}
+                color={plan.isLarge ? palette.warningText : palette.primary}
             />
             <Metric
                 quantity={{value: formatNumber(area.tileCount)}}
@@ -56,25 +61,25 @@ const AreaChooser = ({selection, plan}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const topZooms = TOP_ZOOMS_BY_RADIUS[selection.radiusMi];
+    const isChoiceIrrelevant = REFUSALS_OF_ANY_CHOICE.includes(plan?.refusal);
 
     return (
-        <Card>
-            <Field label={t('Radius around you')}>
-                <SegmentedControl
-                    label={t('Radius around you')}
-                    value={selection.radiusMi}
-                    onChange={selection.setRadius}
-                    options={RADII_MI.map(value => ({
-                        value,
-                        label: formatRadius(value, units)
-                    }))}
-                />
-            </Field>
-            {plan && plan.refusal !== 'alreadySaved' && (
-                <Estimate area={selection.area} plan={plan} />
-            )}
-            {topZooms.length > 1 && (
-                <Field label={t('Detail')}>
+        <>
+            {!plan && <LocationNotice />}
+            {isChoiceIrrelevant && <PlanNotice plan={plan} />}
+            <Card>
+                <Field label={t('Radius around you')}>
+                    <SegmentedControl
+                        label={t('Radius around you')}
+                        value={selection.radiusMi}
+                        onChange={selection.setRadius}
+                        options={RADII_MI.map(value => ({
+                            value,
+                            label: formatRadius(value, units)
+                        }))}
+                    />
+                </Field>
+                {topZooms.length > 1 && (
                     <SegmentedControl
                         label={t('Detail')}
                         value={selection.zoomMax}
@@ -84,9 +89,13 @@ const AreaChooser = ({selection, plan}) => {
                             label: t(DETAIL_LABELS[value])
                         }))}
                     />
-                </Field>
-            )}
-        </Card>
+                )}
+                {plan && plan.refusal !== 'alreadySaved' && (
+                    <Estimate area={selection.area} plan={plan} />
+                )}
+            </Card>
+            {plan && !isChoiceIrrelevant && <PlanNotice plan={plan} />}
+        </>
     );
 };
 

@@ -35,7 +35,7 @@ const AreaSummary = ({area, position, onDelete}) => {
     const detail =
         area.errorCode === 'noImagery'
             ? t('No imagery')
-            : t('{{level}} detail', {level: t(DETAIL_LABELS[area.zoomMax])});
+            : t(DETAIL_LABELS[area.zoomMax]);
 
     return (
         <View style={styles.row}>

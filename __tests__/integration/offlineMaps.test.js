@@ -1,0 +1,122 @@
+import jpeg from 'jpeg-js';
+import {
+    assertNoPageError,
+    callPreview,
+    createJob,
+    launchBrowser,
+    navigate,
+    openPreview,
+    pressButton,
+    setOnline,
+    setTileFault,
+    startPreviewServer
+} from '../../dev/browser';
+import {getFieldOrigin} from '../../dev/sampleJobs/farmDrive';
+
+const DOWNLOAD_TIMEOUT_MS = 150000;
+// The middle of the Recording screen, which shows only the map.
+const MAP_REGION = {x: 10, y: 260, width: 150, height: 150};
+const SMALL_AREA = {center: getFieldOrigin(), radiusMi: 10, zoomMax: 12};
+
+let preview;
+let browser;
+let page;
+
+beforeAll(async () => {
+    preview = await startPreviewServer();
+    browser = await launchBrowser();
+});
+
+afterAll(async () => {
+    await browser?.close();
+    await preview?.stop();
+});
+
+beforeEach(async () => {
+    page = await openPreview(browser, {preview});
+    await navigate(page, 'OfflineMaps');
+    await page.getByText('Estimated').waitFor();
+});
+
+afterEach(() => assertNoPageError(page).finally(() => page.close()));
+
+const waitForText = text =>
+    page.getByText(text, {exact: true}).waitFor({timeout: DOWNLOAD_TIMEOUT_MS});
+
+const listTileNames = async () =>
+    (
+        await callPreview(page, 'adapters.files.listPaths', '/documents/tiles')
+    ).map(path => path.split('/').at(-1));
+
+/** Counts the colors of the map: one for bare ground, hundreds for imagery. */
+async function countMapColors() {
+    await page.locator('.maplibregl-map[aria-busy=false]:visible').waitFor();
+    const {data} = jpeg.decode(
+        await page.screenshot({clip: MAP_REGION, type: 'jpeg'}),
+        {useTArray: true}
+    );
+    return new Set(new Uint32Array(data.buffer)).size;
+}
+
+async function openRecordingOffline() {
+    const {id} = await createJob(page);
+    await navigate(page, 'Recording', {jobId: id});
+    await page.getByRole('button', {name: 'Start', exact: true}).waitFor();
+    await setOnline(page, false);
+}
+
+test('acceptance check 8: offline in a downloaded 10 mi area, the map shows its tiles and the banner', async () => {
+    await pressButton(page, 'Download');
+    await waitForText('This area is saved');
+    await page.route(`${preview.tileServerUrl}/**`, route => route.abort());
+
+    await openRecordingOffline();
+
+    await waitForText('Offline map');
+    expect(await countMapColors()).toBeGreaterThan(100);
+});
+
+test('offline without a saved area, the map is bare', async () => {
+    await openRecordingOffline();
+
+    await waitForText('No saved map here');
+    expect(await countMapColors()).toBeLessThan(10);
+});
+
+test('a failing server saves no tile, and Retry completes the area once it is back', async () => {
+    await setTileFault(page, 'fail');
+    await callPreview(page, 'services.offlineMaps.downloadArea', SMALL_AREA);
+    await waitForText('Download failed');
+    expect(await listTileNames()).toEqual([]);
+
+    await setTileFault(page, null);
+    await pressButton(page, 'Retry');
+    await callPreview(page, 'services.offlineMaps.waitUntilIdle');
+
+    const {
+        areas: [area]
+    } = await callPreview(page, 'services.offlineMaps.getState');
+    expect(await listTileNames()).toHaveLength(area.tileCount);
+});
+
+test('a stalled server is reported, and Cancel does not wait for it', async () => {
+    await setTileFault(page, 'stall');
+    await pressButton(page, 'Download');
+    await waitForText('Waiting for the connection');
+
+    await pressButton(page, 'Cancel');
+
+    await waitForText('Cancelled');
+    expect(await listTileNames()).toEqual([]);
+});
+
+test('a server that has only 404s is reported as no imagery', async () => {
+    await setTileFault(page, 'notFound');
+
+    await pressButton(page, 'Download');
+
+    await waitForText('No imagery here');
+    expect(
+        (await listTileNames()).filter(name => !name.endsWith('.absent'))
+    ).toEqual([]);
+});
