@@ -44,7 +44,9 @@ body {
     text-size-adjust: var(--text-scale, 100%);
 }
 
+/* A phone does not scale these either. */
 [style*='MaterialDesignIcons'],
+[data-testid='fixed-digits'],
 svg {
     text-size-adjust: 100%;
 }
