@@ -1,7 +1,7 @@
 import {Gzip, strToU8} from 'fflate';
 
 const CHUNK_BYTES = 32768;
-// Higher levels take twice the time on columns of numbers and save about 2%.
+// On columns of numbers, higher levels are slower and save little.
 const COMPRESSION_LEVEL = 3;
 
 function concatenateChunks(chunks) {

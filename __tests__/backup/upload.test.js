@@ -96,6 +96,35 @@ test('a job edited during its upload stays marked changed', async () => {
     expect(await getBackupState(application, job.id)).toBe('changed');
 });
 
+describe('on a slow server', () => {
+    let job;
+
+    beforeEach(async () => {
+        job = await recordSprayJob(application);
+        jest.useFakeTimers({advanceTimers: true});
+    });
+    afterEach(() => jest.useRealTimers());
+
+    test.each([
+        [10000, 'synced'],
+        [21000, 'failed']
+    ])(
+        'an upload answered after %d ms ends as %s',
+        async (delayMs, expectedState) => {
+            backend.addFault({type: 'delay', delayMs});
+            const outcome = backup.uploadJob(job.id).catch(error => error);
+            await waitForRequest(application, 'PUT');
+
+            await jest.advanceTimersByTimeAsync(delayMs);
+            await outcome;
+
+            expect(await getBackupState(application, job.id)).toBe(
+                expectedState
+            );
+        }
+    );
+});
+
 describe('a failed upload', () => {
     test.each([
         {type: 'disconnect'},

@@ -2,7 +2,7 @@ import {ApplicationError} from '../../utils/ApplicationError';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {logError} from '../../utils/logError';
 
-export const EMPTY_CREDENTIALS = {
+const EMPTY_CREDENTIALS = {
     /** `{userId, email, accessToken}` while signed in. */
     account: null,
     /** The address of an account whose token the server refused. */

@@ -1,3 +1,5 @@
+import {isInputRefusal} from '../../utils/isInputRefusal';
+
 // React Native's URL class does not parse custom schemes.
 const SIGN_IN_LINK_PATTERN =
     /^swathline:\/\/sign-in\/?\?(?:[^#]*&)?token=([\w-]+)/;
@@ -16,9 +18,7 @@ export function createLinkHandler({api, getCredentials, signIn, onChange}) {
         const token = currentToken;
         onChange({status: 'checking'});
         const link = await step(token).catch(error => ({
-            status: ['invalidCredentials', 'rejected'].includes(error.code)
-                ? 'expired'
-                : 'failed',
+            status: isInputRefusal(error) ? 'expired' : 'failed',
             errorCode: error.code
         }));
         if (token === currentToken) {

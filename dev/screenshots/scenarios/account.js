@@ -29,7 +29,9 @@ async function openAccount(page) {
 
 async function openSettings(page) {
     await navigate(page, 'Settings');
-    await page.getByText('GPS help').scrollIntoViewIfNeeded();
+    await page
+        .getByRole('heading', {name: 'Backup'})
+        .evaluate(heading => heading.scrollIntoView());
 }
 
 /** Leaves four jobs in the cloud and none of them on the device. Resolves to them. */

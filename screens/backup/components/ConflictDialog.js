@@ -60,8 +60,7 @@ const ConflictDialog = ({job, onClose}) => {
         {value: 'cloud', ...describeVersion('Backup: {{area}}', conflict)},
         {
             value: 'both',
-            title: t('Both'),
-            description: t('As two separate jobs')
+            title: t('Both, as two jobs')
         }
     ];
 

@@ -1,0 +1,91 @@
+import {v4 as createId} from 'uuid';
+
+import {generateStraightDrive} from '../../dev/drives';
+import {startServer} from '../../dev/server/startServer';
+import {readPortableRecord, recordEditedJob} from '../support/cloud';
+import {createTestApplication} from '../support/createTestApplication';
+import {recordJob} from '../support/recordJob';
+
+const HOUR_MS = 3600000;
+const DRIVE = generateStraightDrive({lengthM: 200});
+
+let server;
+
+beforeAll(async () => {
+    server = await startServer();
+});
+
+afterAll(() => server.stop());
+
+async function createDevice(email) {
+    const application = await createTestApplication({
+        httpAdapter: 'http',
+        configuration: {serverUrl: server.url}
+    });
+    await server.signIn(application.services.account, email);
+    return application;
+}
+
+const createDriveRecorder = fixes => application =>
+    recordJob(application, {drives: [fixes]});
+
+async function recordExcludedJob(application) {
+    const job = await recordJob(application);
+    const [pass] = await application.services.passes.listPasses(job.id);
+    await application.services.passes.excludePass(job.id, pass.id, true);
+    return job;
+}
+
+test.each([
+    ['record details, pass edits and a guidance line', recordEditedJob],
+    ['no points', createDriveRecorder([])],
+    ['its only pass excluded', recordExcludedJob],
+    [
+        'unknown accuracy, speed and heading',
+        createDriveRecorder(
+            DRIVE.map(fix => ({
+                ...fix,
+                accuracyM: null,
+                speedMps: null,
+                headingDeg: null
+            }))
+        )
+    ],
+    [
+        'fractional timestamps, as iOS reports',
+        createDriveRecorder(DRIVE.map(fix => ({...fix, t: fix.t + 0.437})))
+    ],
+    [
+        'a clock set back in its pass',
+        createDriveRecorder(
+            DRIVE.map((fix, index) =>
+                index < 25 ? fix : {...fix, t: fix.t - HOUR_MS}
+            )
+        )
+    ],
+    [
+        'a pass across the antimeridian',
+        createDriveRecorder(
+            generateStraightDrive({
+                lengthM: 200,
+                headingDeg: 90,
+                origin: {lat: -16.8, lon: 179.9995}
+            })
+        )
+    ]
+])(
+    'a job with %s is the same on a second device',
+    async (description, createJob) => {
+        const email = `${createId()}@example.com`;
+        const firstDevice = await createDevice(email);
+        const secondDevice = await createDevice(email);
+        const {id} = await createJob(firstDevice);
+
+        await firstDevice.services.backup.uploadJob(id);
+        await secondDevice.services.backup.restoreJobs();
+
+        expect(await readPortableRecord(secondDevice, id)).toEqual(
+            await readPortableRecord(firstDevice, id)
+        );
+    }
+);
