@@ -48,8 +48,8 @@ const JobDetailScreen = ({navigation, route}) => {
                         navigation.setParams({hasJustFinished: false})
                     }
                 />
-                <BackupStatus job={job} />
                 <JobActions job={job} />
+                <BackupStatus job={job} />
                 {passes && <JobRecordDetails job={job} passes={passes} />}
                 {passes && <PassList jobId={jobId} passes={passes} />}
             </MapLayout>
