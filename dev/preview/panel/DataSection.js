@@ -17,11 +17,15 @@ const DataSection = ({controls, events}) => {
         recorder.getState
     );
     const [isLoading, setIsLoading] = useState(false);
+    const [loadError, setLoadError] = useState(null);
 
     const handleLoadSampleJobs = async () => {
         setIsLoading(true);
+        setLoadError(null);
         try {
             await controls.loadSampleJobs();
+        } catch (error) {
+            setLoadError(`Sample jobs were not recorded: ${error.message}`);
         } finally {
             setIsLoading(false);
         }
@@ -53,6 +57,11 @@ const DataSection = ({controls, events}) => {
                     onClick={handleReset}
                 />
             </div>
+            {loadError && (
+                <p className="error" role="alert">
+                    {loadError}
+                </p>
+            )}
             <ul className="events" aria-label="Device events">
                 {events.map(({type, text, url}, index) => (
                     <li key={index}>
