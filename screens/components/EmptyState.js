@@ -39,7 +39,12 @@ const styles = StyleSheet.create({
         gap: spacing.xl,
         padding: spacing.lg
     },
-    shortContainer: {flexDirection: 'row', paddingVertical: 0},
+    shortContainer: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'center',
+        paddingVertical: 0
+    },
     text: {flexShrink: 1, gap: spacing.xs, maxWidth: sizes.dialogWidth},
     centered: {textAlign: 'center'},
     action: {marginTop: spacing.md}

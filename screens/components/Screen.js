@@ -9,65 +9,81 @@ import {palette, sizes, spacing} from './theme';
 /**
  * A header, a body and a footer, clear of the safe areas and the keyboard.
  * The body is a padded, centered, scrolling column, unless `isScrollable` is
- * false. `footer` holds the screen's main action.
+ * false. `footer` holds the screen's main action. `sidePane` takes the left
+ * side at full height, for landscape.
  */
 const Screen = ({
     title,
     onBack,
     action,
     footer,
+    sidePane,
     isScrollable = true,
     scrollRef,
     children
 }) => {
     const insets = useSafeAreaInsets();
     const {isShort} = useLayout();
-    const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
+    const sideInsets = {
+        paddingLeft: sidePane ? 0 : insets.left,
+        paddingRight: insets.right
+    };
     const footerPadding = isShort ? spacing.sm : spacing.md;
-    const bodyBottomInset = footer ? 0 : insets.bottom;
+    const footerInsets = {
+        paddingTop: footerPadding,
+        paddingBottom: Math.max(insets.bottom, footerPadding)
+    };
+    const contentInsets = {
+        paddingBottom: spacing.xl + (footer ? 0 : insets.bottom)
+    };
+
+    const body = isScrollable ? (
+        <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+                styles.column,
+                styles.content,
+                contentInsets
+            ]}>
+            {children}
+        </ScrollView>
+    ) : (
+        children
+    );
 
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.screen}>
             <ScreenHeader title={title} onBack={onBack} action={action} />
-            <View style={[styles.body, sideInsets]}>
-                {isScrollable ? (
-                    <ScrollView
-                        ref={scrollRef}
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={[
-                            styles.column,
-                            styles.content,
-                            {paddingBottom: spacing.xl + bodyBottomInset}
-                        ]}>
-                        {children}
-                    </ScrollView>
-                ) : (
-                    children
-                )}
-            </View>
-            {footer ? (
-                <View
-                    style={[
-                        styles.footer,
-                        sideInsets,
-                        {
-                            paddingTop: footerPadding,
-                            paddingBottom: Math.max(
-                                insets.bottom,
-                                footerPadding
-                            )
-                        }
-                    ]}>
-                    <View style={styles.column}>{footer}</View>
+            <View style={styles.panes}>
+                {sidePane ? (
+                    <View style={[styles.sidePane, {marginLeft: insets.left}]}>
+                        {sidePane}
+                    </View>
+                ) : null}
+                <View style={styles.fill}>
+                    <View style={[styles.fill, sideInsets]}>{body}</View>
+                    {footer ? (
+                        <View
+                            style={[
+                                !sidePane && styles.footer,
+                                sideInsets,
+                                footerInsets
+                            ]}>
+                            <View style={styles.column}>{footer}</View>
+                        </View>
+                    ) : null}
                 </View>
-            ) : null}
+            </View>
         </KeyboardAvoidingView>
     );
 };
 
 const styles = StyleSheet.create({
     screen: {flex: 1, backgroundColor: palette.page},
-    body: {flex: 1},
+    panes: {flex: 1, flexDirection: 'row'},
+    sidePane: {flex: 0.85},
+    fill: {flex: 1},
     column: {
         width: '100%',
         maxWidth: sizes.contentWidth,

@@ -12,6 +12,7 @@ export {default as Icon} from './Icon';
 export {default as IconButton} from './IconButton';
 export {default as ListRow} from './ListRow';
 export {default as LoadingState} from './LoadingState';
+export {default as MapScreen} from './MapScreen';
 export {default as Metric} from './Metric';
 export {default as ProgressBar} from './ProgressBar';
 export {default as Screen} from './Screen';

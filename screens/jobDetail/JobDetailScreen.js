@@ -5,7 +5,7 @@ import useJob from '../../hooks/useJob';
 import useJobQuery from '../../hooks/useJobQuery';
 import BackupStatus from '../backup/BackupStatus';
 import DeleteJobDialog from '../backup/DeleteJobDialog';
-import {Screen} from '../components';
+import {MapScreen} from '../components';
 import EndWeatherPrompt from '../record/EndWeatherPrompt';
 import JobRecordDetails from '../record/JobRecordDetails';
 import ContinueActions from './components/ContinueActions';
@@ -13,7 +13,6 @@ import JobActions from './components/JobActions';
 import JobMap from './components/JobMap';
 import JobTotalsCard from './components/JobTotalsCard';
 import JobUnavailable from './components/JobUnavailable';
-import MapLayout from './components/MapLayout';
 import PassList from './components/PassList';
 import {readPasses} from './jobQueries';
 
@@ -29,9 +28,9 @@ const JobDetailScreen = ({navigation, route}) => {
     }
 
     return (
-        <Screen
+        <MapScreen
             title={job.name}
-            isScrollable={false}
+            map={<JobMap jobId={jobId} />}
             onBack={navigation.goBack}
             action={{
                 icon: 'trash-can-outline',
@@ -39,27 +38,23 @@ const JobDetailScreen = ({navigation, route}) => {
                 onPress: () => setIsDeleteDialogVisible(true)
             }}
             footer={<ContinueActions job={job} />}>
-            <MapLayout map={<JobMap jobId={jobId} />}>
-                <JobTotalsCard job={job} />
-                <EndWeatherPrompt
-                    job={job}
-                    isVisible={hasJustFinished}
-                    onClose={() =>
-                        navigation.setParams({hasJustFinished: false})
-                    }
-                />
-                <JobActions job={job} />
-                <BackupStatus job={job} />
-                {passes && <JobRecordDetails job={job} passes={passes} />}
-                {passes && <PassList jobId={jobId} passes={passes} />}
-            </MapLayout>
+            <JobTotalsCard job={job} />
+            <EndWeatherPrompt
+                job={job}
+                isVisible={hasJustFinished}
+                onClose={() => navigation.setParams({hasJustFinished: false})}
+            />
+            <JobActions job={job} />
+            <BackupStatus job={job} />
+            {passes && <JobRecordDetails job={job} passes={passes} />}
+            {passes && <PassList jobId={jobId} passes={passes} />}
             <DeleteJobDialog
                 job={job}
                 isVisible={isDeleteDialogVisible}
                 onClose={() => setIsDeleteDialogVisible(false)}
                 onDeleted={() => navigation.popToTop()}
             />
-        </Screen>
+        </MapScreen>
     );
 };
 

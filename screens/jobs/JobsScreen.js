@@ -1,9 +1,11 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import useLayout from '../../hooks/useLayout';
 import {Button, EmptyState, LoadingState, Screen} from '../components';
 import SeasonReportSheet from '../export/SeasonReportSheet';
 import JobList from './components/JobList';
+import JobListHeader from './components/JobListHeader';
 import MenuSheet from './components/MenuSheet';
 import useJobList from './hooks/useJobList';
 
@@ -11,6 +13,8 @@ const JobsScreen = ({navigation}) => {
     const {t} = useTranslation();
     const jobList = useJobList();
     const [visibleSheet, setVisibleSheet] = useState(null);
+    const {isLandscape} = useLayout();
+    const hasJobs = jobList.status === 'ready' && !jobList.isEmpty;
     const closeSheet = () => setVisibleSheet(null);
 
     const handleNavigate = routeName => {
@@ -46,13 +50,19 @@ const JobsScreen = ({navigation}) => {
                 />
             );
         }
-        return <JobList jobList={jobList} />;
+        const header = <JobListHeader jobList={jobList} />;
+        return isLandscape ? (
+            header
+        ) : (
+            <JobList jobList={jobList} header={header} />
+        );
     };
 
     return (
         <Screen
             title="Swathline"
-            isScrollable={jobList.status !== 'ready' || jobList.isEmpty}
+            isScrollable={!hasJobs || isLandscape}
+            sidePane={hasJobs && isLandscape && <JobList jobList={jobList} />}
             action={{
                 icon: 'menu',
                 label: t('Menu'),

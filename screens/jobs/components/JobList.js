@@ -4,23 +4,16 @@ import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 
 import useAdapters from '../../../hooks/useAdapters';
-import {LIMITS} from '../../../utils/limits';
 import {getLocalTime} from '../../../utils/time';
 import {
     Button,
     EmptyState,
-    IconButton,
-    palette,
     SectionHeading,
     sizes,
-    spacing,
-    TextField
+    spacing
 } from '../../components';
 import {groupJobs} from '../groupJobs';
 import JobRow from './JobRow';
-import RecordingBanner from './RecordingBanner';
-import RecoveryBanner from './RecoveryBanner';
-import YearTotals from './YearTotals';
 
 // New jobs arrive at the top, and must come into view.
 const UNANCHORED = {disabled: true};
@@ -35,40 +28,11 @@ const renderRow = ({item}) => (
     </View>
 );
 
-const JobList = ({jobList}) => {
+const JobList = ({jobList, header}) => {
     const {t} = useTranslation();
     const {clock} = useAdapters();
-    const {items, search, yearTotals, changeSearch, loadMore} = jobList;
+    const {items, changeSearch, loadMore} = jobList;
     const today = getLocalTime(clock.getTime(), clock.getUtcOffsetMinutes());
-    const clearSearch = () => changeSearch('');
-
-    const header = (
-        <View style={[styles.row, styles.header]}>
-            <RecordingBanner />
-            <RecoveryBanner />
-            <YearTotals totals={yearTotals} />
-            <TextField
-                icon="magnify"
-                aria-label={t('Search jobs')}
-                placeholder={t('Search jobs')}
-                returnKeyType="search"
-                autoCorrect={false}
-                maxLength={LIMITS.shortTextLength}
-                value={search}
-                onChangeText={changeSearch}
-                accessory={
-                    search ? (
-                        <IconButton
-                            icon="close"
-                            label={t('Clear')}
-                            color={palette.secondaryText}
-                            onPress={clearSearch}
-                        />
-                    ) : null
-                }
-            />
-        </View>
-    );
 
     const noMatch = (
         <EmptyState
@@ -80,7 +44,7 @@ const JobList = ({jobList}) => {
             <Button
                 variant="outline"
                 label={t('Show all jobs')}
-                onPress={clearSearch}
+                onPress={() => changeSearch('')}
             />
         </EmptyState>
     );
@@ -91,7 +55,9 @@ const JobList = ({jobList}) => {
             renderItem={renderRow}
             keyExtractor={row => row.key}
             getItemType={row => row.type}
-            ListHeaderComponent={header}
+            ListHeaderComponent={
+                header && <View style={styles.row}>{header}</View>
+            }
             ListEmptyComponent={noMatch}
             onEndReached={loadMore}
             maintainVisibleContentPosition={UNANCHORED}
@@ -103,15 +69,14 @@ const JobList = ({jobList}) => {
 };
 
 const styles = StyleSheet.create({
-    content: {paddingTop: spacing.lg, paddingBottom: spacing.sm},
+    content: {paddingVertical: spacing.lg},
     row: {
         width: '100%',
         maxWidth: sizes.contentWidth,
         alignSelf: 'center',
         paddingHorizontal: spacing.lg,
         paddingBottom: spacing.sm
-    },
-    header: {gap: spacing.md}
+    }
 });
 
 export default JobList;

@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
-import {Button, ProgressBar, Screen} from '../../components';
+import {Button, MapScreen, ProgressBar} from '../../components';
 import JobMap from '../../jobDetail/components/JobMap';
-import MapLayout from '../../jobDetail/components/MapLayout';
 import {buildPassLines} from '../trimming';
 import PassSummary from './PassSummary';
 import TrimControls from './TrimControls';
@@ -89,25 +88,22 @@ const PassEditor = ({jobId, title, pass, points}) => {
     };
 
     return (
-        <Screen
+        <MapScreen
             title={title}
-            isScrollable={false}
+            isMapPinned
+            map={<JobMap jobId={jobId} highlightedLines={lines} />}
             onBack={navigation.goBack}
             footer={renderFooter()}>
-            <MapLayout
-                isMapPinned
-                map={<JobMap jobId={jobId} highlightedLines={lines} />}>
-                <PassSummary pass={pass} onUndoTrim={() => trimPass(null)} />
-                {!pass.isRecording && !pass.isExcluded && (
-                    <TrimControls
-                        points={points}
-                        utcOffsetMinutes={pass.utcOffsetMinutes}
-                        lastIndex={lastIndex}
-                        onChange={setDraftLastIndex}
-                    />
-                )}
-            </MapLayout>
-        </Screen>
+            <PassSummary pass={pass} onUndoTrim={() => trimPass(null)} />
+            {!pass.isRecording && !pass.isExcluded && (
+                <TrimControls
+                    points={points}
+                    utcOffsetMinutes={pass.utcOffsetMinutes}
+                    lastIndex={lastIndex}
+                    onChange={setDraftLastIndex}
+                />
+            )}
+        </MapScreen>
     );
 };
 
