@@ -1,5 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import {listOfflineAreas} from '../../database/offlineAreas';
 import {openDatabase} from '../../database/openDatabase';
 import {createSqlDriver} from '../../dev/fakes/sqlDriver';
 import {
@@ -81,6 +82,14 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the database %s', fileName => {
 
     test('keeps the backup state', async () => {
         expect(await countRows(await launchFixture(), 'job_backups')).toBe(1);
+    });
+
+    test('keeps the offline area', async () => {
+        const {database} = await launchFixture();
+
+        expect(await listOfflineAreas(database)).toMatchObject([
+            {state: 'ready', radiusMi: 10}
+        ]);
     });
 
     test('lets the finished job continue', async () => {

@@ -67,7 +67,13 @@ async function addFinishedJob(application) {
 async function writeFixture() {
     const application = createApplication(await createFakeAdapters());
     await application.launch();
-    const {jobs} = application.services;
+    const {jobs, offlineMaps} = application.services;
+    await offlineMaps.downloadArea({
+        center: {lat: 42, lon: -93.5},
+        radiusMi: 10,
+        zoomMax: 16
+    });
+    await offlineMaps.waitUntilIdle();
     await addFinishedJob(application);
     await jobs.createJob({name: 'Draft', widthM: 10});
     const {id} = await jobs.createJob({name: 'Interrupted', widthM: 10});
