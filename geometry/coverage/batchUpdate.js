@@ -1,6 +1,6 @@
-import {bufferLine, intersectRings} from '../polygons/clipping';
+import {bufferLine} from '../polygons/clipping';
 import {cutIntoSquares} from '../polygons/squares';
-import {getLineLength, getTurnCosine} from '../polygons/vectors';
+import {getDirection, getLineLength, getTurnCosine} from '../polygons/vectors';
 import {createCellChanges} from './cellChanges';
 import {updateMissed} from './missed/updateMissed';
 
@@ -28,11 +28,7 @@ function updateOverlap({
         ? cutIntoSquares(bufferLine(batch.vertices, halfWidth), cellSize)
         : swathParts;
     parts.forEach((rings, key) =>
-        changes.addRings(
-            key,
-            'overlap',
-            intersectRings(rings, getEarlierCovered(key))
-        )
+        changes.addOverlap(key, rings, getEarlierCovered(key))
     );
 }
 
@@ -43,7 +39,13 @@ function updateOverlap({
  */
 export function computeBatchUpdate({batch, previousBatch, grid, halfWidth}) {
     const {cellSize} = grid;
-    const changes = createCellChanges(grid);
+    const changes = createCellChanges(
+        grid,
+        getDirection(
+            batch.vertices[0],
+            batch.vertices[batch.vertices.length - 1]
+        )
+    );
     const isContinuation = isSmoothContinuation(batch);
     // The lead-in edge is painted again, which adds the joint's triangle and leaves no crack.
     const line = batch.leadIn
@@ -68,7 +70,7 @@ export function computeBatchUpdate({batch, previousBatch, grid, halfWidth}) {
         getEarlierCovered
     };
 
-    swathParts.forEach((rings, key) => changes.addRings(key, 'covered', rings));
+    swathParts.forEach((rings, key) => changes.addCovered(key, rings));
     const missedSummary = updateMissed(context);
     const coveredBefore = new Map(
         [...swathParts.keys()].map(key => [key, grid.getCell(key).covered])

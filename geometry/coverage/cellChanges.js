@@ -1,4 +1,5 @@
-import {subtractRings, uniteRings} from '../polygons/clipping';
+import {intersectRings, subtractRings, uniteRings} from '../polygons/clipping';
+import {splitByProximity} from '../polygons/proximity';
 import {getArea, simplifyInBox} from '../polygons/rings';
 import {getSquareBox} from '../polygons/squares';
 import {toUnits} from './units';
@@ -12,52 +13,73 @@ const SIMPLIFICATIONS = {
 /** A smaller change of a cell's area is rounding. */
 const MIN_AREA_CHANGE = toUnits(0.05) ** 2;
 
-/** Collects changed cells, and the area that each layer gains, without touching the grid. */
-export function createCellChanges(grid) {
+/**
+ * Collects changed cells, and the area that each layer gains, without touching the grid. Only the
+ * rings near a change are clipped; `direction` is that of the batch.
+ */
+export function createCellChanges(grid, direction) {
     const changedCells = new Map();
     const addedAreas = {covered: 0, overlap: 0, missed: 0};
     const getCell = key => changedCells.get(key) ?? grid.getCell(key);
+    const splitRings = (rings, targetRings, margin = 0) =>
+        splitByProximity(rings, targetRings, {direction, margin});
 
-    function setLayer(key, layer, rings) {
+    /** Replaces the rings of a layer that are near `targetRings` with `clipRings(nearRings)`. */
+    function updateLayer(key, layer, targetRings, clipRings) {
         const cell = getCell(key);
-        const simplifiedRings = simplifyInBox(
-            rings,
+        const {near, far} = splitRings(cell[layer], targetRings);
+        const rings = simplifyInBox(
+            clipRings(near),
             getSquareBox(key, grid.cellSize),
             SIMPLIFICATIONS[layer]
         );
-        const addedArea = getArea(simplifiedRings) - getArea(cell[layer]);
+        const addedArea = getArea(rings) - getArea(near);
         if (Math.abs(addedArea) >= MIN_AREA_CHANGE) {
-            changedCells.set(key, {...cell, [layer]: simplifiedRings});
+            changedCells.set(key, {...cell, [layer]: [...far, ...rings]});
             addedAreas[layer] += addedArea;
         }
     }
 
     function addRings(key, layer, rings) {
         if (rings.length > 0) {
-            setLayer(
-                key,
-                layer,
-                uniteRings([...getCell(key)[layer], ...rings])
+            updateLayer(key, layer, rings, near =>
+                uniteRings([...near, ...rings])
             );
         }
     }
 
-    /** Adds the unpainted part of `rings` to the missed layer. */
-    function addMissed(key, rings) {
-        const {covered, missed} = getCell(key);
-        setLayer(key, 'missed', subtractRings([...missed, ...rings], covered));
+    /** Adds the part of `rings` inside `earlierCovered` to the overlap layer. */
+    function addOverlap(key, rings, earlierCovered) {
+        addRings(
+            key,
+            'overlap',
+            intersectRings(rings, splitRings(earlierCovered, rings).near)
+        );
     }
 
-    function eraseMissed(key, rings) {
-        setLayer(key, 'missed', subtractRings(getCell(key).missed, rings));
+    /** Adds the unpainted part of `rings` to the missed layer. */
+    function addMissed(key, rings) {
+        updateLayer(key, 'missed', rings, near => {
+            const candidates = [...near, ...rings];
+            return subtractRings(
+                candidates,
+                splitRings(getCell(key).covered, candidates).near
+            );
+        });
     }
 
     return {
         changedCells,
         addedAreas,
         getCell,
-        addRings,
+        addCovered: (key, rings) => addRings(key, 'covered', rings),
+        addOverlap,
         addMissed,
-        eraseMissed
+        eraseMissed: (key, rings) =>
+            updateLayer(key, 'missed', rings, near =>
+                subtractRings(near, rings)
+            ),
+        hasMissedNear: (key, rings, margin) =>
+            splitRings(getCell(key).missed, rings, margin).near.length > 0
     };
 }

@@ -10,8 +10,8 @@ const MIN_STRAIGHT_COSINE = Math.cos(Math.PI / 6);
 /** The margin erases remainders too thin to count; those that are wider are found again. */
 function eraseUnderSwath({line, swathParts, halfWidth, cellSize, changes}) {
     if (
-        [...swathParts.keys()].some(
-            key => changes.getCell(key).missed.length > 0
+        [...swathParts].some(([key, rings]) =>
+            changes.hasMissedNear(key, rings, MIN_STRIP_WIDTH)
         )
     ) {
         const widenedSwath = bufferLine(line, halfWidth + MIN_STRIP_WIDTH);
