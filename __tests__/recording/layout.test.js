@@ -2,6 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 
 import {generateStraightDrive} from '../../dev/drives';
+import {createGuidanceLine} from '../../geometry/guidanceLine';
 import {renderRecordingScreen} from '../support/recordingScreen';
 
 const setWindowSize = (width, height) =>
@@ -40,4 +41,35 @@ test('on a small phone, the map buttons give way to a question until it is answe
     await app.tap('Keep it');
 
     expect(listLabels('button')).toContain('Zoom in');
+});
+
+test('on a small phone, the map sheet switches to heading-up', async () => {
+    const app = await renderRecordingScreen();
+    await app.drive(generateStraightDrive({lengthM: 20, headingDeg: 90}));
+    await app.tap('Map style');
+
+    await app.user.press(
+        await screen.findByRole('switch', {name: 'Heading up'})
+    );
+
+    expect(app.MapView.getCamera().headingDeg).toBeCloseTo(90);
+});
+
+test('on a small phone, the map sheet clears the A-B line', async () => {
+    const fixes = generateStraightDrive({lengthM: 40});
+    const app = await renderRecordingScreen({
+        prepare: ({services}, {id}) =>
+            services.jobs.setGuidanceLine(
+                id,
+                createGuidanceLine(fixes[0], fixes.at(-1))
+            )
+    });
+    await app.tap('Map style');
+
+    await app.tap('Clear the A-B line');
+    await app.tap('Clear line');
+
+    expect(
+        (await app.services.jobs.getJob(app.job.id)).guidanceLine
+    ).toBeNull();
 });

@@ -2,7 +2,7 @@ import {getDestination} from '../../geometry/measure';
 import {callPreview, createJob, navigate, recordJob} from '../browser';
 import {generateFarmDrive} from '../sampleJobs/farmDrive';
 
-export const FIXES = generateFarmDrive({completedRatio: 0.66});
+export const FIXES = generateFarmDrive({completedRatio: 0.7});
 export const LAST_FIX = FIXES.at(-1);
 
 async function openJob(page, job) {
@@ -29,7 +29,7 @@ export async function openRecordedJob(
 /** A job with phone-grade drift, and so missed strips, and a guidance line 2 ft from the vehicle. */
 export async function openGuidedJob(page, status) {
     const fixes = generateFarmDrive({
-        completedRatio: 0.66,
+        completedRatio: 0.7,
         overlapRatio: 0,
         noiseM: 1.5
     });

@@ -10,8 +10,8 @@ import {
 import {Banner, BottomSheet, ListRow} from '../components';
 import {MAP_STYLES} from './mapStyles';
 
-/** Chooses the `mapStyle` preference. */
-const MapStyleSheet = ({isVisible, onClose}) => {
+/** Chooses the `mapStyle` preference. `children` are rows above the styles. */
+const MapStyleSheet = ({isVisible, onClose, children}) => {
     const {t} = useTranslation();
     const dispatch = useDispatch();
     const {mapStyle: selectedStyle} = useSelector(selectPreferences);
@@ -26,7 +26,7 @@ const MapStyleSheet = ({isVisible, onClose}) => {
         <BottomSheet
             isFlush
             isVisible={isVisible}
-            title={t('Map style')}
+            title={children ? t('Map') : t('Map style')}
             onClose={onClose}
             footer={
                 !isOnline && (
@@ -38,6 +38,7 @@ const MapStyleSheet = ({isVisible, onClose}) => {
                     />
                 )
             }>
+            {children}
             {Object.entries(MAP_STYLES).map(([mapStyle, style]) => (
                 <ListRow
                     key={mapStyle}

@@ -40,12 +40,20 @@ export default [
                 generateStraightDrive({
                     lengthM: 60,
                     origin,
-                    headingDeg: 20,
+                    headingDeg: 40,
                     accuracyM: 14
                 })
             );
             await setOnline(page, false);
             await page.getByText('Weak GPS').waitFor();
+        }
+    },
+    {
+        name: 'small-phone-sheet',
+        options: {viewport: {width: 360, height: 640}},
+        async arrange(page) {
+            await openGuidedJob(page, 'recording');
+            await pressButton(page, 'Map style');
         }
     },
     {

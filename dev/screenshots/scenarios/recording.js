@@ -94,7 +94,7 @@ export default [
         },
         async arrange(page) {
             const fixes = generateFarmDrive({
-                completedRatio: 0.7,
+                completedRatio: 0.67,
                 skippedPassIndexes: [3]
             });
             await openRecordedJob(page, {fixes});

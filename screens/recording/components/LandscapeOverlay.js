@@ -10,6 +10,7 @@ import RecordButtons from './controls/RecordButtons';
 import StyleButton from './controls/StyleButton';
 import ZoomButtons from './controls/ZoomButtons';
 import SideHud from './hud/SideHud';
+import OfflineChip from './notices/OfflineChip';
 
 const CONTROLS_WIDTH = 2 * sizes.touchTarget + spacing.sm;
 
@@ -20,9 +21,7 @@ const LandscapeOverlay = ({
     camera,
     commands,
     guidanceControls,
-    guidanceBar,
-    notices,
-    chips,
+    panels,
     hasMapButtons,
     onWindowLayout
 }) => {
@@ -39,12 +38,14 @@ const LandscapeOverlay = ({
                 {hasMapButtons && (
                     <View style={styles.bottom}>
                         <GuidanceButtons controls={guidanceControls} />
-                        <View style={styles.chips}>{chips}</View>
+                        <View style={styles.chip}>
+                            <OfflineChip />
+                        </View>
                     </View>
                 )}
                 <View style={styles.notices}>
-                    {guidanceBar}
-                    {notices}
+                    {panels.guidanceBar}
+                    {panels.notices}
                 </View>
             </View>
             <View
@@ -56,7 +57,10 @@ const LandscapeOverlay = ({
                 {hasMapButtons && (
                     <View style={styles.mapButtons}>
                         <View style={styles.row}>
-                            <StyleButton />
+                            <StyleButton
+                                camera={camera}
+                                guidanceControls={guidanceControls}
+                            />
                             <FollowButton camera={camera} />
                         </View>
                         <ZoomButtons isRow camera={camera} />
@@ -90,12 +94,9 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
         pointerEvents: 'box-none'
     },
-    chips: {
+    chip: {
         flex: 1,
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'flex-end',
-        gap: spacing.xs,
+        marginRight: sizes.touchTarget + spacing.sm,
         pointerEvents: 'none'
     },
     controls: {

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {palette, sizes, spacing} from '../../components';
 import {MAP_CAPTION_HEIGHT} from '../../map/components/MapCaption';
+import useIsCompact from '../hooks/useIsCompact';
 import FollowButton from './controls/FollowButton';
 import GuidanceButtons from './controls/GuidanceButtons';
 import RecordButtons from './controls/RecordButtons';
@@ -11,6 +12,7 @@ import StyleButton from './controls/StyleButton';
 import ZoomButtons from './controls/ZoomButtons';
 import StatusStrip from './hud/StatusStrip';
 import TopHud from './hud/TopHud';
+import OfflineChip from './notices/OfflineChip';
 
 /** The controls over the map. `onWindowLayout` reports the part of the map between them. */
 const PortraitOverlay = ({
@@ -19,12 +21,11 @@ const PortraitOverlay = ({
     camera,
     commands,
     guidanceControls,
-    guidanceBar,
-    notices,
-    chips,
+    panels,
     hasMapButtons,
     onWindowLayout
 }) => {
+    const isCompact = useIsCompact();
     const insets = useSafeAreaInsets();
 
     return (
@@ -36,23 +37,32 @@ const PortraitOverlay = ({
             <View style={[styles.statusBar, {height: insets.top}]} />
             <View style={[styles.panels, styles.top]}>
                 <TopHud jobId={job.id} />
-                {guidanceBar}
+                {panels.guidanceBar}
             </View>
             <View style={styles.window} onLayout={onWindowLayout}>
                 {hasMapButtons && (
                     <View style={styles.controls}>
                         <View style={styles.buttons}>
                             <GuidanceButtons controls={guidanceControls} />
-                            <StyleButton />
+                            <StyleButton
+                                camera={camera}
+                                guidanceControls={guidanceControls}
+                            />
                         </View>
-                        <View style={styles.chips}>{chips}</View>
+                        <View style={styles.chip}>
+                            <OfflineChip />
+                        </View>
                         <View style={styles.buttons}>
+                            {(!isCompact || !camera.isFollowing) && (
+                                <FollowButton camera={camera} />
+                            )}
                             <ZoomButtons camera={camera} />
-                            <FollowButton camera={camera} />
                         </View>
                     </View>
                 )}
-                <View style={[styles.panels, styles.notices]}>{notices}</View>
+                <View style={[styles.panels, styles.notices]}>
+                    {panels.notices}
+                </View>
             </View>
             <View style={styles.panels}>
                 <StatusStrip job={job} status={status} />
@@ -87,7 +97,7 @@ const styles = StyleSheet.create({
         pointerEvents: 'box-none'
     },
     buttons: {gap: spacing.sm, pointerEvents: 'box-none'},
-    chips: {flex: 1, gap: spacing.xs, pointerEvents: 'none'}
+    chip: {flex: 1, pointerEvents: 'none'}
 });
 
 export default PortraitOverlay;

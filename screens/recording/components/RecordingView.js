@@ -4,10 +4,12 @@ import {useSelector} from 'react-redux';
 
 import useLayout from '../../../hooks/useLayout';
 import {selectRecordingJobId} from '../../../reducers/recording_reducer';
+import {spacing} from '../../components';
 import useAlerts from '../hooks/useAlerts';
 import useBackgroundAlert from '../hooks/useBackgroundAlert';
 import useFollowCamera from '../hooks/useFollowCamera';
 import useGuidance from '../hooks/useGuidance';
+import useIsCompact from '../hooks/useIsCompact';
 import useMapPadding from '../hooks/useMapPadding';
 import useRecordingCommands from '../hooks/useRecordingCommands';
 import useResumePoint from '../hooks/useResumePoint';
@@ -18,15 +20,12 @@ import Lightbar from './hud/Lightbar';
 import LandscapeOverlay from './LandscapeOverlay';
 import RecordingMap from './map/RecordingMap';
 import Alert from './notices/Alert';
-import OfflineChip from './notices/OfflineChip';
+
 import PermissionCard from './notices/PermissionCard';
 import ResumeChip from './notices/ResumeChip';
 import SignalChip from './notices/SignalChip';
 import PortraitOverlay from './PortraitOverlay';
 import SwitchJobDialog from './SwitchJobDialog';
-
-// In a lower window, an alert with buttons would cover the map's buttons.
-const COMPACT_HEIGHT_LIMIT = 720;
 
 /** The recorder knows first: the stored status lags while a write is pending. */
 function getStatus(job, isRecording) {
@@ -38,7 +37,8 @@ function getStatus(job, isRecording) {
 
 /** The map and its controls for a loaded job. Nothing here reads the fix; the leaves do. */
 const RecordingView = ({job, shouldStart}) => {
-    const {isLandscape, height} = useLayout();
+    const {isLandscape} = useLayout();
+    const isCompact = useIsCompact();
     const isRecording = useSelector(selectRecordingJobId) === job.id;
     const problem = useSelector(selectLocationProblem);
     const camera = useFollowCamera(job);
@@ -56,6 +56,39 @@ const RecordingView = ({job, shouldStart}) => {
     const {guidance, pointA} = guidanceControls;
     const Overlay = isLandscape ? LandscapeOverlay : PortraitOverlay;
 
+    const panels = {
+        guidanceBar: !problem && (
+            <>
+                {guidance && <Lightbar guidance={guidance} />}
+                {pointA && <BaselineBar pointA={pointA} />}
+            </>
+        ),
+        notices: (
+            <>
+                {alert && <Alert key={alert.id} {...alert} />}
+                {problem ? (
+                    <PermissionCard
+                        problem={problem}
+                        isRecording={isRecording}
+                    />
+                ) : (
+                    <View style={styles.chips}>
+                        <SignalChip
+                            guidance={guidance}
+                            isRecording={isRecording}
+                        />
+                        {resumePoint && (
+                            <ResumeChip
+                                resumePoint={resumePoint}
+                                isHeadingUp={camera.isHeadingUp}
+                            />
+                        )}
+                    </View>
+                )}
+            </>
+        )
+    };
+
     return (
         <View style={styles.screen} onLayout={onMapLayout}>
             <RecordingMap
@@ -72,45 +105,9 @@ const RecordingView = ({job, shouldStart}) => {
                 camera={camera}
                 commands={commands}
                 guidanceControls={guidanceControls}
-                guidanceBar={
-                    !problem && (
-                        <>
-                            {guidance && <Lightbar guidance={guidance} />}
-                            {pointA && <BaselineBar pointA={pointA} />}
-                        </>
-                    )
-                }
-                notices={
-                    <>
-                        {alert && <Alert key={alert.id} {...alert} />}
-                        {problem ? (
-                            <PermissionCard
-                                problem={problem}
-                                isRecording={isRecording}
-                            />
-                        ) : (
-                            <SignalChip
-                                guidance={guidance}
-                                isRecording={isRecording}
-                            />
-                        )}
-                    </>
-                }
-                chips={
-                    <>
-                        {resumePoint && (
-                            <ResumeChip
-                                resumePoint={resumePoint}
-                                isHeadingUp={camera.isHeadingUp}
-                            />
-                        )}
-                        <OfflineChip />
-                    </>
-                }
-                hasMapButtons={
-                    !problem &&
-                    !(alert?.actions && height < COMPACT_HEIGHT_LIMIT)
-                }
+                panels={panels}
+                // In a compact window, an alert with buttons would cover the map's.
+                hasMapButtons={!problem && !(alert?.actions && isCompact)}
                 onWindowLayout={onWindowLayout}
             />
             {commands.dialog === 'finish' && (
@@ -132,6 +129,15 @@ const RecordingView = ({job, shouldStart}) => {
     );
 };
 
-const styles = StyleSheet.create({screen: {flex: 1}});
+const styles = StyleSheet.create({
+    screen: {flex: 1},
+    chips: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        gap: spacing.xs,
+        pointerEvents: 'none'
+    }
+});
 
 export default RecordingView;

@@ -3,8 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {selectSignal} from '../../../../reducers/location_reducer';
-import {Dialog, palette} from '../../../components';
+import {palette} from '../../../components';
+import useIsCompact from '../../hooks/useIsCompact';
 import useTapGuard from '../../hooks/useTapGuard';
+import ClearLineDialog from './ClearLineDialog';
 import MapButton from './MapButton';
 import MapButtonGroup from './MapButtonGroup';
 
@@ -26,7 +28,7 @@ function getMainButton({guidance, pointA, markA, markB, shiftLine}, t) {
           }
         : {
               letter: 'A',
-              caption: t('A-B'),
+              caption: t('A-B line'),
               label: t('Set point A'),
               onPress: markA
           };
@@ -35,16 +37,11 @@ function getMainButton({guidance, pointA, markA, markB, shiftLine}, t) {
 /** One button that is A, then B, then Shift, and a second that cancels or clears. */
 const GuidanceButtons = ({controls}) => {
     const {t} = useTranslation();
+    const isCompact = useIsCompact();
     const guardTap = useTapGuard();
     const hasGoodSignal = useSelector(state => selectSignal(state) === 'good');
     const [isDialogVisible, setIsDialogVisible] = useState(false);
     const mainButton = getMainButton(controls, t);
-    const closeDialog = () => setIsDialogVisible(false);
-
-    const handleClear = () => {
-        closeDialog();
-        controls.clearLine();
-    };
 
     return (
         <MapButtonGroup>
@@ -62,7 +59,7 @@ const GuidanceButtons = ({controls}) => {
                     onPress={controls.cancelA}
                 />
             )}
-            {controls.guidance && (
+            {controls.guidance && !isCompact && (
                 <MapButton
                     icon="close"
                     caption={t('Clear')}
@@ -70,25 +67,10 @@ const GuidanceButtons = ({controls}) => {
                     onPress={() => setIsDialogVisible(true)}
                 />
             )}
-            <Dialog
+            <ClearLineDialog
                 isVisible={isDialogVisible}
-                title={t('Clear the A-B line?')}
-                message={t(
-                    'The lines and the lightbar go away. Your coverage stays.'
-                )}
-                actions={[
-                    {
-                        label: t('Clear line'),
-                        variant: 'danger',
-                        onPress: handleClear
-                    },
-                    {
-                        label: t('Keep line'),
-                        variant: 'neutral',
-                        onPress: closeDialog
-                    }
-                ]}
-                onClose={closeDialog}
+                onConfirm={controls.clearLine}
+                onClose={() => setIsDialogVisible(false)}
             />
         </MapButtonGroup>
     );

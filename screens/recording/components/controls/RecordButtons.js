@@ -7,6 +7,9 @@ import useTapGuard from '../../hooks/useTapGuard';
 
 const START_LABELS = {draft: 'Start', paused: 'Resume', finished: 'Continue'};
 
+const getAvailability = (isEnabled, variant) =>
+    isEnabled ? {variant} : {variant: 'overlay', isDisabled: true};
+
 /** Start, Pause or Resume, and Finish, side by side or (`isColumn`) stacked. */
 const RecordButtons = ({status, commands, isColumn = false}) => {
     const {t} = useTranslation();
@@ -23,7 +26,7 @@ const RecordButtons = ({status, commands, isColumn = false}) => {
             : {
                   label: t(START_LABELS[status]),
                   icon: 'play',
-                  isDisabled: !canStart,
+                  ...getAvailability(canStart, 'primary'),
                   isPending: start.isPending || switchJob.isPending,
                   onPress: guardTap(start.run)
               };
@@ -41,8 +44,10 @@ const RecordButtons = ({status, commands, isColumn = false}) => {
                 <Button
                     label={t('Finish')}
                     icon="flag-checkered"
-                    variant="light"
-                    isDisabled={status === 'draft' || status === 'finished'}
+                    {...getAvailability(
+                        ['recording', 'paused'].includes(status),
+                        'light'
+                    )}
                     onPress={commands.confirmFinish}
                     style={styles.fill}
                 />
@@ -55,7 +60,7 @@ const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: spacing.sm},
     column: {flexDirection: 'column-reverse', gap: spacing.sm},
     // A disabled or pressed button is translucent; the map must not show through.
-    backing: {borderRadius: radii.md, backgroundColor: palette.overlayInactive},
+    backing: {borderRadius: radii.md, backgroundColor: palette.text},
     wide: {flex: 3},
     narrow: {flex: 2},
     fill: {flexGrow: 1},

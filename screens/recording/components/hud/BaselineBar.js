@@ -9,6 +9,7 @@ import {selectFix} from '../../../../reducers/location_reducer';
 import {palette, spacing} from '../../../components';
 import OverlayPanel from '../OverlayPanel';
 import OverlayText from '../OverlayText';
+import {LIGHTBAR_HEIGHT} from './Lightbar';
 
 /** Takes the lightbar's position between the taps on A and B. */
 const BaselineBar = ({pointA}) => {
@@ -36,7 +37,7 @@ const BaselineBar = ({pointA}) => {
 
 const styles = StyleSheet.create({
     panel: {
-        minHeight: 44,
+        minHeight: LIGHTBAR_HEIGHT,
         justifyContent: 'center',
         paddingHorizontal: spacing.sm,
         pointerEvents: 'none'

@@ -11,20 +11,17 @@ import {selectTotal} from '../../selectors';
 import OverlayText from '../OverlayText';
 import FixedDigits from './FixedDigits';
 
-const LAYERS = {
-    overlap: {total: 'overlapM2', caption: '{{unit}} overlap'},
-    missed: {total: 'missedM2', caption: '{{unit}} missed'}
-};
 const FONT_SIZE = 16;
+const SHORT_FONT_SIZE = 14;
 
-/** The area of the 'overlap' or 'missed' layer, beside its color on the map. */
-const LayerTotal = ({jobId, layer}) => {
+/** The area of the 'overlap' or 'missed' layer, beside its color on the map. `isShort` omits the unit. */
+const LayerTotal = ({jobId, layer, isShort = false}) => {
     const {t} = useTranslation();
     const areaM2 = useSelector(state =>
-        selectTotal(state, jobId, LAYERS[layer].total)
+        selectTotal(state, jobId, `${layer}M2`)
     );
     const {value, unit} = getAreaQuantity(areaM2, useUnits());
-    const caption = t(LAYERS[layer].caption, {unit});
+    const caption = `${unit} ${t(layer)}`;
 
     return (
         <View
@@ -34,16 +31,19 @@ const LayerTotal = ({jobId, layer}) => {
             aria-label={`${value} ${caption}`}
             style={styles.row}>
             <LayerSwatch layer={layer} />
-            <FixedDigits text={value} fontSize={FONT_SIZE} />
+            <FixedDigits
+                text={value}
+                fontSize={isShort ? SHORT_FONT_SIZE : FONT_SIZE}
+            />
             <OverlayText color={palette.overlaySecondaryText} numberOfLines={1}>
-                {caption}
+                {isShort ? t(layer) : caption}
             </OverlayText>
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2}
+    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs}
 });
 
 export default LayerTotal;

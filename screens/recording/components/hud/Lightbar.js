@@ -14,6 +14,7 @@ import OverlayText from '../OverlayText';
 import FixedDigits from './FixedDigits';
 
 const LIGHT_INDEXES = [...Array(LIGHTS_PER_SIDE).keys()];
+export const LIGHTBAR_HEIGHT = 40;
 const FONT_SIZE = 22;
 const ARROW_SIZE = 22;
 
@@ -112,7 +113,7 @@ const Lightbar = ({guidance}) => {
 
 const styles = StyleSheet.create({
     panel: {
-        height: 44,
+        height: LIGHTBAR_HEIGHT,
         flexDirection: 'row',
         alignItems: 'center',
         paddingHorizontal: spacing.md,

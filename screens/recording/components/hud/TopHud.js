@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import useLayout from '../../../../hooks/useLayout';
 import {spacing, typography} from '../../../components';
+import useIsCompact from '../../hooks/useIsCompact';
 import BackButton from '../controls/BackButton';
 import OverlayPanel from '../OverlayPanel';
 import AccuracyReading from './AccuracyReading';
@@ -12,14 +13,19 @@ import SpeedReading from './SpeedReading';
 // What the figures need at their full size, and what the rest of the row takes.
 const READINGS_WIDTH = 280;
 const MARGINS_WIDTH = 80;
+const COMPACT_SCALE = 0.9;
 const TABLET_SCALE = 1.3;
 
 /** The heads-up display of the portrait layout. */
 const TopHud = ({jobId}) => {
     const {width, isTablet} = useLayout();
+    const isCompact = useIsCompact();
     const scale = isTablet
         ? TABLET_SCALE
-        : Math.min(1, (width - MARGINS_WIDTH) / READINGS_WIDTH);
+        : Math.min(
+              isCompact ? COMPACT_SCALE : 1,
+              (width - MARGINS_WIDTH) / READINGS_WIDTH
+          );
     const fontSize = typography.figure.fontSize * scale;
 
     return (

@@ -6,7 +6,7 @@ import {useSelector} from 'react-redux';
 import {getBearingDeg, getDistanceM} from '../../../../geometry/measure';
 import useUnits from '../../../../hooks/useUnits';
 import {formatDistance} from '../../../../utils/format';
-import {Icon, palette, sizes, spacing} from '../../../components';
+import {Icon, palette, spacing} from '../../../components';
 import {ARRIVAL_RADIUS_M} from '../../hooks/useResumePoint';
 import {selectLiveFix} from '../../selectors';
 import OverlayPanel from '../OverlayPanel';
@@ -44,40 +44,30 @@ const ResumeChip = ({resumePoint, isHeadingUp}) => {
                 }}>
                 <Icon
                     name={hasArrived ? 'rhombus' : 'arrow-up-bold'}
-                    size={sizes.largeIcon}
                     color={palette.goodSignal}
                 />
             </View>
-            <View style={styles.text}>
-                <OverlayText color={palette.overlaySecondaryText}>
-                    {t('Resume point')}
-                </OverlayText>
-                <OverlayText variant="strong" style={styles.distance}>
-                    {hasArrived
-                        ? t('You are here')
-                        : `${formatDistance(distanceM, units)} ${t(
-                              compassPoint
-                          )}`}
-                </OverlayText>
-            </View>
+
+            <OverlayText color={palette.overlaySecondaryText}>
+                {t('Resume point')}
+            </OverlayText>
+            <OverlayText variant="strong">
+                {hasArrived
+                    ? t('You are here')
+                    : `${formatDistance(distanceM, units)} ${t(compassPoint)}`}
+            </OverlayText>
         </OverlayPanel>
     );
 };
 
 const styles = StyleSheet.create({
     chip: {
-        minWidth: 156,
-        maxWidth: '100%',
         flexDirection: 'row',
         alignItems: 'center',
-        alignSelf: 'center',
-        gap: spacing.sm,
-        paddingHorizontal: spacing.md,
-        paddingVertical: spacing.xs,
-        pointerEvents: 'none'
-    },
-    text: {flexShrink: 1},
-    distance: {marginTop: -spacing.xs}
+        gap: spacing.xs + 2,
+        paddingHorizontal: spacing.sm + 2,
+        paddingVertical: spacing.xs
+    }
 });
 
 export default ResumeChip;

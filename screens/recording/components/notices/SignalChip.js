@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 
 import {selectSignal} from '../../../../reducers/location_reducer';
 import {palette} from '../../../components';
+import useIsCompact from '../../hooks/useIsCompact';
 import {selectSteering} from '../../selectors';
 import Chip from './Chip';
 
@@ -13,6 +14,7 @@ const SIGNAL_CHIPS = {
     weak: {
         icon: 'alert',
         title: 'Weak GPS. Coverage may be off.',
+        compactTitle: 'Weak GPS',
         color: palette.text,
         backgroundColor: palette.warning
     },
@@ -35,16 +37,17 @@ function selectChipName(state, guidance) {
 
 const SignalChip = ({guidance, isRecording}) => {
     const {t} = useTranslation();
+    const isCompact = useIsCompact();
     const chip =
         SIGNAL_CHIPS[useSelector(state => selectChipName(state, guidance))];
 
     if (!chip) {
         return null;
     }
-    const {title, recordingTitle = title, ...chipProps} = chip;
-    return (
-        <Chip title={t(isRecording ? recordingTitle : title)} {...chipProps} />
-    );
+    const {title, recordingTitle, compactTitle, ...chipProps} = chip;
+    const text =
+        (isCompact && compactTitle) || (isRecording && recordingTitle) || title;
+    return <Chip title={t(text)} {...chipProps} />;
 };
 
 export default SignalChip;
