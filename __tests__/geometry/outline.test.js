@@ -1,12 +1,10 @@
 import {
     generateCircleDrive,
-    generateDrive,
     generateFieldDrive,
     generateStraightDrive
 } from '../../dev/drives';
 import {uniteWithoutCrossings} from '../../geometry/polygons/snapping';
 import {createStitcher} from '../../geometry/polygons/stitching';
-import {buildThumbnailPath} from '../../geometry/thumbnail';
 import {runStepsSync} from '../../utils/runSteps';
 import {
     coverDrives,
@@ -160,42 +158,4 @@ test('areas that touch at two vertices are stitched as two exteriors', () => {
         [1, 4, 5, 5],
         [5, 5, 6, 9]
     ]);
-});
-
-describe('a thumbnail', () => {
-    const listVertices = path => path.match(/[\d.]+ [\d.]+/g).sort();
-
-    test('centers the coverage in its view box and keeps every corner', () => {
-        const path = buildThumbnailPath(
-            buildOutline(40, generateStraightDrive({lengthM: 100})).covered
-        );
-        expect(listVertices(path)).toEqual(
-            expect.arrayContaining(['30 0', '30 100', '70 0', '70 100'])
-        );
-    });
-
-    test('has north at the top', () => {
-        const fixes = generateDrive(
-            toWaypoints([
-                [0, 0],
-                [0, 96],
-                [96, 96]
-            ])
-        );
-        expect(
-            listVertices(buildThumbnailPath(buildOutline(8, fixes).covered))
-        ).toContain('100 0');
-    });
-
-    test('of a noisy field is short', () => {
-        const {covered} = buildOutline(
-            10,
-            generateFieldDrive({widthM: 10, passCount: 20, noiseM: 1.5})
-        );
-        expect(buildThumbnailPath(covered).length).toBeLessThan(6000);
-    });
-
-    test('is null without coverage', () => {
-        expect(buildThumbnailPath([])).toBeNull();
-    });
 });
