@@ -1,15 +1,40 @@
 import {ramerDouglasPeuckerD} from 'clipper2-ts';
 
+import {getDistance} from './polygons/vectors';
+
 const TOLERANCE_PX = 0.2;
 // Simplification is quadratic at worst, so long rings go through it in parts.
-const SIMPLIFIED_RUN_LENGTH = 512;
+const MAXIMUM_RUN_LENGTH = 256;
 
-/** Drops the `{x, y}` vertices, in pixels, that no display or print would show. */
-export function simplifyVertices(vertices) {
-    const runs = [];
-    for (let i = 0; i < vertices.length; i += SIMPLIFIED_RUN_LENGTH) {
-        const run = vertices.slice(i, i + SIMPLIFIED_RUN_LENGTH);
-        runs.push(ramerDouglasPeuckerD(run, TOLERANCE_PX));
+function findFarthestIndex(vertices, startIndex) {
+    const endIndex = Math.min(startIndex + MAXIMUM_RUN_LENGTH, vertices.length);
+    let farthestIndex = startIndex + 1;
+    let farthestDistance = 0;
+    for (let index = startIndex + 1; index < endIndex; index += 1) {
+        const distance = getDistance(vertices[startIndex], vertices[index]);
+        if (distance > farthestDistance) {
+            farthestIndex = index;
+            farthestDistance = distance;
+        }
     }
-    return runs.flat();
+    return farthestIndex;
+}
+
+/**
+ * Drops the `{x, y}` vertices, in pixels, that no display or print would show.
+ *
+ * Each run ends at the vertex farthest from its start. Clipper2 measures from
+ * the unbounded line through a run's ends, so it would otherwise drop a corner
+ * of a closed ring and the tips of a thin strip.
+ */
+export function simplifyVertices(vertices) {
+    const simplified = vertices.slice(0, 1);
+    let startIndex = 0;
+    while (startIndex < vertices.length - 1) {
+        const endIndex = findFarthestIndex(vertices, startIndex);
+        const run = vertices.slice(startIndex, endIndex + 1);
+        simplified.push(...ramerDouglasPeuckerD(run, TOLERANCE_PX).slice(1));
+        startIndex = endIndex;
+    }
+    return simplified;
 }

@@ -17,7 +17,7 @@ export const MAP_STYLES = {
     },
     aerial: {
         label: 'Government aerial',
-        description: 'United States. Can be saved for offline use',
+        description: 'United States only; can be saved',
         icon: 'airplane'
     }
 };

@@ -149,6 +149,16 @@ export default [
         }
     },
     {
+        name: 'map-not-ready',
+        async arrange(page) {
+            await page.evaluate(() => {
+                window.swathline.application.adapters.MapView = () => null;
+            });
+            await openGuidedJob(page, 'recording');
+            await page.getByText('Map imagery did not load').waitFor();
+        }
+    },
+    {
         name: 'panned-away',
         async arrange(page) {
             await openRecordedJob(page);

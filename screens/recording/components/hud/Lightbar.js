@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {LIGHTS_PER_SIDE} from '../../../../geometry/guidance';
+import useLayout from '../../../../hooks/useLayout';
 import useUnits from '../../../../hooks/useUnits';
 import {joinQuantity} from '../../../../utils/format';
 import {Icon, palette, radii, spacing} from '../../../components';
@@ -16,7 +17,10 @@ import FixedDigits from './FixedDigits';
 const LIGHT_INDEXES = [...Array(LIGHTS_PER_SIDE).keys()];
 export const LIGHTBAR_HEIGHT = 40;
 const FONT_SIZE = 22;
-const ARROW_SIZE = 22;
+const UNIT_FONT_SIZE = 16;
+const LIGHT_SIZE = 18;
+const DISTANCE_WIDTH = 64;
+const TABLET_SCALE = 1.6;
 
 function describeSteering(steering, distance, t) {
     if (steering === null) {
@@ -35,11 +39,11 @@ function describeSteering(steering, distance, t) {
 }
 
 /** The lights and the arrow of one side, from the center outward. */
-const Lights = ({side, litCount, color}) => (
+const Lights = ({side, litCount, color, scale}) => (
     <View style={[styles.lights, side === 'left' && styles.leftLights]}>
         <Icon
             name={side === 'left' ? 'arrow-left-bold' : 'arrow-right-bold'}
-            size={ARROW_SIZE}
+            size={FONT_SIZE * scale}
             color={litCount > 0 ? color : palette.transparent}
         />
         {LIGHT_INDEXES.map(index => (
@@ -47,6 +51,7 @@ const Lights = ({side, litCount, color}) => (
                 key={index}
                 style={[
                     styles.light,
+                    {maxWidth: LIGHT_SIZE * scale},
                     index < litCount && {backgroundColor: color}
                 ]}
             />
@@ -62,6 +67,7 @@ const Lightbar = ({guidance}) => {
         steering?.distanceM ?? 0,
         useUnits()
     );
+    const scale = useLayout().isTablet ? TABLET_SCALE : 1;
     const isOnLine = steering?.lightCount === 0;
     const isDimmed = !steering?.isAccurate;
     const activeColor = isOnLine ? palette.goodSignal : palette.guidance;
@@ -76,33 +82,34 @@ const Lightbar = ({guidance}) => {
             role="status"
             aria-live="off"
             aria-label={description}
-            style={styles.panel}>
-            <Lights side="left" litCount={getLitCount('left')} color={color} />
-            <View style={styles.distance}>
-                {isOnLine ? (
-                    <OverlayText
-                        variant="strong"
+            style={[styles.panel, {height: LIGHTBAR_HEIGHT * scale}]}>
+            <Lights
+                scale={scale}
+                side="left"
+                litCount={getLitCount('left')}
+                color={color}
+            />
+            <View style={[styles.distance, {width: DISTANCE_WIDTH * scale}]}>
+                {!isOnLine && (
+                    <FixedDigits
+                        text={steering ? distance.value : '–'}
+                        fontSize={FONT_SIZE * scale}
                         color={color}
-                        maxFontSizeMultiplier={1}>
-                        {description}
-                    </OverlayText>
-                ) : (
-                    <>
-                        <FixedDigits
-                            text={steering ? distance.value : '–'}
-                            fontSize={FONT_SIZE}
-                            color={color}
-                        />
-                        <OverlayText
-                            variant="strong"
-                            color={color}
-                            maxFontSizeMultiplier={1}>
-                            {distance.unit}
-                        </OverlayText>
-                    </>
+                    />
                 )}
+                <OverlayText
+                    variant="strong"
+                    color={color}
+                    maxFontSizeMultiplier={1}
+                    style={{
+                        fontSize: UNIT_FONT_SIZE * scale,
+                        lineHeight: 1.5 * UNIT_FONT_SIZE * scale
+                    }}>
+                    {isOnLine ? description : distance.unit}
+                </OverlayText>
             </View>
             <Lights
+                scale={scale}
                 side="right"
                 litCount={getLitCount('right')}
                 color={color}
@@ -113,7 +120,6 @@ const Lightbar = ({guidance}) => {
 
 const styles = StyleSheet.create({
     panel: {
-        height: LIGHTBAR_HEIGHT,
         flexDirection: 'row',
         alignItems: 'center',
         paddingHorizontal: spacing.md,
@@ -129,13 +135,12 @@ const styles = StyleSheet.create({
     leftLights: {flexDirection: 'row-reverse'},
     light: {
         flex: 1,
-        maxWidth: 18,
+
         aspectRatio: 1,
         borderRadius: radii.pill,
         backgroundColor: palette.overlayInactive
     },
     distance: {
-        width: 64,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',

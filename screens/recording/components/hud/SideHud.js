@@ -28,7 +28,10 @@ const SideHud = ({job, status}) => {
                 {
                     paddingTop: insets.top,
                     paddingBottom: Math.max(insets.bottom, spacing.lg),
-                    paddingLeft: Math.max(insets.left, spacing.md)
+                    paddingLeft: Math.max(
+                        insets.left,
+                        isTablet ? spacing.xl : spacing.md
+                    )
                 }
             ]}>
             <View style={[styles.content, {width: CONTENT_WIDTH * scale}]}>
