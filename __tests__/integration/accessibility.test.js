@@ -16,14 +16,31 @@ beforeAll(async () => {
 
 afterAll(() => runner?.stop());
 
+const listViolations = scenario =>
+    runner.runScenario(scenario, {
+        inspect: page =>
+            page.evaluate(findControlViolations, MINIMUM_TARGET_SIZE)
+    });
+
 test.each(APP_SCENARIOS)(
     '$id: every control has a role, a label and a 64 pt target',
     async scenario => {
-        const violations = await runner.runScenario(scenario, {
-            inspect: page =>
-                page.evaluate(findControlViolations, MINIMUM_TARGET_SIZE)
-        });
-
-        expect(violations).toEqual([]);
+        expect(await listViolations(scenario)).toEqual([]);
     }
 );
+
+test('the check reports a missing role, a missing label and a small target', async () => {
+    const scenario = {
+        arrange: page =>
+            page.setContent(`
+                <div style="cursor: pointer; height: 64px">Roleless</div>
+                <button style="width: 64px; height: 64px"></button>
+                <button style="width: 64px; height: 44px">Small</button>`)
+    };
+
+    expect(await listViolations(scenario)).toEqual([
+        '"Roleless" has no role',
+        expect.stringContaining('has no label'),
+        '"Small" is 64 x 44'
+    ]);
+});
