@@ -1,18 +1,29 @@
 import {t} from 'i18next';
 
 import {getDistanceM} from '../../geometry/measure';
+import {getMetersPerPixel} from '../../geometry/mercator';
 import {CENTER_TOLERANCE_M, getAreaCenter} from '../../geometry/offlineAreas';
-import {formatDistance, formatFixed} from '../../utils/format';
+import {
+    formatDistance,
+    formatFixed,
+    getLengthQuantity,
+    joinQuantity
+} from '../../utils/format';
 import {METERS_PER_MILE, UNIT_SYSTEMS} from '../../utils/units';
 
 const COORDINATE_DECIMAL_COUNT = 2;
+const TYPICAL_LATITUDE = 40;
 
 /** Translation keys, by an area's top zoom. */
-export const DETAIL_LABELS = {
-    14: 'Basic detail',
-    15: 'Good detail',
-    16: 'Sharpest detail'
-};
+export const DETAIL_LABELS = {14: 'Basic', 15: 'Good', 16: 'Sharpest'};
+
+/** The ground that a pixel covers at `zoom`: "6 ft detail". */
+export function formatResolution(zoom, units) {
+    const lengthM = getMetersPerPixel(TYPICAL_LATITUDE, zoom);
+    return t('{{length}} detail', {
+        length: joinQuantity(getLengthQuantity(lengthM, units))
+    });
+}
 
 /** "10 mi" or "16 km". */
 export function formatRadius(radiusMi, units) {

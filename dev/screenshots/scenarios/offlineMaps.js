@@ -66,7 +66,7 @@ async function startPartialDownload(page, fault) {
 async function selectLargeArea(page) {
     await openScreen(page);
     await selectOption(page, '60 mi');
-    await selectOption(page, 'Good detail');
+    await selectOption(page, 'Good');
     await page.getByText('Over 500 MB').scrollIntoViewIfNeeded();
 }
 

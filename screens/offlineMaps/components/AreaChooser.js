@@ -15,7 +15,7 @@ import {
     SegmentedControl,
     spacing
 } from '../../components';
-import {DETAIL_LABELS, formatRadius} from '../describeArea';
+import {DETAIL_LABELS, formatRadius, formatResolution} from '../describeArea';
 import LocationNotice from './LocationNotice';
 import PlanNotice from './PlanNotice';
 
@@ -86,7 +86,8 @@ const AreaChooser = ({selection, plan}) => {
                         onChange={selection.setTopZoom}
                         options={topZooms.map(value => ({
                             value,
-                            label: t(DETAIL_LABELS[value])
+                            label: t(DETAIL_LABELS[value]),
+                            description: formatResolution(value, units)
                         }))}
                     />
                 )}

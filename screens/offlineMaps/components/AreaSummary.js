@@ -14,9 +14,9 @@ import {
     tones
 } from '../../components';
 import {
-    DETAIL_LABELS,
     formatAreaLocation,
-    formatAreaName
+    formatAreaName,
+    formatResolution
 } from '../describeArea';
 
 const APPEARANCES = {
@@ -35,7 +35,7 @@ const AreaSummary = ({area, position, onDelete}) => {
     const detail =
         area.errorCode === 'noImagery'
             ? t('No imagery')
-            : t(DETAIL_LABELS[area.zoomMax]);
+            : formatResolution(area.zoomMax, units);
 
     return (
         <View style={styles.row}>
