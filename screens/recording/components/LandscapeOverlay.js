@@ -3,14 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {sizes, spacing} from '../../components';
-import {MAP_CAPTION_HEIGHT} from '../../map/components/MapCaption';
+import BottomRow from './BottomRow';
 import FollowButton from './controls/FollowButton';
-import GuidanceButtons from './controls/GuidanceButtons';
-import RecordButtons from './controls/RecordButtons';
-import StyleButton from './controls/StyleButton';
 import ZoomButtons from './controls/ZoomButtons';
 import SideHud from './hud/SideHud';
-import OfflineChip from './notices/OfflineChip';
 
 const CONTROLS_WIDTH = 2 * sizes.touchTarget + spacing.sm;
 
@@ -19,9 +15,7 @@ const LandscapeOverlay = ({
     job,
     status,
     camera,
-    commands,
-    guidanceControls,
-    panels,
+    slots,
     hasMapButtons,
     onWindowLayout
 }) => {
@@ -35,17 +29,10 @@ const LandscapeOverlay = ({
         <View style={styles.overlay}>
             <SideHud job={job} status={status} />
             <View style={[styles.window, margins]} onLayout={onWindowLayout}>
-                {hasMapButtons && (
-                    <View style={styles.bottom}>
-                        <GuidanceButtons controls={guidanceControls} />
-                        <View style={styles.chip}>
-                            <OfflineChip />
-                        </View>
-                    </View>
-                )}
+                {hasMapButtons && <BottomRow left={slots.guidanceButtons} />}
                 <View style={styles.notices}>
-                    {panels.guidanceBar}
-                    {panels.notices}
+                    {slots.guidanceBar}
+                    {slots.notices}
                 </View>
             </View>
             <View
@@ -57,16 +44,13 @@ const LandscapeOverlay = ({
                 {hasMapButtons && (
                     <View style={styles.mapButtons}>
                         <View style={styles.row}>
-                            <StyleButton
-                                camera={camera}
-                                guidanceControls={guidanceControls}
-                            />
+                            {slots.styleButton}
                             <FollowButton camera={camera} />
                         </View>
                         <ZoomButtons isRow camera={camera} />
                     </View>
                 )}
-                <RecordButtons isColumn status={status} commands={commands} />
+                {slots.recordButtons}
             </View>
         </View>
     );
@@ -83,21 +67,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.sm,
         gap: spacing.xs + 2,
         pointerEvents: 'box-none'
-    },
-    bottom: {
-        position: 'absolute',
-        left: spacing.sm,
-        right: spacing.sm,
-        bottom: MAP_CAPTION_HEIGHT,
-        flexDirection: 'row',
-        alignItems: 'flex-end',
-        gap: spacing.sm,
-        pointerEvents: 'box-none'
-    },
-    chip: {
-        flex: 1,
-        marginRight: sizes.touchTarget + spacing.sm,
-        pointerEvents: 'none'
     },
     controls: {
         width: CONTROLS_WIDTH,

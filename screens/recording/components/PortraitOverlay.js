@@ -3,25 +3,19 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {palette, sizes, spacing} from '../../components';
-import {MAP_CAPTION_HEIGHT} from '../../map/components/MapCaption';
 import useIsCompact from '../hooks/useIsCompact';
+import BottomRow from './BottomRow';
 import FollowButton from './controls/FollowButton';
-import GuidanceButtons from './controls/GuidanceButtons';
-import RecordButtons from './controls/RecordButtons';
-import StyleButton from './controls/StyleButton';
 import ZoomButtons from './controls/ZoomButtons';
 import StatusStrip from './hud/StatusStrip';
 import TopHud from './hud/TopHud';
-import OfflineChip from './notices/OfflineChip';
 
 /** The controls over the map. `onWindowLayout` reports the part of the map between them. */
 const PortraitOverlay = ({
     job,
     status,
     camera,
-    commands,
-    guidanceControls,
-    panels,
+    slots,
     hasMapButtons,
     onWindowLayout
 }) => {
@@ -37,36 +31,34 @@ const PortraitOverlay = ({
             <View style={[styles.statusBar, {height: insets.top}]} />
             <View style={[styles.panels, styles.top]}>
                 <TopHud jobId={job.id} />
-                {panels.guidanceBar}
+                {slots.guidanceBar}
             </View>
             <View style={styles.window} onLayout={onWindowLayout}>
                 {hasMapButtons && (
-                    <View style={styles.controls}>
-                        <View style={styles.buttons}>
-                            <GuidanceButtons controls={guidanceControls} />
-                            <StyleButton
-                                camera={camera}
-                                guidanceControls={guidanceControls}
-                            />
-                        </View>
-                        <View style={styles.chip}>
-                            <OfflineChip />
-                        </View>
-                        <View style={styles.buttons}>
-                            {(!isCompact || !camera.isFollowing) && (
-                                <FollowButton camera={camera} />
-                            )}
-                            <ZoomButtons camera={camera} />
-                        </View>
-                    </View>
+                    <BottomRow
+                        left={
+                            <>
+                                {slots.guidanceButtons}
+                                {slots.styleButton}
+                            </>
+                        }
+                        right={
+                            <>
+                                {(!isCompact || !camera.isFollowing) && (
+                                    <FollowButton camera={camera} />
+                                )}
+                                <ZoomButtons camera={camera} />
+                            </>
+                        }
+                    />
                 )}
                 <View style={[styles.panels, styles.notices]}>
-                    {panels.notices}
+                    {slots.notices}
                 </View>
             </View>
             <View style={styles.panels}>
                 <StatusStrip job={job} status={status} />
-                <RecordButtons status={status} commands={commands} />
+                {slots.recordButtons}
             </View>
         </View>
     );
@@ -85,19 +77,7 @@ const styles = StyleSheet.create({
     },
     top: {paddingTop: spacing.xs + 2},
     window: {flex: 1, pointerEvents: 'box-none'},
-    notices: {flex: 1, paddingVertical: spacing.xs + 2},
-    controls: {
-        position: 'absolute',
-        left: spacing.sm,
-        right: spacing.sm,
-        bottom: MAP_CAPTION_HEIGHT,
-        flexDirection: 'row',
-        alignItems: 'flex-end',
-        gap: spacing.sm,
-        pointerEvents: 'box-none'
-    },
-    buttons: {gap: spacing.sm, pointerEvents: 'box-none'},
-    chip: {flex: 1, pointerEvents: 'none'}
+    notices: {flex: 1, paddingVertical: spacing.xs + 2}
 });
 
 export default PortraitOverlay;

@@ -14,6 +14,9 @@ import useMapPadding from '../hooks/useMapPadding';
 import useRecordingCommands from '../hooks/useRecordingCommands';
 import useResumePoint from '../hooks/useResumePoint';
 import {selectLocationProblem} from '../selectors';
+import GuidanceButtons from './controls/GuidanceButtons';
+import RecordButtons from './controls/RecordButtons';
+import StyleButton from './controls/StyleButton';
 import FinishDialog from './FinishDialog';
 import BaselineBar from './hud/BaselineBar';
 import Lightbar from './hud/Lightbar';
@@ -54,9 +57,21 @@ const RecordingView = ({job, shouldStart}) => {
         isContinuing: shouldStart || job.status === 'finished'
     });
     const {guidance, pointA} = guidanceControls;
+    const status = getStatus(job, isRecording);
     const Overlay = isLandscape ? LandscapeOverlay : PortraitOverlay;
 
-    const panels = {
+    const slots = {
+        guidanceButtons: <GuidanceButtons controls={guidanceControls} />,
+        styleButton: (
+            <StyleButton camera={camera} guidanceControls={guidanceControls} />
+        ),
+        recordButtons: (
+            <RecordButtons
+                status={status}
+                commands={commands}
+                isColumn={isLandscape}
+            />
+        ),
         guidanceBar: !problem && (
             <>
                 {guidance && <Lightbar guidance={guidance} />}
@@ -101,11 +116,9 @@ const RecordingView = ({job, shouldStart}) => {
             />
             <Overlay
                 job={job}
-                status={getStatus(job, isRecording)}
+                status={status}
                 camera={camera}
-                commands={commands}
-                guidanceControls={guidanceControls}
-                panels={panels}
+                slots={slots}
                 // In a compact window, an alert with buttons would cover the map's.
                 hasMapButtons={!problem && !(alert?.actions && isCompact)}
                 onWindowLayout={onWindowLayout}
