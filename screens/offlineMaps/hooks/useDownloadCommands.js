@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
-import useTapGuard from '../../recording/hooks/useTapGuard';
+import useTapGuard from '../../../hooks/useTapGuard';
 import {REFUSALS} from '../messages';
 
 /**

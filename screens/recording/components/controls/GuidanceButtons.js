@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import {selectSignal} from '../../../../reducers/location_reducer';
 import {palette} from '../../../components';
 import useIsCompact from '../../hooks/useIsCompact';
-import useTapGuard from '../../hooks/useTapGuard';
+import useTapGuard from '../../../../hooks/useTapGuard';
 import ClearLineDialog from './ClearLineDialog';
 import MapButton from './MapButton';
 import MapButtonGroup from './MapButtonGroup';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {Button, palette, radii, spacing} from '../../../components';
-import useTapGuard from '../../hooks/useTapGuard';
+import useTapGuard from '../../../../hooks/useTapGuard';
 
 const START_LABELS = {draft: 'Start', paused: 'Resume', finished: 'Continue'};
 

@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 
-import useAdapters from '../../../hooks/useAdapters';
+import useAdapters from './useAdapters';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
