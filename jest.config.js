@@ -9,11 +9,9 @@ const TRANSFORMED_PACKAGES = [
     'clipper2-ts',
     'fast-xml-builder',
     'immer',
-    'p-limit',
     'react-redux',
     'standard-navigation',
-    'uuid',
-    'yocto-queue'
+    'uuid'
 ];
 
 module.exports = {

@@ -19,8 +19,6 @@ async function openSecondPass() {
 
     return {
         ...app,
-        pressButton: async name =>
-            app.user.press(await screen.findByRole('button', {name})),
         waitForArea: expectedM2 =>
             waitFor(async () =>
                 expect(
@@ -50,33 +48,33 @@ test('the opened pass is highlighted on the map', async () => {
 });
 
 test('excluding a pass removes its area', async () => {
-    const {pressButton, waitForArea} = await openSecondPass();
+    const {tap, waitForArea} = await openSecondPass();
 
-    await pressButton('Exclude this pass');
+    await tap('Exclude this pass');
 
     await waitForArea(4000);
 });
 
 test('including an excluded pass restores its area', async () => {
-    const {pressButton, waitForArea} = await openSecondPass();
-    await pressButton('Exclude this pass');
+    const {tap, waitForArea} = await openSecondPass();
+    await tap('Exclude this pass');
 
-    await pressButton('Include this pass');
+    await tap('Include this pass');
 
     await waitForArea(8000);
 });
 
 test('trimming one minute removes 240 m of the pass', async () => {
-    const {pressButton, waitForArea} = await openSecondPass();
+    const {tap, waitForArea} = await openSecondPass();
 
-    await pressButton('−1 min');
-    await pressButton('End the pass here');
+    await tap('−1 min');
+    await tap('End the pass here');
 
     await waitForArea(5600);
 });
 
 test('a touch in the middle of the slider trims half of the pass', async () => {
-    const {pressButton, waitForArea} = await openSecondPass();
+    const {tap, waitForArea} = await openSecondPass();
     const slider = screen.getByRole('slider', {name: 'End of the pass'});
     await fireEvent(slider, 'layout', {
         nativeEvent: {layout: {width: 300, height: 64}}
@@ -85,24 +83,38 @@ test('a touch in the middle of the slider trims half of the pass', async () => {
     await fireEvent(slider, 'responderGrant', {
         nativeEvent: {pageX: 180, locationX: 150}
     });
-    await pressButton('End the pass here');
+    await tap('End the pass here');
 
     await waitForArea(6000);
 });
 
-test('undoing a trim restores the area', async () => {
-    const {pressButton, waitForArea} = await openSecondPass();
-    await pressButton('−1 min');
-    await pressButton('End the pass here');
+test('a double tap on "End the pass here" does not exclude the pass', async () => {
+    const {tap, user} = await openSecondPass();
+    await tap('−1 min');
+    await tap('End the pass here');
 
-    await pressButton('Undo trim');
+    await user.press(
+        await screen.findByRole('button', {name: 'Exclude this pass'})
+    );
+
+    expect(
+        await screen.findByRole('button', {name: 'Undo trim'})
+    ).toBeOnTheScreen();
+});
+
+test('undoing a trim restores the area', async () => {
+    const {tap, waitForArea} = await openSecondPass();
+    await tap('−1 min');
+    await tap('End the pass here');
+
+    await tap('Undo trim');
 
     await waitForArea(8000);
 });
 
 test('an exclusion survives a restart', async () => {
-    const {pressButton, application, adapters, job} = await openSecondPass();
-    await pressButton('Exclude this pass');
+    const {tap, application, adapters, job} = await openSecondPass();
+    await tap('Exclude this pass');
     await screen.findByRole('button', {name: 'Include this pass'});
     await screen.unmount();
     application.dispose();

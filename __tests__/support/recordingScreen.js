@@ -3,24 +3,6 @@ import {screen} from '@testing-library/react-native';
 import {recordJob} from './recordJob';
 import {renderApp} from './renderApp';
 
-const TAP_INTERVAL_MS = 1000;
-
-/** Adds `MapView` and `tap(label)`, a press that is no part of a double tap, to a rendered app. */
-function addControls(app) {
-    const {clock, MapView} = app.adapters;
-    return {
-        ...app,
-        MapView,
-        async tap(label) {
-            clock.setTime(clock.getTime() + TAP_INTERVAL_MS);
-            await app.user.press(
-                await screen.findByRole('button', {name: label})
-            );
-            await app.drive([]);
-        }
-    };
-}
-
 const waitForMap = () => screen.findByRole('button', {name: 'Finish'});
 
 /**
@@ -46,7 +28,7 @@ export async function renderRecordingScreen({
         route: ({id}) => ({name: 'Recording', params: {jobId: id, ...params}})
     });
     await waitForMap();
-    return {...addControls(app), job: app.prepared};
+    return {...app, MapView: app.adapters.MapView, job: app.prepared};
 }
 
 /** Ends the app's process and opens the same job in a new one. */
@@ -58,7 +40,7 @@ export async function relaunchRecordingScreen({application, adapters, job}) {
         route: {name: 'Recording', params: {jobId: job.id}}
     });
     await waitForMap();
-    return {...addControls(app), job};
+    return {...app, MapView: app.adapters.MapView, job};
 }
 
 /** The number that the HUD shows with this caption, such as 'acres' or 'ac overlap'. */

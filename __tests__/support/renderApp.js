@@ -14,6 +14,8 @@ import {createTestApplication} from './createTestApplication';
 import {createFakeMapView} from './FakeMapView';
 import {emitFixes} from './recordJob';
 
+const TAP_INTERVAL_MS = 1000;
+
 /**
  * Renders the real app on fake adapters, past the first-launch warnings.
  *
@@ -44,13 +46,25 @@ export async function renderApp({adapters, preferences, prepare, route} = {}) {
         await navigate(name, params);
     }
 
+    const user = userEvent.setup();
+    const drive = fixes => act(() => emitFixes(application, fixes));
+
+    /** Presses a button late enough not to count as the second tap of a double tap. */
+    async function tap(name) {
+        const {clock} = application.adapters;
+        clock.setTime(clock.getTime() + TAP_INTERVAL_MS);
+        await user.press(await screen.findByRole('button', {name}));
+        await drive([]);
+    }
+
     return {
         application,
         services: application.services,
         adapters: application.adapters,
         prepared,
-        user: userEvent.setup(),
+        user,
+        tap,
         navigate,
-        drive: fixes => act(() => emitFixes(application, fixes))
+        drive
     };
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
+import useTapGuard from '../../../hooks/useTapGuard';
 import {Button, MapScreen, ProgressBar} from '../../components';
 import JobMap from '../../jobDetail/components/JobMap';
 import {buildPassLines} from '../trimming';
@@ -14,6 +15,7 @@ const PassEditor = ({jobId, title, pass, points}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {passes} = useServices();
+    const guardTap = useTapGuard();
     const [draftLastIndex, setDraftLastIndex] = useState(null);
 
     const savedLastIndex = Math.max(
@@ -62,7 +64,7 @@ const PassEditor = ({jobId, title, pass, points}) => {
                 <Button
                     icon="undo"
                     label={t('Include this pass')}
-                    onPress={() => excludePass(false)}
+                    onPress={guardTap(() => excludePass(false))}
                 />
             );
         }
@@ -73,7 +75,7 @@ const PassEditor = ({jobId, title, pass, points}) => {
                 <Button
                     icon="content-cut"
                     label={t('End the pass here')}
-                    onPress={() => trimPass(trimIndex)}
+                    onPress={guardTap(() => trimPass(trimIndex))}
                 />
             );
         }
@@ -82,7 +84,7 @@ const PassEditor = ({jobId, title, pass, points}) => {
                 variant="outline"
                 icon="eye-off-outline"
                 label={t('Exclude this pass')}
-                onPress={() => excludePass(true)}
+                onPress={guardTap(() => excludePass(true))}
             />
         );
     };
