@@ -102,6 +102,19 @@ test('Retry fetches only the missing tiles', async () => {
     expect(source).toHaveBeenCalledTimes(TILE_COUNT - 150);
 });
 
+test('Retry completes an area that a sharper one has saved meanwhile', async () => {
+    const {files, offlineMaps, getAreas, saveArea} =
+        await launchStalledDownload(10);
+    await offlineMaps.cancelDownload();
+    files.setDownloadSource(async () => TILE_RESPONSE);
+    await saveArea({...SMALL_AREA, zoomMax: 15});
+
+    await offlineMaps.retryDownload(getAreas()[1].id);
+    await offlineMaps.waitUntilIdle();
+
+    expect(getAreas()).toMatchObject([{state: 'ready'}, {state: 'ready'}]);
+});
+
 test('Retry replaces a tile that a power loss left empty', async () => {
     const {files, offlineMaps, saveArea} = await launchStalledDownload(10);
     await offlineMaps.cancelDownload();

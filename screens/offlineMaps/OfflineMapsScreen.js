@@ -7,8 +7,7 @@ import {
     selectDownloadingAreaId,
     selectOfflineAreas
 } from '../../reducers/offline_maps_reducer';
-import {Button, Screen} from '../components';
-import MapLayout from '../jobDetail/components/MapLayout';
+import {Button, MapScreen} from '../components';
 import AreaChooser from './components/AreaChooser';
 import AreaMap from './components/AreaMap';
 import DeleteAreaDialog from './components/DeleteAreaDialog';
@@ -80,42 +79,39 @@ const OfflineMapsScreen = ({navigation}) => {
     };
 
     return (
-        <Screen
+        <MapScreen
             title={t('Offline Maps')}
-            isScrollable={false}
             onBack={navigation.goBack}
-            footer={renderFooter()}>
-            <MapLayout
-                map={
-                    <AreaMap
-                        areas={areas}
-                        outlinedArea={currentArea ?? selection.area}
-                        position={position}
-                    />
-                }>
-                {currentArea && (
-                    <DownloadCard
-                        area={currentArea}
-                        position={position}
-                        onDelete={
-                            downloadingAreaId
-                                ? null
-                                : () => setAreaToDelete(currentArea)
-                        }
-                    />
-                )}
-                {!downloadingAreaId && (
-                    <AreaChooser selection={selection} plan={plan} />
-                )}
-                {(otherAreas.length > 0 || !currentArea) && (
-                    <SavedAreaList
-                        areas={otherAreas}
-                        position={position}
-                        onRetry={downloadingAreaId ? null : handleRetry}
-                        onDelete={setAreaToDelete}
-                    />
-                )}
-            </MapLayout>
+            footer={renderFooter()}
+            map={
+                <AreaMap
+                    areas={areas}
+                    outlinedArea={currentArea ?? selection.area}
+                    position={position}
+                />
+            }>
+            {currentArea && (
+                <DownloadCard
+                    area={currentArea}
+                    position={position}
+                    onDelete={
+                        downloadingAreaId
+                            ? null
+                            : () => setAreaToDelete(currentArea)
+                    }
+                />
+            )}
+            {!downloadingAreaId && (
+                <AreaChooser selection={selection} plan={plan} />
+            )}
+            {(otherAreas.length > 0 || !currentArea) && (
+                <SavedAreaList
+                    areas={otherAreas}
+                    position={position}
+                    onRetry={downloadingAreaId ? null : handleRetry}
+                    onDelete={setAreaToDelete}
+                />
+            )}
             {areaToDelete && (
                 <DeleteAreaDialog
                     area={areaToDelete}
@@ -123,7 +119,7 @@ const OfflineMapsScreen = ({navigation}) => {
                     onClose={() => setAreaToDelete(null)}
                 />
             )}
-        </Screen>
+        </MapScreen>
     );
 };
 

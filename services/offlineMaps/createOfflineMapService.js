@@ -34,14 +34,15 @@ export function createOfflineMapService({database, connectivity, adapters}) {
 
     const findArea = id => areaStore.getAreas().find(area => area.id === id);
 
-    async function assertCanDownload(area) {
+    async function assertCanDownload(area, {isRetry = false} = {}) {
         const freeBytes = await areaStore.refreshFreeBytes();
         const areas = areaStore.getAreas();
         const {isOnline} = connectivity.getState();
         const refusal = areas.some(({state}) => state === 'downloading')
             ? 'anotherAreaDownloading'
             : planDownload(area, {areas, freeBytes, isOnline}).refusal;
-        if (refusal) {
+        // A stopped area inside a saved one completes from that one's tiles.
+        if (refusal && !(isRetry && refusal === 'alreadySaved')) {
             throw new ApplicationError(refusal, `Download refused: ${refusal}`);
         }
     }
@@ -49,7 +50,7 @@ export function createOfflineMapService({database, connectivity, adapters}) {
     async function retryDownload(id) {
         const area = findArea(id);
         if (area?.state === 'failed' || area?.state === 'cancelled') {
-            await assertCanDownload(area);
+            await assertCanDownload(area, {isRetry: true});
             await areaStore.saveArea(id, DOWNLOADING);
             downloader.start(area);
         }
