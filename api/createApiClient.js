@@ -55,7 +55,11 @@ export function createApiClient(dependencies) {
                 data: bytes,
                 headers: GZIP_HEADERS,
                 isTransfer: true,
-                onProgress: scaleProgress(onProgress, COMPRESSION_PROGRESS, 1)
+                onUploadProgress: scaleProgress(
+                    onProgress,
+                    COMPRESSION_PROGRESS,
+                    1
+                )
             });
         },
 
@@ -75,12 +79,21 @@ export function createApiClient(dependencies) {
             return summaries;
         },
 
-        /** @returns {Promise<Schemas['JobDownload']>} */
-        getJob: (session, jobId, {signal} = {}) =>
+        /**
+         * `onProgress` needs `estimatedBytes`, since iOS and browsers report no length for a
+         * gzipped response.
+         *
+         * @returns {Promise<Schemas['JobDownload']>}
+         */
+        getJob: (session, jobId, {signal, estimatedBytes, onProgress} = {}) =>
             sendRequest('GET', getJobPath(jobId), {
                 session,
                 signal,
-                isTransfer: true
+                isTransfer: true,
+                onDownloadProgress: ({progress, loaded}) =>
+                    onProgress?.(
+                        progress ?? Math.min(1, loaded / estimatedBytes)
+                    )
             }),
 
         deleteJob: (session, jobId) =>

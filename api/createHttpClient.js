@@ -61,13 +61,19 @@ function createRequestGuard(signals) {
 }
 
 // React Native reports download progress only to a request that has a progress listener.
-function createProgressListeners(guard, onProgress) {
+function createProgressListeners(
+    guard,
+    {onUploadProgress, onDownloadProgress}
+) {
     return {
         onUploadProgress({progress, loaded}) {
             guard.restartTimeout(getDrainTimeoutMs(loaded));
-            onProgress?.(progress ?? 0);
+            onUploadProgress?.(progress ?? 0);
         },
-        onDownloadProgress: () => guard.restartTimeout()
+        onDownloadProgress(event) {
+            guard.restartTimeout();
+            onDownloadProgress?.(event);
+        }
     };
 }
 
@@ -107,8 +113,7 @@ export function createHttpClient({serverUrl, httpAdapter, connectivity}) {
      * (`isTransfer`) counts from its last progress; that of other requests, from their start.
      */
     async function sendRequest(method, url, options = {}) {
-        const {session, isTransfer, onProgress, headers, data, params} =
-            options;
+        const {session, isTransfer, headers, data, params} = options;
         const requestLine = `${method} ${url}`;
         assertCanSend(options);
 
@@ -124,7 +129,7 @@ export function createHttpClient({serverUrl, httpAdapter, connectivity}) {
                     Authorization: session && `Bearer ${session.accessToken}`
                 },
                 signal: guard.signal,
-                ...(isTransfer && createProgressListeners(guard, onProgress))
+                ...(isTransfer && createProgressListeners(guard, options))
             });
             return response.data;
         } catch (httpError) {

@@ -95,12 +95,12 @@ export async function deleteAccountBackups(connection, userId) {
 }
 
 /**
- * Finished jobs that the account lacks or holds in an older version, as `{jobId, uploadRequest}`,
- * newest first. A job in conflict waits for the user and is not listed.
+ * Finished jobs that the account lacks or holds in an older version, newest first, as
+ * `{jobId, uploadRequest, errorCode}`. A job in conflict waits for the user and is not listed.
  */
 export async function listUploadCandidates(connection, userId) {
     const {rows} = await connection.execute(
-        `SELECT jobs.id AS jobId, backup.upload_request AS uploadRequest
+        `SELECT jobs.id AS jobId, backup.upload_request AS uploadRequest, backup.error_code AS errorCode
          FROM jobs LEFT JOIN job_backups AS backup ON backup.job_id = jobs.id AND backup.user_id = ?
          WHERE jobs.status = 'finished' AND backup.conflict IS NULL
            AND (backup.uploaded_revision IS NOT jobs.revision OR backup.upload_request IS NOT NULL)

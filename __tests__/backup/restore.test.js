@@ -84,6 +84,56 @@ test('a job whose cloud copy another device deleted no longer shows as backed up
     expect(await getBackupState(device, job.id)).toBe('local');
 });
 
+test('a job whose cloud copy another device replaced no longer shows as backed up', async () => {
+    const [job] = await uploadJobs('A');
+    await backup.restoreJobs();
+    await firstDevice.services.jobs.updateJob(job.id, {name: 'Renamed'});
+    await firstDevice.services.backup.uploadJob(job.id);
+
+    await backup.restoreJobs();
+
+    expect(await getBackupState(device, job.id)).toBe('conflict');
+    expect(await listJobNames()).toEqual(['A']);
+});
+
+test("this device's upload whose response was lost is not taken for another device's", async () => {
+    const job = await recordUploadedJob(device);
+    await device.services.jobs.updateJob(job.id, {name: 'Renamed'});
+    backend.addFault({type: 'dropResponse', request: 'PUT'});
+    await expect(backup.uploadJob(job.id)).rejects.toThrow();
+
+    await backup.restoreJobs();
+
+    expect(await getBackupState(device, job.id)).toBe('failed');
+});
+
+test.each([
+    ['known', {loaded: 500, total: 1000, progress: 0.5}],
+    ['unknown', {loaded: 500}]
+])(
+    'progress moves during a download of %s length',
+    async (description, progressEvent) => {
+        await uploadJobs('A');
+        let progress;
+        const observedDevice = await createSignedInDevice({
+            backend,
+            httpAdapter(config) {
+                if (config.onDownloadProgress) {
+                    config.onDownloadProgress(progressEvent);
+                    ({progress} =
+                        observedDevice.services.backup.getState().restore);
+                }
+                return backend.httpAdapter(config);
+            }
+        });
+
+        await observedDevice.services.backup.restoreJobs();
+
+        expect(progress).toBeGreaterThan(0);
+        expect(progress).toBeLessThan(1);
+    }
+);
+
 test('two simultaneous restores download each job once', async () => {
     await uploadJobs('A');
 

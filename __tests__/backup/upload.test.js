@@ -173,6 +173,41 @@ describe('a failed upload', () => {
     });
 });
 
+describe.each([413, 422])('a job refused with status %d', status => {
+    let job;
+
+    beforeEach(async () => {
+        job = await recordSprayJob(application);
+        await failUpload(job.id, {type: 'status', status});
+    });
+
+    test('is not sent again on reconnection or at launch', async () => {
+        application.adapters.network.setOnline(false);
+        application.adapters.network.setOnline(true);
+        await waitForCloud(application);
+
+        expect(await getBackupState(await relaunch(application), job.id)).toBe(
+            'failed'
+        );
+        expect(countRequests(application, 'PUT')).toBe(1);
+    });
+
+    test('is sent again on a tap on Upload', async () => {
+        await backup.uploadJob(job.id);
+
+        expect(await getBackupState(application, job.id)).toBe('synced');
+    });
+
+    test('is sent again by auto backup after an edit', async () => {
+        await backup.setAutoBackup(true);
+
+        await jobs.updateJob(job.id, {notes: 'Edited'});
+        await waitForCloud(application);
+
+        expect(listCloudJobs(application)).toMatchObject([{notes: 'Edited'}]);
+    });
+});
+
 describe('a different account', () => {
     test('shows no job as backed up', async () => {
         const job = await recordUploadedJob(application);

@@ -12,6 +12,7 @@ import {
     selectBackupState,
     selectUploadProgress
 } from '../../reducers/backup_reducer';
+import {isPermanentRefusal} from '../../utils/isPermanentRefusal';
 import {Button, Card, Divider, ProgressBar, spacing} from '../components';
 import {BACKUP_STATES} from './backupStates';
 import {getCloudErrorMessage} from './cloudErrorMessages';
@@ -19,9 +20,6 @@ import ConflictDialog from './components/ConflictDialog';
 import ShareStatus from './components/ShareStatus';
 import StatusLine from './components/StatusLine';
 import useDateTimeFormatter from './hooks/useDateTimeFormatter';
-
-// Trying again cannot fix these.
-const PERMANENT_ERROR_CODES = ['tooLarge', 'rejected'];
 
 /** Job Detail's card about the job's cloud copy and link. It is absent while signed out. */
 const BackupStatus = ({job}) => {
@@ -44,7 +42,7 @@ const BackupStatus = ({job}) => {
     };
 
     const describeFailure = () =>
-        PERMANENT_ERROR_CODES.includes(backup.errorCode)
+        isPermanentRefusal(backup.errorCode)
             ? getCloudErrorMessage({code: backup.errorCode})
             : t(
                   'The job is safe on this device. Tap Upload, or it tries again when signal returns or the app next opens.'

@@ -18,9 +18,10 @@ const MESSAGES_BY_CODE = {
         'This device’s secure storage is not responding. Restart the device and try again.',
     storageFull:
         'This phone is out of storage. Free some space, then try again.',
-    tooLarge: 'This job is too large to back up. Export it to keep a copy.',
+    tooLarge:
+        'This job is too large to back up. It is safe on this device. Tap Export to keep a copy elsewhere.',
     rejected:
-        'The backup service did not accept this. Update the app, then try again.',
+        'The backup service did not accept this. Your jobs are safe on this device. Update the app, then try again.',
     notFound:
         'This job is no longer in your backup. Tap Upload to back it up again.',
     jobNotFound: 'The job was deleted, so it was not uploaded.',

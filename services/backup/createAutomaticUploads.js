@@ -3,10 +3,12 @@ import {
     findBackup,
     listUploadCandidates
 } from '../../database/backups';
+import {isPermanentRefusal} from '../../utils/isPermanentRefusal';
 
 /**
  * Starts the uploads that need no tap: every finished job while auto backup is on for the signed-in
- * account, and the retry of an upload that the user asked for in that account.
+ * account, and the retry of an upload that the user asked for in that account. A job that the server
+ * refused is not retried until it changes.
  */
 export function createAutomaticUploads({
     autoBackupSetting,
@@ -24,14 +26,18 @@ export function createAutomaticUploads({
             .enqueueUpload(session, jobId, request ?? 'automatic')
             .catch(() => {});
 
+    const listDueJobs = async session =>
+        (await listUploadCandidates(database, session.userId)).filter(
+            ({errorCode}) => !isPermanentRefusal(errorCode)
+        );
+
     return {
+        listDueJobs,
+
         async uploadDueJobs(session) {
-            const candidates = await listUploadCandidates(
-                database,
-                session.userId
-            );
+            const dueJobs = await listDueJobs(session);
             await Promise.all(
-                candidates
+                dueJobs
                     .filter(
                         ({uploadRequest}) =>
                             uploadRequest === 'manual' || isEnabled(session)

@@ -1,8 +1,4 @@
-import {
-    deleteAccountBackups,
-    findBackup,
-    listUploadCandidates
-} from '../../database/backups';
+import {deleteAccountBackups, findBackup} from '../../database/backups';
 import {assertFinished} from './assertFinished';
 import {NO_CLOUD_COPY_PATCH} from './backupPatches';
 import {createAutomaticUploads} from './createAutomaticUploads';
@@ -113,12 +109,8 @@ export function createBackupService(dependencies) {
 
         /** The number of jobs that turning on auto backup would upload at once. */
         async countDueJobs() {
-            return (
-                await listUploadCandidates(
-                    database,
-                    account.requireSession().userId
-                )
-            ).length;
+            const session = account.requireSession();
+            return (await automaticUploads.listDueJobs(session)).length;
         },
 
         async setAutoBackup(isEnabled) {

@@ -4,8 +4,10 @@ import {
     saveBackup
 } from '../../database/backups';
 import {logError} from '../../utils/logError';
-import {createSyncedPatch, NO_CLOUD_COPY_PATCH} from './backupPatches';
-import {decodeJobDocument} from './jobDocument';
+import {scaleProgress} from '../../utils/runSteps';
+import {createSyncedPatch} from './backupPatches';
+import {decodeJobDocument, estimateDocumentBytes} from './jobDocument';
+import {reconcileBackups} from './reconcileBackups';
 
 // These would fail every remaining job as well.
 const FATAL_ERROR_CODES = [
@@ -16,6 +18,7 @@ const FATAL_ERROR_CODES = [
 ];
 const CONNECTION_ERROR_CODES = ['timeout', 'unreachable'];
 const MAX_CONSECUTIVE_CONNECTION_ERRORS = 3;
+const DOWNLOAD_PROGRESS = 0.6;
 
 const INITIAL_RESTORE = {
     isRunning: true,
@@ -40,31 +43,6 @@ export function createRestorer({api, database, jobs, store}) {
         }
     }
 
-    // Another device may have deleted a cloud copy, or shared or revoked its link.
-    async function reconcileBackups(userId, previousBackupsByJobId, summaries) {
-        const summariesById = new Map(
-            summaries.map(summary => [summary.id, summary])
-        );
-        for (const [jobId, backups] of Object.entries(previousBackupsByJobId)) {
-            const backup = backups.find(
-                candidate => candidate.userId === userId
-            );
-            const summary = summariesById.get(jobId);
-            const isUnchangedLocally =
-                store.getState().backupsByJobId[jobId] === backups;
-            if (
-                backup?.serverRevision &&
-                isUnchangedLocally &&
-                summary?.shareUrl !== backup.shareUrl
-            ) {
-                await store.saveBackup(
-                    backup,
-                    summary ? {shareUrl: summary.shareUrl} : NO_CLOUD_COPY_PATCH
-                );
-            }
-        }
-    }
-
     async function listMissingJobs(run) {
         const {session, controller} = run;
         const {backupsByJobId} = store.getState();
@@ -72,7 +50,11 @@ export function createRestorer({api, database, jobs, store}) {
         const summaries = await api.listJobs(session, {
             signal: controller.signal
         });
-        await reconcileBackups(session.userId, backupsByJobId, summaries);
+        await reconcileBackups(store, {
+            userId: session.userId,
+            backupsByJobId,
+            summaries
+        });
 
         const missingJobs = [];
         for (const summary of summaries.filter(
@@ -95,14 +77,16 @@ export function createRestorer({api, database, jobs, store}) {
 
     async function restoreJob(
         {session, controller},
-        {id: jobId, uploadedAt},
+        {id: jobId, pointCount, uploadedAt},
         onProgress
     ) {
         const document = await api.getJob(session, jobId, {
-            signal: controller.signal
+            signal: controller.signal,
+            estimatedBytes: estimateDocumentBytes(pointCount),
+            onProgress: scaleProgress(onProgress, 0, DOWNLOAD_PROGRESS)
         });
         await jobs.importJobRecord(decodeJobDocument(document), {
-            onProgress,
+            onProgress: scaleProgress(onProgress, DOWNLOAD_PROGRESS, 1),
             inTransaction: (connection, job) =>
                 saveBackup(
                     connection,

@@ -1,6 +1,12 @@
 import {summarizeJob} from '../../utils/record/summarizeJob';
 
 const COLUMN_NAMES = ['t', 'lat', 'lon', 'accuracyM', 'speedMps', 'headingDeg'];
+const ESTIMATED_DETAILS_BYTES = 2000;
+// Uncompressed JSON: a point's columns and its share of the outline.
+const ESTIMATED_BYTES_PER_POINT = 100;
+
+export const estimateDocumentBytes = pointCount =>
+    ESTIMATED_DETAILS_BYTES + pointCount * ESTIMATED_BYTES_PER_POINT;
 
 function encodePoints(points) {
     const columns = {segmentStarts: []};

@@ -68,7 +68,7 @@ const ConflictDialog = ({job, onClose}) => {
         <Dialog
             isVisible
             title={t('Keep which version?')}
-            message={!isShort && t('Another device also changed this job.')}
+            message={!isShort && t('Another device changed this job.')}
             actions={[
                 {
                     label: t(CHOICES[choice].action),
