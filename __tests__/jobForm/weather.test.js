@@ -8,6 +8,7 @@ import {
     renderJobForm
 } from '../support/jobForm';
 import {generatePass} from '../support/jobRecord';
+import {recordJob} from '../support/recordJob';
 
 const NOW = {observedAt: '2026-05-12T14:00:00.000Z', utcOffsetMinutes: -300};
 
@@ -44,6 +45,19 @@ test('typed weather is kept with its time and source', async () => {
             windDir: 'SSW',
             tempF: -4
         }
+    ]);
+});
+
+test('start weather typed into a recorded job gets the time at which the work started', async () => {
+    const {saveJob} = await renderJobForm({
+        prepare: recordJob,
+        getParams: job => ({jobId: job.id})
+    });
+
+    await fillFields({'Wind speed': '7'});
+
+    expect((await saveJob()).weatherReadings).toMatchObject([
+        {observedAt: '2026-05-05T15:00:00.000Z'}
     ]);
 });
 

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {fillFields, getButton} from '../support/jobForm';
+import {chooseOption, fillFields, getButton} from '../support/jobForm';
 import {
     FULL_DETAILS,
     createProduct,
@@ -93,6 +93,20 @@ describe('Job Detail', () => {
         expect(await readReadings(app)).toEqual([createReading({windMph: 8})]);
     });
 
+    test('offers no new reading once corrections could exceed the backup limit', async () => {
+        await renderJobDetail({
+            weatherReadings: Array.from({length: 99}, (_, index) =>
+                createReading({
+                    observedAt: new Date(index * HOUR_MS).toISOString()
+                })
+            )
+        });
+
+        await screen.findByText('Weather');
+
+        expect(screen.queryByText('Add a weather reading')).toBeNull();
+    });
+
     test('a reading can be removed', async () => {
         const app = await renderJobDetail(FULL_DETAILS);
 
@@ -102,6 +116,80 @@ describe('Job Detail', () => {
         await pressAndWaitForClose(app, 'Remove this reading');
 
         expect(await readReadings(app)).toEqual([]);
+    });
+});
+
+describe('a reading typed days after the work', () => {
+    const NOW = '2026-05-12T14:00:00.000Z';
+
+    async function openNewReading(jobOptions) {
+        const app = await renderJobDetail({
+            drives: generateTwoDays(),
+            ...jobOptions
+        });
+        await app.user.press(
+            await screen.findByRole('button', {name: 'Add a weather reading'})
+        );
+        await fillFields({'Wind speed': '11'});
+        return app;
+    }
+
+    async function saveReading(app) {
+        await pressAndWaitForClose(app, 'Save weather');
+        return (await readReadings(app)).at(-1);
+    }
+
+    test('gets the time at which the work ended', async () => {
+        const app = await openNewReading();
+
+        expect(await saveReading(app)).toMatchObject({
+            phase: 'end',
+            observedAt: '2026-05-06T15:01:40.000Z'
+        });
+    });
+
+    test('gets the start of the first day that has no start reading', async () => {
+        const app = await openNewReading({weatherReadings: [createReading()]});
+
+        await app.user.press(screen.getByRole('radio', {name: 'Start'}));
+
+        expect(await saveReading(app)).toMatchObject({
+            phase: 'start',
+            observedAt: '2026-05-06T15:00:00.000Z'
+        });
+    });
+
+    test.each([
+        ['May 5, 2026, 10:01 AM', '2026-05-05T15:01:40.000Z'],
+        ['Now', NOW]
+    ])('can be given the time "%s"', async (label, observedAt) => {
+        const app = await openNewReading();
+
+        await chooseOption(app.user, 'Time of the reading', label);
+
+        expect(await saveReading(app)).toMatchObject({observedAt});
+    });
+
+    test("does not get an earlier day's end when the last day has its reading", async () => {
+        const app = await openNewReading({
+            weatherReadings: [
+                createReading({
+                    phase: 'end',
+                    observedAt: '2026-05-06T15:00:30.000Z'
+                })
+            ]
+        });
+
+        expect(await saveReading(app)).toMatchObject({observedAt: NOW});
+    });
+
+    test('gets the present time on a paused job, which is about to resume', async () => {
+        const app = await openNewReading({status: 'paused'});
+
+        expect(await saveReading(app)).toMatchObject({
+            phase: 'start',
+            observedAt: NOW
+        });
     });
 });
 
@@ -123,12 +211,7 @@ describe('after Finish', () => {
 
         expect(await readReadings(app)).toMatchObject([
             createReading(),
-            {
-                phase: 'end',
-                source: 'typed',
-                windMph: 11,
-                observedAt: '2026-05-12T14:00:00.000Z'
-            }
+            {phase: 'end', source: 'typed', windMph: 11}
         ]);
         expect(app.adapters.backend.requests).toEqual([]);
     });

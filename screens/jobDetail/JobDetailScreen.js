@@ -41,6 +41,7 @@ const JobDetailScreen = ({navigation, route}) => {
             <JobTotalsCard job={job} />
             <EndWeatherPrompt
                 job={job}
+                passes={passes ?? []}
                 isVisible={hasJustFinished}
                 onClose={() => navigation.setParams({hasJustFinished: false})}
             />

@@ -5,10 +5,10 @@ import * as yup from 'yup';
 import {formatNumber} from '../../utils/format';
 import {parseNumber} from '../../utils/parseNumber';
 
-/** A rule for text whose message is `getError(text, siblingValues)`; undefined means valid. */
+/** A rule for text whose message is `getError(text, siblingValues, formValues)`; undefined means valid. */
 export const createTextRule = getError =>
-    yup.string().test((text, {parent, createError}) => {
-        const message = getError(text ?? '', parent);
+    yup.string().test((text, {parent, from, createError}) => {
+        const message = getError(text ?? '', parent, from.at(-1).value);
         return message === undefined || createError({message});
     });
 

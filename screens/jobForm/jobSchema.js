@@ -3,36 +3,23 @@ import {t} from 'i18next';
 import * as yup from 'yup';
 
 import {cleanText} from '../../utils/cleanText';
-import {formatNumber} from '../../utils/format';
 import {LIMITS} from '../../utils/limits';
 import {getWidthError} from '../../utils/width';
 import {
     createLengthRule,
     createTextRule,
     getLengthError,
-    getNumberError,
     getRangeError
 } from './fieldRules';
+import {getRateUnit} from './jobValues';
+import {createRateRule} from './rateRule';
 import {weatherSchema} from './weatherValues';
-
-// The smallest rate that the record does not print as 0.
-const MINIMUM_RATE = 0.000001;
 
 const shortTextRule = createLengthRule(LIMITS.shortTextLength);
 
-const rateRule = createTextRule(text =>
-    getNumberError(text, {
-        minimum: MINIMUM_RATE,
-        maximum: LIMITS.rate,
-        rangeMessage: t('Enter more than 0, up to {{maximum}}', {
-            maximum: formatNumber(LIMITS.rate)
-        })
-    })
-);
-
 const productSchema = yup.object({
     name: shortTextRule,
-    rate: rateRule,
+    rate: createRateRule(getRateUnit),
     registrationNumber: shortTextRule,
     activeIngredient: shortTextRule,
     reentryHours: createTextRule(text =>
@@ -58,7 +45,7 @@ export const jobSchema = yup.object({
     licenseNumber: shortTextRule,
     customer: createLengthRule(LIMITS.customerLength),
     targetPest: shortTextRule,
-    sprayVolume: rateRule,
+    sprayVolume: createRateRule(({sprayVolumeUnit}) => sprayVolumeUnit),
     notes: createLengthRule(LIMITS.notesLength),
     products: yup.array(productSchema),
     weather: weatherSchema

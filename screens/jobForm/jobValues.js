@@ -118,7 +118,7 @@ function toProduct(product, values) {
 }
 
 /** `weatherReadings` are the job's stored ones; the form edits only its first start observation. */
-export function toJobDetails(values, {weatherReadings, clock}) {
+export function toJobDetails(values, {weatherReadings, startTime}) {
     const sprayVolume = parseNumber(values.sprayVolume);
     return {
         ...mapTextFields(values, fromText),
@@ -136,7 +136,7 @@ export function toJobDetails(values, {weatherReadings, clock}) {
         weatherReadings: replaceObservation(
             weatherReadings,
             listStartReadings(weatherReadings),
-            toWeatherReadings(values.weather, {phase: 'start', clock})
+            toWeatherReadings(values.weather, {phase: 'start', time: startTime})
         )
     };
 }

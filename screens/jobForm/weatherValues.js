@@ -5,6 +5,7 @@ import * as yup from 'yup';
 import {formatNumber} from '../../utils/format';
 import {LIMITS} from '../../utils/limits';
 import {parseNumber} from '../../utils/parseNumber';
+import {formatIsoTime} from '../../utils/time';
 import {UNIT_SYSTEMS} from '../../utils/units';
 import {createTextRule, getRangeError} from './fieldRules';
 
@@ -43,12 +44,21 @@ function parseMember(member, text, units) {
 const findReadingWith = (readings, member) =>
     readings.find(reading => reading[member] !== null);
 
+const getObservationKey = ({phase, observedAt}) => `${phase} ${observedAt}`;
+
 const isSameObservation = (a, b) =>
-    a.phase === b.phase && a.observedAt === b.observedAt;
+    getObservationKey(a) === getObservationKey(b);
 
 /** The readings that share the phase and time of `reading`; none when it is undefined. */
 export const listObservationReadings = (readings, reading) =>
     reading ? readings.filter(other => isSameObservation(other, reading)) : [];
+
+/** Keeps room for each observation to become two readings, and for the job form to add one. */
+export function canAddObservation({weatherReadings}) {
+    const observationCount = new Set(weatherReadings.map(getObservationKey))
+        .size;
+    return 2 * (observationCount + 2) <= LIMITS.weatherReadingCount;
+}
 
 /** `readings` with `replacements` in place of `observation`, or at the end when that is empty. */
 export function replaceObservation(readings, observation, replacements) {
@@ -95,15 +105,20 @@ export const hasForecastValue = values =>
         member => resolveMember(values, member).source === 'forecast'
     );
 
-export const getObservationTime = clock => ({
-    observedAt: new Date(clock.getTime()).toISOString(),
+export const getCurrentObservationTime = clock => ({
+    observedAt: formatIsoTime(clock.getTime()),
     utcOffsetMinutes: clock.getUtcOffsetMinutes()
 });
 
-/** No reading for blank values. A corrected observation keeps its time. */
-export function toWeatherReadings(values, {phase, clock}) {
-    const {observedAt, utcOffsetMinutes} =
-        values.baseline[0] ?? getObservationTime(clock);
+/** The time at which the work of `day` started or ended. */
+export const getDayObservationTime = (day, phase) => ({
+    observedAt: phase === 'start' ? day.startedAt : day.endedAt,
+    utcOffsetMinutes: day.utcOffsetMinutes
+});
+
+/** No reading for blank values. A forecast or a corrected observation keeps its own time. */
+export function toWeatherReadings(values, {phase, time}) {
+    const {observedAt, utcOffsetMinutes} = values.baseline[0] ?? time;
     const readingsBySource = {};
     for (const member of WEATHER_MEMBERS) {
         const {value, source} = resolveMember(values, member);

@@ -1,11 +1,13 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {groupPassesByDay} from '../../utils/record/days';
 import {Banner, Button} from '../components';
-import WeatherSheet, {canAddObservation} from './components/WeatherSheet';
+import {canAddObservation} from '../jobForm/weatherValues';
+import WeatherSheet from './components/WeatherSheet';
 
 /** An inline offer after Finish. It blocks nothing, and can be dismissed or ignored. */
-const EndWeatherPrompt = ({job, isVisible, onClose}) => {
+const EndWeatherPrompt = ({job, passes, isVisible, onClose}) => {
     const {t} = useTranslation();
     const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -27,6 +29,7 @@ const EndWeatherPrompt = ({job, isVisible, onClose}) => {
             {isSheetVisible && (
                 <WeatherSheet
                     job={job}
+                    days={groupPassesByDay(passes)}
                     phase="end"
                     onSaved={onClose}
                     onClose={() => setIsSheetVisible(false)}

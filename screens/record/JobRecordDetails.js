@@ -36,7 +36,7 @@ const JobRecordDetails = ({job, passes}) => {
                 <ProductSection job={job} totals={summary.productTotals} />
             )}
             {summary.days.length > 0 && <DaySection days={summary.days} />}
-            <WeatherSection job={job} />
+            <WeatherSection job={job} days={summary.days} />
             {job.notes ? (
                 <>
                     <SectionHeading>{t('Notes')}</SectionHeading>

@@ -10,7 +10,7 @@ import {selectLocationPermission} from '../../../reducers/location_reducer';
 import {ApplicationError} from '../../../utils/ApplicationError';
 import {
     WEATHER_MEMBERS,
-    getObservationTime,
+    getCurrentObservationTime,
     toWeatherValues
 } from '../weatherValues';
 
@@ -51,7 +51,7 @@ export default function useFillWeather() {
             lon
         });
         return {
-            ...getObservationTime(clock),
+            ...getCurrentObservationTime(clock),
             source: 'forecast',
             windMph,
             windDir,

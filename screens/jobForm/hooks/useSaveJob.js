@@ -4,15 +4,29 @@ import {useEffect, useState} from 'react';
 import useAction from '../../../hooks/useAction';
 import useAdapters from '../../../hooks/useAdapters';
 import useServices from '../../../hooks/useServices';
+import {groupPassesByDay} from '../../../utils/record/days';
 import {toJobDetails} from '../jobValues';
+import {
+    getCurrentObservationTime,
+    getDayObservationTime
+} from '../weatherValues';
 
 /** Updates `job`, or creates one when it is null, and then leaves the form. */
 export default function useSaveJob(job) {
     const navigation = useNavigation();
-    const {jobs} = useServices();
+    const {jobs, passes} = useServices();
     const {clock} = useAdapters();
     const [savedJobId, setSavedJobId] = useState(null);
     const isNewJob = job === null;
+
+    async function readStartTime() {
+        const [firstDay] = groupPassesByDay(
+            isNewJob ? [] : await passes.listPasses(job.id)
+        );
+        return firstDay
+            ? getDayObservationTime(firstDay, 'start')
+            : getCurrentObservationTime(clock);
+    }
 
     const action = useAction(async values => {
         if (savedJobId) {
@@ -20,7 +34,7 @@ export default function useSaveJob(job) {
         }
         const details = toJobDetails(values, {
             weatherReadings: job?.weatherReadings ?? [],
-            clock
+            startTime: await readStartTime()
         });
         const savedJob = isNewJob
             ? await jobs.createJob(details)

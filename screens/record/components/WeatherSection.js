@@ -15,14 +15,15 @@ import {
     SectionHeading,
     palette
 } from '../../components';
-import WeatherSheet, {canAddObservation} from './WeatherSheet';
+import {canAddObservation} from '../../jobForm/weatherValues';
+import WeatherSheet from './WeatherSheet';
 
 const SOURCE_ICONS = {
     typed: 'pencil-outline',
     forecast: 'weather-partly-cloudy'
 };
 
-const WeatherSection = ({job}) => {
+const WeatherSection = ({job, days}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const [sheetProps, setSheetProps] = useState(null);
@@ -68,6 +69,7 @@ const WeatherSection = ({job}) => {
             {sheetProps && (
                 <WeatherSheet
                     job={job}
+                    days={days}
                     onClose={() => setSheetProps(null)}
                     {...sheetProps}
                 />

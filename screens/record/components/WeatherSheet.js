@@ -8,27 +8,25 @@ import useAdapters from '../../../hooks/useAdapters';
 import useLayout from '../../../hooks/useLayout';
 import useServices from '../../../hooks/useServices';
 import useUnits from '../../../hooks/useUnits';
-import {LIMITS} from '../../../utils/limits';
 import {logError} from '../../../utils/logError';
 import {WEATHER_PHASE_LABELS} from '../../../utils/record/formatRecord';
 import {Banner, BottomSheet, Button, SegmentedControl} from '../../components';
 import WeatherFields from '../../jobForm/components/WeatherFields';
 import {
+    getCurrentObservationTime,
     listObservationReadings,
     replaceObservation,
     toWeatherReadings,
     toWeatherValues,
     weatherSchema
 } from '../../jobForm/weatherValues';
+import {listUnobservedTimes, selectDefaultTime} from '../observationTimes';
+import ObservationTimeField from './ObservationTimeField';
 
 const schema = yup.object({weather: weatherSchema});
 
-// An observation is stored as up to two readings, one for each source.
-export const canAddObservation = job =>
-    job.weatherReadings.length + 2 <= LIMITS.weatherReadingCount;
-
 /** Edits the observation that `reading` belongs to or, without one, adds one of `phase`. */
-const WeatherSheet = ({job, reading, phase, onSaved, onClose}) => {
+const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
     const {t} = useTranslation();
     const {jobs} = useServices();
     const {clock} = useAdapters();
@@ -58,17 +56,28 @@ const WeatherSheet = ({job, reading, phase, onSaved, onClose}) => {
         }
     });
 
+    const getPhaseValues = nextPhase => ({
+        phase: nextPhase,
+        time: selectDefaultTime(job, days, nextPhase)
+    });
+
     const formik = useFormik({
         initialValues: {
-            phase: reading?.phase ?? phase,
+            ...getPhaseValues(reading?.phase ?? phase),
             weather: toWeatherValues(observation, units)
         },
         validationSchema: schema,
         onSubmit: values =>
             save.run(
-                toWeatherReadings(values.weather, {phase: values.phase, clock})
+                toWeatherReadings(values.weather, {
+                    phase: values.phase,
+                    time: values.time ?? getCurrentObservationTime(clock)
+                })
             )
     });
+
+    const times = listUnobservedTimes(job, days, formik.values.phase);
+    const hasOwnTime = formik.values.weather.baseline.length > 0;
 
     const footer = (
         <>
@@ -97,11 +106,23 @@ const WeatherSheet = ({job, reading, phase, onSaved, onClose}) => {
             onClose={onClose}>
             <FormikProvider value={formik}>
                 <SegmentedControl
-                    label={t('Time of the reading')}
+                    label={t('Start or end')}
                     options={phaseOptions}
                     value={formik.values.phase}
-                    onChange={value => formik.setFieldValue('phase', value)}
+                    onChange={value =>
+                        formik.setValues({
+                            ...formik.values,
+                            ...getPhaseValues(value)
+                        })
+                    }
                 />
+                {times.length > 0 && !hasOwnTime && (
+                    <ObservationTimeField
+                        times={times}
+                        value={formik.values.time}
+                        onChange={time => formik.setFieldValue('time', time)}
+                    />
+                )}
                 <WeatherFields />
                 {/* A fixed footer and the keyboard would leave no room for a field. */}
                 {isShort && footer}
