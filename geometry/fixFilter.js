@@ -1,8 +1,19 @@
-import {createMotionDetector, getImpliedSpeedMps} from './motionDetector';
+import {getDistanceM} from './measure';
+import {
+    createMotionDetector,
+    getImpliedSpeedMps,
+    MIN_SPEED_MPS
+} from './motionDetector';
 
 export const MAX_ACCURACY_M = 30;
 export const MAX_GAP_MS = 10000;
 const MAX_SPEED_MPS = 25;
+/** Noise in positions and times explains a jump up to this long. */
+const MAX_NOISE_JUMP_M = 5;
+/** Allows for a higher speed between two fixes than at either of them. */
+const REPORTED_SPEED_FACTOR = 2;
+/** An outlier makes two excessive steps, out and back. More show that the reported speed is wrong. */
+const MAX_OUTLIER_STEP_COUNT = 2;
 /** Out-of-order fixes that continue for this long mean that the clock was set back. */
 const CLOCK_CHANGE_CONFIRMATION_MS = 5000;
 
@@ -45,17 +56,34 @@ export function isValidFix({t, lat, lon}) {
     );
 }
 
-/** The speed from `previousFix` to `fix`, or Infinity when `fix` cannot directly follow it. */
-function getContinuationSpeedMps(previousFix, fix) {
-    if (
-        !previousFix ||
-        fix.t <= previousFix.t ||
-        fix.t - previousFix.t >= MAX_GAP_MS
-    ) {
-        return Infinity;
+/** A source without a new position may repeat its last fix with a new time. */
+const isRepeatOf = (previousFix, fix) =>
+    fix.lat === previousFix?.lat &&
+    fix.lon === previousFix.lon &&
+    fix.speedMps === previousFix.speedMps &&
+    fix.speedMps >= MIN_SPEED_MPS;
+
+const isPossibleStep = (from, to) =>
+    Boolean(from) &&
+    to.t > from.t &&
+    to.t - from.t < MAX_GAP_MS &&
+    getImpliedSpeedMps(from, to) <= MAX_SPEED_MPS;
+
+/** Whether a step is longer than its reported speeds and accuracies explain, if all are known. */
+function exceedsReportedSpeed(from, to) {
+    if (![from, to].every(fix => fix.speedMps > 0 && fix.accuracyM > 0)) {
+        return false;
     }
-    const speedMps = getImpliedSpeedMps(previousFix, fix);
-    return speedMps <= MAX_SPEED_MPS ? speedMps : Infinity;
+    const speedMps =
+        REPORTED_SPEED_FACTOR * Math.max(from.speedMps, to.speedMps);
+    const toleranceM = Math.max(
+        MAX_NOISE_JUMP_M,
+        from.accuracyM + to.accuracyM
+    );
+    return (
+        getDistanceM(from, to) >
+        (speedMps * (to.t - from.t)) / 1000 + toleranceM
+    );
 }
 
 /**
@@ -69,6 +97,26 @@ export function createFixFilter() {
     const motionDetector = createMotionDetector();
     let lastAcceptedFix = null;
     let candidates = [];
+    let lastFix = null;
+    let excessiveStepCount = 0;
+
+    function updateExcessiveStepCount(fix) {
+        const isExcessive =
+            isPossibleStep(lastFix, fix) && exceedsReportedSpeed(lastFix, fix);
+        excessiveStepCount = isExcessive ? excessiveStepCount + 1 : 0;
+    }
+
+    const canFollow = (previousFix, fix) =>
+        isPossibleStep(previousFix, fix) &&
+        (excessiveStepCount > MAX_OUTLIER_STEP_COUNT ||
+            !exceedsReportedSpeed(previousFix, fix));
+
+    /** For a fix that can follow both `candidate` and the last accepted fix. */
+    const confirmsShift = (candidate, fix) =>
+        candidates[0].t > lastAcceptedFix.t &&
+        getDistanceM(lastAcceptedFix, candidate) > MAX_NOISE_JUMP_M &&
+        getImpliedSpeedMps(candidate, fix) <
+            getImpliedSpeedMps(lastAcceptedFix, fix);
 
     function acceptFixes(fixes) {
         lastAcceptedFix = fixes[fixes.length - 1];
@@ -97,21 +145,20 @@ export function createFixFilter() {
             return [];
         }
         const fix = normalizeFix(reportedFix);
-        const lastCandidate = candidates[candidates.length - 1];
-        if (fix.t === lastCandidate?.t) {
+        const candidate = candidates[candidates.length - 1];
+        if (fix.t === candidate?.t || isRepeatOf(lastFix, fix)) {
             return [];
         }
-        const acceptedSpeedMps = getContinuationSpeedMps(lastAcceptedFix, fix);
-        const candidateSpeedMps = getContinuationSpeedMps(lastCandidate, fix);
-        if (acceptedSpeedMps < Infinity) {
-            const hasPositionShifted =
-                candidateSpeedMps < acceptedSpeedMps &&
-                candidates[0].t > lastAcceptedFix.t;
-            return hasPositionShifted
-                ? extendCandidates(fix)
-                : acceptFixes([fix]);
+        updateExcessiveStepCount(fix);
+        lastFix = fix;
+        const followsCandidate = canFollow(candidate, fix);
+        if (
+            canFollow(lastAcceptedFix, fix) &&
+            !(followsCandidate && confirmsShift(candidate, fix))
+        ) {
+            return acceptFixes([fix]);
         }
-        if (candidateSpeedMps < Infinity) {
+        if (followsCandidate) {
             return extendCandidates(fix);
         }
         candidates = [fix];

@@ -1,6 +1,9 @@
 import {getDistanceM} from './measure';
+import {createSpeedValidator} from './speedValidator';
 
-const MIN_SPEED_MPS = 0.3;
+export const MIN_SPEED_MPS = 0.3;
+/** A parked phone reports occasional speeds up to this. */
+const MAX_SPEED_NOISE_MPS = 1;
 /** Without a reported speed, drift is told from driving by the displacement over this window. */
 const WINDOW_MS = 10000;
 const MIN_DISPLACEMENT_M = (MIN_SPEED_MPS * WINDOW_MS) / 1000;
@@ -22,21 +25,24 @@ function isWithinStop(fix, stopFix) {
 
 /** Selects, from the plausible fixes of each segment, those of a moving machine. */
 export function createMotionDetector() {
-    let hasReportedMotion = false;
+    const speedValidator = createSpeedValidator();
+    const {hasKnownSpeed} = speedValidator;
     let recentFixes = [];
     let isWindowFull = false;
     let stopFix = null;
     let hasSegmentStarted = false;
 
-    // Android reports 0 for an unknown speed, so 0 counts only after a positive speed.
-    const hasKnownSpeed = fix =>
-        fix.speedMps > 0 || (fix.speedMps === 0 && hasReportedMotion);
     const isReportedStationary = fix =>
         hasKnownSpeed(fix) && fix.speedMps < MIN_SPEED_MPS;
 
+    /** A speed that may be noise counts only when the window has no reported stop. */
+    const isReportedMoving = ({speedMps}) =>
+        speedMps >= MAX_SPEED_NOISE_MPS ||
+        (speedMps >= MIN_SPEED_MPS && !recentFixes.some(isReportedStationary));
+
     function detectMotion(fix, derivedSpeedMps) {
-        if (hasKnownSpeed(fix)) {
-            return !isReportedStationary(fix);
+        if (isReportedMoving(fix)) {
+            return true;
         }
         const isDisplaced = recentFixes.some(
             recentFix => getDistanceM(recentFix, fix) >= MIN_DISPLACEMENT_M
@@ -47,6 +53,7 @@ export function createMotionDetector() {
         return (
             isDisplaced &&
             derivedSpeedMps >= MIN_SPEED_MPS &&
+            !isReportedStationary(fix) &&
             !isWithinStop(fix, stopFix)
         );
     }
@@ -94,7 +101,7 @@ export function createMotionDetector() {
 
     /** Returns the points to keep. Times must increase within a segment. */
     function addFix(fix) {
-        hasReportedMotion ||= fix.speedMps > 0;
+        speedValidator.addFix(fix);
         while (recentFixes.length > 1 && fix.t - recentFixes[0].t > WINDOW_MS) {
             recentFixes.shift();
             isWindowFull = true;

@@ -1,44 +1,14 @@
-import {generateDrive, generateStraightDrive} from '../../dev/drives';
-import {createPositionNoise} from '../../dev/drives/noise';
-import {createProjection} from '../../geometry/projection';
+import {generateStraightDrive} from '../../dev/drives';
+import {expectWithin, filterFixes, moveEast} from '../support/coverDrive';
 import {
-    coverDrives,
-    expectWithin,
-    filterFixes,
-    moveEast,
-    toPosition,
-    toWaypoints
-} from '../support/coverDrive';
+    changeFixes,
+    countSegments,
+    DRIVE,
+    getAreaM2,
+    joinDrives
+} from '../support/faultyDrives';
 
 const HOUR_MS = 3600000;
-const DRIVE = generateStraightDrive({lengthM: 400});
-
-const getAreaM2 = fixes => coverDrives(10, fixes).getTotals().areaM2;
-const countSegments = fixes =>
-    filterFixes(fixes).filter(point => point.startsSegment).length;
-const changeFixes = (start, end, changeFix) =>
-    DRIVE.map((fix, index) =>
-        index >= start && index < end ? changeFix(fix) : fix
-    );
-const withSpeed = (fixes, speedMps) => fixes.map(fix => ({...fix, speedMps}));
-const joinDrives = (...drives) =>
-    drives.flat().map((fix, index) => ({...fix, t: DRIVE[0].t + index * 1000}));
-
-/** Ten minutes of a phone's drift around `fix`. */
-function generateStop(fix, seed) {
-    const getError = createPositionNoise({
-        noiseM: 1.5,
-        jitterM: 0.1,
-        rateHz: 1,
-        seed
-    });
-    const {unproject} = createProjection(fix);
-    return Array.from({length: 600}, () => ({
-        ...fix,
-        ...unproject(getError()),
-        speedMps: 0
-    }));
-}
 
 test('a clean drive is kept whole, as one segment', () => {
     expect(
@@ -85,6 +55,73 @@ describe('positions', () => {
     test('a stale first fix neither stays nor locks out the rest', () => {
         const staleFix = {...moveEast(DRIVE[0], 2000), t: DRIVE[0].t - 1000};
         expect(filterFixes([staleFix, ...DRIVE])).toEqual(filterFixes(DRIVE));
+    });
+
+    test('a stale first fix is not joined to a position that its speed cannot reach', () => {
+        const staleFix = {...moveEast(DRIVE[0], 100), t: DRIVE[0].t - 8000};
+        expect(filterFixes([staleFix, ...DRIVE])).toEqual(filterFixes(DRIVE));
+    });
+
+    test('a stale first fix that is repeated with new times does not stay', () => {
+        const staleFixes = Array(3).fill(moveEast(DRIVE[0], 2000));
+        expect(filterFixes(joinDrives(staleFixes, DRIVE))).toHaveLength(
+            DRIVE.length
+        );
+    });
+
+    test.each([50, DRIVE.length - 1])(
+        'an outlier of 20 m at index %d is dropped, given the reported speed',
+        index => {
+            const fixes = changeFixes(index, index + 1, fix =>
+                moveEast(fix, 20)
+            );
+            expect(filterFixes(fixes)).toHaveLength(DRIVE.length - 1);
+        }
+    );
+
+    test('an outlier as the second fix is not painted', () => {
+        expectWithin(
+            getAreaM2(changeFixes(1, 2, fix => moveEast(fix, 20))),
+            3960,
+            42
+        );
+    });
+
+    test('a burst of scattered outliers is dropped', () => {
+        const fixes = changeFixes(50, 55, (fix, index) =>
+            moveEast(fix, index % 2 === 0 ? 100 : -100)
+        );
+        expectWithin(getAreaM2(fixes), 4000, 2);
+    });
+
+    test('a shift during 6 s without a fix is not painted', () => {
+        const fixes = changeFixes(50, Infinity, fix =>
+            moveEast(fix, 100)
+        ).filter((_, index) => index < 45 || index >= 50);
+        expectWithin(getAreaM2(fixes), 3760, 2);
+    });
+
+    test('a position that freezes for 8 s while driving leaves no gap', () => {
+        const fixes = changeFixes(50, 58, fix => ({
+            ...fix,
+            lat: DRIVE[49].lat
+        }));
+        expectWithin(getAreaM2(fixes), 4000, 2);
+    });
+
+    test('a source that always reports too low a speed loses at most two steps', () => {
+        const fixes = generateStraightDrive({lengthM: 600, speedMps: 15}).map(
+            fix => ({...fix, speedMps: 1})
+        );
+        expectWithin(getAreaM2(fixes), 5850, 152);
+    });
+
+    test('jitter of 0.5 m at 10 Hz does not end the segment', () => {
+        expect(
+            countSegments(
+                generateStraightDrive({lengthM: 400, rateHz: 10, jitterM: 0.5})
+            )
+        ).toBe(1);
     });
 
     test.each([
@@ -149,6 +186,13 @@ describe('time', () => {
         expect(filterFixes(fixes)).toEqual(filterFixes(DRIVE));
     });
 
+    test('10 Hz fixes that are timed on arrival, in pairs, stay one segment', () => {
+        const fixes = generateStraightDrive({lengthM: 400, rateHz: 10}).map(
+            (fix, index) => ({...fix, t: fix.t + (index % 2) * 95})
+        );
+        expect(countSegments(fixes)).toBe(1);
+    });
+
     test('one fix from the future does not lock out the rest', () => {
         expectWithin(
             getAreaM2(
@@ -181,104 +225,5 @@ describe('time', () => {
                 changeFixes(50, Infinity, fix => ({...fix, t: fix.t - HOUR_MS}))
             )
         ).toBe(2);
-    });
-});
-
-describe('speed', () => {
-    test.each([-1, 0, null])(
-        'a speed of %p is derived from the positions',
-        speedMps => {
-            expect(filterFixes(withSpeed(DRIVE, speedMps))).toEqual(
-                filterFixes(DRIVE)
-            );
-        }
-    );
-
-    test('a reported stop keeps no point and does not end the segment', () => {
-        const fixes = joinDrives(
-            DRIVE.slice(0, 50),
-            generateStop(DRIVE[49], 1),
-            DRIVE.slice(50)
-        );
-        expect(filterFixes(fixes).map(({lat}) => lat)).toEqual(
-            filterFixes(DRIVE).map(({lat}) => lat)
-        );
-        expect(countSegments(fixes)).toBe(1);
-    });
-
-    test.each([1, 2, 3])(
-        'drift during a stop with unknown speed adds under 2%% (seed %d)',
-        seed => {
-            const fixes = joinDrives(
-                DRIVE.slice(0, 50),
-                generateStop(DRIVE[49], seed),
-                DRIVE.slice(50)
-            );
-            const {areaM2, overlapM2} = coverDrives(
-                10,
-                withSpeed(fixes, null)
-            ).getTotals();
-            expectWithin(areaM2, 4000, 80);
-            expect(overlapM2).toBeLessThan(80);
-        }
-    );
-
-    test.each([1, 2, 3])(
-        'a parked machine with unknown speed paints nothing (seed %d)',
-        seed => {
-            expect(
-                getAreaM2(
-                    withSpeed(joinDrives(generateStop(DRIVE[0], seed)), null)
-                )
-            ).toBe(0);
-        }
-    );
-
-    test.each([0.4, 1])(
-        'driving at %d m/s with unknown speed loses no ground',
-        speedMps => {
-            const fixes = generateStraightDrive({
-                lengthM: 100,
-                speedMps,
-                rateHz: 5,
-                jitterM: 0.01
-            });
-            expectWithin(getAreaM2(withSpeed(fixes, null)), 1000, 5);
-        }
-    );
-
-    test('ground crept over between two stretches of driving is painted', () => {
-        const creep = generateDrive(
-            toWaypoints([
-                [0, 196],
-                [0, 200]
-            ]),
-            {speedMps: 0.1}
-        );
-        expectWithin(
-            getAreaM2(
-                withSpeed(
-                    joinDrives(DRIVE.slice(0, 50), creep, DRIVE.slice(51)),
-                    null
-                )
-            ),
-            4000,
-            5
-        );
-    });
-
-    test('a reversal with unknown speed keeps its far end', () => {
-        const fixes = generateDrive(
-            toWaypoints([
-                [0, 0],
-                [0, 100],
-                [0, 50]
-            ]),
-            {speedMps: 1}
-        );
-        const farthestLat = Math.max(
-            ...filterFixes(withSpeed(fixes, null)).map(({lat}) => lat)
-        );
-        expect(farthestLat).toBeCloseTo(toPosition(0, 100).lat, 7);
     });
 });

@@ -169,6 +169,17 @@ describe('the displayed fix', () => {
         }
     );
 
+    test('derives speed and heading after a switch to a source that reports them as 0', async () => {
+        const fixes = generateStrip(0, {headingDeg: 90}).map((fix, index) =>
+            index < 5 ? fix : {...fix, speedMps: 0, headingDeg: 0}
+        );
+
+        const fix = await readFixAfter(fixes);
+
+        expect(fix.speedMps).toBeCloseTo(4, 1);
+        expect(fix.headingDeg).toBeCloseTo(90, 0);
+    });
+
     test('keeps its heading at a stop', async () => {
         const fixes = generateStrip(0, {headingDeg: 90}).slice(0, 5);
         const stoppedFix = {

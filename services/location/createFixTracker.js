@@ -1,10 +1,10 @@
 import {MAX_GAP_MS} from '../../geometry/fixFilter';
 import {getBearingDeg, getDistanceM} from '../../geometry/measure';
-import {getImpliedSpeedMps} from '../../geometry/motionDetector';
+import {getImpliedSpeedMps, MIN_SPEED_MPS} from '../../geometry/motionDetector';
+import {createSpeedValidator} from '../../geometry/speedValidator';
 
 // Above any road speed: the arrow also follows a drive that does not paint.
 const MAX_PLAUSIBLE_SPEED_MPS = 60;
-const MIN_MOVING_SPEED_MPS = 0.3;
 // Shorter baselines would turn receiver jitter into speed and heading.
 const SPEED_BASELINE_MS = 1000;
 const HEADING_BASELINE_M = 2;
@@ -15,25 +15,12 @@ const canFollow = (previousFix, fix) =>
     getImpliedSpeedMps(previousFix, fix) <= MAX_PLAUSIBLE_SPEED_MPS;
 
 /**
- * Returns a function that gives a reported value, or null when it is unknown.
- * iOS reports unknown as negative and Android as 0, so 0 is trusted only once
- * the source has reported a positive value.
- */
-function createReportReader() {
-    let hasReportedPositive = false;
-    return value => {
-        hasReportedPositive ||= value > 0;
-        return value > 0 || (value === 0 && hasReportedPositive) ? value : null;
-    };
-}
-
-/**
  * Turns valid fixes into the position to display: `addFix` returns the fix with
  * speed and heading filled in, or null for a lone outlier or a late fix.
  */
 export function createFixTracker() {
-    const readSpeed = createReportReader();
-    const readHeading = createReportReader();
+    const speedValidator = createSpeedValidator();
+    let hasReportedHeading = false;
     let lastFix = null;
     let wasOutlier = false;
     let speedAnchor = null;
@@ -52,10 +39,23 @@ export function createFixTracker() {
         }
     }
 
+    /** Android reports an unknown heading as 0, as it does an unknown speed. */
+    function readHeading(fix) {
+        hasReportedHeading ||= fix.headingDeg > 0;
+        const isZeroKnown =
+            hasReportedHeading && speedValidator.hasKnownSpeed(fix);
+        return fix.headingDeg > 0 || (fix.headingDeg === 0 && isZeroKnown)
+            ? fix.headingDeg
+            : derivedHeadingDeg;
+    }
+
     function completeFix(fix) {
-        const speedMps = readSpeed(fix.speedMps) ?? derivedSpeedMps;
-        const headingDeg = readHeading(fix.headingDeg) ?? derivedHeadingDeg;
-        const isStopped = speedMps !== null && speedMps < MIN_MOVING_SPEED_MPS;
+        speedValidator.addFix(fix);
+        const speedMps = speedValidator.hasKnownSpeed(fix)
+            ? fix.speedMps
+            : derivedSpeedMps;
+        const headingDeg = readHeading(fix);
+        const isStopped = speedMps !== null && speedMps < MIN_SPEED_MPS;
         return {
             ...fix,
             accuracyM: fix.accuracyM >= 0 ? fix.accuracyM : null,
