@@ -46,6 +46,13 @@ export function createExportSource(record, onProgress) {
     };
 }
 
+/** Yields the text of points or vertices, one chunk for each batch. */
+export function* streamItems(source, items, formatItem) {
+    for (const batch of source.splitIntoBatches(items)) {
+        yield batch.map(formatItem).join('');
+    }
+}
+
 export const getPosition = ({lon, lat}) => [lon, lat];
 
 export const getIsoTime = point => new Date(point.t).toISOString();

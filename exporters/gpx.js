@@ -1,36 +1,25 @@
-import {getIsoTime} from './exportSource';
-import {
-    XML_DECLARATION,
-    buildElements,
-    formatDegrees,
-    streamElement
-} from './xml';
+import {getIsoTime, streamItems} from './exportSource';
+import {XML_DECLARATION, formatDegrees, streamElement} from './xml';
 
 const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';
 
-const toTimedPoint = point => ({
-    '@lat': formatDegrees(point.lat),
-    '@lon': formatDegrees(point.lon),
-    time: getIsoTime(point)
-});
+// Numbers and times need no escaping, and the XML builder would take most of the export's time.
+const formatAttributes = (lat, lon) =>
+    `lat="${formatDegrees(lat)}" lon="${formatDegrees(lon)}"`;
 
-const toVertex = ([lon, lat]) => ({
-    '@lat': formatDegrees(lat),
-    '@lon': formatDegrees(lon)
-});
+const formatTimedPoint = point =>
+    `<trkpt ${formatAttributes(point.lat, point.lon)}><time>${getIsoTime(
+        point
+    )}</time></trkpt>\n`;
 
-function* streamPoints(source, items, toTrackPoint) {
-    for (const batch of source.splitIntoBatches(items)) {
-        yield buildElements({trkpt: batch.map(toTrackPoint)});
-    }
-}
+const formatVertex = ([lon, lat]) => `<trkpt ${formatAttributes(lat, lon)}/>\n`;
 
-function* streamSegments(source, itemLists, toTrackPoint) {
+function* streamSegments(source, itemLists, formatItem) {
     for (const items of itemLists) {
         yield* streamElement(
             'trkseg',
             {},
-            streamPoints(source, items, toTrackPoint)
+            streamItems(source, items, formatItem)
         );
     }
 }
@@ -42,12 +31,12 @@ function* streamTracks(source) {
     yield* streamElement(
         'trk',
         {name, type: 'track'},
-        streamSegments(source, pointLists, toTimedPoint)
+        streamSegments(source, pointLists, formatTimedPoint)
     );
     yield* streamElement(
         'trk',
         {name: `${name} (coverage)`, type: 'coverage'},
-        streamSegments(source, source.polygons.flat(), toVertex)
+        streamSegments(source, source.polygons.flat(), formatVertex)
     );
 }
 

@@ -1,4 +1,9 @@
-import {getIsoTime, getPosition, getSegmentName} from './exportSource';
+import {
+    getIsoTime,
+    getPosition,
+    getSegmentName,
+    streamItems
+} from './exportSource';
 import {XML_DECLARATION, formatDegrees, streamElement} from './xml';
 
 const KML_NAMESPACE = 'http://www.opengis.net/kml/2.2';
@@ -18,18 +23,8 @@ const formatPosition = ([lon, lat]) =>
 
 const formatPoint = point => formatPosition(getPosition(point));
 
-function* streamPositions(source, items, formatItem) {
-    for (const batch of source.splitIntoBatches(items)) {
-        yield batch.map(formatItem).join('');
-    }
-}
-
 const streamCoordinates = (source, items, formatItem) =>
-    streamElement(
-        'coordinates',
-        {},
-        streamPositions(source, items, formatItem)
-    );
+    streamElement('coordinates', {}, streamItems(source, items, formatItem));
 
 function* streamBoundaries(source, rings) {
     for (const [index, ring] of rings.entries()) {

@@ -12,7 +12,7 @@ import {
 import {summarizeJob} from '../utils/record/summarizeJob';
 import {formatUtcOffset, getLocalTime} from '../utils/time';
 import {UNIT_SYSTEMS} from '../utils/units';
-import {BYTE_ORDER_MARK, buildCsvLines} from './csv';
+import {BYTE_ORDER_MARK, buildCsvLine} from './csv';
 import {roundNumber} from './roundNumber';
 
 // Spreadsheets read this notation as a date and time in every locale.
@@ -137,10 +137,10 @@ const compareStartTimes = (a, b) =>
 export function* streamSeasonReport(rows, units) {
     const columns = createColumns(units);
     yield BYTE_ORDER_MARK;
-    yield buildCsvLines([columns.map(([heading]) => heading)]);
+    yield buildCsvLine(columns.map(([heading]) => heading));
     for (const row of [...rows].sort(compareStartTimes)) {
-        yield buildCsvLines([
+        yield buildCsvLine(
             columns.map(([, getCell]) => cleanText(getCell(row)))
-        ]);
+        );
     }
 }

@@ -1,4 +1,4 @@
-import {BYTE_ORDER_MARK, buildCsvLines} from './csv';
+import {BYTE_ORDER_MARK, buildCsvLine} from './csv';
 import {getIsoTime} from './exportSource';
 
 const POINT_COLUMNS = [
@@ -13,17 +13,19 @@ const POINT_COLUMNS = [
     'segment'
 ];
 
-const getPointCells = (point, segment) => [
-    point.t,
-    point.lat,
-    point.lon,
-    point.accuracyM,
-    point.speedMps,
-    point.headingDeg,
-    getIsoTime(point),
-    segment.passNumber,
-    segment.segmentNumber
-];
+// Numbers and times need no escaping, which would take most of the export's time.
+const formatPointCells = (point, segment) =>
+    [
+        point.t,
+        point.lat,
+        point.lon,
+        point.accuracyM,
+        point.speedMps,
+        point.headingDeg,
+        getIsoTime(point),
+        segment.passNumber,
+        segment.segmentNumber
+    ].join(',');
 
 /**
  * Yields a CSV with one row a point, in chunks. The job's name is in every
@@ -33,21 +35,22 @@ const getPointCells = (point, segment) => [
 export function* streamTrackCsv(source) {
     const {name, ...details} = source.properties;
     const detailCells = Object.values(details);
-    const blankCells = detailCells.map(() => null);
-    let isFirstBatch = true;
+    const nameOnlyLineEnd = buildCsvLine([
+        name,
+        ...detailCells.map(() => null)
+    ]);
+    let lineEnd = buildCsvLine([name, ...detailCells]);
 
     yield BYTE_ORDER_MARK;
-    yield buildCsvLines([[...POINT_COLUMNS, 'name', ...Object.keys(details)]]);
+    yield buildCsvLine([...POINT_COLUMNS, 'name', ...Object.keys(details)]);
     for (const segment of source.segments) {
         for (const points of source.splitIntoBatches(segment.points)) {
-            const rows = points.map(point => getPointCells(point, segment));
-            if (isFirstBatch) {
-                yield buildCsvLines([rows.shift()], [name, ...detailCells]);
-                isFirstBatch = false;
+            let lines = '';
+            for (const point of points) {
+                lines += `${formatPointCells(point, segment)},${lineEnd}`;
+                lineEnd = nameOnlyLineEnd;
             }
-            if (rows.length > 0) {
-                yield buildCsvLines(rows, [name, ...blankCells]);
-            }
+            yield lines;
         }
     }
 }

@@ -2,17 +2,15 @@ import XmlBuilder from 'fast-xml-builder';
 
 const builder = new XmlBuilder({
     ignoreAttributes: false,
-    attributeNamePrefix: '@',
-    // No callback needs each element's path as text, which is slow to build.
-    jPath: false
+    attributeNamePrefix: '@'
 });
 
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 
-/** Complete elements from an object; keys that start with `@` are attributes. */
-export const buildElements = content => `${builder.build(content)}\n`;
-
-/** Yields an element in chunks: its start tag and `content`, then `childChunks`, then its end tag. */
+/**
+ * Yields an element in chunks: its start tag and `content`, then `childChunks`, then its end tag.
+ * Keys of `content` that start with `@` are attributes.
+ */
 export function* streamElement(name, content, childChunks) {
     const endTag = `</${name}>`;
     yield builder.build({[name]: content}).slice(0, -endTag.length);
