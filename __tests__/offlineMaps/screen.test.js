@@ -41,9 +41,9 @@ test('the first visit shows the estimate for 10 miles and no saved area', async 
 
 test.each([
     [['30 mi'], '12,275'],
-    [['30 mi', 'Sharpest'], '48,251'],
+    [['30 mi', 'Best'], '48,251'],
     [['60 mi'], '12,273'],
-    [['60 mi', 'Sharpest'], '191,277']
+    [['60 mi', 'Best'], '191,277']
 ])('the choice %j has %s tiles', async (options, expectedCount) => {
     const {selectOption} = await renderOfflineMaps();
 
@@ -129,7 +129,7 @@ test('a download over 500 MB warns and starts only after a confirmation', async 
     const app = await renderOfflineMaps();
     app.adapters.files.setDownloadSource(stallRequest);
     await app.selectOption('30 mi');
-    await app.selectOption('Sharpest');
+    await app.selectOption('Best');
     expect(screen.getByText('Over 500 MB')).toBeOnTheScreen();
 
     await app.tap('Download');

@@ -15,7 +15,7 @@ const COORDINATE_DECIMAL_COUNT = 2;
 const TYPICAL_LATITUDE = 40;
 
 /** Translation keys, by an area's top zoom. */
-export const DETAIL_LABELS = {14: 'Basic', 15: 'Good', 16: 'Sharpest'};
+export const DETAIL_LABELS = {14: 'Basic', 15: 'Good', 16: 'Best'};
 
 /** The ground that a pixel covers at `zoom`: "6 ft detail". */
 export function formatResolution(zoom, units) {
