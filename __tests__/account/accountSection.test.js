@@ -30,19 +30,27 @@ describe('Auto backup', () => {
     });
 
     test('asks before it uploads the existing jobs', async () => {
-        const {application, pressButton, user} = await renderSettings(
-            recordSprayJob
-        );
+        const {application, tap, user} = await renderSettings(recordSprayJob);
 
         await user.press(getAutoBackupSwitch());
         await screen.findByText(
             /^1 finished job will be uploaded to operator@example.com/
         );
         expect(countRequests(application, 'PUT')).toBe(0);
-        await pressButton('Turn on');
+        await tap('Turn on');
 
         await waitFor(() => expect(listCloudJobs(application)).toHaveLength(1));
         expect(getAutoBackupSwitch()).toBeChecked();
+    });
+
+    test('is not confirmed by the second tap of a double tap', async () => {
+        const {pressButton, user} = await renderSettings(recordSprayJob);
+
+        await user.press(getAutoBackupSwitch());
+        await pressButton('Turn on');
+
+        expect(screen.getByText('Turn on auto backup?')).toBeOnTheScreen();
+        expect(getAutoBackupSwitch()).not.toBeChecked();
     });
 
     test('turns on at once when there is nothing to upload', async () => {

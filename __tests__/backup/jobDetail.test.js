@@ -41,6 +41,19 @@ describe('Upload', () => {
         expect(screen.getByText(/could not be reached/)).toBeOnTheScreen();
     });
 
+    test('says what to do with a job that is too large', async () => {
+        const {backend, pressButton} = await renderSignedInJobDetail();
+        backend.addFault({type: 'status', status: 413});
+
+        await pressButton('Upload');
+
+        await screen.findByText('Upload failed');
+        expect(screen.getAllByText(/Tap Export to keep a copy/)).not.toEqual(
+            []
+        );
+        expect(screen.queryByText(/it tries again/)).toBeNull();
+    });
+
     test('asks for sign-in while signed out', async () => {
         const {pressButton, services} = await renderSignedInJobDetail();
         await act(services.account.signOut);
@@ -116,6 +129,16 @@ describe('a conflict', () => {
         );
     });
 
+    test('has no default answer that a double tap could give', async () => {
+        const {pressButton} = await renderDivergedJob();
+
+        await pressButton('Upload');
+
+        expect(
+            await screen.findByRole('button', {name: 'Choose a version'})
+        ).toBeDisabled();
+    });
+
     test('can be decided later', async () => {
         const {pressButton} = await renderDivergedJob();
         await pressButton('Upload');
@@ -129,13 +152,12 @@ describe('a conflict', () => {
 
 describe('Share link', () => {
     test('on a local job asks first, then uploads and opens the share sheet', async () => {
-        const {adapters, application, pressButton} =
-            await renderSignedInJobDetail();
+        const {adapters, application, tap} = await renderSignedInJobDetail();
 
-        await pressButton('Share link');
+        await tap('Share link');
         await screen.findByText('Upload this job to share it?');
         expect(countRequests(application, 'PUT')).toBe(0);
-        await pressButton('Upload and share');
+        await tap('Upload and share');
 
         await screen.findByText('Shared by link');
         const [{shareToken}] = listCloudJobs(application);
@@ -144,14 +166,26 @@ describe('Share link', () => {
         ]);
     });
 
+    test('is not confirmed by the second tap of a double tap', async () => {
+        const {pressButton} = await renderSignedInJobDetail();
+
+        await pressButton('Share link');
+        await pressButton('Upload and share');
+
+        expect(
+            screen.getByText('Upload this job to share it?')
+        ).toBeOnTheScreen();
+    });
+
     test('on a changed job can share the older version without an upload', async () => {
-        const {application, job, pressButton, services} =
-            await renderSignedInJobDetail(recordUploadedJob);
+        const {application, job, services, tap} = await renderSignedInJobDetail(
+            recordUploadedJob
+        );
         await act(() => services.jobs.updateJob(job.id, {notes: 'Edited'}));
         await screen.findByText('Changed since backup');
 
-        await pressButton('Share link');
-        await pressButton('Share older version');
+        await tap('Share link');
+        await tap('Share older version');
 
         await screen.findByText('Shared by link');
         expect(countRequests(application, 'PUT')).toBe(1);

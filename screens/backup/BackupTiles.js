@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 
 import useAdapters from '../../hooks/useAdapters';
 import useServices from '../../hooks/useServices';
+import useTapGuard from '../../hooks/useTapGuard';
 import {selectAccount} from '../../reducers/account_reducer';
 import {selectBackupState} from '../../reducers/backup_reducer';
 import {ActionTile, Dialog, showToast} from '../components';
@@ -21,6 +22,8 @@ const BackupTiles = ({job}) => {
     const {isAvailable, userId} = useSelector(selectAccount);
     const backupState = useSelector(state => selectBackupState(state, job));
     const [visibleDialog, setVisibleDialog] = useState(null);
+    // The share dialog opens under the finger that pressed Share link.
+    const guardTap = useTapGuard();
     const closeDialog = () => setVisibleDialog(null);
 
     /** Resolves to false when another device's version is in the way. */
@@ -98,7 +101,7 @@ const BackupTiles = ({job}) => {
                 icon="link-variant"
                 label={t('Share link')}
                 isPending={shareLink.isPending}
-                onPress={handleShare}
+                onPress={guardTap(handleShare)}
             />
             <Dialog
                 isVisible={visibleDialog === 'unfinished'}
@@ -128,7 +131,12 @@ const BackupTiles = ({job}) => {
             {visibleDialog === 'share' && (
                 <ShareDialog
                     job={job}
-                    onShare={shareLink.run}
+                    onUploadAndShare={guardTap(() =>
+                        shareLink.run({shouldUpload: true})
+                    )}
+                    onShare={guardTap(() =>
+                        shareLink.run({shouldUpload: false})
+                    )}
                     onClose={closeDialog}
                 />
             )}

@@ -42,6 +42,13 @@ export default [
         arrange: page => openJobDetail(page, {hasJustFinished: true})
     },
     {
+        name: 'typed-weather-sheet',
+        async arrange(page) {
+            await openJobDetail(page, {hasJustFinished: true});
+            await pressButton(page, 'Add end weather');
+        }
+    },
+    {
         name: 'end-weather-sheet',
         isFullest: true,
         async arrange(page) {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useServices from '../../../hooks/useServices';
+import useTapGuard from '../../../hooks/useTapGuard';
 import {
     selectAccount,
     selectIsAutoBackupOn
@@ -17,6 +18,8 @@ const AutoBackupRow = ({onSignInNeeded}) => {
     const {email} = useSelector(selectAccount);
     const isOn = useSelector(selectIsAutoBackupOn);
     const [dueJobCount, setDueJobCount] = useState(0);
+    // The dialog opens under the finger that pressed the switch.
+    const guardTap = useTapGuard();
     const closeDialog = () => setDueJobCount(0);
 
     const change = useCloudAction(async isEnabled => {
@@ -42,7 +45,9 @@ const AutoBackupRow = ({onSignInNeeded}) => {
                         : t('Only when you tap Upload')
                 }
                 value={isOn}
-                onChange={email ? change.run : onSignInNeeded}
+                onChange={
+                    email ? guardTap(() => change.run(!isOn)) : onSignInNeeded
+                }
             />
             <Dialog
                 isVisible={dueJobCount > 0}
@@ -52,7 +57,7 @@ const AutoBackupRow = ({onSignInNeeded}) => {
                     {count: dueJobCount, email}
                 )}
                 actions={[
-                    {label: t('Turn on'), onPress: confirm.run},
+                    {label: t('Turn on'), onPress: guardTap(confirm.run)},
                     {
                         label: t('Cancel'),
                         variant: 'neutral',

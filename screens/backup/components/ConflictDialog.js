@@ -37,7 +37,8 @@ const ConflictDialog = ({job, onClose}) => {
     const conflict = useSelector(
         state => selectBackup(state, job.id)?.conflict
     );
-    const [choice, setChoice] = useState('both');
+    // No default, since the dialog can open under the second tap of a double tap.
+    const [choice, setChoice] = useState(null);
 
     const resolve = useInlineAction(async () => {
         await backup.resolveConflict(job.id, choice);
@@ -71,9 +72,11 @@ const ConflictDialog = ({job, onClose}) => {
             message={!isShort && t('Another device changed this job.')}
             actions={[
                 {
-                    label: t(CHOICES[choice].action),
+                    label: choice
+                        ? t(CHOICES[choice].action)
+                        : t('Choose a version'),
                     isPending: resolve.isPending,
-                    isDisabled: !conflict,
+                    isDisabled: !conflict || !choice,
                     onPress: resolve.run
                 },
                 {label: t('Decide later'), variant: 'neutral', onPress: onClose}

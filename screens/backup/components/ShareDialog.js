@@ -6,21 +6,18 @@ import {selectBackup} from '../../../reducers/backup_reducer';
 import {AppText, Dialog, palette} from '../../components';
 
 /** Asks before Share link uploads a job that is local or has changed since its backup. */
-const ShareDialog = ({job, onShare, onClose}) => {
+const ShareDialog = ({job, onUploadAndShare, onShare, onClose}) => {
     const {t} = useTranslation();
     const hasCloudCopy = Boolean(
         useSelector(state => selectBackup(state, job.id))?.serverRevision
     );
 
     const actions = [
-        {
-            label: t('Upload and share'),
-            onPress: () => onShare({shouldUpload: true})
-        },
+        {label: t('Upload and share'), onPress: onUploadAndShare},
         hasCloudCopy && {
             label: t('Share older version'),
             variant: 'outline',
-            onPress: () => onShare({shouldUpload: false})
+            onPress: onShare
         },
         {label: t('Cancel'), variant: 'neutral', onPress: onClose}
     ];
