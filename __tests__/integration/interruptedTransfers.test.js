@@ -1,7 +1,7 @@
 import {v4 as createId} from 'uuid';
 
 import {startProxy} from '../../dev/server/startProxy';
-import {startServer} from '../../dev/server/startServer';
+import {startRestartableServer} from '../../dev/server/startRestartableServer';
 import {
     getBackupState,
     readPortableRecord,
@@ -31,7 +31,7 @@ async function restoreOnNewDevice() {
 }
 
 beforeAll(async () => {
-    server = await startServer();
+    server = await startRestartableServer();
     proxy = await startProxy(server.url);
 });
 
@@ -88,4 +88,21 @@ test('a download cut in its body leaves no job, and the next restore gets it', a
     expect(await jobs.listJobs()).toMatchObject([
         {id: job.id, areaM2: job.areaM2}
     ]);
+});
+
+test('an upload to a server that is killed in the middle completes after its restart', async () => {
+    const stall = proxy.stallAfter('request', PARTIAL_BODY_BYTES);
+    const outcome = device.services.backup
+        .uploadJob(job.id)
+        .catch(error => error);
+    await stall;
+
+    await server.kill();
+    await server.restart();
+    expect(await outcome).toMatchObject({code: 'unreachable'});
+    const relaunchedDevice = await relaunch(device);
+
+    expect(
+        await readPortableRecord(await restoreOnNewDevice(), job.id)
+    ).toEqual(await readPortableRecord(relaunchedDevice, job.id));
 });

@@ -4,12 +4,13 @@ import net from 'node:net';
 /**
  * Forwards connections to the local server at `serverUrl` and counts their bytes. After
  * `disconnectAfter(direction, byteCount)`, it closes the connection once, when that many more
- * bytes have passed, as a server that restarts in the middle of a request does.
+ * bytes have passed. After `stallAfter`, it forwards no more and resolves the returned promise.
  */
 export async function startProxy(serverUrl) {
     const {hostname, port} = new URL(serverUrl);
     const byteCounts = {request: 0, response: 0};
     const byteLimits = {request: Infinity, response: Infinity};
+    const limitHandlers = {};
     const sockets = new Set();
 
     function forwardData(direction, source, destination) {
@@ -23,7 +24,8 @@ export async function startProxy(serverUrl) {
             } else {
                 byteLimits[direction] = Infinity;
                 destination.write(chunk.subarray(0, allowedByteCount));
-                source.destroy();
+                source.removeAllListeners('data');
+                limitHandlers[direction](source);
             }
         });
         source.on('error', () => destination.destroy());
@@ -31,6 +33,11 @@ export async function startProxy(serverUrl) {
             sockets.delete(source);
             destination.destroySoon();
         });
+    }
+
+    function setByteLimit(direction, byteCount, handleLimit) {
+        byteLimits[direction] = byteCounts[direction] + byteCount;
+        limitHandlers[direction] = handleLimit;
     }
 
     const listener = net.createServer(client => {
@@ -44,9 +51,12 @@ export async function startProxy(serverUrl) {
         url: `http://${hostname}:${listener.address().port}`,
         /** @param {'request'|'response'} direction */
         getByteCount: direction => byteCounts[direction],
-        disconnectAfter(direction, byteCount) {
-            byteLimits[direction] = byteCounts[direction] + byteCount;
-        },
+        disconnectAfter: (direction, byteCount) =>
+            setByteLimit(direction, byteCount, source => source.destroy()),
+        stallAfter: (direction, byteCount) =>
+            new Promise(resolve =>
+                setByteLimit(direction, byteCount, () => resolve())
+            ),
         async stop() {
             sockets.forEach(socket => socket.destroy());
             await once(listener.close(), 'close');

@@ -19,35 +19,31 @@ const checkHealth = url =>
 
 const hasExited = child => child.exitCode !== null || child.signalCode !== null;
 
-/**
- * Starts the dev server on a free port with a temporary database, which `stop` drops.
- * `serverArguments` are further options of `python -m dev`.
- */
-export const startServer = async (serverArguments = []) => {
+/** Runs `python -m dev` on `port` and resolves once it is healthy. */
+export const startServerProcess = async ({
+    port,
+    serverArguments = [],
+    environment
+}) => {
     if (!hasServerPackages()) {
         throw new Error(MISSING_PACKAGES_MESSAGE);
     }
-    const port = await findFreePort();
     const url = `http://${HOST}:${port}`;
     const python = spawnPython(
-        [
-            '-m',
-            'dev',
-            '--port',
-            String(port),
-            '--temporary-database',
-            ...serverArguments
-        ],
-        {stdio: ['ignore', 'ignore', 'pipe']}
+        ['-m', 'dev', '--port', String(port), ...serverArguments],
+        {
+            env: {...process.env, ...environment},
+            stdio: ['ignore', 'ignore', 'pipe']
+        }
     );
     let errorOutput = '';
     python.stderr.on('data', chunk => {
         errorOutput += chunk;
     });
 
-    const stop = async () => {
+    const stop = async (signal = 'SIGINT') => {
         if (!hasExited(python)) {
-            python.kill('SIGINT');
+            python.kill(signal);
             await once(python, 'exit');
         }
     };
@@ -75,3 +71,13 @@ export const startServer = async (serverArguments = []) => {
 
     return {url, readOutbox, signIn, stop};
 };
+
+/**
+ * Starts the dev server on a free port with a temporary database, which `stop` drops.
+ * `serverArguments` are further options of `python -m dev`.
+ */
+export const startServer = async (serverArguments = []) =>
+    startServerProcess({
+        port: await findFreePort(),
+        serverArguments: ['--temporary-database', ...serverArguments]
+    });

@@ -1,0 +1,53 @@
+import {once} from 'node:events';
+import {createInterface} from 'node:readline';
+import {findFreePort} from '../start/findFreePort';
+import {spawnPython} from './python';
+import {startServerProcess} from './startServer';
+
+// A killed server cannot drop its database, so this process owns it until its input closes.
+const DATABASE_OWNER_SCRIPT = `
+import sys
+from dev.databases import create_temporary_database
+
+with create_temporary_database() as database_url:
+    print(database_url, flush=True)
+    sys.stdin.read()
+`;
+
+async function createTemporaryDatabase() {
+    const python = spawnPython(['-c', DATABASE_OWNER_SCRIPT], {
+        stdio: ['pipe', 'pipe', 'inherit']
+    });
+    for await (const url of createInterface({input: python.stdout})) {
+        return {
+            url,
+            async drop() {
+                python.stdin.end();
+                await once(python, 'exit');
+            }
+        };
+    }
+    throw new Error('The temporary database was not created');
+}
+
+/** Like `startServer`, with `kill`, which is SIGKILL, and `restart` on the same port and database. */
+export async function startRestartableServer() {
+    const database = await createTemporaryDatabase();
+    const options = {
+        port: await findFreePort(),
+        environment: {DATABASE_URL: database.url}
+    };
+    let server = await startServerProcess(options);
+
+    return {
+        ...server,
+        kill: () => server.stop('SIGKILL'),
+        async restart() {
+            server = await startServerProcess(options);
+        },
+        async stop() {
+            await server.stop();
+            await database.drop();
+        }
+    };
+}
