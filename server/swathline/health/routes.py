@@ -1,7 +1,6 @@
 from typing import Literal
 
 from fastapi import APIRouter
-from sqlalchemy import select
 
 from swathline.context import AppContext
 from swathline.schemas import ApiModel
@@ -15,7 +14,8 @@ class Health(ApiModel):
 
 @router.get("/health")
 def check_health(context: AppContext) -> Health:
-    """Succeeds when this worker can query the database."""
+    """Succeeds when this worker can reach the database."""
     with context.database.begin() as session:
-        session.execute(select(1))
+        # Checking out a connection pings the database, or connects to it, in one round trip.
+        session.connection()
     return Health(status="ok")
