@@ -23,18 +23,21 @@ const PARTIAL_TILE_COUNT = 2400;
  */
 const serveTiles = (page, {tileCount = Infinity, fault} = {}) =>
     page.evaluate(
-        async options => {
+        // Not async: Babel's helper for that does not exist in the page.
+        options => {
             const {adapters, settings, setTileFault} = window.swathline;
-            const response = await fetch(
-                `${settings.tileServerUrl}/aerial/16/0/0`
-            );
-            const body = new Uint8Array(await response.arrayBuffer());
+            const tile = fetch(`${settings.tileServerUrl}/aerial/16/0/0`)
+                .then(response => response.arrayBuffer())
+                .then(buffer => ({
+                    statusCode: 200,
+                    body: new Uint8Array(buffer)
+                }));
             let requestCount = 0;
-            adapters.files.setDownloadSource(async () => {
+            adapters.files.setDownloadSource(() => {
                 if (++requestCount === options.tileCount) {
                     setTileFault(options.fault);
                 }
-                return {statusCode: 200, body};
+                return tile;
             });
         },
         {tileCount, fault}
