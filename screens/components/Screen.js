@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useLayout from '../../hooks/useLayout';
 import ScreenHeader from './ScreenHeader';
 import {palette, sizes, spacing} from './theme';
+import useIsShortWithKeyboard from './useIsShortWithKeyboard';
 
 /**
  * A header, a body and a footer, clear of the safe areas and the keyboard.
@@ -24,6 +25,7 @@ const Screen = ({
 }) => {
     const insets = useSafeAreaInsets();
     const {isShort} = useLayout();
+    const isShortWithKeyboard = useIsShortWithKeyboard();
     const sideInsets = {
         paddingLeft: sidePane ? 0 : insets.left,
         paddingRight: insets.right
@@ -63,7 +65,7 @@ const Screen = ({
                 ) : null}
                 <View style={styles.fill}>
                     <View style={[styles.fill, sideInsets]}>{body}</View>
-                    {footer ? (
+                    {footer && !isShortWithKeyboard ? (
                         <View
                             style={[
                                 !sidePane && styles.footer,

@@ -61,6 +61,8 @@ const TextField = ({
                     placeholderTextColor={palette.secondaryText}
                     maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
                     disableFullscreenUI
+                    // A multiline input that scrolls by itself stays behind the iOS keyboard.
+                    scrollEnabled={false}
                     onFocus={handleFocus}
                     onBlur={handleBlur}
                     style={[

@@ -4,9 +4,12 @@ import ActionSheet from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from 'react-i18next';
 
+import useLayout from '../../../hooks/useLayout';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import {palette, radii, sizes, spacing} from '../theme';
+import useIsShortWithKeyboard from '../useIsShortWithKeyboard';
+import ModalQueue from './ModalQueue';
 
 const OpenSheet = ({
     title,
@@ -18,6 +21,7 @@ const OpenSheet = ({
 }) => {
     const {t} = useTranslation();
     const insets = useSafeAreaInsets();
+    const isShortWithKeyboard = useIsShortWithKeyboard();
     const sheetRef = useRef(null);
 
     useEffect(() => {
@@ -35,7 +39,7 @@ const OpenSheet = ({
             defaultOverlayOpacity={1}
             backdropProps={{role: 'button', 'aria-label': t('Close the sheet')}}
             containerStyle={styles.sheet}>
-            <View style={styles.header}>
+            <View style={[styles.header, isShortWithKeyboard && styles.hidden]}>
                 <AppText role="heading" variant="heading" style={styles.title}>
                     {title}
                 </AppText>
@@ -52,7 +56,7 @@ const OpenSheet = ({
                 contentContainerStyle={!isFlush && styles.padded}>
                 {children}
             </ScrollView>
-            {footer ? (
+            {footer && !isShortWithKeyboard ? (
                 <View style={[styles.padded, styles.footer]}>{footer}</View>
             ) : null}
             <View style={{height: Math.max(insets.bottom, spacing.lg)}} />
@@ -65,8 +69,16 @@ const OpenSheet = ({
  * `footer` stays in view. With `hasChanges`, a stray tap outside does not
  * close it. The content is mounted only while it is visible.
  */
-const BottomSheet = ({isVisible, ...sheetProps}) =>
-    isVisible ? <OpenSheet {...sheetProps} /> : null;
+const BottomSheet = ({isVisible, ...sheetProps}) => {
+    const {isLandscape} = useLayout();
+
+    return isVisible ? (
+        <ModalQueue>
+            {/* ActionSheet keeps its position when a rotation leaves its size unchanged. */}
+            <OpenSheet key={isLandscape} {...sheetProps} />
+        </ModalQueue>
+    ) : null;
+};
 
 const styles = StyleSheet.create({
     sheet: {
@@ -81,6 +93,7 @@ const styles = StyleSheet.create({
         paddingLeft: spacing.lg,
         paddingTop: spacing.xs
     },
+    hidden: {display: 'none'},
     title: {flex: 1},
     scroll: {flexGrow: 0, flexShrink: 1},
     padded: {paddingHorizontal: spacing.lg, gap: spacing.md},

@@ -6,21 +6,13 @@ import useLayout from '../../../hooks/useLayout';
 import AppText from '../AppText';
 import Button from '../Button';
 import {palette, radii, sizes, spacing} from '../theme';
+import ModalQueue from './ModalQueue';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
-/**
- * A question that needs an answer. `actions` are Button props, the main one
- * first. Android's back button calls `onClose`. A tap outside does nothing,
- * since a moving cab causes stray taps.
- */
-const Dialog = ({isVisible, title, message, actions, onClose, children}) => {
+const OpenDialog = ({title, message, actions, onClose, children}) => {
     const insets = useSafeAreaInsets();
     const {isShort} = useLayout();
-
-    if (!isVisible) {
-        return null;
-    }
 
     return (
         <Modal
@@ -68,6 +60,18 @@ const Dialog = ({isVisible, title, message, actions, onClose, children}) => {
         </Modal>
     );
 };
+
+/**
+ * A question that needs an answer. `actions` are Button props, the main one
+ * first. Android's back button calls `onClose`. A tap outside does nothing,
+ * since a moving cab causes stray taps.
+ */
+const Dialog = ({isVisible, ...dialogProps}) =>
+    isVisible ? (
+        <ModalQueue>
+            <OpenDialog {...dialogProps} />
+        </ModalQueue>
+    ) : null;
 
 const styles = StyleSheet.create({
     scrim: {
