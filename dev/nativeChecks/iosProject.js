@@ -11,7 +11,10 @@ const SCREEN_FONT_FAMILY = 'Poppins';
 const USAGE_DESCRIPTION_KEYS = [
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationTemporaryUsageDescriptionDictionary',
-    'NSLocationWhenInUseUsageDescription'
+    'NSLocationWhenInUseUsageDescription',
+    // react-native-share and react-native-fs link the Photos framework, and App
+    // Store Connect refuses such a build without this key.
+    'NSPhotoLibraryUsageDescription'
 ];
 
 const listFontFiles = () =>
