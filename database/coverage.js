@@ -63,7 +63,8 @@ export const deleteOutline = (connection, jobId) =>
 export async function listJobIdsWithoutOutline(connection) {
     const {rows} = await connection.execute(
         `SELECT id FROM jobs
-        WHERE point_count > 0 AND id NOT IN (SELECT job_id FROM outlines)`
+        WHERE (point_count > 0 OR thumbnail_path IS NOT NULL)
+        AND id NOT IN (SELECT job_id FROM outlines)`
     );
     return rows.map(row => row.id);
 }

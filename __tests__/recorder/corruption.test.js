@@ -1,3 +1,4 @@
+import {Clipper64} from 'clipper2-ts';
 import {createCoverage} from '../../geometry/coverage/createCoverage';
 import {
     countRows,
@@ -116,6 +117,27 @@ describe('a geometry exception', () => {
             );
         }
     );
+
+    test('that recurs at one position does not stop the area from growing', async () => {
+        const {addSubject} = Clipper64.prototype;
+        // In the coverage plane's millimeters, from 50 to 60 m along the strip.
+        const isAtFault = ({y}) => y > 50000 && y < 60000;
+        jest.spyOn(Clipper64.prototype, 'addSubject').mockImplementation(
+            function (rings) {
+                if (rings.flat().some(isAtFault)) {
+                    throw new Error('addSubject failed');
+                }
+                return addSubject.call(this, rings);
+            }
+        );
+        const services = await launchRecording();
+
+        await services.drive(generateStrip(0, {lengthM: 1000}));
+
+        expect(getLiveTotals(services, services.jobId).areaM2).toBeGreaterThan(
+            9000
+        );
+    });
 
     test('that does not recur is repaired while recording', async () => {
         const fault = {isActive: true};

@@ -139,3 +139,15 @@ test('another write failure is shown as writeFailed', async () => {
 
     expect(recorder.getState().storageError).toBe('writeFailed');
 });
+
+test('a pause that is written later gives the job a thumbnail', async () => {
+    const services = await recordUntilFull();
+    await services.recorder.pause();
+    await services.recorder.waitUntilIdle();
+
+    await freeSpace(services);
+
+    expect((await services.jobs.getJob(services.jobId)).thumbnailPath).toMatch(
+        /^M/
+    );
+});

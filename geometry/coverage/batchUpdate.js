@@ -46,7 +46,8 @@ export function computeBatchUpdate({batch, previousBatch, grid, halfWidth}) {
             batch.vertices[batch.vertices.length - 1]
         )
     );
-    const isContinuation = isSmoothContinuation(batch);
+    const isContinuation =
+        previousBatch !== null && isSmoothContinuation(batch);
     // The lead-in edge is painted again, which adds the joint's triangle and leaves no crack.
     const line = batch.leadIn
         ? [batch.leadIn, ...batch.vertices]

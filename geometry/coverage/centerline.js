@@ -66,9 +66,10 @@ function extendToPosition(vertices, position, halfWidth) {
  * A batch starts at the last vertex of the one before; `leadIn` is the vertex before that, or null
  * at a segment's start.
  */
-export function createCenterline({store, halfWidth, onBatch}) {
+export function createCenterline({store, halfWidth}) {
     let {leadIn, vertices, lastPosition} =
         store.readRestored(RECORD_KEY) ?? INITIAL_STATE;
+    const closedBatches = [];
 
     /** The batch that is still growing, up to the last position, or null when it has no edge. */
     function getOpenBatch() {
@@ -82,7 +83,7 @@ export function createCenterline({store, halfWidth, onBatch}) {
 
     function addVertex(vertex) {
         if (!canExtendBatch(vertices, vertex)) {
-            onBatch({leadIn, vertices});
+            closedBatches.push({leadIn, vertices});
             leadIn = vertices[vertices.length - 2];
             vertices = vertices.slice(-1);
         }
@@ -92,7 +93,7 @@ export function createCenterline({store, halfWidth, onBatch}) {
     function startSegment(position) {
         const openBatch = getOpenBatch();
         if (openBatch) {
-            onBatch({...openBatch, endsSegment: true});
+            closedBatches.push({...openBatch, endsSegment: true});
         }
         leadIn = null;
         vertices = [position];
@@ -114,6 +115,7 @@ export function createCenterline({store, halfWidth, onBatch}) {
         }
     }
 
+    /** Returns the batches that `position` closes. */
     function addPosition(position, startsSegment) {
         if (
             startsSegment ||
@@ -130,6 +132,7 @@ export function createCenterline({store, halfWidth, onBatch}) {
             vertices,
             lastPosition
         }));
+        return closedBatches.splice(0);
     }
 
     return {addPosition, getOpenBatch};

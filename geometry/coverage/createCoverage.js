@@ -1,3 +1,4 @@
+import {runStepsSync} from '../../utils/runSteps';
 import {decodeRing, encodeRing} from '../polygons/rings';
 import {computeBatchUpdate} from './batchUpdate';
 import {createCenterline} from './centerline';
@@ -52,11 +53,7 @@ export function createCoverage({widthM, records = []}) {
     const plane = createPlane(store);
     const grid = createGrid({store, widthM});
     const paint = createPaint({store, grid, plane});
-    const centerline = createCenterline({
-        store,
-        halfWidth,
-        onBatch: mergeBatch
-    });
+    const centerline = createCenterline({store, halfWidth});
     const restoredSummary = store.readRestored(PREVIOUS_BATCH_KEY);
     let previousBatch = restoredSummary && decodeSummary(restoredSummary);
     let {pointCount = 0, areas = NO_AREAS} =
@@ -64,9 +61,12 @@ export function createCoverage({widthM, records = []}) {
     let preview = {};
 
     function mergeBatch(batch) {
+        const batchBefore = previousBatch;
+        // If the clipping throws, only this batch is lost: the next one starts afresh.
+        previousBatch = null;
         const update = computeBatchUpdate({
             batch,
-            previousBatch,
+            previousBatch: batchBefore,
             grid,
             halfWidth
         });
@@ -102,7 +102,9 @@ export function createCoverage({widthM, records = []}) {
 
     function addPoint(point) {
         preview = {};
-        centerline.addPosition(plane.toVertex(point), point.startsSegment);
+        centerline
+            .addPosition(plane.toVertex(point), point.startsSegment)
+            .forEach(mergeBatch);
         pointCount += 1;
         store.scheduleWrite(COUNTERS_KEY, () => ({pointCount, areas}));
     }
@@ -119,9 +121,11 @@ export function createCoverage({widthM, records = []}) {
         };
     }
 
-    function getPaint() {
-        preview.polygons ??= paint.getPolygons(getOpenCells());
-        return preview.polygons;
+    /** A generator that returns the paint of the points added so far; more may be added meanwhile. */
+    function* buildPaint() {
+        const currentPreview = preview;
+        currentPreview.polygons ??= yield* paint.buildPolygons(getOpenCells());
+        return currentPreview.polygons;
     }
 
     /** A generator that yields its progress and returns the outline of the points added so far. */
@@ -142,7 +146,8 @@ export function createCoverage({widthM, records = []}) {
     return {
         addPoint,
         getTotals,
-        getPaint,
+        buildPaint,
+        getPaint: () => runStepsSync(buildPaint()),
         takeChangedRecords: store.takeChangedRecords,
         buildOutline: buildCurrentOutline
     };

@@ -80,7 +80,7 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
 
     return {
         getTotals,
-        getPaint: coverage.getPaint,
+        buildPaint: coverage.buildPaint,
         buildOutline: coverage.buildOutline,
         hasFailed: coverage.hasFailed,
 

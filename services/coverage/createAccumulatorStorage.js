@@ -7,10 +7,13 @@ import {updateJobRow} from '../../database/jobs';
 import {listPassRows, updatePassRow} from '../../database/passes';
 import {readPointPages} from '../../database/points';
 import {logError} from '../../utils/logError';
-import {runSteps} from '../../utils/runSteps';
+import {runSteps, yieldToEventLoop} from '../../utils/runSteps';
 import {createPointProgress} from '../passes/createPointProgress';
 import {createAccumulator} from './createAccumulator';
 import {guardCoverage} from './guardCoverage';
+
+// Reading this many records and verifying them are each a long task.
+const LARGE_RECORD_COUNT = 1000;
 
 /**
  * Loads and saves accumulators. A checkpoint names the last point that it
@@ -28,6 +31,9 @@ export function createAccumulatorStorage({database, createCoverage}) {
             return null;
         }
         const {state, records} = checkpoint;
+        if (records.length >= LARGE_RECORD_COUNT) {
+            await yieldToEventLoop();
+        }
         const coverage = guardCoverage(createCoverage({widthM, records}));
         const accumulator = createAccumulator(coverage, state);
         if (

@@ -1,8 +1,7 @@
-import {createEmitter} from '../../utils/createEmitter';
 import {createObservable} from '../../utils/createObservable';
+import {createPaintStore} from './createPaintStore';
 
 const MAXIMUM_OPEN_JOB_COUNT = 3;
-const NO_PAINT = [];
 
 const omitKey = (object, key) =>
     Object.fromEntries(Object.entries(object).filter(([name]) => name !== key));
@@ -16,9 +15,10 @@ export function createOpenJobs() {
         totalsByJobId: {},
         resumePointByJobId: {}
     });
-    const paintEmitter = createEmitter();
-    // In order of opening. `paint` is null until it is next requested.
-    const entries = new Map();
+    // In order of opening.
+    const accumulators = new Map();
+    const getAccumulator = jobId => accumulators.get(jobId) ?? null;
+    const paintStore = createPaintStore(getAccumulator);
     let pinnedJobId = null;
 
     function publishMember(member, jobId, value) {
@@ -28,41 +28,34 @@ export function createOpenJobs() {
     }
 
     function publishTotals(jobId) {
-        const {pointCount, ...totals} = entries
-            .get(jobId)
-            .accumulator.getTotals();
+        const {pointCount, ...totals} = getAccumulator(jobId).getTotals();
         publishMember('totalsByJobId', jobId, totals);
     }
 
     function publishResumePoint(jobId) {
-        const resumePoint = entries.get(jobId).accumulator.getResumePoint();
+        const resumePoint = getAccumulator(jobId).getResumePoint();
         publishMember('resumePointByJobId', jobId, resumePoint);
     }
 
-    function publishPaint(jobId) {
-        entries.get(jobId).paint = null;
-        paintEmitter.emit();
-    }
-
     function closeJob(jobId) {
-        if (entries.delete(jobId)) {
+        if (accumulators.delete(jobId)) {
             const {totalsByJobId, resumePointByJobId} = observable.getState();
             observable.setState({
                 totalsByJobId: omitKey(totalsByJobId, jobId),
                 resumePointByJobId: omitKey(resumePointByJobId, jobId)
             });
-            paintEmitter.emit();
+            paintStore.discardPaint(jobId);
         }
     }
 
     function setAccumulator(jobId, accumulator) {
-        entries.delete(jobId);
-        entries.set(jobId, {accumulator, paint: null});
-        if (entries.size > MAXIMUM_OPEN_JOB_COUNT) {
-            closeJob([...entries.keys()].find(id => id !== pinnedJobId));
+        accumulators.delete(jobId);
+        accumulators.set(jobId, accumulator);
+        if (accumulators.size > MAXIMUM_OPEN_JOB_COUNT) {
+            closeJob([...accumulators.keys()].find(id => id !== pinnedJobId));
         }
         publishTotals(jobId);
-        publishPaint(jobId);
+        paintStore.discardPaint(jobId);
         // While recording, the resume point stays where the last pass ended.
         if (jobId !== pinnedJobId) {
             publishResumePoint(jobId);
@@ -72,27 +65,19 @@ export function createOpenJobs() {
     return {
         getState: observable.getState,
         subscribe: observable.subscribe,
-        subscribeToPaint: paintEmitter.subscribe,
-        getAccumulator: jobId => entries.get(jobId)?.accumulator ?? null,
+        subscribeToPaint: paintStore.subscribe,
+        getPaint: paintStore.getPaint,
+        getAccumulator,
         setAccumulator,
         closeJob,
         publishTotals,
         publishResumePoint,
-        publishPaint,
+        publishPaint: paintStore.updatePaint,
+        waitUntilIdle: paintStore.waitUntilIdle,
 
         /** Keeps the recording job open; null releases it. */
         pinJob(jobId) {
             pinnedJobId = jobId;
-        },
-
-        /** Returns the same array until the paint changes. */
-        getPaint(jobId) {
-            const entry = entries.get(jobId);
-            if (!entry) {
-                return NO_PAINT;
-            }
-            entry.paint ??= entry.accumulator.getPaint();
-            return entry.paint;
         }
     };
 }

@@ -10,14 +10,18 @@ export function guardCoverage(coverage) {
     let totals = {areaM2: 0, overlapM2: 0, missedM2: 0};
     let paint = [];
 
+    function reportFailure(error) {
+        if (!hasFailed) {
+            logError('A coverage operation failed', error);
+        }
+        hasFailed = true;
+    }
+
     function runGuarded(operation, fallback) {
         try {
             return operation();
         } catch (error) {
-            if (!hasFailed) {
-                logError('A coverage operation failed', error);
-            }
-            hasFailed = true;
+            reportFailure(error);
             return fallback;
         }
     }
@@ -28,8 +32,12 @@ export function guardCoverage(coverage) {
             totals = runGuarded(coverage.getTotals, totals);
             return totals;
         },
-        getPaint() {
-            paint = runGuarded(coverage.getPaint, paint);
+        *buildPaint() {
+            try {
+                paint = yield* coverage.buildPaint();
+            } catch (error) {
+                reportFailure(error);
+            }
             return paint;
         },
         takeChangedRecords: () => runGuarded(coverage.takeChangedRecords, []),

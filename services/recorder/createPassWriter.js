@@ -1,13 +1,15 @@
 import {createObservable} from '../../utils/createObservable';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {logError} from '../../utils/logError';
-import {runSteps} from '../../utils/runSteps';
+import {runSteps, runStepsSync} from '../../utils/runSteps';
 import {createPointBuffer} from './createPointBuffer';
 
 // These two follow fix times, since timers can stop while the screen is locked.
 const TOTALS_INTERVAL_MS = 1000;
 const CHECKPOINT_INTERVAL_MS = 5000;
 const RETRY_DELAY_MS = 2000;
+// Time slices need timers, so only a backlog of more points than this gets them.
+const MAX_UNSLICED_POINT_COUNT = 20;
 
 // The absolute value keeps updates coming after the clock is set back.
 const hasElapsed = (intervalMs, sinceMs, timeMs) =>
@@ -22,6 +24,7 @@ export function createPassWriter({
     database,
     accumulatorStorage,
     statusWriter,
+    outlineCache,
     openJobs
 }) {
     const observable = createObservable({storageError: null});
@@ -45,7 +48,11 @@ export function createPassWriter({
     async function paintPoints(pass, accumulator, {points, endRowIndex}) {
         const {jobId} = pass.row;
         if (points.length > 0) {
-            await runSteps(
+            const runAddition =
+                points.length > MAX_UNSLICED_POINT_COUNT
+                    ? runSteps
+                    : runStepsSync;
+            await runAddition(
                 accumulator.addPoints(pass.row, points, endRowIndex)
             );
             openJobs.publishPaint(jobId);
@@ -91,6 +98,10 @@ export function createPassWriter({
         if (closingStatus) {
             await statusWriter.closePass(pass.row, accumulator, closingStatus);
             setOpenPass(null);
+            if (observable.getState().storageError) {
+                // This was a retry: the command's own refresh came too early.
+                outlineCache.refreshOutline(pass.row.jobId);
+            }
         } else {
             await saveCheckpointIfDue(pass, accumulator);
         }

@@ -219,6 +219,7 @@ export function createRecorder({
         async waitUntilIdle() {
             await commandQueue.waitUntilIdle();
             await passWriter.waitUntilIdle();
+            await openJobs.waitUntilIdle();
             await backgroundRecording.waitUntilIdle();
             await jobQueue.waitUntilIdle();
             await outlineCache.waitUntilIdle();

@@ -56,16 +56,15 @@ export function createPaint({store, grid, plane}) {
         return mergedLayers.get(cacheKey);
     }
 
-    const mergeCells = (name, cells) =>
-        LAYERS.map(layer => mergeLayer(name, layer, cells));
-    const listPolygons = layers => layers.flatMap(({polygons}) => polygons);
-
     function saveChunk(chunkIndex) {
-        const layers = mergeCells(
-            chunkIndex,
-            chunks.getCellKeys(chunkIndex).map(grid.getCell)
+        const cells = chunks.getCellKeys(chunkIndex).map(grid.getCell);
+        const layers = LAYERS.map(layer =>
+            mergeLayer(chunkIndex, layer, cells)
         );
-        inactivePolygons.set(chunkIndex, listPolygons(layers));
+        inactivePolygons.set(
+            chunkIndex,
+            layers.flatMap(({polygons}) => polygons)
+        );
         store.scheduleWrite(getRecordKey(chunkIndex), () =>
             layers.map(({encodedPolygons}) => encodedPolygons)
         );
@@ -89,32 +88,37 @@ export function createPaint({store, grid, plane}) {
         return inactivePolygons.get(chunkIndex);
     }
 
-    /** All polygons, covered first; `openCells` are the cells as the open batch changes them. */
-    function getPolygons(openCells) {
+    function* mergeCells(name, cells) {
+        const polygons = [];
+        for (const layer of LAYERS) {
+            yield;
+            polygons.push(...mergeLayer(name, layer, cells).polygons);
+        }
+        return polygons;
+    }
+
+    /**
+     * Returns all polygons, covered first, and yields before each merge. `openCells` are the cells
+     * as the open batch changes them.
+     */
+    function* buildPolygons(openCells) {
         const openChunkIndexes = new Set(
             [...openCells.keys()].map(chunks.findChunkIndex)
         );
-        const polygons = Array.from(
-            {length: chunks.getChunkCount()},
-            (_, chunkIndex) => {
-                if (
-                    !chunks.isActive(chunkIndex) &&
-                    !openChunkIndexes.has(chunkIndex)
-                ) {
-                    return getInactivePolygons(chunkIndex);
-                }
-                const keys = chunks
-                    .getCellKeys(chunkIndex)
-                    .filter(key => !openCells.has(key));
-                return listPolygons(
-                    mergeCells(chunkIndex, keys.map(grid.getCell))
-                );
+        const polygons = [];
+        for (let index = 0; index < chunks.getChunkCount(); index += 1) {
+            if (chunks.isActive(index) || openChunkIndexes.has(index)) {
+                const cells = chunks
+                    .getCellKeys(index)
+                    .filter(key => !openCells.has(key))
+                    .map(grid.getCell);
+                polygons.push(...(yield* mergeCells(index, cells)));
+            } else {
+                polygons.push(...getInactivePolygons(index));
             }
-        ).flat();
+        }
         polygons.push(
-            ...listPolygons(
-                mergeCells(OPEN_BATCH_NAME, [...openCells.values()])
-            )
+            ...(yield* mergeCells(OPEN_BATCH_NAME, [...openCells.values()]))
         );
         return LAYERS.flatMap(layer =>
             polygons.filter(polygon => polygon.layer === layer)
@@ -122,7 +126,7 @@ export function createPaint({store, grid, plane}) {
     }
 
     return {
-        getPolygons,
+        buildPolygons,
         registerChangedCells: chunks.registerChangedCells,
         listCellKeys: chunks.listAllCellKeys
     };
