@@ -113,9 +113,18 @@ describe('Job Detail', () => {
         await app.user.press(
             await screen.findByRole('button', {name: /Start: 6 mph/})
         );
-        await pressAndWaitForClose(app, 'Remove this reading');
+        await app.tap('Remove this reading');
 
-        expect(await readReadings(app)).toEqual([]);
+        await waitFor(async () => expect(await readReadings(app)).toEqual([]));
+    });
+
+    test('a double tap on a reading does not remove it', async () => {
+        const app = await renderJobDetail(FULL_DETAILS);
+
+        await app.tap(/Start: 6 mph/);
+        await app.user.press(getButton('Remove this reading'));
+
+        expect(await readReadings(app)).toEqual([createReading()]);
     });
 });
 

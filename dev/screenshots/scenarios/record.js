@@ -1,7 +1,7 @@
 import {navigate, pressButton, recordJob} from '../../browser';
 
-async function openJobDetail(page, params) {
-    const job = await recordJob(page);
+async function openJobDetail(page, params, details) {
+    const job = await recordJob(page, {details});
     await navigate(page, 'JobDetail', {jobId: job.id, ...params});
 }
 
@@ -44,8 +44,13 @@ export default [
     {
         name: 'typed-weather-sheet',
         async arrange(page) {
-            await openJobDetail(page, {hasJustFinished: true});
+            await openJobDetail(
+                page,
+                {hasJustFinished: true},
+                {weatherReadings: []}
+            );
             await pressButton(page, 'Add end weather');
+            await page.getByText('Time of the reading').waitFor();
         }
     },
     {

@@ -25,8 +25,19 @@ import ObservationTimeField from './ObservationTimeField';
 
 const schema = yup.object({weather: weatherSchema});
 
-/** Edits the observation that `reading` belongs to or, without one, adds one of `phase`. */
-const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
+/**
+ * Edits the observation that `reading` belongs to or, without one, adds one of `phase`.
+ * `guardTap`, needed with `reading`, is the tap guard of the control that opened the sheet.
+ */
+const WeatherSheet = ({
+    job,
+    days,
+    reading,
+    phase,
+    guardTap,
+    onSaved,
+    onClose
+}) => {
     const {t} = useTranslation();
     const {jobs} = useServices();
     const {clock} = useAdapters();
@@ -131,7 +142,7 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
                         variant="plain"
                         icon="trash-can-outline"
                         label={t('Remove this reading')}
-                        onPress={() => save.run([])}
+                        onPress={guardTap(() => save.run([]))}
                     />
                 )}
             </FormikProvider>
