@@ -2,6 +2,13 @@ import {v4 as createId} from 'uuid';
 
 import {generateStraightDrive} from '../../dev/drives';
 import {startServer} from '../../dev/server/startServer';
+import {jobSchema} from '../../screens/jobForm/jobSchema';
+import {
+    getNewValues,
+    toJobDetails,
+    toProductValues
+} from '../../screens/jobForm/jobValues';
+import {LIMITS} from '../../utils/limits';
 import {readPortableRecord, recordEditedJob} from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
 import {recordJob} from '../support/recordJob';
@@ -36,7 +43,56 @@ async function recordExcludedJob(application) {
     return job;
 }
 
+/** Text of `length` code units, with an emoji, a NUL and an unpaired surrogate. */
+const createText = length => '🌾\u0000\uD83C'.padEnd(length, 'é');
+
+/** Every value is the most extreme that the job form accepts. */
+async function recordExtremeJob(application) {
+    const shortText = createText(LIMITS.shortTextLength);
+    const newValues = getNewValues(undefined, {
+        units: 'hectares',
+        defaultWidthM: LIMITS.maximumWidthM,
+        defaultWidthUnit: 'ft'
+    });
+    const product = toProductValues({
+        name: shortText,
+        rate: LIMITS.rate,
+        activeIngredient: '\u0000',
+        reentryHours: LIMITS.reentryHours
+    });
+    const values = {
+        ...newValues,
+        name: 'n'.repeat(LIMITS.shortTextLength),
+        crop: shortText,
+        customer: createText(LIMITS.customerLength),
+        notes: createText(LIMITS.notesLength),
+        sprayVolume: '0.000001',
+        products: Array(LIMITS.productCount).fill(product),
+        weather: {...newValues.weather, windMph: '321', tempF: '-62'}
+    };
+    await jobSchema.validate(values);
+    const startTime = {
+        observedAt: '2026-05-05T15:00:00.000Z',
+        utcOffsetMinutes: 840
+    };
+    return recordJob(
+        application,
+        toJobDetails(values, {weatherReadings: [], startTime})
+    );
+}
+
 test.each([
+    ["the form's extreme values", recordExtremeJob],
+    [
+        'an absurd reported speed and heading',
+        createDriveRecorder(
+            DRIVE.map(fix => ({
+                ...fix,
+                speedMps: Number.MAX_VALUE,
+                headingDeg: 1e20
+            }))
+        )
+    ],
     ['record details, pass edits and a guidance line', recordEditedJob],
     ['no points', createDriveRecorder([])],
     ['its only pass excluded', recordExcludedJob],
