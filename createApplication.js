@@ -16,6 +16,7 @@ import {createRecordingServices} from './services/createRecordingServices';
 import {createExportService} from './services/exports/createExportService';
 import {createOfflineMapService} from './services/offlineMaps/createOfflineMapService';
 import {createStore} from './store';
+import {subscribeWhileActive} from './utils/subscribeWhileActive';
 
 // The action that copies each service's state into its slice.
 const STATE_ACTION_BY_SERVICE = {
@@ -58,12 +59,14 @@ function createServices({adapters, database, store}) {
     };
 }
 
-function mirrorServiceStates(services, store) {
+function mirrorServiceStates({services, store, appState}) {
     for (const [name, createAction] of Object.entries(
         STATE_ACTION_BY_SERVICE
     )) {
-        store.dispatch(createAction(services[name].getState()));
-        services[name].subscribe(state => store.dispatch(createAction(state)));
+        const copyState = () =>
+            store.dispatch(createAction(services[name].getState()));
+        copyState();
+        subscribeWhileActive(appState, services[name].subscribe, copyState);
     }
 }
 
@@ -87,7 +90,7 @@ export function createApplication(adapters) {
         const database = await openDatabase(adapters.sqlDriver);
         await rehydration;
         Object.assign(services, createServices({adapters, database, store}));
-        mirrorServiceStates(services, store);
+        mirrorServiceStates({services, store, appState: adapters.appState});
         for (const service of Object.values(services)) {
             await service.initialize?.();
         }

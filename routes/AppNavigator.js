@@ -21,6 +21,8 @@ import {navigationRef} from './navigationRef';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {headerShown: false, statusBarStyle: 'light'};
+
 // On these screens a drag pans the map, moves a slider or could discard typed text.
 const WITHOUT_BACK_SWIPE = {gestureEnabled: false};
 
@@ -35,7 +37,7 @@ const AppNavigator = () => {
 
     return (
         <NavigationContainer ref={navigationRef}>
-            <Stack.Navigator screenOptions={{headerShown: false}}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
                 <Stack.Screen name="Jobs" component={JobsScreen} />
                 <Stack.Screen
                     name="JobForm"
