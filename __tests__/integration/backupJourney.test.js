@@ -1,42 +1,32 @@
 import {
     assertNoPageError,
     callPreview,
-    launchBrowser,
     navigate,
     openPage,
     openPreview,
     pressButton,
-    recordJob,
-    startPreviewServer
+    recordJob
 } from '../../dev/browser';
-import {startServer} from '../../dev/server/startServer';
 import {getAreaQuantity} from '../../utils/format';
+import {setUpBrowser} from '../support/setUpBrowser';
 
 const EMAIL = 'operator@example.com';
 
-let preview, server, browser;
-
-beforeAll(async () => {
-    preview = await startPreviewServer();
-    server = await startServer(['--tile-url', preview.aerialTileUrl]);
-    browser = await launchBrowser();
-});
-
-afterAll(async () => {
-    await browser?.close();
-    await Promise.all([preview?.stop(), server?.stop()]);
-});
+const environment = setUpBrowser({needsServer: true});
 
 /** Opens a new device and signs in through the mailed link and its landing page. */
 async function openSignedInDevice() {
-    const device = await openPreview(browser, {preview, serverUrl: server.url});
+    const device = await openPreview(environment.browser, {
+        preview: environment.preview,
+        serverUrl: environment.server.url
+    });
     await navigate(device, 'SignIn');
     await device.getByLabel('Email', {exact: true}).fill(EMAIL);
     await pressButton(device, 'Send sign-in link');
     await device.getByText('Check your email').waitFor();
 
-    const [mail] = await server.readOutbox();
-    const landingPage = await openPage(browser);
+    const [mail] = await environment.server.readOutbox();
+    const landingPage = await openPage(environment.browser);
     await landingPage.goto(mail.link);
     const appLink = await landingPage
         .getByRole('link', {name: 'Open in the Swathline app'})
@@ -71,7 +61,7 @@ test('a job goes from one device to the web and to a second device, and its link
         () => window.swathline.adapters.share.sharedUrls
     );
 
-    const sharedPage = await openPage(browser);
+    const sharedPage = await openPage(environment.browser);
     await sharedPage.goto(shareUrl);
     expect(await sharedPage.locator('body').innerText()).toEqual(
         expect.stringContaining(areaText)

@@ -3,37 +3,27 @@ import {
     assertNoPageError,
     callPreview,
     createJob,
-    launchBrowser,
     navigate,
     openPreview,
     pressButton,
     setOnline,
-    setTileFault,
-    startPreviewServer
+    setTileFault
 } from '../../dev/browser';
 import {getFieldOrigin} from '../../dev/sampleJobs/farmDrive';
+import {setUpBrowser} from '../support/setUpBrowser';
 
 const DOWNLOAD_TIMEOUT_MS = 120000;
 // The middle of the Recording screen, which shows only the map.
 const MAP_REGION = {x: 10, y: 260, width: 150, height: 150};
 const SMALL_AREA = {center: getFieldOrigin(), radiusMi: 10, zoomMax: 12};
 
-let preview;
-let browser;
+const environment = setUpBrowser();
 let page;
 
-beforeAll(async () => {
-    preview = await startPreviewServer();
-    browser = await launchBrowser();
-});
-
-afterAll(async () => {
-    await browser?.close();
-    await preview?.stop();
-});
-
 beforeEach(async () => {
-    page = await openPreview(browser, {preview});
+    page = await openPreview(environment.browser, {
+        preview: environment.preview
+    });
     await navigate(page, 'OfflineMaps');
     await page.getByText('Estimated').waitFor();
 });
@@ -68,7 +58,9 @@ async function openRecordingOffline() {
 test('acceptance check 8: offline in a downloaded 10 mi area, the map shows its tiles and the banner', async () => {
     await pressButton(page, 'Download');
     await waitForText('This area is saved');
-    await page.route(`${preview.tileServerUrl}/**`, route => route.abort());
+    await page.route(`${environment.preview.tileServerUrl}/**`, route =>
+        route.abort()
+    );
 
     await openRecordingOffline();
 

@@ -3,7 +3,6 @@ import {area} from '@turf/area';
 import {
     assertNoPageError,
     callPreview,
-    launchBrowser,
     loadPanel,
     loadPreview,
     navigate,
@@ -12,39 +11,28 @@ import {
     recordJob,
     setPreferences,
     signIn,
-    startPreviewServer,
     waitForLaunch
 } from '../../dev/browser';
 import {generateStraightDrive} from '../../dev/drives';
 import {getFieldOrigin} from '../../dev/sampleJobs/farmDrive';
+import {setUpBrowser} from '../support/setUpBrowser';
 
 const DESKTOP = {viewport: {width: 1280, height: 900}, isMobile: false};
 const SHORT_DRIVE = {completedRatio: 0.1};
 // The home field is a square of 434.4 m; the turns leave its corners bare.
 const HOME_FIELD_AREA_M2 = 434.4 ** 2;
 
-let preview;
-let browser;
+const environment = setUpBrowser();
 let page;
 
-beforeAll(async () => {
-    preview = await startPreviewServer();
-    browser = await launchBrowser();
-});
-
-afterAll(async () => {
-    await browser?.close();
-    await preview?.stop();
-});
-
 beforeEach(async () => {
-    page = await openPage(browser, DESKTOP);
+    page = await openPage(environment.browser, DESKTOP);
 });
 
 afterEach(() => assertNoPageError(page).finally(() => page.close()));
 
 async function startNewJob({name, widthFt}) {
-    const app = await loadPanel(page, preview);
+    const app = await loadPanel(page, environment.preview);
     await pressButton(app, 'I understand');
     await pressButton(app, 'New Job');
     await app.getByRole('textbox', {name: 'Job name'}).fill(name);
@@ -122,7 +110,9 @@ test('a track CSV loaded in the panel paints its acre', async () => {
 });
 
 describe('after a reload', () => {
-    beforeEach(() => loadPreview(page, {preview, isPersistent: true}));
+    beforeEach(() =>
+        loadPreview(page, {preview: environment.preview, isPersistent: true})
+    );
 
     test('a finished job is unchanged', async () => {
         const job = await recordJob(page, {drive: SHORT_DRIVE});
@@ -177,7 +167,7 @@ describe('after a reload', () => {
         );
         await callPreview(page, 'adapters.files.createDirectory', directory);
         const {bytes} = await callPreview(page, 'adapters.files.downloadFile', {
-            url: `${preview.tileServerUrl}/aerial/16/24327/15728`,
+            url: `${environment.preview.tileServerUrl}/aerial/16/24327/15728`,
             path: `${directory}/24327`
         });
 
@@ -194,14 +184,16 @@ test('the preview contacts no outside host', async () => {
     page.context().on('request', request =>
         origins.add(new URL(request.url()).origin)
     );
-    await loadPanel(page, preview);
-    await loadPreview(page, {preview});
+    await loadPanel(page, environment.preview);
+    await loadPreview(page, {preview: environment.preview});
     const {id: jobId} = await recordJob(page, {drive: SHORT_DRIVE});
 
     await navigate(page, 'Recording', {jobId});
     for (const mapStyle of ['hybrid', 'standard', 'aerial', 'satellite']) {
         await Promise.all([
-            page.waitForRequest(`${preview.tileServerUrl}/${mapStyle}/**`),
+            page.waitForRequest(
+                `${environment.preview.tileServerUrl}/${mapStyle}/**`
+            ),
             setPreferences(page, {mapStyle})
         ]);
     }
@@ -213,6 +205,9 @@ test('the preview contacts no outside host', async () => {
     ]);
 
     expect(origins).toEqual(
-        new Set([new URL(preview.url).origin, preview.tileServerUrl])
+        new Set([
+            new URL(environment.preview.url).origin,
+            environment.preview.tileServerUrl
+        ])
     );
 });

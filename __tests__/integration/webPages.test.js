@@ -1,37 +1,31 @@
 import {
     callPreview,
-    launchBrowser,
     openPage,
     openPreview,
     pressButton,
     recordJob,
-    signIn,
-    startPreviewServer
+    signIn
 } from '../../dev/browser';
-import {startServer} from '../../dev/server/startServer';
+import {setUpBrowser} from '../support/setUpBrowser';
 
 const EMAIL = 'operator@example.com';
 
-let preview, server, browser, device, page;
+const environment = setUpBrowser({needsServer: true});
+let device, page;
 
 beforeAll(async () => {
-    preview = await startPreviewServer();
-    server = await startServer(['--tile-url', preview.aerialTileUrl]);
-    browser = await launchBrowser();
-    device = await openPreview(browser, {preview, serverUrl: server.url});
-    await signIn(device, {email: EMAIL, server});
+    device = await openPreview(environment.browser, {
+        preview: environment.preview,
+        serverUrl: environment.server.url
+    });
+    await signIn(device, {email: EMAIL, server: environment.server});
 });
 
 beforeEach(async () => {
-    page = await openPage(browser);
+    page = await openPage(environment.browser);
 });
 
 afterEach(() => page.close());
-
-afterAll(async () => {
-    await browser?.close();
-    await Promise.all([preview?.stop(), server?.stop()]);
-});
 
 async function uploadJob(name) {
     const job = await recordJob(device, {
@@ -51,12 +45,12 @@ async function openSharedJob() {
 }
 
 async function signInBrowser() {
-    await page.goto(server.url);
+    await page.goto(environment.server.url);
     await page.getByLabel('Email').fill(EMAIL);
     await pressButton(page, 'Email me a link');
     const codeField = page.getByLabel('6-digit code');
     await codeField.waitFor();
-    const [{code}] = await server.readOutbox();
+    const [{code}] = await environment.server.readOutbox();
     await codeField.fill(code);
     await pressButton(page, 'Sign in');
     await page.waitForURL('**/backups');
@@ -93,7 +87,9 @@ test('an open shared page closes when its link is revoked', async () => {
 });
 
 test('imagery requests carry no referrer', async () => {
-    const tileRequest = page.waitForRequest(`${preview.tileServerUrl}/**`);
+    const tileRequest = page.waitForRequest(
+        `${environment.preview.tileServerUrl}/**`
+    );
 
     await openSharedJob();
 
@@ -103,7 +99,7 @@ test('imagery requests carry no referrer', async () => {
 });
 
 test('coverage is drawn without broken images where imagery is absent', async () => {
-    await page.route(`${preview.tileServerUrl}/**`, route =>
+    await page.route(`${environment.preview.tileServerUrl}/**`, route =>
         route.fulfill({status: 404})
     );
 
