@@ -84,6 +84,22 @@ test('corrupt products do not hide the job from the list', async () => {
     expect(await jobs.listJobs()).toMatchObject([{id: jobId, products: []}]);
 });
 
+test('a width edit during an outline build is not taken for corruption', async () => {
+    const {jobs, coverage, drive, jobId} = await launchRecording();
+    await drive(generateStrip());
+
+    for (let delayCount = 0; delayCount < 10; delayCount += 1) {
+        const edit = jobs.updateJob(jobId, {widthM: 11 + delayCount});
+        // Each statement lets the edit advance by one of its own.
+        for (let count = 0; count < delayCount; count += 1) {
+            await jobs.getJob(jobId);
+        }
+        await Promise.all([edit, coverage.getOutline(jobId)]);
+    }
+
+    expect(console.warn).not.toHaveBeenCalled();
+});
+
 describe('a geometry exception', () => {
     /** A createCoverage whose `methodName` throws while `fault.isActive`. */
     const createFaultyCoverage = (methodName, fault) => options => {

@@ -34,7 +34,7 @@ export const isThickerThan = (ring, thickness) =>
 export const toExterior = ring =>
     getRingArea(ring) < 0 ? [...ring].reverse() : ring;
 
-export function isOnBorder({x, y}, box) {
+function isOnBorder({x, y}, box) {
     return (
         x === box.left || x === box.right || y === box.top || y === box.bottom
     );

@@ -3,7 +3,7 @@ import {
     readCheckpoint,
     writeCheckpoint
 } from '../../database/coverage';
-import {updateJobRow} from '../../database/jobs';
+import {requireJob, updateJobRow} from '../../database/jobs';
 import {listPassRows, updatePassRow} from '../../database/passes';
 import {readPointPages} from '../../database/points';
 import {logError} from '../../utils/logError';
@@ -23,14 +23,7 @@ export function createAccumulatorStorage({database, createCoverage}) {
     const createEmptyAccumulator = widthM =>
         createAccumulator(guardCoverage(createCoverage({widthM})));
 
-    async function restoreCheckpoint({id, widthM}) {
-        const checkpoint = await database.runTransaction(connection =>
-            readCheckpoint(connection, id)
-        );
-        if (!checkpoint) {
-            return null;
-        }
-        const {state, records} = checkpoint;
+    async function restoreCheckpoint({state, records}, widthM) {
         if (records.length >= LARGE_RECORD_COUNT) {
             await yieldToEventLoop();
         }
@@ -74,16 +67,26 @@ export function createAccumulatorStorage({database, createCoverage}) {
         }
     }
 
-    async function loadAccumulator(job, {onProgress} = {}) {
-        const restoredAccumulator = await restoreCheckpoint(job).catch(
-            error => {
-                logError(`The checkpoint of job ${job.id} is corrupt`, error);
-                return null;
-            }
+    async function loadAccumulator(jobId, {onProgress} = {}) {
+        const reportCorruption = error => {
+            logError(`The checkpoint of job ${jobId} is corrupt`, error);
+            return null;
+        };
+        // One transaction, since a width edit replaces both.
+        const [{widthM}, checkpoint] = await database.runTransaction(
+            async connection => [
+                await requireJob(connection, jobId),
+                await readCheckpoint(connection, jobId).catch(reportCorruption)
+            ]
         );
+        const restoredAccumulator =
+            checkpoint &&
+            (await restoreCheckpoint(checkpoint, widthM).catch(
+                reportCorruption
+            ));
         const accumulator =
-            restoredAccumulator ?? createEmptyAccumulator(job.widthM);
-        await addStoredPoints(accumulator, job.id, {onProgress});
+            restoredAccumulator ?? createEmptyAccumulator(widthM);
+        await addStoredPoints(accumulator, jobId, {onProgress});
         return accumulator;
     }
 

@@ -17,8 +17,7 @@ export function createCoverageUpdater({
         accumulatorStorage;
 
     async function loadAndCacheAccumulator(jobId, onProgress) {
-        const job = await requireJob(database, jobId);
-        const accumulator = await loadAccumulator(job, {onProgress});
+        const accumulator = await loadAccumulator(jobId, {onProgress});
         if (accumulator.hasUnsavedPoints()) {
             await saveAccumulator(accumulator, jobId).then(
                 () => jobEvents.emit({type: 'saved', jobId}),

@@ -21,8 +21,8 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
     const versionByJobId = new Map();
     const getVersion = jobId => versionByJobId.get(jobId) ?? 0;
 
-    async function buildOutline(job, onProgress) {
-        const accumulator = await accumulatorStorage.loadAccumulator(job, {
+    async function buildOutline(jobId, onProgress) {
+        const accumulator = await accumulatorStorage.loadAccumulator(jobId, {
             onProgress: scaleProgress(onProgress, 0, LOAD_PROGRESS_SHARE)
         });
         return runSteps(accumulator.buildOutline(), {
@@ -55,9 +55,9 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
             if (job.status === 'recording') {
                 return shouldSkipRecording
                     ? null
-                    : buildOutline(job, onProgress);
+                    : buildOutline(jobId, onProgress);
             }
-            const outline = await buildOutline(job, onProgress);
+            const outline = await buildOutline(jobId, onProgress);
             if (getVersion(jobId) === version) {
                 await cacheOutline(jobId, outline, version);
                 return outline;
