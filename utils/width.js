@@ -5,9 +5,12 @@ import {LIMITS} from './limits';
 import {parseNumber} from './parseNumber';
 import {LENGTH_SCALES} from './units';
 
-/** The typed width in meters, or NaN when the text is blank or no number. */
+/**
+ * The typed width in meters, or NaN when the text is blank or no number. No
+ * width has thousands, so the comma of 9,144 is a decimal mark.
+ */
 export const parseWidthM = (text, widthUnit) =>
-    LENGTH_SCALES[widthUnit].toBase(parseNumber(text) ?? NaN);
+    LENGTH_SCALES[widthUnit].toBase(parseNumber(text.replace(',', '.')) ?? NaN);
 
 /** The text that a width field starts with: "90" for 27.432 m in feet. */
 export const getWidthText = (widthM, widthUnit) =>

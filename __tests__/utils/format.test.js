@@ -6,7 +6,7 @@ import {
     formatNumber
 } from '../../utils/format';
 import {formatDateTime, formatUtcOffset} from '../../utils/time';
-import {formatWidth, getWidthError} from '../../utils/width';
+import {formatWidth, getWidthError, parseWidthM} from '../../utils/width';
 
 test.each([
     [4046.856, 'acres', '1.00 ac'],
@@ -61,6 +61,10 @@ test.each([
     [570, 'UTC+09:30']
 ])('an offset of %d minutes is "%s"', (utcOffsetMinutes, expected) => {
     expect(formatUtcOffset(utcOffsetMinutes)).toBe(expected);
+});
+
+test('a width with a comma before three digits is a decimal', () => {
+    expect(parseWidthM('9,144', 'm')).toBe(9.144);
 });
 
 test('90 ft shows back as 90 ft', () => {
