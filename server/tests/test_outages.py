@@ -1,7 +1,9 @@
 import pytest
-from sqlalchemy import Engine, event, make_url
+from sqlalchemy import Engine, event, make_url, select
 
 from dev.processes import find_free_port
+from swathline import database
+from swathline.auth.models import User
 from swathline.mail.queue import QueueMailer
 from tests.support.accounts import Account
 from tests.support.constants import OWNER_EMAIL
@@ -40,6 +42,24 @@ def test_database_outage_is_a_503_and_not_a_401(proxied_owner, proxy, path):
     proxy.is_available = False
     response = proxied_owner.request("GET", path)
     assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+
+
+def test_stalled_database_is_a_503(proxied_owner, proxy, monkeypatch):
+    monkeypatch.setattr(database, "RESPONSE_TIMEOUT_S", 0.1)
+    proxy.is_stalled = True
+    response = proxied_owner.request("GET", "/jobs")
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+
+
+def test_statement_that_waits_for_a_lock_is_cancelled(
+    create_client, owner, job_path, engine, monkeypatch, caplog
+):
+    monkeypatch.setattr(database, "STATEMENT_TIMEOUT_MS", 500)
+    account = Account(create_client(), owner.access_token)
+    with engine.begin() as connection:
+        connection.execute(select(User).with_for_update())
+        assert account.request("DELETE", job_path).status_code == 503
+    assert "QueryCanceled" in caplog.text
 
 
 def test_database_outage_does_not_show_a_link_as_revoked(proxied_owner, proxy, share_path):

@@ -17,11 +17,16 @@ class RelayHandler(socketserver.BaseRequestHandler):
                     data = source.recv(65536)
                     if not data or not self.server.is_available:
                         return
-                    peers[source].sendall(data)
+                    if not self.server.is_stalled:
+                        peers[source].sendall(data)
 
 
 class TcpProxy(socketserver.ThreadingTCPServer):
-    """Relays to `target`, and drops every connection while `is_available` is false."""
+    """Relays to `target`.
+
+    It closes every connection while `is_available` is false, and keeps connections open but
+    discards their data while `is_stalled` is true.
+    """
 
     daemon_threads = True
 
@@ -30,6 +35,7 @@ class TcpProxy(socketserver.ThreadingTCPServer):
         self.target = target
         self.port = self.server_address[1]
         self.is_available = True
+        self.is_stalled = False
         threading.Thread(target=self.serve_forever, args=[POLL_INTERVAL_S], daemon=True).start()
 
     def __exit__(self, *exception):
