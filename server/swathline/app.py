@@ -2,7 +2,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
-from anyio import CapacityLimiter
+from anyio import CapacityLimiter, Semaphore
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
@@ -25,6 +25,7 @@ from swathline.web.routes import web_router
 
 # Parsing holds the interpreter lock, so more threads would only add memory and latency.
 CONCURRENT_UPLOAD_COUNT = 1
+CONCURRENT_JOB_VIEW_COUNT = 1
 
 
 def create_app(
@@ -51,6 +52,7 @@ def create_app(
         database=sessionmaker(engine, expire_on_commit=False),
         change_listener=change_listener,
         upload_limiter=CapacityLimiter(CONCURRENT_UPLOAD_COUNT),
+        job_view_semaphore=Semaphore(CONCURRENT_JOB_VIEW_COUNT),
     )
     app.include_router(api_router)
     app.include_router(web_router)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Annotated
 
-from anyio import CapacityLimiter
+from anyio import CapacityLimiter, Semaphore
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.orm import Session, sessionmaker
@@ -26,6 +26,7 @@ class Context:
     database: sessionmaker[Session]
     change_listener: ChangeListener
     upload_limiter: CapacityLimiter
+    job_view_semaphore: Semaphore
 
 
 async def get_context(connection: HTTPConnection) -> Context:

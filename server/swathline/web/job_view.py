@@ -1,11 +1,13 @@
 """A stored job's page values and GeoJSON, for its owner and for the public."""
 
 import gzip
+from collections.abc import AsyncIterator
 
 import orjson
-from fastapi import Response
+from fastapi import Depends, Response
 from sqlalchemy.orm import undefer
 
+from swathline.context import AppContext
 from swathline.jobs.job_schemas import Job, Summary
 from swathline.jobs.models import StoredJob
 from swathline.jobs.track_schemas import Outline, PassDetails
@@ -20,6 +22,16 @@ JOB_VIEW_COLUMNS = (
     undefer(StoredJob.outline_gzip),
 )
 PRIVATE_MEMBERS = ("customer", "license_number")
+
+
+async def limit_concurrent_views(context: AppContext) -> AsyncIterator[None]:
+    """Queue views on the event loop, so that large outlines cannot occupy every request thread."""
+    async with context.job_view_semaphore:
+        yield
+
+
+# With this scope the semaphore is released before the response is sent to a slow client.
+JOB_VIEW_LIMIT = Depends(limit_concurrent_views, scope="function")
 
 
 def build_page_values(

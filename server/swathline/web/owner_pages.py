@@ -13,7 +13,12 @@ from swathline.jobs.serialization import find_share_url
 from swathline.jobs.service import read_stored_job
 from swathline.live.stream import PageState, stream_versions
 from swathline.web.cookies import BrowserIdentity, find_browser_identity, render_form_page
-from swathline.web.job_view import JOB_VIEW_COLUMNS, build_geojson_response, build_page_values
+from swathline.web.job_view import (
+    JOB_VIEW_COLUMNS,
+    JOB_VIEW_LIMIT,
+    build_geojson_response,
+    build_page_values,
+)
 
 JOBS_PER_PAGE = 50
 
@@ -43,7 +48,7 @@ def show_job_list(
     return render_form_page(context, request, "job_list.html", values)
 
 
-@router.get("/{job_id}")
+@router.get("/{job_id}", dependencies=[JOB_VIEW_LIMIT])
 def show_owned_job(job_id: UUID, request: Request, context: AppContext, owner: Owner) -> Response:
     stored_job = read_stored_job(context, owner.id, job_id, *JOB_VIEW_COLUMNS)
     values = {
@@ -55,7 +60,7 @@ def show_owned_job(job_id: UUID, request: Request, context: AppContext, owner: O
     return render_form_page(context, request, "owned_job.html", values)
 
 
-@router.get("/{job_id}/coverage.geojson")
+@router.get("/{job_id}/coverage.geojson", dependencies=[JOB_VIEW_LIMIT])
 def download_owned_geojson(job_id: UUID, context: AppContext, owner: Owner) -> Response:
     return build_geojson_response(read_stored_job(context, owner.id, job_id, *JOB_VIEW_COLUMNS))
 

@@ -5,13 +5,18 @@ from fastapi import APIRouter, Request, Response, WebSocket
 from swathline.context import AppContext
 from swathline.live.stream import PageState, stream_versions
 from swathline.sharing.service import find_shared_job
-from swathline.web.job_view import JOB_VIEW_COLUMNS, build_geojson_response, build_page_values
+from swathline.web.job_view import (
+    JOB_VIEW_COLUMNS,
+    JOB_VIEW_LIMIT,
+    build_geojson_response,
+    build_page_values,
+)
 from swathline.web.rendering import render_page
 
 router = APIRouter(prefix="/s/{token}")
 
 
-@router.get("")
+@router.get("", dependencies=[JOB_VIEW_LIMIT])
 def show_shared_job(token: str, request: Request, context: AppContext) -> Response:
     stored_job = find_shared_job(context, token, *JOB_VIEW_COLUMNS)
     if stored_job is None:
@@ -24,7 +29,7 @@ def show_shared_job(token: str, request: Request, context: AppContext) -> Respon
     return render_page(request, "shared_job.html", values)
 
 
-@router.get("/coverage.geojson")
+@router.get("/coverage.geojson", dependencies=[JOB_VIEW_LIMIT])
 def download_shared_geojson(token: str, request: Request, context: AppContext) -> Response:
     stored_job = find_shared_job(context, token, *JOB_VIEW_COLUMNS)
     return build_geojson_response(stored_job) if stored_job else render_revoked_link(request)
