@@ -4,6 +4,8 @@ from typing import Annotated, Literal
 
 from pydantic import AnyHttpUrl, EmailStr, Field, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 USGS_TILE_URL = (
     "https://basemap.nationalmap.gov/arcgis/rest/services/USGSImageryOnly/MapServer"
@@ -20,6 +22,17 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: str
+
+    @field_validator("database_url")
+    @classmethod
+    def reject_malformed_url(cls, database_url: str) -> str:
+        try:
+            make_url(database_url)
+        except (ArgumentError, ValueError) as error:
+            raise ValueError(
+                "DATABASE_URL must have the form postgresql://user:password@host/name"
+            ) from error
+        return database_url
 
 
 class Settings(DatabaseSettings):

@@ -14,7 +14,7 @@ MAIL = SignInMail(OWNER_EMAIL, f"{PUBLIC_URL}/sign-in/link?token={'t' * 43}", "0
 
 def create_settings(**overrides):
     return WorkerSettings(
-        database_url="unused",
+        database_url="postgresql://127.0.0.1/unused",
         redis_url="unused",
         mail_from="sign-in@example.com",
         smtp_host="127.0.0.1",

@@ -59,6 +59,11 @@ def test_invalid_address_is_refused(client, mailer, email):
     assert mailer.mails == []
 
 
+def test_address_that_a_mail_header_decodes_to_another_is_refused(client):
+    response = client.post("/auth/request", json={"email": "=?utf-8?q?owner?=@example.com"})
+    assert response.status_code == 422
+
+
 @pytest.mark.parametrize("path", ["/auth/verify", "/auth/inspect"])
 @pytest.mark.parametrize(
     "body",

@@ -23,6 +23,8 @@ def run_until_exit(module, environment, log_path):
 @pytest.mark.parametrize(
     ("name", "value"),
     [
+        ("database_url", "db.example.com/swathline"),
+        ("database_url", "postgresql://db.example.com:port/swathline"),
         ("secret_key", "0123456789abcdef"),
         ("secret_key", "x" * 64),
         ("secret_key", "Change-This-To-A-Long-Random-Value-123"),

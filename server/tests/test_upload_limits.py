@@ -89,6 +89,19 @@ def test_unreadable_body_is_refused_and_keeps_the_stored_job(owner, job_path, bo
     assert owner.request("GET", job_path).json()["revision"] == 1
 
 
+def test_excess_of_members_is_refused_before_validation(owner, upload):
+    members = dict.fromkeys(range(limits.MAXIMUM_STRING_COUNT + 1), 0)
+    response = owner.upload_job(upload | members)
+    assert response.status_code == 422
+    assert f"{limits.MAXIMUM_STRING_COUNT} strings" in response.json()["detail"]
+
+
+def test_most_passes_and_days_are_accepted(owner, upload):
+    upload["summary"]["days"] *= limits.MAXIMUM_PASS_COUNT
+    response = owner.upload_job(resize_passes(upload, [1] * limits.MAXIMUM_PASS_COUNT))
+    assert response.status_code == 200
+
+
 def test_unknown_encoding_is_refused(owner, job_path):
     response = owner.request("PUT", job_path, {"Content-Encoding": "br"}, content=b"{}")
     assert response.status_code == 415

@@ -9,6 +9,9 @@ from swathline.schemas import NO_NUL_PATTERN, ApiModel
 
 
 def normalize_email(email: str) -> str:
+    # The To header would decode an RFC 2047 encoded word, and so name another recipient.
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
     address = validate_email(email.strip(), check_deliverability=False, allow_smtputf8=False)
     return f"{address.ascii_local_part}@{address.ascii_domain}".lower()
 

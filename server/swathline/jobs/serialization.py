@@ -13,7 +13,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from swathline.body_limit import BodyTooLargeError
 from swathline.errors import ApiError
-from swathline.jobs.limits import GZIP_LEVEL, MAXIMUM_DECOMPRESSED_BYTES
+from swathline.jobs.limits import GZIP_LEVEL, MAXIMUM_DECOMPRESSED_BYTES, MAXIMUM_STRING_COUNT
 from swathline.jobs.models import StoredJob
 from swathline.jobs.schemas import JobRecord, JobSummary, JobUpload
 from swathline.jobs.track_schemas import Pass
@@ -26,13 +26,22 @@ passes_adapter = TypeAdapter(list[Pass])
 
 
 def parse_upload(job_id: UUID, body: bytes, content_encoding: str) -> JobUpload:
+    content = decode_body(body, content_encoding)
+    check_string_count(content)
     try:
-        upload = JobUpload.model_validate_json(decode_body(body, content_encoding), strict=True)
+        upload = JobUpload.model_validate_json(content, strict=True)
     except ValidationError as error:
         raise RequestValidationError(error.errors(include_input=False)) from error
     if upload.job.id != job_id:
         raise RequestValidationError([{"loc": ("job", "id"), "msg": f"must be {job_id}"}])
     return upload
+
+
+def check_string_count(content: bytes) -> None:
+    """Bound the number of unknown members, for each of which validation allocates an error."""
+    if content.count(b'"') > 2 * MAXIMUM_STRING_COUNT:
+        message = f"holds more than {MAXIMUM_STRING_COUNT} strings"
+        raise RequestValidationError([{"loc": (), "msg": message}])
 
 
 def decode_body(body: bytes, content_encoding: str) -> bytes:
