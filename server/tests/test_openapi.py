@@ -18,6 +18,9 @@ SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH)
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 CHECKS = [not_a_server_error, status_code_conformance, response_schema_conformance]
 
+# Generating whole jobs is slow, and must not reach the suite's timeout on a loaded host.
+pytestmark = pytest.mark.timeout(900)
+
 seeded_settings = settings(
     max_examples=20,
     derandomize=True,

@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 import httpx
 import pytest
 
+from swathline.weather import met_norway
 from swathline.weather.met_norway import MetNorwayClient
 from tests.support.clock import ManualClock
 
@@ -75,7 +76,7 @@ def source():
 @pytest.fixture
 def client(create_client, source, clock):
     http_client = httpx.AsyncClient(transport=httpx.MockTransport(source.handle_request))
-    return create_client(forecast_client=MetNorwayClient(http_client, clock, timeout_s=0.05))
+    return create_client(forecast_client=MetNorwayClient(http_client, clock))
 
 
 def test_nearest_hour_is_converted_without_sign_in(client):
@@ -119,7 +120,6 @@ def test_expired_response_is_revalidated(client, source, clock):
 @pytest.mark.parametrize(
     "result",
     [
-        "stall",
         httpx.ConnectError("Connection refused"),
         httpx.Response(429),
         httpx.Response(500),
@@ -132,6 +132,13 @@ def test_expired_response_is_revalidated(client, source, clock):
 )
 def test_source_failure_is_a_503(client, source, result):
     source.result = result
+    response = client.get(WEATHER_PATH)
+    assert (response.status_code, response.json()["code"]) == (503, "weather_unavailable")
+
+
+def test_stalled_source_is_a_503(client, source, monkeypatch):
+    monkeypatch.setattr(met_norway, "TIMEOUT_S", 0.01)
+    source.result = "stall"
     response = client.get(WEATHER_PATH)
     assert (response.status_code, response.json()["code"]) == (503, "weather_unavailable")
 

@@ -52,12 +52,9 @@ class CacheEntry:
 
 
 class MetNorwayClient:
-    def __init__(
-        self, http_client: httpx.AsyncClient, clock: Clock, timeout_s: float = TIMEOUT_S
-    ) -> None:
+    def __init__(self, http_client: httpx.AsyncClient, clock: Clock) -> None:
         self._http_client = http_client
         self._clock = clock
-        self._timeout_s = timeout_s
         self._cache: dict[tuple[float, float], CacheEntry] = {}
 
     async def fetch_forecast(self, lat: float, lon: float) -> Forecast:
@@ -78,7 +75,7 @@ class MetNorwayClient:
     ) -> CacheEntry:
         last_modified = expired_entry.last_modified if expired_entry else None
         # httpx's timeouts apply to each read; this one bounds the whole request.
-        async with asyncio.timeout(self._timeout_s):
+        async with asyncio.timeout(TIMEOUT_S):
             response = await self._http_client.get(
                 FORECAST_URL,
                 params={"lat": position[0], "lon": position[1]},

@@ -5,7 +5,7 @@ from contextlib import contextmanager
 
 from aiosmtpd.controller import Controller
 
-DELIVERY_TIMEOUT_S = 60
+from dev.processes import TIMEOUT_S
 
 
 class Inbox:
@@ -17,13 +17,13 @@ class Inbox:
         return "250 OK"
 
     def wait_for_message(self):
-        return self._messages.get(timeout=DELIVERY_TIMEOUT_S)
+        return self._messages.get(timeout=TIMEOUT_S)
 
 
 @contextmanager
 def run_smtp_server(port):
     inbox = Inbox()
-    controller = Controller(inbox, hostname="127.0.0.1", port=port)
+    controller = Controller(inbox, hostname="127.0.0.1", port=port, ready_timeout=TIMEOUT_S)
     controller.start()
     try:
         yield inbox
