@@ -47,10 +47,10 @@ function handleRequest(request, response) {
 
 /**
  * Serves generated farmland at `/{style}/{z}/{y}/{x}`. The query parameter
- * `fault` ('fail', 'stall' or 'notFound') makes that request go wrong.
+ * `fault` ('fail', 'stall' or 'notFound') makes that request fail.
  */
-export async function startTileServer({port = 0} = {}) {
-    const server = createServer(handleRequest).listen(port, HOST);
+export async function startTileServer() {
+    const server = createServer(handleRequest).listen(0, HOST);
     await once(server, 'listening');
     const url = `http://${HOST}:${server.address().port}`;
 
