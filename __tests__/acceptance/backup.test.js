@@ -20,7 +20,8 @@ test('10. with backup off, a finished job stays local until Upload is tapped', a
         application,
         drive,
         prepared: job,
-        pressButton
+        pressButton,
+        tap
     } = await renderRoute('Recording', {
         async prepare(preparedApplication) {
             await signIn(preparedApplication);
@@ -33,10 +34,10 @@ test('10. with backup off, a finished job stays local until Upload is tapped', a
         },
         route: ({id}) => ({name: 'Recording', params: {jobId: id}})
     });
-    await pressButton('Start');
+    await tap('Start');
     await screen.findByRole('button', {name: 'Pause'});
     await drive(generateStraightDrive({lengthM: 100}));
-    await pressButton('Finish');
+    await tap('Finish');
     await pressButton('Finish job');
 
     await screen.findByText('Only on this device');

@@ -8,6 +8,7 @@ import {
     navigate,
     openPage,
     pressButton,
+    pressRecordButton,
     recordJob,
     setPreferences,
     signIn,
@@ -38,7 +39,7 @@ async function startNewJob({name, widthFt}) {
     await app.getByRole('textbox', {name: 'Job name'}).fill(name);
     await app.getByRole('textbox', {name: 'Width'}).fill(widthFt);
     await pressButton(app, 'Save');
-    await pressButton(app, 'Start');
+    await pressRecordButton(app, 'Start');
     await page.getByText('The app is recording.').waitFor();
     await pressButton(page, '100×');
     return app;

@@ -1,3 +1,5 @@
+import {setTimeout} from 'node:timers/promises';
+import {DOUBLE_TAP_INTERVAL_MS} from '../../utils/doubleTap';
 import {generateFarmDrive} from '../sampleJobs/farmDrive';
 import {SPRAY_DETAILS} from '../sampleJobs/sampleDetails';
 
@@ -45,6 +47,13 @@ export const driveFixes = (page, fixes) =>
 
 export const pressButton = (page, name) =>
     page.getByRole('button', {name, exact: true}).last().click();
+
+/** Presses a button of the Recording screen, which ignores taps as it opens. */
+export async function pressRecordButton(page, name) {
+    await page.getByRole('button', {name, exact: true}).last().waitFor();
+    await setTimeout(DOUBLE_TAP_INTERVAL_MS);
+    await pressButton(page, name);
+}
 
 /**
  * Records a job through the app's services and resolves to it. `details` are

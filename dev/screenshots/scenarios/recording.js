@@ -2,6 +2,7 @@ import {
     callPreview,
     driveFixes,
     pressButton,
+    pressRecordButton,
     recordJob,
     setGpsQuality,
     setOnline,
@@ -239,14 +240,14 @@ export default [
                 details: {name: 'Creek bottom'}
             });
             await openDraft(page);
-            await pressButton(page, 'Start');
+            await pressRecordButton(page, 'Start');
         }
     },
     {
         name: 'finish-confirmation',
         async arrange(page) {
             await openGuidedJob(page, 'recording');
-            await pressButton(page, 'Finish');
+            await pressRecordButton(page, 'Finish');
         }
     }
 ];

@@ -13,7 +13,8 @@ const getAvailability = (isEnabled, variant) =>
 /** Start, Pause or Resume, and Finish, side by side or (`isColumn`) stacked. */
 const RecordButtons = ({status, commands, isColumn = false}) => {
     const {t} = useTranslation();
-    const guardTap = useTapGuard();
+    const guardTap = useTapGuard({isMountedByTap: true});
+    const guardFinishTap = useTapGuard({isMountedByTap: true});
     const {start, pause, switchJob, canStart} = commands;
     const mainButton =
         status === 'recording'
@@ -48,7 +49,7 @@ const RecordButtons = ({status, commands, isColumn = false}) => {
                         ['recording', 'paused'].includes(status),
                         'light'
                     )}
-                    onPress={commands.confirmFinish}
+                    onPress={guardFinishTap(commands.confirmFinish)}
                     style={styles.fill}
                 />
             </View>
