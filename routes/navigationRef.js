@@ -2,3 +2,6 @@ import {createNavigationContainerRef} from '@react-navigation/native';
 
 /** Navigates from outside a screen. */
 export const navigationRef = createNavigationContainerRef();
+
+export const isRouteInFront = name =>
+    navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === name;

@@ -120,3 +120,28 @@ test('the road offer shows over another screen', async () => {
 
     expect(screen.getByText('Driving on the road?')).toBeVisible();
 });
+
+test('dismissing an alert over another screen reveals the next one', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const app = await startRecording();
+    await app.tap('Back');
+    app.adapters.sqlDriver.setDiskFull(true);
+    await app.drive(ROAD_DRIVE);
+
+    await app.tap('Dismiss');
+
+    expect(screen.getByText('Driving on the road?')).toBeVisible();
+});
+
+test('the loss of GPS shows over another screen', async () => {
+    const app = await startRecording();
+    await app.tap('Back');
+
+    expect(
+        await screen.findByText(
+            'Painting stopped until GPS returns',
+            {},
+            {timeout: 2 * MAX_GAP_MS}
+        )
+    ).toBeVisible();
+});

@@ -6,7 +6,7 @@ import {
     selectDownloadingAreaId,
     selectOfflineAreas
 } from '../../reducers/offline_maps_reducer';
-import {navigationRef} from '../../routes/navigationRef';
+import {isRouteInFront} from '../../routes/navigationRef';
 import {showToast} from '../components';
 
 /** Mounted once, above the screens. Tells of a download that ends behind another screen. */
@@ -20,9 +20,7 @@ const DownloadNotices = () => {
             const area = selectOfflineAreas(store.getState()).find(
                 ({id}) => id === areaId
             );
-            const isScreenInFront =
-                navigationRef.isReady() &&
-                navigationRef.getCurrentRoute()?.name === 'OfflineMaps';
+            const isScreenInFront = isRouteInFront('OfflineMaps');
             if (area?.state === 'ready' && !isScreenInFront) {
                 showToast({message: t('Your offline map is ready.')});
             } else if (area?.state === 'failed' && !isScreenInFront) {

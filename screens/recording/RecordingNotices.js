@@ -4,8 +4,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import {selectSignal} from '../../reducers/location_reducer';
 import {selectRecordingJobId} from '../../reducers/recording_reducer';
-import {navigationRef} from '../../routes/navigationRef';
+import {isRouteInFront, navigationRef} from '../../routes/navigationRef';
 import {palette, radii, sizes, spacing} from '../components';
 import Alert from './components/notices/Alert';
 import useAlerts from './hooks/useAlerts';
@@ -13,20 +14,27 @@ import useLocationRemedy from './hooks/useLocationRemedy';
 import {LOCATION_PROBLEMS} from './locationProblems';
 import {selectLocationProblem} from './selectors';
 
+const SIGNAL_LOST_ALERT = {
+    id: 'signalLost',
+    tone: 'error',
+    icon: 'crosshairs-off',
+    title: 'Painting stopped until GPS returns'
+};
+
 const subscribeToNavigation = listener =>
     navigationRef.addListener('state', listener);
-
-const isRecordingScreenInFront = () =>
-    navigationRef.isReady() &&
-    navigationRef.getCurrentRoute()?.name === 'Recording';
 
 function useLocationAlert(isRecording) {
     const {t} = useTranslation();
     const problem = useSelector(selectLocationProblem);
+    const isSignalLost = useSelector(state => selectSignal(state) === 'lost');
     const applyRemedy = useLocationRemedy();
 
-    if (!isRecording || !problem) {
+    if (!isRecording) {
         return null;
+    }
+    if (!problem) {
+        return isSignalLost ? SIGNAL_LOST_ALERT : null;
     }
     const {icon, title, actionLabel, remedy} = LOCATION_PROBLEMS[problem];
     return {
@@ -45,20 +53,36 @@ function useLocationAlert(isRecording) {
     };
 }
 
-/** Any alert can be put away here, since it covers another screen's content. */
-const FloatingAlert = ({alert}) => {
+/**
+ * The first of `alerts` that was not dismissed. Any alert can be dismissed
+ * here, since it covers another screen's content.
+ */
+const FloatingAlert = ({alerts}) => {
     const insets = useSafeAreaInsets();
-    const [isDismissed, setIsDismissed] = useState(false);
+    const [dismissedIds, setDismissedIds] = useState([]);
+    const alert = alerts.find(({id}) => !dismissedIds.includes(id));
+    const activeDismissedIds = dismissedIds.filter(dismissedId =>
+        alerts.some(({id}) => id === dismissedId)
+    );
 
-    return isDismissed ? null : (
+    // A condition that ends and returns raises its alert again.
+    if (activeDismissedIds.length < dismissedIds.length) {
+        setDismissedIds(activeDismissedIds);
+    }
+
+    return alert ? (
         <View
             style={[
                 styles.container,
                 {top: insets.top + sizes.touchTarget + spacing.sm}
             ]}>
-            <Alert onDismiss={() => setIsDismissed(true)} {...alert} />
+            <Alert
+                key={alert.id}
+                onDismiss={() => setDismissedIds([...dismissedIds, alert.id])}
+                {...alert}
+            />
         </View>
-    );
+    ) : null;
 };
 
 /**
@@ -67,15 +91,14 @@ const FloatingAlert = ({alert}) => {
  */
 const RecordingNotices = () => {
     const isRecording = useSelector(selectRecordingJobId) !== null;
-    const isHidden = useSyncExternalStore(
-        subscribeToNavigation,
-        isRecordingScreenInFront
+    const isHidden = useSyncExternalStore(subscribeToNavigation, () =>
+        isRouteInFront('Recording')
     );
-    const alert = [useLocationAlert(isRecording), ...useAlerts()].find(Boolean);
+    const alerts = [useLocationAlert(isRecording), ...useAlerts()].filter(
+        Boolean
+    );
 
-    return alert && !isHidden ? (
-        <FloatingAlert key={alert.id} alert={alert} />
-    ) : null;
+    return isHidden ? null : <FloatingAlert alerts={alerts} />;
 };
 
 const styles = StyleSheet.create({
