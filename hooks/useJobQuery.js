@@ -1,22 +1,31 @@
 import {useEffect, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
 
 import {logError} from '../utils/logError';
 import useServices from './useServices';
 
+const LOADING = {value: null, status: 'loading'};
+
 /**
  * Reads something about a job, and again after each change to that job. The
- * previous value stays until the next one arrives.
+ * previous value stays until the next one arrives. A screen reads nothing while
+ * another is in front, and reads again on focus, since a recording job grows
+ * without an event.
  *
- * @param read `(services, jobId, {onProgress}) => Promise`, defined at module level
+ * @param read `(services, jobId, {onProgress}) => Promise`, with a stable identity
  * @returns `{value, status: 'loading'|'ready'|'failed', progress, retry}`
  */
 export default function useJobQuery(jobId, read) {
     const services = useServices();
-    const [result, setResult] = useState({value: null, status: 'loading'});
+    const isFocused = useIsFocused();
+    const [result, setResult] = useState(null);
     const [progress, setProgress] = useState(0);
     const [attemptCount, setAttemptCount] = useState(0);
 
     useEffect(() => {
+        if (!isFocused) {
+            return undefined;
+        }
         let latestRequestId = 0;
 
         const refresh = async () => {
@@ -26,12 +35,12 @@ export default function useJobQuery(jobId, read) {
                     onProgress: setProgress
                 });
                 if (requestId === latestRequestId) {
-                    setResult({value, status: 'ready'});
+                    setResult({jobId, value, status: 'ready'});
                 }
             } catch (error) {
                 if (requestId === latestRequestId) {
                     logError(`Reading job ${jobId} failed`, error);
-                    setResult({value: null, status: 'failed'});
+                    setResult({jobId, value: null, status: 'failed'});
                 }
             }
         };
@@ -47,10 +56,13 @@ export default function useJobQuery(jobId, read) {
             latestRequestId = -1;
             unsubscribe();
         };
-    }, [services, jobId, read, attemptCount]);
+    }, [services, jobId, read, isFocused, attemptCount]);
+
+    const {value, status} = result && result.jobId === jobId ? result : LOADING;
 
     return {
-        ...result,
+        value,
+        status,
         progress,
         retry: () => setAttemptCount(count => count + 1)
     };

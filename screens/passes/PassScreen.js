@@ -10,15 +10,17 @@ const PassScreen = ({route}) => {
     const readPass = useCallback(
         async services => ({
             pass: (await readPasses(services, jobId)).find(
-                pass => pass.id === passId
+                ({id}) => id === passId
             ),
             points: await services.passes.readPassPoints(passId)
         }),
         [jobId, passId]
     );
     const {value, status, retry} = useJobQuery(jobId, readPass);
+    const pass = value?.pass;
 
-    if (!value?.pass || value.points.length === 0) {
+    // A recording pass has no points until the vehicle moves.
+    if (!pass || (value.points.length === 0 && !pass.isRecording)) {
         return <JobUnavailable status={status} onRetry={retry} />;
     }
 
@@ -26,7 +28,7 @@ const PassScreen = ({route}) => {
         <PassEditor
             jobId={jobId}
             title={title}
-            pass={value.pass}
+            pass={pass}
             points={value.points}
         />
     );

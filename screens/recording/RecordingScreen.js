@@ -23,7 +23,7 @@ const RecordingScreen = ({navigation, route}) => {
 
     useFocusEffect(useCallback(() => location.acquire(), [location]));
 
-    if (job?.id === jobId && paint.status === 'ready') {
+    if (job && paint.status === 'ready') {
         return (
             <RecordingView key={jobId} job={job} shouldStart={shouldStart} />
         );

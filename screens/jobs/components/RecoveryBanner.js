@@ -15,7 +15,7 @@ const RecoveryBanner = () => {
     const {recorder} = useServices();
     const {job} = useJob(useSelector(selectRecoveredJobId));
 
-    if (!job) {
+    if (job?.status !== 'paused') {
         return null;
     }
 

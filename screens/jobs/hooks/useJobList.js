@@ -10,6 +10,7 @@ import {
     searchChanged,
     selectJobList
 } from '../../../reducers/jobs_reducer';
+import {logError} from '../../../utils/logError';
 
 /**
  * The jobs slice, read again after every change to a job, the search or the
@@ -23,7 +24,10 @@ export default function useJobList() {
     const jobList = useSelector(selectJobList);
 
     const refresh = useCallback(
-        () => dispatch(loadJobs(clock.getTime())),
+        () =>
+            dispatch(loadJobs(clock.getTime()))
+                .unwrap()
+                .catch(error => logError('Reading the job list failed', error)),
         [dispatch, clock]
     );
 

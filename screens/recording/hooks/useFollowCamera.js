@@ -76,7 +76,8 @@ export default function useFollowCamera(job) {
             return undefined;
         }
         return subscribeToFix(store, ({lat, lon, headingDeg}) => {
-            mapRef.current.moveCamera(
+            // On unmount, the ref is cleared before this effect's cleanup runs.
+            mapRef.current?.moveCamera(
                 {lat, lon, zoom, headingDeg: isHeadingUp ? headingDeg ?? 0 : 0},
                 // The first move can cross a continent.
                 hasFollowedRef.current ? ANIMATION : undefined

@@ -1,0 +1,112 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {generateStraightDrive} from '../../dev/drives';
+import {createTestApplication} from '../support/createTestApplication';
+import {recordJob} from '../support/recordJob';
+import {renderApp} from '../support/renderApp';
+import {renderJobDetail} from '../support/renderJobDetail';
+
+const DRIVE = generateStraightDrive({lengthM: 100});
+
+const findButton = name => screen.findByRole('button', {name});
+const getRecordingJobId = ({services}) =>
+    services.recorder.getState().recordingJobId;
+
+async function continueJob(jobOptions) {
+    const app = await renderJobDetail(jobOptions);
+    await app.tap('Continue');
+    await findButton('Pause');
+    return app;
+}
+
+/** Presses a button at the time of the previous tap. */
+async function tapAgain(app, name) {
+    await app.user.press(await findButton(name));
+    await app.drive([]);
+}
+
+describe('the second tap of a double tap', () => {
+    test('on Continue does not press Pause', async () => {
+        const app = await continueJob();
+
+        await tapAgain(app, 'Pause');
+
+        expect(getRecordingJobId(app)).toBe(app.job.id);
+    });
+
+    test('on Continue does not press Finish', async () => {
+        const app = await continueJob();
+
+        await tapAgain(app, 'Finish');
+
+        expect(screen.queryByText('Finish this job?')).toBeNull();
+    });
+
+    test('on Open map does not press Start', async () => {
+        const app = await renderJobDetail({status: 'draft'});
+        await app.tap('Open map');
+
+        await tapAgain(app, 'Start');
+
+        expect(getRecordingJobId(app)).toBeNull();
+    });
+});
+
+describe('Job Detail beneath the Recording screen', () => {
+    test('shows the new coverage after Back', async () => {
+        const app = await continueJob({drives: [[]]});
+        await app.drive(DRIVE);
+
+        await app.tap('Back');
+
+        expect(
+            await screen.findByRole('img', {name: 'Coverage map'})
+        ).toBeOnTheScreen();
+    });
+
+    test('builds no outline when the job changes', async () => {
+        const app = await continueJob();
+        const getOutline = jest.spyOn(app.services.coverage, 'getOutline');
+
+        await act(() => app.services.jobs.setGuidanceLine(app.job.id, null));
+
+        expect(getOutline).not.toHaveBeenCalled();
+    });
+
+    test('keeps its totals until it is in front again', async () => {
+        const app = await continueJob({drives: [[]]});
+
+        await app.drive(DRIVE);
+        expect(
+            screen.getByText('0.00 acres', {includeHiddenElements: true})
+        ).toBeOnTheScreen();
+
+        await app.tap('Back');
+        expect(await screen.findByText('0.25 acres')).toBeOnTheScreen();
+    });
+});
+
+test('a recording pass opens before its first point', async () => {
+    const app = await renderJobDetail({status: 'recording', drives: [[]]});
+
+    await app.tap(/^Pass 1/);
+
+    expect(
+        await screen.findByText(/^This pass is still recording/)
+    ).toBeOnTheScreen();
+});
+
+test('the recovery banner goes away when its job is finished', async () => {
+    const firstApplication = await createTestApplication();
+    const job = await recordJob(firstApplication, {status: 'recording'});
+    firstApplication.dispose();
+    const {services} = await renderApp({
+        adapters: {sqlDriver: firstApplication.adapters.sqlDriver}
+    });
+    await screen.findByText('North quarter is paused');
+
+    await act(() => services.recorder.finish(job.id));
+
+    await findButton(/Finished$/);
+    expect(screen.queryByText('North quarter is paused')).toBeNull();
+});
