@@ -13,6 +13,10 @@ test('reads the options as they are typed', () => {
     });
 });
 
+test('reads the comma of a width as a decimal mark', () => {
+    expect(parseCommand('a.csv --width-m 9,144').widthM).toBe(9.144);
+});
+
 test.each([
     ['a.csv', '--width-m is required'],
     ['a.csv --width-m 0', '--width-m is "0"'],

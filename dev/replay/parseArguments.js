@@ -2,7 +2,7 @@ import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {EXPORT_FORMATS} from '../../exporters/exportFormats';
 import {LIMITS} from '../../utils/limits';
-import {parseNumber} from '../../utils/parseNumber';
+import {parseWidthM} from '../../utils/width';
 
 const FORMATS = Object.keys(EXPORT_FORMATS);
 
@@ -22,7 +22,7 @@ function parseWidth(text) {
     if (text === undefined) {
         throw new Error('--width-m is required');
     }
-    const widthM = parseNumber(text);
+    const widthM = parseWidthM(text, 'm');
     const {minimumWidthM, maximumWidthM} = LIMITS;
     if (!(widthM >= minimumWidthM && widthM <= maximumWidthM)) {
         throw new Error(
