@@ -63,3 +63,11 @@ test('a job that does not exist gets a message', async () => {
 
     expect(await screen.findByText('This job did not open')).toBeOnTheScreen();
 });
+
+test.each(['paused', 'finished'])('a %s job can be repeated', async status => {
+    const {tap} = await renderJobDetail({status});
+
+    await tap('Repeat job');
+
+    expect(await screen.findByText('Repeat Job')).toBeOnTheScreen();
+});

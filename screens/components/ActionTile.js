@@ -6,7 +6,7 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 import {palette, radii, sizes, spacing} from './theme';
 
-/** An icon over a label. Tiles share a wrapping row, three to a line. */
+/** An icon over a label. Tiles share a row in equal widths. */
 const ActionTile = ({icon, label, isPending = false, isDisabled, onPress}) => (
     <Touchable
         label={label}
@@ -34,13 +34,10 @@ const ActionTile = ({icon, label, isPending = false, isDisabled, onPress}) => (
 
 const styles = StyleSheet.create({
     tile: {
-        flexGrow: 1,
-        flexBasis: '30%',
+        flex: 1,
         alignItems: 'center',
-        justifyContent: 'center',
         gap: spacing.xs,
         paddingVertical: spacing.md,
-        paddingHorizontal: spacing.xs,
         borderRadius: radii.md,
         backgroundColor: palette.card
     },

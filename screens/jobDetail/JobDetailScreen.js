@@ -14,6 +14,7 @@ import JobMap from './components/JobMap';
 import JobTotalsCard from './components/JobTotalsCard';
 import JobUnavailable from './components/JobUnavailable';
 import PassList from './components/PassList';
+import RepeatJobButton from './components/RepeatJobButton';
 import {readPasses} from './jobQueries';
 
 const JobDetailScreen = ({navigation, route}) => {
@@ -49,6 +50,9 @@ const JobDetailScreen = ({navigation, route}) => {
             <BackupStatus job={job} />
             {passes && <JobRecordDetails job={job} passes={passes} />}
             {passes && <PassList jobId={jobId} passes={passes} />}
+            {job.status !== 'finished' && (
+                <RepeatJobButton job={job} variant="plain" />
+            )}
             <DeleteJobDialog
                 job={job}
                 isVisible={isDeleteDialogVisible}

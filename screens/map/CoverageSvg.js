@@ -21,7 +21,13 @@ const ARRANGEMENTS = [
     {isStacked: false, marginX: spacing.lg, marginY: 44},
     {isStacked: true, marginX: 104, marginY: spacing.lg}
 ];
+// On a narrower map, the legend's row would cover the imagery credit.
+const LEGEND_BESIDE_CREDIT_WIDTH = 376;
+const LEGEND_RAISE_PX = 16;
 const NO_LINES = [];
+
+const getLegendRaise = (isStacked, width) =>
+    !isStacked && width < LEGEND_BESIDE_CREDIT_WIDTH ? LEGEND_RAISE_PX : 0;
 
 /** The arrangement in which the field is largest, with its camera. */
 function selectArrangement(bounds, {width, height}) {
@@ -29,7 +35,10 @@ function selectArrangement(bounds, {width, height}) {
         isStacked,
         camera: fitCamera(bounds, {
             width: Math.max(width - 2 * marginX, 1),
-            height: Math.max(height - 2 * marginY, 1),
+            height: Math.max(
+                height - 2 * (marginY + getLegendRaise(isStacked, width)),
+                1
+            ),
             maximumZoom: MAXIMUM_ZOOM
         })
     })).reduce((best, other) =>
@@ -124,7 +133,15 @@ const CoverageSvg = ({outline, highlightedLines = NO_LINES, style}) => {
                     <CoverageLegend
                         layers={map.layers.map(({name}) => name)}
                         isStacked={map.isStacked}
-                        style={styles.legend}
+                        style={[
+                            styles.legend,
+                            {
+                                marginBottom: getLegendRaise(
+                                    map.isStacked,
+                                    size.width
+                                )
+                            }
+                        ]}
                     />
                 </>
             )}

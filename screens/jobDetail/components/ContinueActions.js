@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Button, spacing} from '../../components';
+import RepeatJobButton from './RepeatJobButton';
 
 /** Continue records at once. "Open map" does not, so a paused job can be finished or found first. */
 const ContinueActions = ({job}) => {
@@ -15,7 +16,13 @@ const ContinueActions = ({job}) => {
 
     return (
         <View style={styles.row}>
-            {job.status !== 'finished' && (
+            {job.status === 'finished' ? (
+                <RepeatJobButton
+                    job={job}
+                    variant="outline"
+                    style={styles.button}
+                />
+            ) : (
                 <Button
                     variant={canContinue ? 'outline' : 'primary'}
                     icon="map-outline"

@@ -24,13 +24,6 @@ const JobActions = ({job}) => {
                 label={t('Export')}
                 onPress={() => setIsExportSheetVisible(true)}
             />
-            <ActionTile
-                icon="content-copy"
-                label={t('Repeat job')}
-                onPress={() =>
-                    navigation.navigate('JobForm', {templateJobId: job.id})
-                }
-            />
             <BackupTiles job={job} />
             <ExportSheet
                 job={job}
@@ -42,7 +35,7 @@ const JobActions = ({job}) => {
 };
 
 const styles = StyleSheet.create({
-    tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm}
+    tiles: {flexDirection: 'row', gap: spacing.sm}
 });
 
 export default JobActions;

@@ -31,22 +31,30 @@ const JobTotalsCard = ({job}) => {
                 </View>
             </View>
             <View style={styles.row}>
-                <Metric
-                    label={t('Overlap')}
-                    quantity={getAreaQuantity(totals.overlapM2, units)}
-                />
-                <Metric
-                    label={t('Missed')}
-                    quantity={getAreaQuantity(totals.missedM2, units)}
-                />
-                <Metric
-                    label={t('Distance')}
-                    quantity={getDistanceQuantity(totals.distanceM, units)}
-                />
-                <Metric
-                    label={t('Duration')}
-                    quantity={getDurationQuantity(totals.durationS)}
-                />
+                <View style={styles.pair}>
+                    <Metric
+                        label={t('Overlap')}
+                        quantity={getAreaQuantity(totals.overlapM2, units)}
+                        style={styles.metric}
+                    />
+                    <Metric
+                        label={t('Missed')}
+                        quantity={getAreaQuantity(totals.missedM2, units)}
+                        style={styles.metric}
+                    />
+                </View>
+                <View style={styles.pair}>
+                    <Metric
+                        label={t('Distance')}
+                        quantity={getDistanceQuantity(totals.distanceM, units)}
+                        style={styles.metric}
+                    />
+                    <Metric
+                        label={t('Duration')}
+                        quantity={getDurationQuantity(totals.durationS)}
+                        style={styles.metric}
+                    />
+                </View>
             </View>
         </Card>
     );
@@ -59,7 +67,10 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'space-between',
         gap: spacing.sm
-    }
+    },
+    // Large text wraps the four metrics two and two.
+    pair: {flexGrow: 1, flexDirection: 'row', gap: spacing.sm},
+    metric: {flexGrow: 1}
 });
 
 export default JobTotalsCard;
