@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: spacing.xs,
         paddingVertical: spacing.md,
+        paddingHorizontal: spacing.xs,
         borderRadius: radii.md,
         backgroundColor: palette.card
     },
