@@ -7,7 +7,7 @@ import {
     countRows,
     expectArea,
     generateStrip,
-    launch,
+    launchTestServices,
     recordPasses,
     STRIP_AREA_M2
 } from '../support/recordingServices';
@@ -31,7 +31,9 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the database %s', fileName => {
         });
 
     async function launchFixture() {
-        const services = await launch({sqlDriver: await openFixture()});
+        const services = await launchTestServices({
+            sqlDriver: await openFixture()
+        });
         await services.recorder.waitUntilIdle();
         const [finishedJob] = await services.jobs.listJobs({search: 'pena'});
         return {...services, jobId: finishedJob.id};

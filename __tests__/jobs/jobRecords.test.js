@@ -3,11 +3,11 @@ import {
     createJobId,
     expectArea,
     generateStrip,
-    launch,
+    launchTestServices,
     launchFinished,
     launchRecording,
     recordPasses,
-    relaunch,
+    relaunchTestServices,
     STRIP_AREA_M2,
     STRIP_FIX_COUNT
 } from '../support/recordingServices';
@@ -55,7 +55,7 @@ test('a record is of one revision when the job changes during the read', async (
 
 test('an imported job reads back as its original', async () => {
     const record = await createRecord([LONG_STRIP, generateStrip(5)]);
-    const {jobs} = await launch();
+    const {jobs} = await launchTestServices();
 
     await jobs.importJobRecord(record);
 
@@ -67,7 +67,7 @@ test('an imported job reads back as its original', async () => {
 
 test('an imported job can be continued', async () => {
     const record = await createRecord();
-    const services = await launch();
+    const services = await launchTestServices();
     const {id} = await services.jobs.importJobRecord(record);
 
     await recordPasses(services, id, [generateStrip(2)]);
@@ -119,7 +119,7 @@ test('a copy of a job gets its own pass ids', async () => {
 
 test('a failed import leaves no points behind', async () => {
     const record = await createRecord();
-    const services = await launch();
+    const services = await launchTestServices();
     const inTransaction = () => Promise.reject(new Error('refused'));
 
     await expect(
@@ -132,13 +132,13 @@ test('process death after each write of an import leaves all or nothing', async 
     const record = await createRecord();
     let isImported = false;
     for (let writeCount = 1; !isImported; writeCount++) {
-        const original = await launch();
+        const original = await launchTestServices();
         await Promise.race([
             original.adapters.sqlDriver.killAfterWrites(writeCount),
             original.jobs.importJobRecord(record)
         ]);
 
-        const services = await relaunch(original);
+        const services = await relaunchTestServices(original);
 
         isImported = (await services.jobs.getJob(record.job.id)) !== null;
         expect(await countRows(services, 'points')).toBe(
@@ -149,7 +149,7 @@ test('process death after each write of an import leaves all or nothing', async 
 
 test("a long import does not hold up another job's points", async () => {
     const record = await createRecord([LONG_STRIP]);
-    const services = await launch();
+    const services = await launchTestServices();
     const jobId = await createJobId(services);
     await services.recorder.start(jobId);
     const fixes = generateStrip();

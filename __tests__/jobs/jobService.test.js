@@ -4,10 +4,10 @@ import {
     expectArea,
     generateStrip,
     getLiveTotals,
-    launch,
+    launchTestServices,
     launchFinished,
     launchRecording,
-    relaunch,
+    relaunchTestServices,
     STRIP_AREA_M2,
     STRIP_FIX_COUNT
 } from '../support/recordingServices';
@@ -23,7 +23,7 @@ const listNames = async ({jobs}, options) =>
 
 describe('createJob', () => {
     test('fills in the members that are absent', async () => {
-        const {jobs} = await launch();
+        const {jobs} = await launchTestServices();
 
         const job = await jobs.createJob({
             name: 'North field',
@@ -45,7 +45,7 @@ describe('createJob', () => {
         'refuses %p',
         async details => {
             await expect(
-                createJobId(await launch(), details)
+                createJobId(await launchTestServices(), details)
             ).rejects.toMatchObject({code: 'invalidJobDetails'});
         }
     );
@@ -101,7 +101,7 @@ describe('updateJob', () => {
     });
 
     test('rejects for an absent job', async () => {
-        const {jobs} = await launch();
+        const {jobs} = await launchTestServices();
 
         await expect(jobs.updateJob('absent', {})).rejects.toMatchObject({
             code: 'jobNotFound'
@@ -152,7 +152,7 @@ describe('deleteJob', () => {
 
 describe('listJobs', () => {
     test('pages from the newest job', async () => {
-        const services = await launch();
+        const services = await launchTestServices();
         for (const name of ['First', 'Second', 'Third']) {
             await createJobId(services, {name});
         }
@@ -170,7 +170,7 @@ describe('listJobs', () => {
         ['%', ['50% rate']],
         ['null', []]
     ])('searches for %p', async (search, expectedNames) => {
-        const services = await launch();
+        const services = await launchTestServices();
         await createJobId(services, {
             name: 'Peña east',
             crop: 'Corn',
@@ -203,7 +203,7 @@ test.each([
 });
 
 test('suggestions are distinct and keep the numbers of older jobs', async () => {
-    const services = await launch();
+    const services = await launchTestServices();
     await createJobId(services, {
         operator: 'day shift',
         licenseNumber: 'L-1',
@@ -229,7 +229,7 @@ test('a guidance line is a revision that survives a relaunch', async () => {
 
     await services.jobs.setGuidanceLine(jobId, GUIDANCE_LINE);
 
-    const {jobs} = await relaunch(services);
+    const {jobs} = await relaunchTestServices(services);
     expect(await jobs.getJob(jobId)).toMatchObject({
         guidanceLine: GUIDANCE_LINE,
         revision: revision + 1

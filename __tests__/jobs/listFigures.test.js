@@ -3,7 +3,7 @@ import {
     generateStrip,
     launchFinished,
     recordPasses,
-    relaunch,
+    relaunchTestServices,
     STRIP_AREA_M2
 } from '../support/recordingServices';
 
@@ -95,7 +95,7 @@ test('the thumbnail of a job without counted points is cleared after process dea
         thumbnailPath
     ]);
 
-    const services = await relaunch(original);
+    const services = await relaunchTestServices(original);
     await services.recorder.waitUntilIdle();
 
     expect((await readFigures(services)).thumbnailPath).toBeNull();

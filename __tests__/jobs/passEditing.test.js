@@ -3,7 +3,7 @@ import {
     generateStrip,
     getLiveTotals,
     launchFinished,
-    relaunch,
+    relaunchTestServices,
     STRIP_AREA_M2,
     STRIP_FIX_COUNT,
     STRIP_LENGTH_M,
@@ -127,7 +127,7 @@ test('the resume point moves to the trim and survives a relaunch', async () => {
     const {jobId, second} = services;
     await services.passes.trimPass(jobId, second.id, MIDDLE_INDEX);
 
-    const {recorder, passes} = await relaunch(services);
+    const {recorder, passes} = await relaunchTestServices(services);
     await recorder.openJob(jobId);
 
     const {lat, lon} = (await passes.readPassPoints(second.id))[

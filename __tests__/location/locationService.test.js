@@ -1,4 +1,4 @@
-import {generateStrip, launch} from '../support/recordingServices';
+import {generateStrip, launchTestServices} from '../support/recordingServices';
 
 const POLL_INTERVAL_MS = 2000;
 const [FIRST_FIX] = generateStrip();
@@ -8,7 +8,7 @@ beforeEach(() => {
 });
 
 async function launchWatching() {
-    const {location, adapters} = await launch();
+    const {location, adapters} = await launchTestServices();
     const release = location.acquire();
     await jest.advanceTimersByTimeAsync(0);
     return {location, release, ...adapters};
@@ -22,7 +22,7 @@ async function readFixAfter(fixes) {
 
 describe('the watch', () => {
     test('does not run until it is held', async () => {
-        const {adapters} = await launch();
+        const {adapters} = await launchTestServices();
 
         expect(adapters.geolocation.getWatchCount()).toBe(0);
     });
@@ -52,7 +52,7 @@ describe('the watch', () => {
     ])(
         'with runsInBackground %p leaves %i watches while the app is hidden',
         async (runsInBackground, watchCount) => {
-            const {location, adapters} = await launch();
+            const {location, adapters} = await launchTestServices();
             location.acquire({runsInBackground});
 
             adapters.appState.setActive(false);
@@ -63,7 +63,7 @@ describe('the watch', () => {
     );
 
     test('starts when the permission is granted', async () => {
-        const {location, adapters} = await launch();
+        const {location, adapters} = await launchTestServices();
         adapters.permissions.setPermission({access: 'undetermined'});
         await location.refreshPermission();
         location.acquire();
@@ -218,7 +218,7 @@ describe('the displayed fix', () => {
 
 describe('getCurrentFix', () => {
     test('runs the watch until a fix arrives', async () => {
-        const {location, adapters} = await launch();
+        const {location, adapters} = await launchTestServices();
 
         const fixPromise = location.getCurrentFix();
         await jest.advanceTimersByTimeAsync(0);
@@ -235,7 +235,7 @@ describe('getCurrentFix', () => {
     ])(
         'with the permission %p and no fix rejects with %s',
         async (permission, code) => {
-            const {location, adapters} = await launch();
+            const {location, adapters} = await launchTestServices();
             adapters.permissions.setPermission(permission);
 
             const errorPromise = location

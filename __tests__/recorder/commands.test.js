@@ -5,11 +5,11 @@ import {
     expectArea,
     generateStrip,
     getLiveTotals,
-    launch,
+    launchTestServices,
     launchFinished,
     launchRecording,
     recordPasses,
-    relaunch,
+    relaunchTestServices,
     STRIP_AREA_M2,
     STRIP_DURATION_S,
     STRIP_FIX_COUNT
@@ -71,7 +71,7 @@ describe('start', () => {
     });
 
     test('is refused without location permission', async () => {
-        const services = await launch();
+        const services = await launchTestServices();
         services.adapters.permissions.setPermission({access: 'denied'});
 
         await expect(
@@ -94,7 +94,7 @@ describe('start', () => {
 
     test('shows the old paint before the first fix', async () => {
         const original = await launchFinished();
-        const {recorder} = await relaunch(original);
+        const {recorder} = await relaunchTestServices(original);
 
         await recorder.start(original.jobId);
 
@@ -188,7 +188,7 @@ describe('finish', () => {
     });
 
     test('of a paused job leaves the recording job alone', async () => {
-        const services = await launch();
+        const services = await launchTestServices();
         const {recorder} = services;
         const pausedJobId = await createJobId(services);
         await recordPasses(services, pausedJobId, [generateStrip()]);
@@ -201,7 +201,7 @@ describe('finish', () => {
     });
 
     test('is refused for a draft', async () => {
-        const services = await launch();
+        const services = await launchTestServices();
 
         await expect(
             services.recorder.finish(await createJobId(services))
@@ -211,7 +211,7 @@ describe('finish', () => {
 
 describe('a double tap', () => {
     test('on Start opens one pass', async () => {
-        const services = await launch();
+        const services = await launchTestServices();
         const jobId = await createJobId(services);
 
         await Promise.all([

@@ -7,7 +7,7 @@ import {
     getLiveTotals,
     launchFinished,
     launchRecording,
-    relaunch,
+    relaunchTestServices,
     silenceErrorLog,
     STRIP_AREA_M2,
     STRIP_FIX_COUNT
@@ -21,7 +21,11 @@ async function relaunchCorrupted(sql) {
     const original = await launchFinished([generateStrip(0), generateStrip(1)]);
     const record = await original.jobs.readJobRecord(original.jobId);
     await original.database.execute(sql);
-    return {...(await relaunch(original)), jobId: original.jobId, record};
+    return {
+        ...(await relaunchTestServices(original)),
+        jobId: original.jobId,
+        record
+    };
 }
 
 test.each(['[[', '{}', '[[[["x",1]]]]'])(

@@ -1,7 +1,7 @@
 import {
     createJobId,
     generateStrip,
-    launch,
+    launchTestServices,
     launchRecording,
     silenceErrorLog
 } from '../support/recordingServices';
@@ -52,7 +52,7 @@ describe('the background service', () => {
     });
 
     test('starts only once the app is visible', async () => {
-        const services = await launch();
+        const services = await launchTestServices();
         const {recorder, adapters} = services;
         adapters.appState.setActive(false);
         await recorder.start(await createJobId(services));
@@ -139,7 +139,7 @@ test('losing GPS while recording vibrates once', async () => {
 
 test('losing GPS while only viewing the map does not vibrate', async () => {
     jest.useFakeTimers();
-    const {location, adapters} = await launch();
+    const {location, adapters} = await launchTestServices();
     location.acquire();
 
     await jest.advanceTimersByTimeAsync(30000);

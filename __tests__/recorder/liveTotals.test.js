@@ -3,10 +3,10 @@ import {DEFAULT_START_TIME, generateDrive} from '../../dev/drives';
 import {
     createJobId,
     getLiveTotals,
-    launch,
+    launchTestServices,
     pickTotals,
     rebuildFromPoints,
-    relaunch
+    relaunchTestServices
 } from '../support/recordingServices';
 
 const coordinate = fc.integer({min: 0, max: 120});
@@ -38,7 +38,7 @@ async function recordPass(
         services.recorder.getPaint(jobId);
     }
     if (ending === 'crash') {
-        return relaunch(services);
+        return relaunchTestServices(services);
     }
     await (ending === 'finish'
         ? services.recorder.finish(jobId)
@@ -56,7 +56,7 @@ test('live totals equal those rebuilt from storage', () =>
             fc.integer({min: 3, max: 30}),
             fc.array(passArbitrary, {minLength: 1, maxLength: 4}),
             async (widthM, drives) => {
-                let services = await launch();
+                let services = await launchTestServices();
                 const jobId = await createJobId(services, {widthM});
                 for (const [index, drive] of drives.entries()) {
                     services = await recordPass(services, jobId, index, drive);

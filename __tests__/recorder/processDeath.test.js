@@ -2,12 +2,12 @@ import {
     createJobId,
     countRows,
     generateStrip,
-    launch,
+    launchTestServices,
     launchFinished,
     launchRecording,
     pickTotals,
     rebuildFromPoints,
-    relaunch
+    relaunchTestServices
 } from '../support/recordingServices';
 import {createSqlDriver} from '../../dev/fakes/sqlDriver';
 
@@ -26,13 +26,13 @@ async function forEachProcessDeath({prepare, runSequence, verify}) {
     let hasDied = true;
     for (let writeCount = 1; hasDied; writeCount++) {
         const sqlDriver = await createSqlDriver({bytes});
-        const original = await launch({sqlDriver});
+        const original = await launchTestServices({sqlDriver});
         const progress = {};
         hasDied = await Promise.race([
             sqlDriver.killAfterWrites(writeCount).then(() => true),
             runSequence(original, jobId, progress).then(() => false)
         ]);
-        await verify(await relaunch(original), jobId, progress);
+        await verify(await relaunchTestServices(original), jobId, progress);
     }
 }
 
@@ -64,7 +64,7 @@ async function recordPauseAndFinish(services, jobId, progress) {
 test('death after each write of record, pause and finish loses nothing', () =>
     forEachProcessDeath({
         async prepare() {
-            const services = await launch();
+            const services = await launchTestServices();
             return {...services, jobId: await createJobId(services)};
         },
         runSequence: recordPauseAndFinish,
@@ -92,7 +92,7 @@ test('the relaunch names the recovered job', async () => {
     const original = await launchRecording();
     await original.drive(generateStrip());
 
-    const {recorder} = await relaunch(original);
+    const {recorder} = await relaunchTestServices(original);
 
     expect(recorder.getState()).toMatchObject({
         recoveredJobId: original.jobId,
@@ -104,7 +104,7 @@ test('the recovered pass ends at its last point', async () => {
     const original = await launchRecording();
     await original.drive(generateStrip());
 
-    const {passes, adapters} = await relaunch(original);
+    const {passes, adapters} = await relaunchTestServices(original);
 
     expect(await passes.listPasses(original.jobId)).toMatchObject([
         {endedAt: '2026-05-05T15:00:50.000Z'}
@@ -116,7 +116,7 @@ test('the recovered job gets a thumbnail without being opened', async () => {
     const original = await launchRecording();
     await original.drive(generateStrip());
 
-    const {jobs, recorder} = await relaunch(original);
+    const {jobs, recorder} = await relaunchTestServices(original);
     await recorder.waitUntilIdle();
 
     expect((await jobs.getJob(original.jobId)).thumbnailPath).toMatch(/^M/);

@@ -3,7 +3,7 @@ import {
     expectArea,
     generateStrip,
     launchRecording,
-    relaunch,
+    relaunchTestServices,
     STRIP_AREA_M2,
     STRIP_FIX_COUNT
 } from '../support/recordingServices';
@@ -84,7 +84,7 @@ test('accepting pauses and removes the stretch, junctions included', async () =>
 test('declining silences the offer for the job, also after a relaunch', async () => {
     const original = await recordLegs([15, 40]);
     await original.recorder.dismissRoadOffer();
-    const services = await relaunch(original);
+    const services = await relaunchTestServices(original);
     await services.recorder.start(original.jobId);
 
     await services.drive(generateLegs([[15, 60]]));

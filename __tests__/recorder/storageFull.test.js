@@ -4,7 +4,7 @@ import {
     expectArea,
     generateStrip,
     getLiveTotals,
-    launch,
+    launchTestServices,
     launchRecording,
     silenceErrorLog,
     STRIP_AREA_M2,
@@ -120,7 +120,7 @@ test('the app launches on a full disk and recovers the job later', async () => {
     });
     sqlDriver.setDiskFull(true);
 
-    const services = await launch({sqlDriver});
+    const services = await launchTestServices({sqlDriver});
     await freeSpace(services);
 
     expect(await services.jobs.getJob(original.jobId)).toMatchObject({

@@ -18,17 +18,20 @@ afterEach(() => {
 });
 
 /** Launches the recording services, which are disposed after the test. */
-export async function launch(options) {
+export async function launchTestServices(options) {
     const services = await launchServices(options);
     launchedServices.push(services);
     return services;
 }
 
 /** Launches again from what is committed, as after process death. */
-export async function relaunch(services, options) {
+export async function relaunchTestServices(services, options) {
     services.dispose();
     const bytes = services.adapters.sqlDriver.exportBytes();
-    return launch({...options, sqlDriver: await createSqlDriver({bytes})});
+    return launchTestServices({
+        ...options,
+        sqlDriver: await createSqlDriver({bytes})
+    });
 }
 
 /** For tests that provoke a handled failure. */
@@ -56,7 +59,7 @@ export async function createJobId({jobs}, details) {
 
 /** Launches the services with one job, which is recording. */
 export async function launchRecording(options) {
-    const services = await launch(options);
+    const services = await launchTestServices(options);
     const jobId = await createJobId(services);
     await services.recorder.start(jobId);
     return {...services, jobId};
@@ -74,7 +77,7 @@ export async function recordPasses(services, jobId, drives) {
 
 /** Launches the services with one finished job. */
 export async function launchFinished(drives = [generateStrip()]) {
-    const services = await launch();
+    const services = await launchTestServices();
     const jobId = await createJobId(services);
     await recordPasses(services, jobId, drives);
     await services.recorder.finish(jobId);
@@ -108,7 +111,7 @@ export async function rebuildFromPoints({adapters}, jobId) {
     await sqlDriver.execute('DELETE FROM checkpoints');
     await sqlDriver.execute('UPDATE jobs SET area_m2 = 0, distance_m = 0');
     await sqlDriver.execute('UPDATE passes SET area_m2 = 0, distance_m = 0');
-    const {recorder, jobs, passes} = await launch({sqlDriver});
+    const {recorder, jobs, passes} = await launchTestServices({sqlDriver});
     await recorder.openJob(jobId);
     await recorder.waitUntilIdle();
     return {
