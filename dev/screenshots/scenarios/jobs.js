@@ -1,8 +1,11 @@
 import {
+    callPreview,
     createJob,
     loadSampleJobs,
     pressButton,
     recordJob,
+    setPreferences,
+    signIn,
     waitForLaunch
 } from '../../browser';
 
@@ -17,6 +20,35 @@ async function breakJobList(page, fault) {
                 ? new Promise(() => {})
                 : Promise.reject(new Error('Simulated read failure'));
     }, fault);
+}
+
+/** Leaves the finished sample jobs backed up, changed, failed and uploading. */
+async function arrangeBackupStates(page) {
+    await signIn(page);
+    const [, syncedJob, changedJob, failedJob, uploadingJob] =
+        await loadSampleJobs(page);
+    await callPreview(page, 'services.backup.uploadJob', syncedJob.id);
+    await callPreview(page, 'services.backup.uploadJob', changedJob.id);
+    await callPreview(page, 'services.jobs.updateJob', changedJob.id, {
+        notes: 'Edited after the upload.'
+    });
+    await page.evaluate(
+        async ([failedJobId, uploadingJobId]) => {
+            const {adapters, services} = window.swathline;
+            adapters.backend.addFault({
+                request: `PUT /jobs/${failedJobId}`,
+                type: 'disconnect'
+            });
+            adapters.backend.addFault({
+                request: `PUT /jobs/${uploadingJobId}`,
+                type: 'stall'
+            });
+            await services.backup.uploadJob(failedJobId).catch(() => {});
+            services.backup.uploadJob(uploadingJobId).catch(() => {});
+        },
+        [failedJob.id, uploadingJob.id]
+    );
+    await page.getByText(uploadingJob.name).scrollIntoViewIfNeeded();
 }
 
 export default [
@@ -76,6 +108,19 @@ export default [
             await page.reload();
             await waitForLaunch(page);
             await page.getByText(/is paused/).waitFor();
+        }
+    },
+    {name: 'backup-states', arrange: arrangeBackupStates},
+    {
+        name: 'render-error',
+        async arrange(page) {
+            await recordJob(page, {
+                status: 'recording',
+                drive: {completedRatio: 0.1}
+            });
+            // No row can be rendered in an unknown unit system.
+            await setPreferences(page, {units: 'unknown'});
+            await page.getByText('This screen could not be shown').waitFor();
         }
     },
     {
