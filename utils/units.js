@@ -1,7 +1,7 @@
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
-export const SQUARE_METERS_PER_ACRE = 4046.856;
-export const SQUARE_METERS_PER_HECTARE = 10000;
+const SQUARE_METERS_PER_ACRE = 4046.856;
+const SQUARE_METERS_PER_HECTARE = 10000;
 const SECONDS_PER_HOUR = 3600;
 
 const createScale = (symbol, baseUnitsPerUnit) => ({
