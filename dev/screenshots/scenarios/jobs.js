@@ -22,6 +22,16 @@ async function breakJobList(page, fault) {
     }, fault);
 }
 
+async function uploadWithFault(page, job, type) {
+    await callPreview(page, 'adapters.backend.addFault', {
+        request: `PUT /jobs/${job.id}`,
+        type
+    });
+    await callPreview(page, 'services.backup.uploadJob', job.id).catch(
+        () => {}
+    );
+}
+
 /** Leaves the finished sample jobs backed up, changed, failed and uploading. */
 async function arrangeBackupStates(page) {
     await signIn(page);
@@ -32,22 +42,10 @@ async function arrangeBackupStates(page) {
     await callPreview(page, 'services.jobs.updateJob', changedJob.id, {
         notes: 'Edited after the upload.'
     });
-    await page.evaluate(
-        async ([failedJobId, uploadingJobId]) => {
-            const {adapters, services} = window.swathline;
-            adapters.backend.addFault({
-                request: `PUT /jobs/${failedJobId}`,
-                type: 'disconnect'
-            });
-            adapters.backend.addFault({
-                request: `PUT /jobs/${uploadingJobId}`,
-                type: 'stall'
-            });
-            await services.backup.uploadJob(failedJobId).catch(() => {});
-            services.backup.uploadJob(uploadingJobId).catch(() => {});
-        },
-        [failedJob.id, uploadingJob.id]
-    );
+    await uploadWithFault(page, failedJob, 'disconnect');
+    // This one settles only when the page closes.
+    uploadWithFault(page, uploadingJob, 'stall');
+    await page.getByRole('img', {name: 'Uploading'}).waitFor();
     await page.getByText(uploadingJob.name).scrollIntoViewIfNeeded();
 }
 
@@ -141,16 +139,18 @@ export default [
     {
         name: 'thousand-jobs',
         async arrange(page) {
-            await page.evaluate(async () => {
-                for (let number = 1; number <= 995; number++) {
-                    await window.swathline.services.jobs.createJob({
-                        name: `Field ${number}`,
-                        implementType: 'tillage',
-                        widthM: 9,
-                        widthUnit: 'm'
-                    });
-                }
-            });
+            await page.evaluate(() =>
+                Promise.all(
+                    Array.from({length: 995}, (_, index) =>
+                        window.swathline.services.jobs.createJob({
+                            name: `Field ${index + 1}`,
+                            implementType: 'tillage',
+                            widthM: 9,
+                            widthUnit: 'm'
+                        })
+                    )
+                )
+            );
             await loadSampleJobs(page);
         }
     },
