@@ -9,7 +9,7 @@ import {
 import AccountSection from '../account/AccountSection';
 import {
     Card,
-    Field,
+    FormField,
     ListRow,
     Screen,
     SectionHeading,
@@ -33,7 +33,7 @@ const SettingsScreen = ({navigation}) => {
 
     return (
         <Screen title={t('Settings')} onBack={navigation.goBack}>
-            <Field label={t('Units')}>
+            <FormField label={t('Units')}>
                 <SegmentedControl
                     label={t('Units')}
                     options={unitOptions}
@@ -42,7 +42,7 @@ const SettingsScreen = ({navigation}) => {
                         dispatch(preferencesChanged({units: value}))
                     }
                 />
-            </Field>
+            </FormField>
             <DefaultWidthField />
             <Card isFlush>
                 <ListRow

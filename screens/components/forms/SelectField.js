@@ -7,7 +7,7 @@ import ListRow from '../ListRow';
 import Touchable from '../Touchable';
 import BottomSheet from '../overlays/BottomSheet';
 import {palette, radii, sizes, spacing} from '../theme';
-import Field from './Field';
+import FormField from './FormField';
 
 /** One choice of many `options`, each `{value, label, description?}`, made in a sheet. */
 const SelectField = ({
@@ -34,7 +34,10 @@ const SelectField = ({
     };
 
     return (
-        <Field label={isLabelHidden ? null : label} error={error} style={style}>
+        <FormField
+            label={isLabelHidden ? null : label}
+            error={error}
+            style={style}>
             <Touchable
                 label={label}
                 aria-valuetext={selectedOption?.label}
@@ -64,7 +67,7 @@ const SelectField = ({
                     />
                 ))}
             </BottomSheet>
-        </Field>
+        </FormField>
     );
 };
 

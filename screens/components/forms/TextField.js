@@ -11,7 +11,7 @@ import {
     spacing,
     typography
 } from '../theme';
-import Field from './Field';
+import FormField from './FormField';
 
 /**
  * A labeled TextInput; other props, `ref` included, go to the input. `suffix`
@@ -42,7 +42,7 @@ const TextField = ({
     };
 
     return (
-        <Field label={label} error={error} hint={hint} style={style}>
+        <FormField label={label} error={error} hint={hint} style={style}>
             <View
                 style={[
                     styles.box,
@@ -80,7 +80,7 @@ const TextField = ({
                 ) : null}
                 {accessory}
             </View>
-        </Field>
+        </FormField>
     );
 };
 

@@ -3,7 +3,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {Field, SelectField, spacing} from '../../components';
+import {FormField, SelectField, spacing} from '../../components';
 import {toDateText} from '../dateRanges';
 
 const MONTH_COUNT = 12;
@@ -44,7 +44,7 @@ const DateField = ({label, value, latestYear, error, onChange}) => {
     ];
 
     return (
-        <Field label={label} error={error}>
+        <FormField label={label} error={error}>
             <View style={styles.row}>
                 {parts.map(({unit, ...selectProps}) => (
                     <SelectField
@@ -59,7 +59,7 @@ const DateField = ({label, value, latestYear, error, onChange}) => {
                     />
                 ))}
             </View>
-        </Field>
+        </FormField>
     );
 };
 

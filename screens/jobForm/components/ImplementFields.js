@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {IMPLEMENT_TYPES} from '../../../utils/implementTypes';
 import {getWidthText} from '../../../utils/width';
-import {Field, SegmentedControl, WidthField} from '../../components';
+import {FormField, SegmentedControl, WidthField} from '../../components';
 import FormTextField from './FormTextField';
 
 const ImplementFields = ({job}) => {
@@ -35,14 +35,14 @@ const ImplementFields = ({job}) => {
 
     return (
         <>
-            <Field label={t('Implement')}>
+            <FormField label={t('Implement')}>
                 <SegmentedControl
                     label={t('Implement')}
                     options={options}
                     value={values.implementType}
                     onChange={value => setFieldValue('implementType', value)}
                 />
-            </Field>
+            </FormField>
             <FormTextField
                 selectTextOnFocus
                 component={WidthField}

@@ -9,7 +9,7 @@ import {selectFreeBytes} from '../../../reducers/offline_maps_reducer';
 import {formatBytes, formatNumber} from '../../../utils/format';
 import {
     Card,
-    Field,
+    FormField,
     Metric,
     palette,
     SegmentedControl,
@@ -68,7 +68,7 @@ const AreaChooser = ({selection, plan}) => {
             {!plan && <LocationNotice />}
             {isChoiceIrrelevant && <PlanNotice plan={plan} />}
             <Card>
-                <Field label={t('Radius around you')}>
+                <FormField label={t('Radius around you')}>
                     <SegmentedControl
                         label={t('Radius around you')}
                         value={selection.radiusMi}
@@ -78,7 +78,7 @@ const AreaChooser = ({selection, plan}) => {
                             label: formatRadius(value, units)
                         }))}
                     />
-                </Field>
+                </FormField>
                 {topZooms.length > 1 && (
                     <SegmentedControl
                         label={t('Detail')}

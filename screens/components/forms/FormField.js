@@ -8,7 +8,7 @@ import {palette, spacing} from '../theme';
 const ERROR_ICON_SIZE = 18;
 
 /** A label over a control, with its error or hint below. */
-const Field = ({label, error, hint, style, children}) => (
+const FormField = ({label, error, hint, style, children}) => (
     <View style={[styles.field, style]}>
         {label ? <AppText variant="medium">{label}</AppText> : null}
         {children}
@@ -41,4 +41,4 @@ const styles = StyleSheet.create({
     errorText: {flex: 1}
 });
 
-export default Field;
+export default FormField;
