@@ -15,6 +15,7 @@ import {createCloudServices} from './services/createCloudServices';
 import {createRecordingServices} from './services/createRecordingServices';
 import {createExportService} from './services/exports/createExportService';
 import {createOfflineMapService} from './services/offlineMaps/createOfflineMapService';
+import {createDocumentStore} from './services/sync/createDocumentStore';
 import {createStore} from './store';
 import {subscribeWhileActive} from './utils/subscribeWhileActive';
 
@@ -42,6 +43,7 @@ function createServices({adapters, database, store}) {
 
     return {
         connectivity,
+        documents: createDocumentStore({database}),
         ...recordingServices,
         exports: createExportService({jobs, passes, coverage, adapters}),
         offlineMaps: createOfflineMapService({

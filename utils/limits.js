@@ -7,6 +7,7 @@ export const LIMITS = {
     weatherReadingCount: 200,
     pointCount: 500000,
     passCount: 5000,
+    documentBytes: 1000000,
     minimumWidthM: 0.5,
     maximumWidthM: 60,
     rate: 10000000,

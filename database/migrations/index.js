@@ -1,7 +1,8 @@
 import jobs from './001_jobs';
 import backups from './002_backups';
 import offlineAreas from './003_offline_areas';
+import documents from './004_documents';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
-export const MIGRATIONS = [jobs, backups, offlineAreas];
+export const MIGRATIONS = [jobs, backups, offlineAreas, documents];

@@ -1,0 +1,183 @@
+import {strToU8} from 'fflate';
+
+import {
+    deleteDocumentRows,
+    findDocumentRows,
+    listDocumentIdsWithChildren,
+    listDocumentRows,
+    saveDocumentRows
+} from '../../database/documents';
+import {ApplicationError} from '../../utils/ApplicationError';
+import {createEmitter} from '../../utils/createEmitter';
+import {LIMITS} from '../../utils/limits';
+import {runSteps, scaleProgress} from '../../utils/runSteps';
+
+export const DOCUMENT_KINDS = [
+    'field',
+    'flag',
+    'guidanceLine',
+    'implement',
+    'mix'
+];
+
+const PAGE_SIZE = 100;
+const ENCODING_PROGRESS = 0.5;
+
+function encodeDocument(kind, document) {
+    const content = JSON.stringify(document);
+    const byteCount = strToU8(content).length;
+    if (byteCount > LIMITS.documentBytes) {
+        throw new ApplicationError(
+            'documentTooLarge',
+            `Document ${document.id} has ${byteCount} bytes; the limit is ${LIMITS.documentBytes}`
+        );
+    }
+    const parentId = document.fieldId ?? document.jobId ?? null;
+    return {id: document.id, kind, parentId, content};
+}
+
+function* encodeDocuments(kind, documents) {
+    const rows = [];
+    for (const document of documents) {
+        rows.push(encodeDocument(kind, document));
+        yield rows.length / documents.length;
+    }
+    return rows;
+}
+
+function* decodeDocuments(rows) {
+    const documents = [];
+    for (const row of rows) {
+        documents.push(JSON.parse(row.content));
+        yield;
+    }
+    return documents;
+}
+
+async function readDocument(connection, kind, id) {
+    const [row] = await findDocumentRows(connection, [id]);
+    return row?.kind === kind ? JSON.parse(row.content) : null;
+}
+
+/** The writes of one transaction. `changes` collects `{id, kind, isDeleted}` for the event. */
+function createWriter(connection, changes) {
+    async function saveRows(rows) {
+        const storedRows = await findDocumentRows(
+            connection,
+            rows.map(row => row.id)
+        );
+        const contentById = new Map(
+            storedRows.map(row => [row.id, row.content])
+        );
+        const changedRows = rows.filter(
+            row => row.content !== contentById.get(row.id)
+        );
+        if (changedRows.length > 0) {
+            await saveDocumentRows(connection, changedRows);
+        }
+        changedRows.forEach(({id, kind}) =>
+            changes.push({id, kind, isDeleted: false})
+        );
+    }
+
+    return {
+        connection,
+        saveRows,
+        saveDocument: (kind, document) =>
+            saveRows([encodeDocument(kind, document)]),
+        async deleteDocuments(ids) {
+            const rows = await deleteDocumentRows(connection, ids);
+            rows.forEach(row => changes.push({...row, isDeleted: true}));
+        }
+    };
+}
+
+/**
+ * The small documents on this device: plain JSON objects with an `id`. A document's `fieldId`, or
+ * else its `jobId`, names its parent. The store knows nothing of the network.
+ */
+export function createDocumentStore({database}) {
+    const emitter = createEmitter();
+
+    /** Runs `task(writer)` in one transaction, and emits its changes after the commit. */
+    async function runTransaction(task) {
+        const changes = [];
+        const result = await database.runTransaction(connection =>
+            task(createWriter(connection, changes))
+        );
+        if (changes.length > 0) {
+            emitter.emit(changes);
+        }
+        return result;
+    }
+
+    async function saveDocuments(kind, documents, options = {}) {
+        const {onProgress, inTransaction} = options;
+        // Encoding yields to the UI, which must not happen while the transaction blocks a recording.
+        const rows = await runSteps(encodeDocuments(kind, documents), {
+            onProgress: scaleProgress(onProgress, 0, ENCODING_PROGRESS)
+        });
+        const reportProgress = scaleProgress(onProgress, ENCODING_PROGRESS, 1);
+        await runTransaction(async ({connection, saveRows}) => {
+            for (let start = 0; start < rows.length; start += PAGE_SIZE) {
+                reportProgress(start / rows.length);
+                await saveRows(rows.slice(start, start + PAGE_SIZE));
+            }
+            await inTransaction?.(connection);
+        });
+    }
+
+    const updateDocument = (kind, id, createUpdate) =>
+        runTransaction(async ({connection, saveDocument}) => {
+            const document = await readDocument(connection, kind, id);
+            if (!document) {
+                throw new ApplicationError(
+                    'documentNotFound',
+                    `No ${kind} has id ${id}`
+                );
+            }
+            const updatedDocument = createUpdate(document);
+            await saveDocument(kind, updatedDocument);
+            return updatedDocument;
+        });
+
+    /** Deletes the documents that `ids` name, and the children of the documents or jobs that they name. */
+    const deleteDocuments = (ids, {inTransaction} = {}) =>
+        runTransaction(async writer => {
+            await writer.deleteDocuments(
+                await listDocumentIdsWithChildren(writer.connection, ids)
+            );
+            await inTransaction?.(writer.connection);
+        });
+
+    const subscribeToKind = (kind, listener) =>
+        emitter.subscribe(allChanges => {
+            const changes = allChanges.filter(change => change.kind === kind);
+            const listIds = isDeleted =>
+                changes
+                    .filter(change => change.isDeleted === isDeleted)
+                    .map(change => change.id);
+            if (changes.length > 0) {
+                listener({savedIds: listIds(false), deletedIds: listIds(true)});
+            }
+        });
+
+    /** The documents of one of DOCUMENT_KINDS. Lists are in no defined order. */
+    const getCollection = kind => ({
+        getDocument: id => readDocument(database, kind, id),
+        async listDocuments({parentId} = {}) {
+            const rows = await listDocumentRows(database, {kind, parentId});
+            return runSteps(decodeDocuments(rows));
+        },
+        saveDocument: (document, options) =>
+            saveDocuments(kind, [document], options),
+        saveDocuments: (documents, options) =>
+            saveDocuments(kind, documents, options),
+        updateDocument: (id, createUpdate) =>
+            updateDocument(kind, id, createUpdate),
+        deleteDocuments,
+        subscribe: listener => subscribeToKind(kind, listener)
+    });
+
+    return {getCollection, runTransaction, subscribe: emitter.subscribe};
+}
