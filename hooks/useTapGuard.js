@@ -1,23 +1,18 @@
-import {useRef} from 'react';
+import {createContext, useContext, useId} from 'react';
 
-import {DOUBLE_TAP_INTERVAL_MS} from '../utils/doubleTap';
-import useAdapters from './useAdapters';
+/** Holds the app's one result of `createTapGuard`. */
+export const TapGuardContext = createContext({acceptTap: () => true});
 
-/**
- * Wraps the handlers of a control whose meaning changes when it is pressed,
- * so that the second tap of a double tap does not undo the first. With
- * `isMountedByTap`, mounting counts as the first tap: the control appears
- * under the finger that opened its screen.
- */
-export default function useTapGuard({isMountedByTap = false} = {}) {
-    const {clock} = useAdapters();
-    const lastTapMsRef = useRef(isMountedByTap ? clock.getTime() : -Infinity);
+/** Returns a press handler that calls `onPress` unless the tap guard rejects the tap. */
+export default function useTapGuard(onPress, {isRepeatable = false} = {}) {
+    const {acceptTap} = useContext(TapGuardContext);
+    const controlId = useId();
 
-    return handlePress => () => {
-        const timeMs = clock.getTime();
-        if (Math.abs(timeMs - lastTapMsRef.current) >= DOUBLE_TAP_INTERVAL_MS) {
-            lastTapMsRef.current = timeMs;
-            handlePress();
+    return event => {
+        // A press from a screen reader or a keyboard has no position.
+        const {pageX: x = 0, pageY: y = 0} = event?.nativeEvent ?? {};
+        if (acceptTap({controlId, isRepeatable, x, y})) {
+            onPress(event);
         }
     };
 }

@@ -1,5 +1,7 @@
 export const clock = {
     getTime: () => Date.now(),
+    // For intervals: unaffected by a change of the phone's date or time.
+    getMonotonicTime: () => performance.now(),
     // Subtracting from 0 avoids -0 in UTC.
     getUtcOffsetMinutes: () => 0 - new Date().getTimezoneOffset()
 };

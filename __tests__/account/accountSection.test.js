@@ -44,10 +44,10 @@ describe('Auto backup', () => {
     });
 
     test('is not confirmed by the second tap of a double tap', async () => {
-        const {pressButton, user} = await renderSettings(recordSprayJob);
+        const {tapAgain, user} = await renderSettings(recordSprayJob);
 
         await user.press(getAutoBackupSwitch());
-        await pressButton('Turn on');
+        await tapAgain('Turn on');
 
         expect(screen.getByText('Turn on auto backup?')).toBeOnTheScreen();
         expect(getAutoBackupSwitch()).not.toBeChecked();

@@ -167,10 +167,10 @@ describe('Share link', () => {
     });
 
     test('is not confirmed by the second tap of a double tap', async () => {
-        const {pressButton} = await renderSignedInJobDetail();
+        const {pressButton, tapAgain} = await renderSignedInJobDetail();
 
         await pressButton('Share link');
-        await pressButton('Upload and share');
+        await tapAgain('Upload and share');
 
         expect(
             screen.getByText('Upload this job to share it?')

@@ -8,7 +8,6 @@ import {
     navigate,
     openPage,
     pressButton,
-    pressRecordButton,
     recordJob,
     setPreferences,
     signIn,
@@ -39,7 +38,7 @@ async function startNewJob({name, widthFt}) {
     await app.getByRole('textbox', {name: 'Job name'}).fill(name);
     await app.getByRole('textbox', {name: 'Width'}).fill(widthFt);
     await pressButton(app, 'Save');
-    await pressRecordButton(app, 'Start');
+    await pressButton(app, 'Start');
     await page.getByText('The app is recording.').waitFor();
     await pressButton(page, '100×');
     return app;

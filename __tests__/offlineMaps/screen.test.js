@@ -142,7 +142,7 @@ test('a download over 500 MB warns and starts only after a confirmation', async 
 test('a double tap on Download does not press Cancel', async () => {
     const app = await renderStalledDownload();
 
-    await app.user.press(getButton('Cancel'));
+    await app.tapAgain('Cancel');
 
     expect(getAreas(app)).toMatchObject([{state: 'downloading'}]);
 });
@@ -151,7 +151,7 @@ test('a double tap on Cancel does not press Retry', async () => {
     const app = await renderStalledDownload();
 
     await app.tap('Cancel');
-    await app.user.press(await screen.findByRole('button', {name: 'Retry'}));
+    await app.tapAgain('Retry');
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
 });

@@ -122,7 +122,7 @@ describe('Job Detail', () => {
         const app = await renderJobDetail(FULL_DETAILS);
 
         await app.tap(/Start: 6 mph/);
-        await app.user.press(getButton('Remove this reading'));
+        await app.tapAgain('Remove this reading');
 
         expect(await readReadings(app)).toEqual([createReading()]);
     });

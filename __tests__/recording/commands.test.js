@@ -70,8 +70,7 @@ test.each([
         const app = await renderRecordingScreen({job: {status}});
 
         await app.tap(firstLabel);
-        await app.user.press(getButton(secondLabel));
-        await app.drive([]);
+        await app.tapAgain(secondLabel);
 
         expect(await readStatus(app)).toBe(expectedStatus);
     }

@@ -116,7 +116,7 @@ test('B too close to A is refused, and A is kept', async () => {
 test('a double tap on A does not try B', async () => {
     const app = await setPointA();
 
-    await app.user.press(screen.getByRole('button', {name: 'Set point B'}));
+    await app.tapAgain('Set point B');
 
     expect(screen.queryByText(/^B is too close to A/)).toBeNull();
 });

@@ -19,17 +19,11 @@ async function continueJob(jobOptions) {
     return app;
 }
 
-/** Presses a button at the time of the previous tap. */
-async function tapAgain(app, name) {
-    await app.user.press(await findButton(name));
-    await app.drive([]);
-}
-
 describe('the second tap of a double tap', () => {
     test('on Continue does not press Pause', async () => {
         const app = await continueJob();
 
-        await tapAgain(app, 'Pause');
+        await app.tapAgain('Pause');
 
         expect(getRecordingJobId(app)).toBe(app.job.id);
     });
@@ -37,7 +31,7 @@ describe('the second tap of a double tap', () => {
     test('on Continue does not press Finish', async () => {
         const app = await continueJob();
 
-        await tapAgain(app, 'Finish');
+        await app.tapAgain('Finish');
 
         expect(screen.queryByText('Finish this job?')).toBeNull();
     });
@@ -46,9 +40,28 @@ describe('the second tap of a double tap', () => {
         const app = await renderJobDetail({status: 'draft'});
         await app.tap('Open map');
 
-        await tapAgain(app, 'Start');
+        await app.tapAgain('Start');
 
         expect(getRecordingJobId(app)).toBeNull();
+    });
+
+    test('on Save in Edit Job does not continue a finished job', async () => {
+        const app = await renderJobDetail();
+        await app.tap('Edit');
+        await app.tap('Save');
+
+        await app.tapAgain('Continue');
+
+        expect(getRecordingJobId(app)).toBeNull();
+    });
+
+    test('on "I understand" does not press New Job', async () => {
+        const app = await renderApp({preferences: {hasSeenWarnings: false}});
+        await app.tap('I understand');
+
+        await app.tapAgain('New Job');
+
+        expect(screen.queryByRole('button', {name: 'Save'})).toBeNull();
     });
 });
 

@@ -89,13 +89,11 @@ test('a touch in the middle of the slider trims half of the pass', async () => {
 });
 
 test('a double tap on "End the pass here" does not exclude the pass', async () => {
-    const {tap, user} = await openSecondPass();
+    const {tap, tapAgain} = await openSecondPass();
     await tap('−1 min');
     await tap('End the pass here');
 
-    await user.press(
-        await screen.findByRole('button', {name: 'Exclude this pass'})
-    );
+    await tapAgain('Exclude this pass');
 
     expect(
         await screen.findByRole('button', {name: 'Undo trim'})

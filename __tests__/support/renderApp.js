@@ -10,6 +10,7 @@ import {
 import App from '../../App';
 import {preferencesChanged} from '../../reducers/preferences_reducer';
 import {navigationRef} from '../../routes/navigationRef';
+import {DOUBLE_TAP_INTERVAL_MS} from '../../utils/doubleTap';
 import {createTestApplication} from './createTestApplication';
 import {createFakeMapView} from './FakeMapView';
 import {emitFixes} from './recordJob';
@@ -46,14 +47,29 @@ export async function renderApp({adapters, preferences, prepare, route} = {}) {
         await navigate(name, params);
     }
 
-    const user = userEvent.setup();
+    const {clock} = application.adapters;
+    const immediateUser = userEvent.setup();
+    const user = {
+        ...immediateUser,
+        /** Presses late enough that the tap guard accepts it. */
+        press(element) {
+            clock.advanceMonotonicTime(DOUBLE_TAP_INTERVAL_MS);
+            return immediateUser.press(element);
+        }
+    };
     const drive = fixes => act(() => emitFixes(application, fixes));
 
-    /** Presses a button late enough not to count as the second tap of a double tap. */
+    /** Waits for a button, presses it a second later, and waits for the recorder. */
     async function tap(name) {
-        const {clock} = application.adapters;
         clock.setTime(clock.getTime() + TAP_INTERVAL_MS);
         await user.press(await screen.findByRole('button', {name}));
+        await drive([]);
+    }
+
+    /** Presses the topmost button of this name as the second tap of a double tap. */
+    async function tapAgain(name) {
+        const buttons = await screen.findAllByRole('button', {name});
+        await immediateUser.press(buttons.at(-1));
         await drive([]);
     }
 
@@ -64,6 +80,7 @@ export async function renderApp({adapters, preferences, prepare, route} = {}) {
         prepared,
         user,
         tap,
+        tapAgain,
         navigate,
         drive
     };

@@ -1,4 +1,3 @@
-import {setTimeout} from 'node:timers/promises';
 import {DOUBLE_TAP_INTERVAL_MS} from '../../utils/doubleTap';
 import {generateFarmDrive} from '../sampleJobs/farmDrive';
 import {SPRAY_DETAILS} from '../sampleJobs/sampleDetails';
@@ -45,15 +44,18 @@ export const loadSampleJobs = page => callPreview(page, 'loadSampleJobs');
 export const driveFixes = (page, fixes) =>
     callPreview(page, 'driveFixes', fixes);
 
-export const pressButton = (page, name) =>
-    page.getByRole('button', {name, exact: true}).last().click();
-
-/** Presses a button of the Recording screen, which ignores taps as it opens. */
-export async function pressRecordButton(page, name) {
-    await page.getByRole('button', {name, exact: true}).last().waitFor();
-    await setTimeout(DOUBLE_TAP_INTERVAL_MS);
-    await pressButton(page, name);
+/** Clicks the control of `locator`, late enough by the device's clock that the tap guard accepts it. */
+export async function pressControl(locator) {
+    await locator.evaluate(
+        (_, durationMs) =>
+            window.swathline?.adapters.clock.advanceMonotonicTime(durationMs),
+        DOUBLE_TAP_INTERVAL_MS
+    );
+    await locator.click();
 }
+
+export const pressButton = (page, name) =>
+    pressControl(page.getByRole('button', {name, exact: true}).last());
 
 /**
  * Records a job through the app's services and resolves to it. `details` are

@@ -4,13 +4,18 @@ const DEFAULT_UTC_OFFSET_MINUTES = -300;
 /** A clock that moves only when it is set. */
 export function createFakeClock() {
     let time = DEFAULT_TIME;
+    let monotonicTime = 0;
     let utcOffsetMinutes = DEFAULT_UTC_OFFSET_MINUTES;
 
     return {
         getTime: () => time,
+        getMonotonicTime: () => monotonicTime,
         getUtcOffsetMinutes: () => utcOffsetMinutes,
         setTime(value) {
             time = value;
+        },
+        advanceMonotonicTime(durationMs) {
+            monotonicTime += durationMs;
         },
         setUtcOffsetMinutes(value) {
             utcOffsetMinutes = value;

@@ -5,7 +5,6 @@ import {useSelector} from 'react-redux';
 
 import useAdapters from '../../hooks/useAdapters';
 import useServices from '../../hooks/useServices';
-import useTapGuard from '../../hooks/useTapGuard';
 import {selectAccount} from '../../reducers/account_reducer';
 import {selectBackupState} from '../../reducers/backup_reducer';
 import {ActionTile, Dialog, showToast} from '../components';
@@ -22,8 +21,6 @@ const BackupTiles = ({job}) => {
     const {isAvailable, userId} = useSelector(selectAccount);
     const backupState = useSelector(state => selectBackupState(state, job));
     const [visibleDialog, setVisibleDialog] = useState(null);
-    // The share dialog opens under the finger that pressed Share link.
-    const guardTap = useTapGuard();
     const closeDialog = () => setVisibleDialog(null);
 
     /** Resolves to false when another device's version is in the way. */
@@ -101,7 +98,7 @@ const BackupTiles = ({job}) => {
                 icon="link-variant"
                 label={t('Share link')}
                 isPending={shareLink.isPending}
-                onPress={guardTap(handleShare)}
+                onPress={handleShare}
             />
             <Dialog
                 isVisible={visibleDialog === 'unfinished'}
@@ -131,12 +128,8 @@ const BackupTiles = ({job}) => {
             {visibleDialog === 'share' && (
                 <ShareDialog
                     job={job}
-                    onUploadAndShare={guardTap(() =>
-                        shareLink.run({shouldUpload: true})
-                    )}
-                    onShare={guardTap(() =>
-                        shareLink.run({shouldUpload: false})
-                    )}
+                    onUploadAndShare={() => shareLink.run({shouldUpload: true})}
+                    onShare={() => shareLink.run({shouldUpload: false})}
                     onClose={closeDialog}
                 />
             )}

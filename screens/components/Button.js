@@ -28,6 +28,7 @@ const Button = ({
     isLarge = false,
     isPending = false,
     isDisabled = false,
+    isRepeatable,
     onPress,
     style
 }) => {
@@ -38,6 +39,7 @@ const Button = ({
             label={label}
             aria-busy={isPending}
             isDisabled={isDisabled}
+            isRepeatable={isRepeatable}
             onPress={() => !isPending && onPress()}
             style={[
                 styles.button,

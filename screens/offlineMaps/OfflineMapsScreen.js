@@ -27,7 +27,7 @@ const OfflineMapsScreen = ({navigation}) => {
     const downloadingAreaId = useSelector(selectDownloadingAreaId);
     const selection = useAreaSelection(position);
     const plan = useDownloadPlan(downloadingAreaId ? null : selection.area);
-    const {guardTap, download, retry, cancel, deletion} = useDownloadCommands();
+    const {download, retry, cancel, deletion} = useDownloadCommands();
     const [areaToDelete, setAreaToDelete] = useState(null);
 
     // The download that runs, or the selected one if it has stopped, leads the
@@ -38,7 +38,7 @@ const OfflineMapsScreen = ({navigation}) => {
           findEqualArea(areas.filter(canRetry), selection.area);
     const otherAreas = areas.filter(area => area !== currentArea);
 
-    const handleRetry = area => guardTap(() => retry.run(area.id))();
+    const handleRetry = area => retry.run(area.id);
     const handleDelete = () => {
         setAreaToDelete(null);
         deletion.run(areaToDelete.id);
@@ -51,7 +51,7 @@ const OfflineMapsScreen = ({navigation}) => {
                     variant="outline"
                     label={t('Cancel')}
                     isPending={cancel.isPending}
-                    onPress={guardTap(cancel.run)}
+                    onPress={cancel.run}
                 />
             );
         }
@@ -70,7 +70,6 @@ const OfflineMapsScreen = ({navigation}) => {
             <DownloadButton
                 plan={plan}
                 isPending={download.isPending}
-                guardTap={guardTap}
                 onDownload={() =>
                     download.run({center: position, radiusMi, zoomMax})
                 }
@@ -115,7 +114,7 @@ const OfflineMapsScreen = ({navigation}) => {
             {areaToDelete && (
                 <DeleteAreaDialog
                     area={areaToDelete}
-                    onConfirm={guardTap(handleDelete)}
+                    onConfirm={handleDelete}
                     onClose={() => setAreaToDelete(null)}
                 />
             )}

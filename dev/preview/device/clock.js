@@ -9,14 +9,19 @@ export function createRunningClock(startTime) {
         sessionStorage.getItem(OFFSET_KEY) ??
             (startTime ?? Date.now()) - Date.now()
     );
+    let monotonicOffsetMs = 0;
     window.addEventListener('pagehide', () =>
         sessionStorage.setItem(OFFSET_KEY, offsetMs)
     );
 
     return {
         getTime: () => Date.now() + offsetMs,
+        getMonotonicTime: () => performance.now() + monotonicOffsetMs,
         getUtcOffsetMinutes: () =>
             -new Date(Date.now() + offsetMs).getTimezoneOffset(),
+        advanceMonotonicTime(durationMs) {
+            monotonicOffsetMs += durationMs;
+        },
         setTime(time) {
             offsetMs = time - Date.now();
         }

@@ -3,6 +3,7 @@ import {
     loadSampleJobs,
     navigate,
     pressButton,
+    pressControl,
     recordJob,
     setOnline,
     showKeyboard,
@@ -152,7 +153,7 @@ export default [
         async arrange(page) {
             await loadSampleJobs(page);
             await openAccount(page);
-            await page.getByRole('switch', {name: 'Auto backup'}).click();
+            await pressControl(page.getByRole('switch', {name: 'Auto backup'}));
         }
     },
     {

@@ -3,6 +3,7 @@ import {
     createJob,
     navigate,
     pressButton,
+    pressControl,
     recordJob
 } from '../../browser';
 
@@ -60,7 +61,7 @@ export default [
         name: 'season-report-no-jobs',
         async arrange(page) {
             await openSeasonReport(page);
-            await page.getByRole('radio', {name: 'Last year'}).click();
+            await pressControl(page.getByRole('radio', {name: 'Last year'}));
             await pressButton(page, 'Export report');
         }
     }

@@ -1,4 +1,4 @@
-import {navigate} from '../../browser';
+import {navigate, pressControl} from '../../browser';
 
 async function scrollToText(page, text) {
     await navigate(page, 'More');
@@ -22,7 +22,7 @@ export default [
         name: 'receiver-help',
         async arrange(page) {
             await scrollToText(page, 'Connect an external receiver');
-            await page.getByRole('radio', {name: 'Android'}).click();
+            await pressControl(page.getByRole('radio', {name: 'Android'}));
         }
     },
     {name: 'about', arrange: page => scrollToText(page, 'About')},

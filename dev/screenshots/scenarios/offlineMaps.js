@@ -3,6 +3,7 @@ import {
     callPreview,
     navigate,
     pressButton,
+    pressControl,
     setGpsQuality,
     setOnline,
     setPermission
@@ -57,7 +58,8 @@ async function openWithAreas(page, areas) {
     }
 }
 
-const selectOption = (page, name) => page.getByRole('radio', {name}).click();
+const selectOption = (page, name) =>
+    pressControl(page.getByRole('radio', {name}));
 
 async function startPartialDownload(page, fault) {
     await serveTiles(page, {tileCount: PARTIAL_TILE_COUNT, fault});

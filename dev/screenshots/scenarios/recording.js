@@ -2,7 +2,6 @@ import {
     callPreview,
     driveFixes,
     pressButton,
-    pressRecordButton,
     recordJob,
     setGpsQuality,
     setOnline,
@@ -240,14 +239,14 @@ export default [
                 details: {name: 'Creek bottom'}
             });
             await openDraft(page);
-            await pressRecordButton(page, 'Start');
+            await pressButton(page, 'Start');
         }
     },
     {
         name: 'finish-confirmation',
         async arrange(page) {
             await openGuidedJob(page, 'recording');
-            await pressRecordButton(page, 'Finish');
+            await pressButton(page, 'Finish');
         }
     }
 ];

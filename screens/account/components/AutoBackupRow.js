@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useServices from '../../../hooks/useServices';
-import useTapGuard from '../../../hooks/useTapGuard';
 import {
     selectAccount,
     selectIsAutoBackupOn
@@ -18,8 +17,6 @@ const AutoBackupRow = ({onSignInNeeded}) => {
     const {email} = useSelector(selectAccount);
     const isOn = useSelector(selectIsAutoBackupOn);
     const [dueJobCount, setDueJobCount] = useState(0);
-    // The dialog opens under the finger that pressed the switch.
-    const guardTap = useTapGuard();
     const closeDialog = () => setDueJobCount(0);
 
     const change = useCloudAction(async isEnabled => {
@@ -45,9 +42,7 @@ const AutoBackupRow = ({onSignInNeeded}) => {
                         : t('Only when you tap Upload')
                 }
                 value={isOn}
-                onChange={
-                    email ? guardTap(() => change.run(!isOn)) : onSignInNeeded
-                }
+                onChange={email ? () => change.run(!isOn) : onSignInNeeded}
             />
             <Dialog
                 isVisible={dueJobCount > 0}
@@ -57,7 +52,7 @@ const AutoBackupRow = ({onSignInNeeded}) => {
                     {count: dueJobCount, email}
                 )}
                 actions={[
-                    {label: t('Turn on'), onPress: guardTap(confirm.run)},
+                    {label: t('Turn on'), onPress: confirm.run},
                     {
                         label: t('Cancel'),
                         variant: 'neutral',

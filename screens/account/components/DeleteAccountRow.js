@@ -12,7 +12,6 @@ const DeleteAccountRow = () => {
     const {account} = useServices();
     const {email} = useSelector(selectAccount);
     const [isDialogVisible, setIsDialogVisible] = useState(false);
-    // Without this step, a double tap on the row could land on the dialog's delete button.
     const [isAcknowledged, setIsAcknowledged] = useState(false);
 
     const deletion = useInlineAction(async () => {

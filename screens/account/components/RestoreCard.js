@@ -33,7 +33,6 @@ const RestoreCard = () => {
               })
             : t('Looking for your jobs');
 
-    // The button stays in position, so that a double tap on it cannot land on Stop.
     return (
         <Card style={styles.card}>
             <AppText color={palette.secondaryText}>

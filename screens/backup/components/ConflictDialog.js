@@ -37,7 +37,7 @@ const ConflictDialog = ({job, onClose}) => {
     const conflict = useSelector(
         state => selectBackup(state, job.id)?.conflict
     );
-    // No default, since the dialog can open under the second tap of a double tap.
+    // No default, since either answer replaces a version.
     const [choice, setChoice] = useState(null);
 
     const resolve = useInlineAction(async () => {

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from 'react-i18next';
 
 import useLayout from '../../../hooks/useLayout';
+import useTapGuard from '../../../hooks/useTapGuard';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import {palette, radii, sizes, spacing} from '../theme';
@@ -23,6 +24,11 @@ const OpenSheet = ({
     const insets = useSafeAreaInsets();
     const isShortWithKeyboard = useIsShortWithKeyboard();
     const sheetRef = useRef(null);
+    const handleBackdropPress = useTapGuard(() => {
+        if (!hasChanges) {
+            sheetRef.current.hide();
+        }
+    });
 
     useEffect(() => {
         sheetRef.current.show();
@@ -32,12 +38,15 @@ const OpenSheet = ({
         <ActionSheet
             ref={sheetRef}
             onClose={() => onClose()}
-            closeOnTouchBackdrop={!hasChanges}
             drawUnderStatusBar={false}
             useBottomSafeAreaPadding={false}
             overlayColor={palette.scrim}
             defaultOverlayOpacity={1}
-            backdropProps={{role: 'button', 'aria-label': t('Close the sheet')}}
+            backdropProps={{
+                role: 'button',
+                'aria-label': t('Close the sheet'),
+                onPress: handleBackdropPress
+            }}
             containerStyle={styles.sheet}>
             <View style={[styles.header, isShortWithKeyboard && styles.hidden]}>
                 <AppText role="heading" variant="heading" style={styles.title}>

@@ -5,7 +5,7 @@ import {formatBytes} from '../../../utils/format';
 import {Button, Dialog} from '../../components';
 
 /** Download, with a question first when it is large. `plan` is null without a position. */
-const DownloadButton = ({plan, isPending, guardTap, onDownload}) => {
+const DownloadButton = ({plan, isPending, onDownload}) => {
     const {t} = useTranslation();
     const [isQuestionVisible, setIsQuestionVisible] = useState(false);
     const closeQuestion = () => setIsQuestionVisible(false);
@@ -22,9 +22,9 @@ const DownloadButton = ({plan, isPending, guardTap, onDownload}) => {
                 label={t('Download')}
                 isDisabled={!plan || plan.refusal !== null}
                 isPending={isPending}
-                onPress={guardTap(() =>
+                onPress={() =>
                     plan.isLarge ? setIsQuestionVisible(true) : onDownload()
-                )}
+                }
             />
             {plan && (
                 <Dialog
@@ -39,7 +39,7 @@ const DownloadButton = ({plan, isPending, guardTap, onDownload}) => {
                     actions={[
                         {
                             label: t('Start download'),
-                            onPress: guardTap(handleConfirm)
+                            onPress: handleConfirm
                         },
                         {
                             label: t('Not now'),

@@ -2,13 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
-import useTapGuard from '../../../hooks/useTapGuard';
 import {REFUSALS} from '../messages';
 
-/**
- * The screen's commands. Each changes what lies under the finger, so they share
- * `guardTap`: the second tap on Download must not press Cancel.
- */
 export default function useDownloadCommands() {
     const {t} = useTranslation();
     const {offlineMaps} = useServices();
@@ -20,7 +15,6 @@ export default function useDownloadCommands() {
     };
 
     return {
-        guardTap: useTapGuard(),
         download: useAction(offlineMaps.downloadArea, options),
         retry: useAction(offlineMaps.retryDownload, options),
         cancel: useAction(offlineMaps.cancelDownload),

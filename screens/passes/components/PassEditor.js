@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
-import useTapGuard from '../../../hooks/useTapGuard';
 import {Button, MapScreen, ProgressBar} from '../../components';
 import JobMap from '../../jobDetail/components/JobMap';
 import {buildPassLines} from '../trimming';
@@ -15,7 +14,6 @@ const PassEditor = ({jobId, title, pass, points}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {passes} = useServices();
-    const guardTap = useTapGuard();
     const [draftLastIndex, setDraftLastIndex] = useState(null);
 
     const savedLastIndex = Math.max(
@@ -64,7 +62,7 @@ const PassEditor = ({jobId, title, pass, points}) => {
                 <Button
                     icon="undo"
                     label={t('Include this pass')}
-                    onPress={guardTap(() => excludePass(false))}
+                    onPress={() => excludePass(false)}
                 />
             );
         }
@@ -75,7 +73,7 @@ const PassEditor = ({jobId, title, pass, points}) => {
                 <Button
                     icon="content-cut"
                     label={t('End the pass here')}
-                    onPress={guardTap(() => trimPass(trimIndex))}
+                    onPress={() => trimPass(trimIndex)}
                 />
             );
         }
@@ -84,7 +82,7 @@ const PassEditor = ({jobId, title, pass, points}) => {
                 variant="outline"
                 icon="eye-off-outline"
                 label={t('Exclude this pass')}
-                onPress={guardTap(() => excludePass(true))}
+                onPress={() => excludePass(true)}
             />
         );
     };

@@ -45,6 +45,7 @@ const TrimControls = ({points, utcOffsetMinutes, lastIndex, onChange}) => {
                     <Button
                         key={offsetS}
                         variant="neutral"
+                        isRepeatable
                         label={t(label)}
                         onPress={() => moveEnd(offsetS)}
                         style={styles.step}

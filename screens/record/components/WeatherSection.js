@@ -1,7 +1,6 @@
 import React, {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import useTapGuard from '../../../hooks/useTapGuard';
 import useUnits from '../../../hooks/useUnits';
 import {
     WEATHER_PHASE_LABELS,
@@ -28,8 +27,6 @@ const WeatherSection = ({job, days}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const [sheetProps, setSheetProps] = useState(null);
-    // The sheet's Remove button can open under the finger that pressed a reading.
-    const guardTap = useTapGuard();
 
     const describeReading = ({source, observedAt, utcOffsetMinutes}) =>
         `${t(WEATHER_SOURCE_LABELS[source])} · ${formatDateTime(
@@ -49,7 +46,7 @@ const WeatherSection = ({job, days}) => {
                                 WEATHER_PHASE_LABELS[reading.phase]
                             )}: ${formatWeather(reading, units)}`}
                             description={describeReading(reading)}
-                            onPress={guardTap(() => setSheetProps({reading}))}
+                            onPress={() => setSheetProps({reading})}
                         />
                         <Divider />
                     </Fragment>
@@ -73,7 +70,6 @@ const WeatherSection = ({job, days}) => {
                 <WeatherSheet
                     job={job}
                     days={days}
-                    guardTap={guardTap}
                     onClose={() => setSheetProps(null)}
                     {...sheetProps}
                 />

@@ -25,19 +25,8 @@ import ObservationTimeField from './ObservationTimeField';
 
 const schema = yup.object({weather: weatherSchema});
 
-/**
- * Edits the observation that `reading` belongs to or, without one, adds one of `phase`.
- * `guardTap`, needed with `reading`, is the tap guard of the control that opened the sheet.
- */
-const WeatherSheet = ({
-    job,
-    days,
-    reading,
-    phase,
-    guardTap,
-    onSaved,
-    onClose
-}) => {
+/** Edits the observation that `reading` belongs to or, without one, adds one of `phase`. */
+const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
     const {t} = useTranslation();
     const {jobs} = useServices();
     const {clock} = useAdapters();
@@ -142,7 +131,7 @@ const WeatherSheet = ({
                         variant="plain"
                         icon="trash-can-outline"
                         label={t('Remove this reading')}
-                        onPress={guardTap(() => save.run([]))}
+                        onPress={() => save.run([])}
                     />
                 )}
             </FormikProvider>

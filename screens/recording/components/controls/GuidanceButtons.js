@@ -5,7 +5,6 @@ import {useSelector} from 'react-redux';
 import {selectSignal} from '../../../../reducers/location_reducer';
 import {palette} from '../../../components';
 import useIsCompact from '../../hooks/useIsCompact';
-import useTapGuard from '../../../../hooks/useTapGuard';
 import ClearLineDialog from './ClearLineDialog';
 import MapButton from './MapButton';
 import MapButtonGroup from './MapButtonGroup';
@@ -38,7 +37,6 @@ function getMainButton({guidance, pointA, markA, markB, shiftLine}, t) {
 const GuidanceButtons = ({controls}) => {
     const {t} = useTranslation();
     const isCompact = useIsCompact();
-    const guardTap = useTapGuard();
     const hasGoodSignal = useSelector(state => selectSignal(state) === 'good');
     const [isDialogVisible, setIsDialogVisible] = useState(false);
     const mainButton = getMainButton(controls, t);
@@ -49,7 +47,6 @@ const GuidanceButtons = ({controls}) => {
                 {...mainButton}
                 color={palette.guidance}
                 isDisabled={!hasGoodSignal}
-                onPress={guardTap(mainButton.onPress)}
             />
             {controls.pointA && (
                 <MapButton

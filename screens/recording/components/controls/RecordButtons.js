@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {Button, palette, radii, spacing} from '../../../components';
-import useTapGuard from '../../../../hooks/useTapGuard';
 
 const START_LABELS = {draft: 'Start', paused: 'Resume', finished: 'Continue'};
 
@@ -13,8 +12,6 @@ const getAvailability = (isEnabled, variant) =>
 /** Start, Pause or Resume, and Finish, side by side or (`isColumn`) stacked. */
 const RecordButtons = ({status, commands, isColumn = false}) => {
     const {t} = useTranslation();
-    const guardTap = useTapGuard({isMountedByTap: true});
-    const guardFinishTap = useTapGuard({isMountedByTap: true});
     const {start, pause, switchJob, canStart} = commands;
     const mainButton =
         status === 'recording'
@@ -22,14 +19,14 @@ const RecordButtons = ({status, commands, isColumn = false}) => {
                   label: t('Pause'),
                   icon: 'pause',
                   variant: 'warning',
-                  onPress: guardTap(pause.run)
+                  onPress: pause.run
               }
             : {
                   label: t(START_LABELS[status]),
                   icon: 'play',
                   ...getAvailability(canStart, 'primary'),
                   isPending: start.isPending || switchJob.isPending,
-                  onPress: guardTap(start.run)
+                  onPress: start.run
               };
 
     return (
@@ -49,7 +46,7 @@ const RecordButtons = ({status, commands, isColumn = false}) => {
                         ['recording', 'paused'].includes(status),
                         'light'
                     )}
-                    onPress={guardFinishTap(commands.confirmFinish)}
+                    onPress={commands.confirmFinish}
                     style={styles.fill}
                 />
             </View>

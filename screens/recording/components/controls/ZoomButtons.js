@@ -12,12 +12,14 @@ const ZoomButtons = ({camera, isRow}) => {
         <MapButtonGroup isRow={isRow}>
             <MapButton
                 icon="minus"
+                isRepeatable
                 isDisabled={!camera.hasPosition}
                 label={t('Zoom out')}
                 onPress={() => camera.changeZoom(-1)}
             />
             <MapButton
                 icon="plus"
+                isRepeatable
                 isDisabled={!camera.hasPosition}
                 label={t('Zoom in')}
                 onPress={() => camera.changeZoom(1)}
