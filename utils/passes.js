@@ -6,6 +6,15 @@ export function getCountedPoints({points, isExcluded, trimIndex}) {
     return trimIndex === null ? points : points.slice(0, trimIndex);
 }
 
+export const hasCountedPoints = pass =>
+    !pass.isExcluded && (pass.trimIndex ?? pass.pointCount) > 0;
+
+/** The times of the first and last point that are not removed. */
+export const getCountedPeriod = pass => ({
+    startedAt: pass.startedAt,
+    endedAt: pass.trimmedAt ?? pass.endedAt
+});
+
 /** Splits points into the continuous lines between gaps. */
 export function splitIntoSegments(points) {
     const segments = [];

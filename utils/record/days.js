@@ -1,21 +1,22 @@
+import {getCountedPeriod, hasCountedPoints} from '../passes';
 import {getLocalTime} from '../time';
 
 /** "2027-05-14" at the given UTC offset. */
 export const getLocalDate = (time, utcOffsetMinutes) =>
     getLocalTime(time, utcOffsetMinutes).format('YYYY-MM-DD');
 
-const hasCountedPoints = pass =>
-    !pass.isExcluded && (pass.trimIndex ?? pass.pointCount) > 0;
-
-const toDay = pass => ({
-    date: getLocalDate(pass.startedAt, pass.utcOffsetMinutes),
-    startedAt: pass.startedAt,
-    endedAt: pass.trimmedAt ?? pass.endedAt,
-    utcOffsetMinutes: pass.utcOffsetMinutes,
-    areaM2: pass.areaM2,
-    overlapM2: pass.overlapM2,
-    durationS: pass.durationS
-});
+function toDay(pass) {
+    const {startedAt, endedAt} = getCountedPeriod(pass);
+    return {
+        date: getLocalDate(startedAt, pass.utcOffsetMinutes),
+        startedAt,
+        endedAt,
+        utcOffsetMinutes: pass.utcOffsetMinutes,
+        areaM2: pass.areaM2,
+        overlapM2: pass.overlapM2,
+        durationS: pass.durationS
+    };
+}
 
 /** One period with the earliest start, the latest end and the summed totals of `periods`. */
 export const mergePeriods = periods =>
