@@ -71,3 +71,16 @@ test('a download rejects while the network is offline', async () => {
 
     await expect(files.downloadFile(DOWNLOAD)).rejects.toThrow('offline');
 });
+
+test('appends accumulate and leave earlier reads unchanged', async () => {
+    const files = await createFiles();
+    await files.appendFile('/tiles/0', 'ab');
+    const earlierBytes = files.readFile('/tiles/0');
+
+    for (const text of ['c', 'd', 'efghij']) {
+        await files.appendFile('/tiles/0', text);
+    }
+
+    expect(files.readText('/tiles/0')).toBe('abcdefghij');
+    expect([...earlierBytes]).toEqual([97, 98]);
+});

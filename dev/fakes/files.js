@@ -6,11 +6,21 @@ function convertToBytes(content) {
     return typeof content === 'string' ? strToU8(content) : content.slice();
 }
 
-function concatenateBytes(first, second) {
-    const bytes = new Uint8Array(first.length + second.length);
-    bytes.set(first);
-    bytes.set(second, first.length);
-    return bytes;
+// The buffers that `appendBytes` allocated, whose spare capacity it may fill.
+const growableBuffers = new WeakSet();
+
+/** Doubles the capacity when it runs out, so that repeated appends take linear time. */
+function appendBytes(bytes, addedBytes) {
+    const length = bytes.length + addedBytes.length;
+    let {buffer} = bytes;
+    if (!growableBuffers.has(buffer) || buffer.byteLength < length) {
+        buffer = new ArrayBuffer(2 * length);
+        growableBuffers.add(buffer);
+        new Uint8Array(buffer).set(bytes);
+    }
+    const result = new Uint8Array(buffer, 0, length);
+    result.set(addedBytes, bytes.length);
+    return result;
 }
 
 function rejectOnAbort(promise, signal) {
@@ -68,7 +78,7 @@ export function createFakeFiles({
         appendFile: async (path, content) =>
             fileSystem.writeFile(
                 path,
-                concatenateBytes(
+                appendBytes(
                     fileSystem.findFile(path) ?? [],
                     convertToBytes(content)
                 )
