@@ -9,7 +9,10 @@ const PRAGMAS = [
     'PRAGMA foreign_keys = ON',
     'PRAGMA journal_mode = WAL',
     // With NORMAL, a flat battery can undo the latest commits.
-    'PRAGMA synchronous = FULL'
+    'PRAGMA synchronous = FULL',
+    // Android 12 and earlier give SQLite no temporary directory, so a statement
+    // journal that spills to a file fails with a disk I/O error.
+    'PRAGMA temp_store = MEMORY'
 ];
 
 function createConnection(sqlDriver) {

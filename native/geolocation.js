@@ -3,8 +3,14 @@ import {Platform} from 'react-native';
 
 const PERMISSION_DENIED = 1;
 const POSITION_UNAVAILABLE = 2;
-// The library's defaults are low accuracy and one fix in 100 m.
-const WATCH_OPTIONS = {enableHighAccuracy: true, distanceFilter: 0};
+// The library's defaults are low accuracy and one fix in 100 m. Android drops
+// fixes that arrive faster than `interval`, which takes effect through
+// patches/@react-native-community+geolocation; 100 ms passes a 10 Hz receiver.
+const WATCH_OPTIONS = {
+    enableHighAccuracy: true,
+    distanceFilter: 0,
+    interval: 100
+};
 
 function toFix({timestamp, coords}) {
     // An unknown value is negative on iOS and 0 on Android. A speed of 0 is
@@ -46,8 +52,8 @@ function watchPosition(onFix, onError) {
 }
 
 /**
- * Resolves to whether Android has an enabled location provider. No library
- * reports the system switch, but a position request fails at once with
+ * Resolves to whether Android has an enabled GPS provider, built in or added by
+ * a receiver's app. No library reports that, but a position request fails at once with
  * POSITION_UNAVAILABLE when it is off. Requires precise location permission.
  */
 export function hasAndroidLocationProvider() {

@@ -76,3 +76,12 @@ test('a migration interrupted by process death runs again', async () => {
         {user_version: MIGRATIONS.length}
     ]);
 });
+
+test('temporary storage is in memory, as Android 12 has no directory for it', async () => {
+    const TEMP_STORE_MEMORY = 2;
+    const database = await openDatabase(await createSqlDriver());
+
+    const {rows} = await database.execute('PRAGMA temp_store');
+
+    expect(rows).toEqual([{temp_store: TEMP_STORE_MEMORY}]);
+});

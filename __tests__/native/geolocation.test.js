@@ -57,7 +57,8 @@ test('watches at high accuracy without a distance filter', () => {
 
     expect(Geolocation.watchPosition.mock.lastCall[2]).toEqual({
         enableHighAccuracy: true,
-        distanceFilter: 0
+        distanceFilter: 0,
+        interval: 100
     });
 });
 
