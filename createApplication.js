@@ -3,6 +3,7 @@ import {openDatabase} from './database/openDatabase';
 import {accountStateChanged} from './reducers/account_reducer';
 import {backupStateChanged} from './reducers/backup_reducer';
 import {connectivityStateChanged} from './reducers/connectivity_reducer';
+import {coverageStateChanged} from './reducers/coverage_reducer';
 import {locationStateChanged} from './reducers/location_reducer';
 import {offlineMapsStateChanged} from './reducers/offline_maps_reducer';
 import {
@@ -10,12 +11,7 @@ import {
     selectPreferences
 } from './reducers/preferences_reducer';
 import {recordingStateChanged} from './reducers/recording_reducer';
-import {createConnectivityService} from './services/connectivity';
-import {createCloudServices} from './services/createCloudServices';
-import {createRecordingServices} from './services/createRecordingServices';
-import {createExportService} from './services/exports/createExportService';
-import {createOfflineMapService} from './services/offlineMaps/createOfflineMapService';
-import {createDocumentStore} from './services/sync/createDocumentStore';
+import {createServices} from './services/createServices';
 import {createStore} from './store';
 import {subscribeWhileActive} from './utils/subscribeWhileActive';
 
@@ -24,6 +20,7 @@ const STATE_ACTION_BY_SERVICE = {
     account: accountStateChanged,
     backup: backupStateChanged,
     connectivity: connectivityStateChanged,
+    coverage: coverageStateChanged,
     location: locationStateChanged,
     offlineMaps: offlineMapsStateChanged,
     recorder: recordingStateChanged
@@ -34,32 +31,6 @@ const createAutoBackupSetting = store => ({
     setUserId: userId =>
         store.dispatch(preferencesChanged({autoBackupUserId: userId}))
 });
-
-/** Returns the services in the order of their initialization. */
-function createServices({adapters, database, store}) {
-    const connectivity = createConnectivityService(adapters);
-    const recordingServices = createRecordingServices({database, adapters});
-    const {jobs, passes, coverage} = recordingServices;
-
-    return {
-        connectivity,
-        documents: createDocumentStore({database}),
-        ...recordingServices,
-        exports: createExportService({jobs, passes, coverage, adapters}),
-        offlineMaps: createOfflineMapService({
-            database,
-            connectivity,
-            adapters
-        }),
-        ...createCloudServices({
-            database,
-            jobs,
-            connectivity,
-            adapters,
-            autoBackupSetting: createAutoBackupSetting(store)
-        })
-    };
-}
 
 function mirrorServiceStates({services, store, appState}) {
     for (const [name, createAction] of Object.entries(
@@ -79,8 +50,7 @@ function mirrorServiceStates({services, store, appState}) {
 export function createApplication(adapters) {
     const services = {};
     const {store, persistor, rehydration} = createStore({
-        preferenceStorage: adapters.preferenceStorage,
-        services
+        preferenceStorage: adapters.preferenceStorage
     });
     let launchPromise = null;
 
@@ -91,7 +61,14 @@ export function createApplication(adapters) {
     async function startServices() {
         const database = await openDatabase(adapters.sqlDriver);
         await rehydration;
-        Object.assign(services, createServices({adapters, database, store}));
+        Object.assign(
+            services,
+            createServices({
+                database,
+                adapters,
+                autoBackupSetting: createAutoBackupSetting(store)
+            })
+        );
         mirrorServiceStates({services, store, appState: adapters.appState});
         for (const service of Object.values(services)) {
             await service.initialize?.();

@@ -20,6 +20,21 @@ export const createJsonColumn = fallback => ({
     }
 });
 
+const COLUMN_FACTORY_BY_TYPE = {
+    plain: () => PLAIN_COLUMN,
+    boolean: () => BOOLEAN_COLUMN,
+    json: createJsonColumn
+};
+
+/** The codecs for a declaration of members in utils/entities.js. */
+export const createColumns = members =>
+    Object.fromEntries(
+        Object.entries(members).map(([name, {type, defaultValue}]) => [
+            name,
+            COLUMN_FACTORY_BY_TYPE[type](defaultValue)
+        ])
+    );
+
 /**
  * Maps between objects and the rows of one table.
  *

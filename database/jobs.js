@@ -1,37 +1,11 @@
 import {ApplicationError} from '../utils/ApplicationError';
-import {createJsonColumn, createTable, PLAIN_COLUMN} from './createTable';
+import {JOB_DETAIL_MEMBERS, JOB_STATE_MEMBERS} from '../utils/entities';
+import {createColumns, createTable, PLAIN_COLUMN} from './createTable';
 
 const jobsTable = createTable('jobs', 'id', {
-    id: PLAIN_COLUMN,
-    status: PLAIN_COLUMN,
-    revision: PLAIN_COLUMN,
-    createdAt: PLAIN_COLUMN,
-    updatedAt: PLAIN_COLUMN,
-    finishedAt: PLAIN_COLUMN,
-    utcOffsetMinutes: PLAIN_COLUMN,
-    areaM2: PLAIN_COLUMN,
-    overlapM2: PLAIN_COLUMN,
-    missedM2: PLAIN_COLUMN,
-    distanceM: PLAIN_COLUMN,
-    durationS: PLAIN_COLUMN,
-    pointCount: PLAIN_COLUMN,
-    name: PLAIN_COLUMN,
-    implementType: PLAIN_COLUMN,
-    widthM: PLAIN_COLUMN,
-    widthUnit: PLAIN_COLUMN,
-    searchText: PLAIN_COLUMN,
-    crop: PLAIN_COLUMN,
-    operator: PLAIN_COLUMN,
-    licenseNumber: PLAIN_COLUMN,
-    customer: PLAIN_COLUMN,
-    targetPest: PLAIN_COLUMN,
-    sprayVolume: PLAIN_COLUMN,
-    sprayVolumeUnit: PLAIN_COLUMN,
-    products: createJsonColumn([]),
-    weatherReadings: createJsonColumn([]),
-    guidanceLine: createJsonColumn(null),
-    notes: PLAIN_COLUMN,
-    thumbnailPath: PLAIN_COLUMN
+    ...createColumns(JOB_STATE_MEMBERS),
+    ...createColumns(JOB_DETAIL_MEMBERS),
+    searchText: PLAIN_COLUMN
 });
 
 const NEWEST_FIRST = 'ORDER BY created_at DESC, rowid DESC';

@@ -86,3 +86,13 @@ export async function readPointPages(
         await yieldToEventLoop();
     }
 }
+
+/** Reads every valid point of a pass; `onPage` receives each page's length. */
+export async function readAllPoints(connection, passKey, onPage) {
+    const points = [];
+    await readPointPages(connection, {passKey}, page => {
+        points.push(...page);
+        onPage?.(page.length);
+    });
+    return points;
+}

@@ -1,10 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 
-import {
-    selectLiveTotals,
-    selectRecordingJobId
-} from '../reducers/recording_reducer';
+import {selectLiveTotals} from '../reducers/coverage_reducer';
+import {selectRecordingJobId} from '../reducers/recording_reducer';
 
 /**
  * The live totals of a job that is recording, otherwise its stored ones. Live

@@ -4,7 +4,7 @@ import {persistReducer} from 'redux-persist';
 import account from './account_reducer';
 import backup from './backup_reducer';
 import connectivity from './connectivity_reducer';
-import jobs from './jobs_reducer';
+import coverage from './coverage_reducer';
 import location from './location_reducer';
 import offlineMaps from './offline_maps_reducer';
 import preferences from './preferences_reducer';
@@ -23,7 +23,7 @@ export function createRootReducer(preferenceStorage) {
         account,
         backup,
         connectivity,
-        jobs,
+        coverage,
         location,
         offlineMaps,
         preferences: persistReducer(persistence, preferences),

@@ -2,8 +2,6 @@ import {createSlice} from '@reduxjs/toolkit';
 
 const initialState = {
     recordingJobId: null,
-    totalsByJobId: {},
-    resumePointByJobId: {},
     storageError: null,
     isRoadOfferVisible: false,
     recoveredJobId: null,
@@ -20,10 +18,6 @@ const recordingSlice = createSlice({
 export const {recordingStateChanged} = recordingSlice.actions;
 
 export const selectRecordingJobId = state => state.recording.recordingJobId;
-export const selectLiveTotals = (state, jobId) =>
-    state.recording.totalsByJobId[jobId] ?? null;
-export const selectResumePoint = (state, jobId) =>
-    state.recording.resumePointByJobId[jobId] ?? null;
 export const selectStorageError = state => state.recording.storageError;
 export const selectIsRoadOfferVisible = state =>
     state.recording.isRoadOfferVisible;

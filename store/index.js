@@ -4,13 +4,12 @@ import {FLUSH, PERSIST, persistStore, REHYDRATE} from 'redux-persist';
 import {createRootReducer} from '../reducers';
 
 /** `rehydration` resolves once the stored preferences are in the store. */
-export function createStore({preferenceStorage, services}) {
+export function createStore({preferenceStorage}) {
     const store = configureStore({
         reducer: createRootReducer(preferenceStorage),
         middleware: getDefaultMiddleware =>
             getDefaultMiddleware({
-                thunk: {extraArgument: services},
-                // Both checks would walk the whole jobs list on every GPS fix.
+                // Both checks would walk the whole state on every GPS fix.
                 immutableCheck: false,
                 serializableCheck: {
                     ignoredActions: [FLUSH, PERSIST, REHYDRATE],

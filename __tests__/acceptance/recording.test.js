@@ -70,7 +70,7 @@ test('Resume begins a new pass and paints nothing across the pause', async () =>
         generatePass(ACRE_LENGTH_M + 200, 2 * ACRE_LENGTH_M + 200, 1)
     );
 
-    expect(await app.services.passes.listPasses(app.job.id)).toHaveLength(2);
+    expect(await app.services.jobs.listPasses(app.job.id)).toHaveLength(2);
     expectAcres('acres', 2);
 });
 

@@ -66,7 +66,7 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the database %s', fileName => {
     test('holds the whole record of the finished job', async () => {
         const {jobs, jobId} = await launchFixture();
 
-        expect(await jobs.readJobRecord(jobId)).toMatchObject({
+        expect(await jobs.readJobSnapshot(jobId)).toMatchObject({
             job: {
                 customer: 'Hill Farm',
                 products: [{name: 'Urea', rate: 120}],

@@ -47,8 +47,8 @@ test.each(Object.keys(EXPORT_FORMATS))(
 
 test('a job whose only pass is excluded is refused', async () => {
     const {exportJob, services, job} = await setUpExport();
-    const [pass] = await services.passes.listPasses(job.id);
-    await services.passes.excludePass(job.id, pass.id, true);
+    const [pass] = await services.jobs.listPasses(job.id);
+    await services.jobs.excludePass(job.id, pass.id, true);
 
     await expect(exportJob('kml')).rejects.toMatchObject({
         code: 'nothingRecorded'

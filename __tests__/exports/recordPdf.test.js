@@ -138,8 +138,8 @@ test('an unfinished job says so', async () => {
 
 test('a job of one point has a record without coverage', async () => {
     const {services, job, exportBytes} = await setUpExport();
-    const [pass] = await services.passes.listPasses(job.id);
-    await services.passes.trimPass(job.id, pass.id, 1);
+    const [pass] = await services.jobs.listPasses(job.id);
+    await services.jobs.trimPass(job.id, pass.id, 1);
 
     expect(readPdfPages(await exportBytes('pdf'))[0]).toContain(
         'Area covered 0.00 ha'
@@ -153,14 +153,14 @@ test.each(['pdf', 'geojson', 'kml', 'gpx', 'csv'])(
             ...FULL_DETAILS,
             drives: generateTwoDays()
         });
-        const [, lastPass] = await services.passes.listPasses(job.id);
-        await services.passes.trimPass(job.id, lastPass.id, 60);
+        const [, lastPass] = await services.jobs.listPasses(job.id);
+        await services.jobs.trimPass(job.id, lastPass.id, 60);
         const secondDevice = await createTestApplication();
         secondDevice.adapters.clock.setTime(Date.parse('2027-02-01T00:00Z'));
         secondDevice.adapters.clock.setUtcOffsetMinutes(600);
 
-        await secondDevice.services.jobs.importJobRecord(
-            await services.jobs.readJobRecord(job.id)
+        await secondDevice.services.jobs.importJobSnapshot(
+            await services.jobs.readJobSnapshot(job.id)
         );
         const path = await secondDevice.services.exports.exportJob(
             job.id,

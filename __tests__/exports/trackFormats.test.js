@@ -84,7 +84,7 @@ describe.each(Object.keys(READERS))('%s', format => {
         const context = await setUpExport({
             drives: [generateStraightDrive({lengthM: 10000})]
         });
-        const {passes} = await context.services.jobs.readJobRecord(
+        const {passes} = await context.services.jobs.readJobSnapshot(
             context.job.id
         );
 
@@ -116,11 +116,9 @@ describe.each(Object.keys(READERS))('%s', format => {
     test('leaves out excluded and trimmed points', async () => {
         const context = await setUpExport({drives: TWO_PASSES});
         const {services, job} = context;
-        const [firstPass, secondPass] = await services.passes.listPasses(
-            job.id
-        );
-        await services.passes.excludePass(job.id, firstPass.id, true);
-        await services.passes.trimPass(job.id, secondPass.id, 40);
+        const [firstPass, secondPass] = await services.jobs.listPasses(job.id);
+        await services.jobs.excludePass(job.id, firstPass.id, true);
+        await services.jobs.trimPass(job.id, secondPass.id, 40);
 
         const {lines} = await readExport(context);
 
@@ -180,8 +178,8 @@ test.each(['geojson', 'kml', 'gpx'])(
 
 test('geojson has no LineString for a pass trimmed to one point', async () => {
     const {services, job, exportText} = await setUpExport({drives: TWO_PASSES});
-    const [firstPass] = await services.passes.listPasses(job.id);
-    await services.passes.trimPass(job.id, firstPass.id, 1);
+    const [firstPass] = await services.jobs.listPasses(job.id);
+    await services.jobs.trimPass(job.id, firstPass.id, 1);
 
     expect(READERS.geojson(await exportText('geojson')).lines).toHaveLength(1);
 });

@@ -31,7 +31,7 @@ beforeAll(async () => {
     const application = await createTestApplication();
     const {id} = await recordEditedJob(application);
     sampleDocument = encodeJobDocument(
-        await application.services.jobs.readJobRecord(id)
+        await application.services.jobs.readJobSnapshot(id)
     );
 });
 

@@ -41,7 +41,7 @@ async function openSignedInDevice() {
 async function readAreaAndPoints(device, jobId) {
     const {job, passes} = await callPreview(
         device,
-        'services.jobs.readJobRecord',
+        'services.jobs.readJobSnapshot',
         jobId
     );
     return {areaM2: job.areaM2, points: passes.map(pass => pass.points)};

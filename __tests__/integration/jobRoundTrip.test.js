@@ -38,8 +38,8 @@ const createDriveRecorder = fixes => application =>
 
 async function recordExcludedJob(application) {
     const job = await recordJob(application);
-    const [pass] = await application.services.passes.listPasses(job.id);
-    await application.services.passes.excludePass(job.id, pass.id, true);
+    const [pass] = await application.services.jobs.listPasses(job.id);
+    await application.services.jobs.excludePass(job.id, pass.id, true);
     return job;
 }
 

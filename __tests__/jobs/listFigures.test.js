@@ -9,8 +9,8 @@ import {
 
 const YEAR = 2026;
 
-const listFirstPassId = async ({passes, jobId}) =>
-    (await passes.listPasses(jobId))[0].id;
+const listFirstPassId = async ({jobs, jobId}) =>
+    (await jobs.listPasses(jobId))[0].id;
 
 /** What the Jobs list shows of its first job and of the year. */
 async function readFigures({jobs}) {
@@ -25,7 +25,7 @@ const EDITS = [
         'an exclusion',
         1,
         async services =>
-            services.passes.excludePass(
+            services.jobs.excludePass(
                 services.jobId,
                 await listFirstPassId(services),
                 true
@@ -35,7 +35,7 @@ const EDITS = [
         'a trim',
         1.5,
         async services =>
-            services.passes.trimPass(
+            services.jobs.trimPass(
                 services.jobId,
                 await listFirstPassId(services),
                 26
@@ -51,8 +51,8 @@ const EDITS = [
         1,
         async ({jobs, jobId}) => {
             const source = await launchFinished();
-            const record = await source.jobs.readJobRecord(source.jobId);
-            await jobs.importJobRecord(
+            const record = await source.jobs.readJobSnapshot(source.jobId);
+            await jobs.importJobSnapshot(
                 {...record, job: {...record.job, id: jobId}},
                 {shouldReplace: true}
             );
@@ -85,7 +85,7 @@ test.each(EDITS)(
 test('the thumbnail of a job without counted points is cleared after process death', async () => {
     const original = await launchFinished();
     const {thumbnailPath} = await readFigures(original);
-    await original.passes.excludePass(
+    await original.jobs.excludePass(
         original.jobId,
         await listFirstPassId(original),
         true

@@ -16,7 +16,7 @@ async function recordAcrossClockChange(shiftMs) {
         await drive([{...fix, t}]);
     }
     await recorder.finish(jobId);
-    return jobs.readJobRecord(jobId);
+    return jobs.readJobSnapshot(jobId);
 }
 
 describe.each([HOUR_MS, -HOUR_MS])(

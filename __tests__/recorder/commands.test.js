@@ -28,28 +28,28 @@ describe('recording', () => {
 
     test('publishes totals and paint', async () => {
         const services = await launchRecording();
-        const {recorder, jobId} = services;
+        const {coverage, jobId} = services;
         const paintListener = jest.fn();
-        recorder.subscribeToPaint(paintListener);
+        coverage.subscribeToPaint(paintListener);
 
         await services.drive(generateStrip());
 
         expectArea(getLiveTotals(services, jobId).areaM2, STRIP_AREA_M2);
         expect(paintListener).toHaveBeenCalled();
-        expect(recorder.getPaint(jobId)).not.toHaveLength(0);
+        expect(coverage.getPaint(jobId)).not.toHaveLength(0);
     });
 
     test('returns the same paint until a point is added', async () => {
-        const {recorder, drive, jobId} = await launchRecording();
+        const {coverage, drive, jobId} = await launchRecording();
         await drive(generateStrip());
 
-        expect(recorder.getPaint(jobId)).toBe(recorder.getPaint(jobId));
+        expect(coverage.getPaint(jobId)).toBe(coverage.getPaint(jobId));
     });
 
     test('continues while other jobs are opened', async () => {
         const services = await launchRecording();
         for (let index = 0; index < 5; index++) {
-            await services.recorder.openJob(await createJobId(services));
+            await services.coverage.openJob(await createJobId(services));
         }
 
         await services.drive(generateStrip());
@@ -94,11 +94,11 @@ describe('start', () => {
 
     test('shows the old paint before the first fix', async () => {
         const original = await launchFinished();
-        const {recorder} = await relaunchTestServices(original);
+        const {coverage, recorder} = await relaunchTestServices(original);
 
         await recorder.start(original.jobId);
 
-        expect(recorder.getPaint(original.jobId)).not.toHaveLength(0);
+        expect(coverage.getPaint(original.jobId)).not.toHaveLength(0);
     });
 });
 
@@ -131,11 +131,11 @@ describe('pause', () => {
     });
 
     test('drops a pass without points', async () => {
-        const {recorder, passes, jobId} = await launchRecording();
+        const {jobs, recorder, jobId} = await launchRecording();
 
         await recorder.pause();
 
-        expect(await passes.listPasses(jobId)).toEqual([]);
+        expect(await jobs.listPasses(jobId)).toEqual([]);
     });
 
     test('leaves the time between passes out of the duration', async () => {
@@ -148,13 +148,13 @@ describe('pause', () => {
     });
 
     test('marks the resume point where the paint ends', async () => {
-        const {recorder, drive, jobId} = await launchRecording();
+        const {coverage, recorder, drive, jobId} = await launchRecording();
         const fixes = generateStrip().map(fix => ({...fix, headingDeg: null}));
         await drive(fixes);
 
         await recorder.pause();
 
-        const resumePoint = recorder.getState().resumePointByJobId[jobId];
+        const resumePoint = coverage.getState().resumePointByJobId[jobId];
         expect(resumePoint.lat).toBeCloseTo(fixes[fixes.length - 1].lat, 7);
         expect(Math.cos((resumePoint.headingDeg * Math.PI) / 180)).toBeCloseTo(
             1

@@ -19,7 +19,7 @@ beforeEach(() => {
 
 async function relaunchCorrupted(sql) {
     const original = await launchFinished([generateStrip(0), generateStrip(1)]);
-    const record = await original.jobs.readJobRecord(original.jobId);
+    const record = await original.jobs.readJobSnapshot(original.jobId);
     await original.database.execute(sql);
     return {
         ...(await relaunchTestServices(original)),
@@ -48,7 +48,7 @@ test.each([
 ])('the job opens with its totals after %s', async sql => {
     const services = await relaunchCorrupted(sql);
 
-    await services.recorder.openJob(services.jobId);
+    await services.coverage.openJob(services.jobId);
 
     expect(services.record.job).toMatchObject(
         getLiveTotals(services, services.jobId)
@@ -62,7 +62,7 @@ test.each([`lat = 'x'`, 'lon = 999', 't = 1e300'])(
             `UPDATE points SET ${assignment} WHERE pass_key = 1 AND point_index = 20`
         );
 
-        const {passes} = await jobs.readJobRecord(jobId);
+        const {passes} = await jobs.readJobSnapshot(jobId);
 
         expect(passes[0].points).toEqual(
             record.passes[0].points.filter((_, index) => index !== 20)

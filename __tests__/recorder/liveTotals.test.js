@@ -35,7 +35,7 @@ async function recordPass(
     await services.recorder.start(jobId);
     while (fixes.length > 0) {
         await services.drive(fixes.splice(0, batchSize));
-        services.recorder.getPaint(jobId);
+        services.coverage.getPaint(jobId);
     }
     if (ending === 'crash') {
         return relaunchTestServices(services);
@@ -43,9 +43,9 @@ async function recordPass(
     await (ending === 'finish'
         ? services.recorder.finish(jobId)
         : services.recorder.pause());
-    const [firstPass] = await services.passes.listPasses(jobId);
+    const [firstPass] = await services.jobs.listPasses(jobId);
     if (ending === 'trim' && firstPass) {
-        await services.passes.trimPass(jobId, firstPass.id, batchSize);
+        await services.jobs.trimPass(jobId, firstPass.id, batchSize);
     }
     return services;
 }
@@ -71,7 +71,7 @@ test('live totals equal those rebuilt from storage', () =>
                 expect(pickTotals(await services.jobs.getJob(jobId))).toEqual(
                     pickTotals(rebuilt.job)
                 );
-                expect(await services.passes.listPasses(jobId)).toEqual(
+                expect(await services.jobs.listPasses(jobId)).toEqual(
                     rebuilt.passes
                 );
             }

@@ -38,7 +38,7 @@ async function forEachProcessDeath({prepare, runSequence, verify}) {
 
 async function expectTotalsOfStoredPoints(services, jobId) {
     const job = await services.jobs.getJob(jobId);
-    const passes = await services.passes.listPasses(jobId);
+    const passes = await services.jobs.listPasses(jobId);
     await services.recorder.waitUntilIdle();
     const rebuilt = await rebuildFromPoints(services, jobId);
     expect(pickTotals(job)).toEqual(pickTotals(rebuilt.job));
@@ -80,10 +80,10 @@ test('death after each write of record, pause and finish loses nothing', () =>
 test('death after each write of an edit leaves totals that match it', () =>
     forEachProcessDeath({
         prepare: () => launchFinished(SHORT_STRIPS),
-        async runSequence({jobs, passes}, jobId) {
+        async runSequence({jobs}, jobId) {
             await jobs.updateJob(jobId, {widthM: 20});
-            const [pass] = await passes.listPasses(jobId);
-            await passes.trimPass(jobId, pass.id, 4);
+            const [pass] = await jobs.listPasses(jobId);
+            await jobs.trimPass(jobId, pass.id, 4);
         },
         verify: expectTotalsOfStoredPoints
     }));
@@ -104,9 +104,9 @@ test('the recovered pass ends at its last point', async () => {
     const original = await launchRecording();
     await original.drive(generateStrip());
 
-    const {passes, adapters} = await relaunchTestServices(original);
+    const {jobs, adapters} = await relaunchTestServices(original);
 
-    expect(await passes.listPasses(original.jobId)).toMatchObject([
+    expect(await jobs.listPasses(original.jobId)).toMatchObject([
         {endedAt: '2026-05-05T15:00:50.000Z'}
     ]);
     expect(adapters.geolocation.getWatchCount()).toBe(0);

@@ -28,8 +28,8 @@ async function emitEachFix({adapters}, fixes) {
 
 test('points are committed while timers are stopped', async () => {
     const services = await launchWithSlowGeometry();
-    services.recorder.subscribeToPaint(() =>
-        services.recorder.getPaint(services.jobId)
+    services.coverage.subscribeToPaint(() =>
+        services.coverage.getPaint(services.jobId)
     );
 
     await emitEachFix(services, generateStrip());
@@ -40,19 +40,19 @@ test('points are committed while timers are stopped', async () => {
 describe('paint that takes several time slices', () => {
     async function launchPainting() {
         const services = await launchWithSlowGeometry();
-        const {recorder, jobId} = services;
+        const {coverage, jobId} = services;
         const fixes = generateStrip();
         await emitEachFix(services, fixes.slice(0, 10));
-        const paints = [recorder.getPaint(jobId)];
-        recorder.subscribeToPaint(() => paints.push(recorder.getPaint(jobId)));
+        const paints = [coverage.getPaint(jobId)];
+        coverage.subscribeToPaint(() => paints.push(coverage.getPaint(jobId)));
         await emitEachFix(services, fixes.slice(10));
         return {...services, fixes, paints};
     }
 
     test('leaves the previous paint in place meanwhile', async () => {
-        const {recorder, jobId, paints} = await launchPainting();
+        const {coverage, jobId, paints} = await launchPainting();
 
-        expect(recorder.getPaint(jobId)).toBe(paints[0]);
+        expect(coverage.getPaint(jobId)).toBe(paints[0]);
     });
 
     test('reaches the last point in the end', async () => {

@@ -1,7 +1,7 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {generateStraightDrive} from '../../dev/drives';
-import {listEndReached, selectJobList} from '../../reducers/jobs_reducer';
+import * as jobGrouping from '../../screens/jobs/groupJobs';
 import {createTestApplication} from '../support/createTestApplication';
 import {recordJob} from '../support/recordJob';
 import {renderApp} from '../support/renderApp';
@@ -103,18 +103,19 @@ test('the list shows a change to a job', async () => {
 });
 
 test('the end of the list loads the next page', async () => {
-    const {application} = await renderApp({
+    // The list renders only its visible rows, but groups all that are loaded.
+    const groupJobs = jest.spyOn(jobGrouping, 'groupJobs');
+    await renderApp({
         async prepare(preparedApplication) {
             for (let index = 0; index < 45; index++) {
                 await recordJob(preparedApplication, {status: 'draft'});
             }
         }
     });
-    const getLoadedCount = () =>
-        selectJobList(application.store.getState()).items.length;
+    const getLoadedCount = () => groupJobs.mock.lastCall[0].length;
     expect(getLoadedCount()).toBe(30);
 
-    await act(async () => application.store.dispatch(listEndReached()));
+    await fireEvent(screen.getByLabelText('Search jobs'), 'endReached');
 
     await waitFor(() => expect(getLoadedCount()).toBe(45));
 });

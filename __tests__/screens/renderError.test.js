@@ -38,7 +38,7 @@ test('recording continues behind the recovery screen', async () => {
 
     await drive(FIXES.slice(50));
 
-    const record = await services.jobs.readJobRecord(job.id);
+    const record = await services.jobs.readJobSnapshot(job.id);
     expect(record.passes[0].points).toHaveLength(FIXES.length);
 });
 

@@ -62,16 +62,16 @@ export const recordSprayJob = (
 
 /** A job with every kind of content: a gap, an excluded pass, a trimmed pass and a guidance line. */
 export async function recordEditedJob(application) {
-    const {jobs, passes} = application.services;
+    const {jobs} = application.services;
     const drive = generateStraightDrive({lengthM: 200, noiseM: 1});
     const driveWithGap = drive.filter((fix, index) => index < 15 || index > 30);
     const {id} = await recordJob(application, {
         details: {...SPRAY_DETAILS, name: 'Prés de l’étang 🌾'},
         passes: [driveWithGap, drive, drive]
     });
-    const [, secondPass, thirdPass] = await passes.listPasses(id);
-    await passes.excludePass(id, secondPass.id, true);
-    await passes.trimPass(id, thirdPass.id, 20);
+    const [, secondPass, thirdPass] = await jobs.listPasses(id);
+    await jobs.excludePass(id, secondPass.id, true);
+    await jobs.trimPass(id, thirdPass.id, 20);
     await jobs.setGuidanceLine(id, {
         a: {lat: 42.03, lon: -93.62},
         b: {lat: 42.04, lon: -93.62},
@@ -121,7 +121,7 @@ export async function waitForRequest(application, prefix, count = 1) {
 
 /** A job's record without the members that describe one device's copy. */
 export async function readPortableRecord({services}, jobId) {
-    const {job, ...record} = await services.jobs.readJobRecord(jobId);
+    const {job, ...record} = await services.jobs.readJobSnapshot(jobId);
     const {revision, ...portableJob} = job;
     return {job: portableJob, ...record};
 }

@@ -93,8 +93,8 @@ export const pickTotals = ({
     pointCount
 }) => ({areaM2, overlapM2, missedM2, distanceM, durationS, pointCount});
 
-export const getLiveTotals = ({recorder}, jobId) =>
-    recorder.getState().totalsByJobId[jobId];
+export const getLiveTotals = ({coverage}, jobId) =>
+    coverage.getState().totalsByJobId[jobId];
 
 export async function countRows({database}, tableName) {
     const {rows} = await database.execute(
@@ -111,12 +111,12 @@ export async function rebuildFromPoints({adapters}, jobId) {
     await sqlDriver.execute('DELETE FROM checkpoints');
     await sqlDriver.execute('UPDATE jobs SET area_m2 = 0, distance_m = 0');
     await sqlDriver.execute('UPDATE passes SET area_m2 = 0, distance_m = 0');
-    const {recorder, jobs, passes} = await launchTestServices({sqlDriver});
-    await recorder.openJob(jobId);
+    const {coverage, recorder, jobs} = await launchTestServices({sqlDriver});
+    await coverage.openJob(jobId);
     await recorder.waitUntilIdle();
     return {
         job: await jobs.getJob(jobId),
-        passes: await passes.listPasses(jobId)
+        passes: await jobs.listPasses(jobId)
     };
 }
 

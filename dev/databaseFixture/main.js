@@ -47,16 +47,16 @@ async function drivePass({services, adapters}, jobId, index) {
 }
 
 async function addFinishedJob(application) {
-    const {jobs, passes, recorder, account, backup} = application.services;
+    const {jobs, recorder, account, backup} = application.services;
     const {id} = await jobs.createJob(FINISHED_JOB);
     for (const index of [0, 1, 2]) {
         await drivePass(application, id, index);
         await recorder.pause();
     }
     await recorder.finish(id);
-    const [, secondPass, thirdPass] = await passes.listPasses(id);
-    await passes.excludePass(id, secondPass.id, true);
-    await passes.trimPass(id, thirdPass.id, 11);
+    const [, secondPass, thirdPass] = await jobs.listPasses(id);
+    await jobs.excludePass(id, secondPass.id, true);
+    await jobs.trimPass(id, thirdPass.id, 11);
     await jobs.setGuidanceLine(id, GUIDANCE_LINE);
 
     await account.requestSignIn('operator@example.com');

@@ -1,6 +1,6 @@
 import '../../i18n';
 import {openDatabase} from '../../database/openDatabase';
-import {createRecordingServices} from '../../services/createRecordingServices';
+import {createLocalServices} from '../../services/createServices';
 import {createFakeAdapters} from '../fakes/createFakeAdapters';
 
 /**
@@ -12,15 +12,15 @@ import {createFakeAdapters} from '../fakes/createFakeAdapters';
 export async function launchServices({createCoverage, ...overrides} = {}) {
     const adapters = await createFakeAdapters(overrides);
     const database = await openDatabase(adapters.sqlDriver);
-    const services = createRecordingServices({
+    const services = createLocalServices({
         database,
         adapters,
         createCoverage
     });
-    const {jobs, location, recorder} = services;
-    await jobs.initialize();
-    await location.initialize();
-    await recorder.initialize();
+    const {location, recorder} = services;
+    for (const service of Object.values(services)) {
+        await service.initialize?.();
+    }
 
     return {
         ...services,

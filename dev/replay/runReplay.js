@@ -1,5 +1,4 @@
 import {readFile, writeFile} from 'node:fs/promises';
-import {createExportService} from '../../services/exports/createExportService';
 import {launchServices} from './launchServices';
 import {parseTrack} from './parseTrack';
 import {replayFixes} from './replayFixes';
@@ -16,8 +15,7 @@ async function writeExport(services, job, {format, outputPath}) {
     if (job.pointCount === 0) {
         throw new Error('Nothing recorded: the filter kept no fix to export');
     }
-    const exportService = createExportService(services);
-    const exportedPath = await exportService.exportJob(job.id, format);
+    const exportedPath = await services.exports.exportJob(job.id, format);
     await writeFile(outputPath, services.adapters.files.readFile(exportedPath));
 }
 

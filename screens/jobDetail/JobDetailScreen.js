@@ -2,7 +2,8 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import useJob from '../../hooks/useJob';
-import useJobQuery from '../../hooks/useJobQuery';
+import {PASSES_QUERY} from '../../hooks/jobQueries';
+import useQuery from '../../hooks/useQuery';
 import BackupStatus from '../backup/BackupStatus';
 import DeleteJobDialog from '../backup/DeleteJobDialog';
 import {MapScreen} from '../components';
@@ -15,13 +16,12 @@ import JobTotalsCard from './components/JobTotalsCard';
 import JobUnavailable from './components/JobUnavailable';
 import PassList from './components/PassList';
 import RepeatJobButton from './components/RepeatJobButton';
-import {readPasses} from './jobQueries';
 
 const JobDetailScreen = ({navigation, route}) => {
     const {t} = useTranslation();
     const {jobId, hasJustFinished = false} = route.params;
     const {job, status, retry} = useJob(jobId);
-    const passes = useJobQuery(jobId, readPasses).value;
+    const passes = useQuery(PASSES_QUERY, jobId).value;
     const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
 
     if (!job) {

@@ -2,19 +2,20 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import useJobQuery from '../../hooks/useJobQuery';
+import {createJobQuery} from '../../hooks/jobQueries';
+import useQuery from '../../hooks/useQuery';
 import {selectPreferences} from '../../reducers/preferences_reducer';
 import {Button, EmptyState, LoadingState, Screen} from '../components';
 import JobForm from './components/JobForm';
 import {getEditValues, getNewValues, getRepeatValues} from './jobValues';
 
 /** `sourceJob` is the job with `jobId` or, without one, the last job. */
-async function readFormSources({jobs}, jobId) {
+const FORM_SOURCES_QUERY = createJobQuery(async ({jobs}, jobId) => {
     const sourceJob = jobId
         ? await jobs.getJob(jobId)
         : (await jobs.listJobs({limit: 1}))[0];
     return {sourceJob, suggestions: await jobs.getSuggestions()};
-}
+});
 
 function selectMode({jobId, templateJobId}) {
     if (jobId) {
@@ -35,7 +36,7 @@ const JobFormScreen = ({navigation, route}) => {
         value: sources,
         status,
         retry
-    } = useJobQuery(sourceJobId, readFormSources);
+    } = useQuery(FORM_SOURCES_QUERY, sourceJobId);
     const {title, getValues} = selectMode({jobId, templateJobId});
 
     if (sources && (sources.sourceJob || !sourceJobId)) {

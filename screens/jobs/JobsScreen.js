@@ -35,7 +35,7 @@ const JobsScreen = ({navigation}) => {
                     <Button
                         variant="outline"
                         label={t('Try again')}
-                        onPress={jobList.refresh}
+                        onPress={jobList.retry}
                     />
                 </EmptyState>
             );

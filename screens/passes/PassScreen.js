@@ -1,26 +1,26 @@
-import React, {useCallback} from 'react';
+import React from 'react';
 
-import useJobQuery from '../../hooks/useJobQuery';
+import {PASSES_QUERY} from '../../hooks/jobQueries';
+import useQuery from '../../hooks/useQuery';
 import JobUnavailable from '../jobDetail/components/JobUnavailable';
-import {readPasses} from '../jobDetail/jobQueries';
 import PassEditor from './components/PassEditor';
+
+// No edit changes the points.
+const POINTS_QUERY = {read: ({jobs}, passId) => jobs.readPassPoints(passId)};
 
 const PassScreen = ({route}) => {
     const {jobId, passId, title} = route.params;
-    const readPass = useCallback(
-        async services => ({
-            pass: (await readPasses(services, jobId)).find(
-                ({id}) => id === passId
-            ),
-            points: await services.passes.readPassPoints(passId)
-        }),
-        [jobId, passId]
-    );
-    const {value, status, retry} = useJobQuery(jobId, readPass);
-    const pass = value?.pass;
+    const passes = useQuery(PASSES_QUERY, jobId);
+    const points = useQuery(POINTS_QUERY, passId);
+    const pass = passes.value?.find(({id}) => id === passId);
 
     // A recording pass has no points until the vehicle moves.
-    if (!pass || (value.points.length === 0 && !pass.isRecording)) {
+    if (
+        !pass ||
+        !points.value ||
+        (points.value.length === 0 && !pass.isRecording)
+    ) {
+        const {status, retry} = passes.status === 'ready' ? points : passes;
         return <JobUnavailable status={status} onRetry={retry} />;
     }
 
@@ -29,7 +29,7 @@ const PassScreen = ({route}) => {
             jobId={jobId}
             title={title}
             pass={pass}
-            points={value.points}
+            points={points.value}
         />
     );
 };

@@ -2,7 +2,9 @@ import React, {useCallback} from 'react';
 import {useFocusEffect} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {OPEN_COVERAGE_QUERY} from '../../hooks/jobQueries';
 import useJob from '../../hooks/useJob';
+import useQuery from '../../hooks/useQuery';
 import useServices from '../../hooks/useServices';
 import {
     Button,
@@ -12,14 +14,13 @@ import {
     Screen
 } from '../components';
 import RecordingView from './components/RecordingView';
-import useOpenJob from './hooks/useOpenJob';
 
 const RecordingScreen = ({navigation, route}) => {
     const {jobId, shouldStart = false} = route.params;
     const {t} = useTranslation();
     const {location} = useServices();
     const {job, status, retry} = useJob(jobId);
-    const paint = useOpenJob(jobId);
+    const paint = useQuery(OPEN_COVERAGE_QUERY, jobId);
 
     useFocusEffect(useCallback(() => location.acquire(), [location]));
 

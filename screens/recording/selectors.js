@@ -3,7 +3,7 @@ import {
     selectLocationPermission,
     selectSignal
 } from '../../reducers/location_reducer';
-import {selectLiveTotals} from '../../reducers/recording_reducer';
+import {selectLiveTotals} from '../../reducers/coverage_reducer';
 
 /** The latest fix, or null when it no longer says where the vehicle is. */
 export const selectLiveFix = state =>

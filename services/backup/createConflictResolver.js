@@ -50,9 +50,9 @@ export function createConflictResolver({api, createId, database, jobs, store}) {
     }
 
     async function copyLocalVersion({userId, jobId}) {
-        const {job, passes, outline} = await jobs.readJobRecord(jobId);
+        const {job, passes, outline} = await jobs.readJobSnapshot(jobId);
         const copyId = createId();
-        await jobs.importJobRecord(
+        await jobs.importJobSnapshot(
             {
                 job: {...job, id: copyId, name: createCopyName(job.name)},
                 passes,
@@ -75,7 +75,7 @@ export function createConflictResolver({api, createId, database, jobs, store}) {
         document,
         {uploadedAt, localRevision}
     ) {
-        await jobs.importJobRecord(decodeJobDocument(document), {
+        await jobs.importJobSnapshot(decodeJobDocument(document), {
             shouldReplace: true,
             async inTransaction(connection, job) {
                 // The import itself adds one revision; any other is an edit made after the choice.

@@ -39,7 +39,7 @@ export function createJobUploader({
         // A link that the user turned off must end before it could show the new content.
         await pendingActions.completeAction(session, jobId);
 
-        const record = await jobs.readJobRecord(jobId, {
+        const record = await jobs.readJobSnapshot(jobId, {
             onProgress: scaleProgress(onProgress, 0, READ_PROGRESS)
         });
         assertFinished(record.job, jobId);

@@ -85,7 +85,7 @@ export function createRestorer({api, database, jobs, store}) {
             estimatedBytes: estimateDocumentBytes(pointCount),
             onProgress: scaleProgress(onProgress, 0, DOWNLOAD_PROGRESS)
         });
-        await jobs.importJobRecord(decodeJobDocument(document), {
+        await jobs.importJobSnapshot(decodeJobDocument(document), {
             onProgress: scaleProgress(onProgress, DOWNLOAD_PROGRESS, 1),
             inTransaction: (connection, job) =>
                 saveBackup(

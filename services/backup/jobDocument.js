@@ -35,7 +35,7 @@ function decodePoints(columns) {
 }
 
 /**
- * Converts a JobRecord to what the server stores: points as columns, which compress well, and no
+ * Converts a JobSnapshot to what the server stores: points as columns, which compress well, and no
  * member that describes only this device's copy.
  */
 export function encodeJobDocument({job, passes, outline}) {

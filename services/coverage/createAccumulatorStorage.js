@@ -7,23 +7,68 @@ import {requireJob, updateJobRow} from '../../database/jobs';
 import {listPassRows, updatePassRow} from '../../database/passes';
 import {readPointPages} from '../../database/points';
 import {logError} from '../../utils/logError';
+import {createPointProgress} from '../../utils/passes';
 import {runSteps, yieldToEventLoop} from '../../utils/runSteps';
-import {createPointProgress} from '../passes/createPointProgress';
 import {createAccumulator} from './createAccumulator';
-import {guardCoverage} from './guardCoverage';
 
 // Reading this many records and verifying them are each a long task.
 const LARGE_RECORD_COUNT = 1000;
+
+/**
+ * Keeps a geometry exception from stopping the recording. After one, the
+ * coverage carries on from its last results, and `hasFailed()` tells callers
+ * not to cache it.
+ */
+function guardCoverage(coverage) {
+    let hasFailed = false;
+    let totals = {areaM2: 0, overlapM2: 0, missedM2: 0};
+    let paint = [];
+
+    function reportFailure(error) {
+        if (!hasFailed) {
+            logError('A coverage operation failed', error);
+        }
+        hasFailed = true;
+    }
+
+    function runGuarded(operation, fallback) {
+        try {
+            return operation();
+        } catch (error) {
+            reportFailure(error);
+            return fallback;
+        }
+    }
+
+    return {
+        addPoint: point => runGuarded(() => coverage.addPoint(point)),
+        getTotals() {
+            totals = runGuarded(coverage.getTotals, totals);
+            return totals;
+        },
+        *buildPaint() {
+            try {
+                paint = yield* coverage.buildPaint();
+            } catch (error) {
+                reportFailure(error);
+            }
+            return paint;
+        },
+        takeChangedRecords: () => runGuarded(coverage.takeChangedRecords, []),
+        buildOutline: coverage.buildOutline,
+        hasFailed: () => hasFailed
+    };
+}
 
 /**
  * Loads and saves accumulators. A checkpoint names the last point that it
  * includes, so loading replays only the points after it.
  */
 export function createAccumulatorStorage({database, createCoverage}) {
-    const createEmptyAccumulator = widthM =>
+    const createEmptyAccumulator = ({widthM}) =>
         createAccumulator(guardCoverage(createCoverage({widthM})));
 
-    async function restoreCheckpoint({state, records}, widthM) {
+    async function restoreCheckpoint({state, records}, {widthM}) {
         if (records.length >= LARGE_RECORD_COUNT) {
             await yieldToEventLoop();
         }
@@ -73,7 +118,7 @@ export function createAccumulatorStorage({database, createCoverage}) {
             return null;
         };
         // One transaction, since a width edit replaces both.
-        const [{widthM}, checkpoint] = await database.runTransaction(
+        const [job, checkpoint] = await database.runTransaction(
             async connection => [
                 await requireJob(connection, jobId),
                 await readCheckpoint(connection, jobId).catch(reportCorruption)
@@ -81,11 +126,8 @@ export function createAccumulatorStorage({database, createCoverage}) {
         );
         const restoredAccumulator =
             checkpoint &&
-            (await restoreCheckpoint(checkpoint, widthM).catch(
-                reportCorruption
-            ));
-        const accumulator =
-            restoredAccumulator ?? createEmptyAccumulator(widthM);
+            (await restoreCheckpoint(checkpoint, job).catch(reportCorruption));
+        const accumulator = restoredAccumulator ?? createEmptyAccumulator(job);
         await addStoredPoints(accumulator, jobId, {onProgress});
         return accumulator;
     }

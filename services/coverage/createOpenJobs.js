@@ -72,7 +72,7 @@ export function createOpenJobs() {
         closeJob,
         publishTotals,
         publishResumePoint,
-        publishPaint: paintStore.updatePaint,
+        updatePaint: paintStore.updatePaint,
         waitUntilIdle: paintStore.waitUntilIdle,
 
         /** Keeps the recording job open; null releases it. */

@@ -1,15 +1,69 @@
-import {deleteOutline, listJobIdsWithoutOutline} from '../../database/coverage';
-import {requireJob} from '../../database/jobs';
+import {
+    deleteOutline,
+    listJobIdsWithoutOutline,
+    readOutline,
+    writeOutline
+} from '../../database/coverage';
+import {requireJob, updateJobRow} from '../../database/jobs';
+import {buildThumbnailPath} from '../../geometry/thumbnail';
 import {createKeyedQueue} from '../../utils/createKeyedQueue';
 import {logError} from '../../utils/logError';
 import {runSteps, scaleProgress} from '../../utils/runSteps';
-import {
-    findStoredOutline,
-    serializeOutline,
-    storeOutline
-} from './outlineStorage';
 
 const LOAD_PROGRESS_SHARE = 0.3;
+// A long job's outline is megabytes of JSON, so each layer is a separate step.
+const LAYER_NAMES = ['covered', 'overlap', 'missed'];
+
+const isPosition = ([lon, lat]) => Number.isFinite(lon) && Number.isFinite(lat);
+
+function* parseLayers(layerTexts) {
+    const outline = {};
+    for (const name of LAYER_NAMES) {
+        yield;
+        outline[name] = JSON.parse(layerTexts[name]);
+        if (!outline[name].flat().every(ring => ring.every(isPosition))) {
+            throw new Error(`Layer ${name} has a position that is not finite`);
+        }
+    }
+    return outline;
+}
+
+function* serializeLayers(outline) {
+    const thumbnailPath = buildThumbnailPath(outline.covered);
+    const layerTexts = {};
+    for (const name of LAYER_NAMES) {
+        yield;
+        layerTexts[name] = JSON.stringify(outline[name]);
+    }
+    yield;
+    return {thumbnailPath, layerTexts};
+}
+
+/** Returns the cached outline, or null if it is absent or corrupt. */
+async function findStoredOutline(database, jobId) {
+    try {
+        const layerTexts = await readOutline(database, jobId);
+        return layerTexts && (await runSteps(parseLayers(layerTexts)));
+    } catch (error) {
+        logError(`The cached outline of job ${jobId} is corrupt`, error);
+        return null;
+    }
+}
+
+/**
+ * Does the slow part of storing an outline, before the transaction begins.
+ *
+ * @returns {Promise<Function>} `(connection)` writes the outline and its thumbnail
+ */
+async function prepareOutlineWrite(jobId, outline) {
+    const {thumbnailPath, layerTexts} = await runSteps(
+        serializeLayers(outline)
+    );
+    return async connection => {
+        await writeOutline(connection, jobId, layerTexts);
+        await updateJobRow(connection, jobId, {thumbnailPath});
+    };
+}
 
 /**
  * Builds outlines and thumbnails and keeps them in the database. A build uses
@@ -32,10 +86,10 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
 
     async function cacheOutline(jobId, outline, version) {
         try {
-            const serializedOutline = await serializeOutline(outline);
+            const storeOutline = await prepareOutlineWrite(jobId, outline);
             await database.runTransaction(async connection => {
                 if (getVersion(jobId) === version) {
-                    await storeOutline(connection, jobId, serializedOutline);
+                    await storeOutline(connection);
                 }
             });
             jobEvents.emit({type: 'saved', jobId});
@@ -78,6 +132,12 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
         }
     }
 
+    /** Call in each transaction that changes which ground is covered. */
+    function invalidateOutline(connection, jobId) {
+        versionByJobId.set(jobId, getVersion(jobId) + 1);
+        return deleteOutline(connection, jobId);
+    }
+
     return {
         getOutline: (jobId, {onProgress} = {}) =>
             buildQueue.enqueue(jobId, () =>
@@ -93,11 +153,8 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
             }
         },
 
-        /** Call in each transaction that changes which ground is covered. */
-        invalidateOutline(connection, jobId) {
-            versionByJobId.set(jobId, getVersion(jobId) + 1);
-            return deleteOutline(connection, jobId);
-        },
+        invalidateOutline,
+        prepareOutlineWrite,
 
         waitUntilIdle: buildQueue.waitUntilIdle
     };

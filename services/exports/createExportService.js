@@ -19,7 +19,7 @@ const JOBS_PER_TIME_SLICE = 25;
  * `{onProgress, signal}`, resolve to the file's path, and reject with the code
  * 'nothingRecorded', 'storageFull' or 'cancelled'.
  */
-export function createExportService({jobs, passes, coverage, adapters}) {
+export function createExportService({jobs, coverage, adapters}) {
     const {files, share} = adapters;
     const writer = createExportWriter(files);
 
@@ -35,7 +35,7 @@ export function createExportService({jobs, passes, coverage, adapters}) {
         const outline = await coverage.getOutline(jobId, options);
         return {
             job: await jobs.getJob(jobId),
-            passes: await passes.listPasses(jobId),
+            passes: await jobs.listPasses(jobId),
             outline
         };
     }
@@ -53,7 +53,7 @@ export function createExportService({jobs, passes, coverage, adapters}) {
     async function exportJob(jobId, format, {onProgress, signal} = {}) {
         const {streamText} = EXPORT_FORMATS[format];
         const readRecord = streamText
-            ? jobs.readJobRecord
+            ? jobs.readJobSnapshot
             : readRecordWithoutPoints;
         const record = await readRecord(jobId, {
             onProgress: scaleProgress(onProgress, 0, READ_PROGRESS)
@@ -87,7 +87,7 @@ export function createExportService({jobs, passes, coverage, adapters}) {
         });
         const rows = [];
         for (const [index, job] of candidateJobs.entries()) {
-            const jobPasses = await passes.listPasses(job.id);
+            const jobPasses = await jobs.listPasses(job.id);
             rows.push(...listSeasonRows({job, passes: jobPasses}, range));
             if (index % JOBS_PER_TIME_SLICE === 0) {
                 onProgress?.(index / candidateJobs.length);

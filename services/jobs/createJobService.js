@@ -9,7 +9,8 @@ import {
     sumJobsOfYear
 } from '../../database/jobs';
 import {formatIsoTime} from '../../utils/time';
-import {collectSuggestions} from './collectSuggestions';
+import {createJobTransfer} from './createJobTransfer';
+import {createPassEditor} from './createPassEditor';
 import {
     addSearchText,
     foldText,
@@ -21,7 +22,48 @@ const isSameJson = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 const splitSearchTerms = search => foldText(search ?? '').match(/\S+/g) ?? [];
 
-/** Creates, edits, lists and deletes jobs. */
+/**
+ * Merges entries of the same name. The first one wins, and later ones supply
+ * the `fillableMembers` that it lacks.
+ */
+function mergeByName(entries, nameMember, fillableMembers = []) {
+    const entryByName = new Map();
+    for (const entry of entries) {
+        const name = foldText(entry[nameMember] ?? '').trim();
+        const mergedEntry = entryByName.get(name) ?? {...entry};
+        for (const member of fillableMembers) {
+            mergedEntry[member] ??= entry[member];
+        }
+        entryByName.set(name, mergedEntry);
+    }
+    entryByName.delete('');
+    return [...entryByName.values()];
+}
+
+/** Lists the distinct products, customers and operators of `jobs`, in order. */
+function collectSuggestions(jobs) {
+    return {
+        products: mergeByName(
+            jobs.flatMap(job => job.products),
+            'name',
+            ['registrationNumber', 'activeIngredient', 'reentryHours']
+        ),
+        customers: mergeByName(
+            jobs.map(({customer}) => ({customer})),
+            'customer'
+        ).map(({customer}) => customer),
+        operators: mergeByName(
+            jobs.map(({operator, licenseNumber}) => ({
+                operator,
+                licenseNumber
+            })),
+            'operator',
+            ['licenseNumber']
+        )
+    };
+}
+
+/** Creates, edits, lists, transfers and deletes jobs and their passes. */
 export function createJobService({
     database,
     clock,
@@ -29,7 +71,7 @@ export function createJobService({
     jobQueue,
     jobEvents,
     passWriter,
-    coverageUpdater
+    coverage
 }) {
     const getTimestamp = () => formatIsoTime(clock.getTime());
 
@@ -61,7 +103,7 @@ export function createJobService({
             await database.runTransaction(writeDetails);
             jobEvents.emit({type: 'saved', jobId: job.id});
         } else {
-            await coverageUpdater.rebuildCoverage(
+            await coverage.rebuildJob(
                 {...job, ...details},
                 {inTransaction: writeDetails, onProgress}
             );
@@ -104,6 +146,14 @@ export function createJobService({
         );
 
     return {
+        ...createPassEditor({database, clock, jobQueue, passWriter, coverage}),
+        ...createJobTransfer({
+            database,
+            createId,
+            jobQueue,
+            jobEvents,
+            coverage
+        }),
         createJob,
         updateJob,
         setGuidanceLine,

@@ -1,46 +1,20 @@
 import {ApplicationError} from '../../utils/ApplicationError';
+import {
+    JOB_DETAIL_MEMBERS,
+    pickMembers,
+    PRODUCT_MEMBERS
+} from '../../utils/entities';
 import {LIMITS} from '../../utils/limits';
-
-const DEFAULT_DETAILS = {
-    name: null,
-    implementType: 'spray',
-    widthM: null,
-    widthUnit: 'm',
-    crop: null,
-    operator: null,
-    licenseNumber: null,
-    customer: null,
-    targetPest: null,
-    sprayVolume: null,
-    sprayVolumeUnit: null,
-    notes: null,
-    products: [],
-    weatherReadings: []
-};
-
-const DEFAULT_PRODUCT = {
-    name: null,
-    rate: null,
-    rateUnit: null,
-    registrationNumber: null,
-    activeIngredient: null,
-    reentryHours: null
-};
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
-const pickWithDefaults = (values, defaults) =>
-    Object.fromEntries(
-        Object.keys(defaults).map(key => [key, values[key] ?? defaults[key]])
-    );
-
 /** Returns exactly the members of JobDetails, with defaults for absent ones. */
 export function normalizeDetails(values) {
-    const details = pickWithDefaults(values, DEFAULT_DETAILS);
+    const details = pickMembers(values, JOB_DETAIL_MEMBERS);
     return {
         ...details,
         products: details.products.map(product =>
-            pickWithDefaults(product, DEFAULT_PRODUCT)
+            pickMembers(product, PRODUCT_MEMBERS)
         )
     };
 }

@@ -1,109 +1,125 @@
+import {insertPoints, POINT_PAGE_SIZE} from '../../database/points';
 import {createObservable} from '../../utils/createObservable';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {logError} from '../../utils/logError';
-import {runSteps, runStepsSync} from '../../utils/runSteps';
-import {createPointBuffer} from './createPointBuffer';
+import {yieldToEventLoop} from '../../utils/runSteps';
 
 // These two follow fix times, since timers can stop while the screen is locked.
 const TOTALS_INTERVAL_MS = 1000;
 const CHECKPOINT_INTERVAL_MS = 5000;
 const RETRY_DELAY_MS = 2000;
-// Time slices need timers, so only a backlog of more points than this gets them.
-const MAX_UNSLICED_POINT_COUNT = 20;
 
 // The absolute value keeps updates coming after the clock is set back.
 const hasElapsed = (intervalMs, sinceMs, timeMs) =>
     Math.abs(timeMs - sinceMs) >= intervalMs;
+
+/** Holds the points of the open pass until the database has accepted them. */
+function createPointBuffer(database, passKey) {
+    const newPoints = [];
+    const unsavedPoints = [];
+    let savedCount = 0;
+
+    return {
+        addPoints: points => newPoints.push(...points),
+
+        /** Returns the points added since the last call, and queues their write. */
+        takeNewPoints() {
+            const points = newPoints.splice(0);
+            points.forEach(point => unsavedPoints.push(point));
+            return {points, endRowIndex: savedCount + unsavedPoints.length};
+        },
+
+        /** After a failure, the next call writes the same points again. */
+        async savePoints() {
+            while (unsavedPoints.length > 0) {
+                const page = unsavedPoints.slice(0, POINT_PAGE_SIZE);
+                await insertPoints(database, passKey, savedCount, page);
+                unsavedPoints.splice(0, page.length);
+                savedCount += page.length;
+                if (unsavedPoints.length > 0) {
+                    await yieldToEventLoop();
+                }
+            }
+        }
+    };
+}
 
 /**
  * Writes the open pass: its points as they arrive, a checkpoint every 5 s and
  * finally its closing status. Whatever the database refuses stays in memory and
  * is retried. Points and status changes share one queue of short tasks.
  */
-export function createPassWriter({
-    database,
-    accumulatorStorage,
-    statusWriter,
-    outlineCache,
-    openJobs
-}) {
+export function createPassWriter({database, coverage, statusWriter}) {
     const observable = createObservable({storageError: null});
     const queue = createSerialQueue();
     let openPass = null;
     let isFlushQueued = false;
     let retryTimer = null;
 
-    function setOpenPass(passRow) {
-        openPass = passRow && {
+    function setOpenPass(passRow, liveCoverage) {
+        openPass = {
             row: passRow,
+            liveCoverage,
             buffer: createPointBuffer(database, passRow.passKey),
             closingStatus: null,
             fixTimeMs: 0,
             totalsTimeMs: 0,
             checkpointTimeMs: 0
         };
-        openJobs.pinJob(passRow?.jobId ?? null);
     }
 
-    async function paintPoints(pass, accumulator, {points, endRowIndex}) {
-        const {jobId} = pass.row;
+    function clearOpenPass() {
+        openPass.liveCoverage.release();
+        openPass = null;
+    }
+
+    async function paintPoints(pass, {points, endRowIndex}) {
         if (points.length > 0) {
-            const runAddition =
-                points.length > MAX_UNSLICED_POINT_COUNT
-                    ? runSteps
-                    : runStepsSync;
-            await runAddition(
-                accumulator.addPoints(pass.row, points, endRowIndex)
-            );
-            openJobs.publishPaint(jobId);
+            await pass.liveCoverage.addPoints(pass.row, points, endRowIndex);
             pass.hasUnpublishedTotals = true;
         }
         const isDue =
             pass.closingStatus !== null ||
             hasElapsed(TOTALS_INTERVAL_MS, pass.totalsTimeMs, pass.fixTimeMs);
         if (isDue && pass.hasUnpublishedTotals) {
-            openJobs.publishTotals(jobId);
+            pass.liveCoverage.publishTotals();
             pass.totalsTimeMs = pass.fixTimeMs;
             pass.hasUnpublishedTotals = false;
         }
     }
 
-    async function saveCheckpointIfDue(pass, accumulator) {
-        const {checkpointTimeMs, fixTimeMs} = pass;
+    async function saveCheckpointIfDue(pass) {
+        const {liveCoverage, checkpointTimeMs, fixTimeMs} = pass;
         if (
-            accumulator.hasUnsavedPoints() &&
+            liveCoverage.hasUnsavedPoints() &&
             hasElapsed(CHECKPOINT_INTERVAL_MS, checkpointTimeMs, fixTimeMs)
         ) {
-            await accumulatorStorage.saveAccumulator(
-                accumulator,
-                pass.row.jobId
-            );
+            await liveCoverage.saveCheckpoint();
             pass.checkpointTimeMs = fixTimeMs;
         }
     }
 
     async function writePass(pass) {
         // Read together with the points: once it is set, no more points come.
-        const {closingStatus} = pass;
+        const {closingStatus, liveCoverage} = pass;
         const newPoints = pass.buffer.takeNewPoints();
-        const accumulator = openJobs.getAccumulator(pass.row.jobId);
         try {
             await pass.buffer.savePoints();
         } finally {
-            await paintPoints(pass, accumulator, newPoints);
+            await paintPoints(pass, newPoints);
             if (closingStatus) {
-                openJobs.publishResumePoint(pass.row.jobId);
+                liveCoverage.publishResumePoint();
             }
         }
         if (closingStatus) {
-            await statusWriter.closePass(pass.row, accumulator, closingStatus);
-            setOpenPass(null);
+            await statusWriter.closePass(pass.row, liveCoverage, closingStatus);
+            clearOpenPass();
             if (observable.getState().storageError) {
                 // This was a retry: the command's own refresh came too early.
-                outlineCache.refreshOutline(pass.row.jobId);
+                coverage.refreshCaches(pass.row.jobId);
             }
         } else {
-            await saveCheckpointIfDue(pass, accumulator);
+            await saveCheckpointIfDue(pass);
         }
     }
 
@@ -118,7 +134,7 @@ export function createPassWriter({
         retryTimer = setTimeout(queueFlush, RETRY_DELAY_MS);
     }
 
-    async function flush() {
+    async function flushOpenPass() {
         clearTimeout(retryTimer);
         try {
             if (openPass) {
@@ -131,7 +147,13 @@ export function createPassWriter({
         }
     }
 
-    // flush has already published the failure as storageError.
+    async function flushIfOpen(jobId) {
+        if (openPass?.row.jobId === jobId) {
+            await flushOpenPass();
+        }
+    }
+
+    // flushOpenPass has already published the failure as storageError.
     const enqueueFlush = task => queue.enqueue(task).catch(() => {});
 
     function queueFlush() {
@@ -139,14 +161,14 @@ export function createPassWriter({
             isFlushQueued = true;
             enqueueFlush(() => {
                 isFlushQueued = false;
-                return flush();
+                return flushOpenPass();
             });
         }
     }
 
     function discardPass() {
         clearTimeout(retryTimer);
-        setOpenPass(null);
+        clearOpenPass();
         observable.setState({storageError: null});
     }
 
@@ -158,20 +180,31 @@ export function createPassWriter({
         isPassOpen: passId => openPass?.row.id === passId,
 
         /** Rejects if the previous pass still cannot be written. */
-        beginPass: (jobId, accumulator) =>
+        beginPass: jobId =>
             queue.enqueue(async () => {
-                await flush();
-                const result = await statusWriter.openPass(jobId);
-                openJobs.setAccumulator(jobId, accumulator);
-                setOpenPass(result.passRow);
-                return result;
+                await flushOpenPass();
+                const liveCoverage = await coverage.acquireLiveCoverage(jobId);
+                try {
+                    const result = await statusWriter.openPass(jobId);
+                    setOpenPass(result.passRow, liveCoverage);
+                    return result;
+                } catch (error) {
+                    liveCoverage.release();
+                    throw error;
+                }
             }),
 
-        /** Takes over the pass that a dead process left open. */
-        adoptPass: setOpenPass,
+        /** Reopens the pass that a terminated process left open. */
+        async restoreOpenPass(passRow) {
+            setOpenPass(
+                passRow,
+                await coverage.acquireLiveCoverage(passRow.jobId)
+            );
+        },
 
         addPoints(points, fixTimeMs) {
             openPass.buffer.addPoints(points);
+            openPass.liveCoverage.repairIfFailed();
             openPass.fixTimeMs = fixTimeMs;
             queueFlush();
         },
@@ -179,8 +212,11 @@ export function createPassWriter({
         /** Resolves after the first attempt, even if that has to be retried. */
         endPass(status) {
             openPass.closingStatus = status;
-            return enqueueFlush(flush);
+            return enqueueFlush(flushOpenPass);
         },
+
+        /** Rejects if the job has points that still cannot be written. */
+        flushJob: jobId => queue.enqueue(() => flushIfOpen(jobId)),
 
         /** Drops what is unwritten. Call it from `runBetweenWrites`. */
         discardJob(jobId) {
@@ -195,9 +231,7 @@ export function createPassWriter({
         /** The same, once every painted point of the job is in the database. */
         runAfterFlush: (jobId, task) =>
             queue.enqueue(async () => {
-                if (openPass?.row.jobId === jobId) {
-                    await flush();
-                }
+                await flushIfOpen(jobId);
                 return task();
             })
     };

@@ -1,11 +1,14 @@
 import {
+    listRecordingJobs,
     readRoadOfferDismissal,
     saveRoadOfferDismissal
 } from '../../database/jobs';
+import {listPassRows} from '../../database/passes';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {createSerialQueue} from '../../utils/createSerialQueue';
+import {createBackgroundRecording} from './createBackgroundRecording';
+import {createRecorderState} from './createRecorderState';
 import {createRecordingSession} from './createRecordingSession';
-import {recoverInterruptedJob} from './recoverInterruptedJob';
 
 /**
  * The commands of recording. One job records at a time, and a repeated command
@@ -14,38 +17,42 @@ import {recoverInterruptedJob} from './recoverInterruptedJob';
 export function createRecorder({
     database,
     location,
-    passes,
+    jobs,
+    coverage,
     jobQueue,
     jobEvents,
     passWriter,
     statusWriter,
-    openJobs,
-    coverageUpdater,
-    outlineCache,
-    recorderState,
-    backgroundRecording
+    appState,
+    backgroundService,
+    vibration
 }) {
+    const recorderState = createRecorderState({
+        passWriter,
+        location,
+        vibration
+    });
+    const backgroundRecording = createBackgroundRecording({
+        database,
+        backgroundService,
+        appState,
+        location,
+        jobEvents,
+        passWriter,
+        recorderState
+    });
     // Keeps commands in the order of the taps. Nothing long runs on it while a
     // job is recording, so Pause takes effect at once.
     const commandQueue = createSerialQueue();
     let recording = null;
 
-    const repairCoverage = jobId =>
-        jobQueue.enqueue(jobId, () => coverageUpdater.repairCoverage(jobId));
-    const hasCoverageFailed = jobId =>
-        openJobs.getAccumulator(jobId)?.hasFailed();
-
     function handleFix({isReceiverLost, isAtPointLimit}) {
-        const {jobId, session, isRoadOfferDismissed} = recording;
+        const {session, isRoadOfferDismissed} = recording;
         recorderState.setRoadOfferVisible(
             !isRoadOfferDismissed && session.getRoadStartIndex() !== null
         );
         if (isReceiverLost) {
             recorderState.addNotice('receiverLost');
-        }
-        if (!recording.hasRequestedRepair && hasCoverageFailed(jobId)) {
-            recording.hasRequestedRepair = true;
-            repairCoverage(jobId);
         }
         if (isAtPointLimit) {
             recorderState.addNotice('pointLimitReached');
@@ -68,32 +75,20 @@ export function createRecorder({
         await backgroundRecording.updateService();
     }
 
-    async function updateCaches(jobId, options) {
-        if (hasCoverageFailed(jobId)) {
-            await repairCoverage(jobId);
-        }
-        await outlineCache.refreshOutline(jobId, options);
-    }
-
     async function pauseRecording() {
         const {jobId} = recording;
         await endRecording('paused');
         // Not awaited: the thumbnail of a long job takes seconds.
-        updateCaches(jobId);
+        coverage.refreshCaches(jobId);
     }
 
     async function beginRecording(jobId, onProgress) {
-        const accumulator = await coverageUpdater.openCoverage(jobId, {
-            onProgress
-        });
+        await coverage.loadJob(jobId, {onProgress});
         const isRoadOfferDismissed = await readRoadOfferDismissal(
             database,
             jobId
         );
-        const {passRow, pointCapacity} = await passWriter.beginPass(
-            jobId,
-            accumulator
-        );
+        const {passRow, pointCapacity} = await passWriter.beginPass(jobId);
         const session = createRecordingSession({
             location,
             passWriter,
@@ -139,7 +134,7 @@ export function createRecorder({
                 statusWriter.finishPausedJob(jobId)
             );
         });
-        await updateCaches(jobId, options);
+        await coverage.refreshCaches(jobId, options);
     }
 
     async function removeRoadStretch(options) {
@@ -149,12 +144,12 @@ export function createRecorder({
             }
             const {jobId, passId, session} = recording;
             await endRecording('paused');
-            await passWriter.runAfterFlush(jobId, () => {});
+            await passWriter.flushJob(jobId);
             return {jobId, passId, startIndex: session.getRoadStartIndex()};
         });
         if (stretch) {
             const {jobId, passId, startIndex} = stretch;
-            await passes.trimPass(jobId, passId, startIndex, options);
+            await jobs.trimPass(jobId, passId, startIndex, options);
         }
     }
 
@@ -169,15 +164,21 @@ export function createRecorder({
     const dismissRecovery = () =>
         recorderState.setState({recoveredJobId: null});
 
-    async function initialize() {
-        const recoveredJobId = await commandQueue.enqueue(() =>
-            recoverInterruptedJob({database, coverageUpdater, passWriter})
-        );
-        recorderState.setState({recoveredJobId});
-        await outlineCache.queueMissingOutlines();
+    /**
+     * Pauses the job that was recording when the process died, with totals up to
+     * its last committed point. On a full disk the pass writer keeps retrying.
+     */
+    async function recoverInterruptedJob() {
+        const [job] = await listRecordingJobs(database);
+        if (job) {
+            const passRows = await listPassRows(database, job.id);
+            await passWriter.restoreOpenPass(passRows[passRows.length - 1]);
+            await passWriter.endPass('paused');
+            recorderState.setState({recoveredJobId: job.id});
+        }
     }
 
-    function forgetJob(jobId) {
+    function handleJobDeletion(jobId) {
         if (recording?.jobId === jobId) {
             stopSession();
             backgroundRecording.updateService();
@@ -186,22 +187,19 @@ export function createRecorder({
             dismissRecovery();
         }
         passWriter.discardJob(jobId);
-        openJobs.closeJob(jobId);
     }
 
     jobEvents.subscribe(({type, jobId}) => {
         if (type === 'deleted') {
-            forgetJob(jobId);
+            handleJobDeletion(jobId);
         }
     });
 
     return {
         getState: recorderState.getState,
         subscribe: recorderState.subscribe,
-        getPaint: openJobs.getPaint,
-        subscribeToPaint: openJobs.subscribeToPaint,
         dismissNotice: recorderState.dismissNotice,
-        initialize,
+        initialize: () => commandQueue.enqueue(recoverInterruptedJob),
         start,
         pause,
         finish,
@@ -209,20 +207,12 @@ export function createRecorder({
         dismissRoadOffer,
         dismissRecovery,
 
-        async openJob(jobId, options) {
-            await jobQueue.enqueue(jobId, () =>
-                coverageUpdater.openCoverage(jobId, options)
-            );
-        },
-
         /** Waits for every command and fix so far, and the work that they caused. */
         async waitUntilIdle() {
             await commandQueue.waitUntilIdle();
             await passWriter.waitUntilIdle();
-            await openJobs.waitUntilIdle();
             await backgroundRecording.waitUntilIdle();
-            await jobQueue.waitUntilIdle();
-            await outlineCache.waitUntilIdle();
+            await coverage.waitUntilIdle();
         },
 
         dispose() {

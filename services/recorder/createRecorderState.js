@@ -4,25 +4,18 @@ import {createObservable} from '../../utils/createObservable';
  * The recorder's published state. It vibrates when something begins that needs
  * the operator, who is watching the field.
  */
-export function createRecorderState({
-    openJobs,
-    passWriter,
-    location,
-    vibration
-}) {
+export function createRecorderState({passWriter, location, vibration}) {
     const observable = createObservable({
         recordingJobId: null,
         isRoadOfferVisible: false,
         recoveredJobId: null,
         notices: [],
-        ...openJobs.getState(),
         ...passWriter.getState()
     });
     const {getState, setState} = observable;
     let nextNoticeId = 1;
     let hasReportedSignalLoss = false;
 
-    openJobs.subscribe(setState);
     passWriter.subscribe(({storageError}) => {
         if (storageError && !getState().storageError) {
             vibration.vibrate();

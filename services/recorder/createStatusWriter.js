@@ -31,8 +31,7 @@ export function createStatusWriter({
     database,
     clock,
     createId,
-    accumulatorStorage,
-    outlineCache,
+    coverage,
     jobEvents
 }) {
     function writeStatus(connection, jobId, status) {
@@ -41,7 +40,7 @@ export function createStatusWriter({
         return reviseJob(connection, jobId, {status, updatedAt, finishedAt});
     }
 
-    const announceStatus = (jobId, status) =>
+    const emitStatusEvent = (jobId, status) =>
         jobEvents.emit({
             type: status === 'finished' ? 'finished' : 'saved',
             jobId
@@ -69,26 +68,22 @@ export function createStatusWriter({
             const passRows = await listPassRows(connection, jobId);
             const pointCapacity = checkCapacity(passRows);
             await writeStatus(connection, jobId, 'recording');
-            await outlineCache.invalidateOutline(connection, jobId);
+            await coverage.invalidateOutline(connection, jobId);
             const lastRow = passRows[passRows.length - 1];
             const passRow = await insertNextPass(connection, jobId, lastRow);
             return {passRow, pointCapacity};
         });
-        announceStatus(jobId, 'recording');
+        emitStatusEvent(jobId, 'recording');
         return result;
     }
 
     /** Saves the final totals and moves the job to 'paused' or 'finished'. */
-    async function closePass({jobId, passKey}, accumulator, status) {
-        await accumulatorStorage.saveAccumulator(
-            accumulator,
-            jobId,
-            async connection => {
-                await deletePassIfEmpty(connection, passKey);
-                await writeStatus(connection, jobId, status);
-            }
-        );
-        announceStatus(jobId, status);
+    async function closePass({jobId, passKey}, liveCoverage, status) {
+        await liveCoverage.saveCheckpoint(async connection => {
+            await deletePassIfEmpty(connection, passKey);
+            await writeStatus(connection, jobId, status);
+        });
+        emitStatusEvent(jobId, status);
     }
 
     /** Finishes a paused job; a finished one stays as it is. */
@@ -104,7 +99,7 @@ export function createStatusWriter({
             await database.runTransaction(connection =>
                 writeStatus(connection, jobId, 'finished')
             );
-            announceStatus(jobId, 'finished');
+            emitStatusEvent(jobId, 'finished');
         }
     }
 

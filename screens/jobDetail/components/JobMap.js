@@ -2,7 +2,8 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import useJobQuery from '../../../hooks/useJobQuery';
+import {OUTLINE_QUERY} from '../../../hooks/jobQueries';
+import useQuery from '../../../hooks/useQuery';
 import {
     AppText,
     Button,
@@ -12,7 +13,6 @@ import {
     spacing
 } from '../../components';
 import CoverageSvg from '../../map/CoverageSvg';
-import {readOutline} from '../jobQueries';
 
 /** The job's coverage, filling its parent, with `highlightedLines` over it. */
 const JobMap = ({jobId, highlightedLines}) => {
@@ -22,7 +22,7 @@ const JobMap = ({jobId, highlightedLines}) => {
         status,
         progress,
         retry
-    } = useJobQuery(jobId, readOutline);
+    } = useQuery(OUTLINE_QUERY, jobId);
 
     if (outline && (outline.covered.length > 0 || highlightedLines)) {
         return (

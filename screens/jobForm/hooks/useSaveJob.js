@@ -14,14 +14,14 @@ import {
 /** Updates `job`, or creates one when it is null, and then leaves the form. */
 export default function useSaveJob(job) {
     const navigation = useNavigation();
-    const {jobs, passes} = useServices();
+    const {jobs} = useServices();
     const {clock} = useAdapters();
     const [savedJobId, setSavedJobId] = useState(null);
     const isNewJob = job === null;
 
     async function readStartTime() {
         const [firstDay] = groupPassesByDay(
-            isNewJob ? [] : await passes.listPasses(job.id)
+            isNewJob ? [] : await jobs.listPasses(job.id)
         );
         return firstDay
             ? getDayObservationTime(firstDay, 'start')

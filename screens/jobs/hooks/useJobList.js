@@ -1,45 +1,56 @@
-import {useCallback, useEffect} from 'react';
-import {useIsFocused} from '@react-navigation/native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useMemo, useState} from 'react';
+import dayjs from 'dayjs';
 
 import useAdapters from '../../../hooks/useAdapters';
-import useServices from '../../../hooks/useServices';
-import {
-    listEndReached,
-    loadJobs,
-    searchChanged,
-    selectJobList
-} from '../../../reducers/jobs_reducer';
-import {logError} from '../../../utils/logError';
+import useQuery from '../../../hooks/useQuery';
 
-/**
- * The jobs slice, read again after every change to a job, the search or the
- * page count, and on focus, since a recording job's totals grow without an event.
- */
+const PAGE_SIZE = 30;
+
+/** The first `limit` jobs that match `search`, and the totals of `year`. */
+const JOB_LIST_QUERY = {
+    async read({jobs}, {search, limit, year}) {
+        // One extra row tells whether another page exists.
+        const items = await jobs.listJobs({search, limit: limit + 1});
+        const totals = await jobs.getYearTotals(year);
+        const anyJobs =
+            items.length > 0 ? items : await jobs.listJobs({limit: 1});
+
+        return {
+            // No job exists at all, whatever the search.
+            isEmpty: anyJobs.length === 0,
+            items: items.slice(0, limit),
+            hasMore: items.length > limit,
+            yearTotals: {year, ...totals}
+        };
+    },
+    subscribe: ({jobs}, filter, listener) => jobs.subscribe(listener),
+    keepsPreviousValue: true
+};
+
 export default function useJobList() {
-    const dispatch = useDispatch();
-    const {jobs} = useServices();
     const {clock} = useAdapters();
-    const isFocused = useIsFocused();
-    const jobList = useSelector(selectJobList);
-
-    const refresh = useCallback(
-        () =>
-            dispatch(loadJobs(clock.getTime()))
-                .unwrap()
-                .catch(error => logError('Reading the job list failed', error)),
-        [dispatch, clock]
+    const [search, setSearch] = useState('');
+    const [limit, setLimit] = useState(PAGE_SIZE);
+    const year = dayjs(clock.getTime()).year();
+    const filter = useMemo(
+        () => ({search, limit, year}),
+        [search, limit, year]
     );
-
-    useEffect(() => {
-        refresh();
-        return jobs.subscribe(refresh);
-    }, [jobs, refresh, isFocused, jobList.search, jobList.limit]);
+    const {value, status, retry} = useQuery(JOB_LIST_QUERY, filter);
 
     return {
-        ...jobList,
-        refresh,
-        changeSearch: search => dispatch(searchChanged(search)),
-        loadMore: () => dispatch(listEndReached())
+        ...value,
+        status,
+        search,
+        retry,
+        changeSearch(text) {
+            setSearch(text);
+            setLimit(PAGE_SIZE);
+        },
+        loadMore() {
+            if (value.hasMore) {
+                setLimit(value.items.length + PAGE_SIZE);
+            }
+        }
     };
 }

@@ -13,7 +13,7 @@ import TrimControls from './TrimControls';
 const PassEditor = ({jobId, title, pass, points}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const {passes} = useServices();
+    const {jobs} = useServices();
     const [draftLastIndex, setDraftLastIndex] = useState(null);
 
     const savedLastIndex = Math.max(
@@ -32,12 +32,10 @@ const PassEditor = ({jobId, title, pass, points}) => {
     });
     const excludePass = isExcluded =>
         edit.run(options =>
-            passes.excludePass(jobId, pass.id, isExcluded, options)
+            jobs.excludePass(jobId, pass.id, isExcluded, options)
         );
     const trimPass = trimIndex =>
-        edit.run(options =>
-            passes.trimPass(jobId, pass.id, trimIndex, options)
-        );
+        edit.run(options => jobs.trimPass(jobId, pass.id, trimIndex, options));
 
     const renderFooter = () => {
         if (edit.isPending) {

@@ -7,7 +7,7 @@ import {
     preferencesChanged,
     selectPreferences
 } from '../../../reducers/preferences_reducer';
-import {selectResumePoint} from '../../../reducers/recording_reducer';
+import {selectResumePoint} from '../../../reducers/coverage_reducer';
 
 const MINIMUM_ZOOM = 11;
 const MAXIMUM_ZOOM = 20;

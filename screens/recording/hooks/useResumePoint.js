@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 
 import {getDistanceM} from '../../../geometry/measure';
 import {selectFix} from '../../../reducers/location_reducer';
-import {selectResumePoint} from '../../../reducers/recording_reducer';
+import {selectResumePoint} from '../../../reducers/coverage_reducer';
 import {selectTotal} from '../selectors';
 
 export const ARRIVAL_RADIUS_M = 8;

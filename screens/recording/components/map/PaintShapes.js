@@ -7,15 +7,15 @@ import MapShapes from '../../../map/MapShapes';
 import {getPaintShape} from '../../shapes';
 
 const PaintShapes = ({jobId}) => {
-    const {recorder} = useServices();
+    const {coverage} = useServices();
     const {appState} = useAdapters();
     const subscribeToPaint = useCallback(
         listener =>
-            subscribeWhileActive(appState, recorder.subscribeToPaint, listener),
-        [appState, recorder]
+            subscribeWhileActive(appState, coverage.subscribeToPaint, listener),
+        [appState, coverage]
     );
     const paint = useSyncExternalStore(subscribeToPaint, () =>
-        recorder.getPaint(jobId)
+        coverage.getPaint(jobId)
     );
 
     return <MapShapes polygons={paint.map(getPaintShape)} />;

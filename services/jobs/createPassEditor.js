@@ -5,9 +5,9 @@ import {
     listPassRows,
     updatePassRow
 } from '../../database/passes';
+import {readAllPoints} from '../../database/points';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {formatIsoTime} from '../../utils/time';
-import {readAllPoints} from './readAllPoints';
 
 function validateTrimIndex(trimIndex) {
     if (
@@ -22,12 +22,12 @@ function validateTrimIndex(trimIndex) {
 }
 
 /** Lists and edits passes. An edit keeps every point and can be undone. */
-export function createPassService({
+export function createPassEditor({
     database,
     clock,
     jobQueue,
     passWriter,
-    coverageUpdater
+    coverage
 }) {
     async function requireClosedPass(jobId, passId) {
         const passRow = await findPassRow(database, passId);
@@ -56,7 +56,7 @@ export function createPassService({
                 return;
             }
             const job = await requireJob(database, jobId);
-            await coverageUpdater.rebuildCoverage(job, {
+            await coverage.rebuildJob(job, {
                 editPass: row =>
                     row.id === passId ? {...row, ...changes} : row,
                 async inTransaction(connection) {

@@ -1,35 +1,91 @@
-import {deleteCheckpoint} from '../../database/coverage';
 import {findJob, insertJob, requireJob, reviseJob} from '../../database/jobs';
 import {
+    convertRowToPass,
     deletePassesOfJob,
     deleteStagedPasses,
     findPassRow,
     insertPassRow,
+    listPassRows,
     updatePassRow
 } from '../../database/passes';
-import {insertPoints, POINT_PAGE_SIZE} from '../../database/points';
+import {
+    insertPoints,
+    POINT_PAGE_SIZE,
+    readAllPoints
+} from '../../database/points';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {createSerialQueue} from '../../utils/createSerialQueue';
+import {JOB_STATE_MEMBERS, pickMembers} from '../../utils/entities';
 import {logError} from '../../utils/logError';
-import {yieldToEventLoop} from '../../utils/runSteps';
-import {serializeOutline, storeOutline} from '../coverage/outlineStorage';
-import {createPointProgress} from '../passes/createPointProgress';
+import {createPointProgress, getCountedPoints} from '../../utils/passes';
+import {scaleProgress, yieldToEventLoop} from '../../utils/runSteps';
 import {addSearchText, normalizeDetails, validateDetails} from './jobDetails';
 
+const OUTLINE_PROGRESS_SHARE = 0.3;
+
+// The counts follow the points that were read: a corrupt row is missing from
+// them, and a pass that is recording has points newer than its stored count.
+const attachPoints = (passRow, points) => ({
+    ...convertRowToPass(passRow),
+    ...(passRow.trimIndex >= points.length && {
+        trimIndex: null,
+        trimmedAt: null
+    }),
+    pointCount: points.length,
+    points
+});
+
+const countPoints = passes =>
+    passes.reduce((sum, pass) => sum + getCountedPoints(pass).length, 0);
+
 /**
- * Imports whole jobs. The points are staged in short writes, which leave the
- * database free for a recording; one last transaction makes the job appear.
+ * Reads and imports whole jobs as snapshots, for export and backup, without
+ * delaying a recording. An import stages the points in short writes, and one
+ * last transaction makes the job appear.
  */
-export function createJobImporter({
+export function createJobTransfer({
     database,
     createId,
     jobQueue,
     jobEvents,
-    outlineCache,
-    openJobs
+    coverage
 }) {
     // With one import at a time, every staged pass belongs to the current one.
     const importQueue = createSerialQueue();
+
+    async function readPasses(jobId, onProgress) {
+        const passRows = await listPassRows(database, jobId);
+        const reportPoints = createPointProgress(passRows, onProgress);
+        const passes = [];
+        for (const passRow of passRows) {
+            const points = await readAllPoints(
+                database,
+                passRow.passKey,
+                reportPoints
+            );
+            passes.push(attachPoints(passRow, points));
+        }
+        return passes;
+    }
+
+    /** Reads again if the job changes meanwhile, so the snapshot is one revision. */
+    async function readJobSnapshot(jobId, {onProgress} = {}) {
+        for (;;) {
+            const {revision} = await requireJob(database, jobId);
+            const outline = await coverage.getOutline(jobId, {
+                onProgress: scaleProgress(onProgress, 0, OUTLINE_PROGRESS_SHARE)
+            });
+            const passes = await readPasses(
+                jobId,
+                scaleProgress(onProgress, OUTLINE_PROGRESS_SHARE, 1)
+            );
+            const job = await requireJob(database, jobId);
+            if (job.revision === revision) {
+                const pointCount = countPoints(passes);
+                return {job: {...job, pointCount}, passes, outline};
+            }
+        }
+    }
 
     const discardStagedPasses = () =>
         deleteStagedPasses(database).catch(error =>
@@ -68,14 +124,12 @@ export function createJobImporter({
 
     async function writeJob(connection, job, isReplacement) {
         const {revision, ...values} = {
-            ...job,
+            ...pickMembers(job, JOB_STATE_MEMBERS),
             ...addSearchText(normalizeDetails(job)),
-            guidanceLine: job.guidanceLine ?? null,
             status: 'finished'
         };
         if (isReplacement) {
             await deletePassesOfJob(connection, job.id);
-            await deleteCheckpoint(connection, job.id);
             await reviseJob(connection, job.id, values);
         } else {
             await insertJob(connection, {...values, revision: 1});
@@ -91,13 +145,13 @@ export function createJobImporter({
         });
     }
 
-    async function writeRecord({job, passes, outline}, options) {
+    async function writeSnapshot({job, passes, outline}, options) {
         const existingJob = await checkExistingJob(
             job.id,
             options.shouldReplace
         );
         const reportPoints = createPointProgress(passes, options.onProgress);
-        const serializedOutline = await serializeOutline(outline);
+        const replaceCaches = await coverage.prepareImport(job.id, outline);
         const stagedPasses = [];
         for (const pass of passes) {
             stagedPasses.push(await stagePass(pass, reportPoints));
@@ -107,18 +161,17 @@ export function createJobImporter({
             for (const stagedPass of stagedPasses) {
                 await attachPass(connection, job.id, stagedPass);
             }
-            await outlineCache.invalidateOutline(connection, job.id);
-            await storeOutline(connection, job.id, serializedOutline);
+            await replaceCaches(connection);
             const importedJob = await requireJob(connection, job.id);
             await options.inTransaction?.(connection, importedJob);
             return importedJob;
         });
     }
 
-    async function importRecord(record, options) {
+    async function importSnapshot(snapshot, options) {
         try {
-            const job = await writeRecord(record, options);
-            openJobs.closeJob(job.id);
+            const job = await writeSnapshot(snapshot, options);
+            coverage.closeJob(job.id);
             jobEvents.emit({type: 'saved', jobId: job.id});
             return job;
         } catch (error) {
@@ -128,11 +181,13 @@ export function createJobImporter({
     }
 
     return {
+        readJobSnapshot,
+
         /** @returns {Promise<object>} the imported Job */
-        async importJobRecord(record, options = {}) {
-            validateDetails(record.job);
-            return jobQueue.enqueue(record.job.id, () =>
-                importQueue.enqueue(() => importRecord(record, options))
+        async importJobSnapshot(snapshot, options = {}) {
+            validateDetails(snapshot.job);
+            return jobQueue.enqueue(snapshot.job.id, () =>
+                importQueue.enqueue(() => importSnapshot(snapshot, options))
             );
         },
 

@@ -16,18 +16,18 @@ const LONG_STRIP = generateStrip(0, {lengthM: 6000});
 
 async function createRecord(drives = [generateStrip(0), generateStrip(1)]) {
     const {jobs, jobId} = await launchFinished(drives);
-    return jobs.readJobRecord(jobId);
+    return jobs.readJobSnapshot(jobId);
 }
 
 test('a record holds the points of excluded passes too', async () => {
-    const {jobs, passes, jobId} = await launchFinished([
+    const {jobs, jobId} = await launchFinished([
         generateStrip(0),
         generateStrip(1)
     ]);
-    const [pass] = await passes.listPasses(jobId);
-    await passes.excludePass(jobId, pass.id, true);
+    const [pass] = await jobs.listPasses(jobId);
+    await jobs.excludePass(jobId, pass.id, true);
 
-    const record = await jobs.readJobRecord(jobId);
+    const record = await jobs.readJobSnapshot(jobId);
 
     expect(record.passes.map(({points}) => points.length)).toEqual([
         STRIP_FIX_COUNT,
@@ -37,14 +37,14 @@ test('a record holds the points of excluded passes too', async () => {
 });
 
 test('a record is of one revision when the job changes during the read', async () => {
-    const {jobs, passes, coverage, jobId} = await launchFinished([LONG_STRIP]);
-    const [pass] = await passes.listPasses(jobId);
+    const {jobs, coverage, jobId} = await launchFinished([LONG_STRIP]);
+    const [pass] = await jobs.listPasses(jobId);
     let trim;
     const onProgress = () => {
-        trim ??= passes.trimPass(jobId, pass.id, 2);
+        trim ??= jobs.trimPass(jobId, pass.id, 2);
     };
 
-    const record = await jobs.readJobRecord(jobId, {onProgress});
+    const record = await jobs.readJobSnapshot(jobId, {onProgress});
     await trim;
 
     const isTrimmed = record.job.areaM2 < STRIP_AREA_M2;
@@ -57,9 +57,9 @@ test('an imported job reads back as its original', async () => {
     const record = await createRecord([LONG_STRIP, generateStrip(5)]);
     const {jobs} = await launchTestServices();
 
-    await jobs.importJobRecord(record);
+    await jobs.importJobSnapshot(record);
 
-    expect(await jobs.readJobRecord(record.job.id)).toEqual({
+    expect(await jobs.readJobSnapshot(record.job.id)).toEqual({
         ...record,
         job: {...record.job, revision: 1}
     });
@@ -68,7 +68,7 @@ test('an imported job reads back as its original', async () => {
 test('an imported job can be continued', async () => {
     const record = await createRecord();
     const services = await launchTestServices();
-    const {id} = await services.jobs.importJobRecord(record);
+    const {id} = await services.jobs.importJobSnapshot(record);
 
     await recordPasses(services, id, [generateStrip(2)]);
 
@@ -79,7 +79,7 @@ test('an import does not overwrite a job unasked', async () => {
     const {jobs, jobId} = await launchFinished();
 
     await expect(
-        jobs.importJobRecord(await jobs.readJobRecord(jobId))
+        jobs.importJobSnapshot(await jobs.readJobSnapshot(jobId))
     ).rejects.toMatchObject({code: 'jobExists'});
 });
 
@@ -88,7 +88,7 @@ test('an import does not replace the recording job', async () => {
     const {jobs, jobId} = await launchRecording();
 
     await expect(
-        jobs.importJobRecord(
+        jobs.importJobSnapshot(
             {...record, job: {...record.job, id: jobId}},
             {shouldReplace: true}
         )
@@ -98,22 +98,22 @@ test('an import does not replace the recording job', async () => {
 test('a replaced job continues from the imported points', async () => {
     const services = await launchFinished();
     const {jobs, jobId} = services;
-    const record = await jobs.readJobRecord(jobId);
+    const record = await jobs.readJobSnapshot(jobId);
     await recordPasses(services, jobId, [generateStrip(1), generateStrip(2)]);
 
-    await jobs.importJobRecord(record, {shouldReplace: true});
+    await jobs.importJobSnapshot(record, {shouldReplace: true});
     await recordPasses(services, jobId, [generateStrip(3)]);
 
     expectArea((await jobs.getJob(jobId)).areaM2, 2 * STRIP_AREA_M2);
 });
 
 test('a copy of a job gets its own pass ids', async () => {
-    const {jobs, passes, jobId} = await launchFinished();
-    const record = await jobs.readJobRecord(jobId);
+    const {jobs, jobId} = await launchFinished();
+    const record = await jobs.readJobSnapshot(jobId);
 
-    await jobs.importJobRecord({...record, job: {...record.job, id: 'copy'}});
+    await jobs.importJobSnapshot({...record, job: {...record.job, id: 'copy'}});
 
-    const [copiedPass] = await passes.listPasses('copy');
+    const [copiedPass] = await jobs.listPasses('copy');
     expect(copiedPass.id).not.toBe(record.passes[0].id);
 });
 
@@ -123,7 +123,7 @@ test('a failed import leaves no points behind', async () => {
     const inTransaction = () => Promise.reject(new Error('refused'));
 
     await expect(
-        services.jobs.importJobRecord(record, {inTransaction})
+        services.jobs.importJobSnapshot(record, {inTransaction})
     ).rejects.toThrow('refused');
     expect(await countRows(services, 'points')).toBe(0);
 });
@@ -135,7 +135,7 @@ test('process death after each write of an import leaves all or nothing', async 
         const original = await launchTestServices();
         await Promise.race([
             original.adapters.sqlDriver.killAfterWrites(writeCount),
-            original.jobs.importJobRecord(record)
+            original.jobs.importJobSnapshot(record)
         ]);
 
         const services = await relaunchTestServices(original);
@@ -155,7 +155,7 @@ test("a long import does not hold up another job's points", async () => {
     const fixes = generateStrip();
     let recordedPointCount;
 
-    await services.jobs.importJobRecord(record, {
+    await services.jobs.importJobSnapshot(record, {
         onProgress: () =>
             fixes.splice(0).forEach(services.adapters.geolocation.emitFix),
         async inTransaction(connection) {

@@ -1,0 +1,202 @@
+import {deleteCheckpoint} from '../../database/coverage';
+import {requireJob} from '../../database/jobs';
+import {logError} from '../../utils/logError';
+import {runSteps, runStepsSync, scaleProgress} from '../../utils/runSteps';
+import {createAccumulatorStorage} from './createAccumulatorStorage';
+import {createOpenJobs} from './createOpenJobs';
+import {createOutlineCache} from './createOutlineCache';
+
+const REBUILD_PROGRESS_SHARE = 0.7;
+// Time slices need timers, so only a backlog of more points than this gets them.
+const MAX_UNSLICED_POINT_COUNT = 20;
+
+/**
+ * The one owner of what is derived from a job's points: totals, paint, outline,
+ * their caches, and whether their calculation has failed.
+ *
+ * @param {Function} options.runAfterFlush `(jobId, task)` runs `task` while
+ *     every painted point of the job is in the database
+ */
+export function createCoverageService({
+    database,
+    createCoverage,
+    jobQueue,
+    jobEvents,
+    runAfterFlush
+}) {
+    const accumulatorStorage = createAccumulatorStorage({
+        database,
+        createCoverage
+    });
+    const {addStoredPoints, loadAccumulator, saveAccumulator} =
+        accumulatorStorage;
+    const outlineCache = createOutlineCache({
+        database,
+        accumulatorStorage,
+        jobEvents
+    });
+    const openJobs = createOpenJobs();
+
+    const hasFailed = jobId =>
+        Boolean(openJobs.getAccumulator(jobId)?.hasFailed());
+
+    async function loadAndCacheAccumulator(jobId, onProgress) {
+        const accumulator = await loadAccumulator(jobId, {onProgress});
+        if (accumulator.hasUnsavedPoints()) {
+            await saveAccumulator(accumulator, jobId).then(
+                () => jobEvents.emit({type: 'saved', jobId}),
+                error => logError(`Job ${jobId} was not checkpointed`, error)
+            );
+        }
+        return accumulator;
+    }
+
+    /** The caller holds the job's `jobQueue` turn. */
+    async function loadJob(jobId, {onProgress} = {}) {
+        const accumulator =
+            openJobs.getAccumulator(jobId) ??
+            (await loadAndCacheAccumulator(jobId, onProgress));
+        openJobs.setAccumulator(jobId, accumulator);
+    }
+
+    /**
+     * Derives the totals again from the points, as they will be after an edit,
+     * and commits them together with that edit. Recording goes on meanwhile.
+     * The caller holds the job's `jobQueue` turn.
+     *
+     * @param {object} job the Job with the edit applied
+     * @param {Function} [options.editPass] applies the edit to a pass row
+     * @param {Function} [options.inTransaction] writes the edit
+     */
+    async function rebuildJob(job, {editPass, inTransaction, onProgress} = {}) {
+        const jobId = job.id;
+        const accumulator = accumulatorStorage.createEmptyAccumulator(job);
+        await addStoredPoints(accumulator, jobId, {
+            editPass,
+            onProgress: scaleProgress(onProgress, 0, REBUILD_PROGRESS_SHARE)
+        });
+        await runAfterFlush(jobId, async () => {
+            await addStoredPoints(accumulator, jobId, {editPass});
+            await saveAccumulator(accumulator, jobId, async connection => {
+                await outlineCache.invalidateOutline(connection, jobId);
+                await inTransaction?.(connection);
+            });
+            if (openJobs.getAccumulator(jobId)) {
+                openJobs.setAccumulator(jobId, accumulator);
+            }
+        });
+        jobEvents.emit({type: 'saved', jobId});
+        await outlineCache.refreshOutline(jobId, {
+            onProgress: scaleProgress(onProgress, REBUILD_PROGRESS_SHARE, 1)
+        });
+    }
+
+    /** Rebuilds after a geometry exception. Never rejects. */
+    const repairJob = jobId =>
+        jobQueue
+            .enqueue(jobId, async () => {
+                if (hasFailed(jobId)) {
+                    await rebuildJob(await requireJob(database, jobId));
+                }
+            })
+            .catch(error =>
+                logError(`The coverage of job ${jobId} was not repaired`, error)
+            );
+
+    /** Call after a pass has closed. Never rejects. */
+    async function refreshCaches(jobId, options) {
+        if (hasFailed(jobId)) {
+            await repairJob(jobId);
+        }
+        await outlineCache.refreshOutline(jobId, options);
+    }
+
+    /**
+     * Keeps the job's coverage in memory, and returns the commands with which
+     * the pass writer extends it until `release()`.
+     */
+    async function acquireLiveCoverage(jobId) {
+        await loadJob(jobId);
+        openJobs.pinJob(jobId);
+        // A rebuild replaces the accumulator during a pass.
+        const getAccumulator = () => openJobs.getAccumulator(jobId);
+        let hasRequestedRepair = false;
+
+        return {
+            /** `endRowIndex` is the row after the last of `points`. */
+            async addPoints(passRow, points, endRowIndex) {
+                const runAddition =
+                    points.length > MAX_UNSLICED_POINT_COUNT
+                        ? runSteps
+                        : runStepsSync;
+                await runAddition(
+                    getAccumulator().addPoints(passRow, points, endRowIndex)
+                );
+                openJobs.updatePaint(jobId);
+            },
+            /** Rebuilds at most once a pass, since the exception may recur. */
+            repairIfFailed() {
+                if (!hasRequestedRepair && hasFailed(jobId)) {
+                    hasRequestedRepair = true;
+                    repairJob(jobId);
+                }
+            },
+            publishTotals: () => openJobs.publishTotals(jobId),
+            publishResumePoint: () => openJobs.publishResumePoint(jobId),
+            hasUnsavedPoints: () => getAccumulator().hasUnsavedPoints(),
+            saveCheckpoint: inTransaction =>
+                saveAccumulator(getAccumulator(), jobId, inTransaction),
+            release: () => openJobs.pinJob(null)
+        };
+    }
+
+    /**
+     * Prepares the caches of a job whose points are about to be replaced. Call
+     * `closeJob` after the commit.
+     *
+     * @returns {Promise<Function>} `(connection)`, for the replacing transaction
+     */
+    async function prepareImport(jobId, outline) {
+        const storeOutline = await outlineCache.prepareOutlineWrite(
+            jobId,
+            outline
+        );
+        return async connection => {
+            await deleteCheckpoint(connection, jobId);
+            await outlineCache.invalidateOutline(connection, jobId);
+            await storeOutline(connection);
+        };
+    }
+
+    jobEvents.subscribe(({type, jobId}) => {
+        if (type === 'deleted') {
+            openJobs.closeJob(jobId);
+        }
+    });
+
+    return {
+        getState: openJobs.getState,
+        subscribe: openJobs.subscribe,
+        getPaint: openJobs.getPaint,
+        subscribeToPaint: openJobs.subscribeToPaint,
+        closeJob: openJobs.closeJob,
+        getOutline: outlineCache.getOutline,
+        invalidateOutline: outlineCache.invalidateOutline,
+        initialize: outlineCache.queueMissingOutlines,
+        loadJob,
+        rebuildJob,
+        refreshCaches,
+        acquireLiveCoverage,
+        prepareImport,
+
+        /** Loads the job's totals and paint for a map. */
+        openJob: (jobId, options) =>
+            jobQueue.enqueue(jobId, () => loadJob(jobId, options)),
+
+        async waitUntilIdle() {
+            await openJobs.waitUntilIdle();
+            await jobQueue.waitUntilIdle();
+            await outlineCache.waitUntilIdle();
+        }
+    };
+}

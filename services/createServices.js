@@ -1,0 +1,125 @@
+import {createApiClient} from '../api/createApiClient';
+import {createCoverage as createDefaultCoverage} from '../geometry/coverage/createCoverage';
+import {createEmitter} from '../utils/createEmitter';
+import {createKeyedQueue} from '../utils/createKeyedQueue';
+import {createAccountService} from './account/createAccountService';
+import {createBackupService} from './backup/createBackupService';
+import {createConnectivityService} from './connectivity';
+import {createCoverageService} from './coverage/createCoverageService';
+import {createExportService} from './exports/createExportService';
+import {createJobService} from './jobs/createJobService';
+import {createLocationService} from './location/createLocationService';
+import {createOfflineMapService} from './offlineMaps/createOfflineMapService';
+import {createPassWriter} from './recorder/createPassWriter';
+import {createRecorder} from './recorder/createRecorder';
+import {createStatusWriter} from './recorder/createStatusWriter';
+import {createWeatherService} from './weather/createWeatherService';
+
+/**
+ * Wires the services that need no network, in the order of their initialization.
+ *
+ * Three queues order their work, and a task may wait only for a later one:
+ * `jobQueue` (long work, one task at a time for each job), the pass writer's
+ * (points and status changes), and the database's (statements).
+ */
+export function createLocalServices({
+    database,
+    adapters,
+    createCoverage = createDefaultCoverage
+}) {
+    const {appState, backgroundService, clock, createId, vibration} = adapters;
+    const jobQueue = createKeyedQueue();
+    const jobEvents = createEmitter();
+    const location = createLocationService(adapters);
+    const coverage = createCoverageService({
+        database,
+        createCoverage,
+        jobQueue,
+        jobEvents,
+        runAfterFlush: (jobId, task) => passWriter.runAfterFlush(jobId, task)
+    });
+    const statusWriter = createStatusWriter({
+        database,
+        clock,
+        createId,
+        coverage,
+        jobEvents
+    });
+    const passWriter = createPassWriter({database, coverage, statusWriter});
+    const jobs = createJobService({
+        database,
+        clock,
+        createId,
+        jobQueue,
+        jobEvents,
+        passWriter,
+        coverage
+    });
+    const recorder = createRecorder({
+        database,
+        location,
+        jobs,
+        coverage,
+        jobQueue,
+        jobEvents,
+        passWriter,
+        statusWriter,
+        appState,
+        backgroundService,
+        vibration
+    });
+
+    return {
+        jobs,
+        location,
+        recorder,
+        coverage,
+        exports: createExportService({jobs, coverage, adapters})
+    };
+}
+
+/**
+ * Wires every service, in the order of their initialization.
+ *
+ * @param autoBackupSetting `{getUserId, setUserId}`: the account for which auto backup is on, or null
+ */
+export function createServices({database, adapters, autoBackupSetting}) {
+    const {configuration, createId, httpAdapter} = adapters;
+    const localServices = createLocalServices({database, adapters});
+    const connectivity = createConnectivityService(adapters);
+    const offlineMaps = createOfflineMapService({
+        database,
+        connectivity,
+        adapters
+    });
+    const api = createApiClient({
+        serverUrl: configuration.serverUrl,
+        httpAdapter,
+        connectivity
+    });
+    const account = createAccountService({
+        api,
+        adapters,
+        connectivity,
+        onAccountDeleted: userId => backup.forgetAccount(userId)
+    });
+    const backup = createBackupService({
+        account,
+        api,
+        autoBackupSetting,
+        connectivity,
+        createId,
+        database,
+        jobs: localServices.jobs
+    });
+    const weather = createWeatherService({api});
+
+    return {
+        connectivity,
+        ...localServices,
+        offlineMaps,
+        account,
+        backup,
+        weather
+    };
+}

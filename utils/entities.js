@@ -1,0 +1,106 @@
+/*
+ * The entities, defined once. Times are ISO strings in UTC, except a point's.
+ * To add an attribute to Job, add it here, to a migration, and to the server's
+ * schema; storage, editing, import and backup follow from this declaration.
+ */
+
+/**
+ * @typedef {object} Job the members of JOB_STATE_MEMBERS and JOB_DETAIL_MEMBERS
+ * @property {string} id
+ * @property {'draft'|'recording'|'paused'|'finished'} status
+ * @property {number} revision rises with each change that a backup would carry
+ */
+
+/**
+ * @typedef {object} Pass one period of recording, from Start or Resume to Pause or Finish
+ * @property {string} id
+ * @property {number} index
+ * @property {string} startedAt
+ * @property {string} endedAt
+ * @property {number} utcOffsetMinutes
+ * @property {boolean} isExcluded
+ * @property {number|null} trimIndex the first point that does not count
+ * @property {string|null} trimmedAt
+ * @property {number} pointCount
+ * @property {number} areaM2 what the pass added to the job's area
+ * @property {number} overlapM2
+ * @property {number} distanceM
+ * @property {number} durationS
+ */
+
+/**
+ * @typedef {object} Point a position that the fix filter kept
+ * @property {number} t epoch milliseconds
+ * @property {number} lat
+ * @property {number} lon
+ * @property {number|null} accuracyM
+ * @property {number|null} speedMps
+ * @property {number|null} headingDeg
+ * @property {boolean} startsSegment nothing is painted from the previous point to this one
+ */
+
+/**
+ * @typedef {object} JobSnapshot a whole job at one revision
+ * @property {Job} job
+ * @property {Array<Pass & {points: Point[]}>} passes
+ * @property {object} outline GeoJSON MultiPolygon coordinates for each layer
+ */
+
+const PLAIN = {type: 'plain', defaultValue: null};
+const JSON_OBJECT = {type: 'json', defaultValue: null};
+const JSON_ARRAY = {type: 'json', defaultValue: []};
+
+/** What the user enters about a job. */
+export const JOB_DETAIL_MEMBERS = {
+    name: PLAIN,
+    implementType: {...PLAIN, defaultValue: 'spray'},
+    widthM: PLAIN,
+    widthUnit: {...PLAIN, defaultValue: 'm'},
+    crop: PLAIN,
+    operator: PLAIN,
+    licenseNumber: PLAIN,
+    customer: PLAIN,
+    targetPest: PLAIN,
+    sprayVolume: PLAIN,
+    sprayVolumeUnit: PLAIN,
+    notes: PLAIN,
+    products: JSON_ARRAY,
+    weatherReadings: JSON_ARRAY
+};
+
+/** What the app sets or derives. */
+export const JOB_STATE_MEMBERS = {
+    id: PLAIN,
+    status: PLAIN,
+    revision: PLAIN,
+    createdAt: PLAIN,
+    updatedAt: PLAIN,
+    finishedAt: PLAIN,
+    utcOffsetMinutes: PLAIN,
+    areaM2: PLAIN,
+    overlapM2: PLAIN,
+    missedM2: PLAIN,
+    distanceM: PLAIN,
+    durationS: PLAIN,
+    pointCount: PLAIN,
+    guidanceLine: JSON_OBJECT,
+    thumbnailPath: PLAIN
+};
+
+export const PRODUCT_MEMBERS = {
+    name: PLAIN,
+    rate: PLAIN,
+    rateUnit: PLAIN,
+    registrationNumber: PLAIN,
+    activeIngredient: PLAIN,
+    reentryHours: PLAIN
+};
+
+/** Returns exactly the declared `members` of `values`, with defaults for absent ones. */
+export const pickMembers = (values, members) =>
+    Object.fromEntries(
+        Object.entries(members).map(([name, {defaultValue}]) => [
+            name,
+            values[name] ?? defaultValue
+        ])
+    );
