@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-import {METERS_PER_FOOT} from '../utils/units';
+import {METERS_PER_FOOT, UNIT_SYSTEMS} from '../utils/units';
 
 const initialState = {
     units: 'acres',
@@ -16,7 +16,13 @@ const preferencesSlice = createSlice({
     name: 'preferences',
     initialState,
     reducers: {
-        preferencesChanged: (state, action) => ({...state, ...action.payload})
+        preferencesChanged(state, {payload}) {
+            if (payload.units && payload.units !== state.units) {
+                state.defaultWidthUnit =
+                    UNIT_SYSTEMS[payload.units].length.symbol;
+            }
+            Object.assign(state, payload);
+        }
     }
 });
 

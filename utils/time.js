@@ -35,3 +35,23 @@ export function formatUtcOffset(utcOffsetMinutes) {
 
 /** The ISO UTC string in which times are stored. */
 export const formatIsoTime = timeMs => new Date(timeMs).toISOString();
+
+/** The wall-clock parts of `time`, as `{date, hour, minute, utcOffsetMinutes}`. */
+export function splitLocalTime(time, utcOffsetMinutes) {
+    const localTime = getLocalTime(time, utcOffsetMinutes);
+    return {
+        date: localTime.format('YYYY-MM-DD'),
+        hour: localTime.hour(),
+        minute: localTime.minute(),
+        utcOffsetMinutes
+    };
+}
+
+/** The inverse of `splitLocalTime`, as an ISO UTC string. */
+export const parseLocalTime = ({date, hour, minute, utcOffsetMinutes}) =>
+    dayjs
+        .utc(date)
+        .hour(hour)
+        .minute(minute)
+        .subtract(utcOffsetMinutes, 'minute')
+        .toISOString();

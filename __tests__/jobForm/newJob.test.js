@@ -123,6 +123,14 @@ test('numbers are read as typed', async () => {
     });
 });
 
+test('with hectares, a typed width is in meters', async () => {
+    const {saveJob} = await renderNamedJob({preferences: {units: 'hectares'}});
+
+    await fillFields({Width: '24'});
+
+    expect(await saveJob()).toMatchObject({widthM: 24, widthUnit: 'm'});
+});
+
 test('changing the unit converts a width that was not typed', async () => {
     const {user} = await renderJobForm();
 

@@ -7,7 +7,7 @@ import {
     getField,
     renderJobForm
 } from '../support/jobForm';
-import {generatePass} from '../support/jobRecord';
+import {createReading, generatePass} from '../support/jobRecord';
 import {recordJob} from '../support/recordJob';
 
 const NOW = {observedAt: '2026-05-12T14:00:00.000Z', utcOffsetMinutes: -300};
@@ -59,6 +59,34 @@ test('start weather typed into a recorded job gets the time at which the work st
     expect((await saveJob()).weatherReadings).toMatchObject([
         {observedAt: '2026-05-05T15:00:00.000Z'}
     ]);
+});
+
+describe('a job that was worked last week', () => {
+    const renderOldJob = weatherReadings =>
+        renderJobForm({
+            prepare: application => recordJob(application, {weatherReadings}),
+            getParams: job => ({jobId: job.id})
+        });
+
+    test.each([
+        ['with', [createReading()]],
+        ['without', []]
+    ])('is offered no forecast %s a start reading', async (_, readings) => {
+        await renderOldJob(readings);
+
+        expect(screen.queryByText('Fill weather')).toBeNull();
+    });
+
+    test("its start reading's time can be changed", async () => {
+        const {user, saveJob} = await renderOldJob([createReading()]);
+
+        await chooseOption(user, 'Time of the reading', 'Another time');
+        await chooseOption(user, 'Hour', '8 AM');
+
+        expect((await saveJob()).weatherReadings).toEqual([
+            createReading({observedAt: '2026-05-05T13:55:00.000Z'})
+        ]);
+    });
 });
 
 test('with hectares, wind is typed in km/h and temperature in Celsius', async () => {

@@ -128,6 +128,69 @@ describe('Job Detail', () => {
     });
 });
 
+describe("a stored reading's time", () => {
+    async function openReading(weatherReadings) {
+        const app = await renderJobDetail({weatherReadings});
+        await app.tap(/Start: 6 mph/);
+        return app;
+    }
+
+    async function chooseDay(app, day) {
+        await chooseOption(app.user, 'Time of the reading', 'Another time');
+        await chooseOption(app.user, 'Date: day', day);
+    }
+
+    test('can be moved to another date', async () => {
+        const app = await openReading([createReading()]);
+
+        await chooseDay(app, '4');
+        await pressAndWaitForClose(app, 'Save weather');
+
+        expect(await readReadings(app)).toEqual([
+            createReading({observedAt: '2026-05-04T14:55:00.000Z'})
+        ]);
+    });
+
+    test('brings the offer of a forecast only when it is Now', async () => {
+        const app = await openReading([createReading()]);
+        expect(screen.queryByText('Fill weather')).toBeNull();
+
+        await chooseOption(app.user, 'Time of the reading', 'Now');
+
+        expect(screen.getByText('Fill weather')).toBeOnTheScreen();
+    });
+
+    test.each([
+        ['the future', '20', [createReading()], /not in the future/],
+        [
+            'a day that its forecast is not for',
+            '4',
+            [createReading({source: 'forecast'})],
+            /The forecast is for May 5/
+        ],
+        [
+            "another reading's",
+            '4',
+            [
+                createReading(),
+                createReading({
+                    windMph: 9,
+                    observedAt: '2026-05-04T14:55:00.000Z'
+                })
+            ],
+            /already has a reading/
+        ]
+    ])('cannot be moved to %s', async (_, day, readings, message) => {
+        const app = await openReading(readings);
+
+        await chooseDay(app, day);
+        await app.user.press(getButton('Save weather'));
+
+        expect(await screen.findByText(message)).toBeOnTheScreen();
+        expect(await readReadings(app)).toEqual(readings);
+    });
+});
+
 describe('a reading typed days after the work', () => {
     const NOW = '2026-05-12T14:00:00.000Z';
 

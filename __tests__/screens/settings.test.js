@@ -26,6 +26,23 @@ test('choosing hectares changes the units', async () => {
     expect(getPreferences().units).toBe('hectares');
 });
 
+test.each(['m', 'Hectares'])(
+    'choosing %s converts the default width to meters',
+    async name => {
+        const {user, getPreferences} = await renderSettings();
+
+        await user.press(screen.getByRole('radio', {name}));
+
+        expect(screen.getByLabelText('Default width')).toHaveDisplayValue(
+            '18.288'
+        );
+        expect(getPreferences()).toMatchObject({
+            defaultWidthM: 18.288,
+            defaultWidthUnit: 'm'
+        });
+    }
+);
+
 test('a default width with a decimal comma is saved in its unit', async () => {
     const {user, typeWidth, getPreferences} = await renderSettings();
 

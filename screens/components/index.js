@@ -19,6 +19,7 @@ export {default as Screen} from './Screen';
 export {default as SectionHeading} from './SectionHeading';
 export {default as StatusBadge, JOB_STATUSES} from './StatusBadge';
 export {default as Touchable} from './Touchable';
+export {default as DateField} from './forms/DateField';
 export {default as FormField} from './forms/FormField';
 export {default as SegmentedControl} from './forms/SegmentedControl';
 export {default as SelectField} from './forms/SelectField';

@@ -6,18 +6,19 @@ import useAdapters from '../../hooks/useAdapters';
 import useLayout from '../../hooks/useLayout';
 import useServices from '../../hooks/useServices';
 import useUnits from '../../hooks/useUnits';
+import {getDateError} from '../../utils/dates';
 import {getLocalTime} from '../../utils/time';
 import {
     AppText,
     Banner,
     BottomSheet,
     Button,
+    DateField,
     ListRow,
     ProgressBar,
     palette,
     spacing
 } from '../components';
-import DateField from './components/DateField';
 import ExportError from './components/ExportError';
 import {QUICK_RANGES, formatDateText} from './dateRanges';
 import useExport from './hooks/useExport';
@@ -38,7 +39,14 @@ const OpenSeasonReportSheet = ({onClose}) => {
         services.exports.exportSeasonReport,
         {onClose}
     );
-    const isReversed = from > to;
+    const fromError = getDateError(from);
+    const isReversed = !fromError && from > to;
+    const toError =
+        getDateError(to) ??
+        (isReversed &&
+            t('Choose a date on or after {{from}}', {
+                from: formatDateText(from)
+            }));
 
     const handleChange = change => {
         clearError();
@@ -72,7 +80,7 @@ const OpenSeasonReportSheet = ({onClose}) => {
                 icon="export-variant"
                 label={t('Export report')}
                 isPending={isPending}
-                isDisabled={isReversed}
+                isDisabled={Boolean(fromError || toError)}
                 onPress={() => startExport({from, to, units})}
             />
         </>
@@ -118,19 +126,13 @@ const OpenSeasonReportSheet = ({onClose}) => {
                     <DateField
                         label={t('From')}
                         value={from}
-                        latestYear={today.year()}
+                        error={fromError}
                         onChange={date => handleChange({from: date})}
                     />
                     <DateField
                         label={t('To')}
                         value={to}
-                        latestYear={today.year()}
-                        error={
-                            isReversed &&
-                            t('Choose a date on or after {{from}}', {
-                                from: formatDateText(from)
-                            })
-                        }
+                        error={toError}
                         onChange={date => handleChange({to: date})}
                     />
                 </View>

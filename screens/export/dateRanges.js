@@ -1,7 +1,7 @@
 // Dates are local calendar dates, 'YYYY-MM-DD'; ranges include both ends.
 import dayjs from 'dayjs';
 
-export const toDateText = date => date.format('YYYY-MM-DD');
+const toDateText = date => date.format('YYYY-MM-DD');
 
 const getYearRange = date => ({
     from: toDateText(date.startOf('year')),

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {createJobQuery} from '../../hooks/jobQueries';
 import useQuery from '../../hooks/useQuery';
 import {selectPreferences} from '../../reducers/preferences_reducer';
+import {groupPassesByDay} from '../../utils/record/days';
 import {Button, EmptyState, LoadingState, Screen} from '../components';
 import JobForm from './components/JobForm';
 import {getEditValues, getNewValues, getRepeatValues} from './jobValues';
@@ -14,7 +15,11 @@ const FORM_SOURCES_QUERY = createJobQuery(async ({jobs}, jobId) => {
     const sourceJob = jobId
         ? await jobs.getJob(jobId)
         : (await jobs.listJobs({limit: 1}))[0];
-    return {sourceJob, suggestions: await jobs.getSuggestions()};
+    return {
+        sourceJob,
+        days: groupPassesByDay(jobId ? await jobs.listPasses(jobId) : []),
+        suggestions: await jobs.getSuggestions()
+    };
 });
 
 function selectMode({jobId, templateJobId}) {
@@ -44,7 +49,12 @@ const JobFormScreen = ({navigation, route}) => {
             <JobForm
                 title={t(title)}
                 job={jobId ? sources.sourceJob : null}
-                initialValues={getValues(sources.sourceJob, preferences)}
+                days={sources.days}
+                initialValues={getValues(
+                    sources.sourceJob,
+                    preferences,
+                    sources.days
+                )}
                 suggestions={sources.suggestions}
             />
         );

@@ -12,13 +12,25 @@ import {
     getRangeError
 } from './fieldRules';
 import {getRateUnit} from './jobValues';
+import {
+    OPERATOR_LINK,
+    PRODUCT_LINK,
+    getStaleDetailsError
+} from './linkedDetails';
 import {createRateRule} from './rateRule';
 import {weatherSchema} from './weatherValues';
 
 const shortTextRule = createLengthRule(LIMITS.shortTextLength);
 
+const createLinkedNameRule = link =>
+    createTextRule(
+        (text, siblingValues) =>
+            getLengthError(text, LIMITS.shortTextLength) ??
+            getStaleDetailsError(siblingValues, link)
+    );
+
 const productSchema = yup.object({
-    name: shortTextRule,
+    name: createLinkedNameRule(PRODUCT_LINK),
     rate: createRateRule(getRateUnit),
     registrationNumber: shortTextRule,
     activeIngredient: shortTextRule,
@@ -41,7 +53,7 @@ export const jobSchema = yup.object({
         storedWidthM === null ? getWidthError(text, widthUnit) : undefined
     ),
     crop: shortTextRule,
-    operator: shortTextRule,
+    operator: createLinkedNameRule(OPERATOR_LINK),
     licenseNumber: shortTextRule,
     customer: createLengthRule(LIMITS.customerLength),
     targetPest: shortTextRule,
@@ -59,6 +71,7 @@ const MAIN_FIELDS = [
     'products.0.name',
     'products.0.rate',
     'operator',
+    'weather.time',
     'weather.windMph',
     'weather.tempF',
     'notes'

@@ -6,7 +6,9 @@ import {
     SPRAY_VOLUME_UNITS
 } from '../../utils/record/rateUnits';
 import {getWidthText, parseWidthM} from '../../utils/width';
+import {OPERATOR_LINK, PRODUCT_LINK, keepDetails} from './linkedDetails';
 import {
+    getDayObservationTime,
     listObservationReadings,
     replaceObservation,
     toWeatherReadings,
@@ -31,29 +33,34 @@ const mapTextFields = (source, convert) =>
         TEXT_FIELDS.map(field => [field, convert(source[field])])
     );
 
-const listStartReadings = (readings = []) =>
+/** The job's first start observation, which is the one that the form edits. */
+export const listStartReadings = (readings = []) =>
     listObservationReadings(
         readings,
         readings.find(reading => reading.phase === 'start')
     );
 
 /**
- * `isCopied` marks label details taken from another job, which stop applying
- * when the product's name is retyped. A null `rateUnit` follows the implement.
+ * `isRateCopied` marks a rate taken from another job, which a suggestion may
+ * replace. A null `rateUnit` follows the implement.
  */
-export const toProductValues = (product = {}, isCopied = false) => ({
-    name: toText(product.name),
-    rate: toText(product.rate),
-    rateUnit: product.rateUnit ?? null,
-    registrationNumber: toText(product.registrationNumber),
-    activeIngredient: toText(product.activeIngredient),
-    reentryHours: toText(product.reentryHours),
-    isCopied
-});
+export const toProductValues = (product = {}, isRateCopied = false) =>
+    keepDetails(
+        {
+            name: toText(product.name),
+            rate: toText(product.rate),
+            rateUnit: product.rateUnit ?? null,
+            registrationNumber: toText(product.registrationNumber),
+            activeIngredient: toText(product.activeIngredient),
+            reentryHours: toText(product.reentryHours),
+            isRateCopied
+        },
+        PRODUCT_LINK
+    );
 
-function toJobValues(details, {units, isCopied}) {
+function toJobValues(details, {units, isRateCopied, startTime}) {
     const products = details.products?.length > 0 ? details.products : [{}];
-    return {
+    const values = {
         ...mapTextFields(details, toText),
         units,
         implementType: details.implementType,
@@ -61,25 +68,32 @@ function toJobValues(details, {units, isCopied}) {
         widthUnit: details.widthUnit,
         // The exact width, until one is typed: its text is rounded.
         storedWidthM: details.widthM,
-        isLicenseCopied: isCopied,
         sprayVolume: toText(details.sprayVolume),
         sprayVolumeUnit: details.sprayVolumeUnit ?? SPRAY_VOLUME_UNITS[units],
-        products: products.map(product => toProductValues(product, isCopied)),
+        products: products.map(product =>
+            toProductValues(product, isRateCopied)
+        ),
         weather: toWeatherValues(
             listStartReadings(details.weatherReadings),
-            units
+            units,
+            startTime
         )
     };
+    return keepDetails(values, OPERATOR_LINK);
 }
 
-export const getEditValues = (job, {units}) =>
-    toJobValues(job, {units, isCopied: false});
+/** Start weather that a worked job lacks gets the time at which its first day began. */
+export const getEditValues = (job, {units}, [firstDay]) =>
+    toJobValues(job, {
+        units,
+        startTime: firstDay && getDayObservationTime(firstDay, 'start')
+    });
 
 /** Weather and notes describe the earlier job's day, so they are not repeated. */
 export const getRepeatValues = (job, {units}) =>
     toJobValues(
         {...job, weatherReadings: [], notes: null},
-        {units, isCopied: true}
+        {units, isRateCopied: true}
     );
 
 /** `lastJob` is undefined on a device without jobs. */
@@ -92,7 +106,7 @@ export const getNewValues = (lastJob, preferences) =>
             widthM: preferences.defaultWidthM,
             widthUnit: preferences.defaultWidthUnit
         },
-        {units: preferences.units, isCopied: true}
+        {units: preferences.units}
     );
 
 export const getRateUnit = (product, {units, implementType}) =>
@@ -117,8 +131,8 @@ function toProduct(product, values) {
     };
 }
 
-/** `weatherReadings` are the job's stored ones; the form edits only its first start observation. */
-export function toJobDetails(values, {weatherReadings, startTime}) {
+/** `weatherReadings` are the job's stored ones. */
+export function toJobDetails(values, {weatherReadings, clock}) {
     const sprayVolume = parseNumber(values.sprayVolume);
     return {
         ...mapTextFields(values, fromText),
@@ -136,7 +150,7 @@ export function toJobDetails(values, {weatherReadings, startTime}) {
         weatherReadings: replaceObservation(
             weatherReadings,
             listStartReadings(weatherReadings),
-            toWeatherReadings(values.weather, {phase: 'start', time: startTime})
+            toWeatherReadings(values.weather, {phase: 'start', clock})
         )
     };
 }

@@ -1,15 +1,20 @@
 // Form values for one weather observation, which is stored as one reading for
 // each source: a forecast whose wind was corrected by hand is two readings.
+import {t} from 'i18next';
 import * as yup from 'yup';
 
+import {getDateError} from '../../utils/dates';
 import {formatNumber} from '../../utils/format';
 import {LIMITS} from '../../utils/limits';
 import {parseNumber} from '../../utils/parseNumber';
-import {formatIsoTime} from '../../utils/time';
+import {formatDateTime, formatIsoTime, parseLocalTime} from '../../utils/time';
 import {UNIT_SYSTEMS} from '../../utils/units';
 import {createTextRule, getRangeError} from './fieldRules';
 
 export const WEATHER_MEMBERS = ['windMph', 'windDir', 'tempF'];
+
+// How far a reading's time may be from the time at which its forecast is fetched.
+const FORECAST_TOLERANCE_MS = 30 * 60000;
 
 const NUMERIC_MEMBERS = {
     windMph: {scaleName: 'wind', minimum: 0, maximum: LIMITS.windMph},
@@ -74,8 +79,17 @@ export function replaceObservation(readings, observation, replacements) {
     return result;
 }
 
-/** Each member as text in `units`, and `baseline`: the readings that the text came from. */
-export const toWeatherValues = (readings, units) => ({
+const pickTime = ({observedAt, utcOffsetMinutes}) => ({
+    observedAt,
+    utcOffsetMinutes
+});
+
+/**
+ * Each member as text in `units`, and `baseline`: the readings that the text came from.
+ * `time` is theirs or else `defaultTime`; null means the time of saving. `customTime`,
+ * `{date, hour, minute, utcOffsetMinutes}`, overrides it unless null.
+ */
+export const toWeatherValues = (readings, units, defaultTime = null) => ({
     ...Object.fromEntries(
         WEATHER_MEMBERS.map(member => [
             member,
@@ -87,7 +101,9 @@ export const toWeatherValues = (readings, units) => ({
         ])
     ),
     units,
-    baseline: readings
+    baseline: readings,
+    time: readings.length > 0 ? pickTime(readings[0]) : defaultTime,
+    customTime: null
 });
 
 /** Unchanged text keeps the exact value and the source of its baseline reading. */
@@ -116,9 +132,77 @@ export const getDayObservationTime = (day, phase) => ({
     utcOffsetMinutes: day.utcOffsetMinutes
 });
 
-/** No reading for blank values. A forecast or a corrected observation keeps its own time. */
-export function toWeatherReadings(values, {phase, time}) {
-    const {observedAt, utcOffsetMinutes} = values.baseline[0] ?? time;
+/** The chosen time as `{observedAt, utcOffsetMinutes}`. */
+export const resolveObservationTime = ({time, customTime}, clock) =>
+    customTime
+        ? {
+              observedAt: parseLocalTime(customTime),
+              utcOffsetMinutes: customTime.utcOffsetMinutes
+          }
+        : time ?? getCurrentObservationTime(clock);
+
+const isWithinForecastTolerance = ({observedAt}, timeMs) =>
+    Math.abs(Date.parse(observedAt) - timeMs) <= FORECAST_TOLERANCE_MS;
+
+/** A forecast describes the present, and never replaces a stored measurement at its own time. */
+export function canFillForecast(values, clock) {
+    const time = resolveObservationTime(values, clock);
+    const isPresent = values.time === null && values.customTime === null;
+    const isMeasured = values.baseline.some(({source}) => source === 'typed');
+    return (
+        isPresent ||
+        (!isMeasured && isWithinForecastTolerance(time, clock.getTime()))
+    );
+}
+
+function getTimeError(values, {phase, clock, readings, observation}) {
+    const dateError = values.customTime && getDateError(values.customTime.date);
+    if (dateError) {
+        return dateError;
+    }
+    const time = resolveObservationTime(values, clock);
+    const timeMs = Date.parse(time.observedAt);
+    if (values.customTime && timeMs > clock.getTime()) {
+        return t('Choose a time that is not in the future');
+    }
+    const [forecast] = values.baseline;
+    if (
+        hasForecastValue(values) &&
+        !isWithinForecastTolerance(forecast, timeMs)
+    ) {
+        return t(
+            'The forecast is for {{time}}. Type over its values to use another time.',
+            {
+                time: formatDateTime(
+                    forecast.observedAt,
+                    forecast.utcOffsetMinutes
+                )
+            }
+        );
+    }
+    const otherReadings = replaceObservation(readings, observation, []);
+    return otherReadings.some(other =>
+        isSameObservation(other, {phase, ...time})
+    )
+        ? t('This job already has a reading at that time')
+        : undefined;
+}
+
+/**
+ * Formik errors for the time of `values`. `context.readings` are the job's, and
+ * `context.observation` those of them that `values` replaces.
+ */
+export function validateObservationTime(values, context) {
+    const time = getTimeError(values, context);
+    return time ? {weather: {time}} : {};
+}
+
+/** No reading for blank values. */
+export function toWeatherReadings(values, {phase, clock}) {
+    const {observedAt, utcOffsetMinutes} = resolveObservationTime(
+        values,
+        clock
+    );
     const readingsBySource = {};
     for (const member of WEATHER_MEMBERS) {
         const {value, source} = resolveMember(values, member);

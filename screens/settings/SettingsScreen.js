@@ -43,7 +43,8 @@ const SettingsScreen = ({navigation}) => {
                     }
                 />
             </FormField>
-            <DefaultWidthField />
+            {/* Other units change the width's unit, so the field starts anew. */}
+            <DefaultWidthField key={units} />
             <Card isFlush>
                 <ListRow
                     icon="layers-outline"

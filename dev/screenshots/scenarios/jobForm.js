@@ -66,6 +66,19 @@ export default [
         }
     },
     {
+        name: 'keep-or-clear',
+        isFullest: true,
+        async arrange(page) {
+            await openRecordedJob(page, 'templateJobId');
+            await page
+                .getByRole('textbox', {name: 'Product', exact: true})
+                .first()
+                .fill('Fungicide C');
+            await getField(page, 'Operator').fill('Farm manager');
+            await pressButton(page, 'Save');
+        }
+    },
+    {
         name: 'rate-units',
         async arrange(page) {
             await openNewJob(page);

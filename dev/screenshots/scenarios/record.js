@@ -1,4 +1,4 @@
-import {navigate, pressButton, recordJob} from '../../browser';
+import {navigate, pressButton, pressControl, recordJob} from '../../browser';
 
 async function openJobDetail(page, params, details) {
     const job = await recordJob(page, {details});
@@ -51,6 +51,17 @@ export default [
             );
             await pressButton(page, 'Add end weather');
             await page.getByText('Time of the reading').waitFor();
+        }
+    },
+    {
+        name: 'reading-time',
+        isFullest: true,
+        async arrange(page) {
+            await openJobDetail(page);
+            await pressControl(page.getByRole('button', {name: /^Start:/}));
+            await pressButton(page, 'Time of the reading');
+            await pressControl(page.getByRole('radio', {name: 'Another time'}));
+            await page.getByText('Minute', {exact: true}).waitFor();
         }
     },
     {

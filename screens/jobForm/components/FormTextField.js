@@ -1,8 +1,8 @@
 import {useField} from 'formik';
-import React, {useContext, useEffect, useRef} from 'react';
+import React, {useRef} from 'react';
 
 import {TextField} from '../../components';
-import {ErrorScrollContext} from '../hooks/useErrorScroll';
+import {useErrorTarget} from '../hooks/useErrorScroll';
 
 /** A TextField, or another `component` with its props, bound to the Formik field `name`. */
 const FormTextField = ({
@@ -11,14 +11,8 @@ const FormTextField = ({
     ...fieldProps
 }) => {
     const [field, meta, {setValue, setTouched}] = useField(name);
-    const {target, scrollToInput} = useContext(ErrorScrollContext);
     const inputRef = useRef(null);
-
-    useEffect(() => {
-        if (target === name) {
-            scrollToInput(inputRef.current);
-        }
-    }, [target, name, scrollToInput]);
+    useErrorTarget(name, inputRef);
 
     return (
         <Component

@@ -4,6 +4,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
+import useAdapters from '../../../hooks/useAdapters';
 import useLayout from '../../../hooks/useLayout';
 import {
     Button,
@@ -15,19 +16,22 @@ import {
 import useErrorScroll, {ErrorScrollContext} from '../hooks/useErrorScroll';
 import useSaveJob from '../hooks/useSaveJob';
 import {findFirstError, jobSchema} from '../jobSchema';
-import {hasRecordDetails} from '../jobValues';
+import {hasRecordDetails, listStartReadings} from '../jobValues';
+import {validateObservationTime} from '../weatherValues';
 import FormTextField from './FormTextField';
 import ImplementFields from './ImplementFields';
+import ObservationTimeField from './ObservationTimeField';
 import OperatorField from './OperatorField';
 import ProductRateFields from './ProductRateFields';
 import RecordDetailsSection from './RecordDetailsSection';
 import UnsavedChangesDialog from './UnsavedChangesDialog';
 import WeatherFields from './WeatherFields';
 
-/** `job` is the job to update, or null for a new one. */
-const JobForm = ({title, job, initialValues, suggestions}) => {
+/** `job` is the job to update, or null for a new one; `days` are those of its work. */
+const JobForm = ({title, job, days, initialValues, suggestions}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
+    const {clock} = useAdapters();
     const {isShort} = useLayout();
     const save = useSaveJob(job);
     const errorScroll = useErrorScroll();
@@ -37,6 +41,13 @@ const JobForm = ({title, job, initialValues, suggestions}) => {
     const formik = useFormik({
         initialValues,
         validationSchema: jobSchema,
+        validate: ({weather}) =>
+            validateObservationTime(weather, {
+                phase: 'start',
+                clock,
+                readings: job?.weatherReadings ?? [],
+                observation: listStartReadings(job?.weatherReadings)
+            }),
         onSubmit: values => save.run(values)
     });
 
@@ -105,6 +116,7 @@ const JobForm = ({title, job, initialValues, suggestions}) => {
                         <SectionHeading>
                             {t('Weather at the start')}
                         </SectionHeading>
+                        {job && <ObservationTimeField days={days} />}
                         <WeatherFields />
                         <FormTextField
                             multiline

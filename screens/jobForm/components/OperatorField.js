@@ -2,8 +2,13 @@ import {useFormikContext} from 'formik';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {toText} from '../jobValues';
+import {
+    OPERATOR_LINK,
+    applySuggestion,
+    listStaleMembers
+} from '../linkedDetails';
 import FormTextField from './FormTextField';
+import StaleDetailsPrompt from './StaleDetailsPrompt';
 import SuggestionList from './SuggestionList';
 
 const OperatorField = ({suggestions}) => {
@@ -11,43 +16,35 @@ const OperatorField = ({suggestions}) => {
     const {values, setValues} = useFormikContext();
     const describeLicense = number =>
         number ? t('License {{number}}', {number}) : undefined;
-
-    // A copied license number belongs to the operator that it came with.
-    const handleChange = operator =>
-        setValues(current => ({
-            ...current,
-            operator,
-            licenseNumber: current.isLicenseCopied ? '' : current.licenseNumber
-        }));
-
-    const handleSelect = ({operator, licenseNumber}) =>
-        setValues(current => ({
-            ...current,
-            operator,
-            licenseNumber: toText(licenseNumber),
-            isLicenseCopied: true
-        }));
+    const isLicenseStale = listStaleMembers(values, OPERATOR_LINK).length > 0;
 
     return (
         <>
             <FormTextField
                 name="operator"
                 label={t('Operator')}
-                hint={describeLicense(values.licenseNumber)}
+                hint={!isLicenseStale && describeLicense(values.licenseNumber)}
                 autoCapitalize="words"
-                onChangeText={handleChange}
             />
             <SuggestionList
                 items={suggestions}
                 text={values.operator}
                 isIncomplete={item =>
-                    item.licenseNumber && !values.licenseNumber
+                    item.licenseNumber &&
+                    (!values.licenseNumber || isLicenseStale)
                 }
                 describeItem={item => ({
                     title: item.operator,
                     description: describeLicense(item.licenseNumber)
                 })}
-                onSelect={handleSelect}
+                onSelect={item =>
+                    setValues(applySuggestion(values, OPERATOR_LINK, item))
+                }
+            />
+            <StaleDetailsPrompt
+                values={values}
+                link={OPERATOR_LINK}
+                onChange={setValues}
             />
         </>
     );

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText, Card, IconButton, palette, spacing} from '../../components';
+import {PRODUCT_LINK, setDetails} from '../linkedDetails';
 import FormTextField from './FormTextField';
 import ProductRateFields from './ProductRateFields';
 
@@ -26,7 +27,10 @@ const ProductCard = ({index, suggestions, onRemove}) => {
     const bindLabelField = field => ({
         name: `${path}.${field}`,
         onChangeText: text =>
-            setFieldValue(path, {...product, [field]: text, isCopied: false})
+            setFieldValue(
+                path,
+                setDetails(product, PRODUCT_LINK, {[field]: text})
+            )
     });
 
     return (

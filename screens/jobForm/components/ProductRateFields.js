@@ -5,9 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {formatRate, joinTexts} from '../../../utils/record/formatRecord';
 import {RATE_UNITS} from '../../../utils/record/rateUnits';
 import {SelectField} from '../../components';
-import {getRateUnit, toProductValues} from '../jobValues';
+import {getRateUnit, toText} from '../jobValues';
+import {
+    PRODUCT_LINK,
+    applySuggestion,
+    listStaleMembers
+} from '../linkedDetails';
 import FieldRow from './FieldRow';
 import FormTextField from './FormTextField';
+import StaleDetailsPrompt from './StaleDetailsPrompt';
 import SuggestionList from './SuggestionList';
 
 /** The symbols of all rate units, those of the system `units` first. */
@@ -35,23 +41,23 @@ const ProductRateFields = ({index, suggestions}) => {
     const describeRegistration = number =>
         number ? t('Reg. no. {{number}}', {number}) : undefined;
 
-    const handleNameChange = name => {
-        const {rate, rateUnit, isCopied} = product;
-        setFieldValue(
-            path,
-            isCopied
-                ? toProductValues({name, rate, rateUnit})
-                : {...product, name}
-        );
-    };
+    const hasStaleDetails = listStaleMembers(product, PRODUCT_LINK).length > 0;
+
+    const handleRateChange = change =>
+        setFieldValue(path, {...product, ...change, isRateCopied: false});
 
     const handleSelect = suggestion => {
-        const {rate, rateUnit} =
-            suggestion.rate === null ? product : suggestion;
-        setFieldValue(
-            path,
-            toProductValues({...suggestion, rate, rateUnit}, true)
-        );
+        const isRateReplaced =
+            suggestion.rate !== null &&
+            (product.isRateCopied || product.rate.trim() === '');
+        setFieldValue(path, {
+            ...applySuggestion(product, PRODUCT_LINK, suggestion),
+            ...(isRateReplaced && {
+                rate: toText(suggestion.rate),
+                rateUnit: suggestion.rateUnit,
+                isRateCopied: true
+            })
+        });
     };
 
     return (
@@ -60,18 +66,18 @@ const ProductRateFields = ({index, suggestions}) => {
                 name={`${path}.name`}
                 label={t('Product')}
                 hint={
-                    index === 0
+                    index === 0 && !hasStaleDetails
                         ? describeRegistration(product.registrationNumber)
                         : undefined
                 }
                 autoCapitalize="words"
-                onChangeText={handleNameChange}
             />
             <SuggestionList
                 items={suggestions}
                 text={product.name}
                 isIncomplete={item =>
-                    item.registrationNumber && !product.registrationNumber
+                    item.registrationNumber &&
+                    (!product.registrationNumber || hasStaleDetails)
                 }
                 describeItem={item => ({
                     title: item.name,
@@ -85,19 +91,23 @@ const ProductRateFields = ({index, suggestions}) => {
                 })}
                 onSelect={handleSelect}
             />
+            <StaleDetailsPrompt
+                values={product}
+                link={PRODUCT_LINK}
+                onChange={change => setFieldValue(path, change)}
+            />
             <FieldRow>
                 <FormTextField
                     name={`${path}.rate`}
                     label={t('Rate')}
                     inputMode="decimal"
+                    onChangeText={rate => handleRateChange({rate})}
                 />
                 <SelectField
                     label={t('Rate unit')}
                     options={unitOptions}
                     value={getRateUnit(product, values)}
-                    onChange={symbol =>
-                        setFieldValue(`${path}.rateUnit`, symbol)
-                    }
+                    onChange={rateUnit => handleRateChange({rateUnit})}
                 />
             </FieldRow>
         </>

@@ -13,6 +13,7 @@ import {
     palette
 } from '../../components';
 import {toProductValues} from '../jobValues';
+import {OPERATOR_LINK, setDetails} from '../linkedDetails';
 import FormTextField from './FormTextField';
 import ProductCard from './ProductCard';
 import SuggestionList from './SuggestionList';
@@ -27,11 +28,9 @@ const RecordDetailsSection = ({suggestions, isExpanded, onToggle}) => {
     const {values, setValues, setFieldValue} = useFormikContext();
 
     const handleLicenseChange = licenseNumber =>
-        setValues(current => ({
-            ...current,
-            licenseNumber,
-            isLicenseCopied: false
-        }));
+        setValues(current =>
+            setDetails(current, OPERATOR_LINK, {licenseNumber})
+        );
 
     const renderProducts = ({push, remove}) => (
         <>

@@ -31,7 +31,7 @@ const FAILURE_CAUSES = {
 const WeatherFields = () => {
     const {t} = useTranslation();
     const {values, setFieldValue} = useFormikContext();
-    const {fillWeather, isPending, error} = useFillWeather();
+    const {canFill, fillWeather, isPending, error} = useFillWeather();
     const {windDir, units, baseline} = values.weather;
     const directionOptions = [
         {value: '', label: t('Not set')},
@@ -40,16 +40,20 @@ const WeatherFields = () => {
 
     return (
         <>
-            <Button
-                variant="outline"
-                icon="weather-windy"
-                label={
-                    isPending ? t('Getting the weather…') : t('Fill weather')
-                }
-                isPending={isPending}
-                onPress={fillWeather}
-            />
-            {error && (
+            {canFill && (
+                <Button
+                    variant="outline"
+                    icon="weather-windy"
+                    label={
+                        isPending
+                            ? t('Getting the weather…')
+                            : t('Fill weather')
+                    }
+                    isPending={isPending}
+                    onPress={fillWeather}
+                />
+            )}
+            {canFill && error && (
                 <Banner
                     tone="warning"
                     title={t('Weather unavailable — enter manually')}

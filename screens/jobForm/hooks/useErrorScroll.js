@@ -1,10 +1,28 @@
-import {createContext, useMemo, useRef, useState} from 'react';
+import {
+    createContext,
+    useContext,
+    useEffect,
+    useMemo,
+    useRef,
+    useState
+} from 'react';
 
 // Leaves room for the field's label, also at the largest text size.
 const LABEL_CLEARANCE = 40;
 
 /** Tells the field named by `target` to call `scrollToInput`. */
 export const ErrorScrollContext = createContext({target: null});
+
+/** Makes the view in `ref` the one that is scrolled to for an error of the field `name`. */
+export function useErrorTarget(name, ref) {
+    const {target, scrollToInput} = useContext(ErrorScrollContext);
+
+    useEffect(() => {
+        if (target === name) {
+            scrollToInput(ref.current);
+        }
+    }, [target, name, ref, scrollToInput]);
+}
 
 /**
  * Scrolls a field into view, also one that mounts only as its section opens.

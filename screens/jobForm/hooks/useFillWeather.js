@@ -10,6 +10,7 @@ import {selectLocationPermission} from '../../../reducers/location_reducer';
 import {ApplicationError} from '../../../utils/ApplicationError';
 import {
     WEATHER_MEMBERS,
+    canFillForecast,
     getCurrentObservationTime,
     toWeatherValues
 } from '../weatherValues';
@@ -63,17 +64,27 @@ export default function useFillWeather() {
         setError(null);
         try {
             const reading = await fetchReading();
-            setValues(current => ({
-                ...current,
-                weather: applyForecast(reading, {
-                    requestValues: values.weather,
-                    currentValues: current.weather
-                })
-            }));
+            // The reading's time can change while the forecast loads.
+            setValues(current =>
+                canFillForecast(current.weather, clock)
+                    ? {
+                          ...current,
+                          weather: applyForecast(reading, {
+                              requestValues: values.weather,
+                              currentValues: current.weather
+                          })
+                      }
+                    : current
+            );
         } catch (fetchError) {
             setError(fetchError);
         }
     });
 
-    return {fillWeather: run, isPending, error};
+    return {
+        canFill: canFillForecast(values.weather, clock),
+        fillWeather: run,
+        isPending,
+        error
+    };
 }

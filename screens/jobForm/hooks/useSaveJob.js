@@ -4,12 +4,7 @@ import {useEffect, useState} from 'react';
 import useAction from '../../../hooks/useAction';
 import useAdapters from '../../../hooks/useAdapters';
 import useServices from '../../../hooks/useServices';
-import {groupPassesByDay} from '../../../utils/record/days';
 import {toJobDetails} from '../jobValues';
-import {
-    getCurrentObservationTime,
-    getDayObservationTime
-} from '../weatherValues';
 
 /** Updates `job`, or creates one when it is null, and then leaves the form. */
 export default function useSaveJob(job) {
@@ -19,22 +14,13 @@ export default function useSaveJob(job) {
     const [savedJobId, setSavedJobId] = useState(null);
     const isNewJob = job === null;
 
-    async function readStartTime() {
-        const [firstDay] = groupPassesByDay(
-            isNewJob ? [] : await jobs.listPasses(job.id)
-        );
-        return firstDay
-            ? getDayObservationTime(firstDay, 'start')
-            : getCurrentObservationTime(clock);
-    }
-
     const action = useAction(async values => {
         if (savedJobId) {
             return;
         }
         const details = toJobDetails(values, {
             weatherReadings: job?.weatherReadings ?? [],
-            startTime: await readStartTime()
+            clock
         });
         const savedJob = isNewJob
             ? await jobs.createJob(details)

@@ -11,17 +11,17 @@ import useUnits from '../../../hooks/useUnits';
 import {logError} from '../../../utils/logError';
 import {WEATHER_PHASE_LABELS} from '../../../utils/record/formatRecord';
 import {Banner, BottomSheet, Button, SegmentedControl} from '../../components';
+import ObservationTimeField from '../../jobForm/components/ObservationTimeField';
 import WeatherFields from '../../jobForm/components/WeatherFields';
 import {
-    getCurrentObservationTime,
     listObservationReadings,
     replaceObservation,
     toWeatherReadings,
     toWeatherValues,
+    validateObservationTime,
     weatherSchema
 } from '../../jobForm/weatherValues';
 import {listUnobservedTimes, selectDefaultTime} from '../observationTimes';
-import ObservationTimeField from './ObservationTimeField';
 
 const schema = yup.object({weather: weatherSchema});
 
@@ -56,28 +56,42 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
         }
     });
 
-    const getPhaseValues = nextPhase => ({
-        phase: nextPhase,
-        time: selectDefaultTime(job, days, nextPhase)
-    });
-
+    const initialPhase = reading?.phase ?? phase;
     const formik = useFormik({
         initialValues: {
-            ...getPhaseValues(reading?.phase ?? phase),
-            weather: toWeatherValues(observation, units)
+            phase: initialPhase,
+            weather: toWeatherValues(
+                observation,
+                units,
+                selectDefaultTime(job, days, initialPhase)
+            )
         },
         validationSchema: schema,
+        validate: values =>
+            validateObservationTime(values.weather, {
+                phase: values.phase,
+                clock,
+                readings: job.weatherReadings,
+                observation
+            }),
         onSubmit: values =>
             save.run(
-                toWeatherReadings(values.weather, {
-                    phase: values.phase,
-                    time: values.time ?? getCurrentObservationTime(clock)
-                })
+                toWeatherReadings(values.weather, {phase: values.phase, clock})
             )
     });
 
-    const times = listUnobservedTimes(job, days, formik.values.phase);
-    const hasOwnTime = formik.values.weather.baseline.length > 0;
+    // A stored reading or a forecast has its own time.
+    const handlePhaseChange = nextPhase =>
+        formik.setValues(({weather}) => ({
+            phase: nextPhase,
+            weather:
+                weather.baseline.length > 0
+                    ? weather
+                    : {
+                          ...weather,
+                          time: selectDefaultTime(job, days, nextPhase)
+                      }
+        }));
 
     const footer = (
         <>
@@ -109,20 +123,16 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
                     label={t('Start or end')}
                     options={phaseOptions}
                     value={formik.values.phase}
-                    onChange={value =>
-                        formik.setValues({
-                            ...formik.values,
-                            ...getPhaseValues(value)
-                        })
-                    }
+                    onChange={handlePhaseChange}
                 />
-                {times.length > 0 && !hasOwnTime && (
-                    <ObservationTimeField
-                        times={times}
-                        value={formik.values.time}
-                        onChange={time => formik.setFieldValue('time', time)}
-                    />
-                )}
+                <ObservationTimeField
+                    suggestedTimes={listUnobservedTimes(
+                        job,
+                        days,
+                        formik.values.phase
+                    )}
+                    days={days}
+                />
                 <WeatherFields />
                 {/* A fixed footer and the keyboard would leave no room for a field. */}
                 {isShort && footer}

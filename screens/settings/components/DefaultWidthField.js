@@ -18,13 +18,14 @@ const DefaultWidthField = () => {
         defaultWidthM,
         defaultWidthUnit
     }).current;
-    const [input, setInput] = useState({
+    const [typedInput, setTypedInput] = useState(null);
+    const input = typedInput ?? {
         text: getWidthText(defaultWidthM, defaultWidthUnit),
         unit: defaultWidthUnit
-    });
+    };
 
     const handleChange = (text, unit) => {
-        setInput({text, unit});
+        setTypedInput({text, unit});
         dispatch(
             preferencesChanged(
                 getWidthError(text, unit)
@@ -37,15 +38,21 @@ const DefaultWidthField = () => {
         );
     };
 
+    // As in the job form, a typed number stays as typed; a stored width is converted.
+    const handleUnitChange = unit =>
+        typedInput
+            ? handleChange(typedInput.text, unit)
+            : dispatch(preferencesChanged({defaultWidthUnit: unit}));
+
     return (
         <WidthField
             label={t('Default width')}
             hint={t('New jobs start with this width.')}
-            error={getWidthError(input.text, input.unit)}
+            error={typedInput && getWidthError(input.text, input.unit)}
             value={input.text}
             unit={input.unit}
             onChangeText={text => handleChange(text, input.unit)}
-            onUnitChange={unit => handleChange(input.text, unit)}
+            onUnitChange={handleUnitChange}
         />
     );
 };

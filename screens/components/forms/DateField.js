@@ -3,9 +3,14 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {FormField, SelectField, spacing} from '../../components';
-import {toDateText} from '../dateRanges';
+import useAdapters from '../../../hooks/useAdapters';
+import {joinDate, splitDate} from '../../../utils/dates';
+import {getLocalTime} from '../../../utils/time';
+import {spacing} from '../theme';
+import FormField from './FormField';
+import SelectField from './SelectField';
 
+const MAXIMUM_DAY_COUNT = 31;
 const MONTH_COUNT = 12;
 const YEAR_COUNT = 10;
 
@@ -14,23 +19,31 @@ const createOptions = (count, createOption) =>
 
 const toNumberOption = value => ({value, label: String(value)});
 
-/** A date, 'YYYY-MM-DD', chosen from lists: a calendar's days are too small for gloves. */
-const DateField = ({label, value, latestYear, error, onChange}) => {
+/**
+ * A date, 'YYYY-MM-DD', chosen from lists: a calendar's days are too small for
+ * gloves. No list changes another's choice, so check `value` with `getDateError`.
+ */
+const DateField = ({label, value, error, onChange}) => {
     const {t} = useTranslation();
-    const date = dayjs(value);
+    const {clock} = useAdapters();
+    const latestYear = getLocalTime(
+        clock.getTime(),
+        clock.getUtcOffsetMinutes()
+    ).year();
+    const date = splitDate(value);
     const parts = [
         {
             unit: 'month',
             label: t('{{label}}: month', {label}),
             options: createOptions(MONTH_COUNT, index => ({
-                value: index,
-                label: date.month(index).format('MMM')
+                value: index + 1,
+                label: dayjs().month(index).format('MMM')
             }))
         },
         {
-            unit: 'date',
+            unit: 'day',
             label: t('{{label}}: day', {label}),
-            options: createOptions(date.daysInMonth(), index =>
+            options: createOptions(MAXIMUM_DAY_COUNT, index =>
                 toNumberOption(index + 1)
             )
         },
@@ -50,9 +63,9 @@ const DateField = ({label, value, latestYear, error, onChange}) => {
                     <SelectField
                         key={unit}
                         isLabelHidden
-                        value={date.get(unit)}
+                        value={date[unit]}
                         onChange={part =>
-                            onChange(toDateText(date.set(unit, part)))
+                            onChange(joinDate({...date, [unit]: part}))
                         }
                         style={styles.part}
                         {...selectProps}
