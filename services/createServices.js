@@ -13,6 +13,7 @@ import {createOfflineMapService} from './offlineMaps/createOfflineMapService';
 import {createPassWriter} from './recorder/createPassWriter';
 import {createRecorder} from './recorder/createRecorder';
 import {createStatusWriter} from './recorder/createStatusWriter';
+import {createDocumentStore} from './sync/createDocumentStore';
 import {createWeatherService} from './weather/createWeatherService';
 
 /**
@@ -74,6 +75,7 @@ export function createLocalServices({
         location,
         recorder,
         coverage,
+        documents: createDocumentStore({database}),
         exports: createExportService({jobs, coverage, adapters})
     };
 }
