@@ -3,6 +3,7 @@ import {ApplicationError} from '../utils/ApplicationError';
 import {convertHttpError} from './errors';
 
 export const REQUEST_TIMEOUT_MS = 20000;
+const EMPTY_RESPONSE_STATUSES = [202, 204];
 
 // Upload progress counts the bytes handed to the socket. Its buffer then drains with no progress
 // event, which on a slow link takes longer than the timeout.
@@ -20,7 +21,8 @@ const getDrainTimeoutMs = byteCount =>
  * @property {string} userId
  * @property {string} accessToken
  * @property {AbortSignal} signal Aborts the session's requests when the session ends.
- * @property {() => Promise<void>} expire Called when the server answers 401 to this token.
+ * @property {(cause: {isAccountDeleted: boolean}) => Promise<void>} expire Called when the server
+ *     answers 401 to this token.
  */
 
 /** Aborts a request after the timeout, which `restartTimeout` renews, or when a signal aborts. */
@@ -111,15 +113,20 @@ export function createHttpClient({serverUrl, httpAdapter, connectivity}) {
     /**
      * Resolves to the response body and rejects with an ApplicationError. The timeout of a transfer
      * (`isTransfer`) counts from its last progress; that of other requests, from their start.
+     *
+     * A proxy or a captive portal can answer 200 to anything, so a body must satisfy `isValidBody`,
+     * and a request without `isValidBody` must be answered with 202 or 204.
      */
     async function sendRequest(method, url, options = {}) {
-        const {session, isTransfer, headers, data, params} = options;
+        const {session, isTransfer, isValidBody, headers, data, params} =
+            options;
         const requestLine = `${method} ${url}`;
         assertCanSend(options);
 
         const guard = createRequestGuard(getSignals(options));
+        let response;
         try {
-            const response = await client.request({
+            response = await client.request({
                 method,
                 url,
                 data,
@@ -131,7 +138,6 @@ export function createHttpClient({serverUrl, httpAdapter, connectivity}) {
                 signal: guard.signal,
                 ...(isTransfer && createProgressListeners(guard, options))
             });
-            return response.data;
         } catch (httpError) {
             const abortCode = guard.getAbortCode();
             const error = abortCode
@@ -141,12 +147,25 @@ export function createHttpClient({serverUrl, httpAdapter, connectivity}) {
                   )
                 : convertHttpError(httpError, requestLine);
             if (error.code === 'sessionExpired') {
-                await session?.expire?.();
+                await session?.expire?.({
+                    isAccountDeleted: error.body.code === 'account_deleted'
+                });
             }
             throw error;
         } finally {
             guard.dispose();
         }
+
+        const isValid = isValidBody
+            ? response.data && isValidBody(response.data)
+            : EMPTY_RESPONSE_STATUSES.includes(response.status);
+        if (!isValid) {
+            throw new ApplicationError(
+                'serverError',
+                `${requestLine} got an invalid response with status ${response.status}`
+            );
+        }
+        return response.data;
     }
 
     return {assertCanSend, sendRequest};

@@ -1,5 +1,14 @@
 import {ApplicationError} from '../utils/ApplicationError';
 
+const ERROR_CODES_BY_API_CODE = {
+    format_outdated: 'appOutdated',
+    format_unsupported: 'serverOutdated',
+    quota_exceeded: 'quotaExceeded',
+    revision_deleted: 'cloudCopyDeleted',
+    revision_unknown: 'feedReset',
+    server_busy: 'serverBusy'
+};
+
 const ERROR_CODES_BY_STATUS = {
     400: 'invalidCredentials',
     401: 'sessionExpired',
@@ -10,12 +19,28 @@ const ERROR_CODES_BY_STATUS = {
     429: 'rateLimited'
 };
 
-/** An error response. `body` is the server's `{code, detail, ...}`. */
+/**
+ * An error response. `body` is the server's `{code, detail, ...}`, and `retryAfterMs` is its
+ * Retry-After header, or null.
+ */
 class ResponseError extends ApplicationError {
-    constructor(code, message, body) {
+    constructor(code, message, {data, headers}) {
         super(code, message);
-        this.body = body;
+        this.body = data;
+        this.retryAfterMs = Number(headers?.['retry-after']) * 1000 || null;
     }
+}
+
+function getErrorCode({status, data}) {
+    // A status without the API's error body comes from a proxy and says nothing about the resource.
+    if (typeof data?.code !== 'string') {
+        return 'serverError';
+    }
+    return (
+        ERROR_CODES_BY_API_CODE[data.code] ??
+        ERROR_CODES_BY_STATUS[status] ??
+        'serverError'
+    );
 }
 
 /**
@@ -29,13 +54,11 @@ export function convertHttpError({response, message}, requestLine) {
             `${requestLine} failed: ${message}`
         );
     }
-    // A status without the API's error body comes from a proxy and says nothing about the resource.
-    const isApiError = typeof response.data?.code === 'string';
     return new ResponseError(
-        (isApiError && ERROR_CODES_BY_STATUS[response.status]) || 'serverError',
+        getErrorCode(response),
         `${requestLine} failed with status ${response.status}: ${JSON.stringify(
             response.data?.detail
         )}`,
-        response.data
+        response
     );
 }

@@ -6,6 +6,8 @@ import {REQUEST_TIMEOUT_MS} from '../../api/createHttpClient';
 
 const SESSION = {accessToken: 'secret-token'};
 const UPLOAD = {job: {id: 'job-1', name: 'Prés de l’étang 🌾'}};
+// Valid as the response to an upload and to a download.
+const JOB_RESPONSE = {...UPLOAD, id: 'job-1', revision: 1};
 
 /** An API client whose one request the test answers by hand. */
 function createManualClient({
@@ -21,8 +23,8 @@ function createManualClient({
             config.signal.addEventListener('abort', () =>
                 reject(new CanceledError())
             );
-            const respond = (status, data) => {
-                const response = {status, data, headers: {}, config};
+            const respond = (status, data, headers = {}) => {
+                const response = {status, data, headers, config};
                 return status < 300
                     ? resolve(response)
                     : reject(
@@ -90,9 +92,9 @@ describe('timeout', () => {
                 jest.advanceTimersByTime(REQUEST_TIMEOUT_MS - 1);
                 config[listenerName]({progress, loaded: 1000 * progress});
             }
-            respond(200, '{"revision": 1}');
+            respond(200, JSON.stringify(JOB_RESPONSE));
 
-            await expect(result).resolves.toEqual({revision: 1});
+            await expect(result).resolves.toEqual(JOB_RESPONSE);
         });
 
         test('expires when progress stops', async () => {
@@ -113,7 +115,7 @@ describe('upload body', () => {
         const {api, nextRequest} = createManualClient();
         const result = api.putJob(SESSION, upload);
         const {config, respond} = await nextRequest;
-        respond(200, '{}');
+        respond(200, JSON.stringify(JOB_RESPONSE));
         await result;
         return config;
     }
@@ -153,6 +155,8 @@ describe('errors', () => {
         [503, '{"code": "database_unavailable"}', 'serverError'],
         [404, '<html>No such site</html>', 'serverError'],
         [401, '<html>Proxy sign-in</html>', 'serverError'],
+        [503, '{"code": "server_busy"}', 'serverBusy'],
+        [200, '', 'serverError'],
         [200, '<html>Wi-Fi sign-in</html>', 'serverError']
     ])(
         'status %d with body %s gives %s',
@@ -160,6 +164,29 @@ describe('errors', () => {
             expect((await captureError(status, data)).code).toBe(expectedCode);
         }
     );
+
+    test.each(['', '{}', 'null', '{"id": "job-2", "revision": 1}'])(
+        'an upload that is answered 200 with body "%s" fails',
+        async data => {
+            const {api, nextRequest} = createManualClient();
+            const result = api.putJob(SESSION, UPLOAD);
+
+            (await nextRequest).respond(200, data);
+
+            await expect(result).rejects.toMatchObject({code: 'serverError'});
+        }
+    );
+
+    test('an error carries the Retry-After header', async () => {
+        const {api, nextRequest} = createManualClient();
+        const result = api.listChanges(SESSION, 0);
+
+        (await nextRequest).respond(503, '{"code": "server_busy"}', {
+            'retry-after': '5'
+        });
+
+        await expect(result).rejects.toMatchObject({retryAfterMs: 5000});
+    });
 
     test('an error does not carry the access token', async () => {
         const error = await captureError(500, '{"code": "failure"}');

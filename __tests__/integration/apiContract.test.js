@@ -1,38 +1,11 @@
 import {v4 as createId} from 'uuid';
 
-import {createApiClient} from '../../api/createApiClient';
-import {createFakeBackend} from '../../dev/fakes/backend/createFakeBackend';
-import {createFakeClock} from '../../dev/fakes/clock';
-import {startServer} from '../../dev/server/startServer';
-import {encodeJobDocument} from '../../services/backup/jobDocument';
-import {recordEditedJob} from '../support/cloud';
-import {createTestApplication} from '../support/createTestApplication';
-
-async function startFakeBackend() {
-    const {httpAdapter, outbox} = createFakeBackend({clock: createFakeClock()});
-    return {
-        url: 'https://backup.example.com',
-        httpAdapter,
-        readOutbox: async () => outbox,
-        stop() {}
-    };
-}
-
-const startRealServer = async () => ({
-    ...(await startServer()),
-    httpAdapter: 'http'
-});
-
-const createEmail = () => `${createId()}@example.com`;
+import {BACKENDS, createEmail, createSampleDocument} from '../support/backends';
 
 let sampleDocument;
 
 beforeAll(async () => {
-    const application = await createTestApplication();
-    const {id} = await recordEditedJob(application);
-    sampleDocument = encodeJobDocument(
-        await application.services.jobs.readJobSnapshot(id)
-    );
+    sampleDocument = await createSampleDocument();
 });
 
 const createUpload = ({
@@ -46,33 +19,14 @@ const createUpload = ({
     uploadId
 });
 
-describe.each([
-    ['the in-memory backend', startFakeBackend],
-    ['the server', startRealServer]
-])('%s', (backendName, startBackend) => {
-    let backend, api, session, jobId;
-
-    async function requestMail(email) {
-        await api.requestSignIn(email);
-        const {link, code} = (await backend.readOutbox()).find(
-            mail => mail.to === email.toLowerCase()
-        );
-        return {code, token: new URL(link).searchParams.get('token')};
-    }
-
-    const signIn = async (email = createEmail()) =>
-        api.verifySignIn({token: (await requestMail(email)).token});
+describe.each(BACKENDS)('%s', (backendName, startBackend) => {
+    let api, requestMail, signIn, stopBackend, session, jobId;
 
     const expectRejection = (promise, code) =>
         expect(promise).rejects.toMatchObject({code});
 
     beforeAll(async () => {
-        backend = await startBackend();
-        api = createApiClient({
-            serverUrl: backend.url,
-            httpAdapter: backend.httpAdapter,
-            connectivity: {getState: () => ({isOnline: true})}
-        });
+        ({api, requestMail, signIn, stopBackend} = await startBackend());
         session = await signIn();
     });
 
@@ -80,7 +34,7 @@ describe.each([
         jobId = createId();
     });
 
-    afterAll(() => backend.stop());
+    afterAll(() => stopBackend());
 
     const putJob = members =>
         api.putJob(session, createUpload({id: jobId, ...members}));
@@ -160,6 +114,7 @@ describe.each([
                 finishedAt,
                 updatedAt,
                 pointCount,
+                formatVersion: sampleDocument.formatVersion ?? 1,
                 uploadId: 'upload-1',
                 revision: expect.any(Number),
                 uploadedAt: expect.any(String),
@@ -172,6 +127,7 @@ describe.each([
             const {revision} = await putJob();
 
             expect(await api.getJob(session, jobId)).toEqual({
+                formatVersion: 1,
                 ...sampleDocument,
                 job: {...sampleDocument.job, id: jobId},
                 revision,
@@ -210,15 +166,12 @@ describe.each([
             });
         });
 
-        test('a deleted job is absent, and an upload on its old revision creates it again', async () => {
-            const {revision} = await putJob();
+        test('a deleted job is absent', async () => {
+            await putJob();
 
             await api.deleteJob(session, jobId);
 
             await expectRejection(api.getJob(session, jobId), 'notFound');
-            expect(
-                (await putJob({baseRevision: revision})).revision
-            ).toBeGreaterThan(revision);
         });
 
         test('the list continues past its first page', async () => {

@@ -20,11 +20,12 @@ from swathline.log_redaction import install_log_redaction
 from swathline.mail.message import Mailer
 from swathline.response_headers import ResponseHeadersMiddleware
 from swathline.settings import Settings
+from swathline.transfers.admission import AdmissionLimit
 from swathline.weather.forecast import ForecastClient
 from swathline.web.routes import web_router
 
 # Parsing holds the interpreter lock, so more threads would only add memory and latency.
-CONCURRENT_UPLOAD_COUNT = 1
+CONCURRENT_PARSER_COUNT = 1
 CONCURRENT_JOB_VIEW_COUNT = 1
 
 
@@ -51,7 +52,9 @@ def create_app(
         clock=clock,
         database=sessionmaker(engine, expire_on_commit=False),
         change_listener=change_listener,
-        upload_limiter=CapacityLimiter(CONCURRENT_UPLOAD_COUNT),
+        upload_limit=AdmissionLimit(total_count=32, count_per_key=4),
+        download_limit=AdmissionLimit(total_count=16, count_per_key=4),
+        parser_limiter=CapacityLimiter(CONCURRENT_PARSER_COUNT),
         job_view_semaphore=Semaphore(CONCURRENT_JOB_VIEW_COUNT),
     )
     app.include_router(api_router)

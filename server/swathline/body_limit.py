@@ -1,21 +1,18 @@
-from http import HTTPStatus
-
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from swathline.errors import ApiError
+from swathline.documents.schemas import BATCH_LIMITS
+from swathline.errors import BodyTooLargeError
 from swathline.jobs.limits import MAXIMUM_UPLOAD_BYTES
 
 MAXIMUM_BODY_BYTES = 16 * 1024
 
 
-class BodyTooLargeError(ApiError):
-    def __init__(self, limit_bytes: int) -> None:
-        super().__init__(
-            HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
-            "body_too_large",
-            f"The request body exceeds {limit_bytes} bytes.",
-        )
+def get_body_limit(scope: Scope) -> int:
+    if scope["path"] == "/documents/write":
+        return BATCH_LIMITS.byte_count
+    # A job upload is the only PUT.
+    return MAXIMUM_UPLOAD_BYTES if scope["method"] == "PUT" else MAXIMUM_BODY_BYTES
 
 
 class BodyLimitMiddleware:
@@ -29,8 +26,7 @@ class BodyLimitMiddleware:
             await self.app(scope, receive, send)
             return
 
-        # A job upload is the only PUT.
-        limit_bytes = MAXIMUM_UPLOAD_BYTES if scope["method"] == "PUT" else MAXIMUM_BODY_BYTES
+        limit_bytes = get_body_limit(scope)
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 

@@ -12,6 +12,7 @@ from swathline.clock import Clock
 from swathline.live.notifications import ChangeListener
 from swathline.mail.message import Mailer
 from swathline.settings import Settings
+from swathline.transfers.admission import AdmissionLimit
 from swathline.weather.forecast import ForecastClient
 
 
@@ -25,7 +26,9 @@ class Context:
     # held while a request waits for a client or for another thread.
     database: sessionmaker[Session]
     change_listener: ChangeListener
-    upload_limiter: CapacityLimiter
+    upload_limit: AdmissionLimit
+    download_limit: AdmissionLimit
+    parser_limiter: CapacityLimiter
     job_view_semaphore: Semaphore
 
 

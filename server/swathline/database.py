@@ -1,10 +1,12 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from typing import Any
 
 import psycopg
 from psycopg.pq import TransactionStatus
 from sqlalchemy import URL, DateTime, Engine, MetaData, create_engine, event, make_url
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 CONNECT_TIMEOUT_S = 3
 STATEMENT_TIMEOUT_MS = 10_000
@@ -57,6 +59,14 @@ def create_database_engine(database_url: str) -> Engine:
     )
     event.listen(engine, "do_connect", connect_with_timeouts, named=True)
     return engine
+
+
+@contextmanager
+def begin_snapshot(database: sessionmaker[Session]) -> Iterator[Session]:
+    """Begin a transaction whose queries all see the database at one instant."""
+    with database.begin() as session:
+        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        yield session
 
 
 def connect_with_timeouts(

@@ -7,11 +7,8 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from swathline.errors import ApiError
+from swathline.errors import ApiError, format_validation_errors
 from swathline.web.rendering import render_error_page
-
-MAXIMUM_REPORTED_ERRORS = 5
-MAXIMUM_DETAIL_LENGTH = 1000
 
 logger = logging.getLogger(__name__)
 
@@ -37,14 +34,8 @@ async def handle_http_error(request: Request, error: HTTPException) -> Response:
 
 
 async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
-    # The input is left out: it can be megabytes long, or a value that JSON cannot express.
-    detail = "; ".join(
-        f"{'.'.join(map(str, item['loc'])) or 'body'}: {item['msg']}"
-        for item in error.errors()[:MAXIMUM_REPORTED_ERRORS]
-    )
-    api_error = ApiError(
-        HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", detail[:MAXIMUM_DETAIL_LENGTH]
-    )
+    detail = format_validation_errors(error.errors())
+    api_error = ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", detail)
     return await handle_api_error(request, api_error)
 
 

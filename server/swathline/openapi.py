@@ -6,6 +6,7 @@ from typing import Any
 from fastapi import FastAPI
 
 from swathline.api import api_router
+from swathline.documents.schemas import WriteBatch
 from swathline.jobs.schemas import JobUpload
 
 
@@ -13,10 +14,12 @@ def build_openapi_document() -> dict[str, Any]:
     app = FastAPI(title="Swathline", version="1.0.0", separate_input_output_schemas=False)
     app.include_router(api_router)
     document = app.openapi()
-    # The upload route parses its own body, so FastAPI does not collect this schema.
-    upload_schema = JobUpload.model_json_schema(ref_template="#/components/schemas/{model}")
-    del upload_schema["$defs"]
-    document["components"]["schemas"]["JobUpload"] = upload_schema
+    # The upload routes parse their own bodies, so FastAPI does not collect these schemas.
+    schemas = document["components"]["schemas"]
+    for model in (JobUpload, WriteBatch):
+        schema = model.model_json_schema(ref_template="#/components/schemas/{model}")
+        for name, definition in {**schema.pop("$defs"), model.__name__: schema}.items():
+            schemas.setdefault(name, definition)
     return document
 
 

@@ -8,6 +8,8 @@ from pydantic.alias_generators import to_camel
 
 MINIMUM_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 MAXIMUM_TIME = datetime(3000, 1, 1, tzinfo=UTC)
+# The newest format of jobs and small documents that this server knows.
+FORMAT_VERSION = 2
 NO_NUL_PATTERN = r"^[^\x00]*$"
 
 
@@ -38,6 +40,13 @@ Timestamp = Annotated[
     AwareDatetime,
     AfterValidator(check_time_range),
     PlainSerializer(serialize_time, when_used="json"),
+]
+UploadId = Annotated[
+    Annotated[str, Field(max_length=64, pattern=NO_NUL_PATTERN)] | None,
+    Field(
+        description="Returned in summaries, so that a client whose response was lost "
+        "can recognize its own upload."
+    ),
 ]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

@@ -44,6 +44,8 @@ class Settings(DatabaseSettings):
     app_link_prefix: str = APP_LINK_PREFIX
     sign_ins_per_client_hour: PositiveInt = 60
     forecasts_per_client_hour: PositiveInt = 60
+    # Ten years of 1,500 recorded hours take about 2 GiB.
+    account_quota_bytes: PositiveInt = 20 * 1024**3
 
     @field_validator("secret_key")
     @classmethod

@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 
 from dev.sample_jobs import generate_upload
+from swathline.jobs.schemas import JobRecord
 from tests.support.accounts import Account
 from tests.support.uploads import rename_job, replace_member
 
@@ -82,9 +83,31 @@ def test_one_of_several_concurrent_first_uploads_wins(create_client, owner, uplo
     assert sorted(response.status_code for response in responses) == [200] + [409] * 5
 
 
-def test_deleted_job_is_created_again_whatever_the_base_revision(owner, upload, job_path):
+@pytest.mark.parametrize(
+    ("base_revision", "format_version", "expected_status"),
+    [(1, 1, 409), (1, 2, 409), (None, 2, 409), (None, 1, 200), (2, 1, 200), (2, 2, 200)],
+)
+def test_deleted_job_returns_on_its_tombstone_or_by_a_first_upload_of_version_1(
+    owner, upload, job_path, base_revision, format_version, expected_status
+):
     owner.request("DELETE", job_path)
-    assert owner.upload_job(upload | {"baseRevision": 7}).status_code == 200
+    members = {"baseRevision": base_revision, "formatVersion": format_version}
+    assert owner.upload_job(upload | members).status_code == expected_status
+
+
+def test_upload_on_a_revision_without_job_or_tombstone_is_refused(owner, upload):
+    body = owner.upload_job(upload | {"baseRevision": 7}).json()
+    assert (body["code"], body["current"]["revision"]) == ("revision_deleted", None)
+
+
+def test_newer_format_is_reported_instead_of_its_unknown_members(owner, upload):
+    response = owner.upload_job(replace_member(upload, "job.unknown", 1) | {"formatVersion": 3})
+    assert (response.status_code, response.json()["code"]) == (422, "format_unsupported")
+
+
+def test_download_holds_every_member_of_a_job_record(owner, job_path):
+    members = {field.alias for field in JobRecord.model_fields.values()}
+    assert members <= owner.request("GET", job_path).json().keys()
 
 
 def test_recreated_job_does_not_reuse_a_revision(owner, upload, job_path):
@@ -117,7 +140,7 @@ def test_malformed_job_id_is_refused(owner, method, suffix):
 
 @pytest.mark.usefixtures("job_path")
 def test_two_accounts_hold_the_same_job_id_separately(owner, other_user, upload):
-    other_user.upload_job(rename_job(upload, "Copy", 1))
+    other_user.upload_job(rename_job(upload, "Copy", None))
     assert (owner.list_job_names(), other_user.list_job_names()) == (["North quarter"], ["Copy"])
 
 

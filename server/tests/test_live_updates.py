@@ -35,7 +35,7 @@ def connect_to_list(client, origin=PUBLIC_URL):
 
 def test_shared_page_receives_the_new_version_and_no_job_data(shared_socket, owner, upload):
     owner.upload_job(rename_job(upload, "Renamed", 1))
-    assert shared_socket.receive_json() == {"version": 2}
+    assert shared_socket.receive_json() == {"version": 3}
 
 
 def test_shared_page_is_not_told_of_other_jobs(shared_socket, owner, job_path):
@@ -64,7 +64,7 @@ def test_change_during_a_listener_outage_is_delivered(shared_socket, owner, uplo
             )
         )
     owner.upload_job(rename_job(upload, "Renamed", 1))
-    assert shared_socket.receive_json() == {"version": 2}
+    assert shared_socket.receive_json() == {"version": 3}
 
 
 def test_list_receives_a_new_version_at_an_upload(list_socket, owner, upload):

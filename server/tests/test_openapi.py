@@ -37,6 +37,7 @@ def make_consistent(upload):
         job_pass["id"] = str(uuid4())
         job_pass["points"] = {name: [] for name in job_pass["points"]}
     upload["job"]["id"] = str(uuid4())
+    upload["baseRevision"] = None
     # JSON Schema has no bounds for times either.
     text = re.sub(r'"\d{4}(-\d\d-\d\dT)', r'"2028\1', json.dumps(upload))
     # JavaScript writes a whole number without a fraction, and integer members require that.

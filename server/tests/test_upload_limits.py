@@ -15,7 +15,7 @@ def resize_passes(upload, point_counts):
         points = {name: [0] * point_count for name in upload["passes"][0]["points"]}
         return upload["passes"][0] | {"id": str(uuid4()), "points": points | {"segmentStarts": []}}
 
-    return upload | {"baseRevision": 1, "passes": [build_pass(count) for count in point_counts]}
+    return upload | {"passes": [build_pass(count) for count in point_counts]}
 
 
 @pytest.mark.parametrize(
@@ -90,10 +90,10 @@ def test_unreadable_body_is_refused_and_keeps_the_stored_job(owner, job_path, bo
 
 
 def test_excess_of_members_is_refused_before_validation(owner, upload):
-    members = dict.fromkeys(range(limits.MAXIMUM_STRING_COUNT + 1), 0)
+    members = dict.fromkeys(range(limits.UPLOAD_LIMITS.string_count + 1), 0)
     response = owner.upload_job(upload | members)
     assert response.status_code == 422
-    assert f"{limits.MAXIMUM_STRING_COUNT} strings" in response.json()["detail"]
+    assert f"{limits.UPLOAD_LIMITS.string_count} strings" in response.json()["detail"]
 
 
 def test_most_passes_and_days_are_accepted(owner, upload):
@@ -108,7 +108,7 @@ def test_unknown_encoding_is_refused(owner, job_path):
 
 
 def test_body_over_the_limit_after_decompression_is_refused(owner, job_path):
-    body = gzip.compress(b" " * (limits.MAXIMUM_DECOMPRESSED_BYTES + 1), 1)
+    body = gzip.compress(b" " * (limits.UPLOAD_LIMITS.byte_count + 1), 1)
     response = owner.request("PUT", job_path, GZIP_HEADERS, content=body)
     assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
 

@@ -52,8 +52,9 @@ export const createAccountRoutes = store => {
             store.usersByEmail.set(email, {
                 id: store.createToken('user'),
                 email,
-                lastRevision: 0,
-                jobs: new Map()
+                changes: [],
+                items: new Map(),
+                usedBytes: 0
             });
         }
         const user = store.usersByEmail.get(email);
@@ -69,11 +70,7 @@ export const createAccountRoutes = store => {
 
     const deleteAccount = ({user}) => {
         store.usersByEmail.delete(user.email);
-        for (const [accessToken, owner] of store.usersByAccessToken) {
-            if (owner === user) {
-                store.usersByAccessToken.delete(accessToken);
-            }
-        }
+        user.isDeleted = true;
         return createResponse(204);
     };
 

@@ -1,8 +1,10 @@
 import {AxiosError} from 'axios';
 import {gunzipSync, strFromU8} from 'fflate';
+import {findItem, listItems, storeItem} from './accountItems';
 import {createAccountRoutes} from './createAccountRoutes';
 import {createFaultInjector} from './createFaultInjector';
-import {createJobRoutes} from './createJobRoutes';
+import {createJobRoutes, listBackups} from './createJobRoutes';
+import {createSyncRoutes, decodeDocument} from './createSyncRoutes';
 import {createErrorResponse, createResponse} from './responses';
 
 const WEATHER = {windMph: 6, windDir: 'NW', tempF: 68};
@@ -17,6 +19,7 @@ const createWeatherRoute = store => ({
 const createStore = clock => {
     let tokenCount = 0;
     return {
+        quotaBytes: Infinity,
         outbox: [],
         signInRequests: new Set(),
         usersByEmail: new Map(),
@@ -42,6 +45,7 @@ export const createFakeBackend = ({clock}) => {
     const routes = [
         ...createAccountRoutes(store),
         ...createJobRoutes(store),
+        ...createSyncRoutes(store),
         createWeatherRoute(store)
     ];
     const {addFault, applyFault} = createFaultInjector();
@@ -56,6 +60,9 @@ export const createFakeBackend = ({clock}) => {
         if (!route.isPublic && !user) {
             return createErrorResponse(401, 'unauthorized');
         }
+        if (!route.isPublic && user.isDeleted) {
+            return createErrorResponse(401, 'account_deleted');
+        }
         return route.handle({
             user,
             accessToken,
@@ -68,7 +75,11 @@ export const createFakeBackend = ({clock}) => {
     const httpAdapter = async config => {
         const requestLine = `${config.method.toUpperCase()} ${config.url}`;
         requests.push(requestLine);
-        const {status, body} = await applyFault(
+        const {
+            status,
+            body,
+            headers = {}
+        } = await applyFault(
             requestLine,
             () => routeRequest(requestLine, config),
             config.signal
@@ -76,7 +87,7 @@ export const createFakeBackend = ({clock}) => {
         const response = {
             status,
             data: body ? JSON.stringify(body) : '',
-            headers: {},
+            headers,
             config
         };
         if (!config.validateStatus(status)) {
@@ -92,25 +103,40 @@ export const createFakeBackend = ({clock}) => {
     };
 
     /** Changes members of a job in every account that holds it, as another device's upload would. */
-    const simulateOtherDeviceUpload = (jobId, jobPatch) => {
+    const simulateOtherDeviceUpload = (
+        jobId,
+        jobPatch,
+        {formatVersion} = {}
+    ) => {
         for (const user of store.usersByEmail.values()) {
-            const backup = user.jobs.get(jobId);
+            const backup = findItem(user, {kind: 'job', id: jobId});
             if (backup) {
-                backup.job = {...backup.job, ...jobPatch};
-                backup.contentJson = JSON.stringify({
-                    ...JSON.parse(backup.contentJson),
-                    job: backup.job
+                const {revision, ...members} = backup;
+                const job = {...backup.job, ...jobPatch};
+                storeItem(user, {
+                    ...members,
+                    job,
+                    contentJson: JSON.stringify({
+                        ...JSON.parse(backup.contentJson),
+                        job
+                    }),
+                    formatVersion: formatVersion ?? backup.formatVersion,
+                    uploadId: null
                 });
-                backup.revision = ++user.lastRevision;
-                backup.uploadId = null;
             }
         }
     };
+
+    const getUser = email =>
+        store.usersByEmail.get(email) ?? {items: new Map()};
 
     return {
         httpAdapter,
         simulateOtherDeviceUpload,
         addFault,
+        setQuotaBytes(quotaBytes) {
+            store.quotaBytes = quotaBytes;
+        },
         /** Sign-in mail as `{to, subject, link, code}`, newest first. */
         outbox: store.outbox,
         /** Every request received, as 'PUT /jobs/<id>', oldest first. */
@@ -120,12 +146,15 @@ export const createFakeBackend = ({clock}) => {
         expireSignInLinks: () => store.signInRequests.clear(),
         /** The jobs in an account, each with its `revision` and `shareToken`. */
         listJobs: email =>
-            [...(store.usersByEmail.get(email)?.jobs.values() ?? [])].map(
-                ({job, revision, shareToken}) => ({
-                    ...job,
-                    revision,
-                    shareToken
-                })
-            )
+            listBackups(getUser(email)).map(({job, revision, shareToken}) => ({
+                ...job,
+                revision,
+                shareToken
+            })),
+        /** The small documents in an account, each with its `content`. */
+        listDocuments: email =>
+            listItems(getUser(email))
+                .filter(({kind}) => kind !== 'job')
+                .map(decodeDocument)
     };
 };

@@ -1,15 +1,17 @@
 import {AxiosError, CanceledError} from 'axios';
-import {createErrorResponse} from './responses';
+import {createErrorResponse, createResponse} from './responses';
 
 /**
  * @typedef {object} Fault
- * @property {'delay'|'stall'|'stallResponse'|'status'|'disconnect'|'dropResponse'} type
+ * @property {'delay'|'stall'|'stallResponse'|'status'|'emptyResponse'|'disconnect'|'dropResponse'} type
  *     A stall lasts until the fault is removed. 'stallResponse' and 'dropResponse' take effect
  *     after the request has been handled; the others prevent or postpone handling.
  * @property {string} [request] Prefix of the affected requests, such as 'PUT /jobs'. Default: all.
  * @property {number} [count] Number of requests to affect. Default: unlimited.
  * @property {number} [delayMs] For 'delay'.
  * @property {number} [status] For 'status'.
+ * @property {string} [code] For 'status': the `code` of the error body.
+ * @property {number} [retryAfterS] For 'status': the Retry-After header.
  */
 
 const waitUnlessAborted = (promise, signal) =>
@@ -38,8 +40,14 @@ const FAULT_HANDLERS = {
         await waitUnlessAborted(removal, signal);
         return response;
     },
-    async status({status}) {
-        return createErrorResponse(status, 'injected_fault');
+    async status({status, code = 'injected_fault', retryAfterS}) {
+        return {
+            ...createErrorResponse(status, code),
+            headers: retryAfterS && {'retry-after': String(retryAfterS)}
+        };
+    },
+    async emptyResponse() {
+        return createResponse(200);
     },
     async disconnect() {
         throw createNetworkError();

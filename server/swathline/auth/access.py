@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from http import HTTPStatus
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 import jwt
@@ -40,6 +40,18 @@ class UnauthorizedError(ApiError):
         )
 
 
+class AccountDeletedError(ApiError):
+    """Tells a device that the account's jobs, documents and links no longer exist."""
+
+    def __init__(self) -> None:
+        super().__init__(
+            HTTPStatus.UNAUTHORIZED,
+            "account_deleted",
+            "The account of the access token was deleted.",
+            {"WWW-Authenticate": "Bearer"},
+        )
+
+
 def load_signing_key(context: Context) -> jwt.Key:
     return jwt.Key.load(context.settings.secret_key.get_secret_value(), JWT_ALGORITHM)
 
@@ -63,15 +75,21 @@ def grant_access(
     return SignInResult(user_id=user_id, email=email, access_token=access_token)
 
 
-def find_identity(context: Context, access_token: str) -> Identity | None:
+def decode_claims(context: Context, access_token: str) -> dict[str, Any] | None:
     try:
-        claims = jwt.decode(
+        return jwt.decode(
             access_token,
             load_signing_key(context),
             algorithms=[JWT_ALGORITHM],
-            options={"require": ["exp", "jti"]},
+            options={"require": ["exp", "jti", "sub"]},
         )
     except jwt.InvalidTokenError:
+        return None
+
+
+def find_identity(context: Context, access_token: str) -> Identity | None:
+    claims = decode_claims(context, access_token)
+    if claims is None:
         return None
     grant_id = UUID(claims["jti"])
     with context.database.begin() as session:
@@ -83,6 +101,14 @@ def find_identity(context: Context, access_token: str) -> Identity | None:
     return Identity(user, grant_id) if user else None
 
 
+def is_account_deleted(context: Context, access_token: str) -> bool:
+    claims = decode_claims(context, access_token)
+    if claims is None:
+        return False
+    with context.database.begin() as session:
+        return session.get(User, UUID(claims["sub"])) is None
+
+
 def revoke_access(context: Context, identity: Identity) -> None:
     with context.database.begin() as session:
         session.execute(delete(AccessGrant).where(AccessGrant.id == identity.grant_id))
@@ -90,7 +116,7 @@ def revoke_access(context: Context, identity: Identity) -> None:
 
 
 def delete_user(context: Context, user: User) -> None:
-    """Delete the account and its unused links; foreign keys cascade to jobs and grants."""
+    """Delete the account and its unused links; foreign keys cascade to all its other rows."""
     with context.database.begin() as session:
         session.execute(delete(SignInToken).where(SignInToken.email == user.email))
         session.execute(delete(User).where(User.id == user.id))
@@ -101,10 +127,10 @@ def require_identity(
     context: AppContext,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
 ) -> Identity:
-    identity = find_identity(context, credentials.credentials) if credentials else None
-    if identity is None:
-        raise UnauthorizedError
-    return identity
+    access_token = credentials.credentials if credentials else ""
+    if identity := find_identity(context, access_token):
+        return identity
+    raise AccountDeletedError if is_account_deleted(context, access_token) else UnauthorizedError
 
 
 BearerIdentity = Annotated[Identity, Depends(require_identity)]

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from swathline.database import Base
@@ -13,11 +13,10 @@ class User(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[datetime]
-    # Revisions are counted for the account, so that a job that is deleted and uploaded again
-    # never repeats a revision that another device builds on.
+    # Rises with every upload, deletion and sharing change. It orders the change feed, and open
+    # pages compare it with their own.
     last_revision: Mapped[int] = mapped_column(default=0)
-    # Rises with every upload, deletion and sharing change; open pages compare it with their own.
-    change_count: Mapped[int] = mapped_column(default=0)
+    used_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
 
 
 class SignInToken(Base):

@@ -49,5 +49,5 @@ def sign_out(context: AppContext, identity: BearerIdentity) -> None:
 
 @router.delete("/account", status_code=204, responses=describe_errors(401))
 def delete_account(context: AppContext, identity: BearerIdentity) -> None:
-    """Deletes the account with its jobs, share links and access tokens."""
+    """Deletes the account with its jobs, documents, share links and access tokens."""
     access.delete_user(context, identity.user)

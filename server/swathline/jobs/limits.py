@@ -1,9 +1,19 @@
 """Limits of a backup. The app's `utils/limits.js` enforces the same field limits."""
 
+from swathline.transfers.json_body import JsonLimits
+
 MAXIMUM_UPLOAD_BYTES = 32 * 1024 * 1024
-MAXIMUM_DECOMPRESSED_BYTES = 64 * 1024 * 1024
-# Member names and text values; a job at every other limit has fewer than 200,000.
-MAXIMUM_STRING_COUNT = 250_000
+UPLOAD_LIMITS = JsonLimits(
+    byte_count=64 * 1024 * 1024,
+    # A job at every other limit has fewer than 200,000.
+    string_count=250_000,
+    # One for each vertex; the outline of 500,000 points has about 1,125,000.
+    array_count=1_250_000,
+    # Passes, days, weather readings and the like.
+    object_count=50_000,
+    # Two for each vertex, and up to eight for each point.
+    value_count=6_750_000,
+)
 MAXIMUM_POINT_COUNT = 500_000
 MAXIMUM_PASS_COUNT = 5_000
 MAXIMUM_PRODUCT_COUNT = 20

@@ -1,28 +1,29 @@
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey, Index
+from sqlalchemy import JSON, Double, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from swathline.database import Base
+from swathline.sync.models import StoredItem
 
 
-class StoredJob(Base):
+class StoredJob(StoredItem):
     """One row a job. The JSON columns hold the API's representation."""
 
     __tablename__ = "jobs"
-    __table_args__ = (Index("ix_jobs_list_order", "user_id", "created_at", "id"),)
-
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    __table_args__ = (
+        Index("ix_jobs_list_order", "user_id", "created_at", "id"),
+        Index("ix_jobs_feed_order", "user_id", "change_revision"),
     )
-    id: Mapped[UUID] = mapped_column(primary_key=True)
-    revision: Mapped[int]
-    content_hash: Mapped[bytes]
+
+    # Copies of members of `details`, which the change feed does not load.
+    name: Mapped[str]
+    area_m2: Mapped[float] = mapped_column(Double)
+    point_count: Mapped[int]
     created_at: Mapped[datetime]
-    uploaded_at: Mapped[datetime]
-    upload_id: Mapped[str | None]
+    updated_at: Mapped[datetime]
+    finished_at: Mapped[datetime]
+
     share_token: Mapped[str | None] = mapped_column(unique=True)
     details: Mapped[dict[str, Any]] = mapped_column(JSON)
     thumbnail_path: Mapped[str]

@@ -1,36 +1,28 @@
-from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from anyio import to_thread
 from fastapi import APIRouter, Query, Request, Response
 from sqlalchemy.orm import undefer
-from starlette.requests import ClientDisconnect
 
 from swathline.auth.access import BearerIdentity
 from swathline.context import AppContext
-from swathline.errors import ApiError, describe_errors
+from swathline.errors import describe_errors
 from swathline.jobs import service
 from swathline.jobs.pagination import Cursor, list_stored_jobs
-from swathline.jobs.schemas import JobDownload, JobPage, JobSummary, RevisionConflict
-from swathline.jobs.serialization import build_job_summary, parse_upload, serialize_download
-
-UPLOAD_REQUEST_BODY = {
-    "required": True,
-    "content": {
-        "application/json": {"schema": {"$ref": "#/components/schemas/JobUpload"}},
-        "application/gzip": {"schema": {"type": "string", "format": "binary"}},
-    },
-}
+from swathline.jobs.schemas import (
+    JobDownload,
+    JobPage,
+    JobSummary,
+    JobUpload,
+    QuotaExcess,
+    RevisionConflict,
+)
+from swathline.jobs.serialization import build_job_summary, parse_upload, stream_download
+from swathline.transfers.downloads import DOWNLOAD_LIMIT, DownloadResponse
+from swathline.transfers.json_body import EncodedBody
+from swathline.transfers.uploads import describe_upload_body, process_upload
 
 router = APIRouter(prefix="/jobs", tags=["jobs"], responses=describe_errors(401, 422))
-
-
-def get_content_encoding(request: Request) -> str:
-    # React Native on Android removes Content-Encoding from a binary request body.
-    if request.headers.get("content-type", "").lower().startswith("application/gzip"):
-        return "gzip"
-    return request.headers.get("content-encoding", "identity").lower()
 
 
 @router.get("")
@@ -46,11 +38,14 @@ def list_jobs(
     return JobPage(items=items, next_cursor=next_cursor)
 
 
-# FastAPI would parse a declared body on the event loop and before authentication.
 @router.put(
     "/{id}",
-    responses={409: {"model": RevisionConflict}, **describe_errors(400, 413, 415)},
-    openapi_extra={"requestBody": UPLOAD_REQUEST_BODY},
+    responses={
+        409: {"model": RevisionConflict},
+        507: {"model": QuotaExcess},
+        **describe_errors(400, 408, 413, 415),
+    },
+    openapi_extra=describe_upload_body(JobUpload),
 )
 async def upload_job(
     id: UUID, request: Request, context: AppContext, identity: BearerIdentity
@@ -59,27 +54,35 @@ async def upload_job(
 
     The JSON may be gzipped and sent with `Content-Encoding: gzip` or as `application/gzip`.
     Repeating the stored content succeeds whatever `baseRevision` is.
+    A 409 has the code `revision_conflict`, `revision_deleted` or `format_outdated`.
     """
-    try:
-        body = await request.body()
-    except ClientDisconnect as error:
-        raise ApiError(HTTPStatus.BAD_REQUEST, "bad_request", "The body is incomplete.") from error
-    content_encoding = get_content_encoding(request)
 
-    def store_upload() -> JobSummary:
-        return service.save_job(context, identity.user.id, parse_upload(id, body, content_encoding))
+    def store_upload(body: EncodedBody) -> JobSummary:
+        return service.save_job(context, identity.user.id, parse_upload(id, body))
 
-    return await to_thread.run_sync(store_upload, limiter=context.upload_limiter)
+    return await process_upload(context, identity.user.id, request, store_upload)
 
 
-@router.get("/{id}", response_model=JobDownload, responses=describe_errors(404))
+@router.get(
+    "/{id}",
+    response_model=JobDownload,
+    responses=describe_errors(404),
+    dependencies=[DOWNLOAD_LIMIT],
+)
 def download_job(id: UUID, context: AppContext, identity: BearerIdentity) -> Response:
     """Returns a job with all its points."""
     stored_job = service.read_stored_job(context, identity.user.id, id, undefer("*"))
-    return Response(serialize_download(context.settings, stored_job), media_type="application/json")
+    return DownloadResponse(stream_download(context.settings, stored_job))
 
 
-@router.delete("/{id}", status_code=204, responses=describe_errors(404))
-def delete_job(id: UUID, context: AppContext, identity: BearerIdentity) -> None:
-    """Deletes a job and revokes its share link."""
-    service.delete_job(context, identity.user.id, id)
+@router.delete(
+    "/{id}", status_code=204, responses={409: {"model": RevisionConflict}, **describe_errors(404)}
+)
+def delete_job(
+    id: UUID,
+    context: AppContext,
+    identity: BearerIdentity,
+    base_revision: Annotated[int | None, Query(alias="baseRevision")] = None,
+) -> None:
+    """Deletes a job and revokes its share link, unless `baseRevision` is given and is stale."""
+    service.delete_job(context, identity.user.id, id, base_revision)

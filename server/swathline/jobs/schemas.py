@@ -6,10 +6,10 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from swathline.errors import ErrorBody
-from swathline.jobs.job_schemas import Job, Summary, Text
+from swathline.jobs.job_schemas import Job, Summary
 from swathline.jobs.limits import MAXIMUM_PASS_COUNT, MAXIMUM_POINT_COUNT
 from swathline.jobs.track_schemas import Outline, Pass
-from swathline.schemas import ApiModel, Timestamp
+from swathline.schemas import FORMAT_VERSION, ApiModel, Timestamp, UploadId
 
 
 class JobRecord(ApiModel):
@@ -32,17 +32,15 @@ class JobRecord(ApiModel):
 
 class JobUpload(JobRecord):
     base_revision: int | None = Field(
-        description="The server revision that this upload replaces; null for a first upload."
+        description="The revision of the stored job or its tombstone; null for a first upload."
     )
-    upload_id: Annotated[Text, Field(max_length=64)] | None = Field(
-        default=None,
-        description="Returned in JobSummary, so that a client whose response was lost "
-        "can recognize its own upload.",
-    )
+    upload_id: UploadId = None
+    format_version: Annotated[int, Field(ge=1, le=FORMAT_VERSION)] = 1
 
 
 class JobDownload(JobRecord):
     revision: int
+    format_version: int
     share_token: str | None
     share_url: str | None
 
@@ -51,6 +49,7 @@ class JobSummary(ApiModel):
     id: UUID
     name: str
     revision: int
+    format_version: int
     area_m2: float
     finished_at: Timestamp
     updated_at: Timestamp
@@ -66,5 +65,15 @@ class JobPage(ApiModel):
     next_cursor: str | None
 
 
+class DeletedJob(ApiModel):
+    id: UUID
+    revision: int | None = Field(description="The `baseRevision` that creates the job again.")
+
+
 class RevisionConflict(ErrorBody):
-    current: JobSummary
+    current: JobSummary | DeletedJob
+
+
+class QuotaExcess(ErrorBody):
+    used_bytes: int
+    quota_bytes: int

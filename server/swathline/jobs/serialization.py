@@ -3,120 +3,116 @@
 import gzip
 import hashlib
 import io
-import zlib
+from collections.abc import Iterator
 from http import HTTPStatus
 from uuid import UUID
 
 import orjson
 from fastapi.exceptions import RequestValidationError
-from pydantic import TypeAdapter, ValidationError
+from pydantic import TypeAdapter
 
-from swathline.body_limit import BodyTooLargeError
 from swathline.errors import ApiError
-from swathline.jobs.limits import GZIP_LEVEL, MAXIMUM_DECOMPRESSED_BYTES, MAXIMUM_STRING_COUNT
+from swathline.jobs.limits import GZIP_LEVEL, UPLOAD_LIMITS
 from swathline.jobs.models import StoredJob
-from swathline.jobs.schemas import JobRecord, JobSummary, JobUpload
+from swathline.jobs.schemas import JobSummary, JobUpload
 from swathline.jobs.track_schemas import Pass
 from swathline.maps.thumbnail import build_thumbnail_path
+from swathline.schemas import FORMAT_VERSION
 from swathline.settings import Settings
+from swathline.transfers.json_body import EncodedBody, parse_json_body
 
-DECOMPRESSION_CHUNK_BYTES = 1024 * 1024
+DOWNLOAD_CHUNK_BYTES = 256 * 1024
 
 passes_adapter = TypeAdapter(list[Pass])
 
 
-def parse_upload(job_id: UUID, body: bytes, content_encoding: str) -> JobUpload:
-    content = decode_body(body, content_encoding)
-    check_string_count(content)
+def parse_upload(job_id: UUID, body: EncodedBody) -> JobUpload:
     try:
-        upload = JobUpload.model_validate_json(content, strict=True)
-    except ValidationError as error:
-        raise RequestValidationError(error.errors(include_input=False)) from error
+        upload = parse_json_body(JobUpload, body, UPLOAD_LIMITS)
+    except RequestValidationError as error:
+        # The unknown members of a newer format are a consequence, so its version is reported.
+        if any(
+            (item["loc"], item.get("type")) == (("formatVersion",), "less_than_equal")
+            for item in error.errors()
+        ):
+            detail = f"formatVersion must be at most {FORMAT_VERSION}."
+            raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "format_unsupported", detail) from error
+        raise
     if upload.job.id != job_id:
         raise RequestValidationError([{"loc": ("job", "id"), "msg": f"must be {job_id}"}])
     return upload
 
 
-def check_string_count(content: bytes) -> None:
-    """Bound the number of unknown members, for each of which validation allocates an error."""
-    if content.count(b'"') > 2 * MAXIMUM_STRING_COUNT:
-        message = f"holds more than {MAXIMUM_STRING_COUNT} strings"
-        raise RequestValidationError([{"loc": (), "msg": message}])
-
-
-def decode_body(body: bytes, content_encoding: str) -> bytes:
-    if content_encoding == "identity":
-        return body
-    if content_encoding != "gzip":
-        raise ApiError(
-            HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
-            "unsupported_encoding",
-            "Content-Encoding must be gzip or absent.",
-        )
-    try:
-        return decompress_within_limit(body)
-    except (gzip.BadGzipFile, EOFError, zlib.error) as error:
-        raise RequestValidationError([{"loc": (), "msg": f"invalid gzip: {error}"}]) from error
-
-
-def decompress_within_limit(body: bytes) -> bytes:
-    content = io.BytesIO()
-    with gzip.open(io.BytesIO(body)) as stream:
-        while chunk := stream.read(DECOMPRESSION_CHUNK_BYTES):
-            content.write(chunk)
-            if content.tell() > MAXIMUM_DECOMPRESSED_BYTES:
-                raise BodyTooLargeError(MAXIMUM_DECOMPRESSED_BYTES)
-    return content.getvalue()
-
-
-def build_stored_job(user_id: UUID, record: JobRecord) -> StoredJob:
+def build_stored_job(user_id: UUID, upload: JobUpload) -> StoredJob:
     """Build the content columns; the revision and upload time are set when it is saved."""
-    passes_json = passes_adapter.dump_json(record.passes)
-    outline_json = record.outline.model_dump_json().encode()
-    content_hash = hashlib.sha256(record.model_dump_json(include={"job", "summary"}).encode())
+    # With `exclude_unset`, a job of an older format keeps its members and its content hash.
+    text_json = upload.model_dump_json(include={"job", "summary"}, exclude_unset=True).encode()
+    passes_json = passes_adapter.dump_json(upload.passes, exclude_unset=True)
+    outline_json = upload.outline.model_dump_json(exclude_unset=True).encode()
+    content_hash = hashlib.sha256(text_json)
     content_hash.update(passes_json)
     content_hash.update(outline_json)
+    pass_details = passes_adapter.dump_python(
+        upload.passes, mode="json", exclude={"__all__": {"points"}}, exclude_unset=True
+    )
+    outline_gzip = gzip.compress(outline_json, GZIP_LEVEL)
+    passes_gzip = gzip.compress(passes_json, GZIP_LEVEL)
+    job = upload.job
     return StoredJob(
         user_id=user_id,
-        id=record.job.id,
+        id=job.id,
+        format_version=upload.format_version,
+        upload_id=upload.upload_id,
         content_hash=content_hash.digest(),
-        created_at=record.job.created_at,
-        details=record.job.model_dump(mode="json"),
-        thumbnail_path=build_thumbnail_path(record.outline.covered),
-        summary=record.summary.model_dump(mode="json"),
-        pass_details=[item.model_dump(mode="json", exclude={"points"}) for item in record.passes],
-        outline_gzip=gzip.compress(outline_json, GZIP_LEVEL),
-        passes_gzip=gzip.compress(passes_json, GZIP_LEVEL),
+        size_bytes=sum(
+            map(len, (text_json, orjson.dumps(pass_details), outline_gzip, passes_gzip))
+        ),
+        name=job.name,
+        area_m2=job.area_m2,
+        point_count=job.point_count,
+        created_at=job.created_at,
+        updated_at=job.updated_at,
+        finished_at=job.finished_at,
+        details=job.model_dump(mode="json", exclude_unset=True),
+        thumbnail_path=build_thumbnail_path(upload.outline.covered),
+        summary=upload.summary.model_dump(mode="json", exclude_unset=True),
+        pass_details=pass_details,
+        outline_gzip=outline_gzip,
+        passes_gzip=passes_gzip,
     )
 
 
-def serialize_download(settings: Settings, stored_job: StoredJob) -> bytes:
-    """Serialize a `JobDownload` without parsing the stored points and outline."""
-    return orjson.dumps(
-        {
-            "revision": stored_job.revision,
-            "shareToken": stored_job.share_token,
-            "shareUrl": find_share_url(settings, stored_job),
-            "job": stored_job.details,
-            "summary": stored_job.summary,
-            "passes": orjson.Fragment(gzip.decompress(stored_job.passes_gzip)),
-            "outline": orjson.Fragment(gzip.decompress(stored_job.outline_gzip)),
-        }
-    )
+def stream_download(settings: Settings, stored_job: StoredJob) -> Iterator[bytes]:
+    """Yield a `JobDownload`, decompressing the points and the outline one chunk at a time."""
+    small_members = {
+        "revision": stored_job.revision,
+        "formatVersion": stored_job.format_version,
+        "shareToken": stored_job.share_token,
+        "shareUrl": find_share_url(settings, stored_job),
+        "job": stored_job.details,
+        "summary": stored_job.summary,
+    }
+    yield orjson.dumps(small_members).removesuffix(b"}")
+    for name, content in (("passes", stored_job.passes_gzip), ("outline", stored_job.outline_gzip)):
+        yield f',"{name}":'.encode()
+        with gzip.open(io.BytesIO(content)) as stream:
+            while chunk := stream.read(DOWNLOAD_CHUNK_BYTES):
+                yield chunk
+    yield b"}"
 
 
 def build_job_summary(settings: Settings, stored_job: StoredJob) -> JobSummary:
-    details = stored_job.details
     return JobSummary(
         id=stored_job.id,
-        name=details["name"],
+        name=stored_job.name,
         revision=stored_job.revision,
-        area_m2=details["areaM2"],
-        finished_at=details["finishedAt"],
-        updated_at=details["updatedAt"],
+        format_version=stored_job.format_version,
+        area_m2=stored_job.area_m2,
+        finished_at=stored_job.finished_at,
+        updated_at=stored_job.updated_at,
         uploaded_at=stored_job.uploaded_at,
         upload_id=stored_job.upload_id,
-        point_count=details["pointCount"],
+        point_count=stored_job.point_count,
         share_token=stored_job.share_token,
         share_url=find_share_url(settings, stored_job),
     )

@@ -4,14 +4,13 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.interfaces import ORMOption
 
-from swathline.auth.access import UnauthorizedError
-from swathline.auth.models import User
 from swathline.context import Context
 from swathline.errors import ApiError
 from swathline.jobs.models import StoredJob
-from swathline.jobs.schemas import JobSummary, JobUpload, RevisionConflict
+from swathline.jobs.schemas import DeletedJob, JobSummary, JobUpload, QuotaExcess, RevisionConflict
 from swathline.jobs.serialization import build_job_summary, build_stored_job
-from swathline.live.notifications import publish_change
+from swathline.sync.models import JOB_KIND
+from swathline.sync.writes import lock_account
 
 
 class JobNotFoundError(ApiError):
@@ -19,27 +18,25 @@ class JobNotFoundError(ApiError):
         super().__init__(HTTPStatus.NOT_FOUND, "not_found", f"Job {job_id} does not exist.")
 
 
-class RevisionConflictError(ApiError):
+class ConflictError(ApiError):
+    def __init__(self, code: str, detail: str, current: JobSummary | DeletedJob) -> None:
+        super().__init__(HTTPStatus.CONFLICT, code, detail)
+        self.body = RevisionConflict(code=code, detail=detail, current=current)
+
+
+class RevisionConflictError(ConflictError):
     def __init__(self, base_revision: int | None, current: JobSummary) -> None:
-        super().__init__(
-            HTTPStatus.CONFLICT,
-            "revision_conflict",
-            f"baseRevision is {base_revision}, but the stored revision is {current.revision}.",
+        detail = f"baseRevision is {base_revision}, but the stored revision is {current.revision}."
+        super().__init__("revision_conflict", detail, current)
+
+
+class QuotaExceededError(ApiError):
+    def __init__(self, used_bytes: int, quota_bytes: int) -> None:
+        detail = f"The job does not fit: the account uses {used_bytes} of {quota_bytes} bytes."
+        super().__init__(HTTPStatus.INSUFFICIENT_STORAGE, "quota_exceeded", detail)
+        self.body = QuotaExcess(
+            **self.body.model_dump(), used_bytes=used_bytes, quota_bytes=quota_bytes
         )
-        self.body = RevisionConflict(**self.body.model_dump(), current=current)
-
-
-def lock_user(session: Session, user_id: UUID) -> User:
-    """Serialize an account's writes, including those to a job that has no row to lock yet."""
-    user = session.get(User, user_id, with_for_update=True)
-    if user is None:
-        raise UnauthorizedError
-    return user
-
-
-def record_change(session: Session, user: User) -> None:
-    user.change_count += 1
-    publish_change(session, user.id)
 
 
 def get_stored_job(session: Session, user_id: UUID, job_id: UUID, *options: ORMOption) -> StoredJob:
@@ -51,24 +48,27 @@ def get_stored_job(session: Session, user_id: UUID, job_id: UUID, *options: ORMO
 
 def save_job(context: Context, user_id: UUID, upload: JobUpload) -> JobSummary:
     new_job = build_stored_job(user_id, upload)
-    with context.database.begin() as session:
-        user = lock_user(session, user_id)
-        current_job = session.get(StoredJob, (user_id, new_job.id))
-        if current_job is not None:
-            current = build_job_summary(context.settings, current_job)
-            if current_job.content_hash == new_job.content_hash:
-                return current
-            if current_job.revision != upload.base_revision:
-                raise RevisionConflictError(upload.base_revision, current)
-
-        user.last_revision += 1
-        new_job.revision = user.last_revision
-        new_job.uploaded_at = context.clock.get_time()
-        new_job.upload_id = upload.upload_id
+    with lock_account(context, user_id) as writer:
+        current_job = writer.session.get(StoredJob, (user_id, new_job.id))
         new_job.share_token = current_job.share_token if current_job else None
-        session.merge(new_job)
-        record_change(session, user)
-    return build_job_summary(context.settings, new_job)
+        status = writer.save_item(JOB_KIND, new_job, current_job, upload.base_revision)
+        if status == "quotaExceeded":
+            raise QuotaExceededError(writer.user.used_bytes, context.settings.account_quota_bytes)
+        if status == "deleted":
+            tombstone = writer.find_tombstone(JOB_KIND, new_job.id)
+            raise ConflictError(
+                "revision_deleted",
+                f"baseRevision is {upload.base_revision}, but job {new_job.id} was deleted.",
+                DeletedJob(id=new_job.id, revision=tombstone.revision if tombstone else None),
+            )
+        # A replacement is merged into `current_job`.
+        summary = build_job_summary(context.settings, current_job or new_job)
+    if status == "conflict":
+        raise RevisionConflictError(upload.base_revision, summary)
+    if status == "appOutdated":
+        detail = f"formatVersion is {upload.format_version}, below {summary.format_version}."
+        raise ConflictError("format_outdated", detail, summary)
+    return summary
 
 
 def read_stored_job(
@@ -79,8 +79,10 @@ def read_stored_job(
         return get_stored_job(session, user_id, job_id, *options)
 
 
-def delete_job(context: Context, user_id: UUID, job_id: UUID) -> None:
-    with context.database.begin() as session:
-        user = lock_user(session, user_id)
-        session.delete(get_stored_job(session, user_id, job_id))
-        record_change(session, user)
+def delete_job(context: Context, user_id: UUID, job_id: UUID, base_revision: int | None) -> None:
+    with lock_account(context, user_id) as writer:
+        stored_job = get_stored_job(writer.session, user_id, job_id)
+        if base_revision not in (None, stored_job.revision):
+            current = build_job_summary(context.settings, stored_job)
+            raise RevisionConflictError(base_revision, current)
+        writer.delete_item(JOB_KIND, stored_job)

@@ -74,6 +74,6 @@ async def watch_account(websocket: WebSocket, context: AppContext) -> None:
 
     def read_page_state() -> PageState | None:
         identity = find_browser_identity(context, websocket)
-        return PageState(identity.user.id, identity.user.change_count) if identity else None
+        return PageState(identity.user.id, identity.user.last_revision) if identity else None
 
     await stream_versions(websocket, context.change_listener, read_page_state)

@@ -10,7 +10,7 @@
 </form>
 {% endblock %}
 {% block main %}
-<main class="page" data-live-path="/backups/live" data-version="{{ owner.change_count }}">
+<main class="page" data-live-path="/backups/live" data-version="{{ owner.last_revision }}">
   {% block content %}{% endblock %}
 </main>
 {% endblock %}

@@ -1,0 +1,59 @@
+import {v4 as createId} from 'uuid';
+
+import {createApiClient} from '../../api/createApiClient';
+import {createFakeBackend} from '../../dev/fakes/backend/createFakeBackend';
+import {createFakeClock} from '../../dev/fakes/clock';
+import {startServer} from '../../dev/server/startServer';
+import {encodeJobDocument} from '../../services/backup/jobDocument';
+import {recordEditedJob} from './cloud';
+import {createTestApplication} from './createTestApplication';
+
+export const createEmail = () => `${createId()}@example.com`;
+
+export async function createSampleDocument() {
+    const application = await createTestApplication();
+    const {id} = await recordEditedJob(application);
+    return encodeJobDocument(
+        await application.services.jobs.readJobSnapshot(id)
+    );
+}
+
+function connectClient({url, httpAdapter, readOutbox, stop}) {
+    const api = createApiClient({
+        serverUrl: url,
+        httpAdapter,
+        connectivity: {getState: () => ({isOnline: true})}
+    });
+
+    async function requestMail(email) {
+        await api.requestSignIn(email);
+        const {link, code} = (await readOutbox()).find(
+            mail => mail.to === email.toLowerCase()
+        );
+        return {code, token: new URL(link).searchParams.get('token')};
+    }
+
+    const signIn = async (email = createEmail()) =>
+        api.verifySignIn({token: (await requestMail(email)).token});
+
+    return {api, requestMail, signIn, stopBackend: stop};
+}
+
+async function startFakeBackend() {
+    const {httpAdapter, outbox} = createFakeBackend({clock: createFakeClock()});
+    return connectClient({
+        url: 'https://backup.example.com',
+        httpAdapter,
+        readOutbox: async () => outbox,
+        stop() {}
+    });
+}
+
+const startRealServer = async () =>
+    connectClient({...(await startServer()), httpAdapter: 'http'});
+
+/** The rows of `describe.each` in the contract suites. */
+export const BACKENDS = [
+    ['the in-memory backend', startFakeBackend],
+    ['the server', startRealServer]
+];
