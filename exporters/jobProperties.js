@@ -1,5 +1,6 @@
 import {cleanText} from '../utils/cleanText';
 import {mergePeriods} from '../utils/record/days';
+import {formatReentryNote} from '../utils/record/formatRecord';
 import {summarizeJob} from '../utils/record/summarizeJob';
 import {UNIT_SYSTEMS} from '../utils/units';
 import {roundNumber} from './roundNumber';
@@ -70,6 +71,7 @@ export function buildJobProperties({job, passes}) {
             )
         ),
         reentry_at: reentryAt,
+        reentry_note: reentryAt && formatReentryNote(job),
         ...flattenList(job.weatherReadings.map(getWeatherProperties)),
         notes: job.notes
     };

@@ -3,13 +3,19 @@ import {t} from 'i18next';
 import {cleanText} from '../utils/cleanText';
 import {IMPLEMENT_TYPES} from '../utils/implementTypes';
 import {calculateTotal, getAppliedAreaM2} from '../utils/record/amounts';
-import {mergePeriods} from '../utils/record/days';
+import {
+    findNearestDay,
+    groupPassesByDay,
+    mergePeriods
+} from '../utils/record/days';
 import {
     WEATHER_PHASE_LABELS,
     WEATHER_SOURCE_LABELS,
-    formatWeather
+    formatReentryNote,
+    formatWeather,
+    joinTexts
 } from '../utils/record/formatRecord';
-import {summarizeJob} from '../utils/record/summarizeJob';
+import {calculateReentryAt} from '../utils/record/summarizeJob';
 import {formatUtcOffset, getLocalTime} from '../utils/time';
 import {UNIT_SYSTEMS} from '../utils/units';
 import {BYTE_ORDER_MARK, buildCsvLine} from './csv';
@@ -27,6 +33,22 @@ const describeReading = (reading, units) =>
         WEATHER_SOURCE_LABELS[reading.source]
     )})`;
 
+/** "UTC-06:00, then UTC-05:00" when the clocks changed between the days. */
+const describeTimeZones = (...days) =>
+    [...new Set(days.map(day => formatUtcOffset(day.utcOffsetMinutes)))].join(
+        t(', then ')
+    );
+
+const describeReentry = ({job, hasLaterDays}) =>
+    joinTexts(
+        [
+            formatReentryNote(job),
+            hasLaterDays &&
+                t('The job has later days, with a later re-entry time.')
+        ],
+        ' '
+    );
+
 /** Each column is `[heading, getCell(row)]`. */
 function createColumns(units) {
     const {area, length} = UNIT_SYSTEMS[units];
@@ -35,10 +57,13 @@ function createColumns(units) {
     return [
         [t('Job'), ({job}) => job.name],
         [t('Start'), ({period}) => formatCellTime(period.startedAt, period)],
-        [t('End'), ({period}) => formatCellTime(period.endedAt, period)],
+        [
+            t('End'),
+            ({period, lastDay}) => formatCellTime(period.endedAt, lastDay)
+        ],
         [
             t('Time zone'),
-            ({period}) => formatUtcOffset(period.utcOffsetMinutes)
+            ({period, lastDay}) => describeTimeZones(period, lastDay)
         ],
         [t('Customer'), ({job}) => job.customer],
         [t('Crop'), ({job}) => job.crop],
@@ -80,16 +105,17 @@ function createColumns(units) {
         ],
         [
             t('Re-entry allowed'),
-            ({period, reentryAt}) => formatCellTime(reentryAt, period)
+            ({lastDay, reentryAt}) => formatCellTime(reentryAt, lastDay)
         ],
+        [t('Re-entry note'), row => row.reentryAt && describeReentry(row)],
         [t('Spray volume'), ({job}) => job.sprayVolume],
         [t('Spray volume unit'), ({job}) => job.sprayVolumeUnit],
         [t('Operator'), ({job}) => job.operator],
         [t('License number'), ({job}) => job.licenseNumber],
         [
             t('Weather'),
-            ({job}) =>
-                job.weatherReadings
+            ({readings}) =>
+                readings
                     .map(reading => describeReading(reading, units))
                     .join('; ')
         ],
@@ -112,17 +138,24 @@ function createColumns(units) {
  * reports of adjacent ranges add up.
  */
 export function listSeasonRows({job, passes}, {from, to}) {
-    const {days, reentryAt} = summarizeJob(job, passes);
+    const days = groupPassesByDay(passes);
     const daysInRange = days.filter(({date}) => date >= from && date <= to);
     if (daysInRange.length === 0) {
         return [];
     }
     const period = mergePeriods(daysInRange);
+    const lastDay = daysInRange.at(-1);
+    const readings = job.weatherReadings.filter(reading =>
+        daysInRange.includes(findNearestDay(days, reading))
+    );
     const products = job.products.length > 0 ? job.products : [null];
     return products.map((product, index) => ({
         job,
         period,
-        reentryAt,
+        lastDay,
+        readings,
+        reentryAt: calculateReentryAt(job.products, daysInRange),
+        hasLaterDays: lastDay !== days.at(-1),
         product,
         rowNumber: index + 1,
         total: product && calculateTotal(product, getAppliedAreaM2(period)),

@@ -37,6 +37,7 @@ describe('a complete record', () => {
         'Adjuvant B 3 kg/ha 1.2 kg',
         'May 5, 2026, 10:02 PM (UTC-05:00) 15 gal/ac Spray · 10 m',
         'Start May 5, 2026, 9:55 AM (UTC-05:00) 9.7 km/h (6 mph) NW 20 °C (68 °F) Typed in',
+        'Not every product has one: check the labels.',
         'Stayed back from the waterway.',
         'Applicator License number Signature Date signed Lead applicator CA-123'
     ])('reads "%s"', expectedText => {
@@ -52,6 +53,14 @@ test('a job in feet leads with acres', async () => {
     const [text] = await exportPages({widthUnit: 'ft'});
 
     expect(text).toContain('Area covered 0.99 ac (0.40 ha)');
+});
+
+test('a total is also given in its larger unit', async () => {
+    const [text] = await exportPages({
+        products: [createProduct({rate: 5000, rateUnit: 'mL/ha'})]
+    });
+
+    expect(text).toContain('2,000 mL 2.00 L');
 });
 
 test('a bare job prints the labels of its missing fields and no placeholder', async () => {

@@ -3,10 +3,11 @@ import {
     FULL_DETAILS,
     HOUR_MS,
     createProduct,
+    createReading,
     generatePass,
     generateTwoDays
 } from '../support/jobRecord';
-import {recordJob} from '../support/recordJob';
+import {emitFixes, recordJob} from '../support/recordJob';
 
 async function exportRows({services, adapters}, request) {
     await services.exports.exportSeasonReport({
@@ -46,6 +47,7 @@ test("a row holds the record in the job's local time", async () => {
         'Calculated total': '1',
         'Total unit': 'L',
         'Re-entry allowed': '2026-05-05 22:02',
+        'Re-entry note': expect.stringContaining('check the labels'),
         Weather: 'Start 2026-05-05 09:55: 9.7 km/h NW, 20 °C (Typed in)',
         'Whole job in range': 'Yes'
     });
@@ -69,6 +71,50 @@ test('a job that straddles the range counts only its days inside it', async () =
         'Covered (ha)': '0.4',
         'Calculated total': '1',
         'Whole job in range': 'No'
+    });
+});
+
+describe('the first of two days', () => {
+    async function exportFirstDay() {
+        const context = await setUpExport({
+            ...FULL_DETAILS,
+            drives: generateTwoDays(),
+            weatherReadings: [
+                createReading(),
+                createReading({observedAt: '2026-05-06T14:55:00.000Z'})
+            ]
+        });
+        return (await exportRows(context, {to: '2026-05-05'}))[0];
+    }
+
+    test('has only its own weather', async () => {
+        expect((await exportFirstDay()).Weather).toMatch(
+            /^Start 2026-05-05[^;]*$/
+        );
+    });
+
+    test('has its own re-entry time, and says that a later one follows', async () => {
+        expect(await exportFirstDay()).toMatchObject({
+            'Re-entry allowed': '2026-05-05 22:02',
+            'Re-entry note': expect.stringContaining('has later days')
+        });
+    });
+});
+
+test("times after a daylight-saving change are in their own day's offset", async () => {
+    const context = await setUpExport(FULL_DETAILS);
+    const {jobs, recorder} = context.services;
+    const [job] = await jobs.listJobs();
+    context.adapters.clock.setUtcOffsetMinutes(-360);
+    await recorder.start(job.id);
+    await emitFixes(context, generateTwoDays()[1]);
+    await recorder.finish(job.id);
+
+    expect((await exportRows(context))[0]).toMatchObject({
+        Start: '2026-05-05 10:00',
+        End: '2026-05-06 09:01',
+        'Time zone': 'UTC-05:00, then UTC-06:00',
+        'Re-entry allowed': '2026-05-06 21:02'
     });
 });
 

@@ -210,3 +210,14 @@ test('csv leaves a negative number as a number', async () => {
 
     expect(parseCsv(await exportText('csv'))[0].lon).toBe('-93.62');
 });
+
+test.each(['kml', 'gpx', 'geojson', 'csv'])(
+    'the re-entry time in %s comes with its warning',
+    async format => {
+        const {exportText} = await setUpExport(FULL_DETAILS);
+
+        expect(await exportText(format)).toContain(
+            'Not every product has one: check the labels.'
+        );
+    }
+);

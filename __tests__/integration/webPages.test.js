@@ -6,6 +6,7 @@ import {
     recordJob,
     signIn
 } from '../../dev/browser';
+import {readPdfPages} from '../support/readPdfPages';
 import {setUpBrowser} from '../support/setUpBrowser';
 
 const EMAIL = 'operator@example.com';
@@ -84,6 +85,15 @@ test('an open shared page closes when its link is revoked', async () => {
 
     await page.getByText('This job is not shared').waitFor();
     expect(await page.content()).not.toContain(job.name);
+});
+
+test('a printed page lists the passes, which are collapsed on the screen', async () => {
+    await openSharedJob();
+
+    const pages = await readPdfPages(await page.pdf());
+
+    expect(pages.join(' ')).toContain('Pass 1');
+    expect(await page.getByText('Pass 1').isVisible()).toBe(false);
 });
 
 test('imagery requests carry no referrer', async () => {

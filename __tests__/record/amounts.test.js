@@ -1,5 +1,5 @@
 import {calculateTotal} from '../../utils/record/amounts';
-import {formatTotal} from '../../utils/record/formatRecord';
+import {formatLargerTotal, formatTotal} from '../../utils/record/formatRecord';
 import {RATE_UNITS} from '../../utils/record/rateUnits';
 import {summarizeJob} from '../../utils/record/summarizeJob';
 import {createProduct} from '../support/jobRecord';
@@ -68,4 +68,20 @@ test.each([
     [2856000.4, '2,856,000 lb']
 ])('a total of %d is shown as %s', (amount, expectedText) => {
     expect(formatTotal({amount, unit: 'lb'})).toBe(expectedText);
+});
+
+test.each([
+    [2821, 'fl oz', '22.0 gal'],
+    [100, 'pt', '12.5 gal'],
+    [5, 'qt', '1.25 gal'],
+    [200, 'oz', '12.5 lb'],
+    [15120, 'lb', '7.56 ton'],
+    [25495, 'mL', '25.5 L'],
+    [1500, 'g', '1.50 kg'],
+    [2.5e6, 'g', '2.50 t'],
+    [6800, 'kg', '6.80 t'],
+    [127, 'fl oz', null],
+    [1260, 'gal', null]
+])('%d %s also reads as %s', (amount, unit, expectedText) => {
+    expect(formatLargerTotal({amount, unit})).toBe(expectedText);
 });

@@ -70,6 +70,9 @@ function* drawContent(flow, content, map) {
     yield* drawTable(flow, content.days);
     yield* drawTable(flow, content.products);
     drawFields(flow, content.applicationFields);
+    if (content.reentryNote) {
+        yield* drawParagraph(flow, content.reentryNote, TEXT_STYLES.value);
+    }
     yield* drawTable(flow, content.weather);
     yield* drawNotes(flow, content.notes);
     flow.y -= MAP_GAP;

@@ -10,7 +10,9 @@ import {
     formatEndTime,
     formatEquipment,
     formatHours,
+    formatLargerTotal,
     formatRate,
+    formatReentryNote,
     formatReentryTime,
     formatTemperature,
     formatTotal,
@@ -105,7 +107,10 @@ function describeProducts(products, totals) {
         product.registrationNumber,
         product.activeIngredient,
         formatRate(product.rate, product.rateUnit),
-        formatTotal(totals[index]),
+        joinTexts(
+            [formatTotal(totals[index]), formatLargerTotal(totals[index])],
+            '\n'
+        ),
         formatHours(product.reentryHours)
     ]);
     const blankRows = Array(BLANK_PRODUCT_ROW_COUNT).fill(
@@ -183,6 +188,9 @@ export function describeRecord({job, passes}, center) {
             ),
             createField(t('Equipment'), formatEquipment(job))
         ],
+        reentryNote:
+            summary.reentryAt &&
+            t('Re-entry: {{note}}', {note: formatReentryNote(job)}),
         weather: describeWeather(job.weatherReadings, units),
         notes: job.notes,
         signatureFields: [

@@ -14,6 +14,8 @@ const JobRecordDetails = ({job, passes}) => {
     const {t} = useTranslation();
     const summary = summarizeJob(job, passes);
     const rows = [
+        // The header has room for one line of the name.
+        {label: t('Job'), value: job.name},
         {label: t('Implement'), value: formatEquipment(job)},
         {label: t('Crop'), value: job.crop},
         {label: t('Target pest'), value: job.targetPest},

@@ -1,5 +1,8 @@
+import random
+
 import pytest
 
+from dev.sample_jobs import generate_strip
 from swathline.jobs.track_schemas import Outline
 from swathline.maps.thumbnail import build_thumbnail_path
 from swathline.web.coverage_map import MAP_HEIGHT, MAP_WIDTH, build_coverage_map
@@ -52,3 +55,10 @@ def test_extreme_outline_needs_few_tiles(bounds):
 def test_thumbnail_of_a_large_outline_is_short():
     ring = [(index * 1e-6, index % 2 * 1e-3) for index in range(50_000)]
     assert 0 < len(build_thumbnail_path([[ring]] * 3)) < 6000
+
+
+def test_thumbnail_keeps_the_unsprayed_strips_of_a_noisy_field():
+    rng = random.Random(1)
+    [boundary] = generate_strip(0, 800, 2000, rng)
+    holes = [generate_strip(20 + index * 40, 20, 400, rng)[0] for index in range(19)]
+    assert build_thumbnail_path([[boundary, *holes]]).count("M") == 20

@@ -41,3 +41,17 @@ export function groupPassesByDay(passes) {
     }
     return [...daysByDate.keys()].sort().map(date => daysByDate.get(date));
 }
+
+/** The day that a weather reading belongs to. It can precede the work, or follow it past midnight. */
+export function findNearestDay(days, {observedAt}) {
+    const timeMs = Date.parse(observedAt);
+    const getDistanceMs = day =>
+        Math.max(
+            0,
+            Date.parse(day.startedAt) - timeMs,
+            timeMs - Date.parse(day.endedAt)
+        );
+    return days.reduce((nearest, day) =>
+        getDistanceMs(day) < getDistanceMs(nearest) ? day : nearest
+    );
+}

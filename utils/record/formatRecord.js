@@ -1,11 +1,12 @@
 // The record's values as text, for Job Detail and the PDF. An absent value gives null.
 import {t} from 'i18next';
 
-import {formatNumber} from '../format';
+import {formatFixed, formatNumber} from '../format';
 import {IMPLEMENT_TYPES} from '../implementTypes';
 import {formatDateTime, formatTime, formatUtcOffset} from '../time';
 import {UNIT_SYSTEMS} from '../units';
 import {formatWidth} from '../width';
+import {convertToLargerUnit} from './amounts';
 import {getLocalDate} from './days';
 
 const RATE_DECIMAL_COUNT = 6;
@@ -41,6 +42,16 @@ export function formatTotal(total) {
     return `${formatNumber(total.amount, decimalCount)} ${total.unit}`;
 }
 
+/** "22.0 gal" for 2,821 fl oz; null when `total` fills no larger unit. */
+export function formatLargerTotal(total) {
+    const largerTotal = total && convertToLargerUnit(total);
+    if (!largerTotal) {
+        return null;
+    }
+    const {amount, unit} = largerTotal;
+    return `${formatFixed(amount, amount < 10 ? 2 : 1)} ${unit}`;
+}
+
 export const formatHours = hours =>
     hours === null ? null : t('{{hours}} h', {hours: formatNumber(hours)});
 
@@ -74,6 +85,18 @@ export const formatZonedTime = (time, utcOffsetMinutes) =>
 
 export const formatReentryTime = ({reentryAt, days}) =>
     reentryAt && formatZonedTime(reentryAt, days.at(-1).utcOffsetMinutes);
+
+/** What a reader must know about the re-entry time of `job`; it goes wherever that time does. */
+export const formatReentryNote = job =>
+    joinTexts(
+        [
+            t('The longest interval entered, counted from the last pass.'),
+            job.products.some(product => product.reentryHours === null) &&
+                t('Not every product has one: check the labels.'),
+            job.status !== 'finished' && t('It moves later as you record more.')
+        ],
+        ' '
+    );
 
 /** The time at which a day's work ended, with its date when that is past midnight. */
 export const formatEndTime = ({date, endedAt, utcOffsetMinutes}) =>

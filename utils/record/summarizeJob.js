@@ -8,7 +8,7 @@ const MINUTES_PER_HOUR = 60;
  * The longest restricted-entry interval, counted from the end of the
  * application. It is rounded up, because times are shown without seconds.
  */
-function calculateReentryAt(products, days) {
+export function calculateReentryAt(products, days) {
     const intervals = products
         .map(product => product.reentryHours)
         .filter(hours => hours !== null);

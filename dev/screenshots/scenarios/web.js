@@ -123,6 +123,7 @@ const createScenario = (name, arrangePage, options) => ({
 
 async function openPrintLayout(page, server) {
     await openOwnedJob(page, server);
+    await page.evaluate(() => window.dispatchEvent(new Event('beforeprint')));
     await page.emulateMedia({media: 'print'});
 }
 

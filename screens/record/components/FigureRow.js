@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText, palette, spacing} from '../../components';
 
-/** A title over its `details` lines, with `figure` and its `caption` at the end. */
-const FigureRow = ({title, details, figure, caption}) => (
+/** A title over its `details` lines, with `figure`, `secondFigure` and their `caption` at the end. */
+const FigureRow = ({title, details, figure, secondFigure, caption}) => (
     <View accessible style={styles.row}>
         <View style={styles.text}>
             <AppText variant="strong">{title}</AppText>
@@ -25,6 +25,14 @@ const FigureRow = ({title, details, figure, caption}) => (
                     style={styles.figureText}>
                     {figure}
                 </AppText>
+                {secondFigure ? (
+                    <AppText
+                        variant="medium"
+                        color={palette.primary}
+                        style={styles.figureText}>
+                        {secondFigure}
+                    </AppText>
+                ) : null}
                 <AppText
                     variant="small"
                     color={palette.secondaryText}

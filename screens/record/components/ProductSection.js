@@ -6,6 +6,7 @@ import {formatArea} from '../../../utils/format';
 import {getAppliedAreaM2} from '../../../utils/record/amounts';
 import {
     formatHours,
+    formatLargerTotal,
     formatRate,
     formatTotal
 } from '../../../utils/record/formatRecord';
@@ -50,6 +51,7 @@ const ProductSection = ({job, totals}) => {
                             }
                             details={listDetails(product)}
                             figure={hasTotals && formatTotal(totals[index])}
+                            secondFigure={formatLargerTotal(totals[index])}
                             caption={t('Calculated total')}
                         />
                     </Fragment>

@@ -1,6 +1,7 @@
 """Web Mercator projection of an outline into SVG coordinates."""
 
 import math
+from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cached_property
 
@@ -10,6 +11,8 @@ MAXIMUM_MERCATOR_LATITUDE = 85.0511
 EQUATOR_LENGTH_M = 40_075_016.686
 # About 120 m at the equator; it bounds the magnification of a tiny or degenerate outline.
 MINIMUM_EXTENT = 3e-6
+
+Vertex = tuple[float, float]
 
 
 def project_to_world(lon: float, lat: float, reference_lon: float) -> tuple[float, float]:
@@ -59,5 +62,8 @@ def fit_viewport(polygons: MultiPolygon, width: float, height: float) -> Viewpor
 
 
 def build_ring_path(viewport: Viewport, ring: Ring) -> str:
-    vertices = (viewport.project_position(lon, lat) for lon, lat in ring[:-1])
+    return build_polygon_path(viewport.project_position(lon, lat) for lon, lat in ring[:-1])
+
+
+def build_polygon_path(vertices: Iterable[Vertex]) -> str:
     return "M" + " ".join(f"{x:.1f},{y:.1f}" for x, y in vertices) + "Z"

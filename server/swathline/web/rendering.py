@@ -25,7 +25,9 @@ environment.filters.update(
     total=units.format_total,
     number=units.format_number,
 )
-environment.globals.update(UNIT_SYSTEMS=units.UNIT_SYSTEMS)
+environment.globals.update(
+    UNIT_SYSTEMS=units.UNIT_SYSTEMS, format_work_dates=local_times.format_work_dates
+)
 templates = Jinja2Templates(env=environment)
 
 

@@ -12,6 +12,17 @@ AREA_TWO_DECIMAL_LIMIT = 99.995
 MINIMUM_LONG_DISTANCE = 0.5
 RATE_DECIMAL_COUNT = 6
 TOTAL_DIGIT_COUNT = 4
+# The larger units of each unit of an amount, largest first, with their sizes in it.
+LARGER_UNITS = {
+    "fl oz": {"gal": 128},
+    "pt": {"gal": 8},
+    "qt": {"gal": 4},
+    "oz": {"ton": 32_000, "lb": 16},
+    "lb": {"ton": 2000},
+    "mL": {"L": 1000},
+    "g": {"t": 1_000_000, "kg": 1000},
+    "kg": {"t": 1000},
+}
 
 
 @dataclass(frozen=True)
@@ -88,7 +99,13 @@ def format_rate(rate: float, unit: str | None) -> str:
 
 def format_total(total: ProductTotal) -> str:
     decimal_count = max(0, TOTAL_DIGIT_COUNT - len(str(int(total.amount))))
-    return f"{format_number(total.amount, decimal_count)} {total.unit}"
+    text = f"{format_number(total.amount, decimal_count)} {total.unit}"
+    for unit, size in LARGER_UNITS.get(total.unit, {}).items():
+        amount = total.amount / size
+        if amount >= 1:
+            larger_total = Quantity(f"{amount:,.{2 if amount < 10 else 1}f}", unit)
+            return f"{text} ({larger_total})"
+    return text
 
 
 def format_duration(duration_s: float) -> Quantity:

@@ -27,6 +27,7 @@
     --card: #ffffff;
     --hairline: #e5e7eb;
     --input-border: #8a93a8;
+    --warning-tint: #fff1d6;
     --error: #c0392b;
     --overlay: rgb(5 9 22 / 88%);
     --covered: #35c2ff;

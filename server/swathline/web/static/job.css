@@ -67,6 +67,10 @@
     text-wrap: pretty;
 }
 
+.reentry-warning {
+    background: var(--warning-tint);
+}
+
 h2 + * {
     margin-top: 8px;
 }

@@ -17,3 +17,13 @@ document.addEventListener('click', event => {
         window.print();
     }
 });
+
+// A closed <details> prints no content. These events also cover the browser's own Print command.
+window.addEventListener('beforeprint', () => {
+    for (const details of document.querySelectorAll('details:not([open])')) {
+        details.open = true;
+        window.addEventListener('afterprint', () => (details.open = false), {
+            once: true
+        });
+    }
+});

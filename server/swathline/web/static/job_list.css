@@ -38,8 +38,9 @@
     background: var(--primary-tint);
     fill: var(--primary);
     fill-opacity: 0.55;
+    fill-rule: evenodd;
     stroke: var(--primary);
-    stroke-width: 3;
+    stroke-width: 1;
     stroke-linejoin: round;
 }
 .empty-list {
@@ -73,7 +74,7 @@
     .thumbnail {
         width: 100%;
         height: 168px;
-        stroke-width: 1.5;
+        stroke-width: 0.6;
     }
 }
 

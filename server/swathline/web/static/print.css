@@ -32,6 +32,9 @@ body {
 .card {
     padding: 0;
 }
+.reentry-warning {
+    background: none;
+}
 h2 {
     color: var(--primary);
     break-after: avoid;

@@ -3,7 +3,6 @@
 <div><dt class="secondary">{{ label }}</dt><dd class="multiline">{{ value }}</dd></div>
 {% endif %}
 {% endmacro %}
-{% set reentry_offset = summary.days[-1].utc_offset_minutes if summary.days else job.utc_offset_minutes %}
 <section class="card details" aria-label="Details">
   <dl>
     {{ row("Implement", job.implement_type|capitalize ~ " · " ~ units.length.format_value(job.width_m, 3)) }}
@@ -13,7 +12,6 @@
     {{ row("Customer", job.customer) }}
     {{ row("Operator", job.operator) }}
     {{ row("License number", job.license_number) }}
-    {{ row("Re-entry allowed", summary.reentry_at and summary.reentry_at|date_time(reentry_offset)) }}
     {{ row("Location", map and "%.5f, %.5f"|format(map.viewport.center_lat, map.viewport.center_lon)) }}
   </dl>
 </section>

@@ -1,9 +1,8 @@
 {% from "graphics.html" import icon %}
-{% set started_at = summary.days[0].started_at if summary.days else job.created_at %}
 <div class="job-overview">
   <div class="job-title">
     <h1>{{ job.name }}</h1>
-    <p class="secondary">{{ job.implement_type|capitalize }} · {{ started_at|date(job.utc_offset_minutes) }}{{ " · " ~ job.crop if job.crop }}</p>
+    <p class="secondary">{{ job.implement_type|capitalize }} · {{ format_work_dates(job, summary) }}{{ " · " ~ job.crop if job.crop }}</p>
   </div>
   {% include "job/map.html" %}
   {% include "job/totals.html" %}
@@ -13,6 +12,9 @@
   </div>
   {% include "job/details.html" %}
 </div>
+{% if summary.reentry_at %}
+{% include "job/reentry.html" %}
+{% endif %}
 {% if job.products %}
 {% include "job/products.html" %}
 {% endif %}
