@@ -25,12 +25,42 @@ export const getAreaCenter = area => ({
 
 export const getAreaProgress = area => area.completedTileCount / area.tileCount;
 
+/** Whether every tile is saved. A ready area lacks those that the service did not have. */
+export const isComplete = area =>
+    area.state === 'ready' && area.completedTileCount === area.tileCount;
+
+export const canRetry = area =>
+    area.state !== 'downloading' && !isComplete(area);
+
+/** The mean size of a tile, from the tiles that `areas` hold. */
+function estimateTileBytes(areas) {
+    let bytes = ASSUMPTION_TILE_COUNT * ASSUMED_TILE_BYTES;
+    let tileCount = ASSUMPTION_TILE_COUNT;
+    for (const area of areas) {
+        bytes += area.bytes;
+        tileCount += area.completedTileCount;
+    }
+    return bytes / tileCount;
+}
+
 /** The size of an area's tiles still to come, from the size of those so far. */
-export function estimateRemainingBytes({tileCount, completedTileCount, bytes}) {
-    const tileBytes =
-        (bytes + ASSUMPTION_TILE_COUNT * ASSUMED_TILE_BYTES) /
-        (completedTileCount + ASSUMPTION_TILE_COUNT);
-    return (tileCount - completedTileCount) * tileBytes;
+export const estimateRemainingBytes = area =>
+    (area.tileCount - area.completedTileCount) * estimateTileBytes([area]);
+
+/** The circle that an area's saved tiles fill, since they arrive from the center outward. */
+const getSavedExtent = area => ({
+    ...area,
+    radiusMi: area.radiusMi * Math.sqrt(getAreaProgress(area))
+});
+
+/** The storage that deleting `area` frees: its tiles that no other of `areas` needs. */
+export function estimateFreedBytes(area, areas) {
+    if (area.bytes === 0) {
+        return 0;
+    }
+    const extent = getSavedExtent(area);
+    const otherAreas = areas.filter(({id}) => id !== area.id);
+    return (area.bytes * countTiles(extent, otherAreas)) / countTiles(extent);
 }
 
 /** An area around `center` of which nothing is downloaded yet. */
@@ -65,32 +95,35 @@ export const findEqualArea = (areas, area) =>
 /**
  * What downloading `area` takes, given the stored `areas`.
  *
- * @returns `{downloadBytes, isLarge, missingBytes, refusal}`. `downloadBytes` leaves
- *     out the tiles that are already saved, and `missingBytes` is the storage to free
- *     first. `refusal` is 'noImagery', 'alreadySaved', 'offline', 'storageLow' or null.
+ * @returns `{downloadTileCount, downloadBytes, isLarge, missingBytes, refusal}`. The first
+ *     two leave out the tiles that are already saved, and `missingBytes` is the storage to
+ *     free first. `refusal` is 'noImagery', 'alreadySaved', 'offline', 'storageLow' or null.
  */
 export function planDownload(area, {areas, freeBytes, isOnline}) {
-    const readyAreas = areas.filter(({state}) => state === 'ready');
-    const isSaved = readyAreas.some(other => isContainedIn(area, other));
-    const equalArea = findEqualArea(areas, area);
-    const downloadBytes = Math.min(
-        estimateRemainingBytes(equalArea ?? area),
-        countTiles(area, readyAreas) * ASSUMED_TILE_BYTES
+    const isSaved = areas.some(
+        other => isComplete(other) && isContainedIn(area, other)
     );
+    const {tileCount, completedTileCount} = findEqualArea(areas, area) ?? area;
+    const downloadTileCount = Math.min(
+        tileCount - completedTileCount,
+        countTiles(
+            area,
+            areas.filter(({bytes}) => bytes > 0).map(getSavedExtent)
+        )
+    );
+    const downloadBytes = downloadTileCount * estimateTileBytes(areas);
     const missingBytes =
         freeBytes === null
             ? 0
             : Math.max(downloadBytes + STORAGE_RESERVE_BYTES - freeBytes, 0);
 
     const refusals = {
-        noImagery:
-            !isInImageryCoverage(getAreaCenter(area)) ||
-            equalArea?.errorCode === 'noImagery',
+        noImagery: !isInImageryCoverage(getAreaCenter(area)),
         alreadySaved: isSaved,
         offline: !isOnline,
         storageLow: missingBytes > 0
     };
     const refusal = Object.keys(refusals).find(code => refusals[code]) ?? null;
     const isLarge = downloadBytes > LARGE_DOWNLOAD_BYTES;
-    return {downloadBytes, isLarge, missingBytes, refusal};
+    return {downloadTileCount, downloadBytes, isLarge, missingBytes, refusal};
 }

@@ -13,14 +13,21 @@ const RING_WIDTH_MI = 0.25;
 export const formatTileUrl = (urlTemplate, {zoom, x, y}) =>
     urlTemplate.replace('{z}', zoom).replace('{x}', x).replace('{y}', y);
 
+/** The tile at `zoom` that holds `position`. */
+export function getTileAt(position, zoom) {
+    const {x, y} = projectToPixels(position, zoom);
+    return {
+        zoom,
+        x: Math.floor(x / TILE_SIZE_PX),
+        y: Math.floor(y / TILE_SIZE_PX)
+    };
+}
+
 const getAngularRadius = area =>
     (area.radiusMi * METERS_PER_MILE) / MEAN_EARTH_RADIUS_M;
 
 const getRowIndex = (latitude, zoom) =>
-    Math.floor(
-        projectToPixels({lat: toDegrees(latitude), lon: 0}, zoom).y /
-            TILE_SIZE_PX
-    );
+    getTileAt({lat: toDegrees(latitude), lon: 0}, zoom).y;
 
 /** The `{first, last}` rows of a column that belong to `area`, or null. */
 export function getRowRange(area, {zoom, x}) {

@@ -1,7 +1,7 @@
 import * as FileSystem from '@dr.pogodin/react-native-fs';
 import {fromByteArray, toByteArray} from 'base64-js';
 import {Platform} from 'react-native';
-import {downloadFile} from './downloadFile';
+import {downloadBytes} from './httpRequests';
 
 // The system may empty the caches directory, so tiles are kept outside it.
 const TILE_DIRECTORY = `${FileSystem.DocumentDirectoryPath}/tiles`;
@@ -45,6 +45,13 @@ async function moveFile(from, to) {
     await FileSystem.moveFile(from, to);
 }
 
+/** Resolves to null when there is no such file. */
+async function findFileAsBase64(path) {
+    return (await FileSystem.exists(path))
+        ? FileSystem.readFile(path, 'base64')
+        : null;
+}
+
 async function readFontFile(fontName) {
     const fileName = `${fontName}.ttf`;
     const base64 =
@@ -64,13 +71,12 @@ export const files = {
     listFiles,
     moveFile,
     deletePath,
-    downloadFile,
+    downloadBytes,
     readFontFile,
     writeFile: (path, content) =>
         FileSystem.writeFile(path, ...toDataAndEncoding(content)),
     appendFile: (path, content) =>
         FileSystem.appendFile(path, ...toDataAndEncoding(content)),
-    readFileHead: async (path, byteCount) =>
-        toByteArray(await FileSystem.read(path, byteCount, 0, 'base64')),
+    findFileAsBase64,
     getFreeBytes: async () => (await FileSystem.getFSInfo()).freeSpace
 };

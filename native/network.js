@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import {Platform} from 'react-native';
+import {probeUrl} from './httpRequests';
 
 function getOnlineState({isConnected, isInternetReachable}) {
     // Android validates a connection itself. iOS has no such signal, and with
@@ -14,6 +15,7 @@ export function createNetwork() {
     NetInfo.configure({reachabilityShouldRun: () => false});
 
     return {
+        probeUrl,
         subscribe: listener =>
             NetInfo.addEventListener(state =>
                 listener(getOnlineState(state) ?? null)

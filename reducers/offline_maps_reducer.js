@@ -3,7 +3,12 @@ import {createSlice} from '@reduxjs/toolkit';
 // Mirrors the state of the offline maps service.
 const offlineMapsSlice = createSlice({
     name: 'offlineMaps',
-    initialState: {areas: [], freeBytes: null, isRetrying: false},
+    initialState: {
+        areas: [],
+        freeBytes: null,
+        isRetrying: false,
+        isServiceReachable: true
+    },
     reducers: {
         offlineMapsStateChanged: (state, action) => action.payload
     }
@@ -14,6 +19,8 @@ export const {offlineMapsStateChanged} = offlineMapsSlice.actions;
 export const selectOfflineAreas = state => state.offlineMaps.areas;
 export const selectFreeBytes = state => state.offlineMaps.freeBytes;
 export const selectIsDownloadRetrying = state => state.offlineMaps.isRetrying;
+export const selectIsTileServiceReachable = state =>
+    state.offlineMaps.isServiceReachable;
 export const selectDownloadingAreaId = state =>
     selectOfflineAreas(state).find(area => area.state === 'downloading')?.id ??
     null;

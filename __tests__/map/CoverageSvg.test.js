@@ -1,12 +1,15 @@
 import React from 'react';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {fromByteArray} from 'base64-js';
 import {Provider} from 'react-redux';
 
+import {TILE_BYTES} from '../../dev/fakes/generatedTiles';
 import {createProjection} from '../../geometry/projection';
 import ApplicationContext from '../../hooks/ApplicationContext';
 import CoverageSvg from '../../screens/map/CoverageSvg';
 import {METERS_PER_FOOT} from '../../utils/units';
 import {createTestApplication} from '../support/createTestApplication';
+import {saveNearestTiles} from '../support/offlineMaps';
 
 const SIZE = {width: 390, height: 288};
 const HIDDEN = {includeHiddenElements: true};
@@ -29,8 +32,11 @@ const buildOutline = (origin = IOWA) => ({
     missed: []
 });
 
-async function renderCoverage(props, {isOnline = true} = {}) {
+async function renderCoverage(props, {isOnline = true, hasSavedTiles} = {}) {
     const application = await createTestApplication();
+    if (hasSavedTiles) {
+        await saveNearestTiles(application, IOWA, 100);
+    }
     await act(() => application.adapters.network.setOnline(isOnline));
     await render(
         <ApplicationContext value={application}>
@@ -118,3 +124,16 @@ test('offline, the coverage is drawn without imagery', async () => {
     expect(screen.getByTestId('covered-layer')).toBeOnTheScreen();
     expect(screen.queryAllByTestId('aerial-tile', HIDDEN)).toHaveLength(0);
 });
+
+test.each([false, true])(
+    'with isOnline %s, saved tiles are the imagery',
+    async isOnline => {
+        await renderCoverage({}, {isOnline, hasSavedTiles: true});
+
+        const tiles = await screen.findAllByTestId('aerial-tile', HIDDEN);
+
+        expect(new Set(tiles.map(({props}) => props.source.uri))).toEqual(
+            new Set([`data:image/jpeg;base64,${fromByteArray(TILE_BYTES)}`])
+        );
+    }
+);

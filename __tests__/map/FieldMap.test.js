@@ -1,33 +1,33 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {DEFAULT_ORIGIN, generateStraightDrive} from '../../dev/drives';
-import {offlineMapsStateChanged} from '../../reducers/offline_maps_reducer';
+import {getDestination} from '../../geometry/measure';
 import {createFakeMapView} from '../support/FakeMapView';
+import {saveNearestTiles, SMALL_AREA} from '../support/offlineMaps';
 import {renderRecordingScreen} from '../support/recordingScreen';
 
 const FIXES = generateStraightDrive({lengthM: 80});
 const HIDDEN = {includeHiddenElements: true};
 const FALLBACK_CAPTION = 'Map imagery did not load';
-const AREA = {
-    centerLat: DEFAULT_ORIGIN.lat,
-    centerLon: DEFAULT_ORIGIN.lon,
-    radiusMi: 10,
-    zoomMax: 16,
-    bytes: 1000,
-    state: 'ready'
-};
+// Inside a 10 mi area around it, but beyond the first tiles of its download.
+const DISTANT_CENTER = getDestination(DEFAULT_ORIGIN, 13000, 90);
 
-async function renderMap({mapStyle = 'satellite', areas = [], adapters} = {}) {
+async function renderMap({
+    mapStyle = 'satellite',
+    savedCenter,
+    adapters,
+    prepare
+} = {}) {
     const app = await renderRecordingScreen({
         adapters,
         preferences: {mapStyle}
     });
-    const {store} = app.application;
-    await act(() =>
-        store.dispatch(
-            offlineMapsStateChanged({...store.getState().offlineMaps, areas})
-        )
-    );
+    await act(async () => {
+        await prepare?.(app.application);
+        if (savedCenter) {
+            await saveNearestTiles(app.application, savedCenter);
+        }
+    });
     await app.tap('Start');
     await app.drive(FIXES.slice(0, 10));
     return app;
@@ -98,14 +98,54 @@ test('government aerial is credited, and enlarged past zoom 16', async () => {
 test('saved tiles cover network tiles, unless they are less sharp', async () => {
     const app = await renderMap({
         mapStyle: 'aerial',
-        areas: [AREA, {...AREA, zoomMax: 14}]
+        savedCenter: DEFAULT_ORIGIN,
+        async prepare({services: {offlineMaps}}) {
+            await offlineMaps.downloadArea(SMALL_AREA);
+            await offlineMaps.waitUntilIdle();
+        }
     });
 
     expect(getLayerIds(app)).toEqual(['saved-14', 'aerial', 'saved-16']);
 });
 
+test.each([
+    ['satellite', DEFAULT_ORIGIN, ['saved-16']],
+    ['satellite', DISTANT_CENTER, []],
+    ['hybrid', DEFAULT_ORIGIN, []]
+])(
+    'with data, %s with tiles saved at %j has the layers %j',
+    async (mapStyle, savedCenter, expectedIds) => {
+        const app = await renderMap({mapStyle, savedCenter});
+
+        expect(getLayerIds(app)).toEqual(expectedIds);
+    }
+);
+
+test.each([
+    ['satellite', null],
+    ['standard', null],
+    ['hybrid', 'pk.test'],
+    ['aerial', null]
+])(
+    'connected without data, saved tiles cover %s (token %s), with the banner',
+    async (mapStyle, mapboxToken) => {
+        const app = await renderMap({
+            mapStyle,
+            savedCenter: DEFAULT_ORIGIN,
+            adapters: {configuration: {mapboxToken}},
+            prepare: ({adapters}) =>
+                jest
+                    .spyOn(adapters.network, 'probeUrl')
+                    .mockRejectedValue(new Error('Timeout'))
+        });
+
+        expect(getLayerIds(app).at(-1)).toBe('saved-16');
+        expect(screen.getByText('Offline map')).toBeVisible();
+    }
+);
+
 test('losing the connection switches to saved tiles with the banner', async () => {
-    const app = await renderMap({areas: [AREA]});
+    const app = await renderMap({savedCenter: DEFAULT_ORIGIN});
 
     await setOnline(app, false);
 
@@ -117,7 +157,7 @@ test('losing the connection switches to saved tiles with the banner', async () =
 });
 
 test('the switch keeps the paint and the camera', async () => {
-    const app = await renderMap({areas: [AREA]});
+    const app = await renderMap({savedCenter: DEFAULT_ORIGIN});
     await app.MapView.panTo({lat: 42.031, zoom: 15});
     const camera = app.MapView.getCamera();
     const paint = app.MapView.getPolygons('paint');
@@ -129,7 +169,7 @@ test('the switch keeps the paint and the camera', async () => {
 });
 
 test('the chosen style returns with the connection', async () => {
-    const app = await renderMap({areas: [AREA]});
+    const app = await renderMap({savedCenter: DEFAULT_ORIGIN});
     await setOnline(app, false);
 
     await setOnline(app, true);
@@ -139,10 +179,10 @@ test('the chosen style returns with the connection', async () => {
 });
 
 test.each([
-    ['outside the saved area', {...AREA, centerLat: 43}],
-    ['in an area with no tile', {...AREA, state: 'failed', bytes: 0}]
-])('offline %s, the map says so and still paints', async (_, area) => {
-    const app = await renderMap({areas: [area]});
+    ['outside the saved area', {lat: 43, lon: -93.5}],
+    ['beyond the tiles of a cancelled download', DISTANT_CENTER]
+])('offline %s, the map says so and still paints', async (_, savedCenter) => {
+    const app = await renderMap({savedCenter});
     await setOnline(app, false);
 
     await app.drive(FIXES.slice(10));

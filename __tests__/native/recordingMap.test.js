@@ -19,7 +19,8 @@ const SAVED_AREA = {
     centerLat: 42.03,
     centerLon: -93.62,
     radiusMi: 10,
-    zoomMax: 16
+    zoomMax: 16,
+    bytes: 1000
 };
 
 const getCoveredPolygons = () =>

@@ -9,13 +9,7 @@ import {
 
 const AREA = {...SMALL_AREA, zoomMax: 10};
 const OTHER_AREA = {...OVERLAPPING_AREA, zoomMax: 9};
-const FILE_WRITES = [
-    'createDirectory',
-    'downloadFile',
-    'moveFile',
-    'writeFile',
-    'deletePath'
-];
+const FILE_WRITES = ['createDirectory', 'moveFile', 'writeFile', 'deletePath'];
 
 /**
  * Lets `writeLimit` more writes to files and database through, and then none.

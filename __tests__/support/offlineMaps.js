@@ -2,6 +2,7 @@ import {TILE_BYTES} from '../../dev/fakes/generatedTiles';
 import {getDestination} from '../../geometry/measure';
 import {buildArea} from '../../geometry/offlineAreas';
 import {formatTileUrl, iterateTiles} from '../../geometry/tiles';
+import {yieldToEventLoop} from '../../utils/runSteps';
 import {createTestApplication} from './createTestApplication';
 
 export const CENTER = {lat: 42, lon: -93.5};
@@ -58,4 +59,19 @@ export async function launchOfflineMaps(adapterOverrides) {
             return getAreas()[0];
         }
     };
+}
+
+/** Downloads the first `tileCount` tiles of the sharpest 10 mi area, and cancels. */
+export async function saveNearestTiles(
+    {adapters: {files}, services: {offlineMaps}},
+    center,
+    tileCount = 60
+) {
+    const requestCount = files.downloadedUrls.length + tileCount;
+    files.setDownloadSource(createLimitedSource(tileCount, stallRequest));
+    await offlineMaps.downloadArea({center, radiusMi: 10, zoomMax: 16});
+    while (files.downloadedUrls.length <= requestCount) {
+        await yieldToEventLoop();
+    }
+    await offlineMaps.cancelDownload();
 }

@@ -26,6 +26,21 @@ export const setPreferences = (page, patch) =>
 export const setPermission = (page, changes) =>
     callPreview(page, 'setPermission', changes);
 
+/** Downloads the first tiles of a 10 mi area, and cancels. */
+export async function saveNearestTiles(page, {lat, lon}) {
+    await callPreview(page, 'services.offlineMaps.downloadArea', {
+        center: {lat, lon},
+        radiusMi: 10,
+        zoomMax: 16
+    });
+    await page.waitForFunction(
+        () =>
+            window.swathline.services.offlineMaps.getState().areas[0]
+                .completedTileCount >= 80
+    );
+    await callPreview(page, 'services.offlineMaps.cancelDownload');
+}
+
 export const setOnline = (page, isOnline) =>
     callPreview(page, 'adapters.network.setOnline', isOnline);
 

@@ -1,6 +1,8 @@
+import {fromByteArray} from 'base64-js';
 import {strFromU8, strToU8} from 'fflate';
 import {createFileSystem} from './fileSystem';
 import {fetchGeneratedTile} from './generatedTiles';
+import {createFakeNetwork} from './network';
 
 function convertToBytes(content) {
     return typeof content === 'string' ? strToU8(content) : content.slice();
@@ -23,28 +25,14 @@ function appendBytes(bytes, addedBytes) {
     return result;
 }
 
-function rejectOnAbort(promise, signal) {
-    return new Promise((resolve, reject) => {
-        const handleAbort = () => reject(new Error('Download was aborted'));
-        if (signal?.aborted) {
-            handleAbort();
-        }
-        signal?.addEventListener('abort', handleAbort);
-        promise
-            .then(resolve, reject)
-            .finally(() => signal?.removeEventListener('abort', handleAbort));
-    });
-}
-
 /**
  * In-memory files adapter.
  *
  * `downloadSource({url, signal})` resolves to `{statusCode, body, expectedBytes?}`.
- * Like the device library, `downloadFile` writes the body of any status
- * straight to `path`. It rejects while `network` is offline.
+ * `downloadBytes` reaches it through `network`.
  */
 export function createFakeFiles({
-    network,
+    network = createFakeNetwork(),
     downloadSource = fetchGeneratedTile,
     readFontFile,
     onChange
@@ -53,19 +41,16 @@ export function createFakeFiles({
     const downloadedUrls = [];
     let fetchDownload = downloadSource;
 
-    async function downloadFile({url, path, signal}) {
-        if (network?.isOnline() === false) {
-            throw new Error(`Network is offline: url '${url}'`);
-        }
-        downloadedUrls.push(url);
+    async function downloadBytes(request) {
         const {
             statusCode,
             body,
             expectedBytes = body.length
-        } = await rejectOnAbort(fetchDownload({url, signal}), signal);
-        const bytes = convertToBytes(body);
-        fileSystem.writeFile(path, bytes);
-        return {statusCode, bytes: bytes.length, expectedBytes};
+        } = await network.sendRequest(request, () => {
+            downloadedUrls.push(request.url);
+            return fetchDownload(request);
+        });
+        return {statusCode, body: convertToBytes(body), expectedBytes};
     }
 
     return {
@@ -85,10 +70,12 @@ export function createFakeFiles({
             ),
         moveFile: async (from, to) => fileSystem.moveFile(from, to),
         deletePath: async path => fileSystem.deletePath(path),
-        readFileHead: async (path, byteCount) =>
-            fileSystem.readFile(path).slice(0, byteCount),
+        async findFileAsBase64(path) {
+            const bytes = fileSystem.findFile(path);
+            return bytes && fromByteArray(bytes);
+        },
         getFreeBytes: async () => fileSystem.getFreeBytes(),
-        downloadFile,
+        downloadBytes,
         readFontFile,
 
         readFile: fileSystem.readFile,

@@ -13,7 +13,7 @@ const READY_TIMEOUT_MS = 3000;
 const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
 
 /**
- * The map in the preferred style, or on saved tiles while offline. `children`
+ * The map in the preferred style, and on saved tiles where they apply. `children`
  * are MapShapes. `padding` is the margin that the screen's controls cover: the
  * camera centers, and the attribution stays, inside it. Until a late native
  * map becomes ready, an SVG map draws the shapes and follows the camera.

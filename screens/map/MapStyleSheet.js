@@ -2,20 +2,20 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {selectIsOnline} from '../../reducers/connectivity_reducer';
 import {
     preferencesChanged,
     selectPreferences
 } from '../../reducers/preferences_reducer';
 import {Banner, BottomSheet, ListRow} from '../components';
 import {MAP_STYLES} from './mapStyles';
+import {selectIsMapOffline} from './selectors';
 
 /** Chooses the `mapStyle` preference. `children` are rows above the styles. */
 const MapStyleSheet = ({isVisible, onClose, children}) => {
     const {t} = useTranslation();
     const dispatch = useDispatch();
     const {mapStyle: selectedStyle} = useSelector(selectPreferences);
-    const isOnline = useSelector(selectIsOnline);
+    const isMapOffline = useSelector(selectIsMapOffline);
 
     const handleSelect = mapStyle => {
         dispatch(preferencesChanged({mapStyle}));
@@ -29,7 +29,7 @@ const MapStyleSheet = ({isVisible, onClose, children}) => {
             title={children ? t('Map') : t('Map style')}
             onClose={onClose}
             footer={
-                !isOnline && (
+                isMapOffline && (
                     <Banner
                         icon="cloud-off-outline"
                         message={t(

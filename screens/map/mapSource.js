@@ -1,9 +1,7 @@
-import {getDistanceM} from '../../geometry/measure';
 import {TILE_SIZE_PX} from '../../geometry/mercator';
-import {getAreaCenter} from '../../geometry/offlineAreas';
-import {METERS_PER_MILE} from '../../utils/units';
 
 export const AERIAL_MAXIMUM_ZOOM = 16;
+const BLANK_SOURCE = {platformMapType: null, tileLayers: [], provider: null};
 const MAPBOX_MAXIMUM_ZOOM = 19;
 const MAPBOX_STYLE_IDS = {
     satellite: 'satellite-v9',
@@ -11,22 +9,13 @@ const MAPBOX_STYLE_IDS = {
     standard: 'streets-v12'
 };
 
-/** An interrupted download keeps its tiles, the nearest first. */
-const hasTiles = area => area.state === 'ready' || area.bytes > 0;
-
-export const isInSavedArea = (areas, position) =>
-    areas.some(
-        area =>
-            hasTiles(area) &&
-            getDistanceM(getAreaCenter(area), position) <=
-                area.radiusMi * METERS_PER_MILE
-    );
-
 /** The distinct top zooms of the areas that hold tiles, in ascending order. */
 export const getSavedTopZooms = areas =>
-    [...new Set(areas.filter(hasTiles).map(area => area.zoomMax))].sort(
-        (a, b) => a - b
-    );
+    [
+        ...new Set(
+            areas.filter(area => area.bytes > 0).map(area => area.zoomMax)
+        )
+    ].sort((a, b) => a - b);
 
 /** A layer enlarges tiles from one zoom only, so each top zoom has its own. */
 const createSavedLayers = (directory, topZooms) =>
@@ -37,10 +26,11 @@ const createSavedLayers = (directory, topZooms) =>
         maximumNativeZoom: zoom
     }));
 
+const isFullResolution = layer =>
+    layer.maximumNativeZoom >= AERIAL_MAXIMUM_ZOOM;
+
 /** Saved tiles cover the network's, except those of a lower resolution. */
 function createAerialSource(savedLayers, aerialTileUrl) {
-    const isFullResolution = layer =>
-        layer.maximumNativeZoom >= AERIAL_MAXIMUM_ZOOM;
     return {
         platformMapType: null,
         tileLayers: [
@@ -74,30 +64,49 @@ function createMapboxSource(mapStyle, mapboxToken) {
     };
 }
 
+function coverSource({platformMapType, tileLayers, provider}, savedLayers) {
+    return {
+        platformMapType,
+        tileLayers: [...tileLayers, ...savedLayers],
+        provider: provider ?? (savedLayers.length > 0 ? 'government' : null)
+    };
+}
+
 /**
  * What the map draws beneath its shapes: `{platformMapType, tileLayers,
  * provider}`. `provider` selects the attribution. It is null for a blank map
  * and for the platform's map, which draws its own.
+ *
+ * @param options.isServiceReachable false on a connection that carries no data
+ * @param options.savedZoom the sharpest tile saved at the vehicle's position, or null
  */
 export function createMapSource({
     mapStyle,
     isOnline,
+    isServiceReachable,
     savedTopZooms,
+    savedZoom,
     tileDirectory,
     configuration: {aerialTileUrl, mapboxToken}
 }) {
     const savedLayers = createSavedLayers(tileDirectory, savedTopZooms);
     if (!isOnline) {
-        return {
-            platformMapType: null,
-            tileLayers: savedLayers,
-            provider: savedLayers.length > 0 ? 'government' : null
-        };
+        return coverSource(BLANK_SOURCE, savedLayers);
     }
     if (mapStyle === 'aerial') {
+        // Without data its network layer is empty, and every saved layer shows.
         return createAerialSource(savedLayers, aerialTileUrl);
     }
-    return mapboxToken
+    const source = mapboxToken
         ? createMapboxSource(mapStyle, mapboxToken)
-        : {platformMapType: mapStyle, tileLayers: [], provider: null};
+        : {...BLANK_SOURCE, platformMapType: mapStyle};
+    if (!isServiceReachable) {
+        // The style stays beneath, since only the government's service may be down.
+        return coverSource(source, savedLayers);
+    }
+    // Away from its tiles, a saved layer would cover the style with enlarged
+    // overview tiles. Over the other styles it would hide the roads and names.
+    return mapStyle === 'satellite' && savedZoom === AERIAL_MAXIMUM_ZOOM
+        ? coverSource(source, savedLayers.filter(isFullResolution))
+        : source;
 }

@@ -8,6 +8,7 @@ import {
 } from '../../reducers/offline_maps_reducer';
 import {isRouteInFront} from '../../routes/navigationRef';
 import {showToast} from '../components';
+import {getAreaStatus} from './describeArea';
 
 /** Mounted once, above the screens. Tells of a download that ends behind another screen. */
 const DownloadNotices = () => {
@@ -20,10 +21,19 @@ const DownloadNotices = () => {
             const area = selectOfflineAreas(store.getState()).find(
                 ({id}) => id === areaId
             );
-            const isScreenInFront = isRouteInFront('OfflineMaps');
-            if (area?.state === 'ready' && !isScreenInFront) {
+            if (!area || isRouteInFront('OfflineMaps')) {
+                return;
+            }
+            const status = getAreaStatus(area);
+            if (status === 'ready') {
                 showToast({message: t('Your offline map is ready.')});
-            } else if (area?.state === 'failed' && !isScreenInFront) {
+            } else if (status === 'partial') {
+                showToast({
+                    tone: 'warning',
+                    title: t('Your offline map is partly saved'),
+                    message: t('Open Offline Maps to see how much is missing.')
+                });
+            } else if (status === 'failed') {
                 showToast({
                     tone: 'warning',
                     title: t('The map download stopped'),

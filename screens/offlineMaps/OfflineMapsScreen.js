@@ -2,7 +2,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {findEqualArea} from '../../geometry/offlineAreas';
+import {canRetry, findEqualArea} from '../../geometry/offlineAreas';
 import {
     selectDownloadingAreaId,
     selectOfflineAreas
@@ -14,7 +14,6 @@ import DeleteAreaDialog from './components/DeleteAreaDialog';
 import DownloadButton from './components/DownloadButton';
 import DownloadCard from './components/DownloadCard';
 import SavedAreaList from './components/SavedAreaList';
-import {canRetry} from './describeArea';
 import useAreaSelection from './hooks/useAreaSelection';
 import useDownloadCommands from './hooks/useDownloadCommands';
 import useDownloadPlan from './hooks/useDownloadPlan';
@@ -22,10 +21,10 @@ import usePosition from './hooks/usePosition';
 
 const OfflineMapsScreen = ({navigation}) => {
     const {t} = useTranslation();
-    const position = usePosition();
+    const {lastPosition, position} = usePosition();
     const areas = useSelector(selectOfflineAreas);
     const downloadingAreaId = useSelector(selectDownloadingAreaId);
-    const selection = useAreaSelection(position);
+    const selection = useAreaSelection(lastPosition);
     const plan = useDownloadPlan(downloadingAreaId ? null : selection.area);
     const {download, retry, cancel, deletion} = useDownloadCommands();
     const [areaToDelete, setAreaToDelete] = useState(null);
@@ -71,7 +70,7 @@ const OfflineMapsScreen = ({navigation}) => {
                 plan={plan}
                 isPending={download.isPending}
                 onDownload={() =>
-                    download.run({center: position, radiusMi, zoomMax})
+                    download.run({center: lastPosition, radiusMi, zoomMax})
                 }
             />
         );
@@ -101,7 +100,11 @@ const OfflineMapsScreen = ({navigation}) => {
                 />
             )}
             {!downloadingAreaId && (
-                <AreaChooser selection={selection} plan={plan} />
+                <AreaChooser
+                    selection={selection}
+                    plan={plan}
+                    hasPosition={position !== null}
+                />
             )}
             {(otherAreas.length > 0 || !currentArea) && (
                 <SavedAreaList

@@ -2,7 +2,11 @@ import {t} from 'i18next';
 
 import {getDistanceM} from '../../geometry/measure';
 import {getMetersPerPixel} from '../../geometry/mercator';
-import {CENTER_TOLERANCE_M, getAreaCenter} from '../../geometry/offlineAreas';
+import {
+    CENTER_TOLERANCE_M,
+    getAreaCenter,
+    isComplete
+} from '../../geometry/offlineAreas';
 import {
     formatDistance,
     formatFixed,
@@ -24,6 +28,10 @@ export function formatResolution(zoom, units) {
         length: joinQuantity(getLengthQuantity(lengthM, units))
     });
 }
+
+/** The key of an area's appearance: its state, or 'partial' when it is ready but lacks tiles. */
+export const getAreaStatus = area =>
+    area.state === 'ready' && !isComplete(area) ? 'partial' : area.state;
 
 /** "10 mi" or "16 km". */
 export function formatRadius(radiusMi, units) {
@@ -49,6 +57,3 @@ export function formatAreaLocation(area, position, units) {
               distance: formatDistance(distanceM, units)
           });
 }
-
-export const canRetry = ({state, errorCode}) =>
-    state === 'cancelled' || (state === 'failed' && errorCode !== 'noImagery');

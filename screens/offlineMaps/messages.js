@@ -33,8 +33,10 @@ export const REFUSALS = {
 export const FAILURE_MESSAGES = {
     interrupted:
         'The app closed during the download. Retry picks up where it stopped.',
+    noImagery:
+        'The imagery service had nothing for the middle of this area. If you are on land in the United States, retry later.',
     offline:
-        'The connection was lost. Reconnect, then retry. Saved tiles are kept.',
+        'No data came through. Find a better connection, then retry. Saved tiles are kept.',
     requestFailed:
         'The imagery service did not answer. Retry in a few minutes. Saved tiles are kept.',
     storageLow:

@@ -30,11 +30,8 @@ export function createAreaDownloader({
         if (error.code === 'cancelled') {
             return {state: 'cancelled'};
         }
-        if (error.code === 'noImagery' || error.code === 'storageLow') {
+        if (['noImagery', 'offline', 'storageLow'].includes(error.code)) {
             return {state: 'failed', errorCode: error.code};
-        }
-        if (!connectivity.getState().isOnline) {
-            return {state: 'failed', errorCode: 'offline'};
         }
         logError('Downloading tiles failed', error);
         return {state: 'failed', errorCode: 'requestFailed'};
@@ -65,6 +62,7 @@ export function createAreaDownloader({
         download = startDownload(area, {
             tileStore,
             fetchTile,
+            connectivity,
             onProgress: handleProgress,
             async onCheckpoint() {
                 await areaStore.writeArea(area.id, progress);
@@ -76,7 +74,7 @@ export function createAreaDownloader({
             }
         });
         const outcome = await download.completion.then(
-            () => ({state: 'ready'}),
+            finalProgress => ({...finalProgress, state: 'ready'}),
             describeFailure
         );
         clearTimeout(publishTimer);

@@ -11,12 +11,13 @@ const markInterrupted = area =>
         ? {...area, state: 'failed', errorCode: 'interrupted'}
         : area;
 
-/** The state of offline maps, `{areas, freeBytes, isRetrying}`, and its rows. */
+/** The state of offline maps, and the rows of its areas. */
 export function createAreaStore({database, files}) {
     const {getState, setState, subscribe} = createObservable({
         areas: [],
         freeBytes: null,
-        isRetrying: false
+        isRetrying: false,
+        isServiceReachable: true
     });
     const getAreas = () => getState().areas;
 
@@ -40,6 +41,8 @@ export function createAreaStore({database, files}) {
         publishArea,
         writeArea,
         setRetrying: isRetrying => setState({isRetrying}),
+        setServiceReachable: isServiceReachable =>
+            setState({isServiceReachable}),
 
         /** Resolves to the areas whose deletion was interrupted, which the state omits. */
         async loadAreas() {

@@ -1,6 +1,7 @@
 import {deleteOfflineArea} from '../../database/offlineAreas';
 import {
     buildArea,
+    canRetry,
     findEqualArea,
     planDownload
 } from '../../geometry/offlineAreas';
@@ -10,6 +11,7 @@ import {logError} from '../../utils/logError';
 import {formatIsoTime} from '../../utils/time';
 import {createAreaDownloader} from './createAreaDownloader';
 import {createAreaStore} from './createAreaStore';
+import {createReachabilityMonitor} from './createReachabilityMonitor';
 import {createTileFetcher} from './createTileFetcher';
 import {createTileStore} from './createTileStore';
 
@@ -18,6 +20,7 @@ const DOWNLOADING = {state: 'downloading', errorCode: null};
 /**
  * Downloads and deletes areas of government imagery. A failed area's `errorCode`
  * is 'interrupted', 'offline', 'requestFailed', 'storageLow' or 'noImagery'.
+ * A ready area's `completedTileCount` omits the tiles that the service lacks.
  */
 export function createOfflineMapService({database, connectivity, adapters}) {
     const {clock, configuration, createId, files} = adapters;
@@ -28,6 +31,11 @@ export function createOfflineMapService({database, connectivity, adapters}) {
         tileStore,
         connectivity,
         fetchTile: createTileFetcher({files, configuration, tileStore})
+    });
+    const reachability = createReachabilityMonitor({
+        adapters,
+        connectivity,
+        onChange: areaStore.setServiceReachable
     });
     const commandQueue = createSerialQueue();
     const deletionQueue = createSerialQueue();
@@ -49,7 +57,7 @@ export function createOfflineMapService({database, connectivity, adapters}) {
 
     async function retryDownload(id) {
         const area = findArea(id);
-        if (area?.state === 'failed' || area?.state === 'cancelled') {
+        if (area && canRetry(area)) {
             await assertCanDownload(area, {isRetry: true});
             await areaStore.saveArea(id, DOWNLOADING);
             downloader.start(area);
@@ -105,7 +113,14 @@ export function createOfflineMapService({database, connectivity, adapters}) {
         getState: areaStore.getState,
         subscribe: areaStore.subscribe,
         refreshFreeBytes: areaStore.refreshFreeBytes,
-        dispose: downloader.dispose,
+        findTileUri: tileStore.findTileUri,
+        /** Keeps `isServiceReachable` current until the returned function is called. */
+        watchReachability: reachability.acquire,
+
+        dispose() {
+            downloader.dispose();
+            reachability.dispose();
+        },
 
         async initialize() {
             await tileStore

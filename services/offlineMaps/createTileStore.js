@@ -2,9 +2,6 @@ import {getRowRange, listColumns} from '../../geometry/tiles';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {createTimeSlicer} from './createTimeSlicer';
 
-// An empty file with this suffix records that the service has no such tile.
-const ABSENT_SUFFIX = '.absent';
-
 const parseRowIndex = fileName => parseInt(fileName, 10);
 
 /** The tile files, at `{tileDirectory}/{zoom}/{x}/{y}` and shared by all areas. */
@@ -35,15 +32,14 @@ export function createTileStore({files, createId}) {
     }
 
     return {
-        /** Creates a column's directory and maps its rows to their sizes, 0 for an absent tile. */
+        /** Creates a column's directory and maps its rows to their sizes. */
         openColumn: column =>
             columnQueue.enqueue(async () => {
                 await files.createDirectory(getColumnPath(column));
                 const entries = await files.listFiles(getColumnPath(column));
-                // A power loss can leave a renamed tile empty.
-                const validEntries = entries.filter(
-                    ({name, bytes}) => bytes > 0 || name.endsWith(ABSENT_SUFFIX)
-                );
+                // A power loss can leave a renamed tile empty, and version 1.0.0
+                // recorded a 404 as an empty file named `{y}.absent`.
+                const validEntries = entries.filter(({bytes}) => bytes > 0);
                 return new Map(
                     validEntries.map(({name, bytes}) => [
                         parseRowIndex(name),
@@ -55,13 +51,19 @@ export function createTileStore({files, createId}) {
         createTemporaryDirectory: () =>
             files.createDirectory(temporaryDirectory),
         deleteTemporaryDirectory: () => files.deletePath(temporaryDirectory),
-        // Never reused, since an aborted request may still write to its path.
-        createTemporaryPath: () => `${temporaryDirectory}/${createId()}`,
 
-        saveTile: (tile, temporaryPath) =>
-            files.moveFile(temporaryPath, getTilePath(tile)),
-        markAbsent: tile =>
-            files.writeFile(getTilePath(tile) + ABSENT_SUFFIX, ''),
+        async saveTile(tile, bytes) {
+            const temporaryPath = `${temporaryDirectory}/${createId()}`;
+            await files.writeFile(temporaryPath, bytes);
+            await files.moveFile(temporaryPath, getTilePath(tile));
+        },
+
+        /** Resolves to the tile's image as a data URI, or to null if it is not saved. */
+        async findTileUri(tile) {
+            const base64 = await files.findFileAsBase64(getTilePath(tile));
+            // Image decoders identify a PNG by its content, whatever the stated type.
+            return base64 ? `data:image/jpeg;base64,${base64}` : null;
+        },
 
         /** Deletes the tiles of `area` that no area of `getRetainedAreas()` needs by then. */
         async deleteTiles(area, getRetainedAreas) {

@@ -42,24 +42,26 @@ function createColumnCache(tileStore) {
 /**
  * Fetches the tiles of `area` that are not yet stored.
  *
- * @param options.onProgress receives `{completedTileCount, bytes}`, counted from 0, after each tile
+ * @param options.onProgress receives `{completedTileCount, bytes}`, counted from 0, after each tile; a tile that the service lacks is not counted
  * @param options.onCheckpoint awaited after the first fetched tile and then regularly
  * @param options.onFailure awaited after each failed request; like `onCheckpoint`, it can throw to end the download
  * @returns `{completion, cancel}`. `completion` settles once all requests have
- *     ended, and rejects with the first error: 'cancelled' after `cancel`.
+ *     ended. It resolves to the final progress, and rejects with the first error:
+ *     'cancelled' after `cancel`.
  */
 export function startDownload(
     area,
-    {tileStore, fetchTile, onProgress, onCheckpoint, onFailure}
+    {tileStore, fetchTile, connectivity, onProgress, onCheckpoint, onFailure}
 ) {
     const controller = new AbortController();
     const {signal} = controller;
-    const tiles = iterateTiles(area);
-    const backoff = createBackoff({signal, onFailure});
+    const backoff = createBackoff({signal, connectivity, onFailure});
     const readColumn = createColumnCache(tileStore);
     const checkImagery = createImageryCheck();
     const yieldIfDue = createTimeSlicer();
+    const failedTiles = [];
     let completedTileCount = 0;
+    let absentTileCount = 0;
     let totalBytes = 0;
     let fetchedTileCount = 0;
     let firstError = null;
@@ -75,10 +77,15 @@ export function startDownload(
             storedBytes ??
             (await backoff.runWithRetries(() => fetchTile(tile, signal)));
         if (bytes === null) {
+            failedTiles.push(tile);
             return;
         }
-        backoff.resetFailureCount();
-        completedTileCount += 1;
+        backoff.resetFailures();
+        if (bytes > 0) {
+            completedTileCount += 1;
+        } else {
+            absentTileCount += 1;
+        }
         totalBytes += bytes;
         onProgress({completedTileCount, bytes: totalBytes});
         checkImagery(tile, bytes);
@@ -90,7 +97,7 @@ export function startDownload(
         }
     }
 
-    async function runWorker() {
+    async function runWorker(tiles) {
         while (!signal.aborted) {
             const {value: tile, done} = tiles.next();
             if (done) {
@@ -101,29 +108,35 @@ export function startDownload(
         }
     }
 
-    async function runWorkers() {
-        await tileStore.createTemporaryDirectory();
-        await Promise.all(
+    const runWorkers = tiles =>
+        Promise.all(
             Array.from({length: WORKER_COUNT}, () =>
-                runWorker().catch(stopWorkers)
+                runWorker(tiles).catch(stopWorkers)
             )
         );
+
+    async function downloadTiles() {
+        await tileStore.createTemporaryDirectory();
+        await runWorkers(iterateTiles(area));
+        // The tiles that met a brief outage of the service get a second pass.
+        await runWorkers(failedTiles.splice(0).values());
         await tileStore.deleteTemporaryDirectory();
-        if (completedTileCount < area.tileCount) {
+        const failedTileCount =
+            area.tileCount - completedTileCount - absentTileCount;
+        if (failedTileCount > 0) {
             throw (
                 firstError ??
                 new ApplicationError(
                     'requestFailed',
-                    `${area.tileCount - completedTileCount} of ${
-                        area.tileCount
-                    } tiles failed`
+                    `${failedTileCount} of ${area.tileCount} tiles failed`
                 )
             );
         }
+        return {completedTileCount, bytes: totalBytes};
     }
 
     return {
-        completion: runWorkers(),
+        completion: downloadTiles(),
         cancel: () => stopWorkers(new ApplicationError('cancelled'))
     };
 }

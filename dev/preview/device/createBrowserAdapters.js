@@ -35,6 +35,11 @@ export const createDownloadSource =
         };
     };
 
+async function fetchStatus({url, signal}) {
+    return (await fetch(url, {method: 'HEAD', cache: 'no-store', signal}))
+        .status;
+}
+
 async function readFontFile(fontName) {
     const response = await fetch(FONT_URLS[fontName]);
     return new Uint8Array(await response.arrayBuffer());
@@ -57,7 +62,7 @@ function createFiles(network, persistence) {
 
 export async function createBrowserAdapters(settings, persistence) {
     const {serverUrl, tileServerUrl} = settings;
-    const network = createFakeNetwork();
+    const network = createFakeNetwork({probeSource: fetchStatus});
     const files = createFiles(network, persistence);
     const sqlDriver = await createSqlDriver({
         bytes: persistence.databaseBytes,

@@ -131,9 +131,9 @@ export function createMapView({files, network, tileServerUrl}) {
     }) => {
         const containerRef = useRef(null);
         const {mapRef, renderers} = useMap(containerRef, props);
-        const isOnline = useSyncExternalStore(
+        const hasData = useSyncExternalStore(
             network.subscribe,
-            network.isOnline
+            () => network.isOnline() && !network.isStalled()
         );
 
         useImperativeHandle(ref, () => ({
@@ -157,7 +157,7 @@ export function createMapView({files, network, tileServerUrl}) {
 
         useEffect(() => {
             renderers?.tiles.setSources(
-                listTileSources(props, {isOnline, tileServerUrl})
+                listTileSources(props, {hasData, tileServerUrl})
             );
         });
 

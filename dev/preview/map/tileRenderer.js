@@ -18,10 +18,10 @@ export function registerSavedTileProtocol(files) {
     });
 }
 
-/** The raster sources for MapView's props, bottom first. Offline, saved tiles only. */
+/** The raster sources for MapView's props, bottom first. Without data, saved tiles only. */
 export function listTileSources(
     {platformMapType, tileLayers = []},
-    {isOnline, tileServerUrl}
+    {hasData, tileServerUrl}
 ) {
     const platformLayer = platformMapType && {
         urlTemplate: `${tileServerUrl}/${platformMapType}/{z}/{y}/{x}`,
@@ -29,7 +29,7 @@ export function listTileSources(
         maximumNativeZoom: PLATFORM_MAXIMUM_ZOOM
     };
     return [platformLayer, ...tileLayers]
-        .filter(layer => layer && (isOnline || layer.directory))
+        .filter(layer => layer && (hasData || layer.directory))
         .map(({directory, urlTemplate, tileSize, maximumNativeZoom}) => ({
             type: 'raster',
             tiles: [

@@ -24,8 +24,9 @@ const LOCATION_OPTIONS = [
     {value: 'off', label: 'Off'}
 ];
 const NETWORK_OPTIONS = [
-    {value: true, label: 'Online'},
-    {value: false, label: 'Offline'}
+    {value: 'online', label: 'Online'},
+    {value: 'stalled', label: 'One bar'},
+    {value: 'offline', label: 'Offline'}
 ];
 const TILE_FAULT_OPTIONS = [
     {value: null, label: 'Work'},
@@ -41,7 +42,12 @@ const ConditionsSection = ({controls}) => {
         simulator.subscribe,
         () => simulator.getState().gpsQuality
     );
-    const isOnline = useSyncExternalStore(network.subscribe, network.isOnline);
+    const networkMode = useSyncExternalStore(network.subscribe, () => {
+        if (!network.isOnline()) {
+            return 'offline';
+        }
+        return network.isStalled() ? 'stalled' : 'online';
+    });
     const {access} = useSyncExternalStore(
         permissions.subscribe,
         permissions.getPermission
@@ -52,6 +58,11 @@ const ConditionsSection = ({controls}) => {
     const handleLocationModeChange = mode => {
         setLocationMode(mode);
         setPermission(LOCATION_MODES[mode]);
+    };
+
+    const handleNetworkModeChange = mode => {
+        network.setStalled(mode === 'stalled');
+        network.setOnline(mode !== 'offline');
     };
 
     const handleTileFaultChange = fault => {
@@ -83,8 +94,8 @@ const ConditionsSection = ({controls}) => {
             <ChoiceGroup
                 label="Network"
                 options={NETWORK_OPTIONS}
-                value={isOnline}
-                onChange={network.setOnline}
+                value={networkMode}
+                onChange={handleNetworkModeChange}
             />
             <ChoiceGroup
                 label="Downloads"

@@ -3,6 +3,8 @@ import {
     callPreview,
     navigate,
     pressButton,
+    recordJob,
+    saveNearestTiles,
     pressControl,
     setGpsQuality,
     setOnline,
@@ -138,6 +140,40 @@ export default [
         async arrange(page) {
             await startPartialDownload(page, 'fail');
             await page.getByText('Download failed').waitFor();
+        }
+    },
+    {
+        name: 'waiting-for-connection',
+        async arrange(page) {
+            await startPartialDownload(page, 'stall');
+            await setOnline(page, false);
+            await page.getByText('Waiting for the connection').waitFor();
+        }
+    },
+    {
+        name: 'partly-saved',
+        isFullest: true,
+        async arrange(page) {
+            await startPartialDownload(page, 'notFound');
+            await page.getByText('Partly saved').waitFor();
+        }
+    },
+    {
+        name: 'gps-lost',
+        async arrange(page) {
+            await openWithAreas(page, [HOME_AREA]);
+            await setGpsQuality(page, 'off');
+            await page.getByText('GPS signal lost').scrollIntoViewIfNeeded();
+        }
+    },
+    {
+        name: 'job-detail-offline',
+        async arrange(page) {
+            const {id} = await recordJob(page, {});
+            await saveNearestTiles(page, getFieldOrigin());
+            await setOnline(page, false);
+            await navigate(page, 'JobDetail', {jobId: id});
+            await page.getByText('Imagery: USGS, USDA').waitFor();
         }
     },
     {

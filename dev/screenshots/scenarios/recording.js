@@ -3,6 +3,7 @@ import {
     driveFixes,
     pressButton,
     recordJob,
+    saveNearestTiles,
     setGpsQuality,
     setOnline,
     setPermission
@@ -26,20 +27,6 @@ const createPermissionScenario = (name, permission, isFullest) => ({
         await openDraft(page);
     }
 });
-
-async function saveNearestTiles(page, {lat, lon}) {
-    await callPreview(page, 'services.offlineMaps.downloadArea', {
-        center: {lat, lon},
-        radiusMi: 10,
-        zoomMax: 16
-    });
-    await page.waitForFunction(
-        () =>
-            window.swathline.services.offlineMaps.getState().areas[0]
-                .completedTileCount >= 50
-    );
-    await callPreview(page, 'services.offlineMaps.cancelDownload');
-}
 
 /** No request reaches Mapbox. */
 const serveMapboxTilesLocally = (page, tileServerUrl) =>
@@ -138,6 +125,15 @@ export default [
             await saveNearestTiles(page, LAST_FIX);
             await openRecordedJob(page);
             await setOnline(page, false);
+            await page.getByText('Offline map', {exact: true}).waitFor();
+        }
+    },
+    {
+        name: 'one-bar-of-signal',
+        async arrange(page) {
+            await saveNearestTiles(page, LAST_FIX);
+            await callPreview(page, 'adapters.network.setStalled', true);
+            await openRecordedJob(page);
             await page.getByText('Offline map', {exact: true}).waitFor();
         }
     },

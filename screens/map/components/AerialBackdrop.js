@@ -1,12 +1,15 @@
-import React, {useState} from 'react';
+import React, {useEffect, useMemo, useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 
 import {projectToPixels, TILE_SIZE_PX} from '../../../geometry/mercator';
 import {formatTileUrl} from '../../../geometry/tiles';
 import useAdapters from '../../../hooks/useAdapters';
+import useServices from '../../../hooks/useServices';
 import {selectIsOnline} from '../../../reducers/connectivity_reducer';
-import {AERIAL_MAXIMUM_ZOOM} from '../mapSource';
+import {selectOfflineAreas} from '../../../reducers/offline_maps_reducer';
+import {logError} from '../../../utils/logError';
+import {AERIAL_MAXIMUM_ZOOM, getSavedTopZooms} from '../mapSource';
 import MapAttribution from './MapAttribution';
 
 /** The tiles along one axis. Rounded edges leave no seam between neighbors. */
@@ -23,18 +26,17 @@ function listSpans(centerPx, lengthPx, tileSizePx) {
     });
 }
 
-function listTiles(camera, {width, height}, urlTemplate) {
-    const zoom = Math.min(Math.ceil(camera.zoom), AERIAL_MAXIMUM_ZOOM);
+const getTileZoom = (camera, topZoom) =>
+    Math.min(Math.ceil(camera.zoom), topZoom);
+
+function listTiles(camera, {width, height}, zoom) {
     const tileSizePx = TILE_SIZE_PX * 2 ** (camera.zoom - zoom);
     const center = projectToPixels(camera, camera.zoom);
 
     return listSpans(center.y, height, tileSizePx).flatMap(row =>
         listSpans(center.x, width, tileSizePx).map(column => ({
-            uri: formatTileUrl(urlTemplate, {
-                zoom,
-                x: column.index,
-                y: row.index
-            }),
+            key: `${zoom}/${column.index}/${row.index}`,
+            tile: {zoom, x: column.index, y: row.index},
             frame: {
                 left: column.start,
                 top: row.start,
@@ -45,30 +47,86 @@ function listTiles(camera, {width, height}, urlTemplate) {
     );
 }
 
-/** Government imagery behind a static map. Where there is none, the ground shows. */
+/** The saved tiles in view, each with its `uri`, the sharpest last. Null until they are read. */
+function useSavedTiles(camera, size) {
+    const {offlineMaps} = useServices();
+    const topZooms = useSelector(
+        state => getSavedTopZooms(selectOfflineAreas(state)),
+        shallowEqual
+    );
+    const candidates = useMemo(
+        () =>
+            [
+                ...new Set(topZooms.map(zoom => getTileZoom(camera, zoom)))
+            ].flatMap(zoom => listTiles(camera, size, zoom)),
+        [camera, size, topZooms]
+    );
+    const [result, setResult] = useState(null);
+
+    useEffect(() => {
+        if (candidates.length === 0) {
+            return undefined;
+        }
+        let isCurrent = true;
+        Promise.all(candidates.map(({tile}) => offlineMaps.findTileUri(tile)))
+            .catch(error => {
+                logError('Reading saved tiles failed', error);
+                return [];
+            })
+            .then(uris => isCurrent && setResult({candidates, uris}));
+        return () => {
+            isCurrent = false;
+        };
+    }, [offlineMaps, candidates]);
+
+    if (candidates.length > 0 && result?.candidates !== candidates) {
+        return null;
+    }
+    return candidates
+        .map((candidate, index) => ({...candidate, uri: result.uris[index]}))
+        .filter(({uri}) => uri);
+}
+
+/**
+ * Government imagery behind a static map: saved tiles, and the network's where
+ * no tile of their zoom is saved. Where there is neither, the ground shows.
+ */
 const AerialBackdrop = ({camera, size}) => {
     const {configuration} = useAdapters();
     const isOnline = useSelector(selectIsOnline);
+    const savedTiles = useSavedTiles(camera, size);
     const [hasImagery, setHasImagery] = useState(false);
 
-    if (!isOnline && !hasImagery) {
+    if (!savedTiles) {
         return null;
     }
+    const networkTiles =
+        isOnline || hasImagery
+            ? listTiles(camera, size, getTileZoom(camera, AERIAL_MAXIMUM_ZOOM))
+                  .filter(
+                      ({key}) => !savedTiles.some(saved => saved.key === key)
+                  )
+                  .map(entry => ({
+                      ...entry,
+                      uri: formatTileUrl(
+                          configuration.aerialTileUrl,
+                          entry.tile
+                      )
+                  }))
+            : [];
     return (
         <>
-            {listTiles(camera, size, configuration.aerialTileUrl).map(
-                ({uri, frame}) => (
-                    <Image
-                        key={uri}
-                        aria-hidden
-                        testID="aerial-tile"
-                        source={{uri}}
-                        resizeMode="stretch"
-                        style={[styles.tile, frame]}
-                        onLoad={() => setHasImagery(true)}
-                    />
-                )
-            )}
+            {[...savedTiles, ...networkTiles].map(({key, uri, frame}) => (
+                <Image
+                    key={key}
+                    aria-hidden
+                    testID="aerial-tile"
+                    source={{uri}}
+                    resizeMode="stretch"
+                    style={[styles.tile, frame]}
+                    onLoad={() => setHasImagery(true)}
+                />
+            ))}
             <MapAttribution provider={hasImagery ? 'government' : null} />
         </>
     );

@@ -8,6 +8,7 @@ import useUnits from '../../../hooks/useUnits';
 import {selectFreeBytes} from '../../../reducers/offline_maps_reducer';
 import {formatBytes, formatNumber} from '../../../utils/format';
 import {
+    Banner,
     Card,
     FormField,
     Metric,
@@ -28,7 +29,7 @@ function getBytesQuantity(byteCount) {
     return {value, unit};
 }
 
-const Estimate = ({area, plan}) => {
+const Estimate = ({plan}) => {
     const {t} = useTranslation();
     const freeBytes = useSelector(selectFreeBytes);
 
@@ -40,7 +41,7 @@ const Estimate = ({area, plan}) => {
                 color={plan.isLarge ? palette.warningText : palette.primary}
             />
             <Metric
-                quantity={{value: formatNumber(area.tileCount)}}
+                quantity={{value: formatNumber(plan.downloadTileCount)}}
                 label={t('Tiles')}
             />
             {freeBytes !== null && (
@@ -57,7 +58,7 @@ const Estimate = ({area, plan}) => {
 };
 
 /** The radius and detail of a new area, and what it takes to download. */
-const AreaChooser = ({selection, plan}) => {
+const AreaChooser = ({selection, plan, hasPosition}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const topZooms = TOP_ZOOMS_BY_RADIUS[selection.radiusMi];
@@ -92,9 +93,19 @@ const AreaChooser = ({selection, plan}) => {
                     />
                 )}
                 {plan && plan.refusal !== 'alreadySaved' && (
-                    <Estimate area={selection.area} plan={plan} />
+                    <Estimate plan={plan} />
                 )}
             </Card>
+            {plan && !hasPosition && (
+                <Banner
+                    tone="warning"
+                    icon="crosshairs-question"
+                    title={t('GPS signal lost')}
+                    message={t(
+                        'The area is centered on your last known position.'
+                    )}
+                />
+            )}
             {plan && !isChoiceIrrelevant && <PlanNotice plan={plan} />}
         </>
     );

@@ -16,12 +16,14 @@ import {
 import {
     formatAreaLocation,
     formatAreaName,
-    formatResolution
+    formatResolution,
+    getAreaStatus
 } from '../describeArea';
 
 const APPEARANCES = {
     downloading: {tone: 'success', icon: 'download'},
     ready: {tone: 'success', icon: 'map-check-outline'},
+    partial: {tone: 'warning', icon: 'map-minus'},
     failed: {tone: 'error', icon: 'alert-circle-outline'},
     cancelled: {tone: 'warning', icon: 'pause'}
 };
@@ -30,7 +32,7 @@ const APPEARANCES = {
 const AreaSummary = ({area, position, onDelete}) => {
     const {t} = useTranslation();
     const units = useUnits();
-    const {tone, icon} = APPEARANCES[area.state];
+    const {tone, icon} = APPEARANCES[getAreaStatus(area)];
     const name = formatAreaName(area, units);
     const detail =
         area.errorCode === 'noImagery'

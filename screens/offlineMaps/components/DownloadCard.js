@@ -17,6 +17,7 @@ import {
     ProgressBar,
     spacing
 } from '../../components';
+import {getAreaStatus} from '../describeArea';
 import {FAILURE_MESSAGES} from '../messages';
 import AreaSummary from './AreaSummary';
 
@@ -29,7 +30,14 @@ const STATUSES = {
     retrying: {
         label: 'Waiting for the connection',
         color: palette.warning,
-        message: 'Tiles are not coming through. Still trying.'
+        message:
+            'Tiles are not coming through. The download goes on by itself when they do.'
+    },
+    partial: {
+        label: 'Partly saved',
+        color: palette.warning,
+        message:
+            'The imagery service did not have {{missing}} of the tiles. That is normal over open water and outside the United States. Retry asks again.'
     },
     failed: {label: 'Download failed', color: palette.error},
     cancelled: {
@@ -45,7 +53,9 @@ const DownloadCard = ({area, position, onDelete, children}) => {
     const isRetrying = useSelector(selectIsDownloadRetrying);
     const {label, color, message} =
         STATUSES[
-            area.state === 'downloading' && isRetrying ? 'retrying' : area.state
+            area.state === 'downloading' && isRetrying
+                ? 'retrying'
+                : getAreaStatus(area)
         ];
 
     return (
@@ -76,7 +86,11 @@ const DownloadCard = ({area, position, onDelete, children}) => {
                 </View>
             </View>
             <AppText variant="small">
-                {t(message ?? FAILURE_MESSAGES[area.errorCode])}
+                {t(message ?? FAILURE_MESSAGES[area.errorCode], {
+                    missing: formatNumber(
+                        area.tileCount - area.completedTileCount
+                    )
+                })}
             </AppText>
             {children}
         </Card>

@@ -2,6 +2,7 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
+import {canRetry} from '../../../geometry/offlineAreas';
 import {
     AppText,
     Button,
@@ -12,7 +13,6 @@ import {
     sizes,
     spacing
 } from '../../components';
-import {canRetry} from '../describeArea';
 import AreaSummary from './AreaSummary';
 import DownloadCard from './DownloadCard';
 

@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 
 import {getDistanceM} from '../../../geometry/measure';
 import useServices from '../../../hooks/useServices';
-import {selectFix} from '../../../reducers/location_reducer';
+import {selectFix, selectSignal} from '../../../reducers/location_reducer';
 
 const MINIMUM_MOVE_M = 100;
 
@@ -13,10 +13,16 @@ const isSamePosition = (first, second) =>
         ? getDistanceM(first, second) < MINIMUM_MOVE_M
         : first === second;
 
-/** The current fix, or null. It changes only after a move that the map could show. */
+/**
+ * `lastPosition` is the latest fix, or null; it changes only after a move that
+ * the map could show. `position` is the same, but null while the signal is lost.
+ */
 export default function usePosition() {
     const {location} = useServices();
     useFocusEffect(useCallback(() => location.acquire(), [location]));
 
-    return useSelector(selectFix, isSamePosition);
+    const lastPosition = useSelector(selectFix, isSamePosition);
+    const isLost = useSelector(state => selectSignal(state) === 'lost');
+
+    return {lastPosition, position: isLost ? null : lastPosition};
 }

@@ -2,32 +2,30 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {selectIsOnline} from '../../../../reducers/connectivity_reducer';
 import {selectFix} from '../../../../reducers/location_reducer';
-import {selectOfflineAreas} from '../../../../reducers/offline_maps_reducer';
-import {getSavedTopZooms, isInSavedArea} from '../../../map/mapSource';
+import useSavedZoom from '../../../map/hooks/useSavedZoom';
+import {selectHasSavedTiles, selectIsMapOffline} from '../../../map/selectors';
 import Chip from './Chip';
 
-function selectHasSavedMap(state) {
-    const fix = selectFix(state);
-    const areas = selectOfflineAreas(state);
-    return fix ? isInSavedArea(areas, fix) : getSavedTopZooms(areas).length > 0;
-}
-
+/** Without data, says whether the tile under the vehicle is saved. */
 const OfflineChip = () => {
     const {t} = useTranslation();
-    const isOnline = useSelector(selectIsOnline);
-    const hasSavedMap = useSelector(
-        state => !isOnline && selectHasSavedMap(state)
+    const isMapOffline = useSelector(selectIsMapOffline);
+    const needsFix = useSelector(
+        state => !selectFix(state) && selectHasSavedTiles(state)
     );
+    const savedZoom = useSavedZoom();
 
-    if (isOnline) {
+    if (!isMapOffline) {
         return null;
     }
-    return hasSavedMap ? (
-        <Chip icon="cloud-off-outline" title={t('Offline map')} />
-    ) : (
+    if (needsFix || savedZoom === undefined) {
+        return <Chip icon="cloud-off-outline" title={t('No connection')} />;
+    }
+    return savedZoom === null ? (
         <Chip icon="image-off-outline" title={t('No saved map here')} />
+    ) : (
+        <Chip icon="cloud-off-outline" title={t('Offline map')} />
     );
 };
 

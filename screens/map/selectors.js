@@ -1,0 +1,14 @@
+import {selectIsOnline} from '../../reducers/connectivity_reducer';
+import {
+    selectIsTileServiceReachable,
+    selectOfflineAreas
+} from '../../reducers/offline_maps_reducer';
+import {getSavedTopZooms} from './mapSource';
+
+export const selectHasSavedTiles = state =>
+    getSavedTopZooms(selectOfflineAreas(state)).length > 0;
+
+/** Offline, or connected without data. The latter is probed only while tiles are saved. */
+export const selectIsMapOffline = state =>
+    !selectIsOnline(state) ||
+    (!selectIsTileServiceReachable(state) && selectHasSavedTiles(state));
