@@ -86,12 +86,23 @@ export async function sumJobsOfYear(connection, year) {
     const {rows} = await connection.execute(
         `SELECT count(*) AS jobCount,
             total(area_m2) AS areaM2,
-            total(overlap_m2) AS overlapM2
+            total(overlap_m2) AS overlapM2,
+            max(id) FILTER (WHERE status = 'recording') AS recordingJobId,
+            total(area_m2) FILTER (WHERE status = 'recording') AS recordingAreaM2,
+            total(overlap_m2) FILTER (WHERE status = 'recording') AS recordingOverlapM2
         FROM jobs
         WHERE strftime('%Y', created_at, utc_offset_minutes || ' minutes') = ?`,
         [String(year)]
     );
-    return rows[0];
+    const {recordingJobId, recordingAreaM2, recordingOverlapM2, ...totals} =
+        rows[0];
+    // The share of a recording job, which a screen replaces by its live totals.
+    const recordingJob = {
+        id: recordingJobId,
+        areaM2: recordingAreaM2,
+        overlapM2: recordingOverlapM2
+    };
+    return {...totals, recordingJob};
 }
 
 export async function readRoadOfferDismissal(connection, jobId) {

@@ -96,3 +96,15 @@ export async function readAllPoints(connection, passKey, onPage) {
     });
     return points;
 }
+
+/** The mean accuracy of the points in a job's included passes; null if none has one. */
+export async function readMeanAccuracyM(connection, jobId) {
+    const {rows} = await connection.execute(
+        `SELECT avg(accuracy_m) AS accuracyM FROM points
+        WHERE accuracy_m > 0 AND pass_key IN (
+            SELECT pass_key FROM passes WHERE job_id = ? AND NOT is_excluded
+        )`,
+        [jobId]
+    );
+    return rows[0].accuracyM;
+}

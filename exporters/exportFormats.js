@@ -12,5 +12,5 @@ export const EXPORT_FORMATS = {
     },
     gpx: {mimeType: 'application/gpx+xml', streamText: streamGpx},
     geojson: {mimeType: 'application/geo+json', streamText: streamGeoJson},
-    csv: {mimeType: 'text/csv', streamText: streamTrackCsv}
+    csv: {mimeType: 'text/csv', streamText: streamTrackCsv, hasOnlyPoints: true}
 };

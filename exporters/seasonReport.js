@@ -52,7 +52,10 @@ const describeReentry = ({job, hasLaterDays}) =>
 /** Each column is `[heading, getCell(row)]`. */
 function createColumns(units) {
     const {area, length} = UNIT_SYSTEMS[units];
-    const toAreaCell = areaM2 => roundNumber(area.fromBase(areaM2));
+    const toAreaCell = (job, areaM2) =>
+        job.hasCoverageFailed
+            ? t('Not calculated')
+            : roundNumber(area.fromBase(areaM2));
     const unit = area.symbol;
     return [
         [t('Job'), ({job}) => job.name],
@@ -78,15 +81,15 @@ function createColumns(units) {
         ],
         [
             t('Covered ({{unit}})', {unit}),
-            ({period}) => toAreaCell(period.areaM2)
+            ({job, period}) => toAreaCell(job, period.areaM2)
         ],
         [
             t('Overlap ({{unit}})', {unit}),
-            ({period}) => toAreaCell(period.overlapM2)
+            ({job, period}) => toAreaCell(job, period.overlapM2)
         ],
         [
             t('Applied ({{unit}})', {unit}),
-            ({period}) => toAreaCell(getAppliedAreaM2(period))
+            ({job, period}) => toAreaCell(job, getAppliedAreaM2(period))
         ],
         [t('Row of job'), ({rowNumber}) => rowNumber],
         [t('Product'), ({product}) => product?.name],
@@ -96,7 +99,11 @@ function createColumns(units) {
         [t('Rate unit'), ({product}) => product?.rateUnit],
         [
             t('Calculated total'),
-            ({total}) => total && roundNumber(total.amount, 3)
+            ({job, total}) =>
+                total &&
+                (job.hasCoverageFailed
+                    ? t('Not calculated')
+                    : roundNumber(total.amount, 3))
         ],
         [t('Total unit'), ({total}) => total?.unit],
         [

@@ -34,6 +34,7 @@ export function createLocalServices({
     const location = createLocationService(adapters);
     const coverage = createCoverageService({
         database,
+        clock,
         createCoverage,
         jobQueue,
         jobEvents,

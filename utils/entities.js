@@ -83,6 +83,8 @@ export const JOB_STATE_MEMBERS = {
     distanceM: PLAIN,
     durationS: PLAIN,
     pointCount: PLAIN,
+    // The geometry threw, so the areas are unknown. They are stored as 0.
+    hasCoverageFailed: {type: 'boolean', defaultValue: false},
     guidanceLine: JSON_OBJECT,
     thumbnailPath: PLAIN
 };

@@ -79,3 +79,6 @@ export const formatBytes = byteCount =>
               byteCount < 10 * BYTES_PER_MEGABYTE ? 1 : 0
           )} MB`
         : `${formatNumber(byteCount / BYTES_PER_GIGABYTE, 1)} GB`;
+
+/** Stands for a quantity that could not be calculated. */
+export const UNKNOWN_QUANTITY = {value: '–'};

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {generateDrive} from '../../dev/drives';
+import {generateDrive, generateStraightDrive} from '../../dev/drives';
+import {recordJob} from '../support/recordJob';
 import {renderApp} from '../support/renderApp';
 import {renderJobDetail} from '../support/renderJobDetail';
 
@@ -70,4 +71,48 @@ test.each(['paused', 'finished'])('a %s job can be repeated', async status => {
     await tap('Repeat job');
 
     expect(await screen.findByText('Repeat Job')).toBeOnTheScreen();
+});
+
+describe('the note on unreliable overlap', () => {
+    const drives = [generateStraightDrive({lengthM: 400, accuracyM: 4})];
+
+    test('gives the applied area when accuracy is worse than half the width', async () => {
+        await renderJobDetail({widthM: 6, drives});
+
+        expect(await screen.findByText('0.59 ac applied')).toBeOnTheScreen();
+    });
+
+    test('is absent for a wider implement', async () => {
+        await renderJobDetail({widthM: 10, drives});
+
+        expect(screen.queryByText(/^Overlap is unreliable/)).toBeNull();
+    });
+});
+
+describe('a job whose area could not be calculated', () => {
+    const renderFailedJob = () =>
+        renderApp({
+            async prepare(application) {
+                const job = await recordJob(application);
+                await application.adapters.sqlDriver.execute(
+                    'UPDATE jobs SET has_coverage_failed = 1, area_m2 = 0'
+                );
+                return job;
+            },
+            route: job => ({name: 'JobDetail', params: {jobId: job.id}})
+        });
+
+    test('shows no figure for it', async () => {
+        await renderFailedJob();
+
+        expect(screen.getByText('– acres')).toBeOnTheScreen();
+    });
+
+    test('can be calculated again', async () => {
+        const {tap} = await renderFailedJob();
+
+        await tap('Calculate again');
+
+        expect(await screen.findByText('0.99 acres')).toBeOnTheScreen();
+    });
 });

@@ -75,6 +75,19 @@ test('the totals count the calendar year only', async () => {
     );
 });
 
+test('the totals follow a job that is recording', async () => {
+    const {drive} = await renderApp({
+        prepare: application =>
+            recordJob(application, {status: 'recording', drives: [[]]})
+    });
+
+    await drive(generateStraightDrive({lengthM: 400}));
+
+    expect(screen.getByText('Covered in 2026').parent).toHaveTextContent(
+        '0.99 acCovered in 2026'
+    );
+});
+
 test('search narrows the list', async () => {
     const {user} = await renderApp({prepare: recordThreeJobs});
 

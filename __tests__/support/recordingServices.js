@@ -109,7 +109,10 @@ export async function rebuildFromPoints({adapters}, jobId) {
         bytes: adapters.sqlDriver.exportBytes()
     });
     await sqlDriver.execute('DELETE FROM checkpoints');
-    await sqlDriver.execute('UPDATE jobs SET area_m2 = 0, distance_m = 0');
+    // A finished job would keep its stored totals.
+    await sqlDriver.execute(
+        `UPDATE jobs SET area_m2 = 0, distance_m = 0, status = 'paused'`
+    );
     await sqlDriver.execute('UPDATE passes SET area_m2 = 0, distance_m = 0');
     const {coverage, recorder, jobs} = await launchTestServices({sqlDriver});
     await coverage.openJob(jobId);

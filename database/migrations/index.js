@@ -2,7 +2,14 @@ import jobs from './001_jobs';
 import backups from './002_backups';
 import offlineAreas from './003_offline_areas';
 import documents from './004_documents';
+import coverageFailure from './005_coverage_failure';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
-export const MIGRATIONS = [jobs, backups, offlineAreas, documents];
+export const MIGRATIONS = [
+    jobs,
+    backups,
+    offlineAreas,
+    documents,
+    coverageFailure
+];

@@ -1,4 +1,5 @@
 import {readFile, writeFile} from 'node:fs/promises';
+import {getAppliedAreaM2} from '../../utils/record/amounts';
 import {launchServices} from './launchServices';
 import {parseTrack} from './parseTrack';
 import {replayFixes} from './replayFixes';
@@ -25,12 +26,23 @@ export async function runReplay({trackPath, widthM, name, exportRequest}) {
     const services = await launchServices();
     try {
         const job = await replayFixes(services, fixes, {name, widthM});
+        if (job.hasCoverageFailed) {
+            throw new Error(`${trackPath}: the coverage geometry failed`);
+        }
         if (exportRequest) {
             await writeExport(services, job, exportRequest);
         }
         const {areaM2, overlapM2, missedM2, distanceM, durationS, pointCount} =
             job;
-        return {areaM2, overlapM2, missedM2, distanceM, durationS, pointCount};
+        return {
+            areaM2,
+            overlapM2,
+            appliedM2: getAppliedAreaM2(job),
+            missedM2,
+            distanceM,
+            durationS,
+            pointCount
+        };
     } finally {
         services.dispose();
     }

@@ -37,7 +37,9 @@ const JobRecordDetails = ({job, passes}) => {
             {job.products.length > 0 && (
                 <ProductSection job={job} totals={summary.productTotals} />
             )}
-            {summary.days.length > 0 && <DaySection days={summary.days} />}
+            {summary.days.length > 0 && (
+                <DaySection job={job} days={summary.days} />
+            )}
             <WeatherSection job={job} days={summary.days} />
             {job.notes ? (
                 <>

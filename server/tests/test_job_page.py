@@ -35,6 +35,7 @@ def open_shared_page(client, owner, upload, share_path):
         ({}, "local to the field (UTC-05:00)"),
         ({"job.widthUnit": "m"}, "32.37 hectares 80.00 ac"),
         ({"job.widthUnit": "m"}, "9.7 km/h NW 20 °C"),
+        ({"job.hasCoverageFailed": True}, "The area could not be calculated."),
         ({"job.areaM2": 4_046_856}, "1,000.0 acres"),
         ({"job.distanceM": 16_093.44, "job.durationS": 7500}, "10.0 mi Duration 2:05 h"),
         ({"job.weatherReadings.0.windMph": 0, "job.weatherReadings.0.tempF": 0}, "0 mph NW 0 °F"),

@@ -13,6 +13,7 @@ import {createAccumulator} from './createAccumulator';
 
 // Reading this many records and verifying them are each a long task.
 const LARGE_RECORD_COUNT = 1000;
+const UNKNOWN_AREAS = {areaM2: 0, overlapM2: 0, missedM2: 0};
 
 /**
  * Keeps a geometry exception from stopping the recording. After one, the
@@ -132,19 +133,30 @@ export function createAccumulatorStorage({database, createCoverage}) {
         return accumulator;
     }
 
-    /** Saves totals and checkpoint in one transaction with `inTransaction`. */
+    /**
+     * Saves totals and checkpoint in one transaction with `inTransaction`. After
+     * a geometry exception it saves no area and no checkpoint, and flags the job.
+     */
     async function saveAccumulator(accumulator, jobId, inTransaction) {
         const changes = accumulator.getUnsavedChanges();
-        const canCache = !accumulator.hasFailed();
+        const hasCoverageFailed = accumulator.hasFailed();
+        const overrides = hasCoverageFailed ? UNKNOWN_AREAS : {};
         await database.runTransaction(async connection => {
-            await updateJobRow(connection, jobId, changes.totals);
+            await updateJobRow(connection, jobId, {
+                ...changes.totals,
+                ...overrides,
+                hasCoverageFailed
+            });
             for (const [passKey, passTotals] of changes.passTotals) {
-                await updatePassRow(connection, passKey, passTotals);
+                await updatePassRow(connection, passKey, {
+                    ...passTotals,
+                    ...overrides
+                });
             }
-            if (changes.isRebuilt) {
+            if (changes.isRebuilt || hasCoverageFailed) {
                 await deleteCheckpoint(connection, jobId);
             }
-            if (canCache) {
+            if (!hasCoverageFailed) {
                 await writeCheckpoint(connection, jobId, changes);
             }
             await inTransaction?.(connection);

@@ -1,7 +1,8 @@
 import {deleteCheckpoint} from '../../database/coverage';
-import {requireJob} from '../../database/jobs';
+import {requireJob, reviseJob} from '../../database/jobs';
 import {logError} from '../../utils/logError';
 import {runSteps, runStepsSync, scaleProgress} from '../../utils/runSteps';
+import {formatIsoTime} from '../../utils/time';
 import {createAccumulatorStorage} from './createAccumulatorStorage';
 import {createOpenJobs} from './createOpenJobs';
 import {createOutlineCache} from './createOutlineCache';
@@ -19,6 +20,7 @@ const MAX_UNSLICED_POINT_COUNT = 20;
  */
 export function createCoverageService({
     database,
+    clock,
     createCoverage,
     jobQueue,
     jobEvents,
@@ -42,7 +44,10 @@ export function createCoverageService({
 
     async function loadAndCacheAccumulator(jobId, onProgress) {
         const accumulator = await loadAccumulator(jobId, {onProgress});
-        if (accumulator.hasUnsavedPoints()) {
+        const {status} = await requireJob(database, jobId);
+        // A newer engine may give other totals, and a finished job keeps its own
+        // until the user edits or continues it.
+        if (status !== 'finished' && accumulator.hasUnsavedPoints()) {
             await saveAccumulator(accumulator, jobId).then(
                 () => jobEvents.emit({type: 'saved', jobId}),
                 error => logError(`Job ${jobId} was not checkpointed`, error)
@@ -91,22 +96,30 @@ export function createCoverageService({
         });
     }
 
-    /** Rebuilds after a geometry exception. Never rejects. */
-    const repairJob = jobId =>
-        jobQueue
-            .enqueue(jobId, async () => {
-                if (hasFailed(jobId)) {
-                    await rebuildJob(await requireJob(database, jobId));
-                }
-            })
-            .catch(error =>
-                logError(`The coverage of job ${jobId} was not repaired`, error)
-            );
+    /** Rebuilds after a geometry exception. The job stays flagged if that recurs. */
+    const repairJob = (jobId, {onProgress} = {}) =>
+        jobQueue.enqueue(jobId, async () => {
+            const job = await requireJob(database, jobId);
+            if (job.hasCoverageFailed || hasFailed(jobId)) {
+                await rebuildJob(job, {
+                    inTransaction: connection =>
+                        reviseJob(connection, jobId, {
+                            updatedAt: formatIsoTime(clock.getTime())
+                        }),
+                    onProgress
+                });
+            }
+        });
+
+    const attemptRepair = jobId =>
+        repairJob(jobId).catch(error =>
+            logError(`The coverage of job ${jobId} was not repaired`, error)
+        );
 
     /** Call after a pass has closed. Never rejects. */
     async function refreshCaches(jobId, options) {
         if (hasFailed(jobId)) {
-            await repairJob(jobId);
+            await attemptRepair(jobId);
         }
         await outlineCache.refreshOutline(jobId, options);
     }
@@ -138,7 +151,7 @@ export function createCoverageService({
             repairIfFailed() {
                 if (!hasRequestedRepair && hasFailed(jobId)) {
                     hasRequestedRepair = true;
-                    repairJob(jobId);
+                    attemptRepair(jobId);
                 }
             },
             publishTotals: () => openJobs.publishTotals(jobId),
@@ -156,7 +169,7 @@ export function createCoverageService({
      *
      * @returns {Promise<Function>} `(connection)`, for the replacing transaction
      */
-    async function prepareImport(jobId, outline) {
+    async function prepareImport({id: jobId, hasCoverageFailed}, outline) {
         const storeOutline = await outlineCache.prepareOutlineWrite(
             jobId,
             outline
@@ -164,7 +177,9 @@ export function createCoverageService({
         return async connection => {
             await deleteCheckpoint(connection, jobId);
             await outlineCache.invalidateOutline(connection, jobId);
-            await storeOutline(connection);
+            if (!hasCoverageFailed) {
+                await storeOutline(connection);
+            }
         };
     }
 
@@ -185,6 +200,7 @@ export function createCoverageService({
         initialize: outlineCache.queueMissingOutlines,
         loadJob,
         rebuildJob,
+        repairJob,
         refreshCaches,
         acquireLiveCoverage,
         prepareImport,

@@ -28,8 +28,12 @@ export function createOpenJobs() {
     }
 
     function publishTotals(jobId) {
-        const {pointCount, ...totals} = getAccumulator(jobId).getTotals();
-        publishMember('totalsByJobId', jobId, totals);
+        const accumulator = getAccumulator(jobId);
+        const {pointCount, ...totals} = accumulator.getTotals();
+        publishMember('totalsByJobId', jobId, {
+            ...totals,
+            hasCoverageFailed: accumulator.hasFailed()
+        });
     }
 
     function publishResumePoint(jobId) {

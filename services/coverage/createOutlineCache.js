@@ -6,6 +6,7 @@ import {
 } from '../../database/coverage';
 import {requireJob, updateJobRow} from '../../database/jobs';
 import {buildThumbnailPath} from '../../geometry/thumbnail';
+import {ApplicationError} from '../../utils/ApplicationError';
 import {createKeyedQueue} from '../../utils/createKeyedQueue';
 import {logError} from '../../utils/logError';
 import {runSteps, scaleProgress} from '../../utils/runSteps';
@@ -79,6 +80,12 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
         const accumulator = await accumulatorStorage.loadAccumulator(jobId, {
             onProgress: scaleProgress(onProgress, 0, LOAD_PROGRESS_SHARE)
         });
+        if (accumulator.hasFailed()) {
+            throw new ApplicationError(
+                'coverageFailed',
+                `The coverage of job ${jobId} is incomplete`
+            );
+        }
         return runSteps(accumulator.buildOutline(), {
             onProgress: scaleProgress(onProgress, LOAD_PROGRESS_SHARE, 1)
         });

@@ -17,7 +17,7 @@ const JOBS_PER_TIME_SLICE = 25;
 /**
  * Writes export files and hands them to the share sheet. Both commands take
  * `{onProgress, signal}`, resolve to the file's path, and reject with the code
- * 'nothingRecorded', 'storageFull' or 'cancelled'.
+ * 'nothingRecorded', 'coverageFailed', 'storageFull' or 'cancelled'.
  */
 export function createExportService({jobs, coverage, adapters}) {
     const {files, share} = adapters;
@@ -51,7 +51,13 @@ export function createExportService({jobs, coverage, adapters}) {
 
     /** `format` is a key of EXPORT_FORMATS. */
     async function exportJob(jobId, format, {onProgress, signal} = {}) {
-        const {streamText} = EXPORT_FORMATS[format];
+        const {streamText, hasOnlyPoints} = EXPORT_FORMATS[format];
+        if (!hasOnlyPoints && (await jobs.getJob(jobId))?.hasCoverageFailed) {
+            throw new ApplicationError(
+                'coverageFailed',
+                `The areas of job ${jobId} are unknown`
+            );
+        }
         const readRecord = streamText
             ? jobs.readJobSnapshot
             : readRecordWithoutPoints;

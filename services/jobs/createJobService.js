@@ -8,6 +8,7 @@ import {
     searchJobs,
     sumJobsOfYear
 } from '../../database/jobs';
+import {readMeanAccuracyM} from '../../database/points';
 import {formatIsoTime} from '../../utils/time';
 import {createJobTransfer} from './createJobTransfer';
 import {createPassEditor} from './createPassEditor';
@@ -170,6 +171,7 @@ export function createJobService({
                 from: formatIsoTime(from),
                 to: formatIsoTime(to)
             }),
+        getMeanAccuracyM: jobId => readMeanAccuracyM(database, jobId),
         getYearTotals: year => sumJobsOfYear(database, year),
         getSuggestions: async () =>
             collectSuggestions(await searchJobs(database, {})),

@@ -22,6 +22,7 @@ import {scaleProgress, yieldToEventLoop} from '../../utils/runSteps';
 import {addSearchText, normalizeDetails, validateDetails} from './jobDetails';
 
 const OUTLINE_PROGRESS_SHARE = 0.3;
+const EMPTY_OUTLINE = {covered: [], overlap: [], missed: []};
 
 // The counts follow the points that were read: a corrupt row is missing from
 // them, and a pass that is recording has points newer than its stored count.
@@ -71,10 +72,20 @@ export function createJobTransfer({
     /** Reads again if the job changes meanwhile, so the snapshot is one revision. */
     async function readJobSnapshot(jobId, {onProgress} = {}) {
         for (;;) {
-            const {revision} = await requireJob(database, jobId);
-            const outline = await coverage.getOutline(jobId, {
-                onProgress: scaleProgress(onProgress, 0, OUTLINE_PROGRESS_SHARE)
-            });
+            const {revision, hasCoverageFailed} = await requireJob(
+                database,
+                jobId
+            );
+            // The points of a job without areas must still reach a backup.
+            const outline = hasCoverageFailed
+                ? EMPTY_OUTLINE
+                : await coverage.getOutline(jobId, {
+                      onProgress: scaleProgress(
+                          onProgress,
+                          0,
+                          OUTLINE_PROGRESS_SHARE
+                      )
+                  });
             const passes = await readPasses(
                 jobId,
                 scaleProgress(onProgress, OUTLINE_PROGRESS_SHARE, 1)
@@ -151,7 +162,7 @@ export function createJobTransfer({
             options.shouldReplace
         );
         const reportPoints = createPointProgress(passes, options.onProgress);
-        const replaceCaches = await coverage.prepareImport(job.id, outline);
+        const replaceCaches = await coverage.prepareImport(job, outline);
         const stagedPasses = [];
         for (const pass of passes) {
             stagedPasses.push(await stagePass(pass, reportPoints));

@@ -23,13 +23,15 @@ export function calculateReentryAt(products, days) {
 
 /**
  * The calculated part of a job's record. `productTotals` has one entry for
- * each product: `{amount, unit}`, or null when it has no rate.
+ * each product: `{amount, unit}`, or null when it has no rate or the job no area.
  */
 export function summarizeJob(job, passes) {
     const days = groupPassesByDay(passes);
     return {
         productTotals: job.products.map(product =>
-            calculateTotal(product, getAppliedAreaM2(job))
+            job.hasCoverageFailed
+                ? null
+                : calculateTotal(product, getAppliedAreaM2(job))
         ),
         reentryAt: calculateReentryAt(job.products, days),
         days

@@ -41,6 +41,29 @@ export default [
                 })
             )
     },
+    {
+        name: 'overlap-unreliable',
+        arrange: page =>
+            openJob(
+                page,
+                recordJob(page, {
+                    details: {widthM: 4},
+                    drive: {accuracyM: 4, completedRatio: 0.2}
+                })
+            )
+    },
+    {
+        name: 'area-not-calculated',
+        async arrange(page) {
+            const job = await recordJob(page, {drive: {completedRatio: 0.2}});
+            await page.evaluate(() =>
+                window.swathline.adapters.sqlDriver.execute(
+                    'UPDATE jobs SET has_coverage_failed = 1, area_m2 = 0, overlap_m2 = 0'
+                )
+            );
+            await openJob(page, job);
+        }
+    },
     {name: 'finished', isFullest: true, arrange: openJobWithPasses},
     {
         name: 'passes',

@@ -3,6 +3,15 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../../components';
 
+// Translation keys.
+const MESSAGE_BY_CODE = {
+    storageFull:
+        'This phone is out of storage. Free some space, then try again.',
+    coverageFailed:
+        'The area of this job is not calculated. Tap Calculate again on the job, or export its GPS points as CSV.'
+};
+const GENERAL_MESSAGE = 'That did not work. Your jobs are safe. Try again.';
+
 const ExportError = ({errorCode}) => {
     const {t} = useTranslation();
 
@@ -10,13 +19,7 @@ const ExportError = ({errorCode}) => {
         <Banner
             tone="error"
             title={t('The file was not shared')}
-            message={
-                errorCode === 'storageFull'
-                    ? t(
-                          'This phone is out of storage. Free some space, then try again.'
-                      )
-                    : t('That did not work. Your jobs are safe. Try again.')
-            }
+            message={t(MESSAGE_BY_CODE[errorCode] ?? GENERAL_MESSAGE)}
         />
     );
 };

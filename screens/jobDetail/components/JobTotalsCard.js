@@ -7,14 +7,21 @@ import useUnits from '../../../hooks/useUnits';
 import {
     getAreaQuantity,
     getDistanceQuantity,
-    getDurationQuantity
+    getDurationQuantity,
+    UNKNOWN_QUANTITY
 } from '../../../utils/format';
 import {Card, Metric, spacing, StatusBadge} from '../../components';
+import AccuracyNote from './AccuracyNote';
+import CoverageFailureBanner from './CoverageFailureBanner';
 
 const JobTotalsCard = ({job}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const totals = useJobTotals(job);
+    const getArea = areaM2 =>
+        totals.hasCoverageFailed
+            ? UNKNOWN_QUANTITY
+            : getAreaQuantity(areaM2, units);
 
     return (
         <Card>
@@ -22,7 +29,7 @@ const JobTotalsCard = ({job}) => {
                 <Metric
                     variant="largeFigure"
                     quantity={{
-                        ...getAreaQuantity(totals.areaM2, units),
+                        ...getArea(totals.areaM2),
                         unit: t(units)
                     }}
                 />
@@ -34,12 +41,12 @@ const JobTotalsCard = ({job}) => {
                 <View style={styles.pair}>
                     <Metric
                         label={t('Overlap')}
-                        quantity={getAreaQuantity(totals.overlapM2, units)}
+                        quantity={getArea(totals.overlapM2)}
                         style={styles.metric}
                     />
                     <Metric
                         label={t('Missed')}
-                        quantity={getAreaQuantity(totals.missedM2, units)}
+                        quantity={getArea(totals.missedM2)}
                         style={styles.metric}
                     />
                 </View>
@@ -56,6 +63,11 @@ const JobTotalsCard = ({job}) => {
                     />
                 </View>
             </View>
+            {totals.hasCoverageFailed ? (
+                <CoverageFailureBanner jobId={job.id} />
+            ) : (
+                <AccuracyNote job={job} totals={totals} />
+            )}
         </Card>
     );
 };

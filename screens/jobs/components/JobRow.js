@@ -7,7 +7,11 @@ import {useSelector} from 'react-redux';
 import useJobTotals from '../../../hooks/useJobTotals';
 import useUnits from '../../../hooks/useUnits';
 import {selectBackupState} from '../../../reducers/backup_reducer';
-import {getAreaQuantity, joinQuantity} from '../../../utils/format';
+import {
+    getAreaQuantity,
+    joinQuantity,
+    UNKNOWN_QUANTITY
+} from '../../../utils/format';
 import {IMPLEMENT_TYPES} from '../../../utils/implementTypes';
 import {getLocalTime} from '../../../utils/time';
 import BackupIcon from '../../backup/BackupIcon';
@@ -27,7 +31,11 @@ import JobThumbnail from './JobThumbnail';
 const JobRow = ({job}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const area = getAreaQuantity(useJobTotals(job).areaM2, useUnits());
+    const units = useUnits();
+    const {areaM2, hasCoverageFailed} = useJobTotals(job);
+    const area = hasCoverageFailed
+        ? UNKNOWN_QUANTITY
+        : getAreaQuantity(areaM2, units);
     const backupState = useSelector(state => selectBackupState(state, job));
     const date = getLocalTime(job.createdAt, job.utcOffsetMinutes).format(
         'MMM D'
@@ -41,7 +49,9 @@ const JobRow = ({job}) => {
             label={[
                 job.name,
                 description,
-                joinQuantity(area),
+                hasCoverageFailed
+                    ? t('Area not calculated')
+                    : joinQuantity(area),
                 t(JOB_STATUSES[job.status].label)
             ].join(', ')}
             accessibilityHint={t(BACKUP_STATES[backupState].label)}

@@ -2,13 +2,19 @@ import React from 'react';
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
+import useJobTotals from '../../../hooks/useJobTotals';
 import useUnits from '../../../hooks/useUnits';
 import {formatFixed, getAreaQuantity} from '../../../utils/format';
 import {Card, Metric, palette} from '../../components';
 
-const YearTotals = ({totals: {year, jobCount, areaM2, overlapM2}}) => {
+const YearTotals = ({totals}) => {
     const {t} = useTranslation();
     const units = useUnits();
+    const {year, jobCount, recordingJob} = totals;
+    const liveTotals = useJobTotals(recordingJob);
+    const areaM2 = totals.areaM2 - recordingJob.areaM2 + liveTotals.areaM2;
+    const overlapM2 =
+        totals.overlapM2 - recordingJob.overlapM2 + liveTotals.overlapM2;
     const overlapPercent = areaM2 > 0 ? (100 * overlapM2) / areaM2 : 0;
 
     return (

@@ -8,7 +8,7 @@ import {formatDate, formatTime, formatUtcOffset} from '../../../utils/time';
 import {Card, Divider, SectionHeading} from '../../components';
 import FigureRow from './FigureRow';
 
-const DaySection = ({days}) => {
+const DaySection = ({job, days}) => {
     const {t} = useTranslation();
     const units = useUnits();
 
@@ -36,7 +36,10 @@ const DaySection = ({days}) => {
                                 day.utcOffsetMinutes
                             )}
                             details={listDetails(day)}
-                            figure={formatArea(day.areaM2, units)}
+                            figure={
+                                !job.hasCoverageFailed &&
+                                formatArea(day.areaM2, units)
+                            }
                             caption={t('Area covered')}
                         />
                     </Fragment>

@@ -3,9 +3,11 @@ import {useSelector} from 'react-redux';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
+import {selectLiveTotals} from '../../../reducers/coverage_reducer';
 import {
     selectIsRoadOfferVisible,
     selectNotices,
+    selectRecordingJobId,
     selectStorageError
 } from '../../../reducers/recording_reducer';
 import {showToast} from '../../components';
@@ -22,6 +24,14 @@ const STORAGE_ALERTS = {
         message:
             'New coverage is not saved yet. Keep Swathline running while it tries again.'
     }
+};
+const COVERAGE_FAILED_ALERT = {
+    id: 'coverageFailed',
+    tone: 'error',
+    icon: 'calculator-variant-outline',
+    title: 'The area shown is incomplete',
+    message:
+        'Your drive is still saved. It is calculated again at Pause or Finish.'
 };
 const NOTICE_ALERTS = {
     receiverLost: {
@@ -48,6 +58,11 @@ export default function useAlerts() {
     const storageError = useSelector(selectStorageError);
     const isRoadOfferVisible = useSelector(selectIsRoadOfferVisible);
     const notices = useSelector(selectNotices);
+    const hasCoverageFailed = useSelector(
+        state =>
+            selectLiveTotals(state, selectRecordingJobId(state))
+                ?.hasCoverageFailed
+    );
 
     const removeRoadStretch = useAction(async () => {
         await recorder.removeRoadStretch();
@@ -84,5 +99,10 @@ export default function useAlerts() {
         onDismiss: () => recorder.dismissNotice(id)
     }));
 
-    return [storageAlert, roadOffer, ...noticeAlerts].filter(Boolean);
+    return [
+        storageAlert,
+        hasCoverageFailed && COVERAGE_FAILED_ALERT,
+        roadOffer,
+        ...noticeAlerts
+    ].filter(Boolean);
 }

@@ -84,6 +84,7 @@ class Job(ApiModel):
     distance_m: Quantity
     duration_s: Quantity
     point_count: PointCount
+    has_coverage_failed: bool = False
 
 
 class ProductTotal(ApiModel):

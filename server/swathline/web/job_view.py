@@ -71,6 +71,7 @@ def build_geojson_response(stored_job: StoredJob) -> Response:
             "geometry": {"type": "MultiPolygon", "coordinates": polygons} if polygons else None,
         }
         for layer, polygons in read_outline(stored_job)
+        if not job.has_coverage_failed
     ]
     return Response(
         orjson.dumps({"type": "FeatureCollection", "features": features}),

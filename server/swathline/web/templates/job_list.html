@@ -25,7 +25,11 @@
         <span class="badge">{{ icon("link") }}Shared</span>
         {% endif %}
       </span>
+      {% if job.has_coverage_failed %}
+      <span class="secondary caption">Area not calculated</span>
+      {% else %}
       <span class="figure">{{ area.value }}<small>{{ area.unit }}</small></span>
+      {% endif %}
     </a>
   </li>
   {% endfor %}

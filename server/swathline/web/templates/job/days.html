@@ -10,8 +10,8 @@
     day.started_at|date(offset),
     day.started_at|time(offset) ~ " to " ~ (day.ended_at|date_time(offset) if is_overnight else day.ended_at|time(offset)),
     day.duration_s|duration,
-    units.format_area(day.area_m2),
-    units.format_area(day.overlap_m2),
+    "–" if job.has_coverage_failed else units.format_area(day.area_m2),
+    "–" if job.has_coverage_failed else units.format_area(day.overlap_m2),
   ]) }}
   {% endfor %}
   {% endcall %}

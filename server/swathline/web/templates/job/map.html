@@ -37,6 +37,6 @@
 {% else %}
 <section class="card dialog stack map-empty">
   {{ illustration("alert") }}
-  <p class="secondary">This job has no covered ground to show.</p>
+  <p class="secondary">{{ "The map could not be drawn." if job.has_coverage_failed else "This job has no covered ground to show." }}</p>
 </section>
 {% endif %}

@@ -14,7 +14,7 @@
     pass.started_at|date_time(pass.utc_offset_minutes),
     pass.duration_s|duration,
     units.format_distance(pass.distance_m),
-    "Excluded" if pass.is_excluded else units.format_area(pass.area_m2),
+    "Excluded" if pass.is_excluded else "–" if job.has_coverage_failed else units.format_area(pass.area_m2),
   ], is_muted=pass.is_excluded) }}
   {% endfor %}
   {% endcall %}

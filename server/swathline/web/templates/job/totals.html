@@ -6,13 +6,19 @@
 {% endmacro %}
 {% set area = units.format_area(job.area_m2) %}
 <section class="card totals" aria-label="Totals">
+  {% if job.has_coverage_failed %}
+  <p><strong>The area could not be calculated.</strong> The drive is saved. Open this job in the app and tap Calculate again.</p>
+  {% else %}
   <p class="total-area">
     <span class="figure">{{ area.value }}<small>{{ "acres" if job.width_unit == "ft" else "hectares" }}</small></span>
     <span class="badge">{{ other_units.format_area(job.area_m2) }}</span>
   </p>
+  {% endif %}
   <dl class="metrics">
+    {% if not job.has_coverage_failed %}
     {{ metric("Overlap", units.format_area(job.overlap_m2)) }}
     {{ metric("Missed", units.format_area(job.missed_m2)) }}
+    {% endif %}
     {{ metric("Distance", units.format_distance(job.distance_m)) }}
     {{ metric("Duration", job.duration_s|duration) }}
   </dl>
