@@ -5,6 +5,10 @@ import {createGuidanceFrame} from './guidanceLine';
 const LINE_HYSTERESIS_WIDTHS = 0.15;
 // Within about 15 degrees of crossing the lines, the direction stays as it was.
 const MINIMUM_ALIGNMENT = 0.25;
+// Beyond this angle to the lines, the distance to the nearest one is no guide.
+const CROSSING_ANGLE_DEG = 45;
+// Farther from the baseline than the diagonal of a square mile, with a margin.
+const FAR_DISTANCE_M = 3000;
 const MAXIMUM_ACCURACY_M = 5;
 const MAXIMUM_ACCURACY_WIDTHS = 0.5;
 
@@ -22,12 +26,8 @@ function selectLineIndex(offsetWidths, previousIndex) {
 }
 
 /** 1 when driving from A toward B, -1 for the reverse, null while unknown. */
-function selectDirection(fix, bearingDeg, previousDirection) {
-    if (fix.headingDeg === null) {
-        return previousDirection;
-    }
-    const alignment = Math.cos(toRadians(fix.headingDeg - bearingDeg));
-    return Math.abs(alignment) < MINIMUM_ALIGNMENT
+function selectDirection(alignment, previousDirection) {
+    return alignment === null || Math.abs(alignment) < MINIMUM_ALIGNMENT
         ? previousDirection
         : Math.sign(alignment);
 }
@@ -46,13 +46,15 @@ const isAccurateEnough = ({accuracyM}, widthM) =>
 /**
  * Follows a drive along the parallel lines of `line`, `widthM` apart.
  *
- * `getSteering(fix)` returns `{lineIndex, alongM, distanceM, side, lightCount,
- * isAccurate}`. `side` is the way to steer, 'left' or 'right', and null until
- * the direction of travel is known. `lightCount` is 0 on the line. Repeating a
- * call with the same fix returns the same object.
+ * `getSteering(fix)` returns `{lineIndex, passNumber, alongM, distanceM, side,
+ * lightCount, isAccurate, isCrossing, isFar}`. `passNumber` counts outward from
+ * 1 on the A-B line. `side` is the way to steer, 'left' or 'right', and null
+ * until the direction of travel is known. `lightCount` is 0 on the line.
+ * Repeating a call with the same fix returns the same object.
  */
 export function createGuidance({line, widthM}) {
     const frame = createGuidanceFrame(line);
+    const baselineM = frame.project(line.b).alongM;
     let lineIndex = null;
     let direction = null;
     let latest = null;
@@ -60,17 +62,27 @@ export function createGuidance({line, widthM}) {
     function computeSteering(fix) {
         const {alongM, acrossM} = frame.project(fix);
         lineIndex = selectLineIndex(acrossM / widthM, lineIndex);
-        direction = selectDirection(fix, frame.bearingDeg, direction);
+        const alignment =
+            fix.headingDeg === null
+                ? null
+                : Math.cos(toRadians(fix.headingDeg - frame.bearingDeg));
+        direction = selectDirection(alignment, direction);
+        const pastEndM = Math.max(0, -alongM, alongM - baselineM);
         const correctionM = lineIndex * widthM - acrossM;
         const side = correctionM * direction > 0 ? 'right' : 'left';
 
         return {
             lineIndex,
+            passNumber: Math.abs(lineIndex) + 1,
             alongM,
             distanceM: Math.abs(correctionM),
             side: direction === null ? null : side,
             lightCount: countLights(Math.abs(correctionM), widthM),
-            isAccurate: isAccurateEnough(fix, widthM)
+            isAccurate: isAccurateEnough(fix, widthM),
+            isCrossing:
+                alignment !== null &&
+                Math.abs(alignment) < Math.cos(toRadians(CROSSING_ANGLE_DEG)),
+            isFar: Math.hypot(pastEndM, acrossM) > FAR_DISTANCE_M
         };
     }
 

@@ -75,3 +75,17 @@ export function getBounds(coordinates) {
         ? {...bounds, west: bounds.west + 360, east: bounds.east + 360}
         : bounds;
 }
+
+/** The angle `ratio` of the way from `startDeg` to `endDeg`, along the shorter arc. */
+const interpolateAngleDeg = (startDeg, endDeg, ratio) =>
+    startDeg + ratio * (((endDeg - startDeg + 540) % 360) - 180);
+
+/** The `{lat, lon, headingDeg}` that is `ratio` of the way between two nearby poses. */
+export const interpolatePose = (start, end, ratio) => ({
+    lat: start.lat + ratio * (end.lat - start.lat),
+    lon: interpolateAngleDeg(start.lon, end.lon, ratio),
+    headingDeg:
+        start.headingDeg === null
+            ? end.headingDeg
+            : interpolateAngleDeg(start.headingDeg, end.headingDeg, ratio)
+});

@@ -9,6 +9,7 @@ import location from './location_reducer';
 import offlineMaps from './offline_maps_reducer';
 import preferences from './preferences_reducer';
 import recording from './recording_reducer';
+import recordingView from './recording_view_reducer';
 
 export function createRootReducer(preferenceStorage) {
     const persistence = {
@@ -27,6 +28,7 @@ export function createRootReducer(preferenceStorage) {
         location,
         offlineMaps,
         preferences: persistReducer(persistence, preferences),
-        recording
+        recording,
+        recordingView
     });
 }

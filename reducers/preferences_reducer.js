@@ -7,7 +7,8 @@ const initialState = {
     defaultWidthM: 60 * METERS_PER_FOOT,
     defaultWidthUnit: 'ft',
     mapStyle: 'satellite',
-    isHeadingUp: false,
+    isHeadingUp: true,
+    isBackgroundOfferDismissed: false,
     autoBackupUserId: null,
     hasSeenWarnings: false
 };

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {DEFAULT_START_TIME, generateStraightDrive} from '../../dev/drives';
 import {MAX_GAP_MS} from '../../geometry/fixFilter';
+import {recordJob} from '../support/recordJob';
 import {renderRecordingScreen} from '../support/recordingScreen';
 
 const ROAD_DRIVE = generateStraightDrive({lengthM: 500, speedMps: 14});
@@ -31,6 +32,25 @@ test.each([
     await app.drive(generateStraightDrive({lengthM: 400}));
 
     labels.forEach(label => expect(screen.getByLabelText(label)).toBeVisible());
+});
+
+test('the width shows in the unit that it was typed in', async () => {
+    await renderRecordingScreen({job: {widthM: 24, widthUnit: 'm'}});
+
+    expect(screen.getByText('24 m')).toBeVisible();
+});
+
+test("another job's recording is named, and one tap opens it", async () => {
+    const app = await renderRecordingScreen({
+        prepare: application =>
+            recordJob(application, {name: 'Creek bottom', status: 'recording'})
+    });
+    await screen.findByText('Your acres are going to Creek bottom');
+
+    await app.tap('Open that job');
+
+    expect(await screen.findByRole('button', {name: 'Pause'})).toBeVisible();
+    expect(screen.getByRole('heading', {name: 'Creek bottom'})).toBeVisible();
 });
 
 test('a banner warns while accuracy is above 10 m', async () => {

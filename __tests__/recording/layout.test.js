@@ -1,9 +1,9 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 
 import {generateStraightDrive} from '../../dev/drives';
 import {createGuidanceLine} from '../../geometry/guidanceLine';
-import {renderRecordingScreen} from '../support/recordingScreen';
+import {renderRecordingScreen, tapTool} from '../support/recordingScreen';
 
 const setWindowSize = (width, height) =>
     act(() =>
@@ -20,7 +20,7 @@ beforeEach(() => setWindowSize(360, 640));
 
 test('turning the phone keeps every control, reading and a pending point A', async () => {
     const app = await renderRecordingScreen({job: {status: 'recording'}});
-    await app.tap('Set point A');
+    await tapTool(app, 'Set point A');
     const portraitLabels = ['button', 'status'].map(listLabels);
 
     await setWindowSize(844, 390);
@@ -29,47 +29,71 @@ test('turning the phone keeps every control, reading and a pending point A', asy
     expect(portraitLabels[0]).toContain('Set point B');
 });
 
-test('on a small phone, the map buttons give way to a question until it is answered', async () => {
-    const app = await renderRecordingScreen({
-        job: {
-            status: 'recording',
-            drives: [generateStraightDrive({lengthM: 500, speedMps: 14})]
-        }
-    });
-    expect(listLabels('button')).not.toContain('Zoom in');
-
-    await app.tap('Keep it');
-
-    expect(listLabels('button')).toContain('Zoom in');
-});
-
-test('on a small phone, the map sheet switches to heading-up', async () => {
-    const app = await renderRecordingScreen();
-    await app.drive(generateStraightDrive({lengthM: 20, headingDeg: 90}));
-    await app.tap('Map style');
-
-    await app.user.press(
-        await screen.findByRole('switch', {name: 'Heading up'})
-    );
-
-    expect(app.MapView.getCamera().headingDeg).toBeCloseTo(90);
-});
-
-test('on a small phone, the map sheet clears the A-B line', async () => {
+test('with a line, only Tools and Shift lie on the map', async () => {
     const fixes = generateStraightDrive({lengthM: 40});
-    const app = await renderRecordingScreen({
+
+    await renderRecordingScreen({
         prepare: ({services}, {id}) =>
             services.jobs.setGuidanceLine(
                 id,
                 createGuidanceLine(fixes[0], fixes.at(-1))
             )
     });
-    await app.tap('Map style');
 
-    await app.tap('Clear the A-B line');
-    await app.tap('Clear line');
+    expect(listLabels('button')).toEqual([
+        'Back',
+        'Finish',
+        'Shift lines here',
+        'Start',
+        'Tools'
+    ]);
+});
 
-    expect(
-        (await app.services.jobs.getJob(app.job.id)).guidanceLine
-    ).toBeNull();
+test('on a small phone, an alert leaves the map buttons', async () => {
+    await renderRecordingScreen({
+        prepare: ({adapters}) =>
+            adapters.permissions.setPermission({access: 'foreground'})
+    });
+
+    await screen.findByRole('button', {name: 'Not now'});
+
+    expect(listLabels('button')).toContain('Tools');
+});
+
+describe('with the map uncovered from 200 to 500 pt', () => {
+    async function renderMeasuredScreen(preferences) {
+        const app = await renderRecordingScreen({preferences});
+        const emitLayout = (testId, y, height) =>
+            fireEvent(screen.getByTestId(testId), 'layout', {
+                nativeEvent: {layout: {x: 0, y, width: 360, height}}
+            });
+        await emitLayout('recording-view', 0, 640);
+        await emitLayout('map-window', 200, 300);
+        return app;
+    }
+
+    test.each([
+        [true, 425],
+        [false, 350]
+    ])('isHeadingUp %s puts the machine at %d pt', async (isHeadingUp, y) => {
+        const {MapView} = await renderMeasuredScreen({isHeadingUp});
+
+        const {top, bottom} = MapView.getProps().padding;
+
+        expect((top + 640 - bottom) / 2).toBe(y);
+    });
+
+    test('toasts show below the HUD', async () => {
+        await renderMeasuredScreen();
+
+        expect(screen.getByTestId('toast-area')).toHaveStyle({top: 200});
+    });
+
+    test('toasts return to the top on another screen', async () => {
+        const app = await renderMeasuredScreen();
+
+        await app.tap('Back');
+
+        expect(screen.getByTestId('toast-area')).toHaveStyle({top: 0});
+    });
 });

@@ -1,10 +1,11 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {generateFieldDrive, generateStraightDrive} from '../../dev/drives';
+import {createFakeAdapters} from '../../dev/fakes/createFakeAdapters';
 import {getBearingDeg, getDistanceM} from '../../geometry/measure';
 import {createGuidanceLine} from '../../geometry/guidanceLine';
 import {palette} from '../../screens/components';
-import {renderRecordingScreen} from '../support/recordingScreen';
+import {renderRecordingScreen, tapTool} from '../support/recordingScreen';
 
 const EAST_DRIVE = generateStraightDrive({lengthM: 80, headingDeg: 90});
 const LAST_FIX = EAST_DRIVE.at(-1);
@@ -18,22 +19,112 @@ async function driveEast(options, fixes = EAST_DRIVE) {
     return app;
 }
 
-test('the map follows the vehicle, north up', async () => {
+test('the map follows the vehicle, heading up', async () => {
     const {MapView} = await driveEast();
 
     expect(MapView.getCamera()).toMatchObject({
         lat: LAST_FIX.lat,
         lon: LAST_FIX.lon,
-        headingDeg: 0
+        headingDeg: expect.closeTo(90)
     });
 });
 
-test('heading-up turns the map with the vehicle', async () => {
+test('Tools switches to north up', async () => {
     const app = await driveEast();
 
+    await app.tap('Tools');
     await app.user.press(screen.getByRole('switch', {name: 'Heading up'}));
 
-    expect(app.MapView.getCamera().headingDeg).toBeCloseTo(90);
+    expect(app.MapView.getCamera().headingDeg).toBe(0);
+});
+
+test('an installation of release 1.0.0 stays north up', async () => {
+    const {preferenceStorage} = await createFakeAdapters();
+    await preferenceStorage.setItem(
+        'persist:preferences',
+        JSON.stringify({
+            isHeadingUp: 'false',
+            _persist: '{"version":1,"rehydrated":true}'
+        })
+    );
+
+    const {MapView} = await driveEast({adapters: {preferenceStorage}});
+
+    expect(MapView.getCamera().headingDeg).toBe(0);
+});
+
+test('the map and the arrow keep their heading while stopped', async () => {
+    const {MapView, drive} = await driveEast();
+
+    await drive(
+        [200, 20, 310, null].map((headingDeg, index) => ({
+            ...LAST_FIX,
+            t: LAST_FIX.t + 1000 * (index + 1),
+            speedMps: 0.1,
+            headingDeg
+        }))
+    );
+
+    const [tip] = MapView.getPolygons('vehicle-arrow')[0].rings[0];
+    expect(MapView.getCamera().headingDeg).toBeCloseTo(90);
+    expect(getBearingDeg(LAST_FIX, toPosition(tip))).toBeCloseTo(90, 1);
+});
+
+describe('a fix one second after the previous one', () => {
+    async function receiveLastFix() {
+        const app = await driveEast({}, EAST_DRIVE.slice(0, -1));
+        app.adapters.clock.advanceMonotonicTime(1000);
+        await app.drive([LAST_FIX]);
+        return app;
+    }
+
+    test('moves the camera over one second', async () => {
+        const {MapView} = await receiveLastFix();
+
+        expect(MapView.getMoveDurationMs()).toBe(1000);
+    });
+
+    test('has the boom halfway there after half a second', async () => {
+        const {MapView, adapters} = await receiveLastFix();
+
+        adapters.clock.advanceMonotonicTime(500);
+
+        await waitFor(() =>
+            expect(
+                MapView.getPolylines('vehicle-boom')[0].coordinates[0][0]
+            ).toBeCloseTo((EAST_DRIVE.at(-2).lon + LAST_FIX.lon) / 2, 7)
+        );
+    });
+});
+
+test('without a fix, Recenter returns to the paint', async () => {
+    const app = await renderRecordingScreen({
+        job: {status: 'paused', drives: [EAST_DRIVE]}
+    });
+    await app.MapView.panTo({lat: 10, lon: 10});
+
+    await app.tap('Recenter');
+
+    expect(app.MapView.getCamera().lon).toBeCloseTo(LAST_FIX.lon, 5);
+});
+
+test('far out, Zoom out goes on zooming out', async () => {
+    const app = await driveEast();
+    await app.MapView.panTo({zoom: 7});
+
+    await tapTool(app, 'Zoom out');
+
+    expect(app.MapView.getCamera().zoom).toBe(6);
+});
+
+test('two quick taps on Zoom in zoom twice', async () => {
+    const app = await driveEast({job: {widthM: 30}});
+    const {zoom} = app.MapView.getCamera();
+
+    await tapTool(app, 'Zoom in');
+    await app.tapAgain('Zoom in');
+
+    expect(app.MapView.getCamera().zoom).toBeCloseTo(zoom + 2);
 });
 
 test('a panned map stays put until Recenter', async () => {
@@ -46,7 +137,7 @@ test('a panned map stays put until Recenter', async () => {
     await app.tap('Recenter');
     expect(app.MapView.getCamera()).toMatchObject({
         lat: LAST_FIX.lat,
-        headingDeg: 0
+        headingDeg: expect.closeTo(90)
     });
 });
 
@@ -57,7 +148,7 @@ test.each([
     const app = await driveEast({}, EAST_DRIVE.slice(0, 5));
     const {zoom} = app.MapView.getCamera();
 
-    await app.tap(label);
+    await tapTool(app, label);
     await app.drive(EAST_DRIVE.slice(5));
 
     expect(app.MapView.getCamera()).toMatchObject({
@@ -116,7 +207,7 @@ test('overlap is drawn in its own color, above the covered ground', async () => 
 test('the style switcher changes the base map', async () => {
     const app = await driveEast();
 
-    await app.tap('Map style');
+    await tapTool(app, 'Map style');
     await app.user.press(await screen.findByRole('radio', {name: 'Hybrid'}));
 
     expect(app.MapView.getProps().platformMapType).toBe('hybrid');

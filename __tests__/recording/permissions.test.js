@@ -1,6 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {renderRecordingScreen} from '../support/recordingScreen';
+import {
+    relaunchRecordingScreen,
+    renderRecordingScreen
+} from '../support/recordingScreen';
 
 const FOREGROUND_NOTICE = 'Recording may stop when you leave the app';
 
@@ -93,6 +96,17 @@ test.each(['Allow all the time', 'Not now'])(
         expect(screen.queryByText(FOREGROUND_NOTICE)).toBeNull();
     }
 );
+
+test('"Not now" is remembered after a restart', async () => {
+    const app = await renderWithPermission({access: 'foreground'});
+    await app.tap('Not now');
+    await act(() => app.application.persistor.flush());
+
+    await relaunchRecordingScreen(app);
+
+    expect(getStartButton()).toBeEnabled();
+    expect(screen.queryByText(FOREGROUND_NOTICE)).toBeNull();
+});
 
 test('a refused background request leads to the settings', async () => {
     const app = await renderWithPermission({access: 'foreground'});

@@ -48,7 +48,8 @@ export function createFakeMapView({isReady = true} = {}) {
         }));
 
         useImperativeHandle(ref, () => ({
-            moveCamera(camera) {
+            moveCamera(camera, {durationMs = 0} = {}) {
+                map.moveDurationMs = durationMs;
                 map.camera = {...map.camera, ...camera};
             }
         }));
@@ -81,6 +82,7 @@ export function createFakeMapView({isReady = true} = {}) {
         Shapes,
         getProps: () => getMap().props,
         getCamera: () => getMap().camera,
+        getMoveDurationMs: () => getMap().moveDurationMs,
         getPolygons: idPrefix => getShapes('polygons', idPrefix),
         getPolylines: idPrefix => getShapes('polylines', idPrefix),
         getRenderCount: () => getMap().renderCount,

@@ -43,6 +43,12 @@ export async function relaunchRecordingScreen({application, adapters, job}) {
     return {...app, MapView: app.adapters.MapView, job};
 }
 
+/** Opens the Tools sheet and presses one of its buttons. */
+export async function tapTool(app, name) {
+    await app.tap('Tools');
+    await app.tap(name);
+}
+
 /** The number that the HUD shows with this caption, such as 'acres' or 'ac overlap'. */
 export function readFigure(caption) {
     const reading = screen.getByLabelText(new RegExp(`^[\\d.,]+ ${caption}$`));

@@ -1,5 +1,11 @@
 import {getDestination} from '../../geometry/measure';
-import {callPreview, createJob, navigate, recordJob} from '../browser';
+import {
+    callPreview,
+    createJob,
+    navigate,
+    pressButton,
+    recordJob
+} from '../browser';
 import {generateFarmDrive} from '../sampleJobs/farmDrive';
 
 export const FIXES = generateFarmDrive({completedRatio: 0.7});
@@ -11,6 +17,11 @@ async function openJob(page, job) {
 }
 
 export const waitForFix = page => page.getByLabel(/^GPS accuracy \d/).waitFor();
+
+export async function pressTool(page, name) {
+    await pressButton(page, 'Tools');
+    await pressButton(page, name);
+}
 
 export async function openDraft(page) {
     await openJob(page, await createJob(page));

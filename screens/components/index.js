@@ -30,4 +30,5 @@ export {default as BottomSheet} from './overlays/BottomSheet';
 export {default as Dialog} from './overlays/Dialog';
 export {default as ToastHost} from './overlays/ToastHost';
 export {showToast} from './overlays/showToast';
+export {useToastMargins} from './overlays/toastMargins';
 export * from './theme';

@@ -10,8 +10,8 @@ import {Banner, BottomSheet, ListRow} from '../components';
 import {MAP_STYLES} from './mapStyles';
 import {selectIsMapOffline} from './selectors';
 
-/** Chooses the `mapStyle` preference. `children` are rows above the styles. */
-const MapStyleSheet = ({isVisible, onClose, children}) => {
+/** Chooses the `mapStyle` preference. */
+const MapStyleSheet = ({isVisible, onClose}) => {
     const {t} = useTranslation();
     const dispatch = useDispatch();
     const {mapStyle: selectedStyle} = useSelector(selectPreferences);
@@ -26,7 +26,7 @@ const MapStyleSheet = ({isVisible, onClose, children}) => {
         <BottomSheet
             isFlush
             isVisible={isVisible}
-            title={children ? t('Map') : t('Map style')}
+            title={t('Map style')}
             onClose={onClose}
             footer={
                 isMapOffline && (
@@ -38,7 +38,6 @@ const MapStyleSheet = ({isVisible, onClose, children}) => {
                     />
                 )
             }>
-            {children}
             {Object.entries(MAP_STYLES).map(([mapStyle, style]) => (
                 <ListRow
                     key={mapStyle}

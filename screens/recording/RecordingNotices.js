@@ -10,7 +10,7 @@ import {isRouteInFront, navigationRef} from '../../routes/navigationRef';
 import {palette, radii, sizes, spacing} from '../components';
 import Alert from './components/notices/Alert';
 import useAlerts from './hooks/useAlerts';
-import useLocationRemedy from './hooks/useLocationRemedy';
+import useLocationAccessAction from './hooks/useLocationAccessAction';
 import {LOCATION_PROBLEMS} from './locationProblems';
 import {selectLocationProblem} from './selectors';
 
@@ -28,7 +28,7 @@ function useLocationAlert(isRecording) {
     const {t} = useTranslation();
     const problem = useSelector(selectLocationProblem);
     const isSignalLost = useSelector(state => selectSignal(state) === 'lost');
-    const applyRemedy = useLocationRemedy();
+    const accessAction = useLocationAccessAction();
 
     if (!isRecording) {
         return null;
@@ -36,7 +36,7 @@ function useLocationAlert(isRecording) {
     if (!problem) {
         return isSignalLost ? SIGNAL_LOST_ALERT : null;
     }
-    const {icon, title, actionLabel, remedy} = LOCATION_PROBLEMS[problem];
+    const {icon, title, actionLabel, command} = LOCATION_PROBLEMS[problem];
     return {
         id: problem,
         tone: 'error',
@@ -47,7 +47,7 @@ function useLocationAlert(isRecording) {
             {
                 label: t(actionLabel),
                 variant: 'light',
-                onPress: () => applyRemedy.run(remedy)
+                onPress: () => accessAction.run(command)
             }
         ]
     };

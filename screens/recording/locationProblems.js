@@ -1,6 +1,6 @@
 /**
  * The words (translation keys) for each result of `selectLocationProblem`.
- * `remedy` is 'request', 'appSettings' or 'locationSettings'.
+ * `command` is 'request', 'appSettings' or 'locationSettings'.
  */
 export const LOCATION_PROBLEMS = {
     undetermined: {
@@ -9,7 +9,7 @@ export const LOCATION_PROBLEMS = {
         message:
             'It uses GPS to paint the ground you cover. Your track stays on this phone unless you upload it.',
         actionLabel: 'Allow location',
-        remedy: 'request'
+        command: 'request'
     },
     denied: {
         icon: 'map-marker-off',
@@ -17,7 +17,7 @@ export const LOCATION_PROBLEMS = {
         message:
             'Without it, Swathline cannot paint your passes. Allow location in settings, then come back.',
         actionLabel: 'Open settings',
-        remedy: 'appSettings'
+        command: 'appSettings'
     },
     approximate: {
         icon: 'map-marker-question',
@@ -25,7 +25,7 @@ export const LOCATION_PROBLEMS = {
         message:
             'An approximate position can be a mile off. Turn on precise location in settings, then come back.',
         actionLabel: 'Open settings',
-        remedy: 'appSettings'
+        command: 'appSettings'
     },
     disabled: {
         icon: 'crosshairs-off',
@@ -33,6 +33,6 @@ export const LOCATION_PROBLEMS = {
         message:
             'This phone’s location is switched off. Turn it on, then come back.',
         actionLabel: 'Open location settings',
-        remedy: 'locationSettings'
+        command: 'locationSettings'
     }
 };

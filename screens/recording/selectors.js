@@ -9,6 +9,8 @@ import {selectLiveTotals} from '../../reducers/coverage_reducer';
 export const selectLiveFix = state =>
     ['good', 'weak'].includes(selectSignal(state)) ? selectFix(state) : null;
 
+export const selectHasGoodSignal = state => selectSignal(state) === 'good';
+
 export const selectTotal = (state, jobId, name) =>
     selectLiveTotals(state, jobId)?.[name] ?? 0;
 

@@ -67,19 +67,19 @@ export function getPaintShape(polygon) {
 }
 
 /** The arrow and the boom at its true width, or a dot until the heading is known. */
-export function buildVehicleShapes({fix, widthM, zoom, isLive}) {
+export function buildVehicleShapes({pose, widthM, zoom, isLive}) {
     const color = isLive ? palette.card : palette.overlayDimmed;
-    const hasHeading = fix.headingDeg !== null;
+    const hasHeading = pose.headingDeg !== null;
     const arrow = buildSymbol({
         id: 'vehicle-arrow',
-        position: fix,
+        position: pose,
         vertices: hasHeading ? ARROW_VERTICES : DOT_VERTICES,
         zoom,
         fillColor: color,
         zIndex: Z_INDEXES.symbols
     });
     const coordinates = [-widthM / 2, widthM / 2].map(rightM =>
-        getOffsetCoordinate(fix, rightM, 0)
+        getOffsetCoordinate(pose, rightM, 0)
     );
     const boom = [
         {
@@ -137,9 +137,9 @@ export const buildResumeMarker = (position, zoom) =>
     });
 
 /** A dashed line from the vehicle to a marker, in the marker's color. */
-export const buildLeaderLine = (fix, position, marker) => ({
+export const buildLeaderLine = (pose, position, marker) => ({
     id: `${marker.id}-leader`,
-    coordinates: [fix, position].map(toCoordinate),
+    coordinates: [pose, position].map(toCoordinate),
     color: marker.fillColor,
     width: 3,
     isDashed: true,

@@ -1,6 +1,11 @@
 import {driveFixes, pressButton, setOnline} from '../../browser';
 import {generateStraightDrive} from '../../drives';
-import {LAST_FIX, openGuidedJob, openRecordedJob} from '../recordingSteps';
+import {
+    LAST_FIX,
+    openGuidedJob,
+    openRecordedJob,
+    pressTool
+} from '../recordingSteps';
 
 export default [
     {
@@ -12,7 +17,7 @@ export default [
         name: 'point-a',
         async arrange(page) {
             await openRecordedJob(page);
-            await pressButton(page, 'Set point A');
+            await pressTool(page, 'Set point A');
             await driveFixes(
                 page,
                 generateStraightDrive({
@@ -27,7 +32,7 @@ export default [
         name: 'clear',
         async arrange(page) {
             await openGuidedJob(page, 'recording');
-            await pressButton(page, 'Clear the A-B line');
+            await pressTool(page, 'Clear the A-B line');
         }
     },
     {
@@ -49,11 +54,31 @@ export default [
         }
     },
     {
-        name: 'small-phone-sheet',
-        options: {viewport: {width: 360, height: 640}},
+        name: 'tools',
+        isFullest: true,
         async arrange(page) {
             await openGuidedJob(page, 'recording');
-            await pressButton(page, 'Map style');
+            await pressButton(page, 'Tools');
+        }
+    },
+    {
+        name: 'crossing',
+        async arrange(page) {
+            const origin = await openGuidedJob(page, 'recording');
+            await driveFixes(
+                page,
+                generateStraightDrive({lengthM: 20, origin, headingDeg: 70})
+            );
+            await page.getByText('Crossing the lines').waitFor();
+        }
+    },
+    {
+        name: 'b-too-close',
+        isFullest: true,
+        async arrange(page) {
+            await openRecordedJob(page);
+            await pressTool(page, 'Set point A');
+            await pressButton(page, 'Set point B');
         }
     },
     {

@@ -16,6 +16,7 @@ import {
     openDraft,
     openGuidedJob,
     openRecordedJob,
+    pressTool,
     waitForFix
 } from '../recordingSteps';
 
@@ -45,7 +46,11 @@ export default [
         true
     ),
     createPermissionScenario('permission-denied', {access: 'denied'}),
-    createPermissionScenario('permission-foreground', {access: 'foreground'}),
+    createPermissionScenario(
+        'permission-foreground',
+        {access: 'foreground'},
+        true
+    ),
     createPermissionScenario('permission-approximate', {isPrecise: false}),
     createPermissionScenario('location-off', {isLocationEnabled: false}),
     {
@@ -64,6 +69,7 @@ export default [
     },
     {
         name: 'ready',
+        isFullest: true,
         async arrange(page) {
             await openDraft(page);
             await waitForFix(page);
@@ -71,10 +77,10 @@ export default [
     },
     {name: 'recording', arrange: page => openRecordedJob(page)},
     {
-        name: 'heading-up-hectares',
+        name: 'north-up-hectares',
         options: {
             preferences: {
-                isHeadingUp: true,
+                isHeadingUp: false,
                 units: 'hectares',
                 mapStyle: 'aerial'
             }
@@ -216,7 +222,7 @@ export default [
         name: 'style-sheet',
         async arrange(page) {
             await openRecordedJob(page);
-            await pressButton(page, 'Map style');
+            await pressTool(page, 'Map style');
         }
     },
     {
@@ -225,6 +231,16 @@ export default [
         async arrange(page, {preview}) {
             await serveMapboxTilesLocally(page, preview.tileServerUrl);
             await openRecordedJob(page);
+        }
+    },
+    {
+        name: 'other-job-notice',
+        async arrange(page) {
+            await recordJob(page, {
+                status: 'recording',
+                details: {name: 'Creek bottom'}
+            });
+            await openDraft(page);
         }
     },
     {

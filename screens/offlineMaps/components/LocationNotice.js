@@ -3,15 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {Banner, Button} from '../../components';
-import useLocationRemedy from '../../recording/hooks/useLocationRemedy';
+import useLocationAccessAction from '../../recording/hooks/useLocationAccessAction';
 import {LOCATION_PROBLEMS} from '../../recording/locationProblems';
 import {selectLocationProblem} from '../../recording/selectors';
 
-/** Why there is no position yet, and the remedy if there is one. */
+/** Why there is no position yet, and the action that resolves it, if any. */
 const LocationNotice = () => {
     const {t} = useTranslation();
     const problem = useSelector(selectLocationProblem);
-    const applyRemedy = useLocationRemedy();
+    const accessAction = useLocationAccessAction();
 
     if (!problem) {
         return (
@@ -25,7 +25,7 @@ const LocationNotice = () => {
         );
     }
 
-    const {icon, title, actionLabel, remedy} = LOCATION_PROBLEMS[problem];
+    const {icon, title, actionLabel, command} = LOCATION_PROBLEMS[problem];
     return (
         <Banner
             tone={problem === 'undetermined' ? 'neutral' : 'warning'}
@@ -35,8 +35,8 @@ const LocationNotice = () => {
             <Button
                 variant="outline"
                 label={t(actionLabel)}
-                isPending={applyRemedy.isPending}
-                onPress={() => applyRemedy.run(remedy)}
+                isPending={accessAction.isPending}
+                onPress={() => accessAction.run(command)}
             />
         </Banner>
     );

@@ -1,55 +1,60 @@
-import React from 'react';
+import React, {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {sizes, spacing} from '../../components';
-import BottomRow from './BottomRow';
-import FollowButton from './controls/FollowButton';
-import ZoomButtons from './controls/ZoomButtons';
+import ImplementRow from './hud/ImplementRow';
 import SideHud from './hud/SideHud';
+import MapWindow from './MapWindow';
 
 const CONTROLS_WIDTH = 2 * sizes.touchTarget + spacing.sm;
 
-/** The controls beside the map. `onWindowLayout` reports the part of the map between them. */
-const LandscapeOverlay = ({
-    job,
-    status,
-    camera,
-    slots,
-    hasMapButtons,
-    onWindowLayout
-}) => {
+/** The controls beside the map. `onWindowChange` reports the part of the map between them. */
+const LandscapeOverlay = ({job, status, slots, onWindowChange}) => {
     const insets = useSafeAreaInsets();
-    const margins = {
-        marginTop: insets.top + spacing.sm,
-        marginBottom: Math.max(insets.bottom, spacing.sm)
+    const [columnX, setColumnX] = useState(0);
+    const [windowLayout, setWindowLayout] = useState(null);
+    const padding = {
+        paddingTop: insets.top + spacing.sm,
+        paddingBottom: Math.max(insets.bottom, spacing.sm)
     };
+
+    // A layout is relative to the parent, which here is the center column.
+    useEffect(() => {
+        if (windowLayout) {
+            onWindowChange({...windowLayout, x: columnX});
+        }
+    }, [columnX, windowLayout, onWindowChange]);
 
     return (
         <View style={styles.overlay}>
-            <SideHud job={job} status={status} />
-            <View style={[styles.window, margins]} onLayout={onWindowLayout}>
-                {hasMapButtons && <BottomRow left={slots.guidanceButtons} />}
-                <View style={styles.notices}>
-                    {slots.guidanceBar}
+            <SideHud job={job} />
+            <View
+                style={[styles.center, padding]}
+                onLayout={event => setColumnX(event.nativeEvent.layout.x)}>
+                <View style={styles.panels}>{slots.guidanceBar}</View>
+                <MapWindow
+                    onLayout={event =>
+                        setWindowLayout(event.nativeEvent.layout)
+                    }>
                     {slots.notices}
+                </MapWindow>
+                <View style={styles.panels}>
+                    <ImplementRow job={job} status={status} />
                 </View>
             </View>
             <View
                 style={[
                     styles.controls,
-                    margins,
+                    padding,
                     {marginRight: Math.max(insets.right, spacing.sm)}
                 ]}>
-                {hasMapButtons && (
-                    <View style={styles.mapButtons}>
-                        <View style={styles.row}>
-                            {slots.styleButton}
-                            <FollowButton camera={camera} />
-                        </View>
-                        <ZoomButtons isRow camera={camera} />
+                <View style={styles.mapButtons}>
+                    {slots.toolsButton}
+                    <View style={styles.actionButtons}>
+                        {slots.actionButtons}
                     </View>
-                )}
+                </View>
                 {slots.recordButtons}
             </View>
         </View>
@@ -58,23 +63,26 @@ const LandscapeOverlay = ({
 
 const styles = StyleSheet.create({
     overlay: {flex: 1, flexDirection: 'row', pointerEvents: 'box-none'},
-    window: {flex: 1, pointerEvents: 'box-none'},
-    notices: {
-        flex: 1,
+    center: {flex: 1, pointerEvents: 'box-none'},
+    panels: {
         width: '100%',
-        maxWidth: sizes.dialogWidth,
+        maxWidth: sizes.contentWidth,
         alignSelf: 'center',
         paddingHorizontal: spacing.sm,
-        gap: spacing.xs + 2,
         pointerEvents: 'box-none'
     },
     controls: {
         width: CONTROLS_WIDTH,
-        justifyContent: 'flex-end',
+        justifyContent: 'space-between',
         pointerEvents: 'box-none'
     },
-    mapButtons: {flex: 1, gap: spacing.sm, pointerEvents: 'box-none'},
-    row: {flexDirection: 'row', gap: spacing.sm}
+    mapButtons: {
+        flexDirection: 'row-reverse',
+        alignItems: 'flex-start',
+        gap: spacing.sm,
+        pointerEvents: 'box-none'
+    },
+    actionButtons: {gap: spacing.sm, pointerEvents: 'box-none'}
 });
 
 export default LandscapeOverlay;

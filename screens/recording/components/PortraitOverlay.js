@@ -3,23 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {palette, sizes, spacing} from '../../components';
-import useIsCompact from '../hooks/useIsCompact';
-import BottomRow from './BottomRow';
-import FollowButton from './controls/FollowButton';
-import ZoomButtons from './controls/ZoomButtons';
-import StatusStrip from './hud/StatusStrip';
+import ImplementRow from './hud/ImplementRow';
 import TopHud from './hud/TopHud';
+import MapWindow from './MapWindow';
 
-/** The controls over the map. `onWindowLayout` reports the part of the map between them. */
-const PortraitOverlay = ({
-    job,
-    status,
-    camera,
-    slots,
-    hasMapButtons,
-    onWindowLayout
-}) => {
-    const isCompact = useIsCompact();
+/** The controls above and below the map. `onWindowChange` reports the part of the map between them. */
+const PortraitOverlay = ({job, status, slots, onWindowChange}) => {
     const insets = useSafeAreaInsets();
 
     return (
@@ -30,34 +19,17 @@ const PortraitOverlay = ({
             ]}>
             <View style={[styles.statusBar, {height: insets.top}]} />
             <View style={[styles.panels, styles.top]}>
-                <TopHud jobId={job.id} />
+                <TopHud job={job} />
                 {slots.guidanceBar}
             </View>
-            <View style={styles.window} onLayout={onWindowLayout}>
-                {hasMapButtons && (
-                    <BottomRow
-                        left={
-                            <>
-                                {slots.guidanceButtons}
-                                {slots.styleButton}
-                            </>
-                        }
-                        right={
-                            <>
-                                {(!isCompact || !camera.isFollowing) && (
-                                    <FollowButton camera={camera} />
-                                )}
-                                <ZoomButtons camera={camera} />
-                            </>
-                        }
-                    />
-                )}
-                <View style={[styles.panels, styles.notices]}>
-                    {slots.notices}
-                </View>
-            </View>
+            <MapWindow
+                leftButtons={slots.toolsButton}
+                rightButtons={slots.actionButtons}
+                onLayout={event => onWindowChange(event.nativeEvent.layout)}>
+                {slots.notices}
+            </MapWindow>
             <View style={styles.panels}>
-                <StatusStrip job={job} status={status} />
+                <ImplementRow job={job} status={status} />
                 {slots.recordButtons}
             </View>
         </View>
@@ -69,15 +41,13 @@ const styles = StyleSheet.create({
     statusBar: {backgroundColor: palette.scrim},
     panels: {
         width: '100%',
-        maxWidth: sizes.sheetWidth,
+        maxWidth: sizes.contentWidth,
         alignSelf: 'center',
         paddingHorizontal: spacing.sm,
         gap: spacing.xs + 2,
         pointerEvents: 'box-none'
     },
-    top: {paddingTop: spacing.xs + 2},
-    window: {flex: 1, pointerEvents: 'box-none'},
-    notices: {flex: 1, paddingVertical: spacing.xs + 2}
+    top: {paddingTop: spacing.xs + 2}
 });
 
 export default PortraitOverlay;

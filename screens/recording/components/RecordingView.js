@@ -1,34 +1,29 @@
-import React from 'react';
+import React, {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useLayout from '../../../hooks/useLayout';
 import {selectRecordingJobId} from '../../../reducers/recording_reducer';
-import {spacing} from '../../components';
-import useAlerts from '../hooks/useAlerts';
-import useBackgroundAlert from '../hooks/useBackgroundAlert';
+import {useToastMargins} from '../../components';
 import useFollowCamera from '../hooks/useFollowCamera';
 import useGuidance from '../hooks/useGuidance';
-import useIsCompact from '../hooks/useIsCompact';
 import useMapPadding from '../hooks/useMapPadding';
 import useRecordingCommands from '../hooks/useRecordingCommands';
 import useResumePoint from '../hooks/useResumePoint';
 import {selectLocationProblem} from '../selectors';
-import GuidanceButtons from './controls/GuidanceButtons';
+import ContextButton from './controls/ContextButton';
+import MapButton from './controls/MapButton';
 import RecordButtons from './controls/RecordButtons';
-import StyleButton from './controls/StyleButton';
 import FinishDialog from './FinishDialog';
 import BaselineBar from './hud/BaselineBar';
 import Lightbar from './hud/Lightbar';
 import LandscapeOverlay from './LandscapeOverlay';
 import RecordingMap from './map/RecordingMap';
-import Alert from './notices/Alert';
-
-import PermissionCard from './notices/PermissionCard';
-import ResumeChip from './notices/ResumeChip';
-import SignalChip from './notices/SignalChip';
+import Notices from './notices/Notices';
 import PortraitOverlay from './PortraitOverlay';
 import SwitchJobDialog from './SwitchJobDialog';
+import Tools from './tools/Tools';
 
 /** The recorder knows first: the stored status lags while a write is pending. */
 function getStatus(job, isRecording) {
@@ -40,17 +35,17 @@ function getStatus(job, isRecording) {
 
 /** The map and its controls for a loaded job. Nothing here reads the fix; the leaves do. */
 const RecordingView = ({job, shouldStart}) => {
+    const {t} = useTranslation();
     const {isLandscape} = useLayout();
-    const isCompact = useIsCompact();
+    const [areToolsVisible, setAreToolsVisible] = useState(false);
     const isRecording = useSelector(selectRecordingJobId) === job.id;
     const problem = useSelector(selectLocationProblem);
     const camera = useFollowCamera(job);
     const commands = useRecordingCommands({jobId: job.id, shouldStart});
     const guidanceControls = useGuidance(job);
-    const backgroundAlert = useBackgroundAlert();
-    // One alert at a time leaves room for the map.
-    const [alert = problem ? null : backgroundAlert] = useAlerts();
-    const {padding, onMapLayout, onWindowLayout} = useMapPadding();
+    const {margins, padding, onMapLayout, onWindowChange} = useMapPadding(
+        camera.isHeadingUp
+    );
     const resumePoint = useResumePoint({
         job,
         isRecording,
@@ -61,9 +56,18 @@ const RecordingView = ({job, shouldStart}) => {
     const Overlay = isLandscape ? LandscapeOverlay : PortraitOverlay;
 
     const slots = {
-        guidanceButtons: <GuidanceButtons controls={guidanceControls} />,
-        styleButton: (
-            <StyleButton camera={camera} guidanceControls={guidanceControls} />
+        toolsButton: !problem && (
+            <MapButton
+                icon="dots-horizontal"
+                caption={t('Tools')}
+                onPress={() => setAreToolsVisible(true)}
+            />
+        ),
+        actionButtons: !problem && (
+            <ContextButton
+                camera={camera}
+                guidanceControls={guidanceControls}
+            />
         ),
         recordButtons: (
             <RecordButtons
@@ -74,38 +78,28 @@ const RecordingView = ({job, shouldStart}) => {
         ),
         guidanceBar: !problem && (
             <>
-                {guidance && <Lightbar guidance={guidance} />}
+                {guidance && <Lightbar guidance={guidance} status={status} />}
                 {pointA && <BaselineBar pointA={pointA} />}
             </>
         ),
         notices: (
-            <>
-                {alert && <Alert key={alert.id} {...alert} />}
-                {problem ? (
-                    <PermissionCard
-                        problem={problem}
-                        isRecording={isRecording}
-                    />
-                ) : (
-                    <View style={styles.chips}>
-                        <SignalChip
-                            guidance={guidance}
-                            isRecording={isRecording}
-                        />
-                        {resumePoint && (
-                            <ResumeChip
-                                resumePoint={resumePoint}
-                                isHeadingUp={camera.isHeadingUp}
-                            />
-                        )}
-                    </View>
-                )}
-            </>
+            <Notices
+                job={job}
+                isRecording={isRecording}
+                guidance={guidance}
+                resumePoint={resumePoint}
+                isHeadingUp={camera.isHeadingUp}
+            />
         )
     };
 
+    useToastMargins(margins);
+
     return (
-        <View style={styles.screen} onLayout={onMapLayout}>
+        <View
+            testID="recording-view"
+            style={styles.screen}
+            onLayout={onMapLayout}>
             <RecordingMap
                 job={job}
                 camera={camera}
@@ -117,11 +111,14 @@ const RecordingView = ({job, shouldStart}) => {
             <Overlay
                 job={job}
                 status={status}
-                camera={camera}
                 slots={slots}
-                // In a compact window, an alert with buttons would cover the map's.
-                hasMapButtons={!problem && !(alert?.actions && isCompact)}
-                onWindowLayout={onWindowLayout}
+                onWindowChange={onWindowChange}
+            />
+            <Tools
+                isVisible={areToolsVisible}
+                onClose={() => setAreToolsVisible(false)}
+                camera={camera}
+                guidanceControls={guidanceControls}
             />
             {commands.dialog === 'finish' && (
                 <FinishDialog
@@ -142,15 +139,6 @@ const RecordingView = ({job, shouldStart}) => {
     );
 };
 
-const styles = StyleSheet.create({
-    screen: {flex: 1},
-    chips: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'center',
-        gap: spacing.xs,
-        pointerEvents: 'none'
-    }
-});
+const styles = StyleSheet.create({screen: {flex: 1}});
 
 export default RecordingView;

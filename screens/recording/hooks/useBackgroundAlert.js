@@ -1,11 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import useAction from '../../../hooks/useAction';
 import useAdapters from '../../../hooks/useAdapters';
 import useServices from '../../../hooks/useServices';
 import {selectLocationPermission} from '../../../reducers/location_reducer';
+import {
+    preferencesChanged,
+    selectPreferences
+} from '../../../reducers/preferences_reducer';
 
 /** The alert that offers background location to a user who gave only foreground, or null. */
 export default function useBackgroundAlert() {
@@ -15,7 +19,10 @@ export default function useBackgroundAlert() {
     const isForegroundOnly = useSelector(
         state => selectLocationPermission(state)?.access === 'foreground'
     );
-    const [isDismissed, setIsDismissed] = useState(false);
+    const dispatch = useDispatch();
+    const isDismissed = useSelector(
+        state => selectPreferences(state).isBackgroundOfferDismissed
+    );
     // The system asks once; after a refusal, only its settings can grant it.
     const [hasRequested, setHasRequested] = useState(false);
 
@@ -46,7 +53,10 @@ export default function useBackgroundAlert() {
             {
                 label: t('Not now'),
                 variant: 'overlay',
-                onPress: () => setIsDismissed(true)
+                onPress: () =>
+                    dispatch(
+                        preferencesChanged({isBackgroundOfferDismissed: true})
+                    )
             }
         ]
     };

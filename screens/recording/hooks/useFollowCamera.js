@@ -2,18 +2,22 @@ import {useEffect, useRef, useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 
 import {getZoomForScale} from '../../../geometry/mercator';
+import useAdapters from '../../../hooks/useAdapters';
 import {selectFix} from '../../../reducers/location_reducer';
 import {
     preferencesChanged,
     selectPreferences
 } from '../../../reducers/preferences_reducer';
 import {selectResumePoint} from '../../../reducers/coverage_reducer';
+import {subscribeToPose} from '../subscribeToPose';
 
-const MINIMUM_ZOOM = 11;
+const MINIMUM_ZOOM = 3;
+// Farther out the paint is a speck, so Center also restores the zoom.
+const MINIMUM_CENTERED_ZOOM = 11;
 const MAXIMUM_ZOOM = 20;
 const MAXIMUM_INITIAL_ZOOM = 18.5;
 const INITIAL_BOOM_WIDTH_PX = 40;
-const ANIMATION = {durationMs: 300};
+const ZOOM_ANIMATION = {durationMs: 300};
 // Shown only until the first fix of a job with no paint.
 const OVERVIEW_CAMERA = {lat: 40, lon: -96, zoom: 4, headingDeg: 0};
 
@@ -30,37 +34,23 @@ const selectPosition = (state, job) =>
 
 const clampZoom = zoom => Math.max(MINIMUM_ZOOM, Math.min(zoom, MAXIMUM_ZOOM));
 
-function getInitialCamera(state, job) {
+function getCenteredCamera(state, job, zoom) {
     const position = selectPosition(state, job);
     if (!position) {
         return OVERVIEW_CAMERA;
     }
     const {lat, lon} = position;
-    return {lat, lon, zoom: getInitialZoom(job.widthM), headingDeg: 0};
-}
-
-/** Calls `listener` with the current fix and each later one, without rendering. */
-function subscribeToFix(store, listener) {
-    let latestFix = null;
-    const checkFix = () => {
-        const fix = selectFix(store.getState());
-        if (fix && fix !== latestFix) {
-            latestFix = fix;
-            listener(fix);
-        }
-    };
-    checkFix();
-    return store.subscribe(checkFix);
+    return {lat, lon, zoom, headingDeg: 0};
 }
 
 /** Keeps the map on the vehicle, north-up or heading-up, until the user moves it. */
 export default function useFollowCamera(job) {
     const store = useStore();
     const dispatch = useDispatch();
+    const {clock} = useAdapters();
     const mapRef = useRef(null);
-    const hasFollowedRef = useRef(false);
     const [initialCamera] = useState(() =>
-        getInitialCamera(store.getState(), job)
+        getCenteredCamera(store.getState(), job, getInitialZoom(job.widthM))
     );
     const [zoom, setZoom] = useState(() => getInitialZoom(job.widthM));
     const [isFollowing, setIsFollowing] = useState(true);
@@ -75,22 +65,25 @@ export default function useFollowCamera(job) {
         if (!isFollowing) {
             return undefined;
         }
-        return subscribeToFix(store, ({lat, lon, headingDeg}) => {
+        return subscribeToPose({store, clock}, (pose, durationMs) =>
             // On unmount, the ref is cleared before this effect's cleanup runs.
             mapRef.current?.moveCamera(
-                {lat, lon, zoom, headingDeg: isHeadingUp ? headingDeg ?? 0 : 0},
-                // The first move can cross a continent.
-                hasFollowedRef.current ? ANIMATION : undefined
-            );
-            hasFollowedRef.current = true;
-        });
-    }, [store, isFollowing, isHeadingUp, zoom]);
+                {
+                    ...pose,
+                    zoom,
+                    headingDeg: isHeadingUp ? pose.headingDeg ?? 0 : 0
+                },
+                {durationMs}
+            )
+        );
+    }, [store, clock, isFollowing, isHeadingUp, zoom]);
 
     return {
         mapRef,
         initialCamera,
         zoom,
-        hasPosition,
+        canZoomIn: hasPosition && zoom < MAXIMUM_ZOOM,
+        canZoomOut: hasPosition && zoom > MINIMUM_ZOOM,
         isFollowing,
         isHeadingUp,
         handleUserGesture: () => setIsFollowing(false),
@@ -103,11 +96,21 @@ export default function useFollowCamera(job) {
         changeZoom(step) {
             const nextZoom = clampZoom(zoom + step);
             setZoom(nextZoom);
-            mapRef.current.moveCamera({zoom: nextZoom}, ANIMATION);
+            mapRef.current.moveCamera({zoom: nextZoom}, ZOOM_ANIMATION);
         },
         recenter() {
-            setZoom(zoom < MINIMUM_ZOOM ? getInitialZoom(job.widthM) : zoom);
+            const state = store.getState();
+            const nextZoom =
+                zoom < MINIMUM_CENTERED_ZOOM
+                    ? getInitialZoom(job.widthM)
+                    : zoom;
+            setZoom(nextZoom);
             setIsFollowing(true);
+            if (!selectFix(state)) {
+                mapRef.current.moveCamera(
+                    getCenteredCamera(state, job, nextZoom)
+                );
+            }
         },
         toggleHeadingUp: () =>
             dispatch(preferencesChanged({isHeadingUp: !isHeadingUp}))

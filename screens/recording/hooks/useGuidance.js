@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'react-redux';
+import {useDispatch, useSelector, useStore} from 'react-redux';
 
 import {createGuidance} from '../../../geometry/guidance';
 import {
@@ -10,22 +11,39 @@ import {
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
 import {selectFix} from '../../../reducers/location_reducer';
+import {
+    pointAChanged,
+    selectPointA
+} from '../../../reducers/recording_view_reducer';
+
+/** Returns the earlier object for as long as `value` is deeply equal to it. */
+function useStableValue(value) {
+    const [stableValue, setStableValue] = useState(value);
+    const sharedValue = copyWithStructuralSharing(stableValue, value);
+    if (sharedValue !== stableValue) {
+        setStableValue(sharedValue);
+    }
+    return sharedValue;
+}
 
 /** The job's A-B guidance, or the point A that waits for its B, and their commands. */
 export default function useGuidance({id: jobId, guidanceLine, widthM}) {
     const {t} = useTranslation();
     const {jobs} = useServices();
     const store = useStore();
-    const [pointA, setPointA] = useState(null);
+    const dispatch = useDispatch();
+    const pointA = useSelector(state => selectPointA(state, jobId));
+    const setPointA = position =>
+        dispatch(pointAChanged({jobId, pointA: position}));
     const getFix = () => selectFix(store.getState());
 
     // Each read of the job gives a new line object; an equal one must not
     // reset the active line and the direction of travel.
-    const lineJson = JSON.stringify(guidanceLine);
-    const guidance = useMemo(() => {
-        const line = JSON.parse(lineJson);
-        return line && createGuidance({line, widthM});
-    }, [lineJson, widthM]);
+    const line = useStableValue(guidanceLine);
+    const guidance = useMemo(
+        () => line && createGuidance({line, widthM}),
+        [line, widthM]
+    );
 
     const markB = useAction(
         () => jobs.setGuidanceLine(jobId, createGuidanceLine(pointA, getFix())),

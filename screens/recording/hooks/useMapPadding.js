@@ -2,31 +2,36 @@ import {useMemo, useState} from 'react';
 
 import useViewSize from '../../map/hooks/useViewSize';
 
+// With heading up, this share of the window's height lies ahead of the machine.
+const HEADING_UP_AHEAD_RATIO = 0.75;
+
 /**
- * The margins of the map that controls cover. `onMapLayout` goes on the view
- * that the map fills, `onWindowLayout` on the uncovered view within it.
+ * `margins` are the edges of the map that controls cover. `padding` adds what
+ * puts the machine low in the window with `isHeadingUp`. `onMapLayout` goes on
+ * the view that the map fills; `onWindowChange` takes the uncovered frame in it.
  */
-export default function useMapPadding() {
+export default function useMapPadding(isHeadingUp) {
     const [mapSize, onMapLayout] = useViewSize();
     const [windowFrame, setWindowFrame] = useState(null);
 
-    const padding = useMemo(() => {
+    const {margins, padding} = useMemo(() => {
         if (!mapSize || !windowFrame) {
-            return undefined;
+            return {};
         }
         const {x, y, width, height} = windowFrame;
         // During a rotation, the two layouts arrive one after the other.
-        return {
+        const edges = {
             top: y,
             left: x,
             right: Math.max(mapSize.width - x - width, 0),
             bottom: Math.max(mapSize.height - y - height, 0)
         };
-    }, [mapSize, windowFrame]);
+        const aheadRatio = isHeadingUp ? HEADING_UP_AHEAD_RATIO : 0.5;
+        return {
+            margins: edges,
+            padding: {...edges, top: y + (2 * aheadRatio - 1) * height}
+        };
+    }, [mapSize, windowFrame, isHeadingUp]);
 
-    return {
-        padding,
-        onMapLayout,
-        onWindowLayout: event => setWindowFrame(event.nativeEvent.layout)
-    };
+    return {margins, padding, onMapLayout, onWindowChange: setWindowFrame};
 }

@@ -1,47 +1,41 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Icon, palette, sizes, Touchable} from '../../../components';
+import {Icon, palette, radii, sizes, Touchable} from '../../../components';
 import OverlayText from '../OverlayText';
 
-/** One button of a MapButtonGroup: an `icon` or a large `letter`, over an optional caption. */
+/** A button that lies on the map: an `icon` over its `caption`. */
 const MapButton = ({
     icon,
-    letter,
     caption,
+    label = caption,
     color = palette.inverseText,
-    onPress,
-    ...touchableProps
+    backgroundColor = palette.overlayPanel,
+    isDisabled,
+    onPress
 }) => (
     <Touchable
-        style={styles.button}
-        onPress={() => onPress()}
-        {...touchableProps}>
-        {icon ? (
-            <Icon name={icon} size={sizes.largeIcon} color={color} />
-        ) : (
-            <OverlayText
-                variant="figure"
-                color={color}
-                maxFontSizeMultiplier={1}
-                style={styles.letter}>
-                {letter}
-            </OverlayText>
-        )}
-        {caption ? (
-            <OverlayText
-                color={color}
-                maxFontSizeMultiplier={1}
-                numberOfLines={1}>
-                {caption}
-            </OverlayText>
-        ) : null}
+        label={label}
+        isDisabled={isDisabled}
+        style={[styles.button, {backgroundColor}]}
+        onPress={() => onPress()}>
+        <Icon name={icon} size={sizes.largeIcon} color={color} />
+        <OverlayText
+            variant="smallStrong"
+            color={color}
+            maxFontSizeMultiplier={1}
+            numberOfLines={1}>
+            {caption}
+        </OverlayText>
     </Touchable>
 );
 
 const styles = StyleSheet.create({
-    button: {alignItems: 'center', justifyContent: 'center'},
-    letter: {marginVertical: -3}
+    button: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.lg
+    }
 });
 
 export default MapButton;

@@ -6,7 +6,7 @@ import {useSelector} from 'react-redux';
 import {MINIMUM_BASELINE_M} from '../../../../geometry/guidanceLine';
 import {getDistanceM} from '../../../../geometry/measure';
 import {selectFix} from '../../../../reducers/location_reducer';
-import {palette, spacing} from '../../../components';
+import {palette, radii, spacing} from '../../../components';
 import OverlayPanel from '../OverlayPanel';
 import OverlayText from '../OverlayText';
 import {LIGHTBAR_HEIGHT} from './Lightbar';
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
         minHeight: LIGHTBAR_HEIGHT,
         justifyContent: 'center',
         paddingHorizontal: spacing.sm,
+        borderRadius: radii.lg,
         pointerEvents: 'none'
     },
     text: {textAlign: 'center'}

@@ -15,17 +15,29 @@ import OverlayText from '../OverlayText';
 import FixedDigits from './FixedDigits';
 
 const LIGHT_INDEXES = [...Array(LIGHTS_PER_SIDE).keys()];
-export const LIGHTBAR_HEIGHT = 40;
-const FONT_SIZE = 22;
-const UNIT_FONT_SIZE = 16;
-const LIGHT_SIZE = 18;
-const DISTANCE_WIDTH = 64;
-const TABLET_SCALE = 1.6;
+export const LIGHTBAR_HEIGHT = 62;
+const FIGURE_FONT_SIZE = 36;
+const FIGURE_HEIGHT = 40;
+const FIGURE_WIDTH = 84;
+const LIGHT_SIZE = 20;
+const ARROW_SIZE = 24;
+const TABLET_SCALE = 1.5;
+
+/** Why the lightbar shows no steering, as a translation key, or null. */
+function getBlankReason(steering, status) {
+    if (status === 'paused' || status === 'finished') {
+        return 'No steering while paused';
+    }
+    if (steering === null) {
+        return 'No steering without GPS';
+    }
+    if (steering.isFar) {
+        return 'Far from the A-B line';
+    }
+    return steering.isCrossing ? 'Crossing the lines' : null;
+}
 
 function describeSteering(steering, distance, t) {
-    if (steering === null) {
-        return t('No steering without GPS');
-    }
     const values = {distance: joinQuantity(distance)};
     if (steering.lightCount === 0) {
         return t('On line');
@@ -38,93 +50,123 @@ function describeSteering(steering, distance, t) {
         : t('Steer right {{distance}}', values);
 }
 
-/** The lights and the arrow of one side, from the center outward. */
-const Lights = ({side, litCount, color, scale}) => (
-    <View style={[styles.lights, side === 'left' && styles.leftLights]}>
-        <Icon
-            name={side === 'left' ? 'arrow-left-bold' : 'arrow-right-bold'}
-            size={FONT_SIZE * scale}
-            color={litCount > 0 ? color : palette.transparent}
-        />
-        {LIGHT_INDEXES.map(index => (
-            <View
-                key={index}
-                style={[
-                    styles.light,
-                    {maxWidth: LIGHT_SIZE * scale},
-                    index < litCount && {backgroundColor: color}
-                ]}
-            />
-        ))}
-    </View>
+const ScaledText = ({fontSize, ...textProps}) => (
+    <OverlayText
+        variant="strong"
+        maxFontSizeMultiplier={1}
+        numberOfLines={1}
+        style={{fontSize, lineHeight: 1.4 * fontSize}}
+        {...textProps}
+    />
 );
 
-/** Lights come on toward the active line. It dims when the fix is too poor to steer by. */
-const Lightbar = ({guidance}) => {
-    const {t} = useTranslation();
-    const steering = useSelector(state => selectSteering(state, guidance));
-    const distance = getSmallLengthQuantity(
-        steering?.distanceM ?? 0,
-        useUnits()
+/** The arrow and the lights of one side, from the center outward. */
+const Lights = ({side, steering, color, scale}) => {
+    const litCount = steering?.side === side ? steering.lightCount : 0;
+
+    return (
+        <View style={[styles.lights, side === 'left' && styles.leftLights]}>
+            <Icon
+                name={`arrow-${side}-bold`}
+                size={ARROW_SIZE * scale}
+                color={litCount > 0 ? color : palette.transparent}
+            />
+            {LIGHT_INDEXES.map(index => (
+                <View
+                    key={index}
+                    style={[
+                        styles.light,
+                        {maxWidth: LIGHT_SIZE * scale},
+                        index < litCount && {backgroundColor: color}
+                    ]}
+                />
+            ))}
+        </View>
     );
+};
+
+const Figure = ({distance, isOnLine, color, scale}) => {
+    const {t} = useTranslation();
+
+    return isOnLine ? (
+        <ScaledText color={color} fontSize={22 * scale}>
+            {t('On line')}
+        </ScaledText>
+    ) : (
+        <>
+            <FixedDigits
+                text={distance.value}
+                fontSize={FIGURE_FONT_SIZE * scale}
+                color={color}
+            />
+            <View style={styles.unit}>
+                <ScaledText color={color} fontSize={16 * scale}>
+                    {distance.unit}
+                </ScaledText>
+            </View>
+        </>
+    );
+};
+
+/**
+ * Lights come on toward the active line. It dims when the fix is too poor to
+ * steer by, and goes blank when a distance would mislead.
+ */
+const Lightbar = ({guidance, status}) => {
+    const {t} = useTranslation();
+    const units = useUnits();
     const scale = useLayout().isTablet ? TABLET_SCALE : 1;
+    const latestSteering = useSelector(state =>
+        selectSteering(state, guidance)
+    );
+    const blankReason = getBlankReason(latestSteering, status);
+    const steering = blankReason ? null : latestSteering;
+    const distance = getSmallLengthQuantity(steering?.distanceM ?? 0, units);
     const isOnLine = steering?.lightCount === 0;
-    const isDimmed = !steering?.isAccurate;
     const activeColor = isOnLine ? palette.goodSignal : palette.guidance;
-    const color = isDimmed ? palette.overlayDimmed : activeColor;
-    const description = describeSteering(steering, distance, t);
-    const getLitCount = side =>
-        steering?.side === side ? steering.lightCount : 0;
+    const color = steering?.isAccurate ? activeColor : palette.overlayDimmed;
+    const caption = steering
+        ? t('Pass {{number}}', {number: steering.passNumber})
+        : t(blankReason);
 
     return (
         <OverlayPanel
             accessible
             role="status"
             aria-live="off"
-            aria-label={description}
+            aria-label={
+                steering ? describeSteering(steering, distance, t) : caption
+            }
+            accessibilityHint={steering ? caption : undefined}
             style={[styles.panel, {height: LIGHTBAR_HEIGHT * scale}]}>
-            <Lights
-                scale={scale}
-                side="left"
-                litCount={getLitCount('left')}
-                color={color}
-            />
-            <View style={[styles.distance, {width: DISTANCE_WIDTH * scale}]}>
-                {!isOnLine && (
-                    <FixedDigits
-                        text={steering ? distance.value : '–'}
-                        fontSize={FONT_SIZE * scale}
-                        color={color}
-                    />
-                )}
-                <OverlayText
-                    variant="strong"
-                    color={color}
-                    maxFontSizeMultiplier={1}
-                    style={{
-                        fontSize: UNIT_FONT_SIZE * scale,
-                        lineHeight: 1.5 * UNIT_FONT_SIZE * scale
-                    }}>
-                    {isOnLine ? description : distance.unit}
-                </OverlayText>
+            <View style={[styles.row, {height: FIGURE_HEIGHT * scale}]}>
+                <Lights side="left" {...{steering, color, scale}} />
+                <View style={[styles.figure, {width: FIGURE_WIDTH * scale}]}>
+                    {steering && (
+                        <Figure {...{distance, isOnLine, color, scale}} />
+                    )}
+                </View>
+                <Lights side="right" {...{steering, color, scale}} />
             </View>
-            <Lights
-                scale={scale}
-                side="right"
-                litCount={getLitCount('right')}
-                color={color}
-            />
+            <ScaledText
+                variant="smallStrong"
+                color={palette.overlaySecondaryText}
+                fontSize={13 * scale}>
+                {caption}
+            </ScaledText>
         </OverlayPanel>
     );
 };
 
 const styles = StyleSheet.create({
     panel: {
-        flexDirection: 'row',
         alignItems: 'center',
+        justifyContent: 'center',
         paddingHorizontal: spacing.md,
+        borderRadius: radii.lg,
         pointerEvents: 'none'
     },
+    row: {flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch'},
     lights: {
         flex: 1,
         flexDirection: 'row',
@@ -135,17 +177,17 @@ const styles = StyleSheet.create({
     leftLights: {flexDirection: 'row-reverse'},
     light: {
         flex: 1,
-
         aspectRatio: 1,
         borderRadius: radii.pill,
         backgroundColor: palette.overlayInactive
     },
-    distance: {
+    figure: {
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
         gap: spacing.xs
-    }
+    },
+    unit: {alignSelf: 'flex-end'}
 });
 
 export default Lightbar;

@@ -7,7 +7,7 @@ import {palette, spacing, typography} from '../../../components';
 import BackButton from '../controls/BackButton';
 import AccuracyReading from './AccuracyReading';
 import AreaReading from './AreaReading';
-import JobStatus from './JobStatus';
+import JobName from './JobName';
 import LayerTotal from './LayerTotal';
 import SpeedReading from './SpeedReading';
 
@@ -15,7 +15,7 @@ const CONTENT_WIDTH = 160;
 const TABLET_SCALE = 1.4;
 
 /** The heads-up display of the landscape layout. */
-const SideHud = ({job, status}) => {
+const SideHud = ({job}) => {
     const insets = useSafeAreaInsets();
     const {isTablet} = useLayout();
     const scale = isTablet ? TABLET_SCALE : 1;
@@ -37,7 +37,7 @@ const SideHud = ({job, status}) => {
             <View style={[styles.content, {width: CONTENT_WIDTH * scale}]}>
                 <View style={styles.header}>
                     <BackButton style={styles.back} />
-                    <JobStatus name={job.name} status={status} />
+                    <JobName name={job.name} lineCount={2} />
                 </View>
                 <AreaReading
                     jobId={job.id}

@@ -1,13 +1,12 @@
 import React, {useMemo} from 'react';
-import {useSelector} from 'react-redux';
 
-import {selectFix} from '../../../../reducers/location_reducer';
 import MapShapes from '../../../map/MapShapes';
+import useGlidingPose from '../../hooks/useGlidingPose';
 import {buildLeaderLine} from '../../shapes';
 
 /** A marker at `position`, joined to the vehicle by a dashed line. */
 const MarkerShapes = ({position, zoom, buildMarker}) => {
-    const fix = useSelector(selectFix);
+    const pose = useGlidingPose();
     const marker = useMemo(
         () => buildMarker(position, zoom),
         [buildMarker, position, zoom]
@@ -16,7 +15,7 @@ const MarkerShapes = ({position, zoom, buildMarker}) => {
     return (
         <MapShapes
             polygons={[marker]}
-            polylines={fix ? [buildLeaderLine(fix, position, marker)] : []}
+            polylines={pose ? [buildLeaderLine(pose, position, marker)] : []}
         />
     );
 };

@@ -1,18 +1,18 @@
 import React from 'react';
 import {useSelector} from 'react-redux';
 
-import {selectFix} from '../../../../reducers/location_reducer';
 import MapShapes from '../../../map/MapShapes';
+import useGlidingPose from '../../hooks/useGlidingPose';
 import {selectLiveFix} from '../../selectors';
 import {buildVehicleShapes} from '../../shapes';
 
 const VehicleShapes = ({widthM, zoom}) => {
-    const fix = useSelector(selectFix);
+    const pose = useGlidingPose();
     const isLive = useSelector(state => selectLiveFix(state) !== null);
 
     return (
-        fix && (
-            <MapShapes {...buildVehicleShapes({fix, widthM, zoom, isLive})} />
+        pose && (
+            <MapShapes {...buildVehicleShapes({pose, widthM, zoom, isLive})} />
         )
     );
 };

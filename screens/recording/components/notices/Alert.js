@@ -8,9 +8,9 @@ import OverlayText from '../OverlayText';
 
 /**
  * Something that needs the operator. `title` and `message` are translation
- * keys; `actions` are Button props, the main one first.
+ * keys, filled with `values`; `actions` are Button props, the main one first.
  */
-const Alert = ({tone, icon, title, message, actions, onDismiss}) => {
+const Alert = ({tone, icon, title, message, values, actions, onDismiss}) => {
     const {t} = useTranslation();
     const isError = tone === 'error';
 
@@ -22,8 +22,12 @@ const Alert = ({tone, icon, title, message, actions, onDismiss}) => {
                     color={isError ? palette.inverseText : palette.warning}
                 />
                 <View accessible role="alert" style={styles.text}>
-                    <OverlayText variant="strong">{t(title)}</OverlayText>
-                    {message ? <OverlayText>{t(message)}</OverlayText> : null}
+                    <OverlayText variant="strong" numberOfLines={2}>
+                        {t(title, values)}
+                    </OverlayText>
+                    {message ? (
+                        <OverlayText>{t(message, values)}</OverlayText>
+                    ) : null}
                 </View>
                 {onDismiss ? (
                     <IconButton

@@ -12,14 +12,14 @@ import {
     spacing,
     tones
 } from '../../../components';
-import useLocationRemedy from '../../hooks/useLocationRemedy';
+import useLocationAccessAction from '../../hooks/useLocationAccessAction';
 import {LOCATION_PROBLEMS} from '../../locationProblems';
 
-/** Explains a location problem and offers its remedy. */
+/** Explains a location problem and offers the action that resolves it. */
 const PermissionCard = ({problem, isRecording}) => {
     const {t} = useTranslation();
-    const applyRemedy = useLocationRemedy();
-    const {icon, title, message, actionLabel, remedy} =
+    const accessAction = useLocationAccessAction();
+    const {icon, title, message, actionLabel, command} =
         LOCATION_PROBLEMS[problem];
     const isFirstRequest = problem === 'undetermined' && !isRecording;
     const tone = isFirstRequest ? tones.success : tones.error;
@@ -56,8 +56,8 @@ const PermissionCard = ({problem, isRecording}) => {
             </ScrollView>
             <Button
                 label={t(actionLabel)}
-                isPending={applyRemedy.isPending}
-                onPress={() => applyRemedy.run(remedy)}
+                isPending={accessAction.isPending}
+                onPress={() => accessAction.run(command)}
             />
         </View>
     );

@@ -2,15 +2,15 @@ import useAction from '../../../hooks/useAction';
 import useAdapters from '../../../hooks/useAdapters';
 import useServices from '../../../hooks/useServices';
 
-/** The action that applies the `remedy` of an entry of LOCATION_PROBLEMS. */
-export default function useLocationRemedy() {
+/** The action that runs the `command` of an entry of LOCATION_PROBLEMS. */
+export default function useLocationAccessAction() {
     const {location} = useServices();
     const {permissions} = useAdapters();
-    const remedies = {
+    const commands = {
         request: location.requestForegroundPermission,
         appSettings: permissions.openAppSettings,
         locationSettings: permissions.openLocationSettings
     };
 
-    return useAction(remedy => remedies[remedy]());
+    return useAction(command => commands[command]());
 }

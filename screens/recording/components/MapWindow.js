@@ -1,0 +1,46 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {sizes, spacing} from '../../components';
+import {MAP_CAPTION_HEIGHT} from '../../map/components/MapCaption';
+
+/**
+ * The part of the map between the panels: `children` at its top and, above the
+ * map's credits, a column of buttons at each side.
+ */
+const MapWindow = ({leftButtons, rightButtons, onLayout, children}) => (
+    <View testID="map-window" style={styles.window} onLayout={onLayout}>
+        <View style={styles.notices}>{children}</View>
+        <View style={styles.bottomRow}>
+            <View style={styles.buttons}>{leftButtons}</View>
+            <View style={styles.buttons}>{rightButtons}</View>
+        </View>
+    </View>
+);
+
+const styles = StyleSheet.create({
+    window: {flex: 1, pointerEvents: 'box-none'},
+    notices: {
+        flex: 1,
+        width: '100%',
+        maxWidth: sizes.sheetWidth,
+        alignSelf: 'center',
+        paddingHorizontal: spacing.sm,
+        paddingVertical: spacing.xs + 2,
+        gap: spacing.xs + 2,
+        pointerEvents: 'box-none'
+    },
+    bottomRow: {
+        position: 'absolute',
+        left: spacing.sm,
+        right: spacing.sm,
+        bottom: MAP_CAPTION_HEIGHT,
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+        justifyContent: 'space-between',
+        pointerEvents: 'box-none'
+    },
+    buttons: {gap: spacing.sm, pointerEvents: 'box-none'}
+});
+
+export default MapWindow;

@@ -1,0 +1,53 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {palette} from '../../../components';
+import {selectHasGoodSignal} from '../../selectors';
+import MapButton from './MapButton';
+
+/** Center while the map is moved away, otherwise B or Shift while there is a use for it. */
+const ContextButton = ({camera, guidanceControls}) => {
+    const {t} = useTranslation();
+    const hasGoodSignal = useSelector(selectHasGoodSignal);
+    const {guidance, pointA, markB, shiftLine} = guidanceControls;
+
+    if (!camera.isFollowing) {
+        return (
+            <MapButton
+                icon="crosshairs-gps"
+                label={t('Recenter')}
+                caption={t('Center')}
+                color={palette.text}
+                backgroundColor={palette.card}
+                onPress={camera.recenter}
+            />
+        );
+    }
+    if (pointA) {
+        return (
+            <MapButton
+                icon="alpha-b-circle"
+                label={t('Set point B')}
+                caption={t('Set B')}
+                color={palette.guidance}
+                isDisabled={!hasGoodSignal}
+                onPress={markB}
+            />
+        );
+    }
+    return (
+        guidance && (
+            <MapButton
+                icon="arrow-collapse-horizontal"
+                label={t('Shift lines here')}
+                caption={t('Shift')}
+                color={palette.guidance}
+                isDisabled={!hasGoodSignal}
+                onPress={shiftLine}
+            />
+        )
+    );
+};
+
+export default ContextButton;

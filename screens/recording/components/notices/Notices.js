@@ -1,0 +1,56 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {spacing} from '../../../components';
+import useAlerts from '../../hooks/useAlerts';
+import useBackgroundAlert from '../../hooks/useBackgroundAlert';
+import useOtherJobAlert from '../../hooks/useOtherJobAlert';
+import {selectLocationProblem} from '../../selectors';
+import Alert from './Alert';
+import OfflineChip from './OfflineChip';
+import PermissionCard from './PermissionCard';
+import ResumeChip from './ResumeChip';
+import SignalChip from './SignalChip';
+
+/** The most urgent alert, since one leaves room for the map, and the chips below it. */
+const Notices = ({job, isRecording, guidance, resumePoint, isHeadingUp}) => {
+    const problem = useSelector(selectLocationProblem);
+    const recorderAlerts = useAlerts();
+    const otherJobAlert = useOtherJobAlert(job.id);
+    const backgroundAlert = useBackgroundAlert();
+    const jobAlerts = problem ? [] : [otherJobAlert, backgroundAlert];
+    const alert = [...recorderAlerts, ...jobAlerts].find(Boolean);
+
+    return (
+        <>
+            {alert && <Alert key={alert.id} {...alert} />}
+            {problem ? (
+                <PermissionCard problem={problem} isRecording={isRecording} />
+            ) : (
+                <View style={styles.chips}>
+                    <SignalChip guidance={guidance} isRecording={isRecording} />
+                    {resumePoint && (
+                        <ResumeChip
+                            resumePoint={resumePoint}
+                            isHeadingUp={isHeadingUp}
+                        />
+                    )}
+                    <OfflineChip />
+                </View>
+            )}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    chips: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        gap: spacing.xs,
+        pointerEvents: 'none'
+    }
+});
+
+export default Notices;

@@ -1,0 +1,72 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {selectPreferences} from '../../../../reducers/preferences_reducer';
+import {BottomSheet, Divider, ListRow, SwitchRow} from '../../../components';
+import {MAP_STYLES} from '../../../map/mapStyles';
+import MapStyleSheet from '../../../map/MapStyleSheet';
+import ClearLineDialog from './ClearLineDialog';
+import LineRow from './LineRow';
+import ZoomRow from './ZoomRow';
+
+/** The Tools sheet, and the sheets and dialogs that its rows open in its place. */
+const Tools = ({isVisible, onClose, camera, guidanceControls}) => {
+    const {t} = useTranslation();
+    const mapStyle = useSelector(state => selectPreferences(state).mapStyle);
+    const [overlayName, setOverlayName] = useState(null);
+    const closeOverlay = () => setOverlayName(null);
+
+    const openOverlay = name => {
+        onClose();
+        setOverlayName(name);
+    };
+
+    return (
+        <>
+            <BottomSheet
+                isFlush
+                isVisible={isVisible}
+                title={t('Tools')}
+                onClose={onClose}>
+                <LineRow
+                    controls={guidanceControls}
+                    onClear={() => openOverlay('clearLine')}
+                    onDone={onClose}
+                />
+                <Divider />
+                <ListRow
+                    icon="layers"
+                    title={t('Map style')}
+                    description={t(MAP_STYLES[mapStyle].label)}
+                    onPress={() => openOverlay('mapStyle')}
+                />
+                <Divider />
+                <SwitchRow
+                    icon="navigation"
+                    title={t('Heading up')}
+                    description={
+                        camera.isHeadingUp
+                            ? t('The map turns as you do')
+                            : t('North is at the top')
+                    }
+                    value={camera.isHeadingUp}
+                    onChange={camera.toggleHeadingUp}
+                />
+                <Divider />
+                <ZoomRow camera={camera} />
+            </BottomSheet>
+            <MapStyleSheet
+                isVisible={overlayName === 'mapStyle'}
+                onClose={closeOverlay}
+            />
+            <ClearLineDialog
+                isVisible={overlayName === 'clearLine'}
+                onConfirm={guidanceControls.clearLine}
+                onClose={closeOverlay}
+            />
+        </>
+    );
+};
+
+export default Tools;
