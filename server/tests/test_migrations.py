@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from pathlib import Path
 
 import psycopg
@@ -46,6 +47,20 @@ def test_job_of_the_release_database_can_be_restored(upgraded_client, mailer):
 
 def test_link_of_the_release_database_opens(upgraded_client):
     assert "80.00 acres" in get_page_text(upgraded_client.get("/s/release-fixture"))
+
+
+def test_job_of_the_release_database_gets_its_day_of_work_and_a_new_thumbnail():
+    with create_temporary_database() as database_url:
+        with psycopg.connect(database_url) as connection:
+            connection.execute(RELEASE_FIXTURE.read_text())
+            connection.execute(
+                "UPDATE public.jobs SET created_at = '2025-12-29', thumbnail_path = ''"
+            )
+        migrate_database(database_url)
+        with psycopg.connect(database_url) as connection:
+            [(worked_at, path)] = connection.execute("SELECT worked_at, thumbnail_path FROM jobs")
+    assert worked_at == datetime(2026, 5, 14, 14, 5, tzinfo=UTC)
+    assert path.startswith("M")
 
 
 def test_downgrade_removes_every_table():

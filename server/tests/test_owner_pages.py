@@ -27,6 +27,25 @@ def test_list_links_to_each_job(browser, page_path):
     assert f'href="{page_path}"' in response.text
 
 
+def test_list_is_ordered_and_dated_by_the_work(browser, owner):
+    planned_early = generate_upload(name="Planned early", createdAt="2025-12-29T15:00:00.000Z")
+    [first_day] = planned_early["summary"]["days"]
+    planned_early["summary"]["days"].append(
+        first_day
+        | {
+            "date": "2026-05-16",
+            "startedAt": "2026-05-16T15:00:00.000Z",
+            "endedAt": "2026-05-16T16:00:00.000Z",
+        }
+    )
+    owner.upload_job(planned_early).raise_for_status()
+    owner.upload_job(generate_upload()).raise_for_status()
+    assert (
+        "Planned early Spray · May 14, 2026 to May 16, 2026 80.00 ac North quarter"
+        in get_page_text(browser.get("/backups"))
+    )
+
+
 def test_list_continues_on_a_second_page(browser, owner):
     for _ in range(JOBS_PER_PAGE + 1):
         owner.upload_job(generate_upload())

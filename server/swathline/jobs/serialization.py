@@ -71,6 +71,7 @@ def build_stored_job(user_id: UUID, upload: JobUpload) -> StoredJob:
         area_m2=job.area_m2,
         point_count=job.point_count,
         created_at=job.created_at,
+        worked_at=upload.summary.days[-1].started_at if upload.summary.days else job.created_at,
         updated_at=job.updated_at,
         finished_at=job.finished_at,
         details=job.model_dump(mode="json", exclude_unset=True),

@@ -3,11 +3,13 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Request, Response, WebSocket, status
+from sqlalchemy.orm import undefer
 
 from swathline.auth.models import User
 from swathline.context import AppContext
 from swathline.errors import ApiError
-from swathline.jobs.job_schemas import Job
+from swathline.jobs.job_schemas import Job, Summary
+from swathline.jobs.models import StoredJob
 from swathline.jobs.pagination import Cursor, list_stored_jobs
 from swathline.jobs.serialization import find_share_url
 from swathline.jobs.service import read_stored_job
@@ -38,10 +40,20 @@ Owner = Annotated[User, Depends(require_owner)]
 def show_job_list(
     request: Request, context: AppContext, owner: Owner, cursor: Cursor = None
 ) -> Response:
-    stored_jobs, next_cursor = list_stored_jobs(context, owner.id, cursor, JOBS_PER_PAGE)
+    stored_jobs, next_cursor = list_stored_jobs(
+        context,
+        owner.id,
+        cursor,
+        JOBS_PER_PAGE,
+        undefer(StoredJob.summary),
+        time_column=StoredJob.worked_at,
+    )
     values = {
         "owner": owner,
-        "rows": [(Job.model_validate(item.details), item) for item in stored_jobs],
+        "rows": [
+            (Job.model_validate(item.details), Summary.model_validate(item.summary), item)
+            for item in stored_jobs
+        ],
         "cursor": cursor,
         "next_cursor": next_cursor,
     }

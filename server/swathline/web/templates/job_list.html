@@ -12,7 +12,7 @@
   <p class="secondary">Signed in as {{ owner.email }}</p>
 </div>
 <ul class="job-list">
-  {% for job, stored_job in rows %}
+  {% for job, summary, stored_job in rows %}
   {% set units = UNIT_SYSTEMS[job.width_unit] %}
   {% set area = units.format_area(job.area_m2) %}
   <li>
@@ -20,7 +20,7 @@
       <svg class="thumbnail" viewBox="-66 -66 132 132" aria-hidden="true"><path d="{{ stored_job.thumbnail_path }}"/></svg>
       <span class="job-row-text">
         <strong>{{ job.name }}</strong>
-        <span class="secondary caption">{{ job.implement_type|capitalize }} · {{ job.created_at|date(job.utc_offset_minutes) }}</span>
+        <span class="secondary caption">{{ job.implement_type|capitalize }} · {{ format_work_dates(job, summary) }}</span>
         {% if stored_job.share_token %}
         <span class="badge">{{ icon("link") }}Shared</span>
         {% endif %}
