@@ -1,169 +1,125 @@
-import {getDistanceM} from './measure';
+import {createBurstTimer} from './filter/burstTimer';
+import {createDropMonitor} from './filter/dropMonitor';
 import {
-    createMotionDetector,
-    getImpliedSpeedMps,
-    MIN_SPEED_MPS
-} from './motionDetector';
+    isValidFix,
+    MAX_ACCURACY_M,
+    MIN_SPEED_MPS,
+    normalizeFix
+} from './filter/fix';
+import {createMotionDetector} from './filter/motionDetector';
+import {createSegmenter} from './filter/segmenter';
+import {createSmoother} from './filter/smoother';
+import {createSourceSelector} from './filter/sourceSelector';
 
-export const MAX_ACCURACY_M = 30;
-export const MAX_GAP_MS = 10000;
-const MAX_SPEED_MPS = 25;
-/** Noise in positions and times explains a jump up to this long. */
-const MAX_NOISE_JUMP_M = 5;
-/** Allows for a higher speed between two fixes than at either of them. */
-const REPORTED_SPEED_FACTOR = 2;
-/** An outlier makes two excessive steps, out and back. More show that the reported speed is wrong. */
-const MAX_OUTLIER_STEP_COUNT = 2;
-/** Out-of-order fixes that continue for this long mean that the clock was set back. */
-const CLOCK_CHANGE_CONFIRMATION_MS = 5000;
+export {isValidFix};
 
-const toMeasurement = value =>
-    Number.isFinite(value) && value >= 0 ? value : null;
 const roundTo = (value, decimals) =>
     value === null ? null : Math.round(value * 10 ** decimals) / 10 ** decimals;
 
-function normalizeFix(fix) {
-    return {
-        t: Math.round(fix.t),
-        lat: fix.lat,
-        lon: fix.lon,
-        accuracyM: toMeasurement(fix.accuracyM),
-        speedMps: toMeasurement(fix.speedMps),
-        headingDeg: toMeasurement(fix.headingDeg)
-    };
-}
-
-function roundPoint(point) {
-    return {
-        ...point,
-        lat: roundTo(point.lat, 8),
-        lon: roundTo(point.lon, 8),
-        accuracyM: roundTo(point.accuracyM, 2),
-        speedMps: roundTo(point.speedMps, 2),
-        headingDeg:
-            point.headingDeg === null
-                ? null
-                : roundTo(point.headingDeg % 360, 1) % 360
-    };
-}
-
-/** Whether a fix has a finite time and a position on the earth. */
-export function isValidFix({t, lat, lon}) {
-    return (
-        [t, lat, lon].every(Number.isFinite) &&
-        Math.abs(lat) <= 90 &&
-        Math.abs(lon) <= 180
-    );
-}
-
-/** A source without a new position may repeat its last fix with a new time. */
+/** A source without a new position may repeat its last fix, also with a new time. */
 const isRepeatOf = (previousFix, fix) =>
     fix.lat === previousFix?.lat &&
     fix.lon === previousFix.lon &&
-    fix.speedMps === previousFix.speedMps &&
-    fix.speedMps >= MIN_SPEED_MPS;
-
-const isPossibleStep = (from, to) =>
-    Boolean(from) &&
-    to.t > from.t &&
-    to.t - from.t < MAX_GAP_MS &&
-    getImpliedSpeedMps(from, to) <= MAX_SPEED_MPS;
-
-/** Whether a step is longer than its reported speeds and accuracies explain, if all are known. */
-function exceedsReportedSpeed(from, to) {
-    if (![from, to].every(fix => fix.speedMps > 0 && fix.accuracyM > 0)) {
-        return false;
-    }
-    const speedMps =
-        REPORTED_SPEED_FACTOR * Math.max(from.speedMps, to.speedMps);
-    const toleranceM = Math.max(
-        MAX_NOISE_JUMP_M,
-        from.accuracyM + to.accuracyM
-    );
-    return (
-        getDistanceM(from, to) >
-        (speedMps * (to.t - from.t)) / 1000 + toleranceM
-    );
-}
+    (fix.t === previousFix.t ||
+        (fix.speedMps === previousFix.speedMps &&
+            fix.speedMps >= MIN_SPEED_MPS));
 
 /**
- * Turns the fixes of one pass into the points to store; `addFix` returns zero or more.
- *
- * A fix that cannot follow the last accepted one (the first fix, a jump, a gap, an earlier time) is
- * held as a candidate. If later fixes follow the candidate, it starts a new segment; if they follow
- * the last accepted fix, it was an outlier.
+ * Turns the fixes of one pass into the points to store. `addFix` returns zero or more, and `finish`
+ * those still held at the end of the pass. A fix becomes at most one point, which keeps the members
+ * that the filter does not know and always has a `speedMps` and a `headingDeg`, the direction of
+ * travel.
  */
 export function createFixFilter() {
-    const motionDetector = createMotionDetector();
-    let lastAcceptedFix = null;
-    let candidates = [];
+    const sourceSelector = createSourceSelector();
+    const burstTimer = createBurstTimer();
+    const segmenter = createSegmenter();
+    const dropMonitor = createDropMonitor();
+    let segment = null;
     let lastFix = null;
-    let excessiveStepCount = 0;
+    let lastPointMs = null;
 
-    function updateExcessiveStepCount(fix) {
-        const isExcessive =
-            isPossibleStep(lastFix, fix) && exceedsReportedSpeed(lastFix, fix);
-        excessiveStepCount = isExcessive ? excessiveStepCount + 1 : 0;
+    function toPoint({measuredMs, position, trackSpeedMps, jitterM, ...fix}) {
+        // The fixes of a burst can share a millisecond.
+        lastPointMs = fix.startsSegment
+            ? fix.t
+            : Math.max(fix.t, lastPointMs + 1);
+        return {
+            ...fix,
+            t: lastPointMs,
+            lat: roundTo(fix.lat, 8),
+            lon: roundTo(fix.lon, 8),
+            accuracyM: roundTo(fix.accuracyM, 2),
+            speedMps: roundTo(fix.speedMps || trackSpeedMps, 2),
+            headingDeg: roundTo(fix.headingDeg, 1) % 360
+        };
     }
 
-    const canFollow = (previousFix, fix) =>
-        isPossibleStep(previousFix, fix) &&
-        (excessiveStepCount > MAX_OUTLIER_STEP_COUNT ||
-            !exceedsReportedSpeed(previousFix, fix));
-
-    /** For a fix that can follow both `candidate` and the last accepted fix. */
-    const confirmsShift = (candidate, fix) =>
-        candidates[0].t > lastAcceptedFix.t &&
-        getDistanceM(lastAcceptedFix, candidate) > MAX_NOISE_JUMP_M &&
-        getImpliedSpeedMps(candidate, fix) <
-            getImpliedSpeedMps(lastAcceptedFix, fix);
-
-    function acceptFixes(fixes) {
-        lastAcceptedFix = fixes[fixes.length - 1];
-        candidates = [];
-        return fixes.flatMap(motionDetector.addFix).map(roundPoint);
-    }
-
-    function extendCandidates(fix) {
-        candidates.push(fix);
-        const isInOrder = lastAcceptedFix === null || fix.t > lastAcceptedFix.t;
-        if (
-            !isInOrder &&
-            fix.t - candidates[0].t < CLOCK_CHANGE_CONFIRMATION_MS
-        ) {
+    function finishSegment() {
+        if (!segment) {
             return [];
         }
-        motionDetector.startSegment();
-        return acceptFixes(candidates);
+        const {smoother, motionDetector} = segment;
+        segment = null;
+        return [
+            ...smoother.finish().flatMap(motionDetector.addFix),
+            ...motionDetector.finish()
+        ];
+    }
+
+    function smoothFix(fix) {
+        const lastEstimates = fix.startsSegment ? finishSegment() : [];
+        segment ??= {
+            smoother: createSmoother(fix),
+            motionDetector: createMotionDetector()
+        };
+        const {smoother, motionDetector} = segment;
+        return [
+            ...lastEstimates,
+            ...smoother.addFix(fix).flatMap(motionDetector.addFix)
+        ];
+    }
+
+    function addSelectedFix(fix) {
+        if (isRepeatOf(lastFix, fix)) {
+            dropMonitor.addFix(fix, 'frozen');
+            return [];
+        }
+        lastFix = fix;
+        const estimates = segmenter
+            .addFix(burstTimer.addFix(fix))
+            .flatMap(smoothFix);
+        const isCreeping = segment?.motionDetector.isCreeping();
+        dropMonitor.addFix(
+            fix,
+            segmenter.getFault() ?? (isCreeping ? 'slow' : null)
+        );
+        return estimates;
     }
 
     function addFix(reportedFix) {
-        if (
-            !isValidFix(reportedFix) ||
-            reportedFix.accuracyM > MAX_ACCURACY_M
-        ) {
+        if (!isValidFix(reportedFix)) {
             return [];
         }
         const fix = normalizeFix(reportedFix);
-        const candidate = candidates[candidates.length - 1];
-        if (fix.t === candidate?.t || isRepeatOf(lastFix, fix)) {
+        if (fix.accuracyM > MAX_ACCURACY_M) {
+            dropMonitor.addFix(fix, 'accuracy');
             return [];
         }
-        updateExcessiveStepCount(fix);
-        lastFix = fix;
-        const followsCandidate = canFollow(candidate, fix);
-        if (
-            canFollow(lastAcceptedFix, fix) &&
-            !(followsCandidate && confirmsShift(candidate, fix))
-        ) {
-            return acceptFixes([fix]);
-        }
-        if (followsCandidate) {
-            return extendCandidates(fix);
-        }
-        candidates = [fix];
-        return [];
+        return sourceSelector.addFix(fix).flatMap(addSelectedFix).map(toPoint);
     }
 
-    return {addFix};
+    const finish = () =>
+        [
+            ...sourceSelector.flush().flatMap(addSelectedFix),
+            ...finishSegment()
+        ].map(toPoint);
+
+    return {addFix, finish, getDropReason: dropMonitor.getReason};
+}
+
+/** The points of a whole pass. */
+export function filterFixes(fixes) {
+    const {addFix, finish} = createFixFilter();
+    return [...fixes.flatMap(addFix), ...finish()];
 }

@@ -194,6 +194,32 @@ describe('the displayed fix', () => {
         ).toBeCloseTo(90, 0);
     });
 
+    test.each([
+        ['speedMps', 4],
+        ['headingDeg', 90]
+    ])(
+        'derives an impossible %s from the positions',
+        async (member, expected) => {
+            const fixes = generateStrip(0, {headingDeg: 90}).map(fix => ({
+                ...fix,
+                [member]: 3.4e38
+            }));
+
+            expect((await readFixAfter(fixes))[member]).toBeCloseTo(
+                expected,
+                1
+            );
+        }
+    );
+
+    test('comes from the better of two alternating sources', async () => {
+        const fixes = generateStrip()
+            .slice(0, 6)
+            .map((fix, index) => ({...fix, accuracyM: index % 2 ? 5 : 0.5}));
+
+        expect(await readFixAfter(fixes)).toEqual(fixes[4]);
+    });
+
     test('ignores a lone outlier', async () => {
         const [first, second] = generateStrip();
 

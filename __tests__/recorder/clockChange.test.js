@@ -43,3 +43,22 @@ describe.each([HOUR_MS, -HOUR_MS])(
         });
     }
 );
+
+test.each([
+    ['1,024 weeks old', -1024 * 7 * 24 * HOUR_MS],
+    ['a year ahead', 365 * 24 * HOUR_MS]
+])(
+    'a receiver whose date is %s records on the date of the device',
+    async (_, shiftMs) => {
+        const {jobs, recorder, adapters, drive, jobId} =
+            await launchRecording();
+        const fixes = generateStrip();
+        adapters.clock.setTime(fixes[0].t);
+
+        await drive(fixes.map(fix => ({...fix, t: fix.t + shiftMs})));
+        await recorder.finish(jobId);
+
+        const {passes} = await jobs.readJobSnapshot(jobId);
+        expect(passes[0].points.map(({t}) => t)).toEqual(fixes.map(({t}) => t));
+    }
+);

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {DEFAULT_START_TIME, generateStraightDrive} from '../../dev/drives';
-import {MAX_GAP_MS} from '../../geometry/fixFilter';
+import {MAX_GAP_MS} from '../../geometry/filter/fix';
 import {recordJob} from '../support/recordJob';
 import {renderRecordingScreen} from '../support/recordingScreen';
 

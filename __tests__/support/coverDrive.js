@@ -1,10 +1,10 @@
 import {DEFAULT_ORIGIN} from '../../dev/drives';
 import {createCoverage} from '../../geometry/coverage/createCoverage';
-import {createFixFilter} from '../../geometry/fixFilter';
+import {filterFixes} from '../../geometry/fixFilter';
 import {getDestination} from '../../geometry/measure';
 import {createProjection} from '../../geometry/projection';
 
-export const filterFixes = fixes => fixes.flatMap(createFixFilter().addFix);
+export {filterFixes};
 
 /** The coverage of `drives`, each recorded as a pass of its own. */
 export function coverDrives(widthM, ...drives) {

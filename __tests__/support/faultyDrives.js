@@ -18,3 +18,14 @@ export const changeFixes = (start, end, changeFix) =>
 /** Concatenates drives and times their fixes one second apart. */
 export const joinDrives = (...drives) =>
     drives.flat().map((fix, index) => ({...fix, t: DRIVE[0].t + index * 1000}));
+
+export const withMembers = (fixes, members) =>
+    fixes.map(fix => ({...fix, ...members}));
+
+/** `fixes` as delivered in bursts of `burstSize`, each stamped on arrival. */
+export const stampInBursts = (fixes, burstSize, stepMs = 5) =>
+    fixes.map((fix, index) => {
+        const burstIndex = index % burstSize;
+        const waitMs = (burstSize - 1 - burstIndex) * (fixes[1].t - fixes[0].t);
+        return {...fix, t: fix.t + waitMs + burstIndex * stepMs};
+    });

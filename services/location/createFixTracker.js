@@ -1,25 +1,39 @@
-import {MAX_GAP_MS} from '../../geometry/fixFilter';
+import {
+    MAX_GAP_MS,
+    MAX_SPEED_MPS,
+    MIN_SPEED_MPS
+} from '../../geometry/filter/fix';
+import {
+    createSourceSelector,
+    isFromWorseSource
+} from '../../geometry/filter/sourceSelector';
 import {getBearingDeg, getDistanceM} from '../../geometry/measure';
-import {getImpliedSpeedMps, MIN_SPEED_MPS} from '../../geometry/motionDetector';
-import {createSpeedValidator} from '../../geometry/speedValidator';
+import {createSpeedValidator} from './createSpeedValidator';
 
-// Above any road speed: the arrow also follows a drive that does not paint.
-const MAX_PLAUSIBLE_SPEED_MPS = 60;
 // Shorter baselines would turn receiver jitter into speed and heading.
 const SPEED_BASELINE_MS = 1000;
 const HEADING_BASELINE_M = 2;
 
+const getImpliedSpeedMps = (from, to) =>
+    (getDistanceM(from, to) * 1000) / (to.t - from.t);
+
+// The fixes of a burst are stamped closer together than they were measured.
 const canFollow = (previousFix, fix) =>
-    fix.t > previousFix.t &&
+    fix.t >= previousFix.t &&
     fix.t - previousFix.t < MAX_GAP_MS &&
-    getImpliedSpeedMps(previousFix, fix) <= MAX_PLAUSIBLE_SPEED_MPS;
+    getDistanceM(previousFix, fix) <=
+        MAX_SPEED_MPS * Math.max(1, (fix.t - previousFix.t) / 1000);
 
 /**
- * Turns valid fixes into the position to display: `addFix` returns the fix with
- * speed and heading filled in, or null for a lone outlier or a late fix.
+ * Turns normalized fixes into the position to display: `addFix` returns the fix with
+ * speed and heading filled in, or null for a lone outlier, a late fix or
+ * a fix from the worse of two sources.
  */
 export function createFixTracker() {
     const speedValidator = createSpeedValidator();
+    const sourceSelector = createSourceSelector();
+    let lastReportedFix = null;
+    let hasTwoSources = false;
     let hasReportedHeading = false;
     let lastFix = null;
     let wasOutlier = false;
@@ -58,14 +72,26 @@ export function createFixTracker() {
         const isStopped = speedMps !== null && speedMps < MIN_SPEED_MPS;
         return {
             ...fix,
-            accuracyM: fix.accuracyM >= 0 ? fix.accuracyM : null,
             speedMps,
             // A stopped receiver's heading wanders.
             headingDeg: isStopped ? lastFix?.headingDeg ?? null : headingDeg
         };
     }
 
+    /** Until a better fix has followed a worse one, a drop in accuracy shows at once. */
+    function isSelected(fix) {
+        hasTwoSources ||=
+            lastReportedFix !== null && isFromWorseSource(lastReportedFix, fix);
+        lastReportedFix = fix;
+        const selectedCount = sourceSelector.addFix(fix).length;
+        hasTwoSources &&= selectedCount <= 1;
+        return selectedCount > 0 || !hasTwoSources;
+    }
+
     function addFix(fix) {
+        if (!isSelected(fix)) {
+            return null;
+        }
         if (lastFix && canFollow(lastFix, fix)) {
             deriveMotion(fix);
         } else if (lastFix && !wasOutlier && fix.t - lastFix.t < MAX_GAP_MS) {

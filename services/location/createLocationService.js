@@ -1,7 +1,9 @@
+import {isValidFix, normalizeFix} from '../../geometry/filter/fix';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {createEmitter} from '../../utils/createEmitter';
 import {createObservable} from '../../utils/createObservable';
 import {logError} from '../../utils/logError';
+import {createDateCorrector} from './createDateCorrector';
 import {createSignalMonitor} from './createSignalMonitor';
 import {canReceiveFixes, hasLocationAccess} from './permissionRules';
 import {waitForFix} from './waitForFix';
@@ -12,22 +14,31 @@ const PERMISSION_POLL_INTERVAL_MS = 2000;
 const DEFAULT_FIX_TIMEOUT_MS = 15000;
 
 /** Owns the one location watch, which runs only while someone holds it. */
-export function createLocationService({geolocation, permissions, appState}) {
+export function createLocationService({
+    geolocation,
+    permissions,
+    appState,
+    clock
+}) {
     const observable = createObservable({
         permission: null,
         fix: null,
         signal: 'waiting'
     });
     const fixEmitter = createEmitter();
+    const dateCorrector = createDateCorrector(clock);
     const holders = new Set();
     let stopWatch = null;
     let pollTimer = null;
 
     function startWatch() {
         const signalMonitor = createSignalMonitor(observable.setState);
-        const stopWatching = geolocation.watchPosition(fix => {
-            fixEmitter.emit(fix);
-            signalMonitor.addFix(fix);
+        const stopWatching = geolocation.watchPosition(reportedFix => {
+            if (isValidFix(reportedFix)) {
+                const fix = dateCorrector.correctFix(normalizeFix(reportedFix));
+                fixEmitter.emit(fix);
+                signalMonitor.addFix(fix);
+            }
         }, handleWatchError);
         stopWatch = () => {
             stopWatch = null;
@@ -154,7 +165,7 @@ export function createLocationService({geolocation, permissions, appState}) {
     return {
         getState: observable.getState,
         subscribe: observable.subscribe,
-        /** Every fix exactly as the device reports it. */
+        /** Every valid fix, on the device's date and with impossible measurements as null. */
         subscribeToFixes: fixEmitter.subscribe,
         initialize: pollPermission,
         acquire,

@@ -1,4 +1,4 @@
-import {isValidFix, MAX_ACCURACY_M, MAX_GAP_MS} from '../../geometry/fixFilter';
+import {MAX_ACCURACY_M, MAX_GAP_MS} from '../../geometry/filter/fix';
 import {createFixTracker} from './createFixTracker';
 
 const WEAK_ACCURACY_M = 10;
@@ -19,9 +19,6 @@ export function createSignalMonitor(onChange) {
     }
 
     function addFix(reportedFix) {
-        if (!isValidFix(reportedFix)) {
-            return;
-        }
         if (!(reportedFix.accuracyM > MAX_ACCURACY_M)) {
             isLost = false;
             clearTimeout(lossTimer);

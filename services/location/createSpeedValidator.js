@@ -1,4 +1,4 @@
-import {getDistanceM} from './measure';
+import {getDistanceM} from '../../geometry/measure';
 
 /** A parked receiver drifts less than this, plus its accuracy radius. */
 const MAX_DRIFT_M = 30;

@@ -1,0 +1,186 @@
+import {getDotProduct} from '../polygons/vectors';
+import {createProjection} from '../projection';
+import {getIntervalS} from './fix';
+import {createJitterEstimator} from './jitterEstimator';
+import {createMotionModel} from './motionModel';
+import {isFromWorseSource} from './sourceSelector';
+import {addScaled, getLength, scale, subtract, ZERO} from './vectors';
+
+/** A fix may be a jump if it misses its prediction by this, and by this many times the jitter. */
+const MIN_JUMP_M = 1.5;
+const JUMP_JITTER_FACTOR = 4;
+/** Steering explains the error that this acceleration causes. */
+const STEERING_ACCELERATION_MPS2 = 1;
+/** A step this many times longer than the one before, in time or distance, is not predictable. */
+const MAX_STEP_RATIO = 1.5;
+/** A step this close to the line of travel may be mistimed by one interval, which paints no wrong ground. */
+const MIN_ALIGNED_COSINE = 0.98;
+/** A jump that lasts longer than this is a shift, and is blended in gradually. */
+const MAX_JUMP_DURATION_MS = 6000;
+const OFFSET_TIME_CONSTANT_S = 15;
+const MAX_OFFSET_M = 25;
+const BRAKING_STEP_RATIO = 0.7;
+/** Keeps the filter's gain finite for exact positions. */
+const MIN_JITTER_M = 1e-6;
+
+/**
+ * Removes jumps and jitter from the fixes of one segment. Each fix becomes one estimate: the fix
+ * with a smoothed position, a checked `headingDeg`, `trackSpeedMps` and `jitterM`.
+ *
+ * Only a fix that misses its prediction is held, and only until the next one, which tells a turn
+ * (the error grows) from a jump (it stays or ends). A jump is subtracted from the following positions.
+ */
+export function createSmoother(firstFix) {
+    const {project, unproject} = createProjection(firstFix);
+    let jitterEstimator = createJitterEstimator(firstFix.accuracyM);
+    let model = null;
+    let lastFix = null;
+    let lastIntervalS = Infinity;
+    let offset = ZERO;
+    let jumpStartMs = 0;
+    let lastResidual = ZERO;
+    let heldFix = null;
+
+    const getJitterM = fix =>
+        Math.max(MIN_JITTER_M, jitterEstimator.getJitterM(fix.accuracyM));
+
+    const getError = fix => model.getError(fix, subtract(fix.position, offset));
+
+    function isMistimed(fix) {
+        const {position, velocity} = model.getEstimate();
+        const step = subtract(subtract(fix.position, offset), position);
+        const expectedM = getLength(velocity) * getIntervalS(lastFix, fix);
+        return (
+            getLength(getError(fix)) <= MAX_STEP_RATIO * expectedM &&
+            getDotProduct(step, velocity) >
+                MIN_ALIGNED_COSINE * getLength(step) * getLength(velocity)
+        );
+    }
+
+    function isSuspect(fix) {
+        const intervalS = getIntervalS(lastFix, fix);
+        const error = getError(fix);
+        const toleranceM =
+            Math.max(MIN_JUMP_M, JUMP_JITTER_FACTOR * getJitterM(fix)) +
+            (STEERING_ACCELERATION_MPS2 * intervalS ** 2) / 2;
+        return (
+            model.hasVelocity() &&
+            !isMistimed(fix) &&
+            !isFromWorseSource(lastFix, fix) &&
+            intervalS <= MAX_STEP_RATIO * lastIntervalS &&
+            // An error that has built up over several fixes is the model's lag.
+            [error, subtract(error, lastResidual)].every(
+                vector => getLength(vector) > toleranceM
+            )
+        );
+    }
+
+    /** A jump has ended when the uncorrected position is clearly the better one. */
+    function updateOffset(fix) {
+        const hasReturned =
+            getLength(model.getError(fix, fix.position)) <
+            getLength(getError(fix)) / 2;
+        if (hasReturned || isFromWorseSource(lastFix, fix)) {
+            offset = ZERO;
+        } else if (fix.measuredMs - jumpStartMs > MAX_JUMP_DURATION_MS) {
+            const decay = Math.exp(
+                -getIntervalS(lastFix, fix) / OFFSET_TIME_CONSTANT_S
+            );
+            offset = scale(offset, decay);
+        }
+    }
+
+    function toEstimate(fix) {
+        const {position, velocity, headingDeg} = model.getEstimate();
+        return {
+            ...fix,
+            ...unproject(position),
+            headingDeg,
+            trackSpeedMps: getLength(velocity),
+            jitterM: getJitterM(fix)
+        };
+    }
+
+    /** `error` is that of an outlier, which is replaced by the predicted position. */
+    function estimateFix(fix, error = ZERO) {
+        if (
+            isFromWorseSource(lastFix, fix) ||
+            isFromWorseSource(fix, lastFix)
+        ) {
+            jitterEstimator = createJitterEstimator(fix.accuracyM);
+        }
+        const measurement = subtract(subtract(fix.position, offset), error);
+        jitterEstimator.addPosition(
+            subtract(fix.position, offset),
+            fix.measuredMs / 1000
+        );
+        model.addFix(fix, measurement, getJitterM(fix));
+        lastResidual = subtract(measurement, model.getEstimate().position);
+        lastIntervalS = getIntervalS(lastFix, fix);
+        lastFix = fix;
+        return toEstimate(fix);
+    }
+
+    /** Without a reported speed, hard braking looks like a jump backward, except for the next step. */
+    function isBraking(fix, nextFix) {
+        const {velocity} = model.getEstimate();
+        const step = subtract(nextFix.position, fix.position);
+        const expectedStep = scale(velocity, getIntervalS(fix, nextFix));
+        return (
+            !fix.speedMps &&
+            getDotProduct(getError(fix), velocity) < 0 &&
+            getLength(expectedStep) > MIN_JUMP_M &&
+            getDotProduct(step, expectedStep) <
+                BRAKING_STEP_RATIO * getLength(expectedStep) ** 2
+        );
+    }
+
+    function resolveSuspect(fix, nextFix) {
+        const error = getError(fix);
+        const nextError = getError(nextFix);
+        const toleranceM = getLength(error) / 2;
+        if (getLength(nextError) < toleranceM) {
+            return estimateFix(fix, error);
+        }
+        const sum = addScaled(offset, error);
+        if (
+            getLength(subtract(nextError, error)) < toleranceM &&
+            getLength(sum) <= MAX_OFFSET_M &&
+            !isBraking(fix, nextFix)
+        ) {
+            if (getLength(offset) < MIN_JUMP_M) {
+                jumpStartMs = fix.measuredMs;
+            }
+            offset = sum;
+        }
+        return estimateFix(fix);
+    }
+
+    function addFix(reportedFix) {
+        const fix = {...reportedFix, position: project(reportedFix)};
+        if (!model) {
+            model = createMotionModel(fix, fix.position);
+            lastFix = fix;
+            return [toEstimate(fix)];
+        }
+        const estimates = heldFix ? [resolveSuspect(heldFix, fix)] : [];
+        updateOffset(fix);
+        heldFix = isSuspect(fix) ? fix : null;
+        return heldFix ? estimates : [...estimates, estimateFix(fix)];
+    }
+
+    /** At the end of a segment, a held fix is a jump if its step is too long for any turn. */
+    function finish() {
+        if (!heldFix) {
+            return [];
+        }
+        const stepM = getLength(subtract(heldFix.position, lastFix.position));
+        const expectedM =
+            getLength(model.getEstimate().velocity) *
+            getIntervalS(lastFix, heldFix);
+        const isJump = stepM > MAX_STEP_RATIO * expectedM;
+        return [estimateFix(heldFix, isJump ? getError(heldFix) : ZERO)];
+    }
+
+    return {addFix, finish};
+}
