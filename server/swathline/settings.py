@@ -88,7 +88,10 @@ class WorkerSettings(DatabaseSettings):
     redis_url: str
     mail_from: EmailStr
     smtp_host: str
-    smtp_port: PositiveInt = 587
+    smtp_port: PositiveInt | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
+
+    def get_smtp_port(self) -> int:
+        return self.smtp_port or (465 if self.smtp_security == "tls" else 587)

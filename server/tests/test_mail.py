@@ -18,8 +18,7 @@ def create_settings(**overrides):
         redis_url="unused",
         mail_from="sign-in@example.com",
         smtp_host="127.0.0.1",
-        smtp_port=find_free_port(),
-        **overrides,
+        **{"smtp_port": find_free_port(), **overrides},
     )
 
 
@@ -42,3 +41,11 @@ def test_mail_is_not_sent_unencrypted_by_default():
 def test_smtp_outage_raises_an_error_that_the_worker_retries():
     with pytest.raises(ConnectionRefusedError):
         deliver_mail(create_settings(), MAIL)
+
+
+@pytest.mark.parametrize(
+    ("security", "port", "expected_port"),
+    [("tls", None, 465), ("starttls", None, 587), ("tls", 2465, 2465)],
+)
+def test_default_port_follows_the_security(security, port, expected_port):
+    assert create_settings(smtp_security=security, smtp_port=port).get_smtp_port() == expected_port

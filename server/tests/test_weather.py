@@ -158,3 +158,13 @@ def test_invalid_position_is_refused(client, query):
 def test_requests_are_rate_limited(create_client):
     client = create_client(forecasts_per_client_hour=2)
     assert [client.get(WEATHER_PATH).status_code for _ in range(3)] == [200, 200, 429]
+
+
+@pytest.mark.parametrize(("status", "expected_status"), [(203, 200), (403, 503), (429, 503)])
+def test_unusual_status_is_logged_without_the_position(
+    client, source, caplog, status, expected_status
+):
+    source.result.status_code = status
+    assert client.get(WEATHER_PATH).status_code == expected_status
+    assert f"status {status}" in caplog.text
+    assert "42.03" not in caplog.text

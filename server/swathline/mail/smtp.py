@@ -11,11 +11,11 @@ def connect_to_smtp(settings: WorkerSettings) -> smtplib.SMTP:
     if settings.smtp_security == "tls":
         return smtplib.SMTP_SSL(
             settings.smtp_host,
-            settings.smtp_port,
+            settings.get_smtp_port(),
             timeout=SMTP_TIMEOUT_S,
             context=ssl.create_default_context(),
         )
-    return smtplib.SMTP(settings.smtp_host, settings.smtp_port, timeout=SMTP_TIMEOUT_S)
+    return smtplib.SMTP(settings.smtp_host, settings.get_smtp_port(), timeout=SMTP_TIMEOUT_S)
 
 
 def deliver_mail(settings: WorkerSettings, mail: SignInMail) -> None:

@@ -82,6 +82,9 @@ class MetNorwayClient:
                 headers={"If-Modified-Since": last_modified} if last_modified else {},
                 follow_redirects=True,
             )
+        # MET Norway answers 203 for a deprecated version of its API, and 429 when it throttles.
+        if response.status_code not in (httpx.codes.OK, httpx.codes.NOT_MODIFIED):
+            logger.warning("MET Norway answered with status %d", response.status_code)
         expires_at = get_expiry(response, self._clock.get_time())
         if expired_entry and response.status_code == httpx.codes.NOT_MODIFIED:
             return CacheEntry(expired_entry.steps, expires_at, last_modified)
