@@ -45,12 +45,17 @@ async function openSharedJob() {
     return job;
 }
 
-async function signInBrowser() {
-    await page.goto(environment.server.url);
+async function requestCode() {
     await page.getByLabel('Email').fill(EMAIL);
     await pressButton(page, 'Email me a link');
     const codeField = page.getByLabel('6-digit code');
     await codeField.waitFor();
+    return codeField;
+}
+
+async function signInBrowser() {
+    await page.goto(environment.server.url);
+    const codeField = await requestCode();
     const [{code}] = await environment.server.readOutbox();
     await codeField.fill(code);
     await pressButton(page, 'Sign in');
@@ -64,6 +69,25 @@ test('an open job list shows a new upload', async () => {
 
     const link = page.getByRole('link', {name: 'South eighty'});
     expect(await link.getAttribute('href')).toBe(`/backups/${job.id}`);
+});
+
+test('sign-in survives Back and Reload, and ends at the requested job', async () => {
+    const job = await uploadJob('Requested field');
+    const jobUrl = `${environment.server.url}/backups/${job.id}`;
+    await page.goto(jobUrl);
+    const codeField = await requestCode();
+    const mails = await environment.server.readOutbox();
+
+    await codeField.fill('0');
+    await pressButton(page, 'Sign in');
+    await page.getByRole('alert').waitFor();
+    await page.goBack();
+    await page.reload();
+    await codeField.fill(mails[0].code);
+    await pressButton(page, 'Sign in');
+
+    await page.waitForURL(jobUrl);
+    expect(await environment.server.readOutbox()).toEqual(mails);
 });
 
 test('an open shared page shows an uploaded change', async () => {

@@ -42,4 +42,6 @@ if __name__ == "__main__":
         timeout_worker_healthcheck=WORKER_HEALTHCHECK_TIMEOUT_S,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
         ws_max_size=MAXIMUM_BODY_BYTES,
+        # Messages are a few bytes long, and a compressor takes memory for each socket.
+        ws_per_message_deflate=False,
     )

@@ -21,6 +21,7 @@ from swathline.mail.message import Mailer
 from swathline.response_headers import ResponseHeadersMiddleware
 from swathline.settings import Settings
 from swathline.transfers.admission import AdmissionLimit
+from swathline.transfers.pacing import ResponsePacingMiddleware
 from swathline.weather.forecast import ForecastClient
 from swathline.web.routes import web_router
 
@@ -54,6 +55,8 @@ def create_app(
         change_listener=change_listener,
         upload_limit=AdmissionLimit(total_count=32, count_per_key=4),
         download_limit=AdmissionLimit(total_count=16, count_per_key=4),
+        job_view_limit=AdmissionLimit(total_count=16, count_per_key=8),
+        socket_limit=AdmissionLimit(total_count=1000, count_per_key=100),
         parser_limiter=CapacityLimiter(CONCURRENT_PARSER_COUNT),
         job_view_semaphore=Semaphore(CONCURRENT_JOB_VIEW_COUNT),
     )
@@ -61,6 +64,7 @@ def create_app(
     app.include_router(web_router)
     app.mount("/static", StaticFiles(packages=[("swathline.web", "static")]))
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(ResponsePacingMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(ResponseHeadersMiddleware, tile_url=settings.tile_url)
     add_error_handlers(app)

@@ -28,6 +28,8 @@ class Context:
     change_listener: ChangeListener
     upload_limit: AdmissionLimit
     download_limit: AdmissionLimit
+    job_view_limit: AdmissionLimit
+    socket_limit: AdmissionLimit
     parser_limiter: CapacityLimiter
     job_view_semaphore: Semaphore
 

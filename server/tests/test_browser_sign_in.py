@@ -1,7 +1,10 @@
+import re
+from html import unescape
+
 import pytest
 
 from tests.support.accounts import get_link_token, request_mail
-from tests.support.constants import OWNER_EMAIL
+from tests.support.constants import OWNER_EMAIL, PUBLIC_URL
 from tests.support.pages import get_page_text, sign_in_browser, submit_form
 
 
@@ -71,7 +74,9 @@ def test_form_without_the_csrf_cookie_is_refused(client):
 
 
 def test_access_cookie_is_restricted(client, mailer):
-    cookie = sign_in_browser(client, mailer, OWNER_EMAIL).history[0].headers["Set-Cookie"]
+    cookie = (
+        sign_in_browser(client, mailer, OWNER_EMAIL).history[0].headers.get_list("Set-Cookie")[0]
+    )
     assert cookie.startswith("__Host-")
     assert {"HttpOnly", "Secure", "SameSite=lax"} <= set(cookie.split("; "))
 
@@ -87,3 +92,65 @@ def test_signing_out_revokes_the_cookie(client, mailer):
     submit_form(client, "/sign-out")
     client.cookies = signed_in_cookies
     assert client.get("/backups").url.path == "/"
+
+
+@pytest.mark.parametrize(
+    ("path", "email"),
+    [("/", OWNER_EMAIL), ("/", "owner"), ("/sign-in/code", OWNER_EMAIL), ("/sign-in/link", "")],
+)
+def test_every_form_answers_with_a_redirect(client, path, email):
+    response = submit_form(client, path, email=email, code="0", token="x")
+    assert [step.status_code for step in response.history] == [303]
+
+
+def test_reloading_the_code_page_sends_no_mail(client, mailer):
+    code_page = submit_form(client, "/", email=OWNER_EMAIL)
+    assert OWNER_EMAIL in get_page_text(client.get(code_page.url))
+    assert len(mailer.mails) == 1
+
+
+def test_code_page_without_an_address_starts_over(client):
+    assert client.get("/sign-in/code").url.path == "/"
+
+
+def submit_page_form(client, page, **fields):
+    action = unescape(re.search(r'action="([^"]+)"', page.text)[1])
+    return submit_form(client, action, **fields)
+
+
+def test_code_returns_to_the_requested_page_also_after_a_wrong_one(client, mailer, job_path):
+    page_path = job_path.replace("/jobs/", "/backups/") + "?units=m%2F2"
+    page = submit_page_form(client, client.get(page_path), email=OWNER_EMAIL)
+    for code in ("0", mailer.mails[0].code):
+        page = submit_page_form(client, page, email=OWNER_EMAIL, code=code)
+    assert page.url == PUBLIC_URL + page_path
+
+
+def test_link_returns_to_the_requested_page_in_another_browser(client, mailer, job_path):
+    page_path = job_path.replace("/jobs/", "/backups/")
+    submit_page_form(client, client.get(page_path), email=OWNER_EMAIL)
+    client.cookies.clear()
+    link = mailer.mails[0].link
+    page = submit_page_form(client, client.get(link), token=get_link_token(link))
+    assert page.url.path == page_path
+
+
+@pytest.mark.parametrize(
+    "return_path",
+    [
+        "https://other.example.com",
+        "//other.example.com",
+        "/\\other.example.com",
+        "/\t/other.example.com",
+        "/.//other.example.com",
+        "/backups/..//other.example.com",
+        "javascript:alert(1)",
+        "/backups\r\nSet-Cookie: a=b",
+        "/" + "a" * 1000,
+    ],
+    ids=lambda value: repr(value)[:40],
+)
+def test_return_address_stays_on_this_site(client, mailer, return_path):
+    sign_in_browser(client, mailer, OWNER_EMAIL)
+    response = client.get("/", params={"next": return_path}, follow_redirects=False)
+    assert response.headers["Location"] == "/backups"

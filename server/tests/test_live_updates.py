@@ -1,8 +1,13 @@
+from contextlib import ExitStack
+from unittest.mock import Mock
+
 import pytest
 from sqlalchemy import text
+from starlette.testclient import WebSocketDenialResponse
 from starlette.websockets import WebSocketDisconnect
 
 from dev.sample_jobs import generate_upload
+from swathline.live import stream
 from swathline.live.stream import ACCESS_ENDED_CLOSE_CODE
 from tests.support.constants import OWNER_EMAIL, PUBLIC_URL, SOCKET_URL
 from tests.support.pages import sign_in_browser, submit_form
@@ -87,3 +92,33 @@ def test_list_socket_refuses_another_origin(client, mailer):
     sign_in_browser(client, mailer, OWNER_EMAIL)
     with pytest.raises(WebSocketDisconnect), connect_to_list(client, "https://other.example.com"):
         pass
+
+
+def test_sockets_of_an_account_share_one_query_for_a_change(
+    second_worker, owner, upload, share_path, monkeypatch
+):
+    read_versions = Mock(wraps=stream.read_page_versions)
+    monkeypatch.setattr(stream, "read_page_versions", read_versions)
+    with ExitStack() as stack:
+        sockets = []
+        for _ in range(10):
+            sockets.append(
+                stack.enter_context(second_worker.websocket_connect(f"{share_path}/live"))
+            )
+            sockets[-1].receive_json()
+        read_versions.reset_mock()
+        owner.upload_job(rename_job(upload, "Renamed", 1))
+        assert [socket.receive_json() for socket in sockets] == [{"version": 3}] * 10
+    # The listener may have connected only now, which counts as another change.
+    assert read_versions.call_count <= 2
+
+
+@pytest.mark.usefixtures("shared_socket")
+def test_socket_over_the_limit_is_refused(second_worker, share_path):
+    second_worker.app.state.context.socket_limit.count_per_key = 1
+    with (
+        pytest.raises(WebSocketDenialResponse) as denial,
+        second_worker.websocket_connect(f"{share_path}/live"),
+    ):
+        pass
+    assert (denial.value.status_code, denial.value.headers["Retry-After"]) == (503, "5")

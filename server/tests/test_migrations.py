@@ -8,6 +8,7 @@ from sqlalchemy import inspect
 
 from dev.databases import create_alembic_config, create_temporary_database, migrate_database
 from swathline.database import create_database_engine
+from swathline.sync.writes import ROW_OVERHEAD_BYTES
 from tests.support.accounts import sign_in_account
 from tests.support.constants import OWNER_EMAIL
 from tests.support.pages import get_page_text
@@ -71,3 +72,28 @@ def test_downgrade_removes_every_table():
         table_names = inspect(engine).get_table_names()
         engine.dispose()
     assert table_names == ["alembic_version"]
+
+
+def test_job_of_the_release_database_is_in_the_feed(upgraded_client, mailer):
+    owner = sign_in_account(upgraded_client, mailer, OWNER_EMAIL)
+    (summary,) = owner.request("GET", "/changes").json()["jobs"]
+    job = owner.request("GET", f"/jobs/{summary['id']}").json()["job"]
+    members = ("name", "areaM2", "pointCount", "updatedAt", "finishedAt")
+    assert [summary[name] for name in members] == [job[name] for name in members]
+    assert (summary["formatVersion"], summary["shareToken"]) == (1, "release-fixture")
+
+
+def test_repeated_upload_of_a_released_job_changes_nothing(upgraded_client, mailer):
+    owner = sign_in_account(upgraded_client, mailer, OWNER_EMAIL)
+    (summary,) = owner.request("GET", "/jobs").json()["items"]
+    download = owner.request("GET", f"/jobs/{summary['id']}").json()
+    upload = {name: download[name] for name in ("job", "passes", "outline", "summary")}
+    assert owner.upload_job(upload | {"baseRevision": None}).json() == summary
+
+
+def test_job_of_the_release_database_counts_toward_the_quota(
+    upgraded_database_url, create_client, mailer, upload
+):
+    client = create_client(database_url=upgraded_database_url, account_quota_bytes=1)
+    owner = sign_in_account(client, mailer, OWNER_EMAIL)
+    assert owner.upload_job(upload).json()["usedBytes"] > ROW_OVERHEAD_BYTES

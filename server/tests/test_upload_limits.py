@@ -1,10 +1,15 @@
 import gzip
 import json
+import os
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import update
 
 from swathline.jobs import limits
+from swathline.jobs.models import StoredJob
+from swathline.transfers.admission import ServerBusyError
+from swathline.transfers.isolation import MAXIMUM_IN_PROCESS_BYTES, run_isolated
 from tests.support.uploads import replace_member
 
 GZIP_HEADERS = {"Content-Encoding": "gzip"}
@@ -125,3 +130,61 @@ def test_chunked_body_over_the_limit_is_refused(owner, job_path):
 
 def test_other_routes_take_small_bodies_only(client):
     assert client.post("/auth/request", json={"email": "x" * 20_000}).status_code == 413
+
+
+@pytest.mark.parametrize(
+    ("item", "count", "expected_detail"),
+    [
+        (b"[0],", limits.UPLOAD_LIMITS.array_count, "arrays"),
+        (b"{},", limits.UPLOAD_LIMITS.object_count, "objects"),
+        (b"0,", limits.UPLOAD_LIMITS.value_count + 1, "values"),
+    ],
+)
+def test_excess_of_values_is_refused_before_parsing(owner, job_path, item, count, expected_detail):
+    body = gzip.compress(b'{"unknown":[' + item * count + b"0]}", 1)
+    response = owner.request("PUT", job_path, GZIP_HEADERS, content=body)
+    assert response.status_code == 422
+    assert response.json()["detail"].endswith(expected_detail)
+
+
+@pytest.mark.parametrize(("empty_count", "expected_status"), [(99, 200), (100, 422)])
+def test_gzip_members_are_bounded(owner, upload, job_path, empty_count, expected_status):
+    body = gzip.compress(b"") * empty_count + gzip.compress(json.dumps(upload).encode())
+    assert owner.request("PUT", job_path, GZIP_HEADERS, content=body).status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    ("members", "expected_code"),
+    [({"unknown": 1}, "invalid_request"), ({"formatVersion": 3}, "format_unsupported")],
+)
+def test_refusal_by_a_child_process_reaches_the_client(
+    owner, upload, job_path, members, expected_code
+):
+    body = json.dumps(upload | members) + " " * MAXIMUM_IN_PROCESS_BYTES
+    assert owner.request("PUT", job_path, content=body).json()["code"] == expected_code
+
+
+def exit_process(content):
+    os._exit(1)
+
+
+def test_death_of_a_child_process_is_a_503():
+    with pytest.raises(ServerBusyError):
+        run_isolated(exit_process, bytes(MAXIMUM_IN_PROCESS_BYTES + 1))
+
+
+@pytest.mark.parametrize("suffix", ["", "/coverage.geojson"])
+def test_large_outline_is_shown(client, owner, upload, share_path, suffix):
+    ring = [[-93.62 + index / 1e8, 42.03 + index % 2 / 1e3] for index in range(60_000)]
+    large_upload = replace_member(upload, "outline.covered", [[ring]]) | {"baseRevision": 1}
+    owner.upload_job(large_upload).raise_for_status()
+    assert len(client.get(share_path + suffix).raise_for_status().content) > 500_000
+
+
+@pytest.mark.parametrize("suffix", ["", "/coverage.geojson"])
+def test_stored_outline_over_the_limit_is_not_parsed(client, engine, share_path, suffix):
+    ring = b"[0,0]," * limits.UPLOAD_LIMITS.array_count + b"[0,0]"
+    outline = b'{"covered":[[[' + ring + b']]],"overlap":[],"missed":[]}'
+    with engine.begin() as connection:
+        connection.execute(update(StoredJob).values(outline_gzip=gzip.compress(outline, 1)))
+    assert client.get(share_path + suffix).status_code == 422

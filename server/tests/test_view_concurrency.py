@@ -23,20 +23,20 @@ def test_slow_job_views_leave_threads_for_other_routes(
 ):
     sign_in_browser(client, mailer, OWNER_EMAIL)
     path = page_path.format(share_path=share_path, job_id=upload["job"]["id"]) + suffix
-    semaphore = client.app.state.context.job_view_semaphore
-    read_outline = job_view.read_outline
+    limit = client.app.state.context.job_view_limit
+    read_outline = job_view.read_outline_json
     released = threading.Event()
 
     def read_outline_after_release(stored_job):
         released.wait()
         return read_outline(stored_job)
 
-    monkeypatch.setattr(job_view, "read_outline", read_outline_after_release)
+    monkeypatch.setattr(job_view, "read_outline_json", read_outline_after_release)
     client.portal.call(limit_request_threads)
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
         views = executor.map(client.get, [path] * THREAD_COUNT)
         try:
-            wait_until(lambda: semaphore.statistics().tasks_waiting, "a view is queued")
+            wait_until(lambda: limit.count_requests() == THREAD_COUNT, "a view is queued")
             assert client.get("/health").status_code == 200
         finally:
             released.set()

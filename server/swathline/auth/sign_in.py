@@ -1,6 +1,7 @@
 """Issues and consumes the single-use link and code of a sign-in mail."""
 
 import secrets
+from collections.abc import Mapping
 from datetime import timedelta
 from http import HTTPStatus
 from urllib.parse import urlencode
@@ -38,7 +39,7 @@ class InvalidCredentialsError(ApiError):
 
 
 def request_sign_in(
-    context: Context, email: str, client_address: str, *, is_for_browser: bool = False
+    context: Context, email: str, client_address: str, link_query: Mapping[str, str] | None = None
 ) -> None:
     """Mail a link and a code. Accounts are not read, so the response cannot reveal one."""
     enforce_client_limit(context, "client_mail", client_address)
@@ -56,7 +57,7 @@ def request_sign_in(
                 expires_at=context.clock.get_time() + SIGN_IN_LIFETIME,
             )
         )
-    query = {"token": token, "target": "browser"} if is_for_browser else {"token": token}
+    query = {"token": token, **(link_query or {})}
     link = context.settings.build_url(f"/sign-in/link?{urlencode(query)}")
     context.mailer.send_sign_in_mail(SignInMail(recipient=email, link=link, code=code))
 

@@ -11,8 +11,8 @@ from swathline.documents.schemas import (
     WriteResults,
 )
 from swathline.errors import describe_errors
-from swathline.transfers.downloads import DOWNLOAD_LIMIT, DownloadResponse
-from swathline.transfers.json_body import EncodedBody, parse_json_body
+from swathline.transfers.downloads import DOWNLOAD_LIMIT
+from swathline.transfers.json_body import EncodedBody, parse_json, read_within_limits
 from swathline.transfers.uploads import describe_upload_body, process_upload
 
 router = APIRouter(
@@ -24,7 +24,7 @@ router = APIRouter(
 def read_documents(batch: ReadBatch, context: AppContext, identity: BearerIdentity) -> Response:
     """Returns the documents of as many leading keys as fit in 4 MiB."""
     page_json = service.serialize_document_page(context, identity.user.id, batch.keys)
-    return DownloadResponse([page_json])
+    return Response(page_json, media_type="application/json")
 
 
 @router.post(
@@ -36,7 +36,7 @@ async def write_documents(
     """Creates, replaces or deletes documents. Each write succeeds or fails on its own."""
 
     def store_batch(body: EncodedBody) -> WriteResults:
-        batch = parse_json_body(WriteBatch, body, BATCH_LIMITS)
+        batch = parse_json(WriteBatch, read_within_limits(body, BATCH_LIMITS))
         return WriteResults(
             results=service.write_documents(context, identity.user.id, batch.writes)
         )

@@ -1,7 +1,9 @@
+from functools import partial
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
+from fastapi.responses import StreamingResponse
 from sqlalchemy.orm import undefer
 
 from swathline.auth.access import BearerIdentity
@@ -17,9 +19,8 @@ from swathline.jobs.schemas import (
     QuotaExcess,
     RevisionConflict,
 )
-from swathline.jobs.serialization import build_job_summary, parse_upload, stream_download
-from swathline.transfers.downloads import DOWNLOAD_LIMIT, DownloadResponse
-from swathline.transfers.json_body import EncodedBody
+from swathline.jobs.serialization import build_job_summary, stream_download
+from swathline.transfers.downloads import DOWNLOAD_LIMIT
 from swathline.transfers.uploads import describe_upload_body, process_upload
 
 router = APIRouter(prefix="/jobs", tags=["jobs"], responses=describe_errors(401, 422))
@@ -56,10 +57,7 @@ async def upload_job(
     Repeating the stored content succeeds whatever `baseRevision` is.
     A 409 has the code `revision_conflict`, `revision_deleted` or `format_outdated`.
     """
-
-    def store_upload(body: EncodedBody) -> JobSummary:
-        return service.save_job(context, identity.user.id, parse_upload(id, body))
-
+    store_upload = partial(service.save_job, context, identity.user.id, id)
     return await process_upload(context, identity.user.id, request, store_upload)
 
 
@@ -72,7 +70,8 @@ async def upload_job(
 def download_job(id: UUID, context: AppContext, identity: BearerIdentity) -> Response:
     """Returns a job with all its points."""
     stored_job = service.read_stored_job(context, identity.user.id, id, undefer("*"))
-    return DownloadResponse(stream_download(context.settings, stored_job))
+    chunks = stream_download(context.settings, stored_job)
+    return StreamingResponse(chunks, media_type="application/json")
 
 
 @router.delete(

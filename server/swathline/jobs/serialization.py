@@ -12,23 +12,29 @@ from fastapi.exceptions import RequestValidationError
 from pydantic import TypeAdapter
 
 from swathline.errors import ApiError
-from swathline.jobs.limits import GZIP_LEVEL, UPLOAD_LIMITS
+from swathline.jobs.limits import GZIP_LEVEL
 from swathline.jobs.models import StoredJob
 from swathline.jobs.schemas import JobSummary, JobUpload
 from swathline.jobs.track_schemas import Pass
 from swathline.maps.thumbnail import build_thumbnail_path
 from swathline.schemas import FORMAT_VERSION
 from swathline.settings import Settings
-from swathline.transfers.json_body import EncodedBody, parse_json_body
+from swathline.transfers.json_body import parse_json
 
 DOWNLOAD_CHUNK_BYTES = 256 * 1024
 
 passes_adapter = TypeAdapter(list[Pass])
 
 
-def parse_upload(job_id: UUID, body: EncodedBody) -> JobUpload:
+def prepare_upload(user_id: UUID, job_id: UUID, content: bytes) -> tuple[StoredJob, int | None]:
+    """Return the row to store and the upload's base revision."""
+    upload = parse_upload(job_id, content)
+    return build_stored_job(user_id, upload), upload.base_revision
+
+
+def parse_upload(job_id: UUID, content: bytes) -> JobUpload:
     try:
-        upload = parse_json_body(JobUpload, body, UPLOAD_LIMITS)
+        upload = parse_json(JobUpload, content)
     except RequestValidationError as error:
         # The unknown members of a newer format are a consequence, so its version is reported.
         if any(

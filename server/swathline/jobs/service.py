@@ -1,3 +1,4 @@
+from functools import partial
 from http import HTTPStatus
 from uuid import UUID
 
@@ -6,11 +7,14 @@ from sqlalchemy.orm.interfaces import ORMOption
 
 from swathline.context import Context
 from swathline.errors import ApiError
+from swathline.jobs.limits import UPLOAD_LIMITS
 from swathline.jobs.models import StoredJob
-from swathline.jobs.schemas import DeletedJob, JobSummary, JobUpload, QuotaExcess, RevisionConflict
-from swathline.jobs.serialization import build_job_summary, build_stored_job
+from swathline.jobs.schemas import DeletedJob, JobSummary, QuotaExcess, RevisionConflict
+from swathline.jobs.serialization import build_job_summary, prepare_upload
 from swathline.sync.models import JOB_KIND
 from swathline.sync.writes import lock_account
+from swathline.transfers.isolation import run_isolated
+from swathline.transfers.json_body import EncodedBody, read_within_limits
 
 
 class JobNotFoundError(ApiError):
@@ -46,27 +50,28 @@ def get_stored_job(session: Session, user_id: UUID, job_id: UUID, *options: ORMO
     return stored_job
 
 
-def save_job(context: Context, user_id: UUID, upload: JobUpload) -> JobSummary:
-    new_job = build_stored_job(user_id, upload)
+def save_job(context: Context, user_id: UUID, job_id: UUID, body: EncodedBody) -> JobSummary:
+    content = read_within_limits(body, UPLOAD_LIMITS)
+    new_job, base_revision = run_isolated(partial(prepare_upload, user_id, job_id), content)
     with lock_account(context, user_id) as writer:
         current_job = writer.session.get(StoredJob, (user_id, new_job.id))
         new_job.share_token = current_job.share_token if current_job else None
-        status = writer.save_item(JOB_KIND, new_job, current_job, upload.base_revision)
+        status = writer.save_item(JOB_KIND, new_job, current_job, base_revision)
         if status == "quotaExceeded":
             raise QuotaExceededError(writer.user.used_bytes, context.settings.account_quota_bytes)
         if status == "deleted":
             tombstone = writer.find_tombstone(JOB_KIND, new_job.id)
             raise ConflictError(
                 "revision_deleted",
-                f"baseRevision is {upload.base_revision}, but job {new_job.id} was deleted.",
+                f"baseRevision is {base_revision}, but job {new_job.id} was deleted.",
                 DeletedJob(id=new_job.id, revision=tombstone.revision if tombstone else None),
             )
         # A replacement is merged into `current_job`.
         summary = build_job_summary(context.settings, current_job or new_job)
     if status == "conflict":
-        raise RevisionConflictError(upload.base_revision, summary)
+        raise RevisionConflictError(base_revision, summary)
     if status == "appOutdated":
-        detail = f"formatVersion is {upload.format_version}, below {summary.format_version}."
+        detail = f"formatVersion is {new_job.format_version}, below {summary.format_version}."
         raise ConflictError("format_outdated", detail, summary)
     return summary
 

@@ -11,6 +11,7 @@ from sqlalchemy import URL, func, select
 from sqlalchemy.orm import Session
 
 from swathline.database import CONNECT_TIMEOUT_S
+from swathline.live.channel import AccountChannel
 
 CHANNEL = "account_changes"
 RECONNECT_DELAY_S = 2
@@ -27,20 +28,21 @@ def publish_change(session: Session, user_id: UUID) -> None:
 class ChangeListener:
     def __init__(self, database_url: URL) -> None:
         self._database_url = database_url.set(drivername="postgresql")
-        self._events_by_user_id: dict[str, set[asyncio.Event]] = {}
+        self._channels_by_user_id: dict[str, AccountChannel] = {}
 
     @contextmanager
-    def subscribe(self, user_id: UUID) -> Iterator[asyncio.Event]:
-        """Yield an event that is set whenever the account may have changed."""
-        event = asyncio.Event()
-        events = self._events_by_user_id.setdefault(str(user_id), set())
-        events.add(event)
+    def subscribe(
+        self, user_id: UUID, page_key: str
+    ) -> Iterator[tuple[AccountChannel, asyncio.Event]]:
+        """Yield the account's channel, and an event that is set whenever it may have changed."""
+        channel = self._channels_by_user_id.setdefault(str(user_id), AccountChannel())
+        event = channel.add_subscriber(page_key)
         try:
-            yield event
+            yield channel, event
         finally:
-            events.remove(event)
-            if not events:
-                del self._events_by_user_id[str(user_id)]
+            del channel.page_keys_by_event[event]
+            if not channel.page_keys_by_event:
+                del self._channels_by_user_id[str(user_id)]
 
     async def listen_forever(self) -> None:
         while True:
@@ -59,11 +61,8 @@ class ChangeListener:
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             # Notifications sent before this connection existed were not received.
-            for user_id in self._events_by_user_id:
-                self._notify_subscribers(user_id)
+            for account_channel in self._channels_by_user_id.values():
+                account_channel.notify_subscribers()
             async for notification in connection.notifies():
-                self._notify_subscribers(notification.payload)
-
-    def _notify_subscribers(self, user_id: str) -> None:
-        for event in self._events_by_user_id.get(user_id, ()):
-            event.set()
+                if channel := self._channels_by_user_id.get(notification.payload):
+                    channel.notify_subscribers()

@@ -30,6 +30,9 @@ class AdmissionLimit:
         self._counts: dict[Hashable, int] = {}
         self._locks: dict[Hashable, Lock] = {}
 
+    def count_requests(self) -> int:
+        return sum(self._counts.values())
+
     @contextmanager
     def admit_request(self, key: Hashable) -> Iterator[Lock]:
         """Raise `ServerBusyError` at either bound, or yield the lock of `key`.
@@ -38,7 +41,7 @@ class AdmissionLimit:
         request of its key ahead of those of other keys.
         """
         count = self._counts.get(key, 0)
-        if count >= self.count_per_key or sum(self._counts.values()) >= self.total_count:
+        if count >= self.count_per_key or self.count_requests() >= self.total_count:
             raise ServerBusyError
         self._counts[key] = count + 1
         try:

@@ -12,6 +12,7 @@ from pydantic import BaseModel, ValidationError
 from swathline.errors import BodyTooLargeError
 
 CHUNK_BYTES = 1024 * 1024
+MAXIMUM_GZIP_MEMBER_COUNT = 100
 GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 
 Model = TypeVar("Model", bound=BaseModel)
@@ -39,14 +40,13 @@ class InvalidBodyError(RequestValidationError):
         super().__init__([{"loc": (), "msg": message}])
 
 
-def parse_json_body(model: type[Model], body: EncodedBody, limits: JsonLimits) -> Model:
-    content = read_within_limits(body, limits)
+def parse_json(model: type[Model], content: bytes) -> Model:
     try:
         return model.model_validate_json(content, strict=True)
     except ValidationError as error:
         errors = error.errors(include_input=False, include_url=False, include_context=False)
-    # Raised outside the handler, so that it does not keep the parsed input alive as its context.
-    raise RequestValidationError(errors)
+        # A child process would format the cause, whose text is built from the whole input.
+        raise RequestValidationError(errors) from None
 
 
 def read_within_limits(body: EncodedBody, limits: JsonLimits) -> bytes:
@@ -75,16 +75,21 @@ def read_chunks(file: IO[bytes]) -> Iterator[bytes]:
 
 
 def decompress_chunks(file: IO[bytes]) -> Iterator[bytes]:
-    """Accept one gzip member only; `gzip.open` would spend seconds on a million empty ones."""
-    decompressor = zlib.decompressobj(GZIP_WINDOW_BITS)
-    try:
+    """Unlike `gzip.open`, bounds the members: a million empty ones would take many seconds."""
+    compressed = file.read(CHUNK_BYTES)
+    for _ in range(MAXIMUM_GZIP_MEMBER_COUNT):
+        decompressor = zlib.decompressobj(GZIP_WINDOW_BITS)
         while not decompressor.eof:
-            compressed = decompressor.unconsumed_tail or file.read(CHUNK_BYTES)
-            chunk = decompressor.decompress(compressed, CHUNK_BYTES)
+            try:
+                chunk = decompressor.decompress(compressed, CHUNK_BYTES)
+            except zlib.error as error:
+                raise InvalidBodyError(f"invalid gzip: {error}") from error
             if not compressed and not chunk:
                 raise InvalidBodyError("invalid gzip: the data is truncated")
             yield chunk
-    except zlib.error as error:
-        raise InvalidBodyError(f"invalid gzip: {error}") from error
-    if decompressor.unused_data or file.read(1):
-        raise InvalidBodyError("invalid gzip: data follows the first member")
+            compressed = (
+                decompressor.unused_data or decompressor.unconsumed_tail or file.read(CHUNK_BYTES)
+            )
+        if not compressed:
+            return
+    raise InvalidBodyError(f"holds more than {MAXIMUM_GZIP_MEMBER_COUNT} gzip members")

@@ -1,18 +1,25 @@
 """A stored job's page values and GeoJSON, for its owner and for the public."""
 
-import gzip
+import io
 from collections.abc import AsyncIterator
+from functools import partial
+from typing import Annotated
 
 import orjson
-from fastapi import Depends, Response
+from anyio import Lock
+from fastapi import Depends, Request, Response
 from sqlalchemy.orm import undefer
 
 from swathline.context import AppContext
 from swathline.jobs.job_schemas import Job, Summary
+from swathline.jobs.limits import UPLOAD_LIMITS
 from swathline.jobs.models import StoredJob
 from swathline.jobs.track_schemas import Outline, PassDetails
 from swathline.settings import Settings
-from swathline.web.coverage_map import build_coverage_map
+from swathline.transfers.isolation import run_isolated
+from swathline.transfers.json_body import EncodedBody, read_within_limits
+from swathline.web.cookies import ACCESS_COOKIE, read_cookie
+from swathline.web.coverage_map import CoverageMap, build_coverage_map
 from swathline.web.units import SQUARE_METERS_PER_ACRE, SQUARE_METERS_PER_HECTARE, UNIT_SYSTEMS
 
 # Every deferred column but the points.
@@ -24,9 +31,18 @@ JOB_VIEW_COLUMNS = (
 PRIVATE_MEMBERS = ("customer", "license_number")
 
 
-async def limit_concurrent_views(context: AppContext) -> AsyncIterator[None]:
+async def admit_view(request: Request, context: AppContext) -> AsyncIterator[Lock]:
+    """Count a view against its link or its browser until the response has been sent."""
+    credential = request.path_params.get("token") or read_cookie(context, request, ACCESS_COOKIE)
+    with context.job_view_limit.admit_request(credential) as credential_lock:
+        yield credential_lock
+
+
+async def limit_concurrent_views(
+    context: AppContext, credential_lock: Annotated[Lock, Depends(admit_view, scope="request")]
+) -> AsyncIterator[None]:
     """Queue views on the event loop, so that large outlines cannot occupy every request thread."""
-    async with context.job_view_semaphore:
+    async with credential_lock, context.job_view_semaphore:
         yield
 
 
@@ -47,15 +63,28 @@ def build_page_values(
         "passes": [PassDetails.model_validate(details) for details in stored_job.pass_details],
         "units": units,
         "other_units": UNIT_SYSTEMS["m" if job.width_unit == "ft" else "ft"],
-        "map": build_coverage_map(
-            read_outline(stored_job), job.guidance_line, units, settings.tile_url
+        "map": run_isolated(
+            partial(draw_outline, job, settings.tile_url), read_outline_json(stored_job)
         ),
     }
+
+
+def draw_outline(job: Job, tile_url: str, outline_json: bytes) -> CoverageMap | None:
+    outline = Outline.model_validate_json(outline_json)
+    return build_coverage_map(outline, job.guidance_line, UNIT_SYSTEMS[job.width_unit], tile_url)
 
 
 def build_geojson_response(stored_job: StoredJob) -> Response:
     """Respond with the outline and totals alone: no track and none of the job's text."""
     job = Job.model_validate(stored_job.details)
+    return Response(
+        run_isolated(partial(serialize_geojson, job), read_outline_json(stored_job)),
+        media_type="application/geo+json",
+        headers={"Content-Disposition": 'attachment; filename="coverage.geojson"'},
+    )
+
+
+def serialize_geojson(job: Job, outline_json: bytes) -> bytes:
     areas_m2 = {"covered": job.area_m2, "overlap": job.overlap_m2, "missed": job.missed_m2}
     features = [
         {
@@ -70,15 +99,13 @@ def build_geojson_response(stored_job: StoredJob) -> Response:
             },
             "geometry": {"type": "MultiPolygon", "coordinates": polygons} if polygons else None,
         }
-        for layer, polygons in read_outline(stored_job)
+        for layer, polygons in Outline.model_validate_json(outline_json)
         if not job.has_coverage_failed
     ]
-    return Response(
-        orjson.dumps({"type": "FeatureCollection", "features": features}),
-        media_type="application/geo+json",
-        headers={"Content-Disposition": 'attachment; filename="coverage.geojson"'},
-    )
+    return orjson.dumps({"type": "FeatureCollection", "features": features})
 
 
-def read_outline(stored_job: StoredJob) -> Outline:
-    return Outline.model_validate_json(gzip.decompress(stored_job.outline_gzip))
+def read_outline_json(stored_job: StoredJob) -> bytes:
+    """Refuse an outline over the upload limits, which release 1.0.0 could store."""
+    body = EncodedBody(io.BytesIO(stored_job.outline_gzip), is_gzipped=True)
+    return read_within_limits(body, UPLOAD_LIMITS)

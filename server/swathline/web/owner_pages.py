@@ -13,23 +13,33 @@ from swathline.jobs.models import StoredJob
 from swathline.jobs.pagination import Cursor, list_stored_jobs
 from swathline.jobs.serialization import find_share_url
 from swathline.jobs.service import read_stored_job
-from swathline.live.stream import PageState, stream_versions
-from swathline.web.cookies import BrowserIdentity, find_browser_identity, render_form_page
+from swathline.live.stream import Page, stream_versions
+from swathline.web.cookies import (
+    ACCESS_COOKIE,
+    BrowserIdentity,
+    find_browser_identity,
+    read_cookie,
+    render_form_page,
+)
 from swathline.web.job_view import (
     JOB_VIEW_COLUMNS,
     JOB_VIEW_LIMIT,
     build_geojson_response,
     build_page_values,
 )
+from swathline.web.sign_in_state import build_sign_in_url
 
 JOBS_PER_PAGE = 50
 
 router = APIRouter(prefix="/backups")
 
 
-async def require_owner(identity: BrowserIdentity) -> User:
+async def require_owner(request: Request, identity: BrowserIdentity) -> User:
     if identity is None:
-        raise ApiError(HTTPStatus.SEE_OTHER, "unauthorized", "Sign in first.", {"Location": "/"})
+        location = build_sign_in_url(request)
+        raise ApiError(
+            HTTPStatus.SEE_OTHER, "unauthorized", "Sign in first.", {"Location": location}
+        )
     return identity.user
 
 
@@ -84,8 +94,9 @@ async def watch_account(websocket: WebSocket, context: AppContext) -> None:
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
         return
 
-    def read_page_state() -> PageState | None:
+    def find_page() -> Page | None:
         identity = find_browser_identity(context, websocket)
-        return PageState(identity.user.id, identity.user.last_revision) if identity else None
+        return Page(identity.user.id, str(identity.grant_id)) if identity else None
 
-    await stream_versions(websocket, context.change_listener, read_page_state)
+    access_token = read_cookie(context, websocket, ACCESS_COOKIE)
+    await stream_versions(websocket, context, access_token, find_page)

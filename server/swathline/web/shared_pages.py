@@ -3,7 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter, Request, Response, WebSocket
 
 from swathline.context import AppContext
-from swathline.live.stream import PageState, stream_versions
+from swathline.live.stream import Page, stream_versions
 from swathline.sharing.service import find_shared_job
 from swathline.web.job_view import (
     JOB_VIEW_COLUMNS,
@@ -37,11 +37,11 @@ def download_shared_geojson(token: str, request: Request, context: AppContext) -
 
 @router.websocket("/live")
 async def watch_shared_job(token: str, websocket: WebSocket, context: AppContext) -> None:
-    def read_page_state() -> PageState | None:
+    def find_page() -> Page | None:
         stored_job = find_shared_job(context, token)
-        return PageState(stored_job.user_id, stored_job.revision) if stored_job else None
+        return Page(stored_job.user_id, token) if stored_job else None
 
-    await stream_versions(websocket, context.change_listener, read_page_state)
+    await stream_versions(websocket, context, token, find_page)
 
 
 def render_revoked_link(request: Request) -> Response:

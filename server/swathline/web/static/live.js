@@ -49,7 +49,8 @@ function connectSocket() {
             window.location.reload();
             return;
         }
-        setTimeout(connectSocket, reconnectDelayMs);
+        // The random part spreads out the pages that a busy server refused together.
+        setTimeout(connectSocket, reconnectDelayMs * (1 + Math.random()));
         reconnectDelayMs = Math.min(
             2 * reconnectDelayMs,
             MAXIMUM_RECONNECT_DELAY_MS

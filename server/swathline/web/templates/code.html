@@ -3,7 +3,7 @@
 {% block title %}Check your email{% endblock %}
 {% block content %}
 <p class="secondary">Open the link we sent to <strong>{{ email }}</strong>, or enter the code from that email.</p>
-<form class="stack" method="post" action="/sign-in/code">
+<form class="stack" method="post" action="{{ code_url }}">
   <input type="hidden" name="csrf_token" value="{{ csrf_token }}">
   <input type="hidden" name="email" value="{{ email }}">
   <div class="field">
@@ -20,6 +20,6 @@
     {% endif %}
   </div>
   <button class="button">Sign in</button>
-  <a class="button button-text" href="/">Ask for a new email</a>
+  <a class="button button-text" href="{{ sign_in_url }}">Ask for a new email</a>
 </form>
 {% endblock %}

@@ -7,7 +7,7 @@
 {% endset %}
 <p class="secondary">You are signing in as <strong>{{ email }}</strong>.</p>
 {{ app_button if not is_for_browser }}
-<form class="stack" method="post" action="/sign-in/link">
+<form class="stack" method="post" action="{{ submit_url }}">
   <input type="hidden" name="csrf_token" value="{{ csrf_token }}">
   <input type="hidden" name="token" value="{{ token }}">
   <button class="button{{ ' button-outline' if not is_for_browser }}">See my jobs in this browser</button>

@@ -3,7 +3,7 @@
 {% block title %}See your jobs{% endblock %}
 {% block content %}
 <p class="secondary">Enter the email you use for backup in the app. We send you a link, so there is no password.</p>
-<form class="stack" method="post" action="/" novalidate>
+<form class="stack" method="post" action="{{ sign_in_url }}" novalidate>
   <input type="hidden" name="csrf_token" value="{{ csrf_token }}">
   <div class="field">
     <label for="email">Email</label>
