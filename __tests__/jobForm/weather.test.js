@@ -184,6 +184,16 @@ test('denied location is named as the cause', async () => {
     await user.press(getButton('Fill weather'));
 
     expect(
-        await screen.findByText('Swathline may not use your location.')
+        await screen.findByText('Location is not allowed for Swathline.')
     ).toBeOnTheScreen();
+});
+
+test('denied location leads to the settings', async () => {
+    const {tap, adapters} = await renderWeatherForm();
+    adapters.permissions.setPermission({access: 'denied'});
+    await tap('Fill weather');
+
+    await tap('Open settings');
+
+    expect(adapters.permissions.openedSettings).toEqual(['app']);
 });

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {DEFAULT_START_TIME, generateStraightDrive} from '../../dev/drives';
 import {MAX_GAP_MS} from '../../geometry/filter/fix';
 import {recordJob} from '../support/recordJob';
-import {renderRecordingScreen} from '../support/recordingScreen';
+import {readFigure, renderRecordingScreen} from '../support/recordingScreen';
 
 const ROAD_DRIVE = generateStraightDrive({lengthM: 500, speedMps: 14});
 const WEAK_BANNER = /^Weak GPS/;
@@ -51,6 +51,49 @@ test("another job's recording is named, and one tap opens it", async () => {
 
     expect(await screen.findByRole('button', {name: 'Pause'})).toBeVisible();
     expect(screen.getByRole('heading', {name: 'Creek bottom'})).toBeVisible();
+});
+
+describe('with accuracy worse than half the width', () => {
+    const OVERLAP_NOTICE = 'Overlap is unreliable at this width';
+    const FIXES = generateStraightDrive({lengthM: 400, accuracyM: 3});
+
+    async function recordNarrowJob(fixes) {
+        const app = await startRecording({job: {widthM: 5}});
+        await app.drive(fixes);
+        return app;
+    }
+
+    test('the notice is not repeated once dismissed', async () => {
+        const app = await recordNarrowJob(FIXES.slice(0, 20));
+        expect(screen.getByText(OVERLAP_NOTICE)).toBeVisible();
+
+        await app.tap('Dismiss');
+        await app.tap('Back');
+        await app.navigate('Recording', {jobId: app.job.id});
+        await screen.findByRole('button', {name: 'Pause'});
+        await app.drive(FIXES.slice(20));
+
+        expect(screen.queryByText(OVERLAP_NOTICE)).toBeNull();
+    });
+
+    test('the HUD shows covered plus overlap as applied', async () => {
+        const app = await recordNarrowJob(FIXES);
+        await app.drive(
+            generateStraightDrive({
+                lengthM: 400,
+                startTime: DEFAULT_START_TIME + 600000
+            })
+        );
+
+        expect(readFigure('acres')).toBe(0.49);
+        expect(readFigure('ac applied')).toBe(0.99);
+    });
+
+    test('for under 10 s, there is no notice', async () => {
+        await recordNarrowJob(FIXES.slice(0, 9));
+
+        expect(screen.queryByText(OVERLAP_NOTICE)).toBeNull();
+    });
 });
 
 test('a banner warns while accuracy is above 10 m', async () => {

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {generateStraightDrive} from '../../dev/drives';
 import {renderApp} from '../support/renderApp';
 
 const STORE_URL = 'https://store.example.com/antenna';
@@ -45,6 +46,30 @@ test('the Android help explains the mock location app', async () => {
     await user.press(screen.getByRole('radio', {name: 'Android'}));
 
     expect(screen.getByText(/mock location app/)).toBeOnTheScreen();
+});
+
+test.each([
+    [4, '±13 ft', 'Typical of a phone'],
+    [0.6, '±2 ft', 'Typical of a receiver']
+])('an accuracy of %d m reads %s, "%s"', async (accuracyM, figure, verdict) => {
+    const {drive} = await renderMore();
+
+    await drive(generateStraightDrive({lengthM: 8, accuracyM}));
+
+    expect(screen.getByText(figure)).toBeOnTheScreen();
+    expect(screen.getByText(verdict)).toBeOnTheScreen();
+});
+
+test('the accuracy reading asks for location when it has none', async () => {
+    const {tap} = await renderApp({
+        prepare: ({adapters}) =>
+            adapters.permissions.setPermission({access: 'undetermined'}),
+        route: {name: 'More'}
+    });
+
+    await tap('Allow location');
+
+    expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
 });
 
 test('shows the version and the disclaimer', async () => {

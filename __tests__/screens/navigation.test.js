@@ -99,6 +99,30 @@ describe('Job Detail beneath the Recording screen', () => {
     });
 });
 
+test('"Job finished" is not offered after Continue and Back', async () => {
+    const app = await continueJob();
+    await app.tap('Finish');
+    await app.tap('Finish job');
+    await screen.findByText('Job finished');
+
+    await app.tap('Continue');
+    await findButton('Pause');
+    await app.tap('Back');
+
+    await findButton('Open map');
+    expect(screen.queryByText('Job finished')).toBeNull();
+});
+
+test('Job Detail names another job that is recording', async () => {
+    const app = await renderJobDetail({status: 'draft'});
+
+    await act(() =>
+        recordJob(app.application, {name: 'Creek bottom', status: 'recording'})
+    );
+
+    expect(await findButton('Recording Creek bottom')).toBeOnTheScreen();
+});
+
 test('a recording pass opens before its first point', async () => {
     const app = await renderJobDetail({status: 'recording', drives: [[]]});
 

@@ -7,6 +7,7 @@ import useQuery from '../../hooks/useQuery';
 import BackupStatus from '../backup/BackupStatus';
 import DeleteJobDialog from '../backup/DeleteJobDialog';
 import {MapScreen} from '../components';
+import RecordingBanner from '../jobs/components/RecordingBanner';
 import EndWeatherPrompt from '../record/EndWeatherPrompt';
 import JobRecordDetails from '../record/JobRecordDetails';
 import ContinueActions from './components/ContinueActions';
@@ -39,6 +40,7 @@ const JobDetailScreen = ({navigation, route}) => {
                 onPress: () => setIsDeleteDialogVisible(true)
             }}
             footer={<ContinueActions job={job} />}>
+            <RecordingBanner exceptJobId={jobId} />
             <JobTotalsCard job={job} />
             <EndWeatherPrompt
                 job={job}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, Screen, SectionHeading} from '../components';
 import WarningList from '../welcome/WarningList';
 import AboutCard from './components/AboutCard';
+import AccuracyCard from './components/AccuracyCard';
 import AntennaCard from './components/AntennaCard';
 import CreditList from './components/CreditList';
 import ReceiverHelp from './ReceiverHelp';
@@ -15,6 +16,7 @@ const MoreScreen = ({navigation}) => {
         <Screen title={t('Antenna / More')} onBack={navigation.goBack}>
             <AntennaCard />
             <ReceiverHelp />
+            <AccuracyCard />
 
             <SectionHeading>{t('About')}</SectionHeading>
             <AboutCard />

@@ -7,7 +7,7 @@ import StepList from './components/StepList';
 
 const MOUNT_STEP =
     'Mount the receiver on the roof, on the centerline, with a clear view of the sky.';
-const VERIFY_STEP = 'Open a job. Its GPS accuracy now comes from the receiver.';
+const VERIFY_STEP = 'Watch the GPS accuracy below improve.';
 
 const HELP_BY_PLATFORM = {
     ios: {

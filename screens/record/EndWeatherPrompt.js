@@ -11,7 +11,7 @@ const EndWeatherPrompt = ({job, passes, isVisible, onClose}) => {
     const {t} = useTranslation();
     const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-    if (!isVisible || !canAddObservation(job)) {
+    if (!isVisible || job.status !== 'finished' || !canAddObservation(job)) {
         return null;
     }
     return (

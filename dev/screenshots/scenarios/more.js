@@ -1,4 +1,4 @@
-import {navigate, pressControl} from '../../browser';
+import {navigate, pressControl, setPermission} from '../../browser';
 
 async function scrollToText(page, text) {
     await navigate(page, 'More');
@@ -23,6 +23,18 @@ export default [
         async arrange(page) {
             await scrollToText(page, 'Connect an external receiver');
             await pressControl(page.getByRole('radio', {name: 'Android'}));
+        }
+    },
+    {
+        name: 'accuracy',
+        isFullest: true,
+        arrange: page => scrollToText(page, 'GPS accuracy now')
+    },
+    {
+        name: 'accuracy-denied',
+        async arrange(page) {
+            await setPermission(page, {access: 'denied'});
+            await scrollToText(page, 'GPS accuracy now');
         }
     },
     {name: 'about', arrange: page => scrollToText(page, 'About')},

@@ -234,6 +234,18 @@ export default [
         }
     },
     {
+        name: 'overlap-unreliable',
+        isFullest: true,
+        async arrange(page) {
+            const origin = await openGuidedJob(page, 'recording');
+            await driveFixes(
+                page,
+                generateStraightDrive({lengthM: 80, origin, accuracyM: 16})
+            );
+            await page.getByText('Overlap is unreliable').waitFor();
+        }
+    },
+    {
         name: 'other-job-notice',
         async arrange(page) {
             await recordJob(page, {

@@ -5,6 +5,8 @@ import {Platform} from 'react-native';
 
 import {formatDateTime} from '../../../utils/time';
 import {Banner, Button, SelectField} from '../../components';
+import useLocationAccessAction from '../../recording/hooks/useLocationAccessAction';
+import {LOCATION_PROBLEMS} from '../../recording/locationProblems';
 import useFillWeather from '../hooks/useFillWeather';
 import {getMemberScale, hasForecastValue} from '../weatherValues';
 import FieldRow from './FieldRow';
@@ -22,9 +24,35 @@ const SIGNED_KEYBOARD_TYPE = Platform.select({
 // Translation keys, by error code.
 const FAILURE_CAUSES = {
     offline: 'This phone has no connection.',
-    locationPermissionDenied: 'Swathline may not use your location.',
+    locationPermissionDenied: 'Location is not allowed for Swathline.',
     locationDisabled: 'Location is switched off.',
     locationTimeout: 'GPS has not found your position yet.'
+};
+
+const LOCATION_PROBLEM_BY_CODE = {
+    locationPermissionDenied: LOCATION_PROBLEMS.denied,
+    locationDisabled: LOCATION_PROBLEMS.disabled
+};
+
+const FailureBanner = ({code}) => {
+    const {t} = useTranslation();
+    const accessAction = useLocationAccessAction();
+    const problem = LOCATION_PROBLEM_BY_CODE[code];
+
+    return (
+        <Banner
+            tone="warning"
+            title={t('Weather unavailable — enter manually')}
+            message={t(FAILURE_CAUSES[code] ?? 'The forecast did not arrive.')}>
+            {problem && (
+                <Button
+                    variant="outline"
+                    label={t(problem.actionLabel)}
+                    onPress={() => accessAction.run(problem.command)}
+                />
+            )}
+        </Banner>
+    );
 };
 
 /** The fields of the Formik value `weather`, with the Fill weather button. */
@@ -53,16 +81,7 @@ const WeatherFields = () => {
                     onPress={fillWeather}
                 />
             )}
-            {canFill && error && (
-                <Banner
-                    tone="warning"
-                    title={t('Weather unavailable — enter manually')}
-                    message={t(
-                        FAILURE_CAUSES[error.code] ??
-                            'The forecast did not arrive.'
-                    )}
-                />
-            )}
+            {canFill && error && <FailureBanner code={error.code} />}
             {hasForecastValue(values.weather) && (
                 <Banner
                     icon="weather-partly-cloudy"

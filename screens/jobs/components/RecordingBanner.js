@@ -7,13 +7,13 @@ import useJob from '../../../hooks/useJob';
 import {selectRecordingJobId} from '../../../reducers/recording_reducer';
 import {Card, ListRow, palette} from '../../components';
 
-/** The way back to the map while a job records, wherever that job is in the list. */
-const RecordingBanner = () => {
+/** The way back to the map while a job records, unless that is `exceptJobId`. */
+const RecordingBanner = ({exceptJobId}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {job} = useJob(useSelector(selectRecordingJobId));
 
-    if (!job) {
+    if (!job || job.id === exceptJobId) {
         return null;
     }
 

@@ -1,14 +1,16 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
 
 import useLayout from '../../../../hooks/useLayout';
+import {selectOverlapWarning} from '../../../../reducers/recording_view_reducer';
 import {palette, spacing, typography} from '../../../components';
 import BackButton from '../controls/BackButton';
 import AccuracyReading from './AccuracyReading';
 import AreaReading from './AreaReading';
+import AreaTotal from './AreaTotal';
 import JobName from './JobName';
-import LayerTotal from './LayerTotal';
 import SpeedReading from './SpeedReading';
 
 const CONTENT_WIDTH = 160;
@@ -18,6 +20,9 @@ const TABLET_SCALE = 1.4;
 const SideHud = ({job}) => {
     const insets = useSafeAreaInsets();
     const {isTablet} = useLayout();
+    const isAppliedVisible = useSelector(
+        state => selectOverlapWarning(state, job) !== null
+    );
     const scale = isTablet ? TABLET_SCALE : 1;
     const fontSize = typography.figure.fontSize * scale;
 
@@ -48,8 +53,11 @@ const SideHud = ({job}) => {
                     <AccuracyReading fontSize={fontSize} />
                 </View>
                 <View style={styles.totals}>
-                    <LayerTotal jobId={job.id} layer="overlap" />
-                    <LayerTotal jobId={job.id} layer="missed" />
+                    {isAppliedVisible && (
+                        <AreaTotal jobId={job.id} name="applied" />
+                    )}
+                    <AreaTotal jobId={job.id} name="overlap" />
+                    <AreaTotal jobId={job.id} name="missed" />
                 </View>
             </View>
         </View>

@@ -1,15 +1,17 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import useLayout from '../../../../hooks/useLayout';
+import {selectOverlapWarning} from '../../../../reducers/recording_view_reducer';
 import {palette, radii, spacing, typography} from '../../../components';
 import useIsCompact from '../../hooks/useIsCompact';
 import BackButton from '../controls/BackButton';
 import OverlayPanel from '../OverlayPanel';
 import AccuracyReading from './AccuracyReading';
 import AreaReading from './AreaReading';
+import AreaTotal from './AreaTotal';
 import JobName from './JobName';
-import LayerTotal from './LayerTotal';
 import SpeedReading from './SpeedReading';
 
 // What the figures need at their full size, and what the rest of the row takes.
@@ -22,6 +24,9 @@ const TABLET_SCALE = 1.5;
 const TopHud = ({job}) => {
     const {width, isTablet} = useLayout();
     const isCompact = useIsCompact();
+    const isAppliedVisible = useSelector(
+        state => selectOverlapWarning(state, job) !== null
+    );
     const scale = isTablet
         ? TABLET_SCALE
         : Math.min(
@@ -44,13 +49,29 @@ const TopHud = ({job}) => {
                 </View>
             </View>
             <View style={[styles.row, styles.totals]}>
-                <JobName name={job.name} />
-                <LayerTotal
-                    jobId={job.id}
-                    layer="overlap"
-                    isShort={!isTablet}
-                />
-                <LayerTotal jobId={job.id} layer="missed" isShort={!isTablet} />
+                {isAppliedVisible ? (
+                    <View style={styles.applied}>
+                        <AreaTotal
+                            jobId={job.id}
+                            name="applied"
+                            isShort={!isTablet}
+                        />
+                    </View>
+                ) : (
+                    <JobName name={job.name} />
+                )}
+                <View style={[styles.row, styles.layerTotals]}>
+                    <AreaTotal
+                        jobId={job.id}
+                        name="overlap"
+                        isShort={!isTablet}
+                    />
+                    <AreaTotal
+                        jobId={job.id}
+                        name="missed"
+                        isShort={!isTablet}
+                    />
+                </View>
             </View>
         </OverlayPanel>
     );
@@ -69,8 +90,11 @@ const styles = StyleSheet.create({
         paddingRight: spacing.md,
         pointerEvents: 'none'
     },
+    applied: {flexGrow: 1},
+    layerTotals: {gap: spacing.sm},
     totals: {
-        gap: spacing.sm,
+        flexWrap: 'wrap',
+        columnGap: spacing.sm,
         marginHorizontal: spacing.md,
         paddingTop: spacing.xs,
         paddingBottom: spacing.xs + 2,

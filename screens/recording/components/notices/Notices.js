@@ -6,6 +6,7 @@ import {spacing} from '../../../components';
 import useAlerts from '../../hooks/useAlerts';
 import useBackgroundAlert from '../../hooks/useBackgroundAlert';
 import useOtherJobAlert from '../../hooks/useOtherJobAlert';
+import useOverlapAlert from '../../hooks/useOverlapAlert';
 import {selectLocationProblem} from '../../selectors';
 import Alert from './Alert';
 import OfflineChip from './OfflineChip';
@@ -19,7 +20,10 @@ const Notices = ({job, isRecording, guidance, resumePoint, isHeadingUp}) => {
     const recorderAlerts = useAlerts();
     const otherJobAlert = useOtherJobAlert(job.id);
     const backgroundAlert = useBackgroundAlert();
-    const jobAlerts = problem ? [] : [otherJobAlert, backgroundAlert];
+    const overlapAlert = useOverlapAlert(job, isRecording);
+    const jobAlerts = problem
+        ? []
+        : [otherJobAlert, backgroundAlert, overlapAlert];
     const alert = [...recorderAlerts, ...jobAlerts].find(Boolean);
 
     return (

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 
 import useUnits from '../../../../hooks/useUnits';
 import {getAreaQuantity} from '../../../../utils/format';
+import {getAppliedAreaM2} from '../../../../utils/record/amounts';
 import {palette, spacing} from '../../../components';
 import LayerSwatch from '../../../map/components/LayerSwatch';
 import {selectTotal} from '../../selectors';
@@ -14,14 +15,20 @@ import FixedDigits from './FixedDigits';
 const FONT_SIZE = 16;
 const SHORT_FONT_SIZE = 14;
 
-/** The area of the 'overlap' or 'missed' layer, beside its color on the map. `isShort` omits the unit. */
-const LayerTotal = ({jobId, layer, isShort = false}) => {
+const selectAreaM2 = (state, jobId, name) =>
+    name === 'applied'
+        ? getAppliedAreaM2({
+              areaM2: selectTotal(state, jobId, 'areaM2'),
+              overlapM2: selectTotal(state, jobId, 'overlapM2')
+          })
+        : selectTotal(state, jobId, `${name}M2`);
+
+/** The 'applied' area, or the 'overlap' or 'missed' beside its color on the map. `isShort` omits the unit. */
+const AreaTotal = ({jobId, name, isShort = false}) => {
     const {t} = useTranslation();
-    const areaM2 = useSelector(state =>
-        selectTotal(state, jobId, `${layer}M2`)
-    );
+    const areaM2 = useSelector(state => selectAreaM2(state, jobId, name));
     const {value, unit} = getAreaQuantity(areaM2, useUnits());
-    const caption = `${unit} ${t(layer)}`;
+    const caption = `${unit} ${t(name)}`;
 
     return (
         <View
@@ -30,13 +37,13 @@ const LayerTotal = ({jobId, layer, isShort = false}) => {
             aria-live="off"
             aria-label={`${value} ${caption}`}
             style={styles.row}>
-            <LayerSwatch layer={layer} />
+            {name !== 'applied' && <LayerSwatch layer={name} />}
             <FixedDigits
                 text={value}
                 fontSize={isShort ? SHORT_FONT_SIZE : FONT_SIZE}
             />
             <OverlayText color={palette.overlaySecondaryText} numberOfLines={1}>
-                {isShort ? t(layer) : caption}
+                {isShort ? t(name) : caption}
             </OverlayText>
         </View>
     );
@@ -46,4 +53,4 @@ const styles = StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs}
 });
 
-export default LayerTotal;
+export default AreaTotal;

@@ -1,0 +1,55 @@
+import {useEffect} from 'react';
+import {useDispatch, useSelector, useStore} from 'react-redux';
+
+import {
+    overlapWarningChanged,
+    selectOverlapWarning
+} from '../../../reducers/recording_view_reducer';
+import {isOverlapUnreliable} from '../../../utils/accuracy';
+import {selectLiveFix} from '../selectors';
+
+// The first fixes of a watch are often poor.
+const MINIMUM_DURATION_MS = 10000;
+
+/** The alert, raised once for a job, that GPS is too coarse for its width; or null. */
+export default function useOverlapAlert(job, isRecording) {
+    const {id: jobId, widthM} = job;
+    const store = useStore();
+    const dispatch = useDispatch();
+    const warning = useSelector(state => selectOverlapWarning(state, job));
+    const shouldMonitor = isRecording && warning === null;
+
+    useEffect(() => {
+        if (!shouldMonitor) {
+            return undefined;
+        }
+        let unreliableSinceMs = null;
+        const unsubscribe = store.subscribe(() => {
+            const fix = selectLiveFix(store.getState());
+            if (!fix || !isOverlapUnreliable({...fix, widthM})) {
+                unreliableSinceMs = null;
+                return;
+            }
+            unreliableSinceMs ??= fix.t;
+            if (fix.t - unreliableSinceMs >= MINIMUM_DURATION_MS) {
+                unsubscribe();
+                dispatch(
+                    overlapWarningChanged({jobId, widthM, isDismissed: false})
+                );
+            }
+        });
+        return unsubscribe;
+    }, [store, dispatch, shouldMonitor, jobId, widthM]);
+
+    if (!warning || warning.isDismissed) {
+        return null;
+    }
+    return {
+        id: 'overlapUnreliable',
+        icon: 'layers-triple-outline',
+        title: 'Overlap is unreliable at this width',
+        message: 'GPS is too coarse for it. Go by the applied area.',
+        onDismiss: () =>
+            dispatch(overlapWarningChanged({...warning, isDismissed: true}))
+    };
+}
