@@ -163,6 +163,8 @@ export function createMotionModel(firstFix, firstPosition) {
         /** How far `measurement` is from the position expected for `fix`. */
         getError: (fix, measurement) =>
             subtract(measurement, predictPosition(fix)),
+        /** How far the estimates have recently trailed the fixes. */
+        getLagM: () => getLength(bias),
         hasVelocity: () => hasInitialVelocity || fixCount > 2,
         getEstimate: () => ({
             position,

@@ -19,6 +19,8 @@ const MIN_ALIGNED_COSINE = 0.98;
 const MAX_JUMP_DURATION_MS = 6000;
 const OFFSET_TIME_CONSTANT_S = 15;
 const MAX_OFFSET_M = 25;
+/** An error is no jump if the model's lag in a turn explains this share of it. */
+const MAX_LAG_RATIO = 0.25;
 const BRAKING_STEP_RATIO = 0.7;
 /** Keeps the filter's gain finite for exact positions. */
 const MIN_JITTER_M = 1e-6;
@@ -146,6 +148,7 @@ export function createSmoother(firstFix) {
         if (
             getLength(subtract(nextError, error)) < toleranceM &&
             getLength(sum) <= MAX_OFFSET_M &&
+            model.getLagM() < MAX_LAG_RATIO * getLength(error) &&
             !isBraking(fix, nextFix)
         ) {
             if (getLength(offset) < MIN_JUMP_M) {
