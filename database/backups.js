@@ -1,149 +1,200 @@
-import {createJsonColumn, createTable, PLAIN_COLUMN} from './createTable';
+import {
+    BOOLEAN_COLUMN,
+    createJsonColumn,
+    createTable,
+    PLAIN_COLUMN
+} from './createTable';
 
 /**
- * @typedef {object} Backup What this device knows about one job in one account.
- * @property {number|null} serverRevision The server revision that the local job builds on.
- * @property {number|null} uploadedRevision The local revision that the server holds.
- * @property {string|null} uploadedAt
- * @property {'manual'|'automatic'|null} uploadRequest Set until the upload succeeds.
+ * @typedef {object} Backup What this device knows about one job or document in one account. The row
+ *     also says that the item belongs to that account.
+ * @property {string} kind 'job', or the kind of a document.
+ * @property {string|null} name The name of a job, which may not be on this device.
+ * @property {string|null} parentId The field or job that a document belongs to.
+ * @property {number|null} baseRevision The cloud revision that the local item, or its deletion, builds on.
+ * @property {number|null} uploadedRevision The local revision that equals `baseRevision`.
+ * @property {boolean} isUploadRequested Set from a tap until the upload succeeds.
  * @property {string|null} unconfirmedUploadId Set while the server may hold an upload whose
  *     response has not arrived.
- * @property {string|null} errorCode
- * @property {object|null} conflict The server's version, when it is not `serverRevision`.
- * @property {string|null} shareUrl
+ * @property {'deletion'|'revocation'|null} pendingAction Set until the server confirms it.
+ * @property {boolean} isDeletionRejected The cloud copy stayed, since another device had changed it.
+ * @property {string|null} errorCode Why the upload of the local revision `failedRevision` failed.
+ * @property {{id: string, revision: number}|null} conflictCopy The job that an unfinished
+ *     "Keep both" has created.
+ * @property {number|null} cloudRevision The newest known revision of the cloud copy or its tombstone.
+ * @property {boolean} isCloudDeleted
+ * @property {number|null} formatVersion The cloud copy's, as are `pointCount`, `uploadedAt` and `shareUrl`.
  */
 
-const backupTable = createTable('job_backups', 'rowid', {
+const COLUMNS = {
     userId: PLAIN_COLUMN,
-    jobId: PLAIN_COLUMN,
-    serverRevision: PLAIN_COLUMN,
+    id: PLAIN_COLUMN,
+    kind: PLAIN_COLUMN,
+    name: PLAIN_COLUMN,
+    parentId: PLAIN_COLUMN,
+    baseRevision: PLAIN_COLUMN,
     uploadedRevision: PLAIN_COLUMN,
-    uploadedAt: PLAIN_COLUMN,
-    uploadRequest: PLAIN_COLUMN,
+    isUploadRequested: BOOLEAN_COLUMN,
     unconfirmedUploadId: PLAIN_COLUMN,
+    pendingAction: PLAIN_COLUMN,
+    isDeletionRejected: BOOLEAN_COLUMN,
     errorCode: PLAIN_COLUMN,
-    conflict: createJsonColumn(null),
+    failedRevision: PLAIN_COLUMN,
+    conflictCopy: createJsonColumn(null),
+    cloudRevision: PLAIN_COLUMN,
+    isCloudDeleted: BOOLEAN_COLUMN,
+    formatVersion: PLAIN_COLUMN,
+    pointCount: PLAIN_COLUMN,
+    uploadedAt: PLAIN_COLUMN,
     shareUrl: PLAIN_COLUMN
-});
+};
+const backupTable = createTable('backups', 'id', COLUMNS);
 
-const SELECT_ACTIONS =
-    'SELECT user_id AS userId, job_id AS jobId, job_name AS jobName, type FROM pending_cloud_actions';
+const EMPTY_BACKUP = Object.fromEntries(
+    Object.entries(COLUMNS).map(([member, {decode}]) => [member, decode(null)])
+);
+const ROWS_PER_STATEMENT = 200;
 
-/** The backups of all jobs in all accounts. */
-export async function listAllBackups(connection) {
-    const {rows} = await connection.execute('SELECT * FROM job_backups');
-    return rows.map(backupTable.decodeRow);
-}
-
-/** The backups of one job in all accounts. */
-export async function listJobBackups(connection, jobId) {
+async function selectBackups(connection, condition, parameters) {
     const {rows} = await connection.execute(
-        'SELECT * FROM job_backups WHERE job_id = ?',
-        [jobId]
+        `SELECT * FROM backups WHERE ${condition}`,
+        parameters
     );
     return rows.map(backupTable.decodeRow);
 }
 
+/** The backups of all jobs in all accounts. */
+export const listJobBackups = connection =>
+    selectBackups(connection, "kind = 'job'");
+
+/** The backups of all documents in all accounts. */
+export const listDocumentBackups = connection =>
+    selectBackups(connection, "kind != 'job'");
+
+export const listChildBackups = (connection, {userId, id}) =>
+    selectBackups(connection, 'user_id = ? AND parent_id = ?', [userId, id]);
+
+/** The backups of the items `ids` in all accounts. */
+export const findBackups = (connection, ids) =>
+    selectBackups(connection, 'id IN (SELECT value FROM json_each(?))', [
+        JSON.stringify(ids)
+    ]);
+
 /** @returns {Promise<Backup|null>} */
-export async function findBackup(connection, {userId, jobId}) {
-    const backups = await listJobBackups(connection, jobId);
-    return backups.find(backup => backup.userId === userId) ?? null;
+export async function findBackup(connection, {userId, id}) {
+    const [backup] = await selectBackups(connection, 'id = ? AND user_id = ?', [
+        id,
+        userId
+    ]);
+    return backup ?? null;
 }
 
 /**
- * Creates or updates the row. Does nothing once the job is deleted, so that a late response leaves
- * no row behind. Call it within a transaction.
+ * Applies `createPatch(backup, item)` to the backup of each of `items`, which have `id` and `kind`.
+ * A missing row is created, unless the patch is null. Call it within a transaction.
  */
-export async function saveBackup(connection, {userId, jobId}, patch) {
-    await connection.execute(
-        'INSERT OR IGNORE INTO job_backups (user_id, job_id) SELECT ?, id FROM jobs WHERE id = ?',
-        [userId, jobId]
-    );
-    const {rows} = await connection.execute(
-        'SELECT rowid FROM job_backups WHERE user_id = ? AND job_id = ?',
-        [userId, jobId]
-    );
-    if (rows.length > 0) {
-        await backupTable.updateRow(connection, rows[0].rowid, patch);
+export async function updateBackups(connection, userId, items, createPatch) {
+    for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT) {
+        const page = items.slice(start, start + ROWS_PER_STATEMENT);
+        const storedBackups = await findBackups(
+            connection,
+            page.map(item => item.id)
+        );
+        const backupsById = new Map(
+            storedBackups
+                .filter(backup => backup.userId === userId)
+                .map(backup => [backup.id, backup])
+        );
+        const changedBackups = page.flatMap(item => {
+            const {id, kind} = item;
+            const backup = backupsById.get(id) ?? {
+                ...EMPTY_BACKUP,
+                userId,
+                id,
+                kind
+            };
+            const patch = createPatch(backup, item);
+            return patch ? [{...backup, ...patch}] : [];
+        });
+        if (changedBackups.length > 0) {
+            await backupTable.replaceRows(connection, changedBackups);
+        }
     }
 }
 
-export const deleteJobBackups = (connection, jobId) =>
-    connection.execute('DELETE FROM job_backups WHERE job_id = ?', [jobId]);
+export const updateJobBackup = (connection, {userId, id}, createPatch) =>
+    updateBackups(connection, userId, [{id, kind: 'job'}], createPatch);
 
-/** Marks a job as changed in every account, after its content has been replaced. */
-export const clearUploadedRevisions = (connection, jobId) =>
-    connection.execute(
-        'UPDATE job_backups SET uploaded_revision = NULL WHERE job_id = ?',
-        [jobId]
-    );
-
-export const clearAutomaticRequests = connection =>
-    connection.execute(
-        `UPDATE job_backups SET upload_request = NULL, error_code = NULL
-         WHERE upload_request = 'automatic'`
-    );
-
-export async function deleteAccountBackups(connection, userId) {
-    await connection.execute('DELETE FROM job_backups WHERE user_id = ?', [
+export const deleteBackup = (connection, {userId, id}) =>
+    connection.execute('DELETE FROM backups WHERE id = ? AND user_id = ?', [
+        id,
         userId
     ]);
-    await connection.execute(
-        'DELETE FROM pending_cloud_actions WHERE user_id = ?',
+
+/** Cloud copies that a release without the change feed recorded, and that no response has confirmed since. */
+export const listUnconfirmedCopies = (connection, userId) =>
+    selectBackups(
+        connection,
+        'user_id = ? AND cloud_revision IS NOT NULL AND NOT is_cloud_deleted AND format_version IS NULL',
         [userId]
     );
-}
 
-/**
- * Finished jobs that the account lacks or holds in an older version, newest first, as
- * `{jobId, uploadRequest, errorCode}`. A job in conflict waits for the user and is not listed.
- */
-export async function listUploadCandidates(connection, userId) {
+/** Resolves to the ids of the items that had the error. */
+export async function clearUploadErrors(connection, userId, errorCode) {
     const {rows} = await connection.execute(
-        `SELECT jobs.id AS jobId, backup.upload_request AS uploadRequest, backup.error_code AS errorCode
-         FROM jobs LEFT JOIN job_backups AS backup ON backup.job_id = jobs.id AND backup.user_id = ?
-         WHERE jobs.status = 'finished' AND backup.conflict IS NULL
-           AND (backup.uploaded_revision IS NOT jobs.revision OR backup.upload_request IS NOT NULL)
-         ORDER BY jobs.created_at DESC`,
-        [userId]
+        'UPDATE backups SET error_code = NULL WHERE user_id = ? AND error_code = ? RETURNING id',
+        [userId, errorCode]
     );
-    return rows;
-}
-
-export async function listLocalJobIds(connection) {
-    const {rows} = await connection.execute('SELECT id FROM jobs');
     return rows.map(row => row.id);
 }
 
-/** The deletions and revocations of all accounts that the server has yet to confirm. */
-export async function listPendingActions(connection) {
-    const {rows} = await connection.execute(SELECT_ACTIONS);
+/** `{id, status, revision}` of every job on this device, newest first. */
+export async function listJobVersions(connection) {
+    const {rows} = await connection.execute(
+        'SELECT id, status, revision FROM jobs ORDER BY created_at DESC'
+    );
     return rows;
 }
 
-export async function findPendingAction(connection, {userId, jobId}) {
+/** `{userId, email, feedRevision, checkedAt}` of every account that has signed in here. */
+export async function listCloudAccounts(connection) {
     const {rows} = await connection.execute(
-        `${SELECT_ACTIONS} WHERE user_id = ? AND job_id = ?`,
-        [userId, jobId]
+        `SELECT user_id AS userId, email, feed_revision AS feedRevision, checked_at AS checkedAt
+         FROM cloud_accounts`
     );
-    return rows[0] ?? null;
+    return rows;
 }
 
-/** A deletion replaces a pending revocation, because it also ends the link. */
-export const savePendingAction = (
-    connection,
-    {userId, jobId},
-    {jobName, type}
-) =>
+export const insertCloudAccount = (connection, {userId, email}) =>
     connection.execute(
-        `INSERT INTO pending_cloud_actions (user_id, job_id, job_name, type) VALUES (?, ?, ?, ?)
-         ON CONFLICT (user_id, job_id) DO UPDATE SET type = 'deletion'
-         WHERE excluded.type = 'deletion'`,
-        [userId, jobId, jobName, type]
+        'INSERT INTO cloud_accounts (user_id, email) VALUES (?, ?)',
+        [userId, email]
     );
 
-export const deletePendingAction = (connection, {userId, jobId}, type) =>
+export const saveFeedCursor = (connection, {userId, feedRevision, checkedAt}) =>
     connection.execute(
-        'DELETE FROM pending_cloud_actions WHERE user_id = ? AND job_id = ? AND type = ?',
-        [userId, jobId, type]
+        'UPDATE cloud_accounts SET feed_revision = ?, checked_at = ? WHERE user_id = ?',
+        [feedRevision, checkedAt, userId]
     );
+
+/** Clears what is known of the account's cloud copies, and marks every local item as changed. */
+export async function resetCloudState(connection, userId) {
+    await saveFeedCursor(connection, {
+        userId,
+        feedRevision: 0,
+        checkedAt: null
+    });
+    await connection.execute(
+        `UPDATE backups SET cloud_revision = NULL, is_cloud_deleted = 0, uploaded_revision = NULL,
+            share_url = NULL
+         WHERE user_id = ?`,
+        [userId]
+    );
+}
+
+export async function deleteCloudAccount(connection, userId) {
+    await connection.execute('DELETE FROM backups WHERE user_id = ?', [userId]);
+    await connection.execute('DELETE FROM cloud_accounts WHERE user_id = ?', [
+        userId
+    ]);
+}

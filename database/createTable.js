@@ -76,6 +76,17 @@ export function createTable(tableName, keyColumnName, codecs) {
                 parameters
             );
         },
+        /** Inserts or replaces `rows`, each of which has every member. */
+        replaceRows(connection, rows) {
+            const placeholders = `(${columns.map(() => '?')})`;
+            return connection.execute(
+                `INSERT OR REPLACE INTO ${tableName} (${columns.map(
+                    ({name}) => name
+                )})
+                 VALUES ${rows.map(() => placeholders)}`,
+                rows.flatMap(row => encodeValues(row).parameters)
+            );
+        },
         /** Sets the columns whose members are present in `values`. */
         updateRow(connection, key, values) {
             const {names, parameters} = encodeValues(values);

@@ -56,3 +56,11 @@ export async function deleteDocumentRows(connection, ids) {
     );
     return rows;
 }
+
+/** `{id, kind, parentId, revision}` of every document, without its content. */
+export async function listDocumentVersions(connection) {
+    const {rows} = await connection.execute(
+        'SELECT id, kind, parent_id AS parentId, revision FROM documents'
+    );
+    return rows;
+}

@@ -1,19 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-// A mirror of the account service's state. The access token is not part of it.
-const initialState = {
-    isAvailable: false,
-    userId: null,
-    email: null,
-    expiredEmail: null,
-    requestedEmail: null,
-    isKeychainUnreadable: false,
-    link: null
-};
-
+// A mirror of the account service's state, copied before the first screen. It has no access token.
 const accountSlice = createSlice({
     name: 'account',
-    initialState,
+    initialState: {},
     reducers: {
         accountStateChanged: (state, action) => action.payload
     }

@@ -87,7 +87,7 @@ export function createLocalServices({
  * @param autoBackupSetting `{getUserId, setUserId}`: the account for which auto backup is on, or null
  */
 export function createServices({database, adapters, autoBackupSetting}) {
-    const {configuration, createId, httpAdapter} = adapters;
+    const {appState, clock, configuration, createId, httpAdapter} = adapters;
     const localServices = createLocalServices({database, adapters});
     const connectivity = createConnectivityService(adapters);
     const offlineMaps = createOfflineMapService({
@@ -104,15 +104,18 @@ export function createServices({database, adapters, autoBackupSetting}) {
         api,
         adapters,
         connectivity,
-        onAccountDeleted: userId => backup.forgetAccount(userId)
+        onAccountDeleted: userId => backup.deleteAccountState(userId)
     });
     const backup = createBackupService({
         account,
         api,
+        appState,
         autoBackupSetting,
+        clock,
         connectivity,
         createId,
         database,
+        documents: localServices.documents,
         jobs: localServices.jobs
     });
     const weather = createWeatherService({api});

@@ -2,7 +2,9 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {
     countRequests,
+    EMAIL,
     listCloudJobs,
+    OTHER_EMAIL,
     recordSprayJob,
     recordUploadedJob,
     signIn
@@ -34,7 +36,7 @@ describe('Auto backup', () => {
 
         await user.press(getAutoBackupSwitch());
         await screen.findByText(
-            /^1 finished job will be uploaded to operator@example.com/
+            /^1 job will be uploaded to operator@example.com/
         );
         expect(countRequests(application, 'PUT')).toBe(0);
         await tap('Turn on');
@@ -53,6 +55,26 @@ describe('Auto backup', () => {
         expect(getAutoBackupSwitch()).not.toBeChecked();
     });
 
+    test('includes another account’s jobs only when that is chosen', async () => {
+        const {application, tap, user} = await renderSettings(async device => {
+            await recordUploadedJob(device);
+            await signIn(device, OTHER_EMAIL);
+        });
+
+        await user.press(getAutoBackupSwitch());
+        await screen.findByText(/^New jobs will be uploaded/);
+        await user.press(
+            screen.getByRole('checkbox', {
+                name: 'Include another account’s work'
+            })
+        );
+        await tap('Turn on');
+
+        await waitFor(() =>
+            expect(listCloudJobs(application, OTHER_EMAIL)).toHaveLength(1)
+        );
+    });
+
     test('turns on at once when there is nothing to upload', async () => {
         const {user} = await renderSettings(recordUploadedJob);
 
@@ -60,6 +82,41 @@ describe('Auto backup', () => {
 
         await waitFor(() => expect(getAutoBackupSwitch()).toBeChecked());
     });
+});
+
+test('Back up now uploads what it lists', async () => {
+    const {application, backend, pressButton} = await renderSettings(
+        async device => {
+            await recordSprayJob(device);
+            await device.services.documents
+                .getCollection('field')
+                .saveDocument({
+                    id: device.adapters.createId(),
+                    name: 'North 80'
+                });
+        }
+    );
+    await screen.findByText('To upload: 1 job and 1 field');
+
+    await pressButton('Back up now');
+
+    await screen.findByText('Nothing is waiting to upload');
+    expect(listCloudJobs(application)).toHaveLength(1);
+    expect(backend.listDocuments(EMAIL)).toHaveLength(1);
+});
+
+test('Sign out counts the jobs that are not backed up and the public links', async () => {
+    const {pressButton} = await renderSettings(async device => {
+        const {id} = await recordUploadedJob(device);
+        await device.services.backup.shareJob(id);
+        await recordSprayJob(device);
+        await recordSprayJob(device, {status: 'paused'});
+    });
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('Not backed up: 2 jobs.')).toBeOnTheScreen();
+    expect(screen.getByText('1 shared link stays public.')).toBeOnTheScreen();
 });
 
 test('Sign out keeps the jobs', async () => {

@@ -83,15 +83,15 @@ describe('while it is on', () => {
     });
 
     test('a failed upload is retried at the next launch', async () => {
-        backend.addFault({
+        const removeFault = backend.addFault({
             type: 'status',
-            status: 503,
-            request: 'PUT',
-            count: 1
+            status: 500,
+            request: 'PUT'
         });
         const job = await recordSprayJob(application);
         await waitForCloud(application);
         expect(await getBackupState(application, job.id)).toBe('failed');
+        removeFault();
 
         expect(await getBackupState(await relaunch(application), job.id)).toBe(
             'synced'

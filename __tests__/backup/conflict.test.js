@@ -136,6 +136,20 @@ test('an edit made while the cloud version downloads is not replaced', async () 
     expect((await listAllNotes()).device).toEqual(['Phone again']);
 });
 
+test('choosing both again after an edit interrupted it makes one copy', async () => {
+    const unsubscribe = jobs.subscribe(() => {
+        unsubscribe();
+        jobs.updateJob(job.id, {notes: 'Phone again'});
+    });
+    await expect(backup.resolveConflict(job.id, 'both')).rejects.toMatchObject({
+        code: 'jobChanged'
+    });
+
+    await backup.resolveConflict(job.id, 'both');
+
+    expect((await listAllNotes()).device).toEqual(['Phone again', 'Tablet']);
+});
+
 test('the conflict ends when the other device has deleted the cloud version', async () => {
     await secondDevice.services.backup.deleteJob(job.id, {
         shouldDeleteCloudCopy: true
@@ -146,5 +160,5 @@ test('the conflict ends when the other device has deleted the cloud version', as
         {code: 'notFound'}
     );
 
-    expect(await getBackupState(application, job.id)).toBe('local');
+    expect(await getBackupState(application, job.id)).toBe('cloudDeleted');
 });

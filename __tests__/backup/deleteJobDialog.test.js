@@ -1,6 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {
+    createSecondDevice,
     listCloudJobs,
     recordSprayJob,
     recordUploadedJob,
@@ -71,6 +72,39 @@ test('the cloud prompt appears after an upload whose response was lost', async (
 
     expect(screen.getByText(CLOUD_PROMPT_TITLE)).toBeOnTheScreen();
 });
+
+test('a cloud copy that another device has deleted is not promised', async () => {
+    const app = await renderSignedInJobDetail(recordUploadedJob);
+    await act(async () => {
+        const secondDevice = await createSecondDevice(app);
+        await secondDevice.services.backup.restoreJobs();
+        await secondDevice.services.backup.deleteJob(app.job.id, {
+            shouldDeleteCloudCopy: true
+        });
+        await waitForCloud(secondDevice);
+    });
+
+    await app.pressButton('Delete');
+
+    expect(
+        await screen.findByText(/so the job cannot be restored/)
+    ).toBeOnTheScreen();
+});
+
+test.each([
+    [true, /^You can restore the job later$/],
+    [false, /may be gone\. Last checked May 12, 2026/]
+])(
+    'with isOnline %s, keeping the cloud copy says %s',
+    async (isOnline, expectedText) => {
+        const app = await renderSignedInJobDetail(recordUploadedJob);
+        await act(async () => app.adapters.network.setOnline(isOnline));
+
+        await confirmDeletion(app);
+
+        expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    }
+);
 
 test('a cloud copy in a signed-out account is mentioned', async () => {
     const app = await renderSignedInJobDetail(recordUploadedJob);

@@ -1,10 +1,11 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import {listJobBackups} from '../../database/backups';
 import {listOfflineAreas} from '../../database/offlineAreas';
 import {openDatabase} from '../../database/openDatabase';
 import {createSqlDriver} from '../../dev/fakes/sqlDriver';
+import {isBackedUp} from '../../utils/backupRules';
 import {
-    countRows,
     expectArea,
     generateStrip,
     launchTestServices,
@@ -83,7 +84,11 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the database %s', fileName => {
     });
 
     test('keeps the backup state', async () => {
-        expect(await countRows(await launchFixture(), 'job_backups')).toBe(1);
+        const {database, jobs, jobId} = await launchFixture();
+
+        const [backup] = await listJobBackups(database);
+
+        expect(isBackedUp(backup, await jobs.getJob(jobId))).toBe(true);
     });
 
     test('keeps the offline area', async () => {

@@ -2,7 +2,10 @@ import {generateStraightDrive} from '../../dev/drives';
 import {createSqlDriver} from '../../dev/fakes/sqlDriver';
 import {recordJob} from '../../dev/sampleJobs/recordJob';
 import {SPRAY_DETAILS} from '../../dev/sampleJobs/sampleDetails';
-import {selectBackupState} from '../../reducers/backup_reducer';
+import {
+    selectBackupState,
+    selectPendingActions
+} from '../../reducers/backup_reducer';
 import {yieldToEventLoop} from '../../utils/runSteps';
 import {createTestApplication} from './createTestApplication';
 
@@ -83,6 +86,7 @@ export async function recordEditedJob(application) {
 export async function recordUploadedJob(application, options) {
     const job = await recordSprayJob(application, options);
     await application.services.backup.uploadJob(job.id);
+    await waitForCloud(application);
     return job;
 }
 
@@ -104,6 +108,26 @@ export const getBackupState = async ({services, store}, jobId) => {
     const job = await services.jobs.getJob(jobId);
     return selectBackupState(store.getState(), job);
 };
+
+export const listPendingActions = ({store}) =>
+    selectPendingActions(store.getState());
+
+/** Hides the app and shows it again, which starts a synchronization. */
+export async function bringToForeground(application) {
+    application.adapters.appState.setActive(false);
+    application.adapters.appState.setActive(true);
+    await waitForCloud(application);
+}
+
+export async function setOnline(application, isOnline) {
+    application.adapters.network.setOnline(isOnline);
+    await waitForCloud(application);
+}
+
+export async function turnOnAutoBackup(application, options) {
+    await application.services.backup.setAutoBackup(true, options);
+    await waitForCloud(application);
+}
 
 export const listCloudJobs = ({adapters}, email = EMAIL) =>
     adapters.backend.listJobs(email);

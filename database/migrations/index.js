@@ -3,6 +3,7 @@ import backups from './002_backups';
 import offlineAreas from './003_offline_areas';
 import documents from './004_documents';
 import coverageFailure from './005_coverage_failure';
+import changeFeed from './006_change_feed';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
@@ -11,5 +12,6 @@ export const MIGRATIONS = [
     backups,
     offlineAreas,
     documents,
-    coverageFailure
+    coverageFailure,
+    changeFeed
 ];

@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import useServices from '../../hooks/useServices';
 import {selectAccount} from '../../reducers/account_reducer';
 import {navigationRef} from '../../routes/navigationRef';
-import {getCloudErrorMessage} from '../backup/cloudErrorMessages';
+import {getCloudErrorMessage} from '../../utils/cloudErrorMessages';
 import {showToast} from '../components';
 import LinkDialog from './components/LinkDialog';
 
@@ -15,7 +15,7 @@ const ROUTES_WITH_EXPIRY_BANNER = ['Settings', 'SignIn'];
 const AccountNotices = () => {
     const {t} = useTranslation();
     const {account} = useServices();
-    const {link, expiredEmail} = useSelector(selectAccount);
+    const {link, expiredEmail, isAccountDeleted} = useSelector(selectAccount);
 
     useEffect(() => {
         if (link?.status === 'signedIn') {
@@ -34,10 +34,12 @@ const AccountNotices = () => {
         ) {
             showToast({
                 tone: 'error',
-                message: getCloudErrorMessage({code: 'sessionExpired'})
+                message: getCloudErrorMessage({
+                    code: isAccountDeleted ? 'accountDeleted' : 'sessionExpired'
+                })
             });
         }
-    }, [expiredEmail]);
+    }, [expiredEmail, isAccountDeleted]);
 
     return <LinkDialog />;
 };

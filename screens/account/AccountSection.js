@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {selectAccount} from '../../reducers/account_reducer';
-import {getCloudErrorMessage} from '../backup/cloudErrorMessages';
+import {getCloudErrorMessage} from '../../utils/cloudErrorMessages';
 import {Banner, Card, Divider, ListRow} from '../components';
 import AutoBackupRow from './components/AutoBackupRow';
+import BackUpNowRow from './components/BackUpNowRow';
 import DeleteAccountRow from './components/DeleteAccountRow';
 import PendingActionsBanner from './components/PendingActionsBanner';
 import SignedOutBanner from './components/SignedOutBanner';
@@ -48,6 +49,8 @@ const AccountSection = () => {
                 <AutoBackupRow onSignInNeeded={openSignIn} />
                 {email ? (
                     <>
+                        <Divider />
+                        <BackUpNowRow />
                         <Divider />
                         <SignOutRow />
                         <Divider />

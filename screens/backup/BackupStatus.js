@@ -3,56 +3,93 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {
-    selectIsAutoBackupOn,
-    selectUserId
-} from '../../reducers/account_reducer';
+import useCloudCheck from '../../hooks/useCloudCheck';
+import useDateTimeFormatter from '../../hooks/useDateTimeFormatter';
+import {selectUserId} from '../../reducers/account_reducer';
 import {
     selectBackup,
     selectBackupState,
+    selectUploadErrorCode,
     selectUploadProgress
 } from '../../reducers/backup_reducer';
-import {isPermanentRefusal} from '../../utils/isPermanentRefusal';
-import {Button, Card, Divider, ProgressBar, spacing} from '../components';
+import {isNonRetryableError} from '../../utils/backupRules';
+import {getCloudErrorMessage} from '../../utils/cloudErrorMessages';
+import {
+    Button,
+    Card,
+    Divider,
+    ProgressBar,
+    spacing,
+    StatusLine
+} from '../components';
 import {BACKUP_STATES} from './backupStates';
-import {getCloudErrorMessage} from './cloudErrorMessages';
 import ConflictDialog from './components/ConflictDialog';
 import ShareStatus from './components/ShareStatus';
-import StatusLine from './components/StatusLine';
-import useDateTimeFormatter from './hooks/useDateTimeFormatter';
 
 /** Job Detail's card about the job's cloud copy and link. It is absent while signed out. */
 const BackupStatus = ({job}) => {
     const {t} = useTranslation();
     const formatLocalDateTime = useDateTimeFormatter();
     const userId = useSelector(selectUserId);
-    const isAutoBackupOn = useSelector(selectIsAutoBackupOn);
+    const cloudCheck = useCloudCheck();
     const backup = useSelector(state => selectBackup(state, job.id));
     const backupState = useSelector(state => selectBackupState(state, job));
     const progress = useSelector(state => selectUploadProgress(state, job.id));
+    const errorCode = useSelector(state => selectUploadErrorCode(state, job));
     const [isConflictVisible, setIsConflictVisible] = useState(false);
 
-    const describeNextUpload = () => {
-        if (job.status !== 'finished') {
-            return t('Finish the job to back it up.');
+    const describeNextUpload = () =>
+        job.status === 'finished'
+            ? t('Tap Upload to back it up.')
+            : t('Finish the job to back it up.');
+
+    const describeFailure = () => {
+        const error = {code: errorCode};
+        if (isNonRetryableError(error)) {
+            return getCloudErrorMessage(error);
         }
-        return isAutoBackupOn
-            ? t('Auto backup will upload it when there is signal.')
-            : t('Tap Upload to back it up.');
+        return errorCode === 'serverBusy'
+            ? t(
+                  'The backup service is busy. The job is safe on this device, and the app tries again by itself.'
+              )
+            : t(
+                  'The job is safe on this device. The app tries again by itself, or tap Upload.'
+              );
     };
 
-    const describeFailure = () =>
-        isPermanentRefusal(backup.errorCode)
-            ? getCloudErrorMessage({code: backup.errorCode})
-            : t(
-                  'The job is safe on this device. Tap Upload, or it tries again when signal returns or the app next opens.'
-              );
+    const describeUpload = () => {
+        const uploadTime = formatLocalDateTime(backup.uploadedAt);
+        return cloudCheck.status === 'failed'
+            ? `${uploadTime}\n${cloudCheck.lastCheckText}`
+            : uploadTime;
+    };
 
     const describeState = {
         local: describeNextUpload,
         changed: describeNextUpload,
+        otherAccount: () =>
+            t(
+                'Auto backup leaves it out. Tap Upload to put it in your backup too.'
+            ),
+        waiting: () =>
+            t(
+                'The job is safe on this device, and uploads when signal returns.'
+            ),
+        queued: () => t('It uploads in a moment.'),
         failed: describeFailure,
-        synced: () => formatLocalDateTime(backup.uploadedAt),
+        synced: describeUpload,
+        outdated: () =>
+            t(
+                'Another device changed this job. Its version arrives when there is signal.'
+            ),
+        appOutdated: () =>
+            t(
+                'A newer version of Swathline changed this job. Update the app to get it or to upload your changes.'
+            ),
+        cloudDeleted: () =>
+            `${t(
+                'Another device deleted the cloud copy.'
+            )} ${describeNextUpload()}`,
         conflict: () =>
             t('Nothing was overwritten. Choose which version to keep.')
     }[backupState];

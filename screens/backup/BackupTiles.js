@@ -4,13 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useAdapters from '../../hooks/useAdapters';
+import useCloudAction from '../../hooks/useCloudAction';
 import useServices from '../../hooks/useServices';
 import {selectAccount} from '../../reducers/account_reducer';
 import {selectBackupState} from '../../reducers/backup_reducer';
 import {ActionTile, Dialog, showToast} from '../components';
 import ConflictDialog from './components/ConflictDialog';
 import ShareDialog from './components/ShareDialog';
-import useCloudAction from './hooks/useCloudAction';
 
 /** Job Detail's Upload and Share link actions. */
 const BackupTiles = ({job}) => {
@@ -23,37 +23,44 @@ const BackupTiles = ({job}) => {
     const [visibleDialog, setVisibleDialog] = useState(null);
     const closeDialog = () => setVisibleDialog(null);
 
-    /** Resolves to false when another device's version is in the way. */
-    const uploadJob = async () => {
-        try {
-            await backup.uploadJob(job.id);
-            return true;
-        } catch (error) {
-            if (error.code !== 'conflict') {
-                throw error;
-            }
-            setVisibleDialog(navigation.isFocused() ? 'conflict' : null);
-            return false;
+    /** Opens the comparison when `error` is another device's version, and rethrows any other. */
+    const handleConflict = error => {
+        if (error.code !== 'conflict') {
+            throw error;
         }
+        setVisibleDialog(navigation.isFocused() ? 'conflict' : null);
     };
 
     const upload = useCloudAction(async () => {
-        if (await uploadJob()) {
+        try {
+            await backup.uploadJob(job.id);
             showToast({
                 message: t('“{{name}}” is backed up.', {name: job.name})
             });
+        } catch (error) {
+            if (error.code === 'offline') {
+                showToast({
+                    message: t('No signal. The job uploads when there is one.')
+                });
+            } else {
+                handleConflict(error);
+            }
         }
     });
 
     const shareLink = useCloudAction(async ({shouldUpload}) => {
         closeDialog();
-        if (shouldUpload && !(await uploadJob())) {
-            return;
-        }
-        const url = await backup.shareJob(job.id);
-        // A slow request must not open the share sheet over another screen.
-        if (navigation.isFocused()) {
-            await share.shareUrl({url, title: job.name});
+        try {
+            if (shouldUpload) {
+                await backup.uploadJob(job.id);
+            }
+            const url = await backup.shareJob(job.id);
+            // A slow request must not open the share sheet over another screen.
+            if (navigation.isFocused()) {
+                await share.shareUrl({url, title: job.name});
+            }
+        } catch (error) {
+            handleConflict(error);
         }
     });
 
@@ -73,7 +80,7 @@ const BackupTiles = ({job}) => {
             : upload.run();
 
     const handleShare = () =>
-        backupState === 'synced'
+        ['synced', 'outdated', 'appOutdated'].includes(backupState)
             ? shareLink.run({shouldUpload: false})
             : setVisibleDialog(getBlockingDialog() ?? 'share');
 

@@ -2,39 +2,30 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useCloudAction from '../../hooks/useCloudAction';
+import useCloudCheck from '../../hooks/useCloudCheck';
 import useServices from '../../hooks/useServices';
 import {selectBackup} from '../../reducers/backup_reducer';
 import {selectIsOnline} from '../../reducers/connectivity_reducer';
+import {mayHaveCloudCopy} from '../../utils/backupRules';
 import {Dialog, showToast} from '../components';
 import CloudCopyOptions from './components/CloudCopyOptions';
 import DeletionNotes from './components/DeletionNotes';
-import useCloudAction from './hooks/useCloudAction';
 
-/** Confirms a deletion, then asks about the cloud copy. Nothing is deleted before the last answer. */
-const DeleteJobDialog = ({job, isVisible, onClose, onDeleted}) => {
+const OpenDialog = ({job, onClose, onDeleted}) => {
     const {t} = useTranslation();
     const services = useServices();
     const isOnline = useSelector(selectIsOnline);
     const backup = useSelector(state => selectBackup(state, job.id));
+    const cloudCheck = useCloudCheck();
     const [isCloudPromptVisible, setIsCloudPromptVisible] = useState(false);
     const [cloudChoice, setCloudChoice] = useState(null);
-    const mayHaveCloudCopy = Boolean(
-        backup?.serverRevision ||
-            backup?.unconfirmedUploadId ||
-            backup?.conflict
-    );
-
-    const handleClose = () => {
-        setIsCloudPromptVisible(false);
-        setCloudChoice(null);
-        onClose();
-    };
 
     const deletion = useCloudAction(async () => {
         const shouldDeleteCloudCopy = cloudChoice === 'delete';
         const isCloudChangePending =
             !isOnline && (shouldDeleteCloudCopy || backup?.shareUrl);
-        handleClose();
+        onClose();
         await services.backup.deleteJob(job.id, {shouldDeleteCloudCopy});
         showToast({
             message: isCloudChangePending
@@ -54,7 +45,7 @@ const DeleteJobDialog = ({job, isVisible, onClose, onDeleted}) => {
     const cancelAction = {
         label: t('Cancel'),
         variant: 'neutral',
-        onPress: handleClose
+        onPress: onClose
     };
 
     const confirmation = {
@@ -63,7 +54,7 @@ const DeleteJobDialog = ({job, isVisible, onClose, onDeleted}) => {
             'Its coverage and details will be removed from this device. This cannot be undone.'
         ),
         actions: [
-            mayHaveCloudCopy
+            mayHaveCloudCopy(backup)
                 ? {
                       ...deleteAction,
                       onPress: () => setIsCloudPromptVisible(true)
@@ -77,23 +68,37 @@ const DeleteJobDialog = ({job, isVisible, onClose, onDeleted}) => {
     const cloudPrompt = {
         title: t('Delete the cloud copy too?'),
         message: backup?.shareUrl && t('Its link is turned off either way.'),
-        actions: [{...deleteAction, isDisabled: !cloudChoice}, cancelAction],
+        actions: [
+            {
+                ...deleteAction,
+                isDisabled: !cloudChoice || cloudCheck.status === 'checking'
+            },
+            cancelAction
+        ],
         children: (
             <CloudCopyOptions
                 job={job}
+                cloudCheck={cloudCheck}
                 value={cloudChoice}
                 onChange={setCloudChoice}
             />
         )
     };
 
+    // The check can show that the copy is gone, and the question is then the first one again.
+    const isAskingAboutCloud = isCloudPromptVisible && mayHaveCloudCopy(backup);
+
     return (
         <Dialog
-            isVisible={isVisible}
-            onClose={handleClose}
-            {...(isCloudPromptVisible ? cloudPrompt : confirmation)}
+            isVisible
+            onClose={onClose}
+            {...(isAskingAboutCloud ? cloudPrompt : confirmation)}
         />
     );
 };
+
+/** Confirms a deletion, then asks about the cloud copy. Nothing is deleted before the last answer. */
+const DeleteJobDialog = ({isVisible, ...dialogProps}) =>
+    isVisible ? <OpenDialog {...dialogProps} /> : null;
 
 export default DeleteJobDialog;

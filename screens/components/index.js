@@ -18,6 +18,7 @@ export {default as ProgressBar} from './ProgressBar';
 export {default as Screen} from './Screen';
 export {default as SectionHeading} from './SectionHeading';
 export {default as StatusBadge, JOB_STATUSES} from './StatusBadge';
+export {default as StatusLine} from './StatusLine';
 export {default as Touchable} from './Touchable';
 export {default as DateField} from './forms/DateField';
 export {default as FormField} from './forms/FormField';

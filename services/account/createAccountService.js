@@ -11,6 +11,7 @@ const normalizeEmail = email => email.trim().toLowerCase();
 const createSignOutPatch = ({account, tokensToRevoke}) => ({
     account: null,
     expiredEmail: null,
+    isAccountDeleted: false,
     requestedEmail: null,
     usedLinkToken: null,
     tokensToRevoke: account
@@ -30,6 +31,7 @@ export function createAccountService({
         userId: null,
         email: null,
         expiredEmail: null,
+        isAccountDeleted: false,
         requestedEmail: null,
         isKeychainUnreadable: false,
         link: null
@@ -59,11 +61,16 @@ export function createAccountService({
         session = account && {
             ...account,
             signal: sessionController.signal,
-            expire: () => expireToken(account.accessToken)
+            expire: cause => expireSession(account, cause)
         };
     }
 
-    function applyCredentials({account, expiredEmail, requestedEmail}) {
+    function applyCredentials({
+        account,
+        expiredEmail,
+        isAccountDeleted,
+        requestedEmail
+    }) {
         if (account?.accessToken !== session?.accessToken) {
             replaceSession(account);
         }
@@ -71,20 +78,31 @@ export function createAccountService({
             userId: account?.userId ?? null,
             email: account?.email ?? null,
             expiredEmail,
+            isAccountDeleted,
             requestedEmail,
             isKeychainUnreadable: false
         });
     }
 
     // A 401 can arrive after another sign-in, and then says nothing about the current token.
-    function expireToken(accessToken) {
-        return updateCredentials(
+    async function expireSession(
+        {userId, accessToken},
+        {isAccountDeleted = false} = {}
+    ) {
+        await updateCredentials(
             ({account}) =>
                 account?.accessToken === accessToken
-                    ? {account: null, expiredEmail: account.email}
+                    ? {
+                          account: null,
+                          expiredEmail: account.email,
+                          isAccountDeleted
+                      }
                     : {},
             {shouldApplyOnFailure: true}
         );
+        if (isAccountDeleted) {
+            await onAccountDeleted(userId);
+        }
     }
 
     async function loadCredentials() {

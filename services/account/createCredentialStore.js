@@ -5,8 +5,10 @@ import {logError} from '../../utils/logError';
 const EMPTY_CREDENTIALS = {
     /** `{userId, email, accessToken}` while signed in. */
     account: null,
-    /** The address of an account whose token the server refused. */
+    /** The address of an account whose token the server rejected. */
     expiredEmail: null,
+    /** Whether that account has been deleted. */
+    isAccountDeleted: false,
     /** The address to which this device last asked for a sign-in link. */
     requestedEmail: null,
     /** Android delivers the launching link again when the app is reopened from its task list. */

@@ -1,4 +1,4 @@
-import {isInputRefusal} from '../../utils/isInputRefusal';
+import {isInvalidInputError} from '../../utils/isInvalidInputError';
 
 // React Native's URL class does not parse custom schemes.
 const SIGN_IN_LINK_PATTERN =
@@ -18,7 +18,7 @@ export function createLinkHandler({api, getCredentials, signIn, onChange}) {
         const token = currentToken;
         onChange({status: 'checking'});
         const link = await step(token).catch(error => ({
-            status: isInputRefusal(error) ? 'expired' : 'failed',
+            status: isInvalidInputError(error) ? 'expired' : 'failed',
             errorCode: error.code
         }));
         if (token === currentToken) {

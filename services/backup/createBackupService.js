@@ -1,158 +1,187 @@
-import {deleteAccountBackups, findBackup} from '../../database/backups';
+import {deleteCloudAccount, updateBackups} from '../../database/backups';
+import {hasLocalChanges} from '../../utils/backupRules';
+import {createKeyedQueue} from '../../utils/createKeyedQueue';
+import {UPLOAD_REQUEST_PATCH} from '../sync/backupPatches';
+import {createChangeFeed} from '../sync/createChangeFeed';
+import {createDocumentSync} from '../sync/createDocumentSync';
 import {assertFinished} from './assertFinished';
-import {NO_CLOUD_COPY_PATCH} from './backupPatches';
-import {createAutomaticUploads} from './createAutomaticUploads';
 import {createBackupStore} from './createBackupStore';
 import {createConflictResolver} from './createConflictResolver';
+import {createJobDownloader} from './createJobDownloader';
 import {createJobUploader} from './createJobUploader';
 import {createPendingActions} from './createPendingActions';
 import {createRestorer} from './createRestorer';
-import {createTaskTracker} from './createTaskTracker';
-import {createUploadQueue} from './createUploadQueue';
+import {createShareLink} from './createShareLink';
+import {createSynchronizer} from './createSynchronizer';
+import {createSyncTriggers} from './createSyncTriggers';
+import {summarizeBackup} from './summarizeBackup';
+
+/** Every part receives the service's dependencies and the parts that it uses. */
+function createParts(dependencies) {
+    const store = createBackupStore(dependencies);
+    // Orders the requests about one job, so that a deletion cannot overtake an upload.
+    const requestQueue = createKeyedQueue();
+    const feed = createChangeFeed({
+        ...dependencies,
+        store,
+        onChange: () => synchronizer.handleCloudChange()
+    });
+    const common = {...dependencies, feed, requestQueue, store};
+    const documentSync = createDocumentSync(common);
+    const downloader = createJobDownloader(common);
+    const pendingActions = createPendingActions(common);
+    const uploadJob = createJobUploader({...common, pendingActions});
+    const transfers = {documentSync, downloader, pendingActions, uploadJob};
+    const synchronizer = createSynchronizer({...common, ...transfers});
+    return {...common, ...transfers, synchronizer};
+}
 
 /** Every operation binds the session that it starts in, and ends with that session. */
 export function createBackupService(dependencies) {
-    const {account, api, autoBackupSetting, connectivity, database, jobs} =
-        dependencies;
-    const {runInBackground, waitUntilIdle} = createTaskTracker();
-    const store = createBackupStore({database});
-    const context = {...dependencies, store};
-    const pendingActions = createPendingActions(context);
-    const restorer = createRestorer(context);
-    const applyConflictChoice = createConflictResolver(context);
-    const uploadQueue = createUploadQueue({
-        store,
-        uploadJob: createJobUploader({...context, pendingActions}),
-        // The job may have been edited during its upload.
-        onUploaded: handleJobChange
-    });
-    const automaticUploads = createAutomaticUploads({...context, uploadQueue});
-    let observedSession = null;
-    let unsubscribers = [];
+    const parts = createParts(dependencies);
+    const {account, autoBackupSetting, database, jobs} = dependencies;
+    const {documentSync, downloader, feed, pendingActions, store} = parts;
+    const {synchronizer} = parts;
+    const restorer = createRestorer(parts);
+    const conflictResolver = createConflictResolver(parts);
+    const triggers = createSyncTriggers(parts);
 
-    function runInSession(task) {
-        const session = account.getSession();
-        if (session) {
-            runInBackground(task(session));
-        }
-    }
-
-    function handleJobChange(jobId) {
-        runInSession(session =>
-            automaticUploads.uploadChangedJob(session, jobId)
+    async function patchBackups({userId}, items, patch) {
+        await database.runTransaction(connection =>
+            updateBackups(connection, userId, items, () => patch)
         );
+        await store.loadBackups(items.map(item => item.id));
     }
 
-    function synchronize() {
-        if (connectivity.getState().isOnline) {
-            runInSession(pendingActions.completeAllActions);
-            runInSession(automaticUploads.uploadDueJobs);
-        }
-    }
-
-    function handleAccountChange() {
-        const session = account.getSession();
-        if (session === observedSession) {
-            return;
-        }
-        observedSession = session;
-        store.clearActivity();
-        if (session && session.userId !== autoBackupSetting.getUserId()) {
-            runInBackground(automaticUploads.disableAutoBackup());
-        }
-        synchronize();
-    }
-
-    async function createShareLink(session, jobId) {
-        const key = {userId: session.userId, jobId};
-        // A link that was turned off must not come back as the new one.
-        await pendingActions.completeAction(session, jobId);
+    async function transferJob(session, jobId) {
         try {
-            const {url} = await api.createShareLink(session, jobId);
-            await store.saveBackup(key, {shareUrl: url});
-            return url;
+            await parts.uploadJob(session, jobId, {isTap: true});
         } catch (error) {
-            const knownUrl = (await findBackup(database, key))?.shareUrl;
-            if (error.code === 'offline' && knownUrl) {
-                return knownUrl;
+            const job = await jobs.getJob(jobId);
+            const isUnedited =
+                job &&
+                !hasLocalChanges(store.getJobBackup(session, jobId), job);
+            if (error.code !== 'conflict' || !isUnedited) {
+                throw error;
             }
-            if (error.code === 'notFound') {
-                await store.saveBackup(key, NO_CLOUD_COPY_PATCH);
-            }
-            throw error;
+            await downloader.updateJob(session, jobId);
         }
     }
 
     async function uploadJob(jobId) {
         const session = account.requireSession();
-        assertFinished(await jobs.getJob(jobId), jobId);
-        await uploadQueue.enqueueUpload(session, jobId, 'manual');
+        const job = await jobs.getJob(jobId);
+        assertFinished(job, jobId);
+        await documentSync.requestJobUploads(session, job);
+        try {
+            await transferJob(session, jobId);
+        } catch (error) {
+            synchronizer.scheduleRetry(error);
+            throw error;
+        }
+        // The documents follow, and so does an edit made during the upload.
+        synchronizer.requestTransfers();
+    }
+
+    /** Sends the job's pending action at once, since a synchronization may be busy with uploads. */
+    function startAction(jobId) {
+        const session = account.getSession();
+        if (session) {
+            triggers.runInBackground(
+                pendingActions
+                    .sendAction(session, jobId)
+                    .then(
+                        synchronizer.requestTransfers,
+                        synchronizer.scheduleRetry
+                    )
+            );
+        }
     }
 
     return {
         getState: store.getState,
         subscribe: store.subscribe,
-        waitUntilIdle,
+        waitUntilIdle: triggers.waitUntilIdle,
         uploadJob,
-        restoreJobs: async () => restorer.restoreJobs(account.requireSession()),
         cancelRestore: restorer.cancelRestore,
+        dispose: triggers.dispose,
 
         async initialize() {
-            await store.refreshAll();
-            unsubscribers = [
-                account.subscribe(handleAccountChange),
-                connectivity.subscribe(synchronize),
-                jobs.subscribe(({jobId}) => handleJobChange(jobId))
-            ];
-            handleAccountChange();
+            await store.loadAll();
+            triggers.subscribeToEvents();
         },
 
-        /** The number of jobs that turning on auto backup would upload at once. */
-        async countDueJobs() {
+        /** Reads the change feed, so that the state may say which cloud copies and links exist. */
+        checkCloud: async () => feed.readChanges(account.requireSession()),
+
+        /** Does now whatever is waiting for a retry. */
+        retryTransfers: synchronizer.runTransfers,
+
+        getSummary: async () =>
+            summarizeBackup(parts, account.requireSession()),
+
+        restoreJobs: async () => restorer.restoreJobs(account.requireSession()),
+
+        /** Uploads once what Auto backup would. */
+        async backUpAll() {
             const session = account.requireSession();
-            return (await automaticUploads.listDueJobs(session)).length;
-        },
-
-        async setAutoBackup(isEnabled) {
-            if (isEnabled) {
-                autoBackupSetting.setUserId(account.requireSession().userId);
-                synchronize();
-            } else {
-                await automaticUploads.disableAutoBackup();
-            }
-        },
-
-        /** @param {'device'|'cloud'|'both'} choice */
-        async resolveConflict(jobId, choice) {
-            const session = account.requireSession();
-            const dueJobId = await store.runExclusively(jobId, () =>
-                applyConflictChoice(session, jobId, choice)
+            const {dueJobs, dueDocuments} = await summarizeBackup(
+                parts,
+                session
             );
-            if (dueJobId) {
-                // A failure is stored with the job, which shows it.
-                runInBackground(
-                    uploadQueue
-                        .enqueueUpload(session, dueJobId, 'manual')
-                        .catch(() => {})
-                );
+            await patchBackups(
+                session,
+                [...dueJobs, ...dueDocuments],
+                UPLOAD_REQUEST_PATCH
+            );
+            await synchronizer.runTransfers();
+        },
+
+        async setAutoBackup(isEnabled, {shouldIncludeOtherAccounts} = {}) {
+            if (!isEnabled) {
+                autoBackupSetting.setUserId(null);
+                synchronizer.cancelTransfers();
+            } else {
+                const session = account.requireSession();
+                if (shouldIncludeOtherAccounts) {
+                    const {otherAccountJobs, otherAccountDocuments} =
+                        await summarizeBackup(parts, session);
+                    // A backup row makes an item this account's as well.
+                    await patchBackups(
+                        session,
+                        [...otherAccountJobs, ...otherAccountDocuments],
+                        {}
+                    );
+                }
+                autoBackupSetting.setUserId(session.userId);
             }
+            synchronizer.requestTransfers();
+        },
+
+        readVersions: async jobId =>
+            conflictResolver.readVersions(account.requireSession(), jobId),
+
+        async resolveConflict(jobId, choice, seenRevision) {
+            await conflictResolver.resolveConflict(
+                account.requireSession(),
+                jobId,
+                choice,
+                seenRevision
+            );
+            synchronizer.requestTransfers();
         },
 
         /** Resolves to the URL of the read-only page of a job that has a cloud copy. */
-        async shareJob(jobId) {
-            const session = account.requireSession();
-            return store.runExclusively(jobId, () =>
-                createShareLink(session, jobId)
-            );
-        },
+        shareJob: async jobId =>
+            createShareLink(parts, account.requireSession(), jobId),
 
         /** Resolves once the revocation is stored; it is sent now or when there is a connection. */
         async revokeShareLink(jobId) {
-            await pendingActions.queueRevocation(
+            await pendingActions.saveRevocation(
                 account.requireSession(),
                 jobId
             );
-            runInSession(pendingActions.completeAllActions);
+            startAction(jobId);
         },
 
         /** Resolves once the local job is gone; the cloud follows now or when there is a connection. */
@@ -161,26 +190,32 @@ export function createBackupService(dependencies) {
                 ? account.requireSession().userId
                 : null;
             await pendingActions.deleteJob(jobId, deletingUserId);
-            runInSession(pendingActions.completeAllActions);
+            startAction(jobId);
         },
 
-        async retryPendingActions() {
-            const error = await pendingActions.completeAllActions(
-                account.requireSession()
-            );
-            if (error) {
-                throw error;
+        /** `backups` have `userId` and `id`. */
+        async discardPendingActions(backups) {
+            for (const backup of backups) {
+                await store.updateBackup(backup, backup.id, () => ({
+                    pendingAction: null
+                }));
             }
         },
 
-        /** Forgets a deleted account. The jobs stay on the device. */
-        async forgetAccount(userId) {
-            await database.runTransaction(connection =>
-                deleteAccountBackups(connection, userId)
-            );
-            await automaticUploads.disableAutoBackup();
-        },
+        dismissRejectedDeletion: async jobId =>
+            store.updateBackup(account.requireSession(), jobId, () => ({
+                isDeletionRejected: false
+            })),
 
-        dispose: () => unsubscribers.forEach(unsubscribe => unsubscribe())
+        /** Removes what this device knows of a deleted account. Jobs and documents stay. */
+        async deleteAccountState(userId) {
+            if (autoBackupSetting.getUserId() === userId) {
+                autoBackupSetting.setUserId(null);
+            }
+            await database.runTransaction(connection =>
+                deleteCloudAccount(connection, userId)
+            );
+            await store.loadAll();
+        }
     };
 }

@@ -1,97 +1,106 @@
 import {
-    listAllBackups,
+    findBackups,
+    listCloudAccounts,
     listJobBackups,
-    listPendingActions,
-    saveBackup
+    updateJobBackup
 } from '../../database/backups';
 import {createObservable} from '../../utils/createObservable';
-import {createSerialQueue} from '../../utils/createSerialQueue';
+import {groupById} from '../../utils/groupById';
 
-const ACCOUNT_ACTIVITY = {uploadProgressByJobId: {}, restore: null};
-
-const setMember = (object, key, value) => {
-    const {[key]: previousValue, ...others} = object;
-    return value === null ? others : {...others, [key]: value};
+const ACCOUNT_ACTIVITY = {
+    uploadProgressByJobId: {},
+    restore: null,
+    isSynchronizing: false,
+    /** Why the last synchronization stopped before it had tried every item, or null. */
+    syncErrorCode: null
 };
 
-function groupByJobId(backups) {
-    const backupsByJobId = {};
-    for (const backup of backups) {
-        backupsByJobId[backup.jobId] = [
-            ...(backupsByJobId[backup.jobId] ?? []),
-            backup
-        ];
-    }
-    return backupsByJobId;
-}
-
 /**
- * Mirrors the backup tables into observable state. The state holds the rows of every account, and
+ * Mirrors the backups of jobs into observable state. The state holds the rows of every account, and
  * selectors pick those of the signed-in one, so that a change of account takes effect at once.
  */
 export function createBackupStore({database}) {
     const {getState, setState, subscribe} = createObservable({
+        accountsByUserId: {},
         backupsByJobId: {},
-        pendingActions: [],
         ...ACCOUNT_ACTIVITY
     });
-    const queuesByJobId = new Map();
 
-    async function refreshJob(jobId) {
-        const backups = await listJobBackups(database, jobId);
-        const pendingActions = await listPendingActions(database);
+    async function loadAccounts() {
+        const accounts = await listCloudAccounts(database);
         setState({
-            backupsByJobId: setMember(
-                getState().backupsByJobId,
-                jobId,
-                backups.length > 0 ? backups : null
-            ),
-            pendingActions
+            accountsByUserId: Object.fromEntries(
+                accounts.map(account => [account.userId, account])
+            )
         });
     }
 
-    async function updateJob(jobId, transaction) {
-        await database.runTransaction(transaction);
-        await refreshJob(jobId);
+    async function loadBackups(ids) {
+        if (ids.length === 0) {
+            return;
+        }
+        const backups = await findBackups(database, ids);
+        const backupsByJobId = {...getState().backupsByJobId};
+        ids.forEach(id => delete backupsByJobId[id]);
+        const jobBackups = backups.filter(backup => backup.kind === 'job');
+        setState({
+            backupsByJobId: Object.assign(backupsByJobId, groupById(jobBackups))
+        });
     }
+
+    /** The job's backups in all accounts. */
+    const getJobBackups = jobId => getState().backupsByJobId[jobId] ?? [];
 
     return {
         getState,
         subscribe,
-        refreshJob,
-        updateJob,
+        loadBackups,
+        getJobBackups,
 
-        async refreshAll() {
-            const backups = await listAllBackups(database);
-            const pendingActions = await listPendingActions(database);
-            setState({backupsByJobId: groupByJobId(backups), pendingActions});
+        getJobBackup: ({userId}, jobId) =>
+            getJobBackups(jobId).find(backup => backup.userId === userId) ??
+            null,
+
+        listAccountBackups: ({userId}) =>
+            Object.values(getState().backupsByJobId)
+                .flat()
+                .filter(backup => backup.userId === userId),
+
+        async loadAll() {
+            const backups = await listJobBackups(database);
+            setState({backupsByJobId: groupById(backups)});
+            await loadAccounts();
         },
 
-        saveBackup: (key, patch) =>
-            updateJob(key.jobId, connection =>
-                saveBackup(connection, key, patch)
-            ),
+        async loadAccountsAndBackups(ids) {
+            await loadBackups(ids);
+            await loadAccounts();
+        },
+
+        async updateBackup({userId}, jobId, createPatch) {
+            await database.runTransaction(connection =>
+                updateJobBackup(connection, {userId, id: jobId}, createPatch)
+            );
+            await loadBackups([jobId]);
+        },
 
         /** `progress` is null when the job has no upload waiting or running. */
-        setUploadProgress: (jobId, progress) =>
+        setUploadProgress(jobId, progress) {
+            const {[jobId]: previous, ...others} =
+                getState().uploadProgressByJobId;
             setState({
-                uploadProgressByJobId: setMember(
-                    getState().uploadProgressByJobId,
-                    jobId,
-                    progress
-                )
-            }),
+                uploadProgressByJobId:
+                    progress === null ? others : {...others, [jobId]: progress}
+            });
+        },
 
-        setRestore: restore => setState({restore}),
-
-        clearActivity: () => setState(ACCOUNT_ACTIVITY),
-
-        /** Orders the requests about one job, so that a deletion cannot overtake an upload. */
-        runExclusively(jobId, task) {
-            if (!queuesByJobId.has(jobId)) {
-                queuesByJobId.set(jobId, createSerialQueue());
+        /** Sets members of the state that end with the session. */
+        setActivity(session, patch) {
+            if (!session.signal.aborted) {
+                setState(patch);
             }
-            return queuesByJobId.get(jobId).enqueue(task);
-        }
+        },
+
+        clearActivity: () => setState(ACCOUNT_ACTIVITY)
     };
 }

@@ -1,131 +1,125 @@
-import {t} from 'i18next';
-
-import {
-    clearUploadedRevisions,
-    findBackup,
-    saveBackup
-} from '../../database/backups';
+import {updateJobBackup} from '../../database/backups';
 import {ApplicationError} from '../../utils/ApplicationError';
-import {LIMITS} from '../../utils/limits';
+import {hasCloudCopy, hasNewerCloudVersion} from '../../utils/backupRules';
+import {UPLOAD_REQUEST_PATCH} from '../sync/backupPatches';
+import {createCopyName} from '../sync/createCopyName';
 import {assertFinished} from './assertFinished';
-import {
-    createConflictPatch,
-    createSyncedPatch,
-    NO_CLOUD_COPY_PATCH
-} from './backupPatches';
-import {decodeJobDocument} from './jobDocument';
 
-function createCopyName(name) {
-    const suffix = ` ${t('(copy)')}`;
-    let baseName = name;
-    while (baseName.length + suffix.length > LIMITS.shortTextLength) {
-        baseName = [...baseName].slice(0, -1).join('');
+const omitPoints = ({points, ...pass}) => pass;
+
+function assertRevision(jobId, revision, expectedRevision) {
+    if (revision !== expectedRevision) {
+        throw new ApplicationError(
+            'conflict',
+            `Job ${jobId} has cloud revision ${revision}, not ${expectedRevision}`
+        );
     }
-    return baseName + suffix;
 }
 
-/** Applies the user's choice between this device's version of a job and another device's. */
-export function createConflictResolver({api, createId, database, jobs, store}) {
-    /** Rejects, and updates the row, unless the server still holds the version that the user saw. */
-    async function downloadCloudVersion(session, key, conflict) {
-        const document = await api
-            .getJob(session, key.jobId)
-            .catch(async error => {
-                if (error.code === 'notFound') {
-                    await store.saveBackup(key, NO_CLOUD_COPY_PATCH);
-                }
-                throw error;
-            });
-        if (document.revision !== conflict.revision) {
-            await store.saveBackup(
-                key,
-                createConflictPatch({...conflict, ...document.job, ...document})
-            );
-            throw new ApplicationError(
-                'conflict',
-                `Job ${key.jobId} has revision ${document.revision}`
-            );
-        }
-        return document;
-    }
-
-    async function copyLocalVersion({userId, jobId}) {
-        const {job, passes, outline} = await jobs.readJobSnapshot(jobId);
-        const copyId = createId();
+/** Compares this device's version of a job with another device's, and applies the user's choice. */
+export function createConflictResolver({
+    createId,
+    downloader,
+    jobs,
+    requestQueue,
+    store
+}) {
+    /** A retry replaces the copy that an interrupted attempt left, unless the user has edited it. */
+    async function copyLocalVersion(session, jobId) {
+        const {userId} = session;
+        const {conflictCopy} = store.getJobBackup(session, jobId);
+        const earlierCopy =
+            conflictCopy && (await jobs.getJob(conflictCopy.id));
+        const shouldReplace =
+            Boolean(earlierCopy) &&
+            earlierCopy.revision === conflictCopy.revision;
+        const id = shouldReplace ? earlierCopy.id : createId();
+        const snapshot = await jobs.readJobSnapshot(jobId);
+        const name = createCopyName(snapshot.job.name);
         await jobs.importJobSnapshot(
+            {...snapshot, job: {...snapshot.job, id, name}},
             {
-                job: {...job, id: copyId, name: createCopyName(job.name)},
-                passes,
-                outline
-            },
-            {
-                inTransaction: connection =>
-                    saveBackup(
+                shouldReplace,
+                async inTransaction(connection, {revision}) {
+                    await updateJobBackup(
                         connection,
-                        {userId, jobId: copyId},
-                        {uploadRequest: 'manual'}
-                    )
-            }
-        );
-        return copyId;
-    }
-
-    async function replaceLocalVersion(
-        key,
-        document,
-        {uploadedAt, localRevision}
-    ) {
-        await jobs.importJobSnapshot(decodeJobDocument(document), {
-            shouldReplace: true,
-            async inTransaction(connection, job) {
-                // The import itself adds one revision; any other is an edit made after the choice.
-                if (job.revision !== localRevision + 1) {
-                    throw new ApplicationError(
-                        'jobChanged',
-                        `Job ${job.id} changed after revision ${localRevision}`
+                        {userId, id},
+                        () => UPLOAD_REQUEST_PATCH
+                    );
+                    await updateJobBackup(
+                        connection,
+                        {userId, id: jobId},
+                        () => ({conflictCopy: {id, revision}})
                     );
                 }
-                await clearUploadedRevisions(connection, key.jobId);
-                await saveBackup(
-                    connection,
-                    key,
-                    createSyncedPatch({...document, uploadedAt}, job.revision)
-                );
             }
-        });
-        await store.refreshJob(key.jobId);
+        );
+        await store.loadBackups([id, jobId]);
     }
 
-    /**
-     * @param {'device'|'cloud'|'both'} choice With 'both', the cloud version keeps the job's id and
-     *     link, and this device's version becomes a new job.
-     * @returns {Promise<string|null>} The id of the job that has to be uploaded next, if any.
-     */
-    return async function resolveConflict(session, jobId, choice) {
-        const key = {userId: session.userId, jobId};
-        const conflict = (await findBackup(database, key))?.conflict;
-        if (!conflict) {
-            return null;
+    async function applyChoice(session, jobId, choice, seenRevision) {
+        const backup = store.getJobBackup(session, jobId);
+        if (!hasCloudCopy(backup)) {
+            throw new ApplicationError(
+                'notFound',
+                `Job ${jobId} has no cloud copy`
+            );
         }
+        if (!hasNewerCloudVersion(backup)) {
+            return;
+        }
+        const cloudRevision = seenRevision ?? backup.cloudRevision;
+        assertRevision(jobId, backup.cloudRevision, cloudRevision);
         if (choice === 'device') {
-            await store.saveBackup(key, {
-                serverRevision: conflict.revision,
-                uploadedRevision: null,
-                uploadRequest: 'manual',
-                conflict: null
-            });
-            return jobId;
+            await store.updateBackup(session, jobId, () => ({
+                ...UPLOAD_REQUEST_PATCH,
+                baseRevision: cloudRevision,
+                uploadedRevision: null
+            }));
+            return;
         }
 
         const job = await jobs.getJob(jobId);
         assertFinished(job, jobId);
-        const document = await downloadCloudVersion(session, key, conflict);
+        const download = await downloader.downloadJob(session, jobId);
+        assertRevision(jobId, download.summary.revision, cloudRevision);
         // The copy is committed first, so that process death between the two writes loses nothing.
-        const copyId = choice === 'both' ? await copyLocalVersion(key) : null;
-        await replaceLocalVersion(key, document, {
-            uploadedAt: conflict.uploadedAt,
-            localRevision: job.revision
-        });
-        return copyId;
+        if (choice === 'both') {
+            await copyLocalVersion(session, jobId);
+        }
+        await downloader.saveDownload(session, download, {replacedJob: job});
+    }
+
+    return {
+        /** Resolves to `{cloudRevision, device, cloud}`, each version as `{job, passes}`. */
+        async readVersions(session, jobId) {
+            const {summary, snapshot} = await downloader.downloadJob(
+                session,
+                jobId
+            );
+            return {
+                cloudRevision: summary.revision,
+                device: {
+                    job: await jobs.getJob(jobId),
+                    passes: await jobs.listPasses(jobId)
+                },
+                cloud: {
+                    job: snapshot.job,
+                    passes: snapshot.passes.map(omitPoints)
+                }
+            };
+        },
+
+        /**
+         * Leaves an upload request on the job that the cloud then lacks, if any.
+         *
+         * @param {'device'|'cloud'|'both'} choice With 'both', the cloud version keeps the job's id and
+         *     link, and this device's version becomes a new job.
+         * @param {number} [seenRevision] The cloud revision that the user compared; any other rejects.
+         */
+        resolveConflict: (session, jobId, choice, seenRevision) =>
+            requestQueue.enqueue(jobId, () =>
+                applyChoice(session, jobId, choice, seenRevision)
+            )
     };
 }

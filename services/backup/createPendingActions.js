@@ -1,106 +1,168 @@
 import {
-    deleteJobBackups,
-    deletePendingAction,
-    findPendingAction,
-    listJobBackups,
-    saveBackup,
-    savePendingAction
+    deleteBackup,
+    findBackups,
+    listChildBackups,
+    updateBackups,
+    updateJobBackup
 } from '../../database/backups';
-import {NO_CLOUD_COPY_PATCH} from './backupPatches';
+import {
+    deleteDocumentRows,
+    listDocumentIdsWithChildren
+} from '../../database/documents';
+import {mayHaveCloudCopy} from '../../utils/backupRules';
+import {createCloudCopyPatch} from '../sync/backupPatches';
+
+function ignoreNotFound(error) {
+    if (error.code !== 'notFound') {
+        throw error;
+    }
+}
+
+/** The patch for the backup of a job that is being deleted from this device. */
+function createDeletionPatch(backup, job, shouldDeleteCloudCopy) {
+    const patch = {
+        name: job.name,
+        uploadedRevision: null,
+        isUploadRequested: false,
+        errorCode: null
+    };
+    // Revision 0 matches no cloud copy. The revocation also ends a link that is not known here yet.
+    return shouldDeleteCloudCopy
+        ? {
+              ...patch,
+              pendingAction: 'deletion',
+              baseRevision: backup.cloudRevision ?? 0
+          }
+        : {...patch, pendingAction: 'revocation'};
+}
 
 /**
- * Cloud deletions and link revocations. Each is stored with its account before it is sent, and
- * stays stored until the server confirms it.
+ * Cloud deletions and link revocations of jobs. Each is stored with its account before it is sent,
+ * and stays stored until the server confirms it.
  */
-export function createPendingActions({api, database, jobs, store}) {
-    /** Sends the job's pending action, if it has one. The caller runs exclusively for the job. */
-    async function completeAction(session, jobId) {
-        const key = {userId: session.userId, jobId};
-        const action = await findPendingAction(database, key);
-        if (!action) {
+export function createPendingActions({
+    api,
+    database,
+    feed,
+    jobs,
+    requestQueue,
+    store
+}) {
+    const getAction = (session, jobId) =>
+        store.getJobBackup(session, jobId)?.pendingAction;
+
+    /** Sends the job's revocation, if one is pending. The caller holds the job's turn in `requestQueue`. */
+    async function sendRevocation(session, jobId) {
+        if (getAction(session, jobId) !== 'revocation') {
             return;
         }
-        const isDeletion = action.type === 'deletion';
-        try {
-            await (isDeletion
-                ? api.deleteJob(session, jobId)
-                : api.revokeShareLink(session, jobId));
-        } catch (error) {
-            if (error.code !== 'notFound') {
-                throw error;
-            }
-        }
-        await store.updateJob(jobId, async connection => {
-            await deletePendingAction(connection, key, action.type);
-            await saveBackup(
-                connection,
-                key,
-                isDeletion ? NO_CLOUD_COPY_PATCH : {shareUrl: null}
-            );
+        await feed.runBetweenReads(async () => {
+            await api.revokeShareLink(session, jobId).catch(ignoreNotFound);
+            await store.updateBackup(session, jobId, ({pendingAction}) => ({
+                shareUrl: null,
+                pendingAction: pendingAction === 'deletion' ? 'deletion' : null
+            }));
         });
     }
 
-    async function queueDeletionActions(connection, job, deletingUserId) {
-        for (const backup of await listJobBackups(connection, job.id)) {
-            if (backup.shareUrl) {
-                await savePendingAction(connection, backup, {
-                    jobName: job.name,
-                    type: 'revocation'
-                });
+    async function confirmDeletion(connection, key) {
+        await updateJobBackup(connection, key, () => ({
+            pendingAction: null,
+            unconfirmedUploadId: null,
+            isCloudDeleted: true,
+            shareUrl: null
+        }));
+        // The job's flags and lines follow it.
+        await updateBackups(
+            connection,
+            key.userId,
+            await listChildBackups(connection, key),
+            () => ({pendingAction: 'deletion', isUploadRequested: true})
+        );
+    }
+
+    async function sendDeletion(session, jobId) {
+        const {userId, baseRevision} = store.getJobBackup(session, jobId);
+        try {
+            await api
+                .deleteJob(session, jobId, baseRevision)
+                .catch(ignoreNotFound);
+        } catch (error) {
+            if (error.code !== 'conflict') {
+                throw error;
+            }
+            const {current} = error.body;
+            await store.updateBackup(session, jobId, backup => {
+                const patch = createCloudCopyPatch(backup, current);
+                // This device's own unconfirmed upload raises the base, and the deletion is sent again.
+                return patch?.baseRevision === current.revision
+                    ? patch
+                    : {
+                          ...patch,
+                          pendingAction: 'revocation',
+                          isDeletionRejected: true
+                      };
+            });
+            return;
+        }
+        await database.runTransaction(connection =>
+            confirmDeletion(connection, {userId, id: jobId})
+        );
+        await store.loadBackups([jobId]);
+    }
+
+    const sendAction = (session, jobId) =>
+        requestQueue.enqueue(jobId, async () => {
+            while (getAction(session, jobId) === 'deletion') {
+                await feed.runBetweenReads(() => sendDeletion(session, jobId));
+            }
+            await sendRevocation(session, jobId);
+        });
+
+    async function saveJobDeletion(connection, job, deletingUserId) {
+        for (const backup of await findBackups(connection, [job.id])) {
+            const shouldDeleteCloudCopy = backup.userId === deletingUserId;
+            if (mayHaveCloudCopy(backup)) {
+                await updateJobBackup(connection, backup, () =>
+                    createDeletionPatch(backup, job, shouldDeleteCloudCopy)
+                );
+            } else {
+                await deleteBackup(connection, backup);
             }
         }
-        if (deletingUserId) {
-            await savePendingAction(
-                connection,
-                {userId: deletingUserId, jobId: job.id},
-                {jobName: job.name, type: 'deletion'}
-            );
-        }
-        await deleteJobBackups(connection, job.id);
+        await deleteDocumentRows(
+            connection,
+            await listDocumentIdsWithChildren(connection, [job.id])
+        );
     }
 
     return {
-        completeAction,
+        sendAction,
+        sendRevocation,
 
-        /** Resolves, when every action has been tried, to the first error or null. */
-        async completeAllActions(session) {
-            let firstError = null;
-            for (const {userId, jobId} of store.getState().pendingActions) {
-                if (userId === session.userId) {
-                    const error = await store
-                        .runExclusively(jobId, () =>
-                            completeAction(session, jobId)
-                        )
-                        .catch(actionError => actionError);
-                    firstError = firstError ?? error ?? null;
-                }
-            }
-            return firstError;
-        },
+        listJobIds: session =>
+            store
+                .listAccountBackups(session)
+                .filter(backup => backup.pendingAction)
+                .map(backup => backup.id),
 
-        async queueRevocation(session, jobId) {
-            const job = await jobs.getJob(jobId);
-            await store.updateJob(jobId, connection =>
-                savePendingAction(
-                    connection,
-                    {userId: session.userId, jobId},
-                    {jobName: job.name, type: 'revocation'}
-                )
-            );
-        },
+        saveRevocation: (session, jobId) =>
+            store.updateBackup(session, jobId, ({pendingAction}) => ({
+                pendingAction: pendingAction ?? 'revocation'
+            })),
 
         /**
-         * Deletes the local job and, in the same transaction, queues the revocation of its links in
-         * every account and the deletion of its cloud copy in the account `deletingUserId`, if any.
+         * Deletes the local job with its flags and lines. The same transaction stores the revocation of
+         * its links in every account, and the deletion of its copy in the account `deletingUserId`, if any.
          */
         async deleteJob(jobId, deletingUserId) {
             const job = await jobs.getJob(jobId);
             if (job) {
                 await jobs.deleteJob(jobId, {
                     inTransaction: connection =>
-                        queueDeletionActions(connection, job, deletingUserId)
+                        saveJobDeletion(connection, job, deletingUserId)
                 });
-                await store.refreshJob(jobId);
+                await store.loadBackups([jobId]);
             }
         }
     };

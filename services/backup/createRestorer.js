@@ -1,103 +1,70 @@
-import {
-    findPendingAction,
-    listLocalJobIds,
-    saveBackup
-} from '../../database/backups';
+import {listJobVersions} from '../../database/backups';
+import {hasCloudCopy, hasNewerFormat} from '../../utils/backupRules';
 import {logError} from '../../utils/logError';
-import {scaleProgress} from '../../utils/runSteps';
-import {createSyncedPatch} from './backupPatches';
-import {decodeJobDocument, estimateDocumentBytes} from './jobDocument';
-import {reconcileBackups} from './reconcileBackups';
 
 // These would fail every remaining job as well.
 const FATAL_ERROR_CODES = [
     'cancelled',
     'offline',
+    'serverBusy',
     'sessionExpired',
     'storageFull'
 ];
 const CONNECTION_ERROR_CODES = ['timeout', 'unreachable'];
 const MAX_CONSECUTIVE_CONNECTION_ERRORS = 3;
-const DOWNLOAD_PROGRESS = 0.6;
 
 const INITIAL_RESTORE = {
     isRunning: true,
     /** The jobs to download; null until the list has arrived. */
     totalCount: null,
     restoredCount: 0,
+    /** `{id, kind}` for each. */
+    restoredDocuments: [],
     skippedCount: 0,
+    /** The jobs that a newer app uploaded. */
+    newerFormatCount: 0,
     failedJobNames: [],
     currentIndex: 0,
     progress: 0,
     errorCode: null
 };
 
-/** Downloads the account's jobs that the device lacks, each in a transaction of its own. */
-export function createRestorer({api, database, jobs, store}) {
+/** Downloads the account's documents and the jobs that the device lacks. */
+export function createRestorer({
+    database,
+    documentSync,
+    downloader,
+    feed,
+    store
+}) {
     let currentRun = null;
 
     function updateRestore(run, patch) {
         run.state = {...run.state, ...patch};
-        if (!run.session.signal.aborted) {
-            store.setRestore(run.state);
-        }
+        store.setActivity(run.session, {restore: run.state});
     }
 
+    /** The last uploaded job comes first. */
     async function listMissingJobs(run) {
-        const {session, controller} = run;
-        const {backupsByJobId} = store.getState();
-        const localJobIds = new Set(await listLocalJobIds(database));
-        const summaries = await api.listJobs(session, {
-            signal: controller.signal
-        });
-        await reconcileBackups(store, {
-            userId: session.userId,
-            backupsByJobId,
-            summaries
-        });
-
-        const missingJobs = [];
-        for (const summary of summaries.filter(
-            ({id}) => !localJobIds.has(id)
-        )) {
-            const action = await findPendingAction(database, {
-                userId: session.userId,
-                jobId: summary.id
-            });
-            if (action?.type !== 'deletion') {
-                missingJobs.push(summary);
-            }
-        }
+        const localJobs = await listJobVersions(database);
+        const localJobIds = new Set(localJobs.map(job => job.id));
+        const cloudJobs = store
+            .listAccountBackups(run.session)
+            .filter(hasCloudCopy)
+            .filter(backup => backup.pendingAction !== 'deletion');
+        const absentJobs = cloudJobs.filter(({id}) => !localJobIds.has(id));
+        const missingJobs = absentJobs
+            .filter(backup => !hasNewerFormat(backup))
+            .sort((a, b) => b.cloudRevision - a.cloudRevision);
         updateRestore(run, {
             totalCount: missingJobs.length,
-            skippedCount: summaries.filter(({id}) => localJobIds.has(id)).length
+            skippedCount: cloudJobs.length - absentJobs.length,
+            newerFormatCount: absentJobs.length - missingJobs.length
         });
         return missingJobs;
     }
 
-    async function restoreJob(
-        {session, controller},
-        {id: jobId, pointCount, uploadedAt},
-        onProgress
-    ) {
-        const document = await api.getJob(session, jobId, {
-            signal: controller.signal,
-            estimatedBytes: estimateDocumentBytes(pointCount),
-            onProgress: scaleProgress(onProgress, 0, DOWNLOAD_PROGRESS)
-        });
-        await jobs.importJobSnapshot(decodeJobDocument(document), {
-            onProgress: scaleProgress(onProgress, DOWNLOAD_PROGRESS, 1),
-            inTransaction: (connection, job) =>
-                saveBackup(
-                    connection,
-                    {userId: session.userId, jobId},
-                    createSyncedPatch({...document, uploadedAt}, job.revision)
-                )
-        });
-        await store.refreshJob(jobId);
-    }
-
-    function handleJobError(run, summary, error) {
+    function handleJobError(run, backup, error) {
         run.connectionErrorCount = CONNECTION_ERROR_CODES.includes(error.code)
             ? run.connectionErrorCount + 1
             : 0;
@@ -109,16 +76,24 @@ export function createRestorer({api, database, jobs, store}) {
         }
         // A job that was deleted after the list arrived is not a failure.
         if (error.code !== 'notFound') {
-            logError(`Restoring job ${summary.id} failed`, error);
+            logError(`Restoring job ${backup.id} failed`, error);
             updateRestore(run, {
-                failedJobNames: [...run.state.failedJobNames, summary.name]
+                failedJobNames: [...run.state.failedJobNames, backup.name]
             });
         }
     }
 
-    async function restoreMissingJobs(run) {
+    async function restoreAccount(run) {
+        const {session} = run;
+        const {signal} = run.controller;
+        await feed.readChanges(session, {signal});
+        updateRestore(run, {
+            restoredDocuments: await documentSync.restoreDocuments(session, {
+                signal
+            })
+        });
         const missingJobs = await listMissingJobs(run);
-        for (const [index, summary] of missingJobs.entries()) {
+        for (const [index, backup] of missingJobs.entries()) {
             const onProgress = jobProgress =>
                 updateRestore(run, {
                     currentIndex: index,
@@ -126,15 +101,16 @@ export function createRestorer({api, database, jobs, store}) {
                 });
             onProgress(0);
             try {
-                await store.runExclusively(summary.id, () =>
-                    restoreJob(run, summary, onProgress)
-                );
+                await downloader.restoreJob(session, backup.id, {
+                    signal,
+                    onProgress
+                });
                 run.connectionErrorCount = 0;
                 updateRestore(run, {
                     restoredCount: run.state.restoredCount + 1
                 });
             } catch (error) {
-                handleJobError(run, summary, error);
+                handleJobError(run, backup, error);
             }
         }
     }
@@ -142,7 +118,7 @@ export function createRestorer({api, database, jobs, store}) {
     async function runRestore(run) {
         updateRestore(run, INITIAL_RESTORE);
         try {
-            await restoreMissingJobs(run);
+            await restoreAccount(run);
             updateRestore(run, {isRunning: false});
         } catch (error) {
             updateRestore(run, {

@@ -1,3 +1,4 @@
+import {FORMAT_VERSION} from '../../utils/backupRules';
 import {summarizeJob} from '../../utils/record/summarizeJob';
 
 const COLUMN_NAMES = ['t', 'lat', 'lon', 'accuracyM', 'speedMps', 'headingDeg'];
@@ -41,6 +42,7 @@ function decodePoints(columns) {
 export function encodeJobDocument({job, passes, outline}) {
     const {revision, status, thumbnailPath, ...portableJob} = job;
     return {
+        formatVersion: FORMAT_VERSION,
         job: portableJob,
         passes: passes.map(pass => ({
             ...pass,

@@ -12,14 +12,6 @@ import {createEmitter} from '../../utils/createEmitter';
 import {LIMITS} from '../../utils/limits';
 import {runSteps, scaleProgress} from '../../utils/runSteps';
 
-export const DOCUMENT_KINDS = [
-    'field',
-    'flag',
-    'guidanceLine',
-    'implement',
-    'mix'
-];
-
 const PAGE_SIZE = 100;
 const ENCODING_PROGRESS = 0.5;
 
@@ -83,8 +75,11 @@ function createWriter(connection, changes) {
     return {
         connection,
         saveRows,
-        saveDocument: (kind, document) =>
-            saveRows([encodeDocument(kind, document)]),
+        /** @param {{kind: string, content: object}[]} items */
+        saveDocuments: items =>
+            saveRows(
+                items.map(({kind, content}) => encodeDocument(kind, content))
+            ),
         async deleteDocuments(ids) {
             const rows = await deleteDocumentRows(connection, ids);
             rows.forEach(row => changes.push({...row, isDeleted: true}));
@@ -128,7 +123,7 @@ export function createDocumentStore({database}) {
     }
 
     const updateDocument = (kind, id, createUpdate) =>
-        runTransaction(async ({connection, saveDocument}) => {
+        runTransaction(async ({connection, saveRows}) => {
             const document = await readDocument(connection, kind, id);
             if (!document) {
                 throw new ApplicationError(
@@ -137,7 +132,7 @@ export function createDocumentStore({database}) {
                 );
             }
             const updatedDocument = createUpdate(document);
-            await saveDocument(kind, updatedDocument);
+            await saveRows([encodeDocument(kind, updatedDocument)]);
             return updatedDocument;
         });
 
@@ -162,7 +157,7 @@ export function createDocumentStore({database}) {
             }
         });
 
-    /** The documents of one of DOCUMENT_KINDS. Lists are in no defined order. */
+    /** The documents of one `kind` of database/documents.js. Lists are in no defined order. */
     const getCollection = kind => ({
         getDocument: id => readDocument(database, kind, id),
         async listDocuments({parentId} = {}) {

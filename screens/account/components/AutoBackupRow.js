@@ -2,34 +2,67 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useCloudAction from '../../../hooks/useCloudAction';
 import useServices from '../../../hooks/useServices';
 import {
     selectAccount,
     selectIsAutoBackupOn
 } from '../../../reducers/account_reducer';
-import useCloudAction from '../../backup/hooks/useCloudAction';
 import {Dialog, SwitchRow} from '../../components';
+import {describeItems} from '../describeItems';
+import CheckboxRow from './CheckboxRow';
 
-/** The Auto backup switch. It asks first when turning it on would upload existing jobs. */
+/** The Auto backup switch. It asks first when the device holds something that it could upload. */
 const AutoBackupRow = ({onSignInNeeded}) => {
     const {t} = useTranslation();
     const {backup} = useServices();
     const {email} = useSelector(selectAccount);
     const isOn = useSelector(selectIsAutoBackupOn);
-    const [dueJobCount, setDueJobCount] = useState(0);
-    const closeDialog = () => setDueJobCount(0);
+    // `{dueItems, otherAccountItems}` while the dialog is open.
+    const [prompt, setPrompt] = useState(null);
+    const [isOtherIncluded, setIsOtherIncluded] = useState(false);
 
-    const change = useCloudAction(async isEnabled => {
-        const jobCount = isEnabled ? await backup.countDueJobs() : 0;
-        setDueJobCount(jobCount);
-        if (jobCount === 0) {
-            await backup.setAutoBackup(isEnabled);
+    const closeDialog = () => {
+        setPrompt(null);
+        setIsOtherIncluded(false);
+    };
+
+    const turnOn = useCloudAction(async () => {
+        const summary = await backup.getSummary();
+        const dueItems = [...summary.dueJobs, ...summary.dueDocuments];
+        const otherAccountItems = [
+            ...summary.otherAccountJobs,
+            ...summary.otherAccountDocuments
+        ];
+        if (dueItems.length + otherAccountItems.length > 0) {
+            setPrompt({dueItems, otherAccountItems});
+        } else {
+            await backup.setAutoBackup(true);
         }
     });
+    const turnOff = useCloudAction(() => backup.setAutoBackup(false));
     const confirm = useCloudAction(async () => {
         closeDialog();
-        await backup.setAutoBackup(true);
+        await backup.setAutoBackup(true, {
+            shouldIncludeOtherAccounts: isOtherIncluded
+        });
     });
+
+    const describeUploads = () => {
+        const items = isOtherIncluded
+            ? [...prompt.dueItems, ...prompt.otherAccountItems]
+            : prompt.dueItems;
+        return items.length > 0
+            ? t(
+                  '{{items}} will be uploaded to {{email}} now, and new jobs as you finish them.',
+                  {items: describeItems(items), email}
+              )
+            : t('New jobs will be uploaded to {{email}} as you finish them.', {
+                  email
+              });
+    };
+
+    const toggle = isOn ? turnOff : turnOn;
 
     return (
         <>
@@ -38,29 +71,39 @@ const AutoBackupRow = ({onSignInNeeded}) => {
                 title={t('Auto backup')}
                 description={
                     isOn
-                        ? t('Uploads each finished job')
+                        ? t('Uploads finished jobs and fields')
                         : t('Only when you tap Upload')
                 }
                 value={isOn}
-                onChange={email ? () => change.run(!isOn) : onSignInNeeded}
+                onChange={email ? () => toggle.run() : onSignInNeeded}
             />
-            <Dialog
-                isVisible={dueJobCount > 0}
-                title={t('Turn on auto backup?')}
-                message={t(
-                    '{{count}} finished jobs will be uploaded to {{email}} now, and new ones as you finish them.',
-                    {count: dueJobCount, email}
-                )}
-                actions={[
-                    {label: t('Turn on'), onPress: confirm.run},
-                    {
-                        label: t('Cancel'),
-                        variant: 'neutral',
-                        onPress: closeDialog
-                    }
-                ]}
-                onClose={closeDialog}
-            />
+            {prompt ? (
+                <Dialog
+                    isVisible
+                    title={t('Turn on auto backup?')}
+                    message={describeUploads()}
+                    actions={[
+                        {label: t('Turn on'), onPress: confirm.run},
+                        {
+                            label: t('Cancel'),
+                            variant: 'neutral',
+                            onPress: closeDialog
+                        }
+                    ]}
+                    onClose={closeDialog}>
+                    {prompt.otherAccountItems.length > 0 && (
+                        <CheckboxRow
+                            title={t('Include another account’s work')}
+                            description={t(
+                                '{{items}}, with any customer names and license numbers',
+                                {items: describeItems(prompt.otherAccountItems)}
+                            )}
+                            value={isOtherIncluded}
+                            onChange={setIsOtherIncluded}
+                        />
+                    )}
+                </Dialog>
+            ) : null}
         </>
     );
 };

@@ -2,8 +2,8 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as Yup from 'yup';
 
+import useCloudAction from '../../../hooks/useCloudAction';
 import useServices from '../../../hooks/useServices';
-import useCloudAction from '../../backup/hooks/useCloudAction';
 import {Button, showToast} from '../../components';
 import SignInStep from './SignInStep';
 

@@ -2,10 +2,11 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useInlineAction from '../../../hooks/useInlineAction';
 import useServices from '../../../hooks/useServices';
 import {selectAccount} from '../../../reducers/account_reducer';
-import useInlineAction from '../../backup/hooks/useInlineAction';
 import {Banner, Dialog, ListRow, palette, showToast} from '../../components';
+import CheckboxRow from './CheckboxRow';
 
 const DeleteAccountRow = () => {
     const {t} = useTranslation();
@@ -59,17 +60,10 @@ const DeleteAccountRow = () => {
                     }
                 ]}
                 onClose={handleClose}>
-                <ListRow
-                    role="checkbox"
-                    aria-checked={isAcknowledged}
-                    icon={
-                        isAcknowledged
-                            ? 'checkbox-marked'
-                            : 'checkbox-blank-outline'
-                    }
+                <CheckboxRow
                     title={t('I understand')}
-                    trailing={null}
-                    onPress={() => setIsAcknowledged(!isAcknowledged)}
+                    value={isAcknowledged}
+                    onChange={setIsAcknowledged}
                 />
                 {deletion.errorMessage ? (
                     <Banner tone="error" message={deletion.errorMessage} />

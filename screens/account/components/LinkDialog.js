@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import useServices from '../../../hooks/useServices';
 import {selectAccount} from '../../../reducers/account_reducer';
 import {navigationRef} from '../../../routes/navigationRef';
-import {getCloudErrorMessage} from '../../backup/cloudErrorMessages';
+import {getCloudErrorMessage} from '../../../utils/cloudErrorMessages';
 import {Banner, Dialog} from '../../components';
 
 /** The progress and outcome of an opened sign-in link. */

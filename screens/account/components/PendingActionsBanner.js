@@ -2,10 +2,13 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useCloudAction from '../../../hooks/useCloudAction';
 import useServices from '../../../hooks/useServices';
 import {selectUserId} from '../../../reducers/account_reducer';
-import {selectPendingActions} from '../../../reducers/backup_reducer';
-import useCloudAction from '../../backup/hooks/useCloudAction';
+import {
+    selectPendingActions,
+    selectRejectedDeletions
+} from '../../../reducers/backup_reducer';
 import {Banner, Button} from '../../components';
 
 const ACTION_LABELS = {
@@ -13,26 +16,40 @@ const ACTION_LABELS = {
     revocation: 'Turn off the link to “{{name}}”'
 };
 
-/** Cloud deletions and link revocations that the server has not confirmed yet. */
+/** Cloud deletions and link revocations that the server has not confirmed, or has rejected. */
 const PendingActionsBanner = () => {
     const {t} = useTranslation();
     const {backup} = useServices();
     const userId = useSelector(selectUserId);
     const actions = useSelector(selectPendingActions);
-    const retry = useCloudAction(backup.retryPendingActions);
+    const rejectedDeletions = useSelector(selectRejectedDeletions);
     const ownActions = actions.filter(action => action.userId === userId);
-    const otherCount = actions.length - ownActions.length;
+    const otherActions = actions.filter(action => action.userId !== userId);
+    const retry = useCloudAction(backup.retryTransfers);
+    const discard = useCloudAction(backup.discardPendingActions);
+    const dismiss = useCloudAction(backup.dismissRejectedDeletion);
 
     return (
         <>
+            {rejectedDeletions.map(({id, name}) => (
+                <Banner
+                    key={id}
+                    icon="cloud-check-outline"
+                    title={t('“{{name}}” is still in your backup', {name})}
+                    message={t(
+                        'Another device changed it before your deletion arrived. Restore jobs brings that version here.'
+                    )}
+                    onDismiss={() => dismiss.run(id)}
+                />
+            ))}
             {ownActions.length > 0 && (
                 <Banner
                     tone="warning"
                     icon="clock-outline"
                     title={t('Waiting for a connection')}
                     message={ownActions
-                        .map(({type, jobName}) =>
-                            t(ACTION_LABELS[type], {name: jobName})
+                        .map(({pendingAction, name}) =>
+                            t(ACTION_LABELS[pendingAction], {name})
                         )
                         .join('\n')}>
                     <Button
@@ -43,16 +60,21 @@ const PendingActionsBanner = () => {
                     />
                 </Banner>
             )}
-            {otherCount > 0 && (
+            {otherActions.length > 0 && (
                 <Banner
                     tone="warning"
                     icon="clock-outline"
                     title={t('Waiting for sign-in')}
                     message={t(
                         '{{count}} cloud copies or links will be removed when their account signs in here again.',
-                        {count: otherCount}
-                    )}
-                />
+                        {count: otherActions.length}
+                    )}>
+                    <Button
+                        variant="light"
+                        label={t('Cancel the removal')}
+                        onPress={() => discard.run(otherActions)}
+                    />
+                </Banner>
             )}
         </>
     );

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import useCloudAction from '../../../hooks/useCloudAction';
 import useServices from '../../../hooks/useServices';
 import {selectRestore} from '../../../reducers/backup_reducer';
-import useCloudAction from '../../backup/hooks/useCloudAction';
 import {
     AppText,
     Button,
@@ -37,7 +37,7 @@ const RestoreCard = () => {
         <Card style={styles.card}>
             <AppText color={palette.secondaryText}>
                 {t(
-                    'Get the jobs in your backup. Those already here stay as they are.'
+                    'Get the jobs, fields, implements and mixes in your backup. Nothing you changed here is lost.'
                 )}
             </AppText>
             <Button

@@ -1,14 +1,22 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getCloudErrorMessage} from '../../backup/cloudErrorMessages';
+import {getCloudErrorMessage} from '../../../utils/cloudErrorMessages';
 import {Banner} from '../../components';
+import {describeItems} from '../describeItems';
 
 const MAX_LISTED_NAMES = 5;
 
 const RestoreResult = ({restore}) => {
     const {t} = useTranslation();
-    const {restoredCount, skippedCount, failedJobNames, errorCode} = restore;
+    const {
+        restoredCount,
+        restoredDocuments,
+        skippedCount,
+        newerFormatCount,
+        failedJobNames,
+        errorCode
+    } = restore;
     const restoredText = t('{{count}} jobs restored', {count: restoredCount});
 
     if (errorCode) {
@@ -51,6 +59,19 @@ const RestoreResult = ({restore}) => {
         );
     }
 
+    if (newerFormatCount > 0) {
+        return (
+            <Banner
+                tone="warning"
+                title={restoredText}
+                message={t(
+                    '{{count}} jobs were saved by a newer version of Swathline. Update the app to restore them.',
+                    {count: newerFormatCount}
+                )}
+            />
+        );
+    }
+
     const skippedText =
         skippedCount > 0
             ? t('{{count}} jobs were already on this device.', {
@@ -58,8 +79,19 @@ const RestoreResult = ({restore}) => {
               })
             : null;
 
-    return restoredCount > 0 ? (
-        <Banner tone="success" title={restoredText} message={skippedText} />
+    const restoredItems = [
+        ...Array(restoredCount).fill({kind: 'job'}),
+        ...restoredDocuments
+    ];
+
+    return restoredItems.length > 0 ? (
+        <Banner
+            tone="success"
+            title={t('{{items}} restored', {
+                items: describeItems(restoredItems)
+            })}
+            message={skippedText}
+        />
     ) : (
         <Banner
             title={t('Nothing to restore')}

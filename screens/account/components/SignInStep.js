@@ -3,10 +3,10 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import useInlineAction from '../../../hooks/useInlineAction';
 import useLayout from '../../../hooks/useLayout';
-import {isInputRefusal} from '../../../utils/isInputRefusal';
-import {getCloudErrorMessage} from '../../backup/cloudErrorMessages';
-import useInlineAction from '../../backup/hooks/useInlineAction';
+import {getCloudErrorMessage} from '../../../utils/cloudErrorMessages';
+import {isInvalidInputError} from '../../../utils/isInvalidInputError';
 import {
     AppText,
     Button,
@@ -36,7 +36,9 @@ const SignInStep = ({
     const [hasFocusedField, setHasFocusedField] = useState(false);
 
     const submission = useInlineAction(onSubmit, error =>
-        isInputRefusal(error) ? refusalMessage : getCloudErrorMessage(error)
+        isInvalidInputError(error)
+            ? refusalMessage
+            : getCloudErrorMessage(error)
     );
     const form = useFormik({
         initialValues: {value: initialValue ?? ''},

@@ -1,20 +1,14 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
+import useInlineAction from '../../../hooks/useInlineAction';
 import useServices from '../../../hooks/useServices';
-import {selectUserId} from '../../../reducers/account_reducer';
-import {selectPendingActions} from '../../../reducers/backup_reducer';
-import useInlineAction from '../../backup/hooks/useInlineAction';
 import {Banner, Dialog, ListRow, showToast} from '../../components';
+import SignOutNotes from './SignOutNotes';
 
 const SignOutRow = () => {
     const {t} = useTranslation();
     const {account} = useServices();
-    const userId = useSelector(selectUserId);
-    const hasPendingActions = useSelector(selectPendingActions).some(
-        action => action.userId === userId
-    );
     const [isDialogVisible, setIsDialogVisible] = useState(false);
 
     const signOut = useInlineAction(async () => {
@@ -41,7 +35,7 @@ const SignOutRow = () => {
                 isVisible={isDialogVisible}
                 title={t('Sign out?')}
                 message={t(
-                    'Your jobs stay on this device and in your backup. Uploads stop until you sign in again.'
+                    'Your jobs stay on this device. Uploads stop until you sign in again.'
                 )}
                 actions={[
                     {
@@ -56,14 +50,7 @@ const SignOutRow = () => {
                     }
                 ]}
                 onClose={handleClose}>
-                {hasPendingActions && (
-                    <Banner
-                        tone="warning"
-                        message={t(
-                            'Cloud copies and links that are waiting to be removed will stay until you sign in again.'
-                        )}
-                    />
-                )}
+                <SignOutNotes />
                 {signOut.errorMessage ? (
                     <Banner tone="error" message={signOut.errorMessage} />
                 ) : null}

@@ -1,9 +1,9 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
-import StatusLine from '../../backup/components/StatusLine';
-import {Card, Divider} from '../../components';
+import {Card, Divider, StatusLine} from '../../components';
 import AutoBackupRow from './AutoBackupRow';
+import BackUpNowRow from './BackUpNowRow';
 import DeleteAccountRow from './DeleteAccountRow';
 import PendingActionsBanner from './PendingActionsBanner';
 import RestoreCard from './RestoreCard';
@@ -26,6 +26,8 @@ const SignedInView = ({email}) => {
             <RestoreCard />
             <Card isFlush>
                 <AutoBackupRow />
+                <Divider />
+                <BackUpNowRow />
                 <Divider />
                 <SignOutRow />
                 <Divider />

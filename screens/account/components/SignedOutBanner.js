@@ -2,17 +2,31 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useCloudAction from '../../../hooks/useCloudAction';
 import useServices from '../../../hooks/useServices';
 import {selectAccount} from '../../../reducers/account_reducer';
-import useCloudAction from '../../backup/hooks/useCloudAction';
 import {Banner} from '../../components';
 
 /** Explains a sign-out that the user did not ask for. */
 const SignedOutBanner = () => {
     const {t} = useTranslation();
     const {account} = useServices();
-    const {expiredEmail, isKeychainUnreadable} = useSelector(selectAccount);
+    const {expiredEmail, isAccountDeleted, isKeychainUnreadable} =
+        useSelector(selectAccount);
     const dismiss = useCloudAction(account.signOut);
+
+    if (isAccountDeleted) {
+        return (
+            <Banner
+                tone="warning"
+                title={t('Your account was deleted')}
+                message={t(
+                    'Its backups and links are gone. All your jobs are still on this device. Sign in again to start a new backup.'
+                )}
+                onDismiss={dismiss.run}
+            />
+        );
+    }
 
     if (expiredEmail) {
         return (

@@ -2,28 +2,45 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import {selectBackup} from '../../../reducers/backup_reducer';
 import {
-    selectBackup,
-    selectBackupState
-} from '../../../reducers/backup_reducer';
+    hasCloudCopy,
+    hasLocalChanges,
+    hasNewerCloudVersion
+} from '../../../utils/backupRules';
 import OptionGroup from './OptionGroup';
 
-/** The choice between keeping and deleting the cloud copy of a job: 'keep' or 'delete'. */
-const CloudCopyOptions = ({job, value, onChange}) => {
+/**
+ * The choice between keeping and deleting the cloud copy of a job: 'keep' or 'delete'.
+ * `cloudCheck` is the result of useCloudCheck.
+ */
+const CloudCopyOptions = ({job, cloudCheck, value, onChange}) => {
     const {t} = useTranslation();
     const backup = useSelector(state => selectBackup(state, job.id));
-    const backupState = useSelector(state => selectBackupState(state, job));
 
     const describeCloudCopy = () => {
-        if (backupState === 'synced') {
-            return t('You can restore the job later');
+        if (cloudCheck.status === 'checking') {
+            return t('Checking your backup…');
         }
-        if (backupState === 'conflict') {
+        if (!hasCloudCopy(backup)) {
+            return t(
+                'The upload did not finish, so there may be none to restore'
+            );
+        }
+        if (cloudCheck.status === 'failed') {
+            return t(
+                'It cannot be checked now, and may be gone. {{lastCheck}}',
+                {
+                    lastCheck: cloudCheck.lastCheckText
+                }
+            );
+        }
+        if (hasNewerCloudVersion(backup)) {
             return t('It is another device’s version');
         }
-        return backup?.serverRevision
-            ? t('It may lack your latest changes')
-            : t('The upload did not finish, so there may be none to restore');
+        return hasLocalChanges(backup, job)
+            ? t('It lacks your latest changes')
+            : t('You can restore the job later');
     };
 
     const options = [

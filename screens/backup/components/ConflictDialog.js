@@ -1,15 +1,15 @@
-import React, {useState} from 'react';
+import React, {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import useLayout from '../../../hooks/useLayout';
+import useDateTimeFormatter from '../../../hooks/useDateTimeFormatter';
+import useInlineAction from '../../../hooks/useInlineAction';
+import useQuery from '../../../hooks/useQuery';
 import useServices from '../../../hooks/useServices';
-import useUnits from '../../../hooks/useUnits';
 import {selectBackup} from '../../../reducers/backup_reducer';
-import {formatArea} from '../../../utils/format';
-import {Banner, Dialog, showToast} from '../../components';
-import useDateTimeFormatter from '../hooks/useDateTimeFormatter';
-import useInlineAction from '../hooks/useInlineAction';
+import {getCloudErrorMessage} from '../../../utils/cloudErrorMessages';
+import {Banner, Dialog, LoadingState, showToast} from '../../components';
+import DifferenceList from './DifferenceList';
 import OptionGroup from './OptionGroup';
 
 const CHOICES = {
@@ -27,71 +27,95 @@ const CHOICES = {
     }
 };
 
-/** Shows this device's version of a job and another device's, and keeps either or both. */
+const VERSIONS_QUERY = {
+    read: ({backup}, {jobId}) =>
+        backup.readVersions(jobId).then(
+            versions => ({versions}),
+            error => ({error})
+        )
+};
+
+/** Shows how this device's version of a job differs from another device's, and keeps either or both. */
 const ConflictDialog = ({job, onClose}) => {
     const {t} = useTranslation();
     const {backup} = useServices();
-    const {isShort} = useLayout();
-    const units = useUnits();
     const formatLocalDateTime = useDateTimeFormatter();
-    const conflict = useSelector(
-        state => selectBackup(state, job.id)?.conflict
+    const cloudRevision = useSelector(
+        state => selectBackup(state, job.id)?.cloudRevision
     );
-    // No default, since either answer replaces a version.
-    const [choice, setChoice] = useState(null);
+    // The comparison is read again when another version reaches the cloud.
+    const queryArgument = useMemo(
+        () => ({jobId: job.id, cloudRevision}),
+        [job.id, cloudRevision]
+    );
+    const {value, retry} = useQuery(VERSIONS_QUERY, queryArgument);
+    const {versions, error} = value ?? {};
+    // No default, since either answer replaces a version. An answer holds for the versions shown.
+    const [answer, setAnswer] = useState(null);
+    const choice = answer && answer.versions === versions && answer.choice;
 
     const resolve = useInlineAction(async () => {
-        await backup.resolveConflict(job.id, choice);
+        await backup.resolveConflict(job.id, choice, versions.cloudRevision);
         showToast({message: t(CHOICES[choice].result)});
         onClose();
     });
 
-    const describeVersion = (title, {name, areaM2, updatedAt}) => ({
-        title: t(title, {area: formatArea(areaM2, units)}),
-        description: [
-            conflict.name !== job.name && name,
-            formatLocalDateTime(updatedAt)
-        ]
-            .filter(Boolean)
-            .join('\n')
-    });
+    const describeChange = version =>
+        t('Changed {{time}}', {
+            time: formatLocalDateTime(version.job.updatedAt)
+        });
 
     const createOptions = () => [
-        {value: 'device', ...describeVersion('This device: {{area}}', job)},
-        {value: 'cloud', ...describeVersion('Backup: {{area}}', conflict)},
         {
-            value: 'both',
-            title: t('Both, as two jobs')
-        }
+            value: 'device',
+            title: t('This device’s version'),
+            description: describeChange(versions.device)
+        },
+        {
+            value: 'cloud',
+            title: t('The backup’s version'),
+            description: describeChange(versions.cloud)
+        },
+        {value: 'both', title: t('Both, as two jobs')}
     ];
+
+    const mainAction = error
+        ? {label: t('Try again'), onPress: retry}
+        : {
+              label: choice ? t(CHOICES[choice].action) : t('Choose a version'),
+              isPending: resolve.isPending,
+              isDisabled: !choice,
+              onPress: resolve.run
+          };
+    const errorMessage = error
+        ? getCloudErrorMessage(error) ?? t('That did not work. Try again.')
+        : resolve.errorMessage;
 
     return (
         <Dialog
             isVisible
             title={t('Keep which version?')}
-            message={!isShort && t('Another device changed this job.')}
             actions={[
-                {
-                    label: choice
-                        ? t(CHOICES[choice].action)
-                        : t('Choose a version'),
-                    isPending: resolve.isPending,
-                    isDisabled: !conflict || !choice,
-                    onPress: resolve.run
-                },
+                mainAction,
                 {label: t('Decide later'), variant: 'neutral', onPress: onClose}
             ]}
             onClose={onClose}>
-            {resolve.errorMessage ? (
-                <Banner tone="error" message={resolve.errorMessage} />
+            {errorMessage ? (
+                <Banner tone="error" message={errorMessage} />
             ) : null}
-            {conflict ? (
-                <OptionGroup
-                    label={t('Version to keep')}
-                    options={createOptions()}
-                    value={choice}
-                    onChange={setChoice}
-                />
+            {!value && <LoadingState label={t('Comparing the versions')} />}
+            {versions ? (
+                <>
+                    <DifferenceList versions={versions} />
+                    <OptionGroup
+                        label={t('Version to keep')}
+                        options={createOptions()}
+                        value={choice}
+                        onChange={selected =>
+                            setAnswer({versions, choice: selected})
+                        }
+                    />
+                </>
             ) : null}
         </Dialog>
     );

@@ -4,7 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useAdapters from '../../../hooks/useAdapters';
-import {selectOtherAccountBackup} from '../../../reducers/backup_reducer';
+import {
+    selectBackup,
+    selectOtherAccountBackup
+} from '../../../reducers/backup_reducer';
 import {Banner} from '../../components';
 
 const RECORD_RETENTION_YEARS = 2;
@@ -15,7 +18,7 @@ const isRecentSprayJob = (job, time) =>
         .add(RECORD_RETENTION_YEARS, 'year')
         .isAfter(time);
 
-/** What to know before deleting a job: record keeping, and a copy in a signed-out account. */
+/** What to know before deleting a job: a deleted cloud copy, record keeping, a copy in a signed-out account. */
 const DeletionNotes = ({job}) => {
     const {t} = useTranslation();
     const {clock} = useAdapters();
@@ -23,8 +26,21 @@ const DeletionNotes = ({job}) => {
         selectOtherAccountBackup(state, job.id)
     );
 
+    const isCloudDeleted = useSelector(
+        state => selectBackup(state, job.id)?.isCloudDeleted
+    );
+
     return (
         <>
+            {isCloudDeleted && (
+                <Banner
+                    tone="warning"
+                    icon="cloud-off-outline"
+                    message={t(
+                        'Another device deleted its cloud copy, so the job cannot be restored.'
+                    )}
+                />
+            )}
             {isRecentSprayJob(job, clock.getTime()) && (
                 <Banner
                     tone="warning"

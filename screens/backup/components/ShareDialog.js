@@ -3,18 +3,19 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {selectBackup} from '../../../reducers/backup_reducer';
+import {hasCloudCopy} from '../../../utils/backupRules';
 import {AppText, Dialog, palette} from '../../components';
 
 /** Asks before Share link uploads a job that is local or has changed since its backup. */
 const ShareDialog = ({job, onUploadAndShare, onShare, onClose}) => {
     const {t} = useTranslation();
-    const hasCloudCopy = Boolean(
-        useSelector(state => selectBackup(state, job.id))?.serverRevision
+    const hasOlderVersion = useSelector(state =>
+        hasCloudCopy(selectBackup(state, job.id))
     );
 
     const actions = [
         {label: t('Upload and share'), onPress: onUploadAndShare},
-        hasCloudCopy && {
+        hasOlderVersion && {
             label: t('Share older version'),
             variant: 'outline',
             onPress: onShare
@@ -26,12 +27,12 @@ const ShareDialog = ({job, onUploadAndShare, onShare, onClose}) => {
         <Dialog
             isVisible
             title={
-                hasCloudCopy
+                hasOlderVersion
                     ? t('Upload your changes first?')
                     : t('Upload this job to share it?')
             }
             message={
-                hasCloudCopy
+                hasOlderVersion
                     ? t(
                           'The link shows the backed-up version, which lacks your latest changes.'
                       )

@@ -2,21 +2,20 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useCloudAction from '../../../hooks/useCloudAction';
 import useServices from '../../../hooks/useServices';
-import {selectIsRevocationPending} from '../../../reducers/backup_reducer';
-import {Button} from '../../components';
-import useCloudAction from '../hooks/useCloudAction';
-import StatusLine from './StatusLine';
+import {selectBackup} from '../../../reducers/backup_reducer';
+import {Button, StatusLine} from '../../components';
 
 /** The state of a job's link, which is on or waiting to be turned off. */
 const ShareStatus = ({jobId}) => {
     const {t} = useTranslation();
     const {backup} = useServices();
     const isRevocationPending = useSelector(state =>
-        selectIsRevocationPending(state, jobId)
+        Boolean(selectBackup(state, jobId)?.pendingAction)
     );
     const revoke = useCloudAction(() => backup.revokeShareLink(jobId));
-    const retry = useCloudAction(backup.retryPendingActions);
+    const retry = useCloudAction(backup.retryTransfers);
 
     return isRevocationPending ? (
         <>

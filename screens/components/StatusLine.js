@@ -1,7 +1,9 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, Icon, palette, radii, spacing, tones} from '../../components';
+import AppText from './AppText';
+import Icon from './Icon';
+import {palette, radii, spacing, tones} from './theme';
 
 const BADGE_SIZE = 44;
 

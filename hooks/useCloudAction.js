@@ -1,5 +1,5 @@
-import useAction from '../../../hooks/useAction';
-import {getCloudErrorMessage} from '../cloudErrorMessages';
+import {getCloudErrorMessage} from '../utils/cloudErrorMessages';
+import useAction from './useAction';
 
 /** `useAction` for a command of the account or backup service. */
 export default function useCloudAction(command) {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import useAction from '../../../hooks/useAction';
-import {getCloudErrorMessage} from '../cloudErrorMessages';
+import {getCloudErrorMessage} from '../utils/cloudErrorMessages';
+import useAction from './useAction';
 
 /**
  * Like `useCloudAction`, but returns an expected failure as `errorMessage`: a form shows it beside

@@ -1,5 +1,5 @@
-import useAdapters from '../../../hooks/useAdapters';
-import {formatDateTime} from '../../../utils/time';
+import {formatDateTime} from '../utils/time';
+import useAdapters from './useAdapters';
 
 /** Formats a time in this device's time zone. */
 export default function useDateTimeFormatter() {

@@ -1,0 +1,38 @@
+import {v4 as createId} from 'uuid';
+
+import {startServer} from '../../dev/server/startServer';
+import {waitForCloud} from '../support/cloud';
+import {createTestApplication} from '../support/createTestApplication';
+import {expectReleasedBackupToRestore} from '../support/releasedBackup';
+import {runSyncModel} from '../support/syncModel/runSyncModel';
+
+let server, email;
+
+beforeAll(async () => {
+    server = await startServer();
+});
+
+beforeEach(() => {
+    email = `${createId()}@example.com`;
+});
+
+afterAll(() => server.stop());
+
+async function launchDevice(httpAdapter) {
+    const application = await createTestApplication({
+        httpAdapter,
+        configuration: {serverUrl: server.url}
+    });
+    await server.signIn(application.services.account, email);
+    await waitForCloud(application);
+    return application;
+}
+
+test.each([101, 102, 103])(
+    'three devices lose nothing and agree, with seed %d',
+    seed =>
+        runSyncModel({seed, stepCount: 100, httpAdapter: 'http', launchDevice})
+);
+
+test('a backup of release 1.0.0 restores whole', async () =>
+    expectReleasedBackupToRestore(await launchDevice('http')));

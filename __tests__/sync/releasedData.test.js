@@ -1,0 +1,76 @@
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {listJobBackups} from '../../database/backups';
+import {openDatabase} from '../../database/openDatabase';
+import {createSqlDriver} from '../../dev/fakes/sqlDriver';
+import {
+    createSignedInDevice,
+    getBackupState,
+    listCloudJobs,
+    recordUploadedJob
+} from '../support/cloud';
+import {expectReleasedBackupToRestore} from '../support/releasedBackup';
+
+const DATABASE_PATH = path.join(
+    __dirname,
+    '../fixtures/databases/1.0.0.sqlite'
+);
+
+/** The database of release 1.0.0, which has one uploaded job, after `sql`. */
+async function openReleasedDriver(sql, parameters) {
+    const sqlDriver = await createSqlDriver({
+        bytes: readFileSync(DATABASE_PATH)
+    });
+    await sqlDriver.execute(sql, parameters);
+    return sqlDriver;
+}
+
+test('a backup of release 1.0.0 restores whole', async () =>
+    expectReleasedBackupToRestore(await createSignedInDevice()));
+
+test.each([
+    [
+        "share_url = 'https://example.com/s/a'",
+        {shareUrl: 'https://example.com/s/a'}
+    ],
+    ["upload_request = 'manual'", {isUploadRequested: true}],
+    ["upload_request = 'automatic'", {isUploadRequested: false}],
+    [`conflict = '{"revision": 7}'`, {baseRevision: 1, cloudRevision: 7}]
+])('a released row with %s becomes %j', async (assignment, expectedBackup) => {
+    const database = await openDatabase(
+        await openReleasedDriver(`UPDATE job_backups SET ${assignment}`)
+    );
+
+    expect(await listJobBackups(database)).toMatchObject([expectedBackup]);
+});
+
+test('a deletion that was pending in release 1.0.0 is completed', async () => {
+    const otherDevice = await createSignedInDevice();
+    const job = await recordUploadedJob(otherDevice, {lengthM: 20});
+
+    await createSignedInDevice({
+        backend: otherDevice.adapters.backend,
+        sqlDriver: await openReleasedDriver(
+            "INSERT INTO pending_cloud_actions VALUES (?, ?, ?, 'deletion')",
+            [otherDevice.services.account.getState().userId, job.id, job.name]
+        )
+    });
+
+    expect(listCloudJobs(otherDevice)).toEqual([]);
+});
+
+test('a cloud copy that was deleted before there were tombstones is found to be gone', async () => {
+    const {adapters, services} = await createSignedInDevice();
+
+    const device = await createSignedInDevice({
+        backend: adapters.backend,
+        sqlDriver: await openReleasedDriver(
+            'UPDATE job_backups SET user_id = ?',
+            [services.account.getState().userId]
+        )
+    });
+
+    const [job] = await device.services.jobs.listJobs({search: 'pena'});
+    expect(await getBackupState(device, job.id)).toBe('cloudDeleted');
+});

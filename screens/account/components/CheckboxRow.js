@@ -1,0 +1,16 @@
+import React from 'react';
+
+import {ListRow} from '../../components';
+
+const CheckboxRow = ({value, onChange, ...rowProps}) => (
+    <ListRow
+        role="checkbox"
+        aria-checked={value}
+        icon={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        trailing={null}
+        onPress={() => onChange(!value)}
+        {...rowProps}
+    />
+);
+
+export default CheckboxRow;
