@@ -22,23 +22,27 @@ const PARTIAL_TILE_COUNT = 2400;
 
 /**
  * Answers the first `tileCount` downloads with one tile, which is much quicker
- * than rendering each, and the rest with a fault of the tile server.
+ * than rendering each, and the rest with a fault of the tile server. The overview
+ * zooms, which the screen shows, are rendered.
  */
 const serveTiles = (page, {tileCount = Infinity, fault} = {}) =>
     page.evaluate(
         // Not async: Babel's helper for that does not exist in the page.
         options => {
-            const {adapters, settings, setTileFault} = window.swathline;
-            const tile = fetch(`${settings.tileServerUrl}/aerial/16/0/0`)
-                .then(response => response.arrayBuffer())
-                .then(buffer => ({
-                    statusCode: 200,
-                    body: new Uint8Array(buffer)
-                }));
+            const {adapters, setTileFault} = window.swathline;
             let requestCount = 0;
-            adapters.files.setDownloadSource(() => {
+            let tile;
+            adapters.files.setDownloadSource(({url}) => {
                 if (++requestCount === options.tileCount) {
                     setTileFault(options.fault);
+                }
+                if (!tile || /aerial\/(8|9|10|11)\//.test(url)) {
+                    tile = fetch(url)
+                        .then(response => response.arrayBuffer())
+                        .then(buffer => ({
+                            statusCode: 200,
+                            body: new Uint8Array(buffer)
+                        }));
                 }
                 return tile;
             });
