@@ -8,8 +8,24 @@ const jobsTable = createTable('jobs', 'id', {
     searchText: PLAIN_COLUMN
 });
 
-const NEWEST_FIRST = 'ORDER BY created_at DESC, rowid DESC';
 const NO_LIMIT = -1;
+
+// The passes that count as work, each with the local date on which it started.
+const WORK = `(
+    SELECT job_id, started_at, area_m2, overlap_m2,
+        date(started_at, utc_offset_minutes || ' minutes') AS date
+    FROM passes WHERE NOT is_excluded AND duration_s > 0
+) AS work`;
+
+// A job without work is dated by its creation.
+const CREATION_DATE = `date(created_at, utc_offset_minutes || ' minutes')`;
+
+const aggregateWork = expression =>
+    `(SELECT ${expression} FROM ${WORK} WHERE job_id = jobs.id)`;
+
+const NEWEST_FIRST = `ORDER BY coalesce(${aggregateWork(
+    'max(started_at)'
+)}, created_at) DESC, rowid DESC`;
 
 async function selectJobs(connection, clauses, parameters) {
     const {rows} = await connection.execute(
@@ -53,7 +69,7 @@ export async function requireJob(connection, jobId) {
     return job;
 }
 
-/** Lists the jobs whose search text contains every one of `searchTerms`. */
+/** Lists the jobs whose search text contains every one of `searchTerms`, latest work first. */
 export function searchJobs(
     connection,
     {searchTerms = [], limit = NO_LIMIT, offset = 0}
@@ -66,6 +82,26 @@ export function searchJobs(
         limit,
         offset
     ]);
+}
+
+/** `jobs`, each with `firstDate` and `lastDate`: the local dates of its work, as 'YYYY-MM-DD'. */
+export async function addWorkDates(connection, jobs) {
+    const {rows} = await connection.execute(
+        `SELECT id,
+            coalesce(${aggregateWork(
+                'min(date)'
+            )}, ${CREATION_DATE}) AS firstDate,
+            coalesce(${aggregateWork(
+                'max(date)'
+            )}, ${CREATION_DATE}) AS lastDate
+        FROM jobs WHERE id IN (SELECT value FROM json_each(?))`,
+        [JSON.stringify(jobs.map(job => job.id))]
+    );
+    const datesById = new Map(rows.map(row => [row.id, row]));
+    // A job that was deleted since it was read has no row.
+    return jobs
+        .filter(job => datesById.has(job.id))
+        .map(job => ({...job, ...datesById.get(job.id)}));
 }
 
 export const listRecordingJobs = connection =>
@@ -81,28 +117,20 @@ export const listJobsWithPassInRange = (connection, {from, to}) =>
         [from, to]
     );
 
-/** Sums the jobs created in `year`, each by its own local time. */
+/** Sums the work of `year`; a job that spans New Year counts in both years, each with its own passes. */
 export async function sumJobsOfYear(connection, year) {
     const {rows} = await connection.execute(
-        `SELECT count(*) AS jobCount,
-            total(area_m2) AS areaM2,
-            total(overlap_m2) AS overlapM2,
-            max(id) FILTER (WHERE status = 'recording') AS recordingJobId,
-            total(area_m2) FILTER (WHERE status = 'recording') AS recordingAreaM2,
-            total(overlap_m2) FILTER (WHERE status = 'recording') AS recordingOverlapM2
-        FROM jobs
-        WHERE strftime('%Y', created_at, utc_offset_minutes || ' minutes') = ?`,
+        `SELECT count(DISTINCT jobs.id) AS jobCount,
+            total(work.area_m2) AS areaM2,
+            total(work.overlap_m2) AS overlapM2,
+            (SELECT json_object('id', max(id), 'areaM2', total(area_m2), 'overlapM2', total(overlap_m2))
+                FROM jobs WHERE status = 'recording') AS recordingJob
+        FROM jobs LEFT JOIN ${WORK} ON job_id = jobs.id
+        WHERE substr(coalesce(work.date, ${CREATION_DATE}), 1, 4) = ?`,
         [String(year)]
     );
-    const {recordingJobId, recordingAreaM2, recordingOverlapM2, ...totals} =
-        rows[0];
-    // The share of a recording job, which a screen replaces by its live totals.
-    const recordingJob = {
-        id: recordingJobId,
-        areaM2: recordingAreaM2,
-        overlapM2: recordingOverlapM2
-    };
-    return {...totals, recordingJob};
+    // `recordingJob` has the stored totals of the job, to which a screen compares its live ones.
+    return {...rows[0], recordingJob: JSON.parse(rows[0].recordingJob)};
 }
 
 export async function readRoadOfferDismissal(connection, jobId) {

@@ -1,5 +1,5 @@
 import {combineReducers} from '@reduxjs/toolkit';
-import {persistReducer} from 'redux-persist';
+import {createMigrate, persistReducer} from 'redux-persist';
 
 import account from './account_reducer';
 import backup from './backup_reducer';
@@ -7,14 +7,15 @@ import connectivity from './connectivity_reducer';
 import coverage from './coverage_reducer';
 import location from './location_reducer';
 import offlineMaps from './offline_maps_reducer';
-import preferences from './preferences_reducer';
+import preferences, {PREFERENCE_MIGRATIONS} from './preferences_reducer';
 import recording from './recording_reducer';
 import recordingView from './recording_view_reducer';
 
 export function createRootReducer(preferenceStorage) {
     const persistence = {
         key: 'preferences',
-        version: 1,
+        version: 2,
+        migrate: createMigrate(PREFERENCE_MIGRATIONS),
         storage: preferenceStorage,
         // With a timeout, slow storage would be overwritten with the defaults.
         timeout: 0

@@ -13,6 +13,16 @@ const initialState = {
     hasSeenWarnings: false
 };
 
+/** By the version of the stored preferences that each one produces. */
+export const PREFERENCE_MIGRATIONS = {
+    // Version 1 left the initial width in feet when hectares were chosen.
+    2: state =>
+        state.units === 'hectares' &&
+        state.defaultWidthM === initialState.defaultWidthM
+            ? {...state, defaultWidthUnit: 'm'}
+            : state
+};
+
 const preferencesSlice = createSlice({
     name: 'preferences',
     initialState,

@@ -50,18 +50,27 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the database %s', fileName => {
         const {jobs} = await launchFixture();
 
         expect(await jobs.listJobs()).toMatchObject([
+            {name: 'Draft', status: 'draft', areaM2: 0},
             {
                 name: 'Interrupted',
                 status: 'paused',
                 areaM2: expect.closeTo(1000, -1)
             },
-            {name: 'Draft', status: 'draft', areaM2: 0},
             {
                 name: 'Peña east',
                 status: 'finished',
                 areaM2: expect.closeTo(FINISHED_AREA_M2, -1)
             }
         ]);
+    });
+
+    test("has a year total that is the sum of its jobs' areas", async () => {
+        const {jobs} = await launchFixture();
+
+        expect((await jobs.getYearTotals(2026)).areaM2).toBeCloseTo(
+            FINISHED_AREA_M2 + 1000,
+            -1
+        );
     });
 
     test('holds the whole record of the finished job', async () => {

@@ -3,7 +3,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {generateStraightDrive} from '../../dev/drives';
 import * as jobGrouping from '../../screens/jobs/groupJobs';
 import {createTestApplication} from '../support/createTestApplication';
-import {recordJob} from '../support/recordJob';
+import {emitFixes, recordJob} from '../support/recordJob';
 import {renderApp} from '../support/renderApp';
 
 const getListedNames = () =>
@@ -62,7 +62,7 @@ test('a row names the date, acres and status of its job', async () => {
 
     expect(
         screen.getByRole('button', {
-            name: 'North quarter, Spray · May 12, 0.99 ac, Paused'
+            name: 'North quarter, Spray · May 5, 0.99 ac, Paused'
         })
     ).toBeOnTheScreen();
 });
@@ -86,6 +86,62 @@ test('the totals follow a job that is recording', async () => {
     expect(screen.getByText('Covered in 2026').parent).toHaveTextContent(
         '0.99 acCovered in 2026'
     );
+});
+
+describe('a job created in December', () => {
+    async function workOn(application, jobId, isoTime, lon) {
+        const {recorder} = application.services;
+        const startTime = Date.parse(isoTime);
+        application.adapters.clock.setTime(startTime);
+        await recorder.start(jobId);
+        await emitFixes(
+            application,
+            generateStraightDrive({
+                lengthM: 400,
+                startTime,
+                origin: {lat: 42, lon}
+            })
+        );
+        await recorder.finish(jobId);
+    }
+
+    const renderWorkedOn = isoTimes =>
+        renderApp({
+            async prepare(application) {
+                const {id} = await recordJobAt(
+                    application,
+                    '2025-12-29T15:00:00Z',
+                    {status: 'draft'}
+                );
+                await recordJobAt(application, '2025-12-31T15:00:00Z', {
+                    name: 'Home 80'
+                });
+                for (const [index, isoTime] of isoTimes.entries()) {
+                    await workOn(application, id, isoTime, -93 + index / 100);
+                }
+                application.adapters.clock.setTime(
+                    Date.parse('2026-02-01T15:00:00Z')
+                );
+            }
+        });
+
+    test('is listed by its day of work in January', async () => {
+        await renderWorkedOn(['2026-01-05T15:00:00Z']);
+
+        expect(getListedNames()).toEqual(['North quarter', 'Home 80']);
+        expect(screen.getByText('January 2026')).toBeOnTheScreen();
+        expect(screen.getByText('Spray · Jan 5')).toBeOnTheScreen();
+    });
+
+    test('gives each year the acres of its own days', async () => {
+        // The first is the evening of December 31 at UTC-5.
+        await renderWorkedOn(['2026-01-01T02:00:00Z', '2026-01-05T15:00:00Z']);
+
+        expect(screen.getByText('Spray · Dec 31 to Jan 5')).toBeOnTheScreen();
+        expect(screen.getByText('Covered in 2026').parent).toHaveTextContent(
+            '0.99 acCovered in 2026'
+        );
+    });
 });
 
 test('search narrows the list', async () => {

@@ -1,6 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
+import {createFakeAdapters} from '../../dev/fakes/createFakeAdapters';
 import {selectPreferences} from '../../reducers/preferences_reducer';
+import {createTestApplication} from '../support/createTestApplication';
 import {renderApp} from '../support/renderApp';
 
 async function renderSettings() {
@@ -82,3 +84,29 @@ test('choosing a map style changes the preference', async () => {
 
     expect(getPreferences().mapStyle).toBe('hybrid');
 });
+
+test.each([
+    [18.288, 'm'],
+    [27.432, 'ft']
+])(
+    'hectares stored by 1.0.0 with a default width of %d m open in %s',
+    async (defaultWidthM, expectedUnit) => {
+        const {preferenceStorage} = await createFakeAdapters();
+        await preferenceStorage.setItem(
+            'persist:preferences',
+            JSON.stringify({
+                units: '"hectares"',
+                defaultWidthM: String(defaultWidthM),
+                defaultWidthUnit: '"ft"',
+                _persist: '{"version":1}'
+            })
+        );
+
+        const {store} = await createTestApplication({preferenceStorage});
+
+        expect(selectPreferences(store.getState())).toMatchObject({
+            units: 'hectares',
+            defaultWidthUnit: expectedUnit
+        });
+    }
+);

@@ -1,20 +1,19 @@
+import dayjs from 'dayjs';
 import {t} from 'i18next';
 
-import {getLocalTime} from '../../utils/time';
-
 /**
- * The rows of the list: each job, newest first, under a heading of "Today" or
- * its month. `today` is the device's local time.
+ * The rows of the list: each job under a heading of "Today" or the month of its
+ * last day of work. `today` is the device's local time.
  */
 export function groupJobs(jobs, today) {
     const rows = [];
     let previousHeading = null;
 
     for (const job of jobs) {
-        const createdAt = getLocalTime(job.createdAt, job.utcOffsetMinutes);
-        const heading = createdAt.isSame(today, 'day')
-            ? t('Today')
-            : createdAt.format('MMMM YYYY');
+        const heading =
+            job.lastDate === today.format('YYYY-MM-DD')
+                ? t('Today')
+                : dayjs(job.lastDate).format('MMMM YYYY');
         if (heading !== previousHeading) {
             rows.push({type: 'heading', key: `heading-${job.id}`, heading});
             previousHeading = heading;

@@ -27,7 +27,7 @@ def open_shared_page(client, owner, upload, share_path):
         ({}, "Glufosinate 280 SL 32 fl oz/ac 2,688 fl oz (21.0 gal) 00000-123"),
         ({}, "Glufosinate-ammonium 12 h"),
         ({}, "applied area of 84.00 ac"),
-        ({}, "Re-entry allowed from May 14, 2026, 9:05 PM (UTC-05:00)"),
+        ({}, "Re-entry Allowed from May 14, 2026, 9:05 PM (UTC-05:00)"),
         ({"job.products.0.reentryHours": None}, "Not every product has one: check the labels."),
         ({"job.createdAt": "2025-12-29T15:00:00.000Z"}, "Spray · May 14, 2026"),
         ({}, "9:05 AM 6 mph NW 68 °F Forecast"),

@@ -1,4 +1,5 @@
 import {
+    addWorkDates,
     deleteJobRow,
     findJob,
     insertJob,
@@ -146,6 +147,13 @@ export function createJobService({
             })
         );
 
+    const listJobs = ({search, limit, offset} = {}) =>
+        searchJobs(database, {
+            searchTerms: splitSearchTerms(search),
+            limit,
+            offset
+        });
+
     return {
         ...createPassEditor({database, clock, jobQueue, passWriter, coverage}),
         ...createJobTransfer({
@@ -160,12 +168,9 @@ export function createJobService({
         setGuidanceLine,
         deleteJob,
         getJob: jobId => findJob(database, jobId),
-        listJobs: ({search, limit, offset} = {}) =>
-            searchJobs(database, {
-                searchTerms: splitSearchTerms(search),
-                limit,
-                offset
-            }),
+        listJobs,
+        listDatedJobs: async filter =>
+            addWorkDates(database, await listJobs(filter)),
         listJobsInRange: ({from, to}) =>
             listJobsWithPassInRange(database, {
                 from: formatIsoTime(from),

@@ -1,6 +1,7 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
+import dayjs from 'dayjs';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
@@ -13,7 +14,6 @@ import {
     UNKNOWN_QUANTITY
 } from '../../../utils/format';
 import {IMPLEMENT_TYPES} from '../../../utils/implementTypes';
-import {getLocalTime} from '../../../utils/time';
 import BackupIcon from '../../backup/BackupIcon';
 import {BACKUP_STATES} from '../../backup/backupStates';
 import {
@@ -37,9 +37,13 @@ const JobRow = ({job}) => {
         ? UNKNOWN_QUANTITY
         : getAreaQuantity(areaM2, units);
     const backupState = useSelector(state => selectBackupState(state, job));
-    const date = getLocalTime(job.createdAt, job.utcOffsetMinutes).format(
-        'MMM D'
+    const [from, to] = [job.firstDate, job.lastDate].map(value =>
+        dayjs(value).format('MMM D')
     );
+    const date =
+        job.firstDate === job.lastDate
+            ? from
+            : t('{{from}} to {{to}}', {from, to});
     const description = `${t(
         IMPLEMENT_TYPES[job.implementType].label
     )} · ${date}`;

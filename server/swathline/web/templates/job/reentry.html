@@ -1,7 +1,8 @@
 {% set offset = summary.days[-1].utc_offset_minutes if summary.days else job.utc_offset_minutes %}
 {% set has_missing_interval = job.products|selectattr("reentry_hours", "none")|list %}
 <section class="card reentry{{ " reentry-warning" if has_missing_interval }}">
-  <h2>Re-entry allowed from {{ summary.reentry_at|date_time(offset) }} ({{ offset|utc_offset }})</h2>
+  <h2>Re-entry</h2>
+  <p><strong>Allowed from {{ summary.reentry_at|date_time(offset) }} ({{ offset|utc_offset }})</strong></p>
   <p>
     The longest interval entered, counted from the last pass.
     {% if has_missing_interval %}
