@@ -10,6 +10,7 @@ const NATIVE_PACKAGES = [
     '@op-engineering/op-sqlite',
     '@react-native-async-storage/*',
     '@react-native-community/*',
+    '@react-native-documents/picker',
     '@sayem314/react-native-keep-awake',
     'react-native-background-actions',
     'react-native-config',
@@ -26,7 +27,15 @@ const ALLOWED_LAYERS = {
     database: ['utils'],
     geometry: ['utils'],
     exporters: ['geometry', 'utils'],
-    services: ['api', 'database', 'exporters', 'geometry', 'utils'],
+    importers: ['geometry', 'utils'],
+    services: [
+        'api',
+        'database',
+        'exporters',
+        'geometry',
+        'importers',
+        'utils'
+    ],
     reducers: ['utils'],
     store: ['reducers'],
     hooks: ['reducers', 'screens', 'utils'],
@@ -54,7 +63,7 @@ module.exports = {
     extends: '@react-native',
     plugins: ['import'],
     env: {es2022: true},
-    globals: {performance: 'readonly'},
+    globals: {performance: 'readonly', TextDecoder: 'readonly'},
     ignorePatterns: [
         '/android/',
         '/ios/',

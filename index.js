@@ -1,4 +1,5 @@
 import 'react-native-get-random-values';
+import './native/installTextDecoder';
 import {AppRegistry} from 'react-native';
 import App from './App';
 import {name as appName} from './app.json';

@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
     '@reduxjs/toolkit',
     '@shopify/flash-list',
     '@cantoo',
+    '@exodus',
     'clipper2-ts',
     'fast-xml-builder',
     'immer',

@@ -1,0 +1,85 @@
+import {Unzip, UnzipInflate, unzipSync} from 'fflate';
+import {LIMITS} from '../utils/limits';
+import {createImportError} from './importError';
+
+// Inflates to 4 MB at most.
+const CHUNK_LENGTH = 4096;
+// macOS adds a hidden twin of each file.
+const METADATA_PATTERN = /(^|\/)(__MACOSX\/|\._)/;
+
+function checkLength(byteCount) {
+    if (byteCount > LIMITS.importUnzippedBytes) {
+        throw createImportError(
+            'archiveTooLarge',
+            `The archive holds more than ${LIMITS.importUnzippedBytes} bytes`
+        );
+    }
+}
+
+function joinChunks(chunks) {
+    const bytes = new Uint8Array(
+        chunks.reduce((sum, chunk) => sum + chunk.length, 0)
+    );
+    let offset = 0;
+    for (const chunk of chunks) {
+        bytes.set(chunk, offset);
+        offset += chunk.length;
+    }
+    return bytes;
+}
+
+/**
+ * Steps for runSteps that yield their progress and return the `{path, bytes}`
+ * of each file whose path `isRelevant`.
+ */
+export function* extractArchive(bytes, isRelevant) {
+    const isSelected = ({name}) =>
+        isRelevant(name) && !METADATA_PATTERN.test(name);
+    // The directory refuses most oversized archives at once; the count below, those whose directory is wrong.
+    const directory = [];
+    unzipSync(bytes, {
+        filter(entry) {
+            directory.push(entry);
+            return false;
+        }
+    });
+    const selectedEntries = directory.filter(isSelected);
+    checkLength(
+        selectedEntries.reduce((sum, entry) => sum + entry.originalSize, 0)
+    );
+
+    const files = [];
+    let byteCount = 0;
+    const unzip = new Unzip(entry => {
+        const chunks = [];
+        entry.ondata = (error, chunk, isLast) => {
+            if (error) {
+                throw error;
+            }
+            byteCount += chunk.length;
+            checkLength(byteCount);
+            chunks.push(chunk);
+            if (isLast) {
+                files.push({
+                    path: entry.name.replace(/\\/g, '/'),
+                    bytes: joinChunks(chunks)
+                });
+            }
+        };
+        if (isSelected(entry)) {
+            entry.start();
+        }
+    });
+    unzip.register(UnzipInflate);
+    for (let start = 0; start < bytes.length; start += CHUNK_LENGTH) {
+        const end = start + CHUNK_LENGTH;
+        unzip.push(bytes.subarray(start, end), end >= bytes.length);
+        yield start / bytes.length;
+    }
+    if (files.length !== selectedEntries.length) {
+        throw new Error(
+            `Extracted ${files.length} of ${selectedEntries.length} files`
+        );
+    }
+    return files;
+}

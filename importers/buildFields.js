@@ -1,0 +1,147 @@
+import {t} from 'i18next';
+import {countBoundaryPositions} from '../geometry/boundary/measureBoundary';
+import {repairBoundary} from '../geometry/boundary/repairBoundary';
+import {getBounds, getDistanceM} from '../geometry/measure';
+import {LIMITS} from '../utils/limits';
+import {readFieldDetails} from './attributes';
+import {createImportError} from './importError';
+import {groupRings} from './rings';
+
+/**
+ * @typedef {object} Shape a feature as a reader finds it
+ * @property {object} attributes
+ * @property {Array} polygons MultiPolygon coordinates
+ * @property {Array} lines MultiLineString coordinates
+ * @property {Function} [transform] converts a position to `[lon, lat]`
+ * @property {boolean} [hasUngroupedRings] `polygons` does not tell exteriors from holes
+ */
+
+// A line is a lap when its ends are at most this share of its length apart.
+const MAXIMUM_LAP_GAP_RATIO = 0.1;
+const MAXIMUM_LATITUDE = 85;
+// Some programs write western longitudes as 180 to 360.
+const MAXIMUM_LONGITUDE = 360;
+
+const toLatLon = ([lon, lat]) => ({lat, lon});
+
+function isLap(line) {
+    const positions = line.map(toLatLon);
+    const lengthM = positions
+        .slice(1)
+        .reduce(
+            (sum, position, index) =>
+                sum + getDistanceM(positions[index], position),
+            0
+        );
+    return (
+        line.length >= 3 &&
+        getDistanceM(positions[0], positions[line.length - 1]) <=
+            lengthM * MAXIMUM_LAP_GAP_RATIO
+    );
+}
+
+const createPlacementError = ({transform}, name, reason) =>
+    createImportError(
+        transform ? 'invalidPosition' : 'unknownCoordinateSystem',
+        `Shape ${name}: ${reason}`,
+        {name}
+    );
+
+function convertToDegrees(positions, shape, name) {
+    return positions.map(position => {
+        if (!Number.isFinite(position[0]) || !Number.isFinite(position[1])) {
+            throw createImportError(
+                'invalidPosition',
+                `Shape ${name} has position ${position}`,
+                {name}
+            );
+        }
+        const [lon, lat] = shape.transform?.(position) ?? position;
+        if (
+            !(
+                Math.abs(lon) <= MAXIMUM_LONGITUDE &&
+                Math.abs(lat) <= MAXIMUM_LATITUDE
+            )
+        ) {
+            throw createPlacementError(
+                shape,
+                name,
+                `${lon}, ${lat} is not in degrees`
+            );
+        }
+        return [lon, lat];
+    });
+}
+
+/** Local meters or feet can pass for degrees, but they make a field as large as a country. */
+function checkSize(polygons, name) {
+    const {west, south, east, north} = getBounds(polygons);
+    const extentM = getDistanceM(
+        {lat: south, lon: west},
+        {lat: north, lon: east}
+    );
+    if (extentM > LIMITS.fieldExtentM || east - west > 180) {
+        throw createImportError(
+            'fieldTooLarge',
+            `Shape ${name} is ${extentM} m across`,
+            {name}
+        );
+    }
+    const positionCount = countBoundaryPositions(polygons);
+    if (positionCount > LIMITS.boundaryPositionCount) {
+        throw createImportError(
+            'tooManyPositions',
+            `Shape ${name} has ${positionCount} positions`,
+            {name}
+        );
+    }
+}
+
+function buildBoundary(shape, name) {
+    const convertRings = rings =>
+        rings.map(ring => convertToDegrees(ring, shape, name));
+    const areas = shape.polygons.map(convertRings);
+    const polygons = [
+        ...(shape.hasUngroupedRings ? groupRings(areas.flat()) : areas),
+        ...groupRings(convertRings(shape.lines).filter(isLap))
+    ];
+    if (countBoundaryPositions(polygons) === 0) {
+        return [];
+    }
+    checkSize(polygons, name);
+    return repairBoundary(polygons);
+}
+
+function getDefaultName(
+    {fsaTractNumber: tract, fsaFieldNumber: field},
+    shape,
+    shapes,
+    number
+) {
+    if (tract && field) {
+        return t('Tract {{tract}}, field {{field}}', {tract, field});
+    }
+    return shapes.length === 1
+        ? shape.fileTitle
+        : `${shape.fileTitle} ${number}`;
+}
+
+/**
+ * Steps for runSteps that yield their progress and return a field for each of
+ * `shapes` that encloses ground. Each shape also has its `fileTitle`.
+ */
+export function* buildFields(shapes) {
+    const fields = [];
+    for (const [index, shape] of shapes.entries()) {
+        const details = readFieldDetails(shape.attributes);
+        const name =
+            details.name ??
+            getDefaultName(details, shape, shapes, fields.length + 1);
+        const boundary = buildBoundary(shape, name);
+        if (boundary.length > 0) {
+            fields.push({...details, name, boundary});
+        }
+        yield index / shapes.length;
+    }
+    return fields;
+}

@@ -1,0 +1,88 @@
+// ISO 11783-10 names its elements with three letters and their attributes with one.
+import {isMostlyInside} from './rings';
+import {createImportError} from './importError';
+import {parseCoordinate} from './text';
+import {listChildren} from './xml';
+
+const BOUNDARY_POLYGON_TYPE = '1';
+const EXTERIOR_LINE_TYPE = '1';
+const HOLE_LINE_TYPE = '2';
+
+function readPosition({attributes}) {
+    if (attributes.J) {
+        throw createImportError(
+            'binaryPoints',
+            `The points are in the binary file ${attributes.J}`
+        );
+    }
+    return [attributes.D, attributes.C].map(parseCoordinate);
+}
+
+/** A hole may be in the polygon of its exterior or in one of its own. */
+function readPolygons(partfield) {
+    const lines = [
+        partfield,
+        ...listChildren(partfield, 'PLN').filter(
+            ({attributes}) => attributes.A === BOUNDARY_POLYGON_TYPE
+        )
+    ].flatMap(parent => listChildren(parent, 'LSG'));
+    const readRings = type =>
+        lines
+            .filter(({attributes}) => attributes.A === type)
+            .map(line => listChildren(line, 'PNT').map(readPosition))
+            .filter(ring => ring.length > 0);
+    const holes = readRings(HOLE_LINE_TYPE);
+
+    // An exterior inside a hole is an island, which that hole must not erase.
+    return readRings(EXTERIOR_LINE_TYPE).map(exterior => [
+        exterior,
+        ...holes.filter(hole => !isMostlyInside(exterior, hole))
+    ]);
+}
+
+/** Refuses a task file whose fields are in files that did not come with it. */
+function checkExternalFiles(rootByFileName) {
+    const missingName = [...rootByFileName.values()]
+        .flatMap(root => listChildren(root, 'XFR'))
+        .map(({attributes}) => `${attributes.A}.XML`.toUpperCase())
+        .find(name => name.startsWith('PFD') && !rootByFileName.has(name));
+    if (missingName) {
+        throw createImportError('missingTaskFile', `${missingName} is absent`, {
+            fileName: missingName
+        });
+    }
+}
+
+/**
+ * Steps for runSteps that return a Shape for each partfield.
+ *
+ * @param {Map} rootByFileName the root elements of one TASKDATA directory, by upper-case file name
+ */
+export function* readIsoxml(rootByFileName) {
+    checkExternalFiles(rootByFileName);
+    const listElements = name =>
+        [...rootByFileName.values()].flatMap(root => listChildren(root, name));
+    const indexById = name =>
+        new Map(
+            listElements(name).map(({attributes}) => [attributes.A, attributes])
+        );
+    const customerById = indexById('CTR');
+    const farmById = indexById('FRM');
+    const shapes = [];
+    for (const partfield of listElements('PFD')) {
+        const {C: name, E: customerId, F: farmId} = partfield.attributes;
+        const customer = customerById.get(
+            customerId ?? farmById.get(farmId)?.I
+        );
+        shapes.push({
+            attributes: {
+                name,
+                customer: [customer?.C, customer?.B].filter(Boolean).join(' ')
+            },
+            polygons: readPolygons(partfield),
+            lines: []
+        });
+        yield;
+    }
+    return shapes;
+}
