@@ -3,6 +3,7 @@ import {
     startScenarioRunner
 } from '../../dev/screenshots/scenarioRunner';
 import {findControlViolations} from '../support/findControlViolations';
+import {getSharedPreview} from '../support/setUpBrowser';
 
 const MINIMUM_TARGET_SIZE = 64;
 // The scenarios that need the server show its web pages, which have no gloved user.
@@ -11,7 +12,7 @@ const APP_SCENARIOS = listScenarios().filter(({needsServer}) => !needsServer);
 let runner;
 
 beforeAll(async () => {
-    runner = await startScenarioRunner();
+    runner = await startScenarioRunner(getSharedPreview());
 });
 
 afterAll(() => runner?.stop());
@@ -22,7 +23,7 @@ const listViolations = scenario =>
             page.evaluate(findControlViolations, MINIMUM_TARGET_SIZE)
     });
 
-test.each(APP_SCENARIOS)(
+test.concurrent.each(APP_SCENARIOS)(
     '$id: every control has a role, a label and a 64 pt target',
     async scenario => {
         expect(await listViolations(scenario)).toEqual([]);

@@ -1,15 +1,18 @@
-import {launchBrowser, startPreviewServer} from '../../dev/browser';
+import {launchBrowser} from '../../dev/browser';
 import {startServer} from '../../dev/server/startServer';
 
+/** The addresses of the preview that startSharedPreview serves. */
+export const getSharedPreview = () => JSON.parse(process.env.PREVIEW_ADDRESSES);
+
 /**
- * Runs the preview, Chromium and optionally the dev server for one test file.
+ * Runs Chromium and optionally the dev server for one test file.
  * The result has `preview`, `browser` and `server` once `beforeAll` has run.
  */
 export function setUpBrowser({needsServer = false} = {}) {
     const environment = {};
 
     beforeAll(async () => {
-        environment.preview = await startPreviewServer();
+        environment.preview = getSharedPreview();
         environment.browser = await launchBrowser();
         if (needsServer) {
             environment.server = await startServer([
@@ -21,10 +24,7 @@ export function setUpBrowser({needsServer = false} = {}) {
 
     afterAll(async () => {
         await environment.browser?.close();
-        await Promise.all([
-            environment.preview?.stop(),
-            environment.server?.stop()
-        ]);
+        await environment.server?.stop();
     });
 
     return environment;

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {parseArgs} from 'node:util';
+import {startPreviewServer} from '../browser';
 import {listScenarios, startScenarioRunner} from './scenarioRunner';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -65,13 +66,16 @@ async function captureScreenshots() {
         options: {only: {type: 'string'}, variant: {type: 'string'}}
     });
     const captures = listCaptures(values);
-    const runner = await startScenarioRunner();
+    const preview = await startPreviewServer();
+    let runner;
     try {
+        runner = await startScenarioRunner(preview);
         for (const capture of captures) {
             await captureScenario(runner, capture);
         }
     } finally {
-        await runner.stop();
+        await runner?.stop();
+        await preview.stop();
     }
 }
 

@@ -4,8 +4,7 @@ import {
     assertNoPageError,
     launchBrowser,
     loadPreview,
-    openPage,
-    startPreviewServer
+    openPage
 } from '../browser';
 import {startServer} from '../server/startServer';
 
@@ -55,13 +54,9 @@ async function waitUntilSettled(page, tileRequests) {
         .waitFor({state: 'hidden'});
 }
 
-/** Starts the preview and Chromium, and the dev server when a scenario first needs it. */
-export async function startScenarioRunner() {
-    const preview = await startPreviewServer();
-    const browser = await launchBrowser().catch(async error => {
-        await preview.stop();
-        throw error;
-    });
+/** Starts Chromium, and the dev server when a scenario first needs it. */
+export async function startScenarioRunner(preview) {
+    const browser = await launchBrowser();
     let server = null;
 
     async function arrangeScenario(page, scenario, options) {
@@ -96,7 +91,7 @@ export async function startScenarioRunner() {
 
         async stop() {
             await browser.close();
-            await Promise.all([preview.stop(), server?.stop()]);
+            await server?.stop();
         }
     };
 }

@@ -1,3 +1,13 @@
+import {createHash} from 'node:crypto';
+import {
+    existsSync,
+    mkdirSync,
+    readdirSync,
+    readFileSync,
+    renameSync,
+    writeFileSync
+} from 'node:fs';
+import path from 'node:path';
 import jpeg from 'jpeg-js';
 import {getLandscapeColor} from './landscape';
 import {PARCEL_SIZE_M, PARCEL_ZOOM, PERIOD_PARCEL_COUNT} from './layout';
@@ -9,7 +19,20 @@ const TILE_SIZE = 256;
 const CHANNEL_COUNT = 4;
 const JPEG_QUALITY = 85;
 
-const tilesByKey = new Map();
+function hashSourceFiles() {
+    const hash = createHash('sha256');
+    for (const fileName of readdirSync(__dirname)) {
+        hash.update(readFileSync(path.join(__dirname, fileName)));
+    }
+    return hash.digest('hex');
+}
+
+// A tile takes a quarter of a second to draw, and every test run needs the same ones.
+const CACHE_DIRECTORY = path.join(
+    __dirname,
+    '../../node_modules/.cache/tiles',
+    hashSourceFiles()
+);
 
 function drawTile({style, zoom, column, row}) {
     const tileSizeM = PARCEL_SIZE_M * 2 ** (PARCEL_ZOOM - zoom);
@@ -42,9 +65,13 @@ export function renderTile({style, zoom, column, row}) {
             ? Math.max(1, PERIOD_PARCEL_COUNT * 2 ** (zoom - PARCEL_ZOOM))
             : Infinity;
     const tile = {style, zoom, column: column % period, row: row % period};
-    const key = Object.values(tile).join('/');
-    if (!tilesByKey.has(key)) {
-        tilesByKey.set(key, drawTile(tile));
+    const filePath = path.join(CACHE_DIRECTORY, Object.values(tile).join('-'));
+    if (!existsSync(filePath)) {
+        // Another process may read the file at any time.
+        const temporaryPath = `${filePath}.${process.pid}`;
+        mkdirSync(CACHE_DIRECTORY, {recursive: true});
+        writeFileSync(temporaryPath, drawTile(tile));
+        renameSync(temporaryPath, filePath);
     }
-    return tilesByKey.get(key);
+    return readFileSync(filePath);
 }
