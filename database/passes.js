@@ -1,4 +1,9 @@
-import {BOOLEAN_COLUMN, createTable, PLAIN_COLUMN} from './createTable';
+import {
+    BOOLEAN_COLUMN,
+    createJsonColumn,
+    createTable,
+    PLAIN_COLUMN
+} from './createTable';
 
 // A pass row is a Pass plus `passKey` and `jobId`, which stay in the services.
 const passesTable = createTable('passes', 'pass_key', {
@@ -10,8 +15,9 @@ const passesTable = createTable('passes', 'pass_key', {
     endedAt: PLAIN_COLUMN,
     utcOffsetMinutes: PLAIN_COLUMN,
     isExcluded: BOOLEAN_COLUMN,
-    trimIndex: PLAIN_COLUMN,
-    trimmedAt: PLAIN_COLUMN,
+    removedRanges: createJsonColumn([]),
+    countedStartedAt: PLAIN_COLUMN,
+    countedEndedAt: PLAIN_COLUMN,
     pointCount: PLAIN_COLUMN,
     areaM2: PLAIN_COLUMN,
     overlapM2: PLAIN_COLUMN,

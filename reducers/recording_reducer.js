@@ -3,7 +3,8 @@ import {createSlice} from '@reduxjs/toolkit';
 const initialState = {
     recordingJobId: null,
     storageError: null,
-    isRoadOfferVisible: false,
+    roadOfferByJobId: {},
+    roadRemoval: null,
     recoveredJobId: null,
     notices: []
 };
@@ -19,8 +20,10 @@ export const {recordingStateChanged} = recordingSlice.actions;
 
 export const selectRecordingJobId = state => state.recording.recordingJobId;
 export const selectStorageError = state => state.recording.storageError;
-export const selectIsRoadOfferVisible = state =>
-    state.recording.isRoadOfferVisible;
+/** Undefined while the job's points are being examined; null if it has no road travel. */
+export const selectRoadOffer = (state, jobId) =>
+    state.recording.roadOfferByJobId[jobId];
+export const selectRoadRemoval = state => state.recording.roadRemoval;
 export const selectRecoveredJobId = state => state.recording.recoveredJobId;
 export const selectNotices = state => state.recording.notices;
 

@@ -19,8 +19,10 @@
  * @property {string} endedAt
  * @property {number} utcOffsetMinutes
  * @property {boolean} isExcluded
- * @property {number|null} trimIndex the first point that does not count
- * @property {string|null} trimmedAt
+ * @property {import('./indexRanges').IndexRange[]} removedRanges the points that do not count
+ * @property {string|null} countedStartedAt the time of the first point outside
+ *     `removedRanges`; null if there is no range or no such point
+ * @property {string|null} countedEndedAt the same for the last point
  * @property {number} pointCount
  * @property {number} areaM2 what the pass added to the job's area
  * @property {number} overlapM2

@@ -86,10 +86,37 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the database %s', fileName => {
             passes: [
                 {pointCount: 26},
                 {pointCount: 26, isExcluded: true},
-                {pointCount: 26, trimIndex: 11}
+                {
+                    pointCount: 26,
+                    removedRanges: [{startIndex: 11, endIndex: 26}]
+                }
             ],
             outline: {covered: [expect.any(Array), expect.any(Array)]}
         });
+    });
+
+    test('opens the finished job without recalculating it', async () => {
+        const {jobs, coverage, jobId} = await launchFixture();
+        const job = await jobs.getJob(jobId);
+        const warn = jest.spyOn(console, 'warn');
+
+        await coverage.openJob(jobId);
+
+        expect(await jobs.getJob(jobId)).toEqual(job);
+        expect(warn).not.toHaveBeenCalled();
+    });
+
+    test('keeps the times of a trimmed pass when the job continues', async () => {
+        const services = await launchFixture();
+        const passes = await services.jobs.listPasses(services.jobId);
+
+        await recordPasses(services, services.jobId, [generateStrip(5)]);
+
+        const {startedAt, countedEndedAt} = passes[2];
+        expect(Date.parse(countedEndedAt) - Date.parse(startedAt)).toBe(10000);
+        expect(
+            (await services.jobs.listPasses(services.jobId)).slice(0, 3)
+        ).toEqual(passes);
     });
 
     test('keeps the backup state', async () => {

@@ -7,6 +7,7 @@ import {
     generateTwoDays
 } from '../support/jobRecord';
 import {readPdfPages} from '../support/readPdfPages';
+import {removeRange} from '../support/removeRange';
 
 async function exportPages(jobOptions) {
     const {exportBytes} = await setUpExport(jobOptions);
@@ -148,7 +149,7 @@ test('an unfinished job says so', async () => {
 test('a job of one point has a record without coverage', async () => {
     const {services, job, exportBytes} = await setUpExport();
     const [pass] = await services.jobs.listPasses(job.id);
-    await services.jobs.trimPass(job.id, pass.id, 1);
+    await removeRange(services.jobs, job.id, pass.id, 1);
 
     expect(readPdfPages(await exportBytes('pdf'))[0]).toContain(
         'Area covered 0.00 ha'
@@ -163,7 +164,7 @@ test.each(['pdf', 'geojson', 'kml', 'gpx', 'csv'])(
             drives: generateTwoDays()
         });
         const [, lastPass] = await services.jobs.listPasses(job.id);
-        await services.jobs.trimPass(job.id, lastPass.id, 60);
+        await removeRange(services.jobs, job.id, lastPass.id, 60);
         const secondDevice = await createTestApplication();
         secondDevice.adapters.clock.setTime(Date.parse('2027-02-01T00:00Z'));
         secondDevice.adapters.clock.setUtcOffsetMinutes(600);

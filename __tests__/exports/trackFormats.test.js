@@ -3,6 +3,7 @@ import {area as getGeodesicArea} from '@turf/area';
 import {generateCircleDrive, generateStraightDrive} from '../../dev/drives';
 import {parseCsv, parseXml, setUpExport} from '../support/exportFiles';
 import {FULL_DETAILS, HOUR_MS, generatePass} from '../support/jobRecord';
+import {removeRange} from '../support/removeRange';
 
 const parsePositions = text =>
     text.split(' ').map(position => position.split(',').map(Number));
@@ -113,16 +114,17 @@ describe.each(Object.keys(READERS))('%s', format => {
         expect(lines.map(line => line.length)).toEqual([30, 41]);
     });
 
-    test('leaves out excluded and trimmed points', async () => {
+    test('leaves out excluded and removed points, and draws no line across them', async () => {
         const context = await setUpExport({drives: TWO_PASSES});
         const {services, job} = context;
         const [firstPass, secondPass] = await services.jobs.listPasses(job.id);
         await services.jobs.excludePass(job.id, firstPass.id, true);
-        await services.jobs.trimPass(job.id, secondPass.id, 40);
+        await removeRange(services.jobs, job.id, secondPass.id, 40);
+        await removeRange(services.jobs, job.id, secondPass.id, 10, 25);
 
         const {lines} = await readExport(context);
 
-        expect(lines.map(line => line.length)).toEqual([40]);
+        expect(lines.map(line => line.length)).toEqual([10, 15]);
     });
 
     test("carries the job's details", async () => {
@@ -179,7 +181,7 @@ test.each(['geojson', 'kml', 'gpx'])(
 test('geojson has no LineString for a pass trimmed to one point', async () => {
     const {services, job, exportText} = await setUpExport({drives: TWO_PASSES});
     const [firstPass] = await services.jobs.listPasses(job.id);
-    await services.jobs.trimPass(job.id, firstPass.id, 1);
+    await removeRange(services.jobs, job.id, firstPass.id, 1);
 
     expect(READERS.geojson(await exportText('geojson')).lines).toHaveLength(1);
 });

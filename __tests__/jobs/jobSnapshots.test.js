@@ -11,6 +11,7 @@ import {
     STRIP_AREA_M2,
     STRIP_FIX_COUNT
 } from '../support/recordingServices';
+import {removeRange} from '../support/removeRange';
 
 const LONG_STRIP = generateStrip(0, {lengthM: 6000});
 
@@ -41,7 +42,7 @@ test('a record is of one revision when the job changes during the read', async (
     const [pass] = await jobs.listPasses(jobId);
     let trim;
     const onProgress = () => {
-        trim ??= jobs.trimPass(jobId, pass.id, 2);
+        trim ??= removeRange(jobs, jobId, pass.id, 2);
     };
 
     const record = await jobs.readJobSnapshot(jobId, {onProgress});
@@ -49,7 +50,7 @@ test('a record is of one revision when the job changes during the read', async (
 
     const isTrimmed = record.job.areaM2 < STRIP_AREA_M2;
     const trimmedOutline = JSON.stringify(await coverage.getOutline(jobId));
-    expect(record.passes[0].trimIndex !== null).toBe(isTrimmed);
+    expect(record.passes[0].removedRanges.length > 0).toBe(isTrimmed);
     expect(JSON.stringify(record.outline) === trimmedOutline).toBe(isTrimmed);
 });
 

@@ -6,6 +6,7 @@ import {
     relaunchTestServices,
     STRIP_AREA_M2
 } from '../support/recordingServices';
+import {removeRange} from '../support/removeRange';
 
 const YEAR = 2026;
 
@@ -35,7 +36,8 @@ const EDITS = [
         'a trim',
         1.5,
         async services =>
-            services.jobs.trimPass(
+            removeRange(
+                services.jobs,
                 services.jobId,
                 await listFirstPassId(services),
                 26

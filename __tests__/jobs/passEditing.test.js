@@ -9,6 +9,7 @@ import {
     STRIP_LENGTH_M,
     pickTotals
 } from '../support/recordingServices';
+import {removeRange} from '../support/removeRange';
 
 const MIDDLE_INDEX = 26;
 
@@ -53,34 +54,84 @@ test('an excluded pass keeps its points, distance and duration', async () => {
     expect(await jobs.readPassPoints(second.id)).toHaveLength(STRIP_FIX_COUNT);
 });
 
-test('a trimmed pass counts up to its trim', async () => {
+test('a pass with its end removed counts up to there', async () => {
     const {jobs, jobId, first} = await launchWithTwoPasses();
 
-    await jobs.trimPass(jobId, first.id, MIDDLE_INDEX);
+    await removeRange(jobs, jobId, first.id, MIDDLE_INDEX);
 
     const [pass] = await jobs.listPasses(jobId);
     expect(pass).toMatchObject({
         durationS: 25,
-        trimmedAt: '2026-05-05T15:00:25.000Z',
+        removedRanges: [{startIndex: MIDDLE_INDEX, endIndex: STRIP_FIX_COUNT}],
+        countedEndedAt: '2026-05-05T15:00:25.000Z',
         endedAt: first.endedAt
     });
     expect(pass.distanceM).toBeCloseTo(STRIP_LENGTH_M / 2, 1);
     expectArea((await jobs.getJob(jobId)).areaM2, 1.5 * STRIP_AREA_M2);
 });
 
-test.each([
-    ['excludePass', true, false],
-    ['trimPass', MIDDLE_INDEX, null]
-])('undoing %s restores the job', async (command, value, undoValue) => {
+test('a pass with its start removed counts from there', async () => {
     const {jobs, jobId, first} = await launchWithTwoPasses();
-    const record = await jobs.readJobSnapshot(jobId);
 
-    await jobs[command](jobId, first.id, value);
-    await jobs[command](jobId, first.id, undoValue);
+    await removeRange(jobs, jobId, first.id, 0, 10);
+
+    expect((await jobs.listPasses(jobId))[0]).toMatchObject({
+        durationS: 40,
+        startedAt: first.startedAt,
+        countedStartedAt: '2026-05-05T15:00:10.000Z'
+    });
+});
+
+test('nothing is painted or measured across a removed range', async () => {
+    const {jobs, jobId, first} = await launchWithTwoPasses();
+
+    await removeRange(jobs, jobId, first.id, 11, 20);
+    await removeRange(jobs, jobId, first.id, 31, 46);
+
+    const [pass] = await jobs.listPasses(jobId);
+    expect(pass.durationS).toBe(24);
+    expect(pass.distanceM).toBeCloseTo(96, 0);
+    expectArea(pass.areaM2, 960);
+});
+
+test('restoring the middle of a range leaves its two ends removed', async () => {
+    const {jobs, jobId, first} = await launchWithTwoPasses();
+    await removeRange(jobs, jobId, first.id, 10, 40);
+
+    await jobs.restoreRanges(jobId, [
+        {passId: first.id, range: {startIndex: 20, endIndex: 30}}
+    ]);
+
+    expect((await jobs.listPasses(jobId))[0].removedRanges).toEqual([
+        {startIndex: 10, endIndex: 20},
+        {startIndex: 30, endIndex: 40}
+    ]);
+});
+
+test.each([
+    [
+        'an exclusion',
+        (jobs, jobId, passId) => jobs.excludePass(jobId, passId, true),
+        (jobs, jobId, passId) => jobs.excludePass(jobId, passId, false)
+    ],
+    [
+        'a removal',
+        (jobs, jobId, passId) => removeRange(jobs, jobId, passId, 10, 30),
+        (jobs, jobId, passId) =>
+            jobs.restoreRanges(jobId, [
+                {passId, range: {startIndex: 10, endIndex: 30}}
+            ])
+    ]
+])('undoing %s restores the job', async (_, applyEdit, undoEdit) => {
+    const {jobs, jobId, first} = await launchWithTwoPasses();
+    const snapshot = await jobs.readJobSnapshot(jobId);
+
+    await applyEdit(jobs, jobId, first.id);
+    await undoEdit(jobs, jobId, first.id);
 
     expect(await jobs.readJobSnapshot(jobId)).toEqual({
-        ...record,
-        job: {...record.job, revision: record.job.revision + 2}
+        ...snapshot,
+        job: {...snapshot.job, revision: snapshot.job.revision + 2}
     });
 });
 
@@ -119,10 +170,10 @@ test('the live totals follow an edit while the job records', async () => {
     expectArea(getLiveTotals(services, jobId).areaM2, 2 * STRIP_AREA_M2);
 });
 
-test('the resume point moves to the trim and survives a relaunch', async () => {
+test('the resume point moves to the last counted point and survives a relaunch', async () => {
     const services = await launchWithTwoPasses();
     const {jobId, second} = services;
-    await services.jobs.trimPass(jobId, second.id, MIDDLE_INDEX);
+    await removeRange(services.jobs, jobId, second.id, MIDDLE_INDEX);
 
     const {coverage, jobs} = await relaunchTestServices(services);
     await coverage.openJob(jobId);
@@ -152,10 +203,15 @@ test("another job's pass cannot be edited", async () => {
     ).rejects.toMatchObject({code: 'passNotFound'});
 });
 
-test.each([-1, 1.5, NaN])('trimIndex %p is refused', async trimIndex => {
+test.each([
+    [-1, 5],
+    [1.5, 5],
+    [NaN, 5],
+    [5, 5]
+])('the range from %p to %p is refused', async (startIndex, endIndex) => {
     const {jobs, jobId, first} = await launchWithTwoPasses();
 
     await expect(
-        jobs.trimPass(jobId, first.id, trimIndex)
-    ).rejects.toMatchObject({code: 'invalidTrimIndex'});
+        removeRange(jobs, jobId, first.id, startIndex, endIndex)
+    ).rejects.toMatchObject({code: 'invalidRange'});
 });

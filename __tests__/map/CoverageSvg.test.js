@@ -103,10 +103,10 @@ test('the legend names only the layers that are drawn', async () => {
 test('a highlighted pass is drawn even when nothing is covered', async () => {
     await renderCoverage({
         outline: {covered: [], overlap: [], missed: []},
-        highlightedLines: buildStrip(IOWA, 10)
+        trackLines: buildStrip(IOWA, 10)
     });
 
-    expect(screen.getByTestId('highlighted-lines')).toBeOnTheScreen();
+    expect(screen.getByTestId('track-lines')).toBeOnTheScreen();
 });
 
 test('imagery is credited once a tile has loaded', async () => {

@@ -10,8 +10,9 @@ const createPass = (startedAt, endedAt, members) => ({
     endedAt: new Date(endedAt).toISOString(),
     utcOffsetMinutes: -300,
     isExcluded: false,
-    trimIndex: null,
-    trimmedAt: null,
+    removedRanges: [],
+    countedStartedAt: null,
+    countedEndedAt: null,
     pointCount: 100,
     areaM2: 1000,
     overlapM2: 10,
@@ -73,14 +74,14 @@ describe('days', () => {
         expect(days.map(formatEndTime)).toEqual(['May 6, 2026, 1:00 AM']);
     });
 
-    test.each([{isExcluded: true}, {trimIndex: 0}])(
-        'a pass with %j does not count',
-        members => {
-            expect(
-                summarizePasses([createPass(...EVENING_TIMES, members)]).days
-            ).toEqual([]);
-        }
-    );
+    test.each([
+        {isExcluded: true},
+        {removedRanges: [{startIndex: 0, endIndex: 100}]}
+    ])('a pass with %j does not count', members => {
+        expect(
+            summarizePasses([createPass(...EVENING_TIMES, members)]).days
+        ).toEqual([]);
+    });
 });
 
 describe('re-entry', () => {
@@ -98,8 +99,8 @@ describe('re-entry', () => {
     test('counts from the end of a trimmed pass', () => {
         const pass = {
             ...MORNING_PASS,
-            trimIndex: 50,
-            trimmedAt: '2026-05-05T14:30:00.000Z'
+            removedRanges: [{startIndex: 50, endIndex: 100}],
+            countedEndedAt: '2026-05-05T14:30:00.000Z'
         };
 
         expect(summarizePasses([pass], [4]).reentryAt).toBe(

@@ -8,6 +8,7 @@ import {
     rebuildFromPoints,
     relaunchTestServices
 } from '../support/recordingServices';
+import {removeRange} from '../support/removeRange';
 
 const coordinate = fc.integer({min: 0, max: 120});
 
@@ -45,7 +46,7 @@ async function recordPass(
         : services.recorder.pause());
     const [firstPass] = await services.jobs.listPasses(jobId);
     if (ending === 'trim' && firstPass) {
-        await services.jobs.trimPass(jobId, firstPass.id, batchSize);
+        await removeRange(services.jobs, jobId, firstPass.id, batchSize);
     }
     return services;
 }

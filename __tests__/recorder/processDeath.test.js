@@ -10,6 +10,7 @@ import {
     relaunchTestServices
 } from '../support/recordingServices';
 import {createSqlDriver} from '../../dev/fakes/sqlDriver';
+import {removeRange} from '../support/removeRange';
 
 const SHORT_STRIPS = [
     generateStrip(0, {lengthM: 28}),
@@ -83,7 +84,7 @@ test('death after each write of an edit leaves totals that match it', () =>
         async runSequence({jobs}, jobId) {
             await jobs.updateJob(jobId, {widthM: 20});
             const [pass] = await jobs.listPasses(jobId);
-            await jobs.trimPass(jobId, pass.id, 4);
+            await removeRange(jobs, jobId, pass.id, 4);
         },
         verify: expectTotalsOfStoredPoints
     }));

@@ -175,6 +175,41 @@ test('declining the road offer silences it for the job', async () => {
     expect(screen.queryByText('Driving on the road?')).toBeNull();
 });
 
+test('Undo brings the removed road back', async () => {
+    const app = await startRecording();
+    await app.drive(ROAD_DRIVE);
+    await app.tap('Pause and remove');
+    await screen.findByText('Removed 1.24 ac of road');
+
+    await app.tap('Undo');
+
+    expect(await screen.findByLabelText('1.24 acres')).toBeVisible();
+});
+
+test('the road offer stays after Pause and names the acres', async () => {
+    const app = await startRecording();
+    await app.drive(ROAD_DRIVE);
+
+    await app.tap('Pause');
+
+    expect(
+        await screen.findByRole('button', {name: 'Remove road'})
+    ).toBeVisible();
+    expect(screen.getByText(/^About 1\.2\d ac painted/)).toBeVisible();
+});
+
+test('a declined road offer returns at Finish, with Undo on Job Detail', async () => {
+    const app = await startRecording();
+    await app.drive(ROAD_DRIVE);
+    await app.tap('Keep it');
+
+    await app.tap('Finish');
+    await app.tap('Remove road and finish');
+
+    expect(await screen.findByText('Nothing recorded')).toBeVisible();
+    expect(screen.getByRole('button', {name: 'Undo'})).toBeVisible();
+});
+
 test('the road offer shows over another screen', async () => {
     const app = await startRecording();
     await app.tap('Back');
@@ -188,8 +223,9 @@ test('dismissing an alert over another screen reveals the next one', async () =>
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const app = await startRecording();
     await app.tap('Back');
+    await app.drive(ROAD_DRIVE.slice(0, -2));
     app.adapters.sqlDriver.setDiskFull(true);
-    await app.drive(ROAD_DRIVE);
+    await app.drive(ROAD_DRIVE.slice(-2));
 
     await app.tap('Dismiss');
 

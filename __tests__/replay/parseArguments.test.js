@@ -4,11 +4,14 @@ const parseCommand = command => parseArguments(command.split(' '));
 
 test('reads the options as they are typed', () => {
     expect(
-        parseCommand('north.csv --width-m 27,5 --export KML --output out.kml')
+        parseCommand(
+            'north.csv --width-m 27,5 --remove-road --export KML --output out.kml'
+        )
     ).toEqual({
         trackPath: 'north.csv',
         widthM: 27.5,
         name: 'north',
+        shouldRemoveRoad: true,
         exportRequest: {format: 'kml', outputPath: 'out.kml'}
     });
 });

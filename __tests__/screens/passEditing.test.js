@@ -12,10 +12,38 @@ const DRIVES = [0, 100].map(x =>
     ])
 );
 
+// The thumbs are 48 wide, so they travel 200.
+const SLIDER_WIDTH = 248;
+
+/** Touches the row of a handle at `fraction` of the pass. */
+function touchSlider(name, fraction) {
+    const x = 24 + 200 * fraction;
+    return fireEvent(screen.getByRole('slider', {name}), 'responderGrant', {
+        nativeEvent: {pageX: 30 + x, locationX: x}
+    });
+}
+
+async function selectMiddleHalf() {
+    await touchSlider('Start of the part', 0.25);
+    await touchSlider('End of the part', 0.75);
+}
+
+async function layOutMap() {
+    await fireEvent(
+        await screen.findByRole('img', {name: 'Coverage map'}),
+        'layout',
+        {
+            nativeEvent: {layout: {width: 390, height: 280}}
+        }
+    );
+}
+
 async function openSecondPass() {
     const app = await renderJobDetail({drives: DRIVES});
     await app.user.press(await screen.findByRole('button', {name: 'Pass 2'}));
-    await screen.findByText('Trim the end');
+    await fireEvent(await screen.findByTestId('range-slider'), 'layout', {
+        nativeEvent: {layout: {width: SLIDER_WIDTH, height: 144}}
+    });
 
     return {
         ...app,
@@ -36,15 +64,15 @@ test('Job Detail lists each pass with its time and distance', async () => {
     ).toHaveLength(2);
 });
 
-test('the opened pass is highlighted on the map', async () => {
-    await openSecondPass();
+test('the map shows the selection and the removed part', async () => {
+    const {tap} = await openSecondPass();
+    await selectMiddleHalf();
 
-    const map = await screen.findByRole('img', {name: 'Coverage map'});
-    await fireEvent(map, 'layout', {
-        nativeEvent: {layout: {width: 390, height: 280}}
-    });
+    await tap('Remove this part');
+    await layOutMap();
 
-    expect(screen.getByTestId('highlighted-lines')).toBeOnTheScreen();
+    expect(screen.getByTestId('selected-lines')).toBeOnTheScreen();
+    expect(await screen.findByTestId('removed-lines')).toBeOnTheScreen();
 });
 
 test('excluding a pass removes its area', async () => {
@@ -64,50 +92,88 @@ test('including an excluded pass restores its area', async () => {
     await waitForArea(8000);
 });
 
-test('trimming one minute removes 240 m of the pass', async () => {
+test('the part between the handles is removed', async () => {
     const {tap, waitForArea} = await openSecondPass();
 
-    await tap('−1 min');
-    await tap('End the pass here');
-
-    await waitForArea(5600);
-});
-
-test('a touch in the middle of the slider trims half of the pass', async () => {
-    const {tap, waitForArea} = await openSecondPass();
-    const slider = screen.getByRole('slider', {name: 'End of the pass'});
-    await fireEvent(slider, 'layout', {
-        nativeEvent: {layout: {width: 300, height: 64}}
-    });
-
-    await fireEvent(slider, 'responderGrant', {
-        nativeEvent: {pageX: 180, locationX: 150}
-    });
-    await tap('End the pass here');
+    await selectMiddleHalf();
+    await tap('Remove this part');
 
     await waitForArea(6000);
 });
 
-test('a double tap on "End the pass here" does not exclude the pass', async () => {
-    const {tap, tapAgain} = await openSecondPass();
-    await tap('−1 min');
-    await tap('End the pass here');
+test('a step moves the handle that was last touched', async () => {
+    const {tap, waitForArea} = await openSecondPass();
 
-    await tapAgain('Exclude this pass');
+    await touchSlider('Start of the part', 0);
+    await tap('+1 min');
+    await tap('Remove this part');
+
+    await waitForArea(6400);
+});
+
+test('a touch on a thumb does not move it', async () => {
+    await openSecondPass();
+
+    await touchSlider('Start of the part', 0.1);
 
     expect(
-        await screen.findByRole('button', {name: 'Undo trim'})
+        screen.getByRole('slider', {name: 'Start of the part'})
+    ).toHaveAccessibilityValue({text: '10:00:00 AM'});
+});
+
+test('a handle stops short of the other', async () => {
+    await openSecondPass();
+    await selectMiddleHalf();
+
+    await touchSlider('Start of the part', 1);
+
+    expect(
+        screen.getByRole('slider', {name: 'Start of the part'})
+    ).toHaveAccessibilityValue({text: '10:01:13 AM'});
+});
+
+test('a double tap on "Remove this part" does not restore it', async () => {
+    const {tap, tapAgain} = await openSecondPass();
+    await selectMiddleHalf();
+    await tap('Remove this part');
+
+    await tapAgain('Restore this part');
+
+    expect(
+        screen.getByRole('button', {name: 'Restore this part'})
     ).toBeOnTheScreen();
 });
 
-test('undoing a trim restores the area', async () => {
+test('the handles restore a part of a removed part', async () => {
     const {tap, waitForArea} = await openSecondPass();
-    await tap('−1 min');
-    await tap('End the pass here');
+    await selectMiddleHalf();
+    await tap('Remove this part');
 
-    await tap('Undo trim');
+    await touchSlider('End of the part', 0.5);
+    await tap('Restore this part');
+
+    await waitForArea(6960);
+});
+
+test('the list of removed parts restores one', async () => {
+    const {tap, waitForArea} = await openSecondPass();
+    await selectMiddleHalf();
+    await tap('Remove this part');
+
+    await tap('Restore 656 ft');
 
     await waitForArea(8000);
+});
+
+test('an edit does not read the points again', async () => {
+    const {tap, services} = await openSecondPass();
+    const readPassPoints = jest.spyOn(services.jobs, 'readPassPoints');
+    await selectMiddleHalf();
+
+    await tap('Remove this part');
+    await screen.findByText('Removed parts');
+
+    expect(readPassPoints).not.toHaveBeenCalled();
 });
 
 test('an exclusion survives a restart', async () => {

@@ -8,6 +8,7 @@ import {
 } from '../../reducers/backup_reducer';
 import {yieldToEventLoop} from '../../utils/runSteps';
 import {createTestApplication} from './createTestApplication';
+import {removeRange} from './removeRange';
 
 export const EMAIL = 'operator@example.com';
 export const OTHER_EMAIL = 'neighbor@example.com';
@@ -74,7 +75,7 @@ export async function recordEditedJob(application) {
     });
     const [, secondPass, thirdPass] = await jobs.listPasses(id);
     await jobs.excludePass(id, secondPass.id, true);
-    await jobs.trimPass(id, thirdPass.id, 20);
+    await removeRange(jobs, id, thirdPass.id, 20);
     await jobs.setGuidanceLine(id, {
         a: {lat: 42.03, lon: -93.62},
         b: {lat: 42.04, lon: -93.62},

@@ -4,6 +4,7 @@ import offlineAreas from './003_offline_areas';
 import documents from './004_documents';
 import coverageFailure from './005_coverage_failure';
 import changeFeed from './006_change_feed';
+import removedRanges from './007_removed_ranges';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
@@ -13,5 +14,6 @@ export const MIGRATIONS = [
     offlineAreas,
     documents,
     coverageFailure,
-    changeFeed
+    changeFeed,
+    removedRanges
 ];

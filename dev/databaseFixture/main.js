@@ -56,7 +56,12 @@ async function addFinishedJob(application) {
     await recorder.finish(id);
     const [, secondPass, thirdPass] = await jobs.listPasses(id);
     await jobs.excludePass(id, secondPass.id, true);
-    await jobs.trimPass(id, thirdPass.id, 11);
+    await jobs.removeRanges(id, [
+        {
+            passId: thirdPass.id,
+            range: {startIndex: 11, endIndex: thirdPass.pointCount}
+        }
+    ]);
     await jobs.setGuidanceLine(id, GUIDANCE_LINE);
 
     await account.requestSignIn('operator@example.com');

@@ -6,7 +6,7 @@ import {parseWidthM} from '../../utils/width';
 
 const FORMATS = Object.keys(EXPORT_FORMATS);
 
-export const USAGE = `Usage: npm run --silent replay -- TRACK.csv --width-m METERS [--name TEXT] [--export ${FORMATS.join(
+export const USAGE = `Usage: npm run --silent replay -- TRACK.csv --width-m METERS [--name TEXT] [--remove-road] [--export ${FORMATS.join(
     '|'
 )} --output FILE]`;
 
@@ -15,6 +15,7 @@ const OPTIONS = {
     name: {type: 'string'},
     export: {type: 'string'},
     output: {type: 'string'},
+    'remove-road': {type: 'boolean'},
     help: {type: 'boolean'}
 };
 
@@ -86,6 +87,7 @@ export function parseArguments(args) {
         trackPath,
         widthM: parseWidth(values['width-m']),
         name: parseName(values.name, trackPath),
+        shouldRemoveRoad: values['remove-road'] ?? false,
         exportRequest: parseExport(values, trackPath)
     };
 }

@@ -3,7 +3,7 @@ import {LIMITS} from '../../utils/limits';
 const BATCH_SIZE = 500;
 
 /** Records `fixes` as a new job, as fast as they are accepted, and finishes it. */
-export async function replayFixes(services, fixes, details) {
+export async function replayFixes(services, fixes, details, finishOptions) {
     const {jobs, recorder, adapters} = services;
     adapters.clock.setTime(fixes[0].t);
     const {id} = await jobs.createJob(details);
@@ -17,6 +17,6 @@ export async function replayFixes(services, fixes, details) {
         await services.drive(fixes.slice(start, start + BATCH_SIZE));
     }
     adapters.clock.setTime(fixes[fixes.length - 1].t);
-    await recorder.finish(id);
+    await recorder.finish(id, finishOptions);
     return jobs.getJob(id);
 }

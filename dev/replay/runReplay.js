@@ -21,11 +21,22 @@ async function writeExport(services, job, {format, outputPath}) {
 }
 
 /** Replays a track file with parseArguments' options and returns its totals. */
-export async function runReplay({trackPath, widthM, name, exportRequest}) {
+export async function runReplay({
+    trackPath,
+    widthM,
+    name,
+    shouldRemoveRoad,
+    exportRequest
+}) {
     const fixes = await readTrack(trackPath);
     const services = await launchServices();
     try {
-        const job = await replayFixes(services, fixes, {name, widthM});
+        const job = await replayFixes(
+            services,
+            fixes,
+            {name, widthM},
+            {shouldRemoveRoad}
+        );
         if (job.hasCoverageFailed) {
             throw new Error(`${trackPath}: the coverage geometry failed`);
         }

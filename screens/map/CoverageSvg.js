@@ -57,19 +57,25 @@ function layOutMap(outline, lines, size) {
         name => ({name, path: buildRingsPath(outline[name].flat(), project)})
     );
     const linePath = lines.map(line => buildLinePath(line, project)).join('');
-    return {camera, isStacked, layers, linePath};
+    return {camera, isStacked, layers, linePath, project};
 }
 
 /**
- * A static, north-up map of a job's outline. `highlightedLines` are arrays of
- * `[lon, lat]`, drawn over it. `style` must give the map a height.
+ * A static, north-up map of a job's outline. `trackLines` are arrays of
+ * `[lon, lat]`, drawn faintly and kept in view. `renderOverlay(project)` returns
+ * SVG elements to draw on top. `style` must give the map a height.
  */
-const CoverageSvg = ({outline, highlightedLines = NO_LINES, style}) => {
+const CoverageSvg = ({
+    outline,
+    trackLines = NO_LINES,
+    renderOverlay,
+    style
+}) => {
     const {t} = useTranslation();
     const [size, handleLayout] = useViewSize();
     const map = useMemo(
-        () => layOutMap(outline, highlightedLines, size),
-        [outline, highlightedLines, size]
+        () => layOutMap(outline, trackLines, size),
+        [outline, trackLines, size]
     );
 
     return (
@@ -106,19 +112,15 @@ const CoverageSvg = ({outline, highlightedLines = NO_LINES, style}) => {
                                 />
                             ))}
                             {map.linePath !== '' && (
-                                <G testID="highlighted-lines" fill="none">
-                                    <Path
-                                        d={map.linePath}
-                                        stroke={palette.scrim}
-                                        strokeWidth={4}
-                                    />
-                                    <Path
-                                        d={map.linePath}
-                                        stroke={palette.guidance}
-                                        strokeWidth={2}
-                                    />
-                                </G>
+                                <Path
+                                    testID="track-lines"
+                                    d={map.linePath}
+                                    fill="none"
+                                    stroke={palette.guidanceInactive}
+                                    strokeWidth={1}
+                                />
                             )}
+                            {renderOverlay?.(map.project)}
                         </G>
                     </Svg>
                     <ScaleBar

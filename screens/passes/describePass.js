@@ -1,12 +1,14 @@
 import {t} from 'i18next';
 
+import {createTrackMeter} from '../../geometry/trackMeter';
 import {formatDistance} from '../../utils/format';
+import {getCountedPeriod} from '../../utils/passes';
 import {formatTime, getLocalTime} from '../../utils/time';
 
 /** "May 14, 2:05 PM – 2:50 PM · 7.5 mi" */
 export function describePass(pass, units) {
-    const {startedAt, utcOffsetMinutes} = pass;
-    const endedAt = pass.trimmedAt ?? pass.endedAt;
+    const {utcOffsetMinutes} = pass;
+    const {startedAt, endedAt} = getCountedPeriod(pass);
     const start = getLocalTime(startedAt, utcOffsetMinutes).format(
         'MMM D, h:mm A'
     );
@@ -19,6 +21,24 @@ export function describePass(pass, units) {
           )} · ${formatDistance(pass.distanceM, units)}`;
 }
 
+/** "2:05:10 PM" */
+export const formatPointTime = (point, {utcOffsetMinutes}) =>
+    getLocalTime(point.t, utcOffsetMinutes).format('h:mm:ss A');
+
+/** The `times` and the `distance` of a part of a pass, as text. */
+export function describeSelection({pass, points, selection}, units) {
+    const {firstIndex, lastIndex} = selection;
+    const trackMeter = createTrackMeter();
+    points.slice(firstIndex, lastIndex + 1).forEach(trackMeter.addPoint);
+
+    return {
+        times: [firstIndex, lastIndex]
+            .map(index => formatPointTime(points[index], pass))
+            .join(' – '),
+        distance: formatDistance(trackMeter.getDistanceM(), units)
+    };
+}
+
 /** The icon of a pass, and a label when it does not simply count in full. */
 export function getPassState(pass) {
     if (pass.isRecording) {
@@ -27,8 +47,8 @@ export function getPassState(pass) {
     if (pass.isExcluded) {
         return {icon: 'eye-off-outline', label: t('Excluded')};
     }
-    if (pass.trimIndex !== null) {
-        return {icon: 'content-cut', label: t('Trimmed')};
+    if (pass.removedRanges.length > 0) {
+        return {icon: 'content-cut', label: t('Part removed')};
     }
     return {icon: 'map-marker-path', label: null};
 }

@@ -42,7 +42,7 @@ def open_shared_page(client, owner, upload, share_path):
         ({"job.products.0.reentryHours": 0}, "Glufosinate-ammonium 0 h"),
         ({"summary.days.0.endedAt": "2026-05-15T06:00:00.000Z"}, "to May 15, 2026, 1:00 AM"),
         ({"passes.0.isExcluded": True}, "1 recorded, 1 excluded"),
-        ({"passes.0.trimIndex": 0}, "Pass 1, end trimmed"),
+        ({"passes.0.trimIndex": 0}, "Pass 1, part removed"),
         ({"outline.covered": []}, "no covered ground"),
     ],
 )

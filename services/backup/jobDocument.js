@@ -1,4 +1,5 @@
 import {FORMAT_VERSION} from '../../utils/backupRules';
+import {upgradePass} from '../../utils/passes';
 import {summarizeJob} from '../../utils/record/summarizeJob';
 
 const COLUMN_NAMES = ['t', 'lat', 'lon', 'accuracyM', 'speedMps', 'headingDeg'];
@@ -56,6 +57,9 @@ export function encodeJobDocument({job, passes, outline}) {
 /** @param {import('../../api/createApiClient').Schemas['JobDownload']} document */
 export const decodeJobDocument = ({job, passes, outline}) => ({
     job,
-    passes: passes.map(pass => ({...pass, points: decodePoints(pass.points)})),
+    passes: passes.map(pass => ({
+        ...upgradePass(pass),
+        points: decodePoints(pass.points)
+    })),
     outline
 });

@@ -41,7 +41,7 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
             const {distanceM, durationS} = passMeter.getMeasures();
             totals.distanceM += distanceM;
             totals.durationS += durationS;
-            totals.pointCount += passMeter.getUntrimmedPointCount();
+            totals.pointCount += passMeter.getCountedPointCount();
         }
         return totals;
     }
@@ -62,11 +62,11 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
         }
     }
 
-    function beginPass({passKey, index, isExcluded, trimIndex}) {
+    function beginPass({passKey, index, isExcluded, removedRanges}) {
         const totals = getTotals();
         collectPassTotals(totals);
         totalsBeforePass = totals;
-        pass = {passKey, index, isExcluded, trimIndex};
+        pass = {passKey, index, isExcluded, removedRanges};
         passMeter = createPassMeter(pass);
     }
 
@@ -90,8 +90,9 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
                 beginPass(passRow);
             }
             for (const point of points) {
-                if (passMeter.addPoint(point) && !pass.isExcluded) {
-                    paintPoint(point);
+                const countedPoint = passMeter.addPoint(point);
+                if (countedPoint && !pass.isExcluded) {
+                    paintPoint(countedPoint);
                 }
                 unsavedPointCount += 1;
                 if (unsavedPointCount % POINTS_PER_RECORD_COLLECTION === 0) {

@@ -1,29 +1,33 @@
 import {createTrackMeter} from '../../geometry/trackMeter';
+import {getCountedPoint} from '../../utils/passes';
 import {formatIsoTime} from '../../utils/time';
 
 const INITIAL_STATE = {
     pointCount: 0,
-    untrimmedPointCount: 0,
+    countedPointCount: 0,
     durationMs: 0,
     startMs: null,
     endMs: null,
-    untrimmedEndMs: null,
+    countedStartMs: null,
+    countedEndMs: null,
     lastPointMs: null
 };
-
-const formatOptionalTime = timeMs =>
-    timeMs === null ? null : formatIsoTime(timeMs);
 
 /**
  * Measures the times and the distance of one pass. Duration is the time within
  * segments: a GPS outage and a clock change both start a new segment, so
  * neither adds to it. `getState()` can be passed back as `initialState`.
  */
-export function createPassMeter({trimIndex}, initialState = INITIAL_STATE) {
+export function createPassMeter({removedRanges}, initialState = INITIAL_STATE) {
     const {track, ...state} = initialState;
     const trackMeter = createTrackMeter(track);
 
-    /** @returns {boolean} whether the point lies before the trim */
+    const formatCountedTime = timeMs =>
+        timeMs === null || removedRanges.length === 0
+            ? null
+            : formatIsoTime(timeMs);
+
+    /** @returns the point as it counts, or null if it is removed */
     function addPoint(point) {
         const elapsedMs = point.startsSegment
             ? 0
@@ -33,15 +37,20 @@ export function createPassMeter({trimIndex}, initialState = INITIAL_STATE) {
         state.endMs = Math.max(point.t, (state.endMs ?? point.t) + elapsedMs);
         state.lastPointMs = point.t;
 
-        const isUntrimmed = trimIndex === null || state.pointCount < trimIndex;
+        const countedPoint = getCountedPoint(
+            point,
+            state.pointCount,
+            removedRanges
+        );
         state.pointCount += 1;
-        if (isUntrimmed) {
-            state.untrimmedPointCount += 1;
-            state.untrimmedEndMs = state.endMs;
-            state.durationMs += elapsedMs;
-            trackMeter.addPoint(point);
+        if (countedPoint) {
+            state.countedPointCount += 1;
+            state.countedStartMs ??= state.endMs;
+            state.countedEndMs = state.endMs;
+            state.durationMs += countedPoint.startsSegment ? 0 : elapsedMs;
+            trackMeter.addPoint(countedPoint);
         }
-        return isUntrimmed;
+        return countedPoint;
     }
 
     /** The members of Pass that are derived without the coverage. */
@@ -50,10 +59,8 @@ export function createPassMeter({trimIndex}, initialState = INITIAL_STATE) {
             startedAt: formatIsoTime(state.startMs),
             endedAt: formatIsoTime(state.endMs)
         }),
-        trimmedAt:
-            trimIndex === null
-                ? null
-                : formatOptionalTime(state.untrimmedEndMs),
+        countedStartedAt: formatCountedTime(state.countedStartMs),
+        countedEndedAt: formatCountedTime(state.countedEndMs),
         pointCount: state.pointCount,
         distanceM: trackMeter.getDistanceM(),
         durationS: state.durationMs / 1000
@@ -62,7 +69,7 @@ export function createPassMeter({trimIndex}, initialState = INITIAL_STATE) {
     return {
         addPoint,
         getMeasures,
-        getUntrimmedPointCount: () => state.untrimmedPointCount,
+        getCountedPointCount: () => state.countedPointCount,
         getState: () => ({...state, track: trackMeter.getState()})
     };
 }

@@ -16,6 +16,7 @@ import {
 import {ApplicationError} from '../../utils/ApplicationError';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {JOB_STATE_MEMBERS, pickMembers} from '../../utils/entities';
+import {clipRanges} from '../../utils/indexRanges';
 import {logError} from '../../utils/logError';
 import {createPointProgress, getCountedPoints} from '../../utils/passes';
 import {scaleProgress, yieldToEventLoop} from '../../utils/runSteps';
@@ -28,9 +29,9 @@ const EMPTY_OUTLINE = {covered: [], overlap: [], missed: []};
 // them, and a pass that is recording has points newer than its stored count.
 const attachPoints = (passRow, points) => ({
     ...convertRowToPass(passRow),
-    ...(passRow.trimIndex >= points.length && {
-        trimIndex: null,
-        trimmedAt: null
+    removedRanges: clipRanges(passRow.removedRanges, {
+        startIndex: 0,
+        endIndex: points.length
     }),
     pointCount: points.length,
     points

@@ -7,19 +7,24 @@ import {
 } from '../../database/passes';
 import {readAllPoints} from '../../database/points';
 import {ApplicationError} from '../../utils/ApplicationError';
+import {addRanges, clipRanges, subtractRanges} from '../../utils/indexRanges';
 import {formatIsoTime} from '../../utils/time';
 
-function validateTrimIndex(trimIndex) {
+function validateRange({startIndex, endIndex}) {
     if (
-        trimIndex !== null &&
-        !(Number.isInteger(trimIndex) && trimIndex >= 0)
+        ![startIndex, endIndex].every(Number.isInteger) ||
+        startIndex < 0 ||
+        endIndex <= startIndex
     ) {
         throw new ApplicationError(
-            'invalidTrimIndex',
-            `trimIndex must be null or an integer from 0, not ${trimIndex}`
+            'invalidRange',
+            `Expected integers with 0 <= startIndex < endIndex, not ${startIndex} and ${endIndex}`
         );
     }
 }
+
+const isChange = (passRow, changes) =>
+    JSON.stringify({...passRow, ...changes}) !== JSON.stringify(passRow);
 
 /** Lists and edits passes. An edit keeps every point and can be undone. */
 export function createPassEditor({
@@ -29,7 +34,7 @@ export function createPassEditor({
     passWriter,
     coverage
 }) {
-    async function requireClosedPass(jobId, passId) {
+    async function requirePassRow(jobId, passId) {
         const passRow = await findPassRow(database, passId);
         if (passRow?.jobId !== jobId) {
             throw new ApplicationError(
@@ -37,30 +42,33 @@ export function createPassEditor({
                 `Job ${jobId} has no pass ${passId}`
             );
         }
-        if (passWriter.isPassOpen(passId)) {
-            throw new ApplicationError(
-                'passIsRecording',
-                `Pass ${passId} is still being recorded`
-            );
-        }
         return passRow;
     }
 
-    const editPass = (jobId, passId, getChanges, {onProgress} = {}) =>
+    /** Applies `getChanges(passRow)` to each of `passIds`, as one revision. */
+    const editPasses = (jobId, passIds, getChanges, {onProgress} = {}) =>
         jobQueue.enqueue(jobId, async () => {
-            const passRow = await requireClosedPass(jobId, passId);
-            const changes = getChanges(passRow);
-            if (
-                Object.keys(changes).every(key => changes[key] === passRow[key])
-            ) {
+            const changesByPassKey = new Map();
+            for (const passId of new Set(passIds)) {
+                const passRow = await requirePassRow(jobId, passId);
+                const changes = getChanges(passRow);
+                if (isChange(passRow, changes)) {
+                    changesByPassKey.set(passRow.passKey, changes);
+                }
+            }
+            if (changesByPassKey.size === 0) {
                 return;
             }
             const job = await requireJob(database, jobId);
             await coverage.rebuildJob(job, {
-                editPass: row =>
-                    row.id === passId ? {...row, ...changes} : row,
+                editPass: row => ({
+                    ...row,
+                    ...changesByPassKey.get(row.passKey)
+                }),
                 async inTransaction(connection) {
-                    await updatePassRow(connection, passRow.passKey, changes);
+                    for (const [passKey, changes] of changesByPassKey) {
+                        await updatePassRow(connection, passKey, changes);
+                    }
                     await reviseJob(connection, jobId, {
                         updatedAt: formatIsoTime(clock.getTime())
                     });
@@ -68,6 +76,45 @@ export function createPassEditor({
                 onProgress
             });
         });
+
+    function getExclusionChanges({id}, isExcluded) {
+        if (passWriter.isPassOpen(id)) {
+            throw new ApplicationError(
+                'passIsRecording',
+                `Pass ${id} is still being recorded`
+            );
+        }
+        return {isExcluded};
+    }
+
+    /** A command that takes `passRanges`, a list of `{passId, range}`. */
+    const createRangeCommand =
+        combineRanges => async (jobId, passRanges, options) => {
+            passRanges.forEach(({range}) => validateRange(range));
+            const getChanges = ({id, removedRanges, pointCount}) => ({
+                removedRanges: clipRanges(
+                    combineRanges(
+                        removedRanges,
+                        passRanges
+                            .filter(({passId}) => passId === id)
+                            .map(({range}) => range)
+                    ),
+                    // The stored count of the open pass lags behind its points.
+                    {
+                        startIndex: 0,
+                        endIndex: passWriter.isPassOpen(id)
+                            ? Infinity
+                            : pointCount
+                    }
+                )
+            });
+            await editPasses(
+                jobId,
+                passRanges.map(({passId}) => passId),
+                getChanges,
+                options
+            );
+        };
 
     return {
         listPasses: async jobId =>
@@ -79,19 +126,14 @@ export function createPassEditor({
         },
 
         excludePass: (jobId, passId, isExcluded, options) =>
-            editPass(jobId, passId, () => ({isExcluded}), options),
-
-        /** Stops counting at point `trimIndex`; null undoes the trim. */
-        async trimPass(jobId, passId, trimIndex, options) {
-            validateTrimIndex(trimIndex);
-            await editPass(
+            editPasses(
                 jobId,
-                passId,
-                ({pointCount}) => ({
-                    trimIndex: trimIndex < pointCount ? trimIndex : null
-                }),
+                [passId],
+                passRow => getExclusionChanges(passRow, isExcluded),
                 options
-            );
-        }
+            ),
+
+        removeRanges: createRangeCommand(addRanges),
+        restoreRanges: createRangeCommand(subtractRanges)
     };
 }

@@ -1,14 +1,12 @@
-import {
-    listRecordingJobs,
-    readRoadOfferDismissal,
-    saveRoadOfferDismissal
-} from '../../database/jobs';
+import {listRecordingJobs} from '../../database/jobs';
 import {listPassRows} from '../../database/passes';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {createBackgroundRecording} from './createBackgroundRecording';
 import {createRecorderState} from './createRecorderState';
 import {createRecordingSession} from './createRecordingSession';
+import {createRoadCommands} from './createRoadCommands';
+import {createRoadMonitor} from './createRoadMonitor';
 
 /**
  * The commands of recording. One job records at a time, and a repeated command
@@ -41,16 +39,27 @@ export function createRecorder({
         passWriter,
         recorderState
     });
+    const roadMonitor = createRoadMonitor({
+        database,
+        coverage,
+        jobEvents,
+        passWriter,
+        recorderState
+    });
+    const roadCommands = createRoadCommands({
+        database,
+        jobs,
+        passWriter,
+        recorderState,
+        roadMonitor,
+        pauseJob
+    });
     // Keeps commands in the order of the taps. Nothing long runs on it while a
     // job is recording, so Pause takes effect at once.
     const commandQueue = createSerialQueue();
     let recording = null;
 
     function handleFix({isReceiverLost, isAtPointLimit}) {
-        const {session, isRoadOfferDismissed} = recording;
-        recorderState.setRoadOfferVisible(
-            !isRoadOfferDismissed && session.getRoadStartIndex() !== null
-        );
         if (isReceiverLost) {
             recorderState.addNotice('receiverLost');
         }
@@ -64,8 +73,7 @@ export function createRecorder({
         recording.session.stop();
         recording = null;
         recorderState.setState({
-            recordingJobId: null,
-            isRoadOfferVisible: false
+            recordingJobId: null
         });
     }
 
@@ -84,19 +92,19 @@ export function createRecorder({
 
     async function beginRecording(jobId, onProgress) {
         await coverage.loadJob(jobId, {onProgress});
-        const isRoadOfferDismissed = await readRoadOfferDismissal(
-            database,
-            jobId
-        );
-        const {passRow, pointCapacity} = await passWriter.beginPass(jobId);
+        const {pointCapacity} = await passWriter.beginPass(jobId);
         const session = createRecordingSession({
             location,
             passWriter,
             pointCapacity,
             onFix: handleFix
         });
-        recording = {jobId, passId: passRow.id, session, isRoadOfferDismissed};
-        recorderState.setState({recordingJobId: jobId, recoveredJobId: null});
+        recording = {jobId, session};
+        recorderState.setState({
+            recordingJobId: jobId,
+            recoveredJobId: null,
+            roadRemoval: null
+        });
     }
 
     const start = (jobId, {onProgress} = {}) =>
@@ -124,7 +132,21 @@ export function createRecorder({
             }
         });
 
-    async function finish(jobId, options) {
+    function pauseJob(jobId) {
+        return commandQueue.enqueue(async () => {
+            if (recording?.jobId === jobId) {
+                await pauseRecording();
+            }
+        });
+    }
+
+    /** With `shouldRemoveRoad`, the job is never finished, and so backed up, with its road. */
+    async function finish(jobId, {shouldRemoveRoad, ...options} = {}) {
+        roadCommands.dismissRoadRemoval();
+        if (shouldRemoveRoad) {
+            await pauseJob(jobId);
+            await roadCommands.removeRoad(jobId, options);
+        }
         await commandQueue.enqueue(async () => {
             if (recording?.jobId === jobId) {
                 await endRecording('finished');
@@ -135,30 +157,6 @@ export function createRecorder({
             );
         });
         await coverage.refreshCaches(jobId, options);
-    }
-
-    async function removeRoadStretch(options) {
-        const stretch = await commandQueue.enqueue(async () => {
-            if (!recorderState.getState().isRoadOfferVisible) {
-                return null;
-            }
-            const {jobId, passId, session} = recording;
-            await endRecording('paused');
-            await passWriter.flushJob(jobId);
-            return {jobId, passId, startIndex: session.getRoadStartIndex()};
-        });
-        if (stretch) {
-            const {jobId, passId, startIndex} = stretch;
-            await jobs.trimPass(jobId, passId, startIndex, options);
-        }
-    }
-
-    async function dismissRoadOffer() {
-        if (recording) {
-            recording.isRoadOfferDismissed = true;
-            recorderState.setRoadOfferVisible(false);
-            await saveRoadOfferDismissal(database, recording.jobId);
-        }
     }
 
     const dismissRecovery = () =>
@@ -186,6 +184,9 @@ export function createRecorder({
         if (recorderState.getState().recoveredJobId === jobId) {
             dismissRecovery();
         }
+        if (recorderState.getState().roadRemoval?.jobId === jobId) {
+            roadCommands.dismissRoadRemoval();
+        }
         passWriter.discardJob(jobId);
     }
 
@@ -203,8 +204,7 @@ export function createRecorder({
         start,
         pause,
         finish,
-        removeRoadStretch,
-        dismissRoadOffer,
+        ...roadCommands,
         dismissRecovery,
 
         /** Waits for every command and fix so far, and the work that they caused. */
@@ -213,6 +213,7 @@ export function createRecorder({
             await passWriter.waitUntilIdle();
             await backgroundRecording.waitUntilIdle();
             await coverage.waitUntilIdle();
+            await roadMonitor.waitUntilIdle();
         },
 
         dispose() {

@@ -7,7 +7,9 @@ import {createObservable} from '../../utils/createObservable';
 export function createRecorderState({passWriter, location, vibration}) {
     const observable = createObservable({
         recordingJobId: null,
-        isRoadOfferVisible: false,
+        // A job has no entry until its points have been examined.
+        roadOfferByJobId: {},
+        roadRemoval: null,
         recoveredJobId: null,
         notices: [],
         ...passWriter.getState()
@@ -38,11 +40,24 @@ export function createRecorderState({passWriter, location, vibration}) {
     return {
         ...observable,
 
-        setRoadOfferVisible(isRoadOfferVisible) {
-            if (isRoadOfferVisible && !getState().isRoadOfferVisible) {
+        /** @param {import('./createRoadMonitor').RoadOffer|null} offer */
+        setRoadOffer(jobId, offer) {
+            const {roadOfferByJobId} = getState();
+            const previousOffer = roadOfferByJobId[jobId];
+            if (offer?.isOngoing && !offer.isDismissed && !previousOffer) {
                 vibration.vibrate();
             }
-            setState({isRoadOfferVisible});
+            if (JSON.stringify(offer) !== JSON.stringify(previousOffer)) {
+                setState({
+                    roadOfferByJobId: {...roadOfferByJobId, [jobId]: offer}
+                });
+            }
+        },
+
+        clearRoadOffer(jobId) {
+            const roadOfferByJobId = {...getState().roadOfferByJobId};
+            delete roadOfferByJobId[jobId];
+            setState({roadOfferByJobId});
         },
 
         /** Does nothing while a notice with the same code is showing. */

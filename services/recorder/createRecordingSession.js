@@ -1,6 +1,5 @@
 import {createFixFilter, isValidFix} from '../../geometry/fixFilter';
 import {createReceiverMonitor} from './createReceiverMonitor';
-import {createRoadDetector} from './createRoadDetector';
 
 /**
  * Feeds the fixes of one pass to the pass writer, from its creation until
@@ -17,7 +16,6 @@ export function createRecordingSession({
     onFix
 }) {
     const fixFilter = createFixFilter();
-    const roadDetector = createRoadDetector();
     const receiverMonitor = createReceiverMonitor();
     let remainingCapacity = pointCapacity;
 
@@ -28,7 +26,6 @@ export function createRecordingSession({
         const points = fixFilter.addFix(fix).slice(0, remainingCapacity);
         remainingCapacity -= points.length;
         passWriter.addPoints(points, fix.t);
-        points.forEach(roadDetector.addPoint);
         onFix({
             isReceiverLost: receiverMonitor.addFix(fix),
             isAtPointLimit: remainingCapacity === 0
@@ -37,7 +34,6 @@ export function createRecordingSession({
     const releaseLocation = location.acquire({runsInBackground: true});
 
     return {
-        getRoadStartIndex: roadDetector.getStretchStartIndex,
         stop() {
             unsubscribe();
             releaseLocation();

@@ -57,7 +57,7 @@ export function createStatusWriter({
             endedAt: startedAt,
             utcOffsetMinutes: clock.getUtcOffsetMinutes(),
             isExcluded: false,
-            trimIndex: null
+            removedRanges: []
         };
         return {...passRow, passKey: await insertPassRow(connection, passRow)};
     }

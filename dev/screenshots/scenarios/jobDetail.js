@@ -20,12 +20,25 @@ const openJobWithPasses = page =>
 async function openPass(page) {
     await openJobWithPasses(page);
     await pressButton(page, 'Pass 2');
-    await page.getByText('Trim the end').waitFor();
+    await page.getByRole('slider').first().waitFor();
 }
 
-async function moveTrimEnd(page) {
+async function touchSlider(page, name, fraction) {
+    const slider = page.getByRole('slider', {name});
+    const {width, height} = await slider.boundingBox();
+    await slider.click({position: {x: width * fraction, y: height / 2}});
+}
+
+async function selectPart(page) {
     await openPass(page);
-    await page.getByRole('slider').click();
+    await touchSlider(page, 'Start of the part', 0.3);
+    await touchSlider(page, 'End of the part', 0.6);
+}
+
+async function removePart(page) {
+    await selectPart(page);
+    await pressButton(page, 'Remove this part');
+    await page.getByText('Restore this part').waitFor();
 }
 
 export default [
@@ -74,13 +87,23 @@ export default [
                 .scrollIntoViewIfNeeded();
         }
     },
-    {name: 'pass-trimming', isFullest: true, arrange: moveTrimEnd},
+    {name: 'pass', arrange: openPass},
+    {name: 'pass-part-selected', arrange: selectPart},
     {
-        name: 'pass-trimmed',
+        name: 'pass-part-removed',
         async arrange(page) {
-            await moveTrimEnd(page);
-            await pressButton(page, 'End the pass here');
-            await page.getByText('Undo trim').waitFor();
+            await removePart(page);
+            await page
+                .getByRole('button', {name: /^Restore \d/})
+                .scrollIntoViewIfNeeded();
+        }
+    },
+    {
+        name: 'pass-part-mixed',
+        isFullest: true,
+        async arrange(page) {
+            await removePart(page);
+            await touchSlider(page, 'End of the part', 0.85);
         }
     },
     {

@@ -14,8 +14,8 @@ import {
 } from '../../components';
 import CoverageSvg from '../../map/CoverageSvg';
 
-/** The job's coverage, filling its parent, with `highlightedLines` over it. */
-const JobMap = ({jobId, highlightedLines}) => {
+/** The job's coverage, filling its parent, with CoverageSvg's `trackLines` and overlay. */
+const JobMap = ({jobId, trackLines, renderOverlay}) => {
     const {t} = useTranslation();
     const {
         value: outline,
@@ -24,11 +24,12 @@ const JobMap = ({jobId, highlightedLines}) => {
         retry
     } = useQuery(OUTLINE_QUERY, jobId);
 
-    if (outline && (outline.covered.length > 0 || highlightedLines)) {
+    if (outline && (outline.covered.length > 0 || trackLines)) {
         return (
             <CoverageSvg
                 outline={outline}
-                highlightedLines={highlightedLines}
+                trackLines={trackLines}
+                renderOverlay={renderOverlay}
                 style={styles.map}
             />
         );

@@ -3,102 +3,116 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import useAction from '../../../hooks/useAction';
+import useLayout from '../../../hooks/useLayout';
 import useServices from '../../../hooks/useServices';
-import {Button, MapScreen, ProgressBar} from '../../components';
+import {AppText, MapScreen, palette, ProgressBar} from '../../components';
 import JobMap from '../../jobDetail/components/JobMap';
-import {buildPassLines} from '../trimming';
+import {
+    buildLines,
+    convertToRange,
+    isSelectable,
+    selectWholePass
+} from '../selection';
+import PassActions from './PassActions';
+import PassOverlay from './PassOverlay';
 import PassSummary from './PassSummary';
-import TrimControls from './TrimControls';
+import RangeControls from './RangeControls';
+import RemovedRangeList from './RemovedRangeList';
 
 const PassEditor = ({jobId, title, pass, points}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {jobs} = useServices();
-    const [draftLastIndex, setDraftLastIndex] = useState(null);
-
-    const savedLastIndex = Math.max(
-        Math.min(pass.trimIndex ?? points.length, points.length) - 1,
-        0
+    const {isLandscape} = useLayout();
+    const wholePass = selectWholePass(points.length);
+    const [draftSelection, setDraftSelection] = useState(null);
+    const selection = draftSelection ?? wholePass;
+    const isPartSelected =
+        selection.firstIndex > 0 || selection.lastIndex < wholePass.lastIndex;
+    const isEditable = !pass.isRecording && !pass.isExcluded;
+    const hasHandles = isEditable && isSelectable(points.length);
+    const passLines = useMemo(
+        () => buildLines(points, selectWholePass(points.length)),
+        [points]
     );
-    const lastIndex = draftLastIndex ?? savedLastIndex;
-    const lines = useMemo(
-        () => buildPassLines(points, lastIndex),
-        [points, lastIndex]
-    );
 
-    const edit = useAction(async applyEdit => {
-        await applyEdit({onProgress: edit.onProgress});
-        setDraftLastIndex(null);
-    });
-    const excludePass = isExcluded =>
+    // The handles stay after an edit, so the same button undoes it.
+    const edit = useAction(applyEdit =>
+        applyEdit({onProgress: edit.onProgress})
+    );
+    const handleExclude = isExcluded =>
         edit.run(options =>
             jobs.excludePass(jobId, pass.id, isExcluded, options)
         );
-    const trimPass = trimIndex =>
-        edit.run(options => jobs.trimPass(jobId, pass.id, trimIndex, options));
-
-    const renderFooter = () => {
-        if (edit.isPending) {
-            return (
-                <ProgressBar
-                    label={t('Updating the totals')}
-                    progress={edit.progress}
-                />
-            );
-        }
-        if (pass.isRecording) {
-            return (
-                <Button
-                    variant="outline"
-                    label={t('Done')}
-                    onPress={navigation.goBack}
-                />
-            );
-        }
-        if (pass.isExcluded) {
-            return (
-                <Button
-                    icon="undo"
-                    label={t('Include this pass')}
-                    onPress={() => excludePass(false)}
-                />
-            );
-        }
-        if (lastIndex !== savedLastIndex) {
-            const trimIndex =
-                lastIndex < points.length - 1 ? lastIndex + 1 : null;
-            return (
-                <Button
-                    icon="content-cut"
-                    label={t('End the pass here')}
-                    onPress={() => trimPass(trimIndex)}
-                />
-            );
-        }
-        return (
-            <Button
-                variant="outline"
-                icon="eye-off-outline"
-                label={t('Exclude this pass')}
-                onPress={() => excludePass(true)}
-            />
+    const createRangeHandler = command => range =>
+        edit.run(options =>
+            command(jobId, [{passId: pass.id, range}], options)
         );
-    };
+    const handleRemove = createRangeHandler(jobs.removeRanges);
+    const handleRestore = createRangeHandler(jobs.restoreRanges);
+
+    const map = (
+        <JobMap
+            jobId={jobId}
+            trackLines={passLines}
+            renderOverlay={project => (
+                <PassOverlay
+                    points={points}
+                    removedRanges={pass.removedRanges}
+                    selection={selection}
+                    hasHandles={hasHandles}
+                    project={project}
+                />
+            )}
+        />
+    );
+    const footer = edit.isPending ? (
+        <ProgressBar
+            label={t('Updating the totals')}
+            progress={edit.progress}
+        />
+    ) : (
+        <PassActions
+            pass={pass}
+            range={
+                isPartSelected ? convertToRange(selection, points.length) : null
+            }
+            onExclude={handleExclude}
+            onRemove={handleRemove}
+            onRestore={handleRestore}
+        />
+    );
 
     return (
         <MapScreen
             title={title}
             isMapPinned
-            map={<JobMap jobId={jobId} highlightedLines={lines} />}
+            map={map}
             onBack={navigation.goBack}
-            footer={renderFooter()}>
-            <PassSummary pass={pass} onUndoTrim={() => trimPass(null)} />
-            {!pass.isRecording && !pass.isExcluded && (
-                <TrimControls
+            footer={footer}>
+            {/* In landscape, both handles fit only at the top. */}
+            {!isLandscape && <PassSummary pass={pass} />}
+            {hasHandles && (
+                <>
+                    <RangeControls
+                        pass={pass}
+                        points={points}
+                        selection={selection}
+                        onChange={setDraftSelection}
+                    />
+                    <AppText variant="small" color={palette.secondaryText}>
+                        {t(
+                            'Drag 1 and 2 around a part to remove or restore it. The buttons move the green handle.'
+                        )}
+                    </AppText>
+                </>
+            )}
+            {isLandscape && <PassSummary pass={pass} />}
+            {isEditable && pass.removedRanges.length > 0 && (
+                <RemovedRangeList
+                    pass={pass}
                     points={points}
-                    utcOffsetMinutes={pass.utcOffsetMinutes}
-                    lastIndex={lastIndex}
-                    onChange={setDraftLastIndex}
+                    onRestore={handleRestore}
                 />
             )}
         </MapScreen>

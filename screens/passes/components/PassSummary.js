@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import useUnits from '../../../hooks/useUnits';
 import {formatArea} from '../../../utils/format';
-import {AppText, Banner, Button, Card, palette} from '../../components';
+import {AppText, Banner, Card, palette} from '../../components';
 import {describePass} from '../describePass';
 
 /** When the pass was driven and what it counts for, with the notice of an edit. */
-const PassSummary = ({pass, onUndoTrim}) => {
+const PassSummary = ({pass}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const description = describePass(pass, units);
@@ -44,14 +44,6 @@ const PassSummary = ({pass, onUndoTrim}) => {
                     variant="small"
                     color={palette.secondaryText}>{`\n${description}`}</AppText>
             </AppText>
-            {pass.trimIndex !== null && (
-                <Button
-                    variant="neutral"
-                    icon="undo"
-                    label={t('Undo trim')}
-                    onPress={onUndoTrim}
-                />
-            )}
         </Card>
     );
 };

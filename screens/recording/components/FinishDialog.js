@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useUnits from '../../../hooks/useUnits';
+import {selectRoadOffer} from '../../../reducers/recording_reducer';
 import {formatArea} from '../../../utils/format';
-import {AppText, Dialog, palette, ProgressBar} from '../../components';
+import {AppText, Banner, Dialog, palette, ProgressBar} from '../../components';
 import {selectTotal} from '../selectors';
 
 const FinishDialog = ({job, isRecording, finish, onClose}) => {
@@ -15,6 +16,31 @@ const FinishDialog = ({job, isRecording, finish, onClose}) => {
         selectTotal(state, job.id, 'missedM2')
     );
     const missedArea = formatArea(missedM2, units);
+    const roadOffer = useSelector(state => selectRoadOffer(state, job.id));
+
+    const finishActions =
+        roadOffer && !finish.isPending
+            ? [
+                  {
+                      label: t('Remove road and finish'),
+                      icon: 'road-variant',
+                      onPress: () => finish.run({shouldRemoveRoad: true})
+                  },
+                  {
+                      label: t('Keep it all and finish'),
+                      variant: 'outline',
+                      onPress: finish.run
+                  }
+              ]
+            : [
+                  {
+                      label: t('Finish job'),
+                      icon: 'flag-checkered',
+                      // A long job that has just opened is still being searched for roads.
+                      isPending: finish.isPending || roadOffer === undefined,
+                      onPress: finish.run
+                  }
+              ];
 
     return (
         <Dialog
@@ -28,12 +54,7 @@ const FinishDialog = ({job, isRecording, finish, onClose}) => {
                 }
             )}
             actions={[
-                {
-                    label: t('Finish job'),
-                    icon: 'flag-checkered',
-                    isPending: finish.isPending,
-                    onPress: finish.run
-                },
+                ...finishActions,
                 {
                     label: isRecording ? t('Keep recording') : t('Not yet'),
                     variant: 'neutral',
@@ -42,6 +63,16 @@ const FinishDialog = ({job, isRecording, finish, onClose}) => {
                 }
             ]}
             onClose={() => !finish.isPending && onClose()}>
+            {roadOffer && !finish.isPending && (
+                <Banner
+                    tone="warning"
+                    icon="road-variant"
+                    message={t(
+                        'About {{area}} of this looks like road travel.',
+                        {area: formatArea(roadOffer.areaM2, units)}
+                    )}
+                />
+            )}
             {finish.isPending ? (
                 <ProgressBar
                     label={t('Saving the coverage map')}

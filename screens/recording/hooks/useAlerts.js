@@ -1,16 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
 import {selectLiveTotals} from '../../../reducers/coverage_reducer';
 import {
-    selectIsRoadOfferVisible,
     selectNotices,
     selectRecordingJobId,
     selectStorageError
 } from '../../../reducers/recording_reducer';
-import {showToast} from '../../components';
+import useRoadAlert from './useRoadAlert';
 
 // Titles and messages are translation keys.
 const STORAGE_ALERTS = {
@@ -52,11 +49,10 @@ const NOTICE_ALERTS = {
 };
 
 /** What the recorder has to tell the operator, most urgent first, as Alert props with an `id`. */
-export default function useAlerts() {
-    const {t} = useTranslation();
+export default function useAlerts(shownJobId) {
     const {recorder} = useServices();
     const storageError = useSelector(selectStorageError);
-    const isRoadOfferVisible = useSelector(selectIsRoadOfferVisible);
+    const roadAlert = useRoadAlert(shownJobId);
     const notices = useSelector(selectNotices);
     const hasCoverageFailed = useSelector(
         state =>
@@ -64,34 +60,11 @@ export default function useAlerts() {
                 ?.hasCoverageFailed
     );
 
-    const removeRoadStretch = useAction(async () => {
-        await recorder.removeRoadStretch();
-        showToast({message: t('Paused, and the road stretch is removed.')});
-    });
-    const dismissRoadOffer = useAction(() => recorder.dismissRoadOffer());
-
     const storageAlert = storageError && {
         id: storageError,
         tone: 'error',
         icon: 'content-save-alert-outline',
         ...STORAGE_ALERTS[storageError]
-    };
-    const roadOffer = isRoadOfferVisible && {
-        id: 'roadOffer',
-        icon: 'road-variant',
-        title: 'Driving on the road?',
-        actions: [
-            {
-                label: t('Pause and remove'),
-                variant: 'warning',
-                onPress: removeRoadStretch.run
-            },
-            {
-                label: t('Keep it'),
-                variant: 'light',
-                onPress: dismissRoadOffer.run
-            }
-        ]
     };
     const noticeAlerts = notices.map(({id, code}) => ({
         id: `notice-${id}`,
@@ -102,7 +75,7 @@ export default function useAlerts() {
     return [
         storageAlert,
         hasCoverageFailed && COVERAGE_FAILED_ALERT,
-        roadOffer,
+        roadAlert,
         ...noticeAlerts
     ].filter(Boolean);
 }

@@ -66,9 +66,12 @@ export default function useRecordingCommands({jobId, shouldStart}) {
 
     const pause = useAction(() => recorder.pause());
 
-    const finish = useAction(async () => {
+    const finish = useAction(async options => {
         try {
-            await recorder.finish(jobId, {onProgress: finish.onProgress});
+            await recorder.finish(jobId, {
+                ...options,
+                onProgress: finish.onProgress
+            });
         } finally {
             setDialog(null);
         }

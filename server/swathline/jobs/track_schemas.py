@@ -1,5 +1,6 @@
 """A job's passes with their points, and its coverage outline."""
 
+from itertools import pairwise
 from typing import Annotated, Self, TypeVar
 from uuid import UUID
 
@@ -42,24 +43,54 @@ class PointColumns(ApiModel):
         return self
 
 
+class IndexRange(ApiModel):
+    """The points from `startIndex` up to, and not including, `endIndex`."""
+
+    start_index: PointCount
+    end_index: PointCount
+
+
 class PassDetails(ApiModel):
+    """Format 1 has `trimIndex` and `trimmedAt`; later ones have the three members after them."""
+
     id: UUID
     index: Annotated[int, Field(ge=0, le=2**31)]
     started_at: Timestamp
     ended_at: Timestamp | None
     utc_offset_minutes: UtcOffsetMinutes
     is_excluded: bool
-    trim_index: PointCount | None
-    trimmed_at: Timestamp | None
+    trim_index: PointCount | None = None
+    trimmed_at: Timestamp | None = None
+    removed_ranges: Column[IndexRange] = Field(default_factory=list)
+    counted_started_at: Timestamp | None = None
+    counted_ended_at: Timestamp | None = None
     point_count: PointCount
     area_m2: SignedQuantity
     overlap_m2: SignedQuantity
     distance_m: Quantity
     duration_s: Quantity
 
+    @property
+    def has_removed_points(self) -> bool:
+        return self.trim_index is not None or bool(self.removed_ranges)
+
 
 class Pass(PassDetails):
     points: PointColumns
+
+    @model_validator(mode="after")
+    def check_removed_ranges(self) -> Self:
+        if len({"trim_index", "removed_ranges"} & self.model_fields_set) != 1:
+            raise ValueError("a pass must have either removedRanges or trimIndex")
+        point_count = len(self.points.t)
+        bounds = [
+            index for item in self.removed_ranges for index in (item.start_index, item.end_index)
+        ]
+        if any(first >= second for first, second in pairwise([*bounds, point_count + 1])):
+            raise ValueError(
+                f"removedRanges must be ascending, apart and within the length of t, {point_count}"
+            )
+        return self
 
 
 class Outline(ApiModel):

@@ -17,7 +17,7 @@ import SignalChip from './SignalChip';
 /** The most urgent alert, since one leaves room for the map, and the chips below it. */
 const Notices = ({job, isRecording, guidance, resumePoint, isHeadingUp}) => {
     const problem = useSelector(selectLocationProblem);
-    const recorderAlerts = useAlerts();
+    const recorderAlerts = useAlerts(job.id);
     const otherJobAlert = useOtherJobAlert(job.id);
     const backgroundAlert = useBackgroundAlert();
     const overlapAlert = useOverlapAlert(job, isRecording);

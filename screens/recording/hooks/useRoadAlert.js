@@ -1,0 +1,87 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import useAction from '../../../hooks/useAction';
+import useServices from '../../../hooks/useServices';
+import useUnits from '../../../hooks/useUnits';
+import {
+    selectRecordingJobId,
+    selectRoadOffer,
+    selectRoadRemoval
+} from '../../../reducers/recording_reducer';
+import {formatArea} from '../../../utils/format';
+
+// Afterward, the Pass screen restores the road.
+const UNDO_TIMEOUT_MS = 60000;
+
+/**
+ * The offer to remove road travel, or the Undo of its removal, as Alert props.
+ * The offer is that of the job that is recording, or else of `shownJobId`.
+ */
+export default function useRoadAlert(shownJobId) {
+    const {t} = useTranslation();
+    const units = useUnits();
+    const {recorder} = useServices();
+    const recordingJobId = useSelector(selectRecordingJobId);
+    const jobId = recordingJobId ?? shownJobId;
+    const offer = useSelector(state => selectRoadOffer(state, jobId));
+    const removal = useSelector(selectRoadRemoval);
+
+    const remove = useAction(() => recorder.removeRoad(jobId));
+    const keep = useAction(() => recorder.dismissRoadOffer(jobId));
+    const undo = useAction(() => recorder.undoRoadRemoval());
+
+    useEffect(() => {
+        const timer =
+            removal && setTimeout(recorder.dismissRoadRemoval, UNDO_TIMEOUT_MS);
+        return () => clearTimeout(timer);
+    }, [removal, recorder]);
+
+    if (offer && !offer.isDismissed) {
+        return {
+            id: 'roadOffer',
+            icon: 'road-variant',
+            title: offer.isOngoing
+                ? 'Driving on the road?'
+                : 'Was part of this a road?',
+            message: 'About {{area}} painted at road speed.',
+            values: {area: formatArea(offer.areaM2, units)},
+            actions: [
+                {
+                    label: offer.isOngoing
+                        ? t('Pause and remove')
+                        : t('Remove road'),
+                    variant: 'warning',
+                    isPending: remove.isPending,
+                    onPress: remove.run
+                },
+                {
+                    label: t('Keep it'),
+                    variant: 'light',
+                    isDisabled: remove.isPending,
+                    onPress: keep.run
+                }
+            ]
+        };
+    }
+    if (removal && (jobId ?? removal.jobId) === removal.jobId) {
+        return {
+            id: 'roadRemoval',
+            icon: 'road-variant',
+            title: 'Removed {{area}} of road',
+            values: {area: formatArea(removal.areaM2, units)},
+            actions: [
+                {
+                    label: t('Undo'),
+                    icon: 'undo',
+                    variant: 'light',
+                    isPending: undo.isPending,
+                    onPress: undo.run
+                }
+            ],
+            onDismiss: recorder.dismissRoadRemoval
+        };
+    }
+    return null;
+}
