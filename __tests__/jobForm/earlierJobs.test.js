@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {
     fillFields,
@@ -25,6 +25,16 @@ describe('Edit Job', () => {
 
         expect(getField('Width')).toHaveDisplayValue('90');
         expect(screen.getByRole('radio', {name: 'ft'})).toBeChecked();
+    });
+
+    test('keeps a change that arrives while the form is open', async () => {
+        const {prepared, saveJob, services} = await renderWithJob('jobId', {
+            crop: 'Corn'
+        });
+        await fillFields({'Job name': 'Renamed'});
+        await act(() => services.jobs.updateJob(prepared.id, {crop: 'Oats'}));
+
+        expect(await saveJob()).toMatchObject({name: 'Renamed', crop: 'Oats'});
     });
 
     test('untouched fields keep their exact values in other units', async () => {

@@ -33,7 +33,7 @@ const JobForm = ({title, job, days, initialValues, suggestions}) => {
     const navigation = useNavigation();
     const {clock} = useAdapters();
     const {isShort} = useLayout();
-    const save = useSaveJob(job);
+    const save = useSaveJob(job, initialValues);
     const errorScroll = useErrorScroll();
     const [isRecordExpanded, setIsRecordExpanded] = useState(
         hasRecordDetails(initialValues)

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import {useEffect, useState} from 'react';
 
 import useAction from '../../../hooks/useAction';
@@ -6,27 +7,43 @@ import useAdapters from '../../../hooks/useAdapters';
 import useServices from '../../../hooks/useServices';
 import {toJobDetails} from '../jobValues';
 
-/** Updates `job`, or creates one when it is null, and then leaves the form. */
-export default function useSaveJob(job) {
+const pickChangedMembers = (details, originalDetails) =>
+    Object.fromEntries(
+        Object.entries(details).filter(
+            ([name, value]) => !isEqual(value, originalDetails[name])
+        )
+    );
+
+/**
+ * Updates `job`, or creates one when it is null, and then leaves the form. An update writes only
+ * what the user changed, since another device's version can arrive while the form is open.
+ */
+export default function useSaveJob(job, initialValues) {
     const navigation = useNavigation();
     const {jobs} = useServices();
     const {clock} = useAdapters();
     const [savedJobId, setSavedJobId] = useState(null);
+    const [originalValues] = useState(initialValues);
     const isNewJob = job === null;
 
     const action = useAction(async values => {
         if (savedJobId) {
             return;
         }
-        const details = toJobDetails(values, {
-            weatherReadings: job?.weatherReadings ?? [],
-            clock
-        });
+        const options = {weatherReadings: job?.weatherReadings ?? [], clock};
+        const details = toJobDetails(values, options);
         const savedJob = isNewJob
             ? await jobs.createJob(details)
-            : await jobs.updateJob(job.id, details, {
-                  onProgress: action.onProgress
-              });
+            : await jobs.updateJob(
+                  job.id,
+                  pickChangedMembers(
+                      details,
+                      toJobDetails(originalValues, options)
+                  ),
+                  {
+                      onProgress: action.onProgress
+                  }
+              );
         setSavedJobId(savedJob.id);
     });
 
