@@ -71,13 +71,11 @@ async function recordExtremeJob(application) {
         weather: {...newValues.weather, windMph: '321', tempF: '-62'}
     };
     await jobSchema.validate(values);
-    const startTime = {
-        observedAt: '2026-05-05T15:00:00.000Z',
-        utcOffsetMinutes: 840
-    };
+    const {clock} = application.adapters;
+    clock.setUtcOffsetMinutes(840);
     return recordJob(
         application,
-        toJobDetails(values, {weatherReadings: [], startTime})
+        toJobDetails(values, {weatherReadings: [], clock})
     );
 }
 

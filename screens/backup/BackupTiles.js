@@ -40,6 +40,7 @@ const BackupTiles = ({job}) => {
         } catch (error) {
             if (error.code === 'offline') {
                 showToast({
+                    tone: 'neutral',
                     message: t('No signal. The job uploads when there is one.')
                 });
             } else {

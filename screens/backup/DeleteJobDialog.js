@@ -71,7 +71,9 @@ const OpenDialog = ({job, onClose, onDeleted}) => {
         actions: [
             {
                 ...deleteAction,
-                isDisabled: !cloudChoice || cloudCheck.status === 'checking'
+                isDisabled:
+                    !cloudChoice ||
+                    (cloudChoice === 'keep' && cloudCheck.status === 'checking')
             },
             cancelAction
         ],

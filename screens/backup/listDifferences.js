@@ -12,17 +12,41 @@ import {
     joinTexts
 } from '../../utils/record/formatRecord';
 
-const describeProduct = product =>
-    joinTexts(
-        [
-            product.name,
-            formatRate(product.rate, product.rateUnit),
-            product.registrationNumber,
-            product.activeIngredient,
-            product.reentryHours !== null && formatHours(product.reentryHours)
-        ],
-        ', '
-    );
+const describeRate = product => formatRate(product.rate, product.rateUnit);
+
+const PRODUCT_DETAILS = {
+    '{{name}}: rate': describeRate,
+    '{{name}}: registration number': product => product.registrationNumber,
+    '{{name}}: active ingredient': product => product.activeIngredient,
+    '{{name}}: restricted entry': ({reentryHours}) =>
+        reentryHours !== null && formatHours(reentryHours)
+};
+
+/** One row for a product that was added, removed or replaced; otherwise one for each of its details. */
+function createProductRows(deviceProducts, cloudProducts) {
+    const count = Math.max(deviceProducts.length, cloudProducts.length);
+    const createRows = (_, index) => {
+        const createRow = (label, describeProduct) => ({
+            label,
+            members: ['products'],
+            describe: ({job}) =>
+                job.products[index] && describeProduct(job.products[index])
+        });
+        const title = t('Product {{number}}', {number: index + 1});
+        const name = deviceProducts[index]?.name;
+        if (name !== cloudProducts[index]?.name) {
+            return [
+                createRow(title, product =>
+                    joinTexts([product.name, describeRate(product)], '\n')
+                )
+            ];
+        }
+        return Object.entries(PRODUCT_DETAILS).map(([label, describe]) =>
+            createRow(t(label, {name: name ?? title}), describe)
+        );
+    };
+    return Array.from({length: count}, createRows).flat();
+}
 
 const describeReading = (reading, units) =>
     `${formatZonedTime(
@@ -59,11 +83,6 @@ const ROWS = [
         label: 'Implement',
         members: ['implementType', 'widthM', 'widthUnit'],
         describe: ({job}) => formatEquipment(job)
-    },
-    {
-        label: 'Products',
-        members: ['products'],
-        describe: ({job}) => job.products.map(describeProduct).join('\n')
     },
     createTextRow('Crop', 'crop'),
     createTextRow('Target pest', 'targetPest'),
@@ -104,12 +123,18 @@ function hasUnlistedDifference(listedRows, deviceJob, cloudJob) {
  * @returns `{rows, hasOtherDifferences}`, where a row is `{label, deviceText, cloudText}`
  */
 export function listDifferences({device, cloud}, units) {
-    const rows = ROWS.map(({label, members, describe}) => ({
-        label: t(label),
-        members,
-        deviceText: describe(device, units) || t('None'),
-        cloudText: describe(cloud, units) || t('None')
-    })).filter(row => row.deviceText !== row.cloudText);
+    const allRows = [
+        ...ROWS.map(row => ({...row, label: t(row.label)})),
+        ...createProductRows(device.job.products, cloud.job.products)
+    ];
+    const rows = allRows
+        .map(({label, members, describe}) => ({
+            label,
+            members,
+            deviceText: describe(device, units) || t('None'),
+            cloudText: describe(cloud, units) || t('None')
+        }))
+        .filter(row => row.deviceText !== row.cloudText);
 
     return {
         rows,

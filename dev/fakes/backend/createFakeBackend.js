@@ -1,6 +1,6 @@
 import {AxiosError} from 'axios';
 import {gunzipSync, strFromU8} from 'fflate';
-import {findItem, listItems, storeItem} from './accountItems';
+import {deleteItem, findItem, listItems, storeItem} from './accountItems';
 import {createAccountRoutes} from './createAccountRoutes';
 import {createFaultInjector} from './createFaultInjector';
 import {createJobRoutes, listBackups} from './createJobRoutes';
@@ -127,12 +127,20 @@ export const createFakeBackend = ({clock}) => {
         }
     };
 
+    const simulateOtherDeviceDeletion = jobId => {
+        const key = {kind: 'job', id: jobId};
+        [...store.usersByEmail.values()]
+            .filter(user => findItem(user, key))
+            .forEach(user => deleteItem(store, user, key));
+    };
+
     const getUser = email =>
         store.usersByEmail.get(email) ?? {items: new Map()};
 
     return {
         httpAdapter,
         simulateOtherDeviceUpload,
+        simulateOtherDeviceDeletion,
         addFault,
         setQuotaBytes(quotaBytes) {
             store.quotaBytes = quotaBytes;

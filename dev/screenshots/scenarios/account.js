@@ -119,7 +119,7 @@ export default [
         async arrange(page) {
             await openAccount(page);
             await callPreview(page, 'adapters.backend.expireSessions');
-            await pressButton(page, 'Restore jobs');
+            await callPreview(page, 'services.backup.restoreJobs');
         }
     },
     {
@@ -154,6 +154,60 @@ export default [
             await loadSampleJobs(page);
             await openAccount(page);
             await pressControl(page.getByRole('switch', {name: 'Auto backup'}));
+        }
+    },
+    {
+        name: 'auto-backup-other-account',
+        async arrange(page) {
+            await signIn(page, {email: 'manager@example.com'});
+            await loadSampleJobs(page);
+            await openAccount(page);
+            await page.getByRole('switch', {name: 'Auto backup'}).click();
+        }
+    },
+    {
+        name: 'sign-out',
+        isFullest: true,
+        async arrange(page) {
+            await signIn(page);
+            const [, {id}] = await loadSampleJobs(page);
+            await callPreview(page, 'services.backup.uploadJob', id);
+            await callPreview(page, 'services.backup.shareJob', id);
+            await openSettings(page);
+            await pressButton(page, 'Sign out');
+        }
+    },
+    {
+        name: 'settings-backup-full',
+        async arrange(page) {
+            await signIn(page);
+            await loadSampleJobs(page);
+            await callPreview(page, 'adapters.backend.setQuotaBytes', 1);
+            await openSettings(page);
+            await pressButton(page, 'Back up now');
+            await page
+                .getByText(/^Your backup is full/)
+                .scrollIntoViewIfNeeded();
+        }
+    },
+    {
+        name: 'settings-deletion-rejected',
+        async arrange(page) {
+            await signIn(page);
+            const {id} = await recordJob(page);
+            await callPreview(page, 'services.backup.uploadJob', id);
+            await setOnline(page, false);
+            await callPreview(page, 'services.backup.deleteJob', id, {
+                shouldDeleteCloudCopy: true
+            });
+            await callPreview(
+                page,
+                'adapters.backend.simulateOtherDeviceUpload',
+                id,
+                {crop: 'Corn'}
+            );
+            await setOnline(page, true);
+            await openSettings(page);
         }
     },
     {

@@ -52,14 +52,46 @@ async function openConflict(page) {
         job.id,
         {
             areaM2: 1.4 * job.areaM2,
+            crop: 'Corn',
             updatedAt: '2026-05-14T13:20:00.000Z'
         }
     );
     await callPreview(page, 'services.jobs.updateJob', job.id, {
-        notes: 'Edited on this device.'
+        products: [{...job.products[0], rate: 22}, ...job.products.slice(1)]
     });
     await pressButton(page, 'Upload');
-    await page.getByText('Keep which version?').waitFor();
+    await page.getByText('Both, as two jobs').waitFor();
+}
+
+/** Lets `changeCloud(page, job)` act as another device, and waits for the card's `title`. */
+const arrangeCloudChange = (changeCloud, title) => async page => {
+    await changeCloud(page, await openUploadedJob(page));
+    await callPreview(page, 'services.backup.checkCloud');
+    await page.getByText(title, {exact: true}).scrollIntoViewIfNeeded();
+};
+
+const simulateUpload = (page, job, options = {}) =>
+    callPreview(
+        page,
+        'adapters.backend.simulateOtherDeviceUpload',
+        job.id,
+        {crop: 'Corn'},
+        options
+    );
+
+const openDeletedCopy = arrangeCloudChange(
+    (page, job) =>
+        callPreview(
+            page,
+            'adapters.backend.simulateOtherDeviceDeletion',
+            job.id
+        ),
+    'No longer in your backup'
+);
+
+async function openJobOffline(page) {
+    await openUploadedJob(page);
+    await setOnline(page, false);
 }
 
 /** Arranges the screen with `arrangeScreen`, then presses the buttons in order. */
@@ -76,6 +108,67 @@ export default [
     {name: 'local', arrange: openJob},
     {name: 'uploading', arrange: arrangeUpload({type: 'stall'})},
     {name: 'failed', arrange: arrangeUpload({type: 'disconnect'})},
+    {
+        name: 'busy',
+        arrange: arrangeUpload({
+            type: 'status',
+            status: 503,
+            code: 'server_busy',
+            retryAfterS: 600
+        })
+    },
+    {
+        name: 'quota-exceeded',
+        arrange: arrangeUpload({
+            type: 'status',
+            status: 507,
+            code: 'quota_exceeded'
+        })
+    },
+    {
+        name: 'waiting-for-signal',
+        async arrange(page) {
+            await openJob(page);
+            await setOnline(page, false);
+            await pressButton(page, 'Upload');
+        }
+    },
+    {
+        name: 'other-account',
+        async arrange(page) {
+            await openUploadedJob(page);
+            await signIn(page, {email: 'manager@example.com'});
+            await page
+                .getByText('Another account’s job')
+                .scrollIntoViewIfNeeded();
+        }
+    },
+    {
+        name: 'newer-version',
+        arrange: arrangeCloudChange(async (page, job) => {
+            await callPreview(page, 'adapters.backend.addFault', {
+                type: 'disconnect',
+                request: 'GET /jobs/'
+            });
+            await simulateUpload(page, job);
+        }, 'Newer version in your backup')
+    },
+    {
+        name: 'app-outdated',
+        arrange: arrangeCloudChange(
+            (page, job) => simulateUpload(page, job, {formatVersion: 3}),
+            'Update the app'
+        )
+    },
+    {name: 'cloud-copy-deleted', arrange: openDeletedCopy},
+    {
+        name: 'delete-only-copy',
+        arrange: arrangeWithPresses(openDeletedCopy, 'Delete')
+    },
+    {
+        name: 'delete-offline',
+        arrange: arrangeWithPresses(openJobOffline, 'Delete', 'Delete')
+    },
     {
         name: 'changed',
         async arrange(page) {

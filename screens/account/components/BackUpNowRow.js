@@ -38,6 +38,7 @@ const BackUpNowRow = () => {
                 throw error;
             }
             showToast({
+                tone: 'neutral',
                 message: t('No signal. The backup starts when there is one.')
             });
             return;

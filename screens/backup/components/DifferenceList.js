@@ -31,9 +31,9 @@ const DifferenceList = ({versions}) => {
                     {t('Backup')}
                 </AppText>
             </View>
-            {rows.map(({label, deviceText, cloudText}) => (
+            {rows.map(({label, deviceText, cloudText}, index) => (
                 <View
-                    key={label}
+                    key={index}
                     accessible
                     role="group"
                     aria-label={t(

@@ -1,0 +1,56 @@
+import '../../i18n';
+import {listDifferences} from '../../screens/backup/listDifferences';
+import {JOB_DETAIL_MEMBERS, pickMembers} from '../../utils/entities';
+import {FULL_DETAILS} from '../support/jobRecord';
+
+const JOB = {
+    ...pickMembers(
+        {...FULL_DETAILS, name: 'North', widthM: 10},
+        JOB_DETAIL_MEMBERS
+    ),
+    areaM2: 4000,
+    distanceM: 400
+};
+const [HERBICIDE, ADJUVANT] = JOB.products;
+
+const compareChanges = (deviceChanges, cloudChanges) =>
+    listDifferences(
+        {
+            device: {job: {...JOB, ...deviceChanges}, passes: []},
+            cloud: {job: {...JOB, ...cloudChanges}, passes: []}
+        },
+        'acres'
+    );
+
+test('a changed rate and a changed crop are the only rows', () => {
+    const {rows} = compareChanges(
+        {products: [{...HERBICIDE, rate: 4}, ADJUVANT]},
+        {crop: 'Corn'}
+    );
+
+    expect(rows).toMatchObject([
+        {label: 'Crop', deviceText: 'Soybeans', cloudText: 'Corn'},
+        {
+            label: 'Herbicide A: rate',
+            deviceText: '4 L/ha',
+            cloudText: '2.5 L/ha'
+        }
+    ]);
+});
+
+test('a removed product is one row', () => {
+    expect(compareChanges({products: [HERBICIDE]}, {}).rows).toMatchObject([
+        {
+            label: 'Product 2',
+            deviceText: 'None',
+            cloudText: 'Adjuvant B\n3 kg/ha'
+        }
+    ]);
+});
+
+test('a difference that no row shows is not hidden', () => {
+    expect(compareChanges({widthM: 10.0001}, {})).toEqual({
+        rows: [],
+        hasOtherDifferences: true
+    });
+});
