@@ -11,8 +11,6 @@ import {createSegmenter} from './filter/segmenter';
 import {createSmoother} from './filter/smoother';
 import {createSourceSelector} from './filter/sourceSelector';
 
-export {isValidFix};
-
 const roundTo = (value, decimals) =>
     value === null ? null : Math.round(value * 10 ** decimals) / 10 ** decimals;
 

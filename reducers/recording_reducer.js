@@ -3,6 +3,7 @@ import {createSlice} from '@reduxjs/toolkit';
 const initialState = {
     recordingJobId: null,
     storageError: null,
+    dropReason: null,
     roadOfferByJobId: {},
     roadRemoval: null,
     recoveredJobId: null,
@@ -24,6 +25,7 @@ export const selectStorageError = state => state.recording.storageError;
 export const selectRoadOffer = (state, jobId) =>
     state.recording.roadOfferByJobId[jobId];
 export const selectRoadRemoval = state => state.recording.roadRemoval;
+export const selectDropReason = state => state.recording.dropReason;
 export const selectRecoveredJobId = state => state.recording.recoveredJobId;
 export const selectNotices = state => state.recording.notices;
 

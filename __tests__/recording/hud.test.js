@@ -133,6 +133,20 @@ test('full storage shows at once, until a write succeeds', async () => {
     expect(screen.queryByText('Storage is full')).toBeNull();
 });
 
+test('the screen says why fixes are dropped, until they count again', async () => {
+    const app = await startRecording();
+    const fixes = generateStraightDrive({lengthM: 200}).map((fix, index) => ({
+        ...fix,
+        accuracyM: index >= 5 && index < 20 ? 45 : 3
+    }));
+    await app.drive(fixes.slice(0, 20));
+    expect(screen.getByText(/^GPS is too inaccurate/)).toBeVisible();
+
+    await app.drive(fixes.slice(20));
+
+    expect(screen.queryByText('Not painting')).toBeNull();
+});
+
 test('a lost receiver raises one notice that can be dismissed', async () => {
     const app = await startRecording();
     const fixes = generateStraightDrive({lengthM: 200}).map((fix, index) => ({

@@ -59,7 +59,8 @@ export function createRecorder({
     const commandQueue = createSerialQueue();
     let recording = null;
 
-    function handleFix({isReceiverLost, isAtPointLimit}) {
+    function handleFix({dropReason, isReceiverLost, isAtPointLimit}) {
+        recorderState.setDropReason(dropReason);
         if (isReceiverLost) {
             recorderState.addNotice('receiverLost');
         }
@@ -73,11 +74,13 @@ export function createRecorder({
         recording.session.stop();
         recording = null;
         recorderState.setState({
-            recordingJobId: null
+            recordingJobId: null,
+            dropReason: null
         });
     }
 
     async function endRecording(status) {
+        recording.session.flush();
         stopSession();
         await passWriter.endPass(status);
         await backgroundRecording.updateService();

@@ -7,6 +7,7 @@ import {createObservable} from '../../utils/createObservable';
 export function createRecorderState({passWriter, location, vibration}) {
     const observable = createObservable({
         recordingJobId: null,
+        dropReason: null,
         // A job has no entry until its points have been examined.
         roadOfferByJobId: {},
         roadRemoval: null,
@@ -58,6 +59,13 @@ export function createRecorderState({passWriter, location, vibration}) {
             const roadOfferByJobId = {...getState().roadOfferByJobId};
             delete roadOfferByJobId[jobId];
             setState({roadOfferByJobId});
+        },
+
+        setDropReason(dropReason) {
+            if (dropReason && !getState().dropReason) {
+                vibration.vibrate();
+            }
+            setState({dropReason});
         },
 
         /** Does nothing while a notice with the same code is showing. */

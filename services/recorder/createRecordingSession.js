@@ -1,4 +1,4 @@
-import {createFixFilter, isValidFix} from '../../geometry/fixFilter';
+import {createFixFilter} from '../../geometry/fixFilter';
 import {createReceiverMonitor} from './createReceiverMonitor';
 
 /**
@@ -7,7 +7,7 @@ import {createReceiverMonitor} from './createReceiverMonitor';
  *
  * @param {number} options.pointCapacity how many more points the job can take
  * @param {Function} options.onFix called after each fix with
- *     `{isReceiverLost, isAtPointLimit}`
+ *     `{dropReason, isReceiverLost, isAtPointLimit}`
  */
 export function createRecordingSession({
     location,
@@ -19,14 +19,16 @@ export function createRecordingSession({
     const receiverMonitor = createReceiverMonitor();
     let remainingCapacity = pointCapacity;
 
+    function writePoints(points, fixTimeMs) {
+        const fittingPoints = points.slice(0, remainingCapacity);
+        remainingCapacity -= fittingPoints.length;
+        passWriter.addPoints(fittingPoints, fixTimeMs);
+    }
+
     const unsubscribe = location.subscribeToFixes(fix => {
-        if (!isValidFix(fix)) {
-            return;
-        }
-        const points = fixFilter.addFix(fix).slice(0, remainingCapacity);
-        remainingCapacity -= points.length;
-        passWriter.addPoints(points, fix.t);
+        writePoints(fixFilter.addFix(fix), fix.t);
         onFix({
+            dropReason: fixFilter.getDropReason(),
             isReceiverLost: receiverMonitor.addFix(fix),
             isAtPointLimit: remainingCapacity === 0
         });
@@ -34,6 +36,14 @@ export function createRecordingSession({
     const releaseLocation = location.acquire({runsInBackground: true});
 
     return {
+        /** Writes the points that the filter still holds. Call it before `stop()`. */
+        flush() {
+            const points = fixFilter.finish();
+            if (points.length > 0) {
+                writePoints(points, points.at(-1).t);
+            }
+        },
+
         stop() {
             unsubscribe();
             releaseLocation();

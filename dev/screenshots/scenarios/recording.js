@@ -188,6 +188,18 @@ export default [
         }
     },
     {
+        name: 'not-painting',
+        isFullest: true,
+        async arrange(page) {
+            const fixes = FIXES.map((fix, index) =>
+                index < FIXES.length - 15 ? fix : {...FIXES.at(-16), t: fix.t}
+            );
+            await setGpsQuality(page, 'off');
+            await openRecordedJob(page, {fixes});
+            await page.getByText('Not painting').waitFor();
+        }
+    },
+    {
         name: 'receiver-lost',
         async arrange(page) {
             const fixes = FIXES.map((fix, index) => ({

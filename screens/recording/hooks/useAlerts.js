@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import useServices from '../../../hooks/useServices';
 import {selectLiveTotals} from '../../../reducers/coverage_reducer';
 import {
+    selectDropReason,
     selectNotices,
     selectRecordingJobId,
     selectStorageError
@@ -30,6 +31,14 @@ const COVERAGE_FAILED_ALERT = {
     message:
         'Your drive is still saved. It is calculated again at Pause or Finish.'
 };
+const DROP_MESSAGES = {
+    accuracy: 'GPS is too inaccurate. Give the phone a clear view of the sky.',
+    frozen: 'The GPS position is stuck. Check your receiver, or restart its app.',
+    jump: 'GPS positions jump farther than you can drive. Check your receiver.',
+    slow: 'You are moving too slowly. This ground is painted once you speed up.',
+    sparse: 'GPS updates come too rarely. Turn off battery saving.',
+    time: 'GPS times are out of order. Check your receiver, or restart its app.'
+};
 const NOTICE_ALERTS = {
     receiverLost: {
         icon: 'bluetooth-off',
@@ -53,6 +62,7 @@ export default function useAlerts(shownJobId) {
     const {recorder} = useServices();
     const storageError = useSelector(selectStorageError);
     const roadAlert = useRoadAlert(shownJobId);
+    const dropReason = useSelector(selectDropReason);
     const notices = useSelector(selectNotices);
     const hasCoverageFailed = useSelector(
         state =>
@@ -66,6 +76,13 @@ export default function useAlerts(shownJobId) {
         icon: 'content-save-alert-outline',
         ...STORAGE_ALERTS[storageError]
     };
+    const dropAlert = dropReason && {
+        id: 'fixesDropped',
+        tone: 'error',
+        icon: 'map-marker-alert-outline',
+        title: 'Not painting',
+        message: DROP_MESSAGES[dropReason]
+    };
     const noticeAlerts = notices.map(({id, code}) => ({
         id: `notice-${id}`,
         ...NOTICE_ALERTS[code],
@@ -74,6 +91,7 @@ export default function useAlerts(shownJobId) {
 
     return [
         storageAlert,
+        dropAlert,
         hasCoverageFailed && COVERAGE_FAILED_ALERT,
         roadAlert,
         ...noticeAlerts
