@@ -21,12 +21,19 @@ export async function findDocumentRows(connection, ids) {
     return rows;
 }
 
-/** @returns {Promise<DocumentRow[]>} */
-export async function listDocumentRows(connection, {kind, parentId}) {
+/** `{content}` of each document of a kind. SQLite removes `omittedMember`, so that it is never parsed here. */
+export async function listDocumentContents(
+    connection,
+    {kind, parentId, omittedMember}
+) {
+    const content = omittedMember
+        ? `json_remove(content, '$.${omittedMember}')`
+        : 'content';
+    const select = `SELECT ${content} AS content FROM documents`;
     const {rows} = await (parentId === undefined
-        ? connection.execute(`${SELECT_DOCUMENTS} WHERE kind = ?`, [kind])
+        ? connection.execute(`${select} WHERE kind = ?`, [kind])
         : connection.execute(
-              `${SELECT_DOCUMENTS} INDEXED BY documents_by_parent WHERE parent_id = ? AND kind = ?`,
+              `${select} INDEXED BY documents_by_parent WHERE parent_id = ? AND kind = ?`,
               [parentId, kind]
           ));
     return rows;

@@ -7,6 +7,8 @@ import {createBackupService} from './backup/createBackupService';
 import {createConnectivityService} from './connectivity';
 import {createCoverageService} from './coverage/createCoverageService';
 import {createExportService} from './exports/createExportService';
+import {createFieldService} from './fields/createFieldService';
+import {createFlagService} from './fields/createFlagService';
 import {createJobService} from './jobs/createJobService';
 import {createLocationService} from './location/createLocationService';
 import {createOfflineMapService} from './offlineMaps/createOfflineMapService';
@@ -32,6 +34,9 @@ export function createLocalServices({
     const jobQueue = createKeyedQueue();
     const jobEvents = createEmitter();
     const location = createLocationService(adapters);
+    const documents = createDocumentStore({database});
+    const fields = createFieldService({documents, clock, createId});
+    const flags = createFlagService({documents, fields, clock, createId});
     const coverage = createCoverageService({
         database,
         clock,
@@ -76,7 +81,9 @@ export function createLocalServices({
         location,
         recorder,
         coverage,
-        documents: createDocumentStore({database}),
+        documents,
+        fields,
+        flags,
         exports: createExportService({jobs, coverage, adapters})
     };
 }

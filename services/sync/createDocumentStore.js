@@ -3,8 +3,8 @@ import {strToU8} from 'fflate';
 import {
     deleteDocumentRows,
     findDocumentRows,
+    listDocumentContents,
     listDocumentIdsWithChildren,
-    listDocumentRows,
     saveDocumentRows
 } from '../../database/documents';
 import {ApplicationError} from '../../utils/ApplicationError';
@@ -160,8 +160,12 @@ export function createDocumentStore({database}) {
     /** The documents of one `kind` of database/documents.js. Lists are in no defined order. */
     const getCollection = kind => ({
         getDocument: id => readDocument(database, kind, id),
-        async listDocuments({parentId} = {}) {
-            const rows = await listDocumentRows(database, {kind, parentId});
+        async listDocuments({parentId, omittedMember} = {}) {
+            const rows = await listDocumentContents(database, {
+                kind,
+                parentId,
+                omittedMember
+            });
             return runSteps(decodeDocuments(rows));
         },
         saveDocument: (document, options) =>

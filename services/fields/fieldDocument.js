@@ -1,0 +1,84 @@
+import {
+    countBoundaryPositions,
+    getBoundaryAreaM2
+} from '../../geometry/boundary/measureBoundary';
+import {repairBoundary} from '../../geometry/boundary/repairBoundary';
+import {simplifyBoundary} from '../../geometry/boundary/simplifyBoundary';
+import {getBounds, getDistanceM} from '../../geometry/measure';
+import {ApplicationError} from '../../utils/ApplicationError';
+import {cleanText} from '../../utils/cleanText';
+import {LIMITS} from '../../utils/limits';
+
+/** The maximum length of each text that the user enters about a field. */
+export const FIELD_TEXT_LIMITS = {
+    name: LIMITS.shortTextLength,
+    customer: LIMITS.customerLength,
+    fsaFarmNumber: LIMITS.shortTextLength,
+    fsaTractNumber: LIMITS.shortTextLength,
+    fsaFieldNumber: LIMITS.shortTextLength,
+    notes: LIMITS.notesLength
+};
+
+/** The trimmed text, or null when it is blank. */
+export function normalizeText(name, value, maximumLength) {
+    const text = cleanText(value ?? '').trim();
+    if (text.length > maximumLength) {
+        throw new ApplicationError(
+            'textTooLong',
+            `${name} has ${text.length} characters; the limit is ${maximumLength}`
+        );
+    }
+    return text || null;
+}
+
+/** Exactly the text members of a field. */
+export function normalizeFieldTexts(values) {
+    const texts = Object.fromEntries(
+        Object.entries(FIELD_TEXT_LIMITS).map(([name, maximumLength]) => [
+            name,
+            normalizeText(name, values[name], maximumLength)
+        ])
+    );
+    if (texts.name === null) {
+        throw new ApplicationError('invalidField', 'name must not be blank');
+    }
+    return texts;
+}
+
+function checkExtent({west, south, east, north}) {
+    const extentM = getDistanceM(
+        {lat: south, lon: west},
+        {lat: north, lon: east}
+    );
+    if (extentM > LIMITS.fieldExtentM || east - west > 180) {
+        throw new ApplicationError(
+            'fieldTooLarge',
+            `boundary spans ${extentM} m; the limit is ${LIMITS.fieldExtentM}`
+        );
+    }
+}
+
+/** The repaired `boundary` of MultiPolygon coordinates, and the members that derive from it. */
+export function createFieldGeometry(polygons) {
+    const inputBounds = getBounds(polygons);
+    if (inputBounds) {
+        checkExtent(inputBounds);
+    }
+    const boundary = repairBoundary(polygons);
+    if (boundary.length === 0) {
+        throw new ApplicationError('emptyBoundary', 'boundary has no area');
+    }
+    const positionCount = countBoundaryPositions(boundary);
+    if (positionCount > LIMITS.boundaryPositionCount) {
+        throw new ApplicationError(
+            'tooManyPositions',
+            `boundary has ${positionCount} positions; the limit is ${LIMITS.boundaryPositionCount}`
+        );
+    }
+    return {
+        areaM2: getBoundaryAreaM2(boundary),
+        bounds: getBounds(boundary),
+        outline: simplifyBoundary(boundary),
+        boundary
+    };
+}
