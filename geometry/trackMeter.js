@@ -1,7 +1,16 @@
 import {getDistanceM} from './measure';
 
-/** Measuring between positions this far apart keeps receiver jitter out of the sum. */
-const MIN_STEP_M = 2;
+/** Measuring between positions this far apart keeps a phone's jitter out of a length. */
+export const COARSE_STEP_M = 2;
+const FINE_STEP_M = 0.1;
+const STEP_ACCURACY_RATIO = 6;
+
+/** The shortest step that is not mostly jitter. An exact receiver's is short enough for tight turns. */
+export const getMinStepM = accuracyM =>
+    Math.min(
+        COARSE_STEP_M,
+        Math.max(FINE_STEP_M, accuracyM * STEP_ACCURACY_RATIO)
+    );
 
 const INITIAL_STATE = {measuredM: 0, remainderM: 0, anchor: null};
 
@@ -12,12 +21,12 @@ const INITIAL_STATE = {measuredM: 0, remainderM: 0, anchor: null};
 export function createTrackMeter(initialState = INITIAL_STATE) {
     let {measuredM, remainderM, anchor} = initialState;
 
-    function addPoint({lat, lon, startsSegment}) {
+    function addPoint({lat, lon, accuracyM, startsSegment}) {
         const isContinuous = anchor !== null && !startsSegment;
         if (isContinuous) {
             remainderM = getDistanceM(anchor, {lat, lon});
         }
-        if (!isContinuous || remainderM >= MIN_STEP_M) {
+        if (!isContinuous || remainderM >= getMinStepM(accuracyM ?? Infinity)) {
             measuredM += remainderM;
             remainderM = 0;
             anchor = {lat, lon};

@@ -104,6 +104,33 @@ test.each([
     }
 );
 
+test.each([
+    [0.5, 0.02],
+    [1.5, 0.05],
+    [1.5, null],
+    [3, 0.05]
+])(
+    'the tight turns of a %d m implement with an accuracy of %p m are not cut',
+    (widthM, accuracyM) => {
+        const [passCount, passLengthM] = [10, 15];
+        const fixes = generateFieldDrive({
+            widthM,
+            passCount,
+            passLengthM,
+            accuracyM,
+            speedMps: 1.5,
+            rateHz: 10
+        });
+        const turnLengthM = (Math.PI * widthM) / 2;
+        const lengthM = passCount * passLengthM + (passCount - 1) * turnLengthM;
+        expectTotals(
+            getTotals(widthM, fixes),
+            {areaM2: lengthM * widthM},
+            0.015
+        );
+    }
+);
+
 test('jitter of the last point does not swing the boom', () => {
     const fixes = generateDrive(
         toWaypoints([

@@ -1,4 +1,4 @@
-import {generateStraightDrive} from '../../dev/drives';
+import {generateCircleDrive, generateStraightDrive} from '../../dev/drives';
 import {
     getBearingDeg,
     getBounds,
@@ -88,6 +88,17 @@ describe('the track meter', () => {
             401,
             0.5
         );
+    });
+
+    test('follows the tight turns of an exact receiver', () => {
+        const fixes = generateCircleDrive({
+            radiusM: 1,
+            lapCount: 5,
+            speedMps: 1,
+            rateHz: 10,
+            accuracyM: 0.02
+        });
+        expectWithin(measurePoints(fixes).getDistanceM(), 10 * Math.PI, 0.1);
     });
 
     test('leaves out the gap between segments', () => {

@@ -12,9 +12,13 @@ import {
 } from '../support/coverDrive';
 
 const WIDTH_M = 10;
+const EXACT_ACCURACY_M = 0.05;
 
 const generateLine = (pairs, options) =>
-    generateDrive(toWaypoints(pairs), options);
+    generateDrive(toWaypoints(pairs), {
+        accuracyM: EXACT_ACCURACY_M,
+        ...options
+    });
 const generatePass = (x, options) =>
     generateLine(
         [
@@ -51,8 +55,8 @@ describe.each([
 test("a skipped pass is missed despite a phone's drift", () => {
     expectWithin(
         getMissedM2(
-            generatePass(0, {noiseM: 0.5}),
-            generatePass(20, {noiseM: 0.5, seed: 2})
+            generatePass(0, {noiseM: 0.5, accuracyM: 3}),
+            generatePass(20, {noiseM: 0.5, accuracyM: 3, seed: 2})
         ),
         4000,
         200
@@ -71,6 +75,41 @@ test.each([
         expectedM2 * 0.02
     );
 });
+
+test.each([
+    [3.5, 4, 4, 0],
+    [4.5, 4, 4, 1800],
+    [3.5, 4, 1, 0],
+    [3.5, 1, 4, 0],
+    [0.5, null, null, 200]
+])(
+    'a gap %d m wide between passes with accuracies of %p and %p m misses %d m²',
+    (gapM, firstAccuracyM, secondAccuracyM, expectedM2) => {
+        expectWithin(
+            getMissedM2(
+                generatePass(0, {accuracyM: firstAccuracyM}),
+                generatePass(WIDTH_M + gapM, {accuracyM: secondAccuracyM})
+            ),
+            expectedM2,
+            expectedM2 * 0.02
+        );
+    }
+);
+
+test.each([1, 4, 27.43])(
+    "a perfect drive at %d m with a phone's drift misses next to nothing",
+    widthM => {
+        const fixes = generateFieldDrive({
+            widthM,
+            passLengthM: 200,
+            passCount: 8,
+            noiseM: 1,
+            accuracyM: 4
+        });
+        const {areaM2, missedM2} = coverDrives(widthM, fixes).getTotals();
+        expect(missedM2).toBeLessThan(areaM2 * 0.005);
+    }
+);
 
 test('a pass skipped in a U-turn is missed', () => {
     expectWithin(
@@ -145,7 +184,7 @@ describe.each([
         ]
     ]
 ])('the inside of a %s first lap', (_, pairs) => {
-    test.each([{}, {headingDeg: 25, noiseM: 1}])(
+    test.each([{}, {headingDeg: 25, noiseM: 1, accuracyM: 3}])(
         'is not missed, nor are its corners, with %o',
         options => {
             expect(getMissedM2(generateLine(pairs, options))).toBeLessThan(1);
@@ -201,6 +240,20 @@ describe('a missed strip', () => {
 
     test('keeps the part that a pass leaves uncovered', () => {
         expectWithin(getMissedM2(...drives, generatePass(12)), 800, 10);
+    });
+
+    test('leaves nothing when GPS cannot resolve the remainder', () => {
+        expect(
+            getMissedM2(...drives, generatePass(12, {accuracyM: 4}))
+        ).toBeCloseTo(0);
+    });
+
+    test('stays whole when a less accurate pass runs beside it on covered ground', () => {
+        expectWithin(
+            getMissedM2(...drives, generatePass(-1, {accuracyM: 4})),
+            4000,
+            20
+        );
     });
 
     test('leaves nothing when the remainder is under 0.3 m', () => {

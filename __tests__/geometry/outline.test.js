@@ -80,6 +80,7 @@ describe.each([3, 27.43])('the outline of a noisy field at %d m', widthM => {
             passLengthM: 200,
             passCount: 12,
             noiseM: 1.5,
+            accuracyM: 1,
             headingDeg: 65
         })
     );

@@ -1,18 +1,8 @@
-import {bufferLine} from '../polygons/clipping';
 import {cutIntoSquares} from '../polygons/squares';
-import {getDirection, getLineLength, getTurnCosine} from '../polygons/vectors';
+import {getDirection, getLineLength} from '../polygons/vectors';
 import {createCellChanges} from './cellChanges';
 import {updateMissed} from './missed/updateMissed';
-
-const MIN_JOINT_COSINE = Math.cos(Math.PI / 3);
-
-/** Whether the batch goes on from the previous one without a sharp turn or a reversal. */
-function isSmoothContinuation({leadIn, vertices}) {
-    return (
-        leadIn !== null &&
-        getTurnCosine([leadIn, vertices[0]], vertices) >= MIN_JOINT_COSINE
-    );
-}
+import {buildSwath, hasSmoothJoint} from './swath';
 
 function updateOverlap({
     batch,
@@ -25,7 +15,10 @@ function updateOverlap({
 }) {
     const hasSharpJoint = batch.leadIn !== null && !isContinuation;
     const parts = hasSharpJoint
-        ? cutIntoSquares(bufferLine(batch.vertices, halfWidth), cellSize)
+        ? cutIntoSquares(
+              buildSwath({...batch, leadIn: null}, halfWidth),
+              cellSize
+          )
         : swathParts;
     parts.forEach((rings, key) =>
         changes.addOverlap(key, rings, getEarlierCovered(key))
@@ -46,13 +39,8 @@ export function computeBatchUpdate({batch, previousBatch, grid, halfWidth}) {
             batch.vertices[batch.vertices.length - 1]
         )
     );
-    const isContinuation =
-        previousBatch !== null && isSmoothContinuation(batch);
-    // The lead-in edge is painted again, which adds the joint's triangle and leaves no crack.
-    const line = batch.leadIn
-        ? [batch.leadIn, ...batch.vertices]
-        : batch.vertices;
-    const swath = bufferLine(line, halfWidth);
+    const isContinuation = previousBatch !== null && hasSmoothJoint(batch);
+    const swath = buildSwath(batch, halfWidth);
     const swathParts = cutIntoSquares(swath, cellSize);
     // A continuation ignores the previous batch: their joint is neither overlap nor a gap.
     const getEarlierCovered = key =>
@@ -62,7 +50,6 @@ export function computeBatchUpdate({batch, previousBatch, grid, halfWidth}) {
         batch,
         previousBatch,
         isContinuation,
-        line,
         swath,
         swathParts,
         halfWidth,
@@ -71,7 +58,9 @@ export function computeBatchUpdate({batch, previousBatch, grid, halfWidth}) {
         getEarlierCovered
     };
 
-    swathParts.forEach((rings, key) => changes.addCovered(key, rings));
+    swathParts.forEach((rings, key) =>
+        changes.addCovered(key, rings, batch.accuracy)
+    );
     const missedSummary = updateMissed(context);
     const coveredBefore = new Map(
         [...swathParts.keys()].map(key => [key, grid.getCell(key).covered])

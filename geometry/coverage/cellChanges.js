@@ -48,13 +48,25 @@ export function createCellChanges(grid, direction) {
         }
     }
 
+    function addCovered(key, rings, accuracy) {
+        addRings(key, 'covered', rings);
+        const cell = changedCells.get(key);
+        if (cell && accuracy > cell.accuracy) {
+            changedCells.set(key, {...cell, accuracy});
+        }
+    }
+
     /** Adds the part of `rings` inside `earlierCovered` to the overlap layer. */
     function addOverlap(key, rings, earlierCovered) {
-        addRings(
-            key,
-            'overlap',
-            intersectRings(rings, splitRings(earlierCovered, rings).near)
+        const overlap = intersectRings(
+            rings,
+            splitRings(earlierCovered, rings).near
         );
+        if (overlap.length > 0) {
+            updateLayer(key, 'overlap', overlap, near =>
+                near.length > 0 ? uniteRings([...near, ...overlap]) : overlap
+            );
+        }
     }
 
     /** Adds the unpainted part of `rings` to the missed layer. */
@@ -72,7 +84,7 @@ export function createCellChanges(grid, direction) {
         changedCells,
         addedAreas,
         getCell,
-        addCovered: (key, rings) => addRings(key, 'covered', rings),
+        addCovered,
         addOverlap,
         addMissed,
         eraseMissed: (key, rings) =>

@@ -1,3 +1,4 @@
+import {ramerDouglasPeuckerD} from 'clipper2-ts';
 import {
     getDirection,
     getDistance,
@@ -8,22 +9,27 @@ import {
     moveAlong,
     roundVertex
 } from '../polygons/vectors';
+import {getMinStepM, COARSE_STEP_M} from '../trackMeter';
 import {toUnits} from './units';
 
-const RECORD_KEY = 'centerline';
-/** Closer vertices would turn receiver jitter into swings of the implement. */
-const MIN_EDGE_LENGTH = toUnits(2);
+const ENTRY_KEY = 'centerline';
+/** Shorter edges would turn the least jitter into swings of the implement's ends. */
+const MIN_EDGE_WIDTH_RATIO = 0.25;
 const MAX_EDGE_LENGTH = toUnits(25);
 /** No machine covers this between two points of one segment. */
 const MAX_STEP_LENGTH = toUnits(2000);
-const MAX_BATCH_EDGE_COUNT = 8;
-const MAX_BATCH_LENGTH = toUnits(30);
+const MAX_BATCH_EDGE_COUNT = 16;
 const MIN_BATCH_TURN_COSINE = Math.cos(Math.PI / 4);
+const MAX_LEAD_IN_LENGTH = toUnits(2);
+/** A bend that is this small a part of the reported accuracy is noise, and costs time to clip. */
+const TOLERANCE_ACCURACY_RATIO = 0.1;
+const MIN_TOLERANCE = toUnits(0.005);
+const MAX_TOLERANCE = toUnits(0.3);
 
 const INITIAL_STATE = {leadIn: null, vertices: [], lastPosition: null};
 
 /** A batch stays short and nearly straight, so that it is cheap to clip and never overlaps itself. */
-function canExtendBatch(vertices, vertex) {
+function canExtendBatch(vertices, vertex, maxBatchLength) {
     if (vertices.length < 2) {
         return true;
     }
@@ -33,12 +39,12 @@ function canExtendBatch(vertices, vertex) {
     ]);
     const isFull =
         vertices.length > MAX_BATCH_EDGE_COUNT ||
-        getLineLength(vertices) > MAX_BATCH_LENGTH;
+        getLineLength(vertices) > maxBatchLength;
     return !isFull && turnCosine >= MIN_BATCH_TURN_COSINE;
 }
 
 /**
- * Extends `vertices` to a position closer than MIN_EDGE_LENGTH. The direction of so short an edge
+ * Extends `vertices` to a position too close for an edge. The direction of so short an edge
  * is mostly noise, so unless the implement is narrower than the edge is long, the last edge is
  * lengthened instead.
  */
@@ -55,21 +61,45 @@ function extendToPosition(vertices, position, halfWidth) {
         x: position.x - lastVertex.x,
         y: position.y - lastVertex.y
     });
-    return [
-        ...vertices.slice(0, -1),
-        roundVertex(moveAlong(lastVertex, direction, Math.max(0, advance)))
-    ];
+    const end = moveAlong(lastVertex, direction, Math.max(0, advance));
+    return [...vertices.slice(0, -1), {...position, ...roundVertex(end)}];
+}
+
+function createBatch(leadIn, vertices) {
+    const accuracy = Math.round(
+        vertices.reduce((sum, vertex) => sum + vertex.accuracy, 0) /
+            vertices.length
+    );
+    const tolerance = Math.min(
+        MAX_TOLERANCE,
+        Math.max(MIN_TOLERANCE, accuracy * TOLERANCE_ACCURACY_RATIO)
+    );
+    return {
+        leadIn,
+        vertices: ramerDouglasPeuckerD(vertices, tolerance),
+        accuracy
+    };
+}
+
+function getNextLeadIn({vertices}) {
+    const [start, end] = vertices.slice(-2);
+    const ratio = Math.min(1, MAX_LEAD_IN_LENGTH / getDistance(start, end));
+    return roundVertex(interpolate(end, start, ratio));
 }
 
 /**
- * Thins positions to vertices and cuts them into batches, `{leadIn, vertices, endsSegment}`.
- * A batch starts at the last vertex of the one before; `leadIn` is the vertex before that, or null
- * at a segment's start.
+ * Thins positions to vertices and cuts them into batches, `{leadIn, vertices, accuracy, endsSegment}`.
+ * A batch starts at the last vertex of the one before; `leadIn` is a position on that batch's last
+ * edge, or null at a segment's start. `accuracy` is the mean of the reported ones, 0 when unknown.
  */
-export function createCenterline({store, halfWidth}) {
+export function createCenterline({store, halfWidth, maxBatchLength}) {
     let {leadIn, vertices, lastPosition} =
-        store.readRestored(RECORD_KEY) ?? INITIAL_STATE;
+        store.readRestored(ENTRY_KEY) ?? INITIAL_STATE;
     const closedBatches = [];
+    const minEdgeLength = Math.min(
+        toUnits(COARSE_STEP_M),
+        2 * halfWidth * MIN_EDGE_WIDTH_RATIO
+    );
 
     /** The batch that is still growing, up to the last position, or null when it has no edge. */
     function getOpenBatch() {
@@ -77,14 +107,15 @@ export function createCenterline({store, halfWidth}) {
             ? extendToPosition(vertices, lastPosition, halfWidth)
             : [];
         return openVertices.length >= 2
-            ? {leadIn, vertices: openVertices}
+            ? createBatch(leadIn, openVertices)
             : null;
     }
 
     function addVertex(vertex) {
-        if (!canExtendBatch(vertices, vertex)) {
-            closedBatches.push({leadIn, vertices});
-            leadIn = vertices[vertices.length - 2];
+        if (!canExtendBatch(vertices, vertex, maxBatchLength)) {
+            const batch = createBatch(leadIn, vertices);
+            closedBatches.push(batch);
+            leadIn = getNextLeadIn(batch);
             vertices = vertices.slice(-1);
         }
         vertices = [...vertices, vertex];
@@ -99,24 +130,24 @@ export function createCenterline({store, halfWidth}) {
         vertices = [position];
     }
 
-    function extendSegment(position) {
+    function extendSegment(position, minStepLength) {
         const lastVertex = vertices[vertices.length - 1];
         const distance = getDistance(lastVertex, position);
         const edgeCount =
-            distance < MIN_EDGE_LENGTH
+            distance < Math.max(minEdgeLength, minStepLength)
                 ? 0
                 : Math.ceil(distance / MAX_EDGE_LENGTH);
         for (let index = 1; index <= edgeCount; index += 1) {
-            addVertex(
-                roundVertex(
-                    interpolate(lastVertex, position, index / edgeCount)
-                )
+            const {x, y} = roundVertex(
+                interpolate(lastVertex, position, index / edgeCount)
             );
+            addVertex({x, y, accuracy: position.accuracy});
         }
     }
 
-    /** Returns the batches that `position` closes. */
-    function addPosition(position, startsSegment) {
+    /** Returns the batches that the position `{x, y}` of a stored point closes. */
+    function addPosition({x, y}, {startsSegment, accuracyM}) {
+        const position = {x, y, accuracy: toUnits(accuracyM ?? 0)};
         if (
             startsSegment ||
             !lastPosition ||
@@ -124,10 +155,10 @@ export function createCenterline({store, halfWidth}) {
         ) {
             startSegment(position);
         } else {
-            extendSegment(position);
+            extendSegment(position, toUnits(getMinStepM(accuracyM ?? 0)));
         }
         lastPosition = position;
-        store.scheduleWrite(RECORD_KEY, () => ({
+        store.scheduleWrite(ENTRY_KEY, () => ({
             leadIn,
             vertices,
             lastPosition

@@ -6,11 +6,12 @@ import {createGrid} from './grid';
 import {buildOutline} from './outline/buildOutline';
 import {createPaint} from './paint/createPaint';
 import {createPlane} from './plane';
-import {createRecordStore} from './recordStore';
+import {createCacheStore} from './cacheStore';
 import {toSquareMeters, toUnits} from './units';
 
 const COUNTERS_KEY = 'counters';
 const PREVIOUS_BATCH_KEY = 'previousBatch';
+const MIN_FULL_BATCH_LENGTH = toUnits(20);
 const NO_AREAS = {covered: 0, missed: 0, swept: 0};
 
 function addAreas(a, b) {
@@ -44,16 +45,20 @@ function decodeSummary({coveredBefore, ...summary}) {
  * The ground that an implement `widthM` wide covers along a growing list of points; see docs/acres.md.
  *
  * Closed batches of the centerline are merged into the grid. The open batch is only previewed, so
- * every result depends on the points alone and not on when it was asked for. `records` is the set
- * that `takeChangedRecords()` has built up; if it is incomplete or damaged, this throws.
+ * every result depends on the points alone and not on when it was asked for. `cacheEntries` is the set
+ * that `takeChangedEntries()` has built up; if it is incomplete or damaged, this throws.
  */
-export function createCoverage({widthM, records = []}) {
+export function createCoverage({widthM, cacheEntries = []}) {
     const halfWidth = toUnits(widthM / 2);
-    const store = createRecordStore({records, widthM});
+    const store = createCacheStore({cacheEntries, widthM});
     const plane = createPlane(store);
     const grid = createGrid({store, widthM});
     const paint = createPaint({store, grid, plane});
-    const centerline = createCenterline({store, halfWidth});
+    const centerline = createCenterline({
+        store,
+        halfWidth,
+        maxBatchLength: Math.max(grid.cellSize, MIN_FULL_BATCH_LENGTH)
+    });
     const restoredSummary = store.readRestored(PREVIOUS_BATCH_KEY);
     let previousBatch = restoredSummary && decodeSummary(restoredSummary);
     let {pointCount = 0, areas = NO_AREAS} =
@@ -77,7 +82,10 @@ export function createCoverage({widthM, records = []}) {
         store.scheduleWrite(PREVIOUS_BATCH_KEY, () =>
             encodeSummary(previousBatch)
         );
-        paint.registerChangedCells(update.changedCells.keys(), pointCount);
+        paint.registerChangedCells([...update.changedCells.keys()], {
+            pointCount,
+            layerCount: areas.missed > 0 ? 3 : 2
+        });
     }
 
     /** What the open batch would change, or null when it has no edge yet. */
@@ -103,7 +111,7 @@ export function createCoverage({widthM, records = []}) {
     function addPoint(point) {
         preview = {};
         centerline
-            .addPosition(plane.toVertex(point), point.startsSegment)
+            .addPosition(plane.toVertex(point), point)
             .forEach(mergeBatch);
         pointCount += 1;
         store.scheduleWrite(COUNTERS_KEY, () => ({pointCount, areas}));
@@ -148,7 +156,7 @@ export function createCoverage({widthM, records = []}) {
         getTotals,
         buildPaint,
         getPaint: () => runStepsSync(buildPaint()),
-        takeChangedRecords: store.takeChangedRecords,
+        takeChangedEntries: store.takeChangedEntries,
         buildOutline: buildCurrentOutline
     };
 }

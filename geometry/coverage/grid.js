@@ -3,31 +3,32 @@ import {toUnits} from './units';
 
 export const LAYERS = ['covered', 'overlap', 'missed'];
 
-const EMPTY_CELL = {covered: [], overlap: [], missed: []};
+const EMPTY_CELL = {covered: [], overlap: [], missed: [], accuracy: 0};
 /** A side proportional to the root of the width gives every width the same pass length in a cell. */
 const CELL_SIDE_FACTOR = 10;
-const MIN_CELL_SIDE_M = 7;
+const MIN_CELL_SIDE_M = 14;
 
-const getRecordKey = key => `cell:${key}`;
-const encodeCell = cell => LAYERS.map(layer => cell[layer].map(encodeRing));
+const getEntryKey = key => `cell:${key}`;
 
-function decodeCell(encodedLayers) {
-    const [covered, overlap, missed] = encodedLayers.map(encodedRings =>
-        encodedRings.map(decodeRing)
-    );
-    return {covered, overlap, missed};
+function mapLayers(cell, convertRing) {
+    const convertedCell = {...cell};
+    for (const layer of LAYERS) {
+        convertedCell[layer] = cell[layer].map(convertRing);
+    }
+    return convertedCell;
 }
 
 /**
  * The ground so far, merged in square cells, so that an update touches a bounded number of
- * vertices. A cell is an immutable `{covered, overlap, missed}`, each a list of rings inside it.
+ * vertices. A cell is immutable: a list of rings for each of LAYERS, and the worst `accuracy` of
+ * the batches that painted it.
  */
 export function createGrid({store, widthM}) {
     const cells = new Map();
 
     function readRestoredCell(key) {
-        const encodedCell = store.readRestored(getRecordKey(key));
-        return encodedCell ? decodeCell(encodedCell) : EMPTY_CELL;
+        const encodedCell = store.readRestored(getEntryKey(key));
+        return encodedCell ? mapLayers(encodedCell, decodeRing) : EMPTY_CELL;
     }
 
     function getCell(key) {
@@ -39,7 +40,9 @@ export function createGrid({store, widthM}) {
 
     function setCell(key, cell) {
         cells.set(key, cell);
-        store.scheduleWrite(getRecordKey(key), () => encodeCell(cell));
+        store.scheduleWrite(getEntryKey(key), () =>
+            mapLayers(cell, encodeRing)
+        );
     }
 
     /** Returns a `getCell` for the grid with `changedCells` applied, unaffected by later changes. */

@@ -2,7 +2,7 @@ import {getDistanceM} from '../measure';
 import {createProjection} from '../projection';
 import {toUnits, UNITS_PER_METER} from './units';
 
-const RECORD_KEY = 'origins';
+const ENTRY_KEY = 'origins';
 const ZONE_RADIUS_M = 200000;
 const ZONE_SPACING = toUnits(ZONE_RADIUS_M * 3);
 
@@ -12,13 +12,13 @@ const ZONE_SPACING = toUnits(ZONE_RADIUS_M * 3);
  * further along the x axis.
  */
 export function createPlane(store) {
-    const origins = store.readRestored(RECORD_KEY) ?? [];
+    const origins = store.readRestored(ENTRY_KEY) ?? [];
     const projections = origins.map(createProjection);
 
     function addZone({lat, lon}) {
         origins.push({lat, lon});
         projections.push(createProjection({lat, lon}));
-        store.scheduleWrite(RECORD_KEY, () => origins);
+        store.scheduleWrite(ENTRY_KEY, () => origins);
         return origins.length - 1;
     }
 

@@ -1,12 +1,10 @@
 /** The bounding box of `ring` in the frame whose first axis is `direction`. */
 function getOrientedBox(ring, direction) {
     const {x: axisX, y: axisY} = direction;
-    let [minAlong, maxAlong, minAcross, maxAcross] = [
-        Infinity,
-        -Infinity,
-        Infinity,
-        -Infinity
-    ];
+    let minAlong = Infinity;
+    let maxAlong = -Infinity;
+    let minAcross = Infinity;
+    let maxAcross = -Infinity;
     for (let index = 0; index < ring.length; index += 1) {
         const {x, y} = ring[index];
         const along = x * axisX + y * axisY;

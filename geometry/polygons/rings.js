@@ -1,5 +1,4 @@
 import {ramerDouglasPeuckerD} from 'clipper2-ts';
-import {getDistance} from './vectors';
 
 const MAX_TOLERANCE_THICKNESS_RATIO = 0.3;
 
@@ -18,14 +17,43 @@ export function getRingArea(ring) {
 export const getArea = rings =>
     rings.reduce((sum, ring) => sum + getRingArea(ring), 0);
 
-/** The mean width of a long ring: twice its area over its perimeter. */
-export function getThickness(ring) {
-    let perimeter = getDistance(ring[ring.length - 1], ring[0]);
-    for (let index = 1; index < ring.length; index += 1) {
-        perimeter += getDistance(ring[index - 1], ring[index]);
+/** The signed area, the bounding box and the `thickness`: twice the area over the perimeter, which is a long ring's mean width. */
+export function measureRing(ring) {
+    const {x: originX, y: originY} = ring[ring.length - 1];
+    let left = 0;
+    let top = 0;
+    let right = 0;
+    let bottom = 0;
+    let previousX = 0;
+    let previousY = 0;
+    let doubleArea = 0;
+    let perimeter = 0;
+    for (let index = 0; index < ring.length; index += 1) {
+        const x = ring[index].x - originX;
+        const y = ring[index].y - originY;
+        doubleArea += previousX * y - x * previousY;
+        perimeter += Math.sqrt(
+            (x - previousX) * (x - previousX) +
+                (y - previousY) * (y - previousY)
+        );
+        left = x < left ? x : left;
+        right = x > right ? x : right;
+        top = y < top ? y : top;
+        bottom = y > bottom ? y : bottom;
+        previousX = x;
+        previousY = y;
     }
-    return (2 * Math.abs(getRingArea(ring))) / perimeter;
+    return {
+        area: doubleArea / 2,
+        thickness: Math.abs(doubleArea) / perimeter,
+        left: originX + left,
+        top: originY + top,
+        right: originX + right,
+        bottom: originY + bottom
+    };
 }
+
+const getThickness = ring => measureRing(ring).thickness;
 
 export const isThickerThan = (ring, thickness) =>
     ring.length >= 3 && getThickness(ring) > thickness;

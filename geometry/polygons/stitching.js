@@ -1,15 +1,24 @@
+import {runStepsSync} from '../../utils/runSteps';
 import {getDirection, getDotProduct, getLeftNormal} from './vectors';
 
-const VERTICES_PER_STEP = 5000;
+const CHAINS_PER_STEP = 500;
 const HASH_MULTIPLIER = 1000003;
 
 const getVertexKey = ({x, y}) => `${x},${y}`;
 
-function appendToGroup(groups, key, ...items) {
-    if (!groups.has(key)) {
-        groups.set(key, []);
+function appendToGroup(groups, key, item) {
+    const group = groups.get(key);
+    if (group) {
+        group.push(item);
+    } else {
+        groups.set(key, [item]);
     }
-    groups.get(key).push(...items);
+}
+
+/** Registers an edge that runs along the grid line at `offset` from position `start` to `end`. */
+function addLineEdge(endsByLine, offset, start, end) {
+    appendToGroup(endsByLine, offset, {position: start, sign: 1});
+    endsByLine.get(offset).push({position: end, sign: -1});
 }
 
 /** The parts of a grid line's edges that no opposite edge cancels. `ends` are `{position, sign}`. */
@@ -64,51 +73,56 @@ function takeNextChain(chains, previousChain) {
  * Unlike one large clipping operation, this takes linear time and can be interrupted.
  */
 export function createStitcher(squareSize) {
+    const closedRings = [];
     const chainsByStart = new Map();
     const endsByVerticalLine = new Map();
     const endsByHorizontalLine = new Map();
 
     function addChain(chain) {
-        if (chain.length > 1) {
-            appendToGroup(chainsByStart, getVertexKey(chain[0]), chain);
-        }
+        appendToGroup(chainsByStart, getVertexKey(chain[0]), chain);
     }
 
     /** Registers the edge from `a` to `b` if it lies on a grid line, and returns whether it does. */
     function addBorderEdge(a, b) {
         if (a.x === b.x && a.x % squareSize === 0) {
-            appendToGroup(
-                endsByVerticalLine,
-                a.x,
-                {position: a.y, sign: 1},
-                {position: b.y, sign: -1}
-            );
+            addLineEdge(endsByVerticalLine, a.x, a.y, b.y);
             return true;
         }
         if (a.y === b.y && a.y % squareSize === 0) {
-            appendToGroup(
-                endsByHorizontalLine,
-                a.y,
-                {position: a.x, sign: 1},
-                {position: b.x, sign: -1}
-            );
+            addLineEdge(endsByHorizontalLine, a.y, a.x, b.x);
             return true;
         }
         return false;
     }
 
+    /** Cuts `ring` into chains at the vertices where it may meet another ring or itself. */
     function addRing(ring, isJunction) {
-        let chain = [ring[0]];
-        ring.forEach((vertex, index) => {
-            const nextVertex = ring[(index + 1) % ring.length];
-            const isBorderEdge = addBorderEdge(vertex, nextVertex);
-            if (isBorderEdge || isJunction(vertex)) {
-                addChain(chain);
-                chain = isBorderEdge ? [] : [vertex];
+        let startIndex = 0;
+        let isCut = false;
+        for (let index = 0; index < ring.length; index += 1) {
+            const vertex = ring[index];
+            if (
+                vertex.x % squareSize === 0 ||
+                vertex.y % squareSize === 0 ||
+                isJunction?.(vertex)
+            ) {
+                isCut = true;
+                if (index > startIndex) {
+                    addChain(ring.slice(startIndex, index + 1));
+                }
+                const nextVertex = ring[(index + 1) % ring.length];
+                startIndex = addBorderEdge(vertex, nextVertex)
+                    ? index + 1
+                    : index;
             }
-            chain.push(nextVertex);
-        });
-        addChain(chain);
+        }
+        if (!isCut) {
+            closedRings.push(ring);
+        } else if (startIndex < ring.length) {
+            const lastChain = ring.slice(startIndex);
+            lastChain.push(ring[0]);
+            addChain(lastChain);
+        }
     }
 
     /** Adds all the rings of one or more squares. */
@@ -120,26 +134,28 @@ export function createStitcher(squareSize) {
     /** Follows chains from `startKey` until it returns there, closing a ring at each repeated vertex. */
     function* traceRings(startKey, rings) {
         const path = [];
-        const indexesByKey = new Map();
-        let key = startKey;
+        const keys = [startKey];
+        const pathLengthsByKey = new Map([[startKey, 0]]);
+        let chains = chainsByStart.get(startKey);
         let chain = null;
-        while (chainsByStart.get(key).length > 0) {
-            chain = takeNextChain(chainsByStart.get(key), chain);
-            for (const vertex of path.length === 0 ? chain : chain.slice(1)) {
-                key = getVertexKey(vertex);
-                if (indexesByKey.has(key)) {
-                    const loop = path.splice(indexesByKey.get(key) + 1);
-                    loop.forEach(loopVertex =>
-                        indexesByKey.delete(getVertexKey(loopVertex))
-                    );
-                    loop.push(vertex);
-                    rings.push(loop);
-                } else {
-                    indexesByKey.set(key, path.push(vertex) - 1);
-                    if (path.length % VERTICES_PER_STEP === 0) {
-                        yield;
-                    }
+        for (let count = 1; chains.length > 0; count += 1) {
+            chain = takeNextChain(chains, chain);
+            for (let index = 1; index < chain.length; index += 1) {
+                path.push(chain[index]);
+            }
+            const key = getVertexKey(chain[chain.length - 1]);
+            if (pathLengthsByKey.has(key)) {
+                rings.push(path.splice(pathLengthsByKey.get(key)));
+                while (keys[keys.length - 1] !== key) {
+                    pathLengthsByKey.delete(keys.pop());
                 }
+            } else {
+                keys.push(key);
+                pathLengthsByKey.set(key, path.length);
+            }
+            chains = chainsByStart.get(key);
+            if (count % CHAINS_PER_STEP === 0) {
+                yield;
             }
         }
     }
@@ -154,13 +170,22 @@ export function createStitcher(squareSize) {
             findRemainingEdges(ends, x => ({x, y})).forEach(addChain);
             yield;
         }
-        const rings = [];
-        for (const startKey of chainsByStart.keys()) {
-            yield* traceRings(startKey, rings);
-            yield;
+        const rings = [...closedRings];
+        for (const [startKey, chains] of chainsByStart) {
+            if (chains.length > 0) {
+                yield* traceRings(startKey, rings);
+                yield;
+            }
         }
         return rings;
     }
 
-    return {addRings, buildRings};
+    return {addRing, addRings, buildRings};
+}
+
+/** Stitches a few squares at once. It skips the search for junctions, so a ring may touch itself. */
+export function stitchRings(rings, squareSize) {
+    const stitcher = createStitcher(squareSize);
+    rings.forEach(ring => stitcher.addRing(ring));
+    return runStepsSync(stitcher.buildRings());
 }

@@ -1,24 +1,36 @@
-import {shrinkRing, uniteRings} from '../../polygons/clipping';
-import {getRingArea, getThickness, toExterior} from '../../polygons/rings';
+import {shrinkRing} from '../../polygons/clipping';
+import {getRingArea, isThickerThan, toExterior} from '../../polygons/rings';
 import {listSquareKeys} from '../../polygons/squares';
-import {MAX_STRIP_WIDTH_RATIO, MIN_STRIP_WIDTH} from './strips';
+import {stitchRings} from '../../polygons/stitching';
+import {MAX_STRIP_WIDTH_RATIO} from './strips';
+
+const containsCircle = (ring, radius) =>
+    getRingArea(ring) >= Math.PI * radius ** 2 &&
+    shrinkRing(ring, radius).length > 0;
 
 /**
  * Finds unpainted ground near a swath that paint encloses on all sides and that is nowhere as wide
  * as the widest strip, such as the triangle between two turns and a headland pass.
  */
-export function findPockets({swath, halfWidth, cellSize, getCovered}) {
+export function findPockets({
+    swath,
+    halfWidth,
+    cellSize,
+    getCovered,
+    getMinWidth
+}) {
     const maxHalfWidth = MAX_STRIP_WIDTH_RATIO * halfWidth;
     const nearbyRings = listSquareKeys(
         swath,
         cellSize,
         2 * maxHalfWidth
     ).flatMap(getCovered);
-    return uniteRings(nearbyRings)
+    return stitchRings(nearbyRings, cellSize)
         .filter(
             ring =>
-                getRingArea(ring) < 0 && getThickness(ring) > MIN_STRIP_WIDTH
+                getRingArea(ring) < 0 &&
+                isThickerThan(ring, getMinWidth(ring[0]))
         )
         .map(toExterior)
-        .filter(ring => shrinkRing(ring, maxHalfWidth).length === 0);
+        .filter(ring => !containsCircle(ring, maxHalfWidth));
 }

@@ -6,15 +6,18 @@ import {getDistanceToCovered} from './rays';
 export const MIN_STRIP_WIDTH = toUnits(0.3);
 export const MAX_STRIP_WIDTH_RATIO = 1.5;
 
-const PROBE_SPACING = toUnits(4);
+const MIN_PROBE_SPACING = toUnits(4);
+const PROBE_SPACING_WIDTH_RATIO = 0.3;
 const END_BISECTION_COUNT = 3;
 /** Sides that diverge faster (27 degrees) form a corner, not a strip between passes. */
 const MAX_WIDTH_SLOPE = 0.5;
 /** A strip's ring reaches this far into the paint on both sides, and is then cut to fit it. */
 const MAX_RING_MARGIN = toUnits(1);
 
-const isGap = probe =>
-    probe.gapWidth > MIN_STRIP_WIDTH && probe.gapWidth < Infinity;
+const isGap = ({gapWidth, minWidth}) =>
+    gapWidth > minWidth && gapWidth < Infinity;
+const isUnresolvedGap = ({gapWidth, minWidth}) =>
+    gapWidth > MIN_STRIP_WIDTH && gapWidth <= minWidth;
 
 function isStripBetween(a, b) {
     return (
@@ -74,17 +77,49 @@ function buildRunRing(run, margin) {
     return toExterior([...nearSide, ...farSide.reverse()].map(roundVertex));
 }
 
+/** Rings over the gaps that GPS cannot resolve, each from one probe to the next. */
+function buildUnresolvedRings(probes, margin) {
+    return probes.slice(1).flatMap((probe, index) => {
+        const pair = [probes[index], probe];
+        const gapWidths = pair
+            .filter(isUnresolvedGap)
+            .map(({gapWidth}) => gapWidth);
+        const gapWidth = Math.max(...gapWidths);
+        return gapWidths.length > 0
+            ? [
+                  buildRunRing(
+                      pair.map(end => ({...end, gapWidth})),
+                      margin
+                  )
+              ]
+            : [];
+    });
+}
+
 /**
  * Finds the missed strips along the `borders` of a swath by probing outward for covered ground. The
  * returned rings still include some paint. `hasIrregularGap` reports a gap of a strip's width whose
- * sides are not parallel, which may be part of a pocket.
+ * sides are not parallel, which may be part of a pocket. `getMinWidth(position)` is the width that a
+ * gap must exceed when its far side is at `position`; `listUnresolvedRings()` covers narrower gaps.
  */
-export function findStrips({borders, halfWidth, cellSize, getCovered}) {
+export function findStrips({
+    borders,
+    halfWidth,
+    cellSize,
+    getCovered,
+    getMinWidth
+}) {
     const maxDistance = MAX_STRIP_WIDTH_RATIO * 2 * halfWidth;
     const margin = Math.min(halfWidth, MAX_RING_MARGIN);
+    const probeSpacing = Math.max(
+        MIN_PROBE_SPACING,
+        PROBE_SPACING_WIDTH_RATIO * 2 * halfWidth
+    );
+    const runs = [];
+    const probeLists = [];
 
-    function findRuns({length, getRay}) {
-        function castProbe(offset) {
+    for (const {length, getRay} of borders) {
+        const castProbe = offset => {
             const {edge, normal} = getRay(offset);
             const gapWidth = getDistanceToCovered({
                 origin: edge,
@@ -93,22 +128,27 @@ export function findStrips({borders, halfWidth, cellSize, getCovered}) {
                 cellSize,
                 getCovered
             });
-            return {offset, edge, normal, gapWidth};
-        }
-        const intervalCount = Math.ceil(length / PROBE_SPACING);
+            const minWidth =
+                gapWidth > MIN_STRIP_WIDTH && gapWidth < Infinity
+                    ? getMinWidth(moveAlong(edge, normal, gapWidth + 1))
+                    : MIN_STRIP_WIDTH;
+            return {offset, edge, normal, gapWidth, minWidth};
+        };
+        const intervalCount = Math.ceil(length / probeSpacing);
         const probes = Array.from({length: intervalCount + 1}, (_, index) =>
             castProbe((length * index) / intervalCount)
         );
-        return groupIntoRuns(probes, castProbe);
+        runs.push(...groupIntoRuns(probes, castProbe));
+        probeLists.push(probes);
     }
-
-    const runs = borders.flatMap(findRuns);
     return {
         rings: runs
             .filter(run => run.length > 1)
             .map(run => buildRunRing(run, margin)),
         hasIrregularGap: runs.some(
             run => run.length === 1 && run[0].gapWidth > margin
-        )
+        ),
+        listUnresolvedRings: () =>
+            probeLists.flatMap(probes => buildUnresolvedRings(probes, margin))
     };
 }

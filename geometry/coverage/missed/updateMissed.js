@@ -1,24 +1,24 @@
-import {bufferLine} from '../../polygons/clipping';
-import {cutIntoSquares} from '../../polygons/squares';
+import {cutIntoSquares, getSquareKey} from '../../polygons/squares';
 import {getDotProduct} from '../../polygons/vectors';
+import {buildSwath} from '../swath';
 import {getEndBorder, getEndDirection, getSideBorders} from './borders';
 import {findPockets} from './pockets';
-import {findStrips, MIN_STRIP_WIDTH} from './strips';
+import {findStrips, MAX_STRIP_WIDTH_RATIO, MIN_STRIP_WIDTH} from './strips';
 
 const MIN_STRAIGHT_COSINE = Math.cos(Math.PI / 6);
 
-/** The margin erases remainders too thin to count; those that are wider are found again. */
-function eraseUnderSwath({line, swathParts, halfWidth, cellSize, changes}) {
-    if (
-        [...swathParts].some(([key, rings]) =>
-            changes.hasMissedNear(key, rings, MIN_STRIP_WIDTH)
-        )
-    ) {
-        const widenedSwath = bufferLine(line, halfWidth + MIN_STRIP_WIDTH);
-        cutIntoSquares(widenedSwath, cellSize).forEach((rings, key) =>
-            changes.eraseMissed(key, rings)
-        );
-    }
+/**
+ * Erases what the swath covers and the remainders beside it that are too thin to count. The margin
+ * also cuts into wider remainders, which are found again.
+ */
+function eraseUnderSwath({batch, halfWidth, cellSize, changes}, strips) {
+    const erasedRings = [
+        ...buildSwath(batch, halfWidth + MIN_STRIP_WIDTH),
+        ...strips.listUnresolvedRings()
+    ];
+    cutIntoSquares(erasedRings, cellSize).forEach((rings, key) =>
+        changes.eraseMissed(key, rings)
+    );
 }
 
 function listEndBorders({leadIn, vertices, endsSegment}, halfWidth) {
@@ -38,42 +38,63 @@ export function updateMissed(context) {
         previousBatch,
         isContinuation,
         swath,
+        swathParts,
         halfWidth,
         cellSize,
         changes,
         getEarlierCovered
     } = context;
-    const line = isContinuation ? context.line : batch.vertices;
+    const line = isContinuation
+        ? [batch.leadIn, ...batch.vertices]
+        : batch.vertices;
     const direction = getEndDirection(line);
+    const touchesMissed = [...swathParts].some(([key, rings]) =>
+        changes.hasMissedNear(key, rings, MIN_STRIP_WIDTH)
+    );
+    const canResolveStrip =
+        batch.accuracy < MAX_STRIP_WIDTH_RATIO * 2 * halfWidth;
+    if (!canResolveStrip && !touchesMissed) {
+        return {direction, mayBorderPocket: false};
+    }
+
+    // A gap is as uncertain as the less accurate of its two sides.
+    const getMinWidth = farPosition =>
+        Math.max(
+            MIN_STRIP_WIDTH,
+            batch.accuracy,
+            changes.getCell(getSquareKey(farPosition, cellSize)).accuracy
+        );
     const previousDirection = isContinuation ? previousBatch.direction : null;
-    const borders = [
-        ...getSideBorders({line, swath, halfWidth, previousDirection}),
-        ...listEndBorders(batch, halfWidth)
-    ];
-    const {rings, hasIrregularGap} = findStrips({
-        borders,
+    const strips = findStrips({
+        borders: [
+            ...getSideBorders({line, swath, halfWidth, previousDirection}),
+            ...listEndBorders(batch, halfWidth)
+        ],
         halfWidth,
         cellSize,
-        getCovered: getEarlierCovered
+        getCovered: getEarlierCovered,
+        getMinWidth
     });
     const isStraight =
         isContinuation &&
         getDotProduct(previousDirection, direction) >= MIN_STRAIGHT_COSINE;
     // The search for pockets costs more than the rest, and a straight run beside strips encloses none.
-    const mayBorderPocket = hasIrregularGap || !isStraight;
-    if (mayBorderPocket || previousBatch.mayBorderPocket) {
-        rings.push(
-            ...findPockets({
-                swath,
-                halfWidth,
-                cellSize,
-                getCovered: key => changes.getCell(key).covered
-            })
-        );
+    const mayBorderPocket = strips.hasIrregularGap || !isStraight;
+    const pockets =
+        mayBorderPocket || previousBatch.mayBorderPocket
+            ? findPockets({
+                  swath,
+                  halfWidth,
+                  cellSize,
+                  getCovered: key => changes.getCell(key).covered,
+                  getMinWidth
+              })
+            : [];
+    if (touchesMissed) {
+        eraseUnderSwath(context, strips);
     }
-    eraseUnderSwath(context);
-    cutIntoSquares(rings, cellSize).forEach((cellRings, key) =>
-        changes.addMissed(key, cellRings)
+    cutIntoSquares([...strips.rings, ...pockets], cellSize).forEach(
+        (rings, key) => changes.addMissed(key, rings)
     );
     return {direction, mayBorderPocket};
 }

@@ -125,6 +125,7 @@ export function* buildOutline({widthM, pointCount, ...source}) {
             {...source, tolerance},
             ratio => (index + ratio) / LAYERS.length
         );
+        yield (index + 1) / LAYERS.length;
     }
     return outline;
 }

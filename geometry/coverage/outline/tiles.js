@@ -7,7 +7,7 @@ import {
     getSquareBox,
     getSquareKey
 } from '../../polygons/squares';
-import {toDegreeRing} from '../degreeRings';
+import {toDegreeRings} from '../degreeRings';
 import {toUnits} from '../units';
 
 /** Outlines have 7 decimals: one degree unit is about 1.1 cm of latitude. */
@@ -58,8 +58,10 @@ function unwrapLongitudes(rings) {
 
 /** Converts the rings of one cell to degree units and cuts them into `[tileKey, rings]` entries. */
 export function cutCellIntoTiles({rings, cellBox, plane, tileSize}) {
-    const degreeRings = rings.map(ring =>
-        toDegreeRing(pushBorderOutward(ring, cellBox), plane, DEGREE_SCALE)
+    const degreeRings = toDegreeRings(
+        rings.map(ring => pushBorderOutward(ring, cellBox)),
+        plane,
+        DEGREE_SCALE
     );
     return [...cutIntoSquares(unwrapLongitudes(degreeRings), tileSize)].map(
         ([key, tileRings]) => {

@@ -1,21 +1,38 @@
-const RECORD_KEY = 'chunks';
-const MIN_CHUNK_CELL_COUNT = 6;
-/** With a polygon a layer in each chunk, 30,000 points are drawn with at most 375 polygons. */
-const POINTS_PER_CHUNK = 250;
-const INITIAL_CHUNK_ALLOWANCE = 4;
+import {getSquareBox} from '../../polygons/squares';
+
+const ENTRY_KEY = 'chunks';
+/** A chunk is merged again whenever the implement enters one of its cells, within a frame. */
+const TARGET_VERTEX_COUNT = 300;
+/** A chunk is a polygon a layer, and 30,000 points are drawn with at most 390 polygons. */
+const POINTS_PER_POLYGON = 88;
+const INITIAL_POLYGON_ALLOWANCE = 40;
 const MAX_ACTIVE_CHUNK_COUNT = 4;
 
-const getRecordKey = chunkIndex => `chunk:${chunkIndex}`;
+const getEntryKey = chunkIndex => `chunk:${chunkIndex}`;
+const getSum = values => values.reduce((sum, value) => sum + value, 0);
+const getRange = values => Math.max(...values) - Math.min(...values);
+
+/** Sorts cell keys along the longer side of their bounding box. */
+function sortAlongLongerSide(keys) {
+    const cells = keys.map(key => ({key, ...getSquareBox(key, 1)}));
+    const side =
+        getRange(cells.map(({left}) => left)) >
+        getRange(cells.map(({top}) => top))
+            ? 'left'
+            : 'top';
+    return cells.sort((a, b) => a[side] - b[side]).map(({key}) => key);
+}
 
 /**
- * Groups cells, in the order in which they are first painted, into chunks that are drawn as one.
- * The few most recently changed chunks are active; `onDeactivate` reports one that no longer is.
+ * Groups cells into chunks that are drawn as one. A new cell joins the chunk that changed last, and
+ * a chunk that has grown is split. The few most recently changed chunks are active; `onDeactivate`
+ * reports one that no longer is.
  */
-export function createChunks({store, onDeactivate}) {
+export function createChunks({store, getVertexCount, onDeactivate}) {
     const {chunkCount = 0, activeIndexes = []} =
-        store.readRestored(RECORD_KEY) ?? {};
+        store.readRestored(ENTRY_KEY) ?? {};
     const cellKeysByChunk = Array.from({length: chunkCount}, (_, index) =>
-        store.readRestored(getRecordKey(index))
+        store.readRestored(getEntryKey(index))
     );
     const chunkIndexesByCell = new Map();
     const activeChunkIndexes = new Set(activeIndexes);
@@ -23,33 +40,52 @@ export function createChunks({store, onDeactivate}) {
         keys.forEach(key => chunkIndexesByCell.set(key, index))
     );
 
-    function addCell(key, pointCount) {
-        const isLastChunkFull =
-            (cellKeysByChunk[cellKeysByChunk.length - 1]?.length ?? Infinity) >=
-            MIN_CHUNK_CELL_COUNT;
-        if (
-            isLastChunkFull &&
-            cellKeysByChunk.length <
-                INITIAL_CHUNK_ALLOWANCE + pointCount / POINTS_PER_CHUNK
-        ) {
-            cellKeysByChunk.push([]);
-        }
-        const chunkIndex = cellKeysByChunk.length - 1;
-        cellKeysByChunk[chunkIndex].push(key);
-        chunkIndexesByCell.set(key, chunkIndex);
-        store.scheduleWrite(
-            getRecordKey(chunkIndex),
-            () => cellKeysByChunk[chunkIndex]
-        );
-        return chunkIndex;
+    function activateChunk(chunkIndex) {
+        activeChunkIndexes.delete(chunkIndex);
+        activeChunkIndexes.add(chunkIndex);
     }
 
-    function registerChangedCells(keys, pointCount) {
-        for (const key of keys) {
-            const chunkIndex =
-                chunkIndexesByCell.get(key) ?? addCell(key, pointCount);
-            activeChunkIndexes.delete(chunkIndex);
-            activeChunkIndexes.add(chunkIndex);
+    function addCells(chunkIndex, keys) {
+        (cellKeysByChunk[chunkIndex] ??= []).push(...keys);
+        keys.forEach(key => chunkIndexesByCell.set(key, chunkIndex));
+        activateChunk(chunkIndex);
+        store.scheduleWrite(
+            getEntryKey(chunkIndex),
+            () => cellKeysByChunk[chunkIndex]
+        );
+    }
+
+    function splitLargestActiveChunk() {
+        const [largest] = [...activeChunkIndexes]
+            .filter(index => cellKeysByChunk[index].length > 1)
+            .map(index => ({
+                index,
+                vertexCount: getSum(cellKeysByChunk[index].map(getVertexCount))
+            }))
+            .sort((a, b) => b.vertexCount - a.vertexCount);
+        if (largest?.vertexCount > TARGET_VERTEX_COUNT) {
+            const keys = sortAlongLongerSide(
+                cellKeysByChunk[largest.index].splice(0)
+            );
+            const middleIndex = Math.floor(keys.length / 2);
+            addCells(largest.index, keys.slice(0, middleIndex));
+            addCells(cellKeysByChunk.length, keys.slice(middleIndex));
+        }
+    }
+
+    function registerChangedCells(keys, {pointCount, layerCount}) {
+        if (
+            cellKeysByChunk.length * layerCount <
+            INITIAL_POLYGON_ALLOWANCE + pointCount / POINTS_PER_POLYGON
+        ) {
+            splitLargestActiveChunk();
+        }
+        keys.filter(key => chunkIndexesByCell.has(key)).forEach(key =>
+            activateChunk(chunkIndexesByCell.get(key))
+        );
+        const newKeys = keys.filter(key => !chunkIndexesByCell.has(key));
+        if (newKeys.length > 0) {
+            addCells([...activeChunkIndexes].pop() ?? 0, newKeys);
         }
         for (const chunkIndex of [...activeChunkIndexes].slice(
             0,
@@ -58,7 +94,7 @@ export function createChunks({store, onDeactivate}) {
             onDeactivate(chunkIndex);
             activeChunkIndexes.delete(chunkIndex);
         }
-        store.scheduleWrite(RECORD_KEY, () => ({
+        store.scheduleWrite(ENTRY_KEY, () => ({
             chunkCount: cellKeysByChunk.length,
             activeIndexes: [...activeChunkIndexes]
         }));
@@ -68,7 +104,7 @@ export function createChunks({store, onDeactivate}) {
         registerChangedCells,
         getChunkCount: () => cellKeysByChunk.length,
         getCellKeys: chunkIndex => cellKeysByChunk[chunkIndex],
-        listAllCellKeys: () => [...chunkIndexesByCell.keys()],
+        listAllCellKeys: () => cellKeysByChunk.flat(),
         findChunkIndex: key => chunkIndexesByCell.get(key),
         isActive: chunkIndex => activeChunkIndexes.has(chunkIndex)
     };

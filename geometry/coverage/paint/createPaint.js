@@ -1,23 +1,31 @@
 import {decodeRing, encodeRing} from '../../polygons/rings';
-import {toCoordinates, toDegreeRing} from '../degreeRings';
+import {toCoordinates, toDegreeRings} from '../degreeRings';
 import {LAYERS} from '../grid';
-import {joinIntoPolygons} from './bridges';
+import {joinIntoPolygon} from './bridges';
 import {createChunks} from './chunks';
 
 /** About a millimeter, which keeps the sides of a bridge apart. */
 const DEGREE_SCALE = 1e8;
 const OPEN_BATCH_NAME = 'open';
 
-const getRecordKey = chunkIndex => `paint:${chunkIndex}`;
+const getEntryKey = chunkIndex => `paint:${chunkIndex}`;
 const hasSameItems = (a, b) =>
     a.length === b.length && a.every((item, index) => item === b[index]);
 
-function toPaintPolygons(name, layer, degreePolygons) {
-    return degreePolygons.map((rings, index) => ({
-        id: `${layer}-${name}-${index}`,
-        layer,
-        rings: rings.map(ring => toCoordinates(ring, DEGREE_SCALE))
-    }));
+function countVertices(cell) {
+    let count = 0;
+    for (const layer of LAYERS) {
+        for (const ring of cell[layer]) {
+            count += ring.length;
+        }
+    }
+    return count;
+}
+
+/** The polygon of one layer of a chunk, in a list that is empty when the layer is. */
+function toPaintPolygons(name, layer, degreeRings) {
+    const rings = degreeRings.map(ring => toCoordinates(ring, DEGREE_SCALE));
+    return rings.length > 0 ? [{id: `${layer}-${name}`, layer, rings}] : [];
 }
 
 /**
@@ -28,6 +36,7 @@ function toPaintPolygons(name, layer, degreePolygons) {
 export function createPaint({store, grid, plane}) {
     const mergedLayers = new Map();
     const inactivePolygons = new Map();
+    const changedChunkIndexes = new Set();
 
     /** Merges one layer of `cells`, unless the last call with this `name` had the same rings. */
     function mergeLayer(name, layer, cells) {
@@ -39,53 +48,61 @@ export function createPaint({store, grid, plane}) {
             !mergedLayers.has(cacheKey) ||
             !hasSameItems(mergedLayers.get(cacheKey).sources, sources)
         ) {
-            const degreePolygons = joinIntoPolygons(
-                sources.flat(),
-                grid.cellSize
-            ).map(rings =>
-                rings.map(ring => toDegreeRing(ring, plane, DEGREE_SCALE))
+            const degreeRings = toDegreeRings(
+                joinIntoPolygon(sources.flat(), grid.cellSize),
+                plane,
+                DEGREE_SCALE
             );
             mergedLayers.set(cacheKey, {
                 sources,
-                encodedPolygons: degreePolygons.map(rings =>
-                    rings.map(encodeRing)
-                ),
-                polygons: toPaintPolygons(name, layer, degreePolygons)
+                degreeRings,
+                polygons: toPaintPolygons(name, layer, degreeRings)
             });
         }
         return mergedLayers.get(cacheKey);
     }
 
-    function saveChunk(chunkIndex) {
+    function mergeChunk(chunkIndex) {
         const cells = chunks.getCellKeys(chunkIndex).map(grid.getCell);
-        const layers = LAYERS.map(layer =>
-            mergeLayer(chunkIndex, layer, cells)
-        );
-        inactivePolygons.set(
-            chunkIndex,
-            layers.flatMap(({polygons}) => polygons)
-        );
-        store.scheduleWrite(getRecordKey(chunkIndex), () =>
-            layers.map(({encodedPolygons}) => encodedPolygons)
+        return LAYERS.map(layer => mergeLayer(chunkIndex, layer, cells));
+    }
+
+    /** The merge is deferred: a rebuild returns to a chunk many times before anything reads it. */
+    function invalidateChunk(chunkIndex) {
+        changedChunkIndexes.add(chunkIndex);
+        inactivePolygons.delete(chunkIndex);
+        store.scheduleWrite(getEntryKey(chunkIndex), () =>
+            mergeChunk(chunkIndex).map(({degreeRings}) =>
+                degreeRings.map(encodeRing)
+            )
         );
     }
 
-    const chunks = createChunks({store, onDeactivate: saveChunk});
+    const chunks = createChunks({
+        store,
+        getVertexCount: key => countVertices(grid.getCell(key)),
+        onDeactivate: invalidateChunk
+    });
 
-    function getInactivePolygons(chunkIndex) {
-        if (!inactivePolygons.has(chunkIndex)) {
-            const polygons = store
-                .readRestored(getRecordKey(chunkIndex))
-                .flatMap((encodedPolygons, layerIndex) =>
-                    toPaintPolygons(
-                        chunkIndex,
-                        LAYERS[layerIndex],
-                        encodedPolygons.map(rings => rings.map(decodeRing))
-                    )
-                );
-            inactivePolygons.set(chunkIndex, polygons);
-        }
-        return inactivePolygons.get(chunkIndex);
+    function readRestoredPolygons(chunkIndex) {
+        return store
+            .readRestored(getEntryKey(chunkIndex))
+            .flatMap((encodedRings, layerIndex) =>
+                toPaintPolygons(
+                    chunkIndex,
+                    LAYERS[layerIndex],
+                    encodedRings.map(decodeRing)
+                )
+            );
+    }
+
+    function* buildInactivePolygons(chunkIndex) {
+        const polygons = changedChunkIndexes.has(chunkIndex)
+            ? mergeChunk(chunkIndex).flatMap(layer => layer.polygons)
+            : readRestoredPolygons(chunkIndex);
+        inactivePolygons.set(chunkIndex, polygons);
+        yield;
+        return polygons;
     }
 
     function* mergeCells(name, cells) {
@@ -114,7 +131,10 @@ export function createPaint({store, grid, plane}) {
                     .map(grid.getCell);
                 polygons.push(...(yield* mergeCells(index, cells)));
             } else {
-                polygons.push(...getInactivePolygons(index));
+                polygons.push(
+                    ...(inactivePolygons.get(index) ??
+                        (yield* buildInactivePolygons(index)))
+                );
             }
         }
         polygons.push(

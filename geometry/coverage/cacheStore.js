@@ -1,9 +1,9 @@
 const MANIFEST_KEY = 'manifest';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const CHECKSUM_MODULUS = 16777213;
 const CHECKSUM_MULTIPLIER = 31;
 
-function hashRecord(key, value) {
+function hashEntry(key, value) {
     const text = key + value;
     let hash = 0;
     for (let index = 0; index < text.length; index += 1) {
@@ -15,11 +15,14 @@ function hashRecord(key, value) {
 }
 
 /**
- * The key-value records that a coverage is saved as. A manifest holds the sum of the other records'
- * hashes, so a missing, stale or damaged record is detected here, and each is parsed only when read.
+ * The `{key, value}` entries that a coverage is cached as. A manifest holds the sum of the other
+ * entries' hashes, so a missing, stale or damaged entry is detected here, and each is parsed only
+ * when read.
  */
-export function createRecordStore({records, widthM}) {
-    const restoredValues = new Map(records.map(({key, value}) => [key, value]));
+export function createCacheStore({cacheEntries, widthM}) {
+    const restoredValues = new Map(
+        cacheEntries.map(({key, value}) => [key, value])
+    );
     const hashes = new Map();
     const pendingWrites = new Map();
     let checksum = 0;
@@ -28,18 +31,20 @@ export function createRecordStore({records, widthM}) {
         JSON.stringify({version: FORMAT_VERSION, widthM, checksum});
 
     function updateChecksum({key, value}) {
-        const hash = hashRecord(key, value);
+        const hash = hashEntry(key, value);
         checksum += hash - (hashes.get(key) ?? 0);
         hashes.set(key, hash);
     }
 
-    records.filter(({key}) => key !== MANIFEST_KEY).forEach(updateChecksum);
+    cacheEntries
+        .filter(({key}) => key !== MANIFEST_KEY)
+        .forEach(updateChecksum);
     if (
-        records.length > 0 &&
+        cacheEntries.length > 0 &&
         restoredValues.get(MANIFEST_KEY) !== formatManifest()
     ) {
         throw new Error(
-            `Invalid coverage records: expected manifest ${formatManifest()}, found ${restoredValues.get(
+            `Invalid coverage cache entries: expected manifest ${formatManifest()}, found ${restoredValues.get(
                 MANIFEST_KEY
             )}`
         );
@@ -57,17 +62,17 @@ export function createRecordStore({records, widthM}) {
         pendingWrites.set(key, getValue);
     }
 
-    function takeChangedRecords() {
-        const changedRecords = [...pendingWrites].map(([key, getValue]) => ({
+    function takeChangedEntries() {
+        const changedEntries = [...pendingWrites].map(([key, getValue]) => ({
             key,
             value: JSON.stringify(getValue())
         }));
         pendingWrites.clear();
-        changedRecords.forEach(updateChecksum);
-        return changedRecords.length > 0
-            ? [...changedRecords, {key: MANIFEST_KEY, value: formatManifest()}]
+        changedEntries.forEach(updateChecksum);
+        return changedEntries.length > 0
+            ? [...changedEntries, {key: MANIFEST_KEY, value: formatManifest()}]
             : [];
     }
 
-    return {readRestored, scheduleWrite, takeChangedRecords};
+    return {readRestored, scheduleWrite, takeChangedEntries};
 }

@@ -11,6 +11,7 @@ const FIXES = generateFieldDrive({
     passLengthM: 300,
     passCount: 6,
     noiseM: 1.5,
+    accuracyM: 1,
     headingDeg: 30
 });
 const POINTS = filterFixes(FIXES);
@@ -27,11 +28,11 @@ test('a coverage restored at any points equals one that was never interrupted', 
         fc.property(
             fc.array(fc.nat(POINTS.length), {minLength: 2, maxLength: 5}),
             cutIndexes => {
-                const recordsByKey = new Map();
+                const entriesByKey = new Map();
                 const restoreCoverage = () =>
                     createCoverage({
                         widthM: WIDTH_M,
-                        records: [...recordsByKey.values()]
+                        cacheEntries: [...entriesByKey.values()]
                     });
                 const endIndexes = [
                     ...cutIndexes.sort((a, b) => a - b),
@@ -43,10 +44,8 @@ test('a coverage restored at any points equals one that was never interrupted', 
                         coverage.addPoint
                     );
                     coverage
-                        .takeChangedRecords()
-                        .forEach(record =>
-                            recordsByKey.set(record.key, record)
-                        );
+                        .takeChangedEntries()
+                        .forEach(entry => entriesByKey.set(entry.key, entry));
                 });
                 expect(readResults(restoreCoverage())).toEqual(expected);
             }
@@ -55,51 +54,53 @@ test('a coverage restored at any points equals one that was never interrupted', 
     );
 });
 
-test('records are taken only once', () => {
+test('cache entries are taken only once', () => {
     const coverage = coverDrives(WIDTH_M, FIXES);
-    coverage.takeChangedRecords();
-    expect(coverage.takeChangedRecords()).toEqual([]);
+    coverage.takeChangedEntries();
+    expect(coverage.takeChangedEntries()).toEqual([]);
 });
 
-test('an update of a long job writes only a few records', () => {
+test('an update of a long job writes only a few cache entries', () => {
     const points = filterFixes(generateStraightDrive({lengthM: 8000}));
     const coverage = createCoverage({widthM: WIDTH_M});
     points.slice(0, -10).forEach(coverage.addPoint);
-    coverage.takeChangedRecords();
+    coverage.takeChangedEntries();
     points.slice(-10).forEach(coverage.addPoint);
-    expect(coverage.takeChangedRecords().length).toBeLessThan(20);
+    expect(coverage.takeChangedEntries().length).toBeLessThan(20);
 });
 
 describe('restoring throws', () => {
-    const records = coverDrives(WIDTH_M, FIXES).takeChangedRecords();
+    const cacheEntries = coverDrives(WIDTH_M, FIXES).takeChangedEntries();
 
-    function expectRejection(damagedRecords, widthM = WIDTH_M) {
-        expect(() => createCoverage({widthM, records: damagedRecords})).toThrow(
-            'Invalid coverage records'
-        );
+    function expectRejection(damagedEntries, widthM = WIDTH_M) {
+        expect(() =>
+            createCoverage({widthM, cacheEntries: damagedEntries})
+        ).toThrow('Invalid coverage cache entries');
     }
 
-    test('when any record is missing', () => {
-        records.forEach(missingRecord =>
-            expectRejection(records.filter(record => record !== missingRecord))
+    test('when any entry is missing', () => {
+        cacheEntries.forEach(missingEntry =>
+            expectRejection(
+                cacheEntries.filter(entry => entry !== missingEntry)
+            )
         );
     });
 
-    test('when a digit of any record has changed', () => {
-        for (const {key, value} of records) {
+    test('when a digit of any entry has changed', () => {
+        for (const {key, value} of cacheEntries) {
             const changedValue = value.replace(
                 /\d/,
                 digit => (Number(digit) + 1) % 10
             );
             expectRejection(
-                records.map(record =>
-                    record.key === key ? {key, value: changedValue} : record
+                cacheEntries.map(entry =>
+                    entry.key === key ? {key, value: changedValue} : entry
                 )
             );
         }
     });
 
-    test('when the records are of another width', () => {
-        expectRejection(records, WIDTH_M + 1);
+    test('when the entries are of another width', () => {
+        expectRejection(cacheEntries, WIDTH_M + 1);
     });
 });

@@ -1,0 +1,91 @@
+import {bufferLine} from '../polygons/clipping';
+import {
+    getCrossProduct,
+    getDirection,
+    getDistance,
+    getDotProduct,
+    getLeftNormal,
+    getTurnCosine,
+    moveAlong,
+    roundVertex
+} from '../polygons/vectors';
+import {toUnits} from './units';
+
+const MIN_SMOOTH_JOINT_COSINE = Math.cos(Math.PI / 3);
+/** Under 6 degrees, one miter vertex is as good as the two corners of a joint's triangle. */
+const MIN_OUTER_MITER_COSINE = Math.cos(Math.PI / 30);
+/** A swath reaches this far into the one before, so that rounding leaves no crack between them. */
+const JOINT_MARGIN = toUnits(0.05);
+
+/** Whether the batch goes on from the previous one without a sharp turn or a reversal. */
+export const hasSmoothJoint = ({leadIn, vertices}) =>
+    leadIn !== null &&
+    getTurnCosine([leadIn, vertices[0]], vertices) >= MIN_SMOOTH_JOINT_COSINE;
+
+const getCorner = (vertex, direction, offset) =>
+    moveAlong(vertex, getLeftNormal(direction), offset);
+
+/** The line `offset` to the left of `edges`, or null if a turn is too tight for it not to fold. */
+function buildSide(edges, offset) {
+    const side = [getCorner(edges[0].start, edges[0].direction, offset)];
+    let previousSetback = 0;
+    for (let index = 1; index < edges.length; index += 1) {
+        const [before, after] = [edges[index - 1], edges[index]];
+        const cosine = getDotProduct(before.direction, after.direction);
+        // Inside a turn, each rectangle's corner reaches this far along the other rectangle.
+        const reach =
+            offset * getCrossProduct(before.direction, after.direction);
+        const setback = reach / (1 + cosine);
+        if (
+            reach > Math.min(before.length, after.length) ||
+            previousSetback + setback > before.length
+        ) {
+            return null;
+        }
+        const corner = getCorner(after.start, before.direction, offset);
+        if (reach > 0 || cosine >= MIN_OUTER_MITER_COSINE) {
+            side.push(moveAlong(corner, before.direction, -setback));
+        } else {
+            side.push(corner, getCorner(after.start, after.direction, offset));
+        }
+        previousSetback = Math.max(0, setback);
+    }
+    const {end, direction} = edges[edges.length - 1];
+    return [...side, getCorner(end, direction, offset)];
+}
+
+/** The vertices from the left side's start to the right side's that add the triangle of the joint. */
+function buildJoint(leadIn, {start, direction}, halfWidth) {
+    const leadInDirection = getDirection(leadIn, start);
+    const isLeftTurn = getCrossProduct(leadInDirection, direction) > 0;
+    const outerOffset = isLeftTurn ? -halfWidth : halfWidth;
+    const rear = moveAlong(start, leadInDirection, -JOINT_MARGIN);
+    const joint = [
+        getCorner(rear, direction, -outerOffset),
+        rear,
+        getCorner(rear, leadInDirection, outerOffset),
+        getCorner(start, leadInDirection, outerOffset)
+    ];
+    return isLeftTurn ? joint : joint.reverse();
+}
+
+/**
+ * The rings that a batch paints: a rectangle along each edge and the triangle outside each joint,
+ * including the joint with the batch before. Only a tight turn needs Clipper, which is slower.
+ */
+export function buildSwath(batch, halfWidth) {
+    const {leadIn, vertices} = batch;
+    const edges = vertices.slice(1).map((end, index) => ({
+        start: vertices[index],
+        end,
+        direction: getDirection(vertices[index], end),
+        length: getDistance(vertices[index], end)
+    }));
+    const right = buildSide(edges, -halfWidth);
+    const left = buildSide(edges, halfWidth);
+    if (!left || !right || (leadIn && !hasSmoothJoint(batch))) {
+        return bufferLine(leadIn ? [leadIn, ...vertices] : vertices, halfWidth);
+    }
+    const joint = leadIn ? buildJoint(leadIn, edges[0], halfWidth) : [];
+    return [[...right, ...left.reverse(), ...joint].map(roundVertex)];
+}
