@@ -176,7 +176,7 @@ describe('a noisy field', () => {
 
 test('30,000 points have few enough chunks for 390 polygons, however many cells they paint', () => {
     const chunks = createChunks({
-        store: createCacheStore({cacheEntries: [], widthM: WIDTH_M}),
+        store: createCacheStore({cacheEntries: [], settings: {}}),
         getVertexCount: () => 100,
         onDeactivate: () => {}
     });

@@ -31,7 +31,7 @@ describe('a geometry exception', () => {
         };
     };
 
-    test.each(['addPoint', 'getTotals', 'takeChangedRecords', 'buildOutline'])(
+    test.each(['addPoint', 'getTotals', 'takeChangedEntries', 'buildOutline'])(
         'in %s loses no point',
         async methodName => {
             const services = await launchRecording({

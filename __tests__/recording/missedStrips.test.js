@@ -14,7 +14,7 @@ const generatePass = (x, passIndex) =>
             {x, y: 0},
             {x, y: 400}
         ],
-        {startTime: DEFAULT_START_TIME + passIndex * 600000}
+        {startTime: DEFAULT_START_TIME + passIndex * 600000, accuracyM: 1}
     );
 
 const getMissedPolygons = ({MapView}) =>

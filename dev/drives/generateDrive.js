@@ -7,7 +7,7 @@ export const DEFAULT_START_TIME = Date.UTC(2026, 4, 5, 15);
 export const DEFAULT_SPEED_MPS = 4;
 const LENGTH_TOLERANCE_M = 1e-6;
 
-function rotateClockwise({x, y}, degrees) {
+export function rotateClockwise({x, y}, degrees) {
     const angle = toRadians(degrees);
     return {
         x: x * Math.cos(angle) + y * Math.sin(angle),

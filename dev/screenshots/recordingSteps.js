@@ -37,12 +37,13 @@ export async function openRecordedJob(
     return job;
 }
 
-/** A job with phone-grade drift, and so missed strips, and a guidance line 2 ft from the vehicle. */
+/** A job with more drift than its reported accuracy, and so missed strips, and a guidance line 2 ft from the vehicle. */
 export async function openGuidedJob(page, status) {
     const fixes = generateFarmDrive({
         completedRatio: 0.7,
         overlapRatio: 0,
-        noiseM: 1.5
+        noiseM: 1.5,
+        accuracyM: 1
     });
     const job = await openRecordedJob(page, {status, fixes});
     const a = getDestination(fixes.at(-1), 0.6, 90);

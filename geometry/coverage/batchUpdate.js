@@ -1,3 +1,4 @@
+import {getArea} from '../polygons/rings';
 import {cutIntoSquares} from '../polygons/squares';
 import {getDirection, getLineLength} from '../polygons/vectors';
 import {createCellChanges} from './cellChanges';
@@ -30,15 +31,22 @@ function updateOverlap({
  * the `summary` of the update before. The overlap layer costs time and the totals do not need it,
  * so it is computed only by `addOverlapLayer()`.
  */
-export function computeBatchUpdate({batch, previousBatch, grid, halfWidth}) {
+export function computeBatchUpdate({
+    batch,
+    previousBatch,
+    grid,
+    field,
+    halfWidth
+}) {
     const {cellSize} = grid;
-    const changes = createCellChanges(
+    const changes = createCellChanges({
         grid,
-        getDirection(
+        field,
+        direction: getDirection(
             batch.vertices[0],
             batch.vertices[batch.vertices.length - 1]
         )
-    );
+    });
     const isContinuation = previousBatch !== null && hasSmoothJoint(batch);
     const swath = buildSwath(batch, halfWidth);
     const swathParts = cutIntoSquares(swath, cellSize);
@@ -54,13 +62,17 @@ export function computeBatchUpdate({batch, previousBatch, grid, halfWidth}) {
         swathParts,
         halfWidth,
         cellSize,
+        grid,
+        field,
         changes,
         getEarlierCovered
     };
 
-    swathParts.forEach((rings, key) =>
-        changes.addCovered(key, rings, batch.accuracy)
-    );
+    let outsideArea = 0;
+    swathParts.forEach((rings, key) => {
+        outsideArea += changes.addSwath(key, rings, batch.accuracy);
+    });
+    const insideRatio = Math.max(0, 1 - outsideArea / getArea(swath));
     const missedSummary = updateMissed(context);
     const coveredBefore = new Map(
         [...swathParts.keys()].map(key => [key, grid.getCell(key).covered])
@@ -69,7 +81,7 @@ export function computeBatchUpdate({batch, previousBatch, grid, halfWidth}) {
         changedCells: changes.changedCells,
         addedAreas: {
             ...changes.addedAreas,
-            swept: getLineLength(batch.vertices) * 2 * halfWidth
+            swept: getLineLength(batch.vertices) * 2 * halfWidth * insideRatio
         },
         summary: {...missedSummary, coveredBefore},
         addOverlapLayer: () => updateOverlap(context)

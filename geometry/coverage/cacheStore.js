@@ -1,5 +1,5 @@
 const MANIFEST_KEY = 'manifest';
-const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 3;
 const CHECKSUM_MODULUS = 16777213;
 const CHECKSUM_MULTIPLIER = 31;
 
@@ -17,18 +17,19 @@ function hashEntry(key, value) {
 /**
  * The `{key, value}` entries that a coverage is cached as. A manifest holds the sum of the other
  * entries' hashes, so a missing, stale or damaged entry is detected here, and each is parsed only
- * when read.
+ * when read. Entries are valid only for the `settings` that they were computed with.
  */
-export function createCacheStore({cacheEntries, widthM}) {
+export function createCacheStore({cacheEntries, settings}) {
     const restoredValues = new Map(
         cacheEntries.map(({key, value}) => [key, value])
     );
     const hashes = new Map();
     const pendingWrites = new Map();
+    const settingsHash = hashEntry(MANIFEST_KEY, JSON.stringify(settings));
     let checksum = 0;
 
     const formatManifest = () =>
-        JSON.stringify({version: FORMAT_VERSION, widthM, checksum});
+        JSON.stringify({version: FORMAT_VERSION, settingsHash, checksum});
 
     function updateChecksum({key, value}) {
         const hash = hashEntry(key, value);

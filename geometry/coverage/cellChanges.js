@@ -8,7 +8,8 @@ import {toUnits} from './units';
 const SIMPLIFICATIONS = {
     covered: {tolerance: toUnits(0.005), minThickness: toUnits(0.003)},
     overlap: {tolerance: toUnits(0.03), minThickness: toUnits(0.015)},
-    missed: {tolerance: toUnits(0.01), minThickness: toUnits(0.01)}
+    missed: {tolerance: toUnits(0.01), minThickness: toUnits(0.01)},
+    outside: {tolerance: toUnits(0.005), minThickness: toUnits(0.003)}
 };
 /** A smaller change of a cell's area is rounding. */
 const MIN_AREA_CHANGE = toUnits(0.05) ** 2;
@@ -17,9 +18,9 @@ const MIN_AREA_CHANGE = toUnits(0.05) ** 2;
  * Collects changed cells, and the area that each layer gains, without touching the grid. Only the
  * rings near a change are clipped; `direction` is that of the batch.
  */
-export function createCellChanges(grid, direction) {
+export function createCellChanges({grid, field, direction}) {
     const changedCells = new Map();
-    const addedAreas = {covered: 0, overlap: 0, missed: 0};
+    const addedAreas = {covered: 0, overlap: 0, missed: 0, outside: 0};
     const getCell = key => changedCells.get(key) ?? grid.getCell(key);
     const splitRings = (rings, targetRings, margin = 0) =>
         splitByProximity(rings, targetRings, {direction, margin});
@@ -40,42 +41,57 @@ export function createCellChanges(grid, direction) {
         }
     }
 
-    function addRings(key, layer, rings) {
+    /** Adds `rings` that a clipping operation returned, which need no union among themselves. */
+    function addClippedRings(key, layer, rings) {
         if (rings.length > 0) {
             updateLayer(key, layer, rings, near =>
-                uniteRings([...near, ...rings])
+                near.length > 0 ? uniteRings([...near, ...rings]) : rings
             );
         }
     }
 
-    function addCovered(key, rings, accuracy) {
-        addRings(key, 'covered', rings);
+    /** Paints a cell's part of a swath, and returns the area of it that is outside the field. */
+    function addSwath(key, rings, accuracy) {
+        const excludedRings = splitRings(
+            field.getExcludedRings(key),
+            rings
+        ).near;
+        const outsideRings = intersectRings(rings, excludedRings);
+        addClippedRings(key, 'outside', outsideRings);
+        if (getArea(rings) - getArea(outsideRings) >= MIN_AREA_CHANGE) {
+            updateLayer(key, 'covered', rings, near =>
+                subtractRings(
+                    [...near, ...rings],
+                    outsideRings.length > 0 ? excludedRings : []
+                )
+            );
+        }
         const cell = changedCells.get(key);
         if (cell && accuracy > cell.accuracy) {
             changedCells.set(key, {...cell, accuracy});
         }
+        return getArea(outsideRings);
     }
 
     /** Adds the part of `rings` inside `earlierCovered` to the overlap layer. */
     function addOverlap(key, rings, earlierCovered) {
-        const overlap = intersectRings(
-            rings,
-            splitRings(earlierCovered, rings).near
+        addClippedRings(
+            key,
+            'overlap',
+            intersectRings(rings, splitRings(earlierCovered, rings).near)
         );
-        if (overlap.length > 0) {
-            updateLayer(key, 'overlap', overlap, near =>
-                near.length > 0 ? uniteRings([...near, ...overlap]) : overlap
-            );
-        }
     }
 
-    /** Adds the unpainted part of `rings` to the missed layer. */
+    /** Adds the unpainted part of `rings` that is in the field to the missed layer. */
     function addMissed(key, rings) {
         updateLayer(key, 'missed', rings, near => {
             const candidates = [...near, ...rings];
             return subtractRings(
                 candidates,
-                splitRings(getCell(key).covered, candidates).near
+                splitRings(
+                    [...getCell(key).covered, ...field.getExcludedRings(key)],
+                    candidates
+                ).near
             );
         });
     }
@@ -84,7 +100,7 @@ export function createCellChanges(grid, direction) {
         changedCells,
         addedAreas,
         getCell,
-        addCovered,
+        addSwath,
         addOverlap,
         addMissed,
         eraseMissed: (key, rings) =>

@@ -2,7 +2,8 @@ import {runStepsSync} from '../../utils/runSteps';
 import {decodeRing, encodeRing} from '../polygons/rings';
 import {computeBatchUpdate} from './batchUpdate';
 import {createCenterline} from './centerline';
-import {createGrid} from './grid';
+import {createFieldMask} from './fieldMask';
+import {createGrid, LAYERS} from './grid';
 import {buildOutline} from './outline/buildOutline';
 import {createPaint} from './paint/createPaint';
 import {createPlane} from './plane';
@@ -12,12 +13,13 @@ import {toSquareMeters, toUnits} from './units';
 const COUNTERS_KEY = 'counters';
 const PREVIOUS_BATCH_KEY = 'previousBatch';
 const MIN_FULL_BATCH_LENGTH = toUnits(20);
-const NO_AREAS = {covered: 0, missed: 0, swept: 0};
+const NO_AREAS = {covered: 0, missed: 0, outside: 0, swept: 0};
 
 function addAreas(a, b) {
     return {
         covered: a.covered + b.covered,
         missed: a.missed + b.missed,
+        outside: a.outside + b.outside,
         swept: a.swept + b.swept
     };
 }
@@ -41,18 +43,29 @@ function decodeSummary({coveredBefore, ...summary}) {
     };
 }
 
+function* selectRemaining(outlineSteps) {
+    return (yield* outlineSteps).remaining;
+}
+
 /**
  * The ground that an implement `widthM` wide covers along a growing list of points; see docs/acres.md.
  *
  * Closed batches of the centerline are merged into the grid. The open batch is only previewed, so
  * every result depends on the points alone and not on when it was asked for. `cacheEntries` is the set
  * that `takeChangedEntries()` has built up; if it is incomplete or damaged, this throws.
+ *
+ * With a `boundary`, the coordinates of a GeoJSON MultiPolygon, only the ground inside it counts. The
+ * rest is the `outside` layer and `outsideM2`, which are absent without one.
  */
-export function createCoverage({widthM, cacheEntries = []}) {
+export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
     const halfWidth = toUnits(widthM / 2);
-    const store = createCacheStore({cacheEntries, widthM});
+    const store = createCacheStore({
+        cacheEntries,
+        settings: {widthM, boundary}
+    });
     const plane = createPlane(store);
     const grid = createGrid({store, widthM});
+    const field = createFieldMask({boundary, plane, cellSize: grid.cellSize});
     const paint = createPaint({store, grid, plane});
     const centerline = createCenterline({
         store,
@@ -73,6 +86,7 @@ export function createCoverage({widthM, cacheEntries = []}) {
             batch,
             previousBatch: batchBefore,
             grid,
+            field,
             halfWidth
         });
         update.addOverlapLayer();
@@ -94,7 +108,13 @@ export function createCoverage({widthM, cacheEntries = []}) {
             const batch = centerline.getOpenBatch();
             preview.update =
                 batch &&
-                computeBatchUpdate({batch, previousBatch, grid, halfWidth});
+                computeBatchUpdate({
+                    batch,
+                    previousBatch,
+                    grid,
+                    field,
+                    halfWidth
+                });
         }
         return preview.update;
     }
@@ -118,14 +138,15 @@ export function createCoverage({widthM, cacheEntries = []}) {
     }
 
     function getTotals() {
-        const {covered, missed, swept} = addAreas(
+        const {covered, missed, outside, swept} = addAreas(
             areas,
             getOpenUpdate()?.addedAreas ?? NO_AREAS
         );
         return {
             areaM2: toSquareMeters(covered),
             overlapM2: toSquareMeters(Math.max(0, swept - covered)),
-            missedM2: toSquareMeters(Math.max(0, missed))
+            missedM2: toSquareMeters(Math.max(0, missed)),
+            ...(boundary && {outsideM2: toSquareMeters(outside)})
         };
     }
 
@@ -139,16 +160,34 @@ export function createCoverage({widthM, cacheEntries = []}) {
     /** A generator that yields its progress and returns the outline of the points added so far. */
     function buildCurrentOutline() {
         const openCells = getOpenCells();
+        const getCell = grid.takeSnapshot(openCells);
         return buildOutline({
+            layers: LAYERS.filter(layer => boundary || layer !== 'outside'),
             cellKeys: [
                 ...new Set([...paint.listCellKeys(), ...openCells.keys()])
             ],
-            getCell: grid.takeSnapshot(openCells),
+            getRings: (key, layer) => getCell(key)[layer],
             cellSize: grid.cellSize,
             plane,
             widthM,
             pointCount
         });
+    }
+
+    /** Like `buildOutline`, for the MultiPolygon coordinates of the field's ground that is not covered. */
+    function buildRemainingOutline() {
+        const getCell = grid.takeSnapshot(getOpenCells());
+        return selectRemaining(
+            buildOutline({
+                layers: ['remaining'],
+                cellKeys: field.listBlockKeys(),
+                getRings: key => field.getRemainingRings(key, getCell),
+                cellSize: field.blockSize,
+                plane,
+                widthM,
+                pointCount
+            })
+        );
     }
 
     return {
@@ -157,6 +196,7 @@ export function createCoverage({widthM, cacheEntries = []}) {
         buildPaint,
         getPaint: () => runStepsSync(buildPaint()),
         takeChangedEntries: store.takeChangedEntries,
-        buildOutline: buildCurrentOutline
+        buildOutline: buildCurrentOutline,
+        buildRemainingOutline
     };
 }

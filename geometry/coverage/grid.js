@@ -1,9 +1,15 @@
 import {decodeRing, encodeRing} from '../polygons/rings';
 import {toUnits} from './units';
 
-export const LAYERS = ['covered', 'overlap', 'missed'];
+export const LAYERS = ['covered', 'overlap', 'missed', 'outside'];
 
-const EMPTY_CELL = {covered: [], overlap: [], missed: [], accuracy: 0};
+const EMPTY_CELL = {
+    covered: [],
+    overlap: [],
+    missed: [],
+    outside: [],
+    accuracy: 0
+};
 /** A side proportional to the root of the width gives every width the same pass length in a cell. */
 const CELL_SIDE_FACTOR = 10;
 const MIN_CELL_SIDE_M = 14;

@@ -5,8 +5,7 @@ import {
     EndType,
     FillRule,
     inflatePaths,
-    JoinType,
-    rectClip
+    JoinType
 } from 'clipper2-ts';
 
 function executeClipping(clipType, subjectRings, clipRings) {
@@ -36,9 +35,6 @@ export function intersectRings(rings, otherRings) {
         ? []
         : executeClipping(ClipType.Intersection, rings, otherRings);
 }
-
-/** The parts of `rings` inside `box`. They may run along its border twice until they are united. */
-export const clipToBox = (rings, box) => rectClip(box, rings);
 
 /** The rectangles along `vertices`, joined by the triangle outside each joint, with flat ends. */
 export function bufferLine(vertices, halfWidth) {

@@ -1,4 +1,5 @@
 import {ramerDouglasPeuckerD} from 'clipper2-ts';
+import {getLineLength} from './vectors';
 
 const MAX_TOLERANCE_THICKNESS_RATIO = 0.3;
 
@@ -54,6 +55,15 @@ export function measureRing(ring) {
 }
 
 const getThickness = ring => measureRing(ring).thickness;
+
+/** The mean width of an area with several rings: twice its area over their perimeters. */
+export function getMeanWidth(rings) {
+    const perimeter = rings.reduce(
+        (sum, ring) => sum + getLineLength([...ring, ring[0]]),
+        0
+    );
+    return perimeter > 0 ? (2 * getArea(rings)) / perimeter : 0;
+}
 
 export const isThickerThan = (ring, thickness) =>
     ring.length >= 3 && getThickness(ring) > thickness;

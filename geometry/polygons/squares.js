@@ -1,6 +1,7 @@
 // A square of a regular grid has the key "column,row". Boxes are Clipper's: `top` is the least y.
 import {getBoundsPaths} from 'clipper2-ts';
-import {clipToBox} from './clipping';
+import {getRingArea} from './rings';
+import {interpolate, roundVertex} from './vectors';
 
 export const getSquareKey = ({x, y}, size) =>
     `${Math.floor(x / size)},${Math.floor(y / size)}`;
@@ -35,14 +36,74 @@ export function listSquareKeys(rings, size, margin = 0) {
     return keys;
 }
 
-/** Cuts `rings` along the grid: a Map from the key of each square to the rings inside it. */
-export function cutIntoSquares(rings, size) {
-    if (rings.length === 0) {
-        return new Map();
+/** The parts of `ring` below and above `limit` on `axis`, 'x' or 'y' (Sutherland-Hodgman). */
+function splitRing(ring, axis, limit) {
+    const below = [];
+    const above = [];
+    let a = ring[ring.length - 1];
+    let offsetA = a[axis] - limit;
+    for (let index = 0; index < ring.length; index += 1) {
+        const b = ring[index];
+        const offsetB = b[axis] - limit;
+        if (offsetA * offsetB < 0) {
+            const crossing = roundVertex(
+                interpolate(a, b, offsetA / (offsetA - offsetB))
+            );
+            below.push(crossing);
+            above.push(crossing);
+        }
+        if (offsetB <= 0) {
+            below.push(b);
+        }
+        if (offsetB >= 0) {
+            above.push(b);
+        }
+        a = b;
+        offsetA = offsetB;
     }
-    const parts = listSquareKeys(rings, size).map(key => [
-        key,
-        clipToBox(rings, getSquareBox(key, size))
-    ]);
-    return new Map(parts.filter(([, partRings]) => partRings.length > 0));
+    return {below, above};
+}
+
+/** Cuts `ring` at the multiples of `size` on `axis`, and calls `onPart(ring, index)` for each band. */
+function cutIntoBands(ring, axis, size, onPart) {
+    let min = Infinity;
+    let max = -Infinity;
+    for (let index = 0; index < ring.length; index += 1) {
+        const value = ring[index][axis];
+        min = value < min ? value : min;
+        max = value > max ? value : max;
+    }
+    let remainder = ring;
+    let bandIndex = Math.floor(min / size);
+    for (; (bandIndex + 1) * size < max; bandIndex += 1) {
+        const {below, above} = splitRing(
+            remainder,
+            axis,
+            (bandIndex + 1) * size
+        );
+        onPart(below, bandIndex);
+        remainder = above;
+    }
+    onPart(remainder, bandIndex);
+}
+
+/**
+ * Cuts `rings` along the grid: a Map from the key of each square to the rings inside it. They keep
+ * their winding, and may run along the square's border twice until they are united.
+ */
+export function cutIntoSquares(rings, size) {
+    const ringsByKey = new Map();
+    function addPart(part, key) {
+        if (getRingArea(part) !== 0) {
+            ringsByKey.set(key, [...(ringsByKey.get(key) ?? []), part]);
+        }
+    }
+    for (const ring of rings) {
+        cutIntoBands(ring, 'x', size, (band, column) =>
+            cutIntoBands(band, 'y', size, (part, row) =>
+                addPart(part, `${column},${row}`)
+            )
+        );
+    }
+    return ringsByKey;
 }

@@ -55,7 +55,7 @@ function guardCoverage(coverage) {
             }
             return paint;
         },
-        takeChangedRecords: () => runGuarded(coverage.takeChangedRecords, []),
+        takeChangedRecords: () => runGuarded(coverage.takeChangedEntries, []),
         buildOutline: coverage.buildOutline,
         hasFailed: () => hasFailed
     };
@@ -73,7 +73,9 @@ export function createAccumulatorStorage({database, createCoverage}) {
         if (records.length >= LARGE_RECORD_COUNT) {
             await yieldToEventLoop();
         }
-        const coverage = guardCoverage(createCoverage({widthM, records}));
+        const coverage = guardCoverage(
+            createCoverage({widthM, cacheEntries: records})
+        );
         const accumulator = createAccumulator(coverage, state);
         if (
             JSON.stringify(accumulator.getTotals()) !==

@@ -1,5 +1,5 @@
 import {shrinkRing} from '../../polygons/clipping';
-import {getRingArea, isThickerThan, toExterior} from '../../polygons/rings';
+import {getRingArea, toExterior} from '../../polygons/rings';
 import {listSquareKeys} from '../../polygons/squares';
 import {stitchRings} from '../../polygons/stitching';
 import {MAX_STRIP_WIDTH_RATIO} from './strips';
@@ -17,7 +17,7 @@ export function findPockets({
     halfWidth,
     cellSize,
     getCovered,
-    getMinWidth
+    canResolvePocket
 }) {
     const maxHalfWidth = MAX_STRIP_WIDTH_RATIO * halfWidth;
     const nearbyRings = listSquareKeys(
@@ -26,11 +26,10 @@ export function findPockets({
         2 * maxHalfWidth
     ).flatMap(getCovered);
     return stitchRings(nearbyRings, cellSize)
+        .filter(ring => getRingArea(ring) < 0)
+        .map(toExterior)
         .filter(
             ring =>
-                getRingArea(ring) < 0 &&
-                isThickerThan(ring, getMinWidth(ring[0]))
-        )
-        .map(toExterior)
-        .filter(ring => !containsCircle(ring, maxHalfWidth));
+                canResolvePocket(ring) && !containsCircle(ring, maxHalfWidth)
+        );
 }

@@ -28,16 +28,16 @@ export function findCrossings(rings, origin, direction) {
     return distances;
 }
 
-/** The distance along a ray to covered ground: 0 on it, and Infinity when beyond `maxDistance`. */
-export function getDistanceToCovered({
+/** The distance along a ray to the cells' `getRings(key)`: 0 inside them, and Infinity when beyond `maxDistance`. */
+export function getDistanceToRings({
     origin,
     direction,
     maxDistance,
     cellSize,
-    getCovered
+    getRings
 }) {
     const findCrossingsAhead = key =>
-        findCrossings(getCovered(key), origin, direction).filter(
+        findCrossings(getRings(key), origin, direction).filter(
             distance => distance > 0
         );
     const originKey = getSquareKey(origin, cellSize);

@@ -1,7 +1,7 @@
 import {toExterior} from '../../polygons/rings';
 import {moveAlong, roundVertex} from '../../polygons/vectors';
 import {toUnits} from '../units';
-import {getDistanceToCovered} from './rays';
+import {getDistanceToRings} from './rays';
 
 export const MIN_STRIP_WIDTH = toUnits(0.3);
 export const MAX_STRIP_WIDTH_RATIO = 1.5;
@@ -14,10 +14,9 @@ const MAX_WIDTH_SLOPE = 0.5;
 /** A strip's ring reaches this far into the paint on both sides, and is then cut to fit it. */
 const MAX_RING_MARGIN = toUnits(1);
 
-const isGap = ({gapWidth, minWidth}) =>
-    gapWidth > minWidth && gapWidth < Infinity;
-const isUnresolvedGap = ({gapWidth, minWidth}) =>
-    gapWidth > MIN_STRIP_WIDTH && gapWidth <= minWidth;
+// A probe's `isResolved` is null when it found no gap of a strip's width.
+const isGap = probe => probe.isResolved === true;
+const isUnresolvedGap = probe => probe.isResolved === false;
 
 function isStripBetween(a, b) {
     return (
@@ -99,15 +98,15 @@ function buildUnresolvedRings(probes, margin) {
 /**
  * Finds the missed strips along the `borders` of a swath by probing outward for covered ground. The
  * returned rings still include some paint. `hasIrregularGap` reports a gap of a strip's width whose
- * sides are not parallel, which may be part of a pocket. `getMinWidth(position)` is the width that a
- * gap must exceed when its far side is at `position`; `listUnresolvedRings()` covers narrower gaps.
+ * sides are not parallel, which may be part of a pocket. `canResolveGap(edge, normal, gapWidth)`
+ * tells whether a gap is wide enough to count; `listUnresolvedRings()` covers those that are not.
  */
 export function findStrips({
     borders,
     halfWidth,
     cellSize,
     getCovered,
-    getMinWidth
+    canResolveGap
 }) {
     const maxDistance = MAX_STRIP_WIDTH_RATIO * 2 * halfWidth;
     const margin = Math.min(halfWidth, MAX_RING_MARGIN);
@@ -121,18 +120,18 @@ export function findStrips({
     for (const {length, getRay} of borders) {
         const castProbe = offset => {
             const {edge, normal} = getRay(offset);
-            const gapWidth = getDistanceToCovered({
+            const gapWidth = getDistanceToRings({
                 origin: edge,
                 direction: normal,
                 maxDistance,
                 cellSize,
-                getCovered
+                getRings: getCovered
             });
-            const minWidth =
+            const isResolved =
                 gapWidth > MIN_STRIP_WIDTH && gapWidth < Infinity
-                    ? getMinWidth(moveAlong(edge, normal, gapWidth + 1))
-                    : MIN_STRIP_WIDTH;
-            return {offset, edge, normal, gapWidth, minWidth};
+                    ? canResolveGap(edge, normal, gapWidth)
+                    : null;
+            return {offset, edge, normal, gapWidth, isResolved};
         };
         const intervalCount = Math.ceil(length / probeSpacing);
         const probes = Array.from({length: intervalCount + 1}, (_, index) =>

@@ -1,8 +1,9 @@
-import {cutIntoSquares, getSquareKey} from '../../polygons/squares';
+import {cutIntoSquares} from '../../polygons/squares';
 import {getDotProduct} from '../../polygons/vectors';
 import {buildSwath} from '../swath';
 import {getEndBorder, getEndDirection, getSideBorders} from './borders';
 import {findPockets} from './pockets';
+import {createResolutionTests} from './resolution';
 import {findStrips, MAX_STRIP_WIDTH_RATIO, MIN_STRIP_WIDTH} from './strips';
 
 const MIN_STRAIGHT_COSINE = Math.cos(Math.PI / 6);
@@ -41,6 +42,7 @@ export function updateMissed(context) {
         swathParts,
         halfWidth,
         cellSize,
+        grid,
         changes,
         getEarlierCovered
     } = context;
@@ -57,13 +59,7 @@ export function updateMissed(context) {
         return {direction, mayBorderPocket: false};
     }
 
-    // A gap is as uncertain as the less accurate of its two sides.
-    const getMinWidth = farPosition =>
-        Math.max(
-            MIN_STRIP_WIDTH,
-            batch.accuracy,
-            changes.getCell(getSquareKey(farPosition, cellSize)).accuracy
-        );
+    const {canResolveGap, canResolvePocket} = createResolutionTests(context);
     const previousDirection = isContinuation ? previousBatch.direction : null;
     const strips = findStrips({
         borders: [
@@ -72,8 +68,9 @@ export function updateMissed(context) {
         ],
         halfWidth,
         cellSize,
-        getCovered: getEarlierCovered,
-        getMinWidth
+        getCovered: key =>
+            getEarlierCovered(key).concat(grid.getCell(key).outside),
+        canResolveGap
     });
     const isStraight =
         isContinuation &&
@@ -87,7 +84,7 @@ export function updateMissed(context) {
                   halfWidth,
                   cellSize,
                   getCovered: key => changes.getCell(key).covered,
-                  getMinWidth
+                  canResolvePocket
               })
             : [];
     if (touchesMissed) {

@@ -3,7 +3,6 @@ import {isThickerThan} from '../../polygons/rings';
 import {getSquareBox} from '../../polygons/squares';
 import {createStitcher} from '../../polygons/stitching';
 import {toCoordinates} from '../degreeRings';
-import {LAYERS} from '../grid';
 import {toUnits} from '../units';
 import {
     cutCellIntoTiles,
@@ -18,7 +17,13 @@ const LARGE_JOB_POINT_COUNT = 30000;
 const MIN_TOLERANCE_M = 0.01;
 const MAX_TOLERANCE_M = 0.3;
 const MAX_TOLERANCE_WIDTH_RATIO = 0.04;
-const MAX_AREA_ERROR_RATIOS = {covered: 0.0015, overlap: 0.1, missed: 0.05};
+const MAX_AREA_ERROR_RATIOS = {
+    covered: 0.0015,
+    overlap: 0.1,
+    missed: 0.05,
+    outside: 0.0015,
+    remaining: 0.0015
+};
 /** Clipping takes about this share of the time; the rest is stitching. */
 const CUTTING_SHARE = 0.2;
 const MERGING_SHARE = 0.7;
@@ -72,13 +77,13 @@ function* convertRings(rings) {
 
 function* buildLayer(
     layer,
-    {cellKeys, getCell, cellSize, plane, tolerance},
+    {cellKeys, getRings, cellSize, plane, tolerance},
     toProgress
 ) {
     const tileSize = getTileSize(cellSize);
     const ringsByTile = new Map();
     for (const [index, key] of cellKeys.entries()) {
-        const rings = getCell(key)[layer];
+        const rings = getRings(key, layer);
         for (const [tileKey, tileRings] of cutCellIntoTiles({
             rings,
             cellBox: getSquareBox(key, cellSize),
@@ -113,19 +118,20 @@ function* buildLayer(
 }
 
 /**
- * Merges the cells into `{covered, overlap, missed}`, each the coordinates of a GeoJSON MultiPolygon
- * with one polygon a connected area, cut at the antimeridian. Yields its progress, from 0 to 1.
+ * Merges the cells into an object with, for each of `layers`, the coordinates of a GeoJSON
+ * MultiPolygon with one polygon a connected area, cut at the antimeridian.
+ * Yields its progress, from 0 to 1.
  */
-export function* buildOutline({widthM, pointCount, ...source}) {
+export function* buildOutline({layers, widthM, pointCount, ...source}) {
     const tolerance = getTolerance(widthM, pointCount);
     const outline = {};
-    for (const [index, layer] of LAYERS.entries()) {
+    for (const [index, layer] of layers.entries()) {
         outline[layer] = yield* buildLayer(
             layer,
             {...source, tolerance},
-            ratio => (index + ratio) / LAYERS.length
+            ratio => (index + ratio) / layers.length
         );
-        yield (index + 1) / LAYERS.length;
+        yield (index + 1) / layers.length;
     }
     return outline;
 }

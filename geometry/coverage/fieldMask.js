@@ -1,0 +1,119 @@
+import {subtractRings} from '../polygons/clipping';
+import {isThickerThan, simplifyInBox, toExterior} from '../polygons/rings';
+import {
+    cutIntoSquares,
+    getSquareBox,
+    getSquareKey,
+    listSquareKeys
+} from '../polygons/squares';
+import {toUnits} from './units';
+
+/** A square of each level holds this many squares of the level below along a side. Level 0 is a cell. */
+const SQUARES_PER_SIDE = 4;
+const BLOCK_LEVEL = 1;
+const TOP_LEVEL = 3;
+/** No boundary is surveyed more exactly, and a driven one has many vertices on each straight side. */
+const SIMPLIFICATION = {tolerance: toUnits(0.02), minThickness: toUnits(0.003)};
+/** Thinner ground between paint and boundary is a remainder of simplification. */
+const MIN_REMAINING_THICKNESS = toUnits(0.03);
+const NO_RINGS = [];
+
+function projectBoundary(boundary, plane) {
+    return boundary.flatMap(polygon =>
+        polygon.map((coordinates, index) => {
+            const ring = toExterior(
+                coordinates.map(([lon, lat]) => plane.toVertex({lat, lon}))
+            );
+            return index === 0 ? ring : ring.reverse();
+        })
+    );
+}
+
+const toBoxRing = ({left, top, right, bottom}) => [
+    {x: left, y: top},
+    {x: right, y: top},
+    {x: right, y: bottom},
+    {x: left, y: bottom}
+];
+
+/**
+ * A field's boundary, cut along the grid. It is cut in levels of squares, and only where it is
+ * needed, so that a batch is clipped against the few vertices in its cells. Without a `boundary`,
+ * no ground is excluded and there is no block.
+ */
+export function createFieldMask({boundary, plane, cellSize}) {
+    const getSize = level => cellSize * SQUARES_PER_SIDE ** level;
+    const topSquares = cutIntoSquares(
+        projectBoundary(boundary ?? [], plane),
+        getSize(TOP_LEVEL)
+    );
+    const childrenByParentRings = new Map();
+    const excludedRingsByKey = new Map();
+
+    /** A Map from the keys of the squares of `level` to their part of `parentRings`. */
+    function getChildren(parentRings, level) {
+        if (!childrenByParentRings.has(parentRings)) {
+            childrenByParentRings.set(
+                parentRings,
+                cutIntoSquares(parentRings, getSize(level))
+            );
+        }
+        return childrenByParentRings.get(parentRings);
+    }
+
+    function getFieldRings(key, level) {
+        if (level === TOP_LEVEL) {
+            return topSquares.get(key) ?? NO_RINGS;
+        }
+        const {left, top} = getSquareBox(key, 1);
+        const parentKey = getSquareKey({x: left, y: top}, SQUARES_PER_SIDE);
+        const parentRings = getFieldRings(parentKey, level + 1);
+        return getChildren(parentRings, level).get(key) ?? NO_RINGS;
+    }
+
+    /** The part of a cell that is outside the field or in one of its holes. */
+    function getExcludedRings(key) {
+        if (!excludedRingsByKey.has(key)) {
+            const box = getSquareBox(key, cellSize);
+            const rings = subtractRings(
+                [toBoxRing(box)],
+                getFieldRings(key, 0)
+            );
+            excludedRingsByKey.set(
+                key,
+                simplifyInBox(rings, box, SIMPLIFICATION)
+            );
+        }
+        return excludedRingsByKey.get(key);
+    }
+
+    /** The keys of the squares of `level` that hold a part of the field. */
+    function listKeys(level) {
+        return level === TOP_LEVEL
+            ? [...topSquares.keys()]
+            : listKeys(level + 1).flatMap(parentKey => [
+                  ...getChildren(
+                      getFieldRings(parentKey, level + 1),
+                      level
+                  ).keys()
+              ]);
+    }
+
+    /** The field's part of a block, without the covered rings of its cells. */
+    function getRemainingRings(blockKey, getCell) {
+        const fieldRings = getFieldRings(blockKey, BLOCK_LEVEL);
+        const coveredRings = listSquareKeys(fieldRings, cellSize).flatMap(
+            key => getCell(key).covered
+        );
+        return subtractRings(fieldRings, coveredRings).filter(ring =>
+            isThickerThan(ring, MIN_REMAINING_THICKNESS)
+        );
+    }
+
+    return {
+        getExcludedRings: boundary ? getExcludedRings : () => NO_RINGS,
+        blockSize: getSize(BLOCK_LEVEL),
+        listBlockKeys: () => listKeys(BLOCK_LEVEL),
+        getRemainingRings
+    };
+}
