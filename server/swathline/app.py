@@ -28,6 +28,8 @@ from swathline.web.routes import web_router
 # Parsing holds the interpreter lock, so more threads would only add memory and latency.
 CONCURRENT_PARSER_COUNT = 1
 CONCURRENT_JOB_VIEW_COUNT = 1
+# While a job is read, the driver holds several copies of it.
+CONCURRENT_JOB_READER_COUNT = 2
 
 
 def create_app(
@@ -58,6 +60,7 @@ def create_app(
         job_view_limit=AdmissionLimit(total_count=16, count_per_key=8),
         socket_limit=AdmissionLimit(total_count=1000, count_per_key=100),
         parser_limiter=CapacityLimiter(CONCURRENT_PARSER_COUNT),
+        job_reader_limiter=CapacityLimiter(CONCURRENT_JOB_READER_COUNT),
         job_view_semaphore=Semaphore(CONCURRENT_JOB_VIEW_COUNT),
     )
     app.include_router(api_router)

@@ -31,6 +31,7 @@ class Context:
     job_view_limit: AdmissionLimit
     socket_limit: AdmissionLimit
     parser_limiter: CapacityLimiter
+    job_reader_limiter: CapacityLimiter
     job_view_semaphore: Semaphore
 
 

@@ -2,6 +2,7 @@ from functools import partial
 from typing import Annotated
 from uuid import UUID
 
+from anyio import to_thread
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import StreamingResponse
 from sqlalchemy.orm import undefer
@@ -67,9 +68,10 @@ async def upload_job(
     responses=describe_errors(404),
     dependencies=[DOWNLOAD_LIMIT],
 )
-def download_job(id: UUID, context: AppContext, identity: BearerIdentity) -> Response:
+async def download_job(id: UUID, context: AppContext, identity: BearerIdentity) -> Response:
     """Returns a job with all its points."""
-    stored_job = service.read_stored_job(context, identity.user.id, id, undefer("*"))
+    read_job = partial(service.read_stored_job, context, identity.user.id, id, undefer("*"))
+    stored_job = await to_thread.run_sync(read_job, limiter=context.job_reader_limiter)
     chunks = stream_download(context.settings, stored_job)
     return StreamingResponse(chunks, media_type="application/json")
 
