@@ -101,10 +101,36 @@ describe('the receiver notice', () => {
         return services;
     }
 
-    test('is raised once when accuracy falls from under 1 m to over 3 m', async () => {
-        const services = await recordAccuracies(index => (index < 5 ? 0.5 : 4));
+    test.each([
+        [0.5, 4],
+        [1.5, 8]
+    ])(
+        'is raised once when accuracy falls from %d m to %d m',
+        async (beforeM, afterM) => {
+            const services = await recordAccuracies(index =>
+                index < 5 ? beforeM : afterM
+            );
+
+            expect(listNoticeCodes(services)).toEqual(['receiverLost']);
+        }
+    );
+
+    test('is raised for a loss during a Pause', async () => {
+        const services = await recordAccuracies(() => 0.5);
+        await services.recorder.pause();
+
+        await services.recorder.start(services.jobId);
+        await services.drive(generateStrip(1, {accuracyM: 4}));
 
         expect(listNoticeCodes(services)).toEqual(['receiverLost']);
+    });
+
+    test('clears when the receiver returns', async () => {
+        const services = await recordAccuracies(index => (index < 5 ? 0.5 : 4));
+
+        await services.drive(generateStrip(1, {accuracyM: 0.5}));
+
+        expect(listNoticeCodes(services)).toEqual([]);
     });
 
     test('does not return after it is dismissed', async () => {
@@ -119,6 +145,7 @@ describe('the receiver notice', () => {
 
     test.each([
         ['without a receiver', () => 4],
+        ['for a phone that varies', index => (index < 5 ? 2 : 5)],
         ['for lapses under 10 s', index => (index % 9 === 0 ? 0.5 : 4)],
         ['for unknown accuracy', index => (index < 5 ? null : 4)]
     ])('is not raised %s', async (_, getAccuracyM) => {

@@ -59,11 +59,8 @@ export function createRecorder({
     const commandQueue = createSerialQueue();
     let recording = null;
 
-    function handleFix({dropReason, isReceiverLost, isAtPointLimit}) {
+    function handleFix({dropReason, isAtPointLimit}) {
         recorderState.setDropReason(dropReason);
-        if (isReceiverLost) {
-            recorderState.addNotice('receiverLost');
-        }
         if (isAtPointLimit) {
             recorderState.addNotice('pointLimitReached');
             pauseRecording();

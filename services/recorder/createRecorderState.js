@@ -1,4 +1,5 @@
 import {createObservable} from '../../utils/createObservable';
+import {createReceiverMonitor} from './createReceiverMonitor';
 
 /**
  * The recorder's published state. It vibrates when something begins that needs
@@ -19,6 +20,28 @@ export function createRecorderState({passWriter, location, vibration}) {
     let nextNoticeId = 1;
     let hasReportedSignalLoss = false;
 
+    /** Does nothing while a notice with the same code is showing. */
+    function addNotice(code) {
+        const {notices} = getState();
+        if (!notices.some(notice => notice.code === code)) {
+            vibration.vibrate();
+            setState({notices: [...notices, {id: nextNoticeId++, code}]});
+        }
+    }
+
+    function removeNotices(isMatch) {
+        setState({
+            notices: getState().notices.filter(notice => !isMatch(notice))
+        });
+    }
+
+    // It spans passes, since a receiver can also drop out during a Pause.
+    const receiverMonitor = createReceiverMonitor({
+        onLoss: () => addNotice('receiverLost'),
+        onReturn: () => removeNotices(({code}) => code === 'receiverLost')
+    });
+
+    location.subscribeToFixes(receiverMonitor.addFix);
     passWriter.subscribe(({storageError}) => {
         if (storageError && !getState().storageError) {
             vibration.vibrate();
@@ -68,18 +91,7 @@ export function createRecorderState({passWriter, location, vibration}) {
             setState({dropReason});
         },
 
-        /** Does nothing while a notice with the same code is showing. */
-        addNotice(code) {
-            const {notices} = getState();
-            if (!notices.some(notice => notice.code === code)) {
-                vibration.vibrate();
-                setState({notices: [...notices, {id: nextNoticeId++, code}]});
-            }
-        },
-
-        dismissNotice: id =>
-            setState({
-                notices: getState().notices.filter(notice => notice.id !== id)
-            })
+        addNotice,
+        dismissNotice: id => removeNotices(notice => notice.id === id)
     };
 }

@@ -1,5 +1,4 @@
 import {createFixFilter} from '../../geometry/fixFilter';
-import {createReceiverMonitor} from './createReceiverMonitor';
 
 /**
  * Feeds the fixes of one pass to the pass writer, from its creation until
@@ -7,7 +6,7 @@ import {createReceiverMonitor} from './createReceiverMonitor';
  *
  * @param {number} options.pointCapacity how many more points the job can take
  * @param {Function} options.onFix called after each fix with
- *     `{dropReason, isReceiverLost, isAtPointLimit}`
+ *     `{dropReason, isAtPointLimit}`
  */
 export function createRecordingSession({
     location,
@@ -16,7 +15,6 @@ export function createRecordingSession({
     onFix
 }) {
     const fixFilter = createFixFilter();
-    const receiverMonitor = createReceiverMonitor();
     let remainingCapacity = pointCapacity;
 
     function writePoints(points, fixTimeMs) {
@@ -29,7 +27,6 @@ export function createRecordingSession({
         writePoints(fixFilter.addFix(fix), fix.t);
         onFix({
             dropReason: fixFilter.getDropReason(),
-            isReceiverLost: receiverMonitor.addFix(fix),
             isAtPointLimit: remainingCapacity === 0
         });
     });

@@ -88,7 +88,7 @@ const AccuracyCard = () => {
             )}
             <AppText variant="small" color={palette.secondaryText}>
                 {t(
-                    'Check it outdoors. A phone alone usually reads {{phone}} or more. Within a minute of connecting a receiver, look for {{receiver}} or less. If the figure does not drop, go through the steps again.',
+                    'Check it outdoors. A phone alone usually reads {{phone}} or more. With a receiver connected, look for {{receiver}} or less. If the figure does not drop, go through the steps again.',
                     {
                         phone: formatLength(TYPICAL_PHONE_ACCURACY_M),
                         receiver: formatLength(RECEIVER_ACCURACY_M)
