@@ -1,7 +1,7 @@
 import {intersectRings, subtractRings, uniteRings} from '../polygons/clipping';
 import {splitByProximity} from '../polygons/proximity';
 import {getArea, simplifyInBox} from '../polygons/rings';
-import {getSquareBox} from '../polygons/squares';
+import {cropRings, getSquareBox} from '../polygons/squares';
 import {toUnits} from './units';
 
 /** Simplification keeps the vertices of a cell from growing with every lap over it. */
@@ -13,6 +13,7 @@ const SIMPLIFICATIONS = {
 };
 /** A smaller change of a cell's area is rounding. */
 const MIN_AREA_CHANGE = toUnits(0.05) ** 2;
+const CROP_MARGIN = toUnits(0.1);
 
 /**
  * Collects changed cells, and the area that each layer gains, without touching the grid. Only the
@@ -52,10 +53,11 @@ export function createCellChanges({grid, field, direction}) {
 
     /** Paints a cell's part of a swath, and returns the area of it that is outside the field. */
     function addSwath(key, rings, accuracy) {
-        const excludedRings = splitRings(
-            field.getExcludedRings(key),
-            rings
-        ).near;
+        const excludedRings = cropRings(
+            splitRings(field.getExcludedRings(key), rings).near,
+            rings,
+            CROP_MARGIN
+        );
         const outsideRings = intersectRings(rings, excludedRings);
         addClippedRings(key, 'outside', outsideRings);
         if (getArea(rings) - getArea(outsideRings) >= MIN_AREA_CHANGE) {

@@ -40,6 +40,9 @@ export function listSquareKeys(rings, size, margin = 0) {
 function splitRing(ring, axis, limit) {
     const below = [];
     const above = [];
+    if (ring.length === 0) {
+        return {below, above};
+    }
     let a = ring[ring.length - 1];
     let offsetA = a[axis] - limit;
     for (let index = 0; index < ring.length; index += 1) {
@@ -62,6 +65,22 @@ function splitRing(ring, axis, limit) {
         offsetA = offsetB;
     }
     return {below, above};
+}
+
+/** The parts of `rings` within `margin` of the bounding box of `targetRings`. */
+export function cropRings(rings, targetRings, margin) {
+    if (rings.length === 0) {
+        return rings;
+    }
+    const {left, top, right, bottom} = getBoundsPaths(targetRings);
+    const cropAxis = (ring, axis, min, max) =>
+        splitRing(splitRing(ring, axis, min - margin).above, axis, max + margin)
+            .below;
+    return rings
+        .map(ring =>
+            cropAxis(cropAxis(ring, 'x', left, right), 'y', top, bottom)
+        )
+        .filter(ring => ring.length >= 3);
 }
 
 /** Cuts `ring` at the multiples of `size` on `axis`, and calls `onPart(ring, index)` for each band. */
