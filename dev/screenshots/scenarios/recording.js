@@ -216,7 +216,7 @@ export default [
             const origin = await openGuidedJob(page, 'recording');
             await driveFixes(
                 page,
-                generateStraightDrive({lengthM: 500, origin, speedMps: 14})
+                generateStraightDrive({lengthM: 700, origin, speedMps: 14})
             );
             await page.getByText('Driving on the road?').waitFor();
         }
