@@ -260,6 +260,8 @@ export async function runSyncModel({
         model
     };
     const history = [];
+    // The app logs the injected faults.
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
     try {
         await shareFirstItems(world);
         await expectInvariants(world);
@@ -273,5 +275,7 @@ export async function runSyncModel({
         throw new Error(
             `Seed ${seed} failed after:\n${history.join('\n')}\n${error.stack}`
         );
+    } finally {
+        warn.mockRestore();
     }
 }
