@@ -1,14 +1,22 @@
 import React, {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import useDateTimeFormatter from '../../../hooks/useDateTimeFormatter';
 import useInlineAction from '../../../hooks/useInlineAction';
+import useLayout from '../../../hooks/useLayout';
 import useQuery from '../../../hooks/useQuery';
 import useServices from '../../../hooks/useServices';
 import {selectBackup} from '../../../reducers/backup_reducer';
 import {getCloudErrorMessage} from '../../../utils/cloudErrorMessages';
-import {Banner, Dialog, LoadingState, showToast} from '../../components';
+import {
+    Banner,
+    Dialog,
+    LoadingState,
+    showToast,
+    spacing
+} from '../../components';
 import DifferenceList from './DifferenceList';
 import OptionGroup from './OptionGroup';
 
@@ -39,6 +47,7 @@ const VERSIONS_QUERY = {
 const ConflictDialog = ({job, onClose}) => {
     const {t} = useTranslation();
     const {backup} = useServices();
+    const {isShort} = useLayout();
     const formatLocalDateTime = useDateTimeFormatter();
     const cloudRevision = useSelector(
         state => selectBackup(state, job.id)?.cloudRevision
@@ -105,20 +114,30 @@ const ConflictDialog = ({job, onClose}) => {
             ) : null}
             {!value && <LoadingState label={t('Comparing the versions')} />}
             {versions ? (
-                <>
-                    <DifferenceList versions={versions} />
-                    <OptionGroup
-                        label={t('Version to keep')}
-                        options={createOptions()}
-                        value={choice}
-                        onChange={selected =>
-                            setAnswer({versions, choice: selected})
-                        }
-                    />
-                </>
+                <View style={[styles.sections, isShort && styles.sideBySide]}>
+                    <View style={isShort && styles.column}>
+                        <DifferenceList versions={versions} />
+                    </View>
+                    <View style={isShort && styles.column}>
+                        <OptionGroup
+                            label={t('Version to keep')}
+                            options={createOptions()}
+                            value={choice}
+                            onChange={selected =>
+                                setAnswer({versions, choice: selected})
+                            }
+                        />
+                    </View>
+                </View>
             ) : null}
         </Dialog>
     );
 };
+
+const styles = StyleSheet.create({
+    sections: {gap: spacing.md},
+    sideBySide: {flexDirection: 'row', alignItems: 'flex-start'},
+    column: {flex: 1}
+});
 
 export default ConflictDialog;
