@@ -41,20 +41,25 @@ export async function deleteCheckpoint(connection, jobId) {
     ]);
 }
 
-/** @returns {Promise<object|null>} each layer of the outline as JSON text */
+/** @returns {Promise<object|null>} each member of the Outline as JSON text, or null if it is absent */
 export async function readOutline(connection, jobId) {
     const {rows} = await connection.execute(
-        'SELECT covered, overlap, missed FROM outlines WHERE job_id = ?',
+        `SELECT covered, overlap, missed, outside, boundary
+        FROM outlines LEFT JOIN job_boundaries USING (job_id) WHERE job_id = ?`,
         [jobId]
     );
     return rows[0] ?? null;
 }
 
-export const writeOutline = (connection, jobId, {covered, overlap, missed}) =>
+export const writeOutline = (
+    connection,
+    jobId,
+    {covered, overlap, missed, outside = null}
+) =>
     connection.execute(
-        `INSERT OR REPLACE INTO outlines (job_id, covered, overlap, missed)
-        VALUES (?, ?, ?, ?)`,
-        [jobId, covered, overlap, missed]
+        `INSERT OR REPLACE INTO outlines (job_id, covered, overlap, missed, outside)
+        VALUES (?, ?, ?, ?, ?)`,
+        [jobId, covered, overlap, missed, outside]
     );
 
 export const deleteOutline = (connection, jobId) =>

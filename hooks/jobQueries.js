@@ -16,6 +16,11 @@ export const JOB_QUERY = createJobQuery(({jobs}, jobId) =>
     jobId ? jobs.getJob(jobId) : null
 );
 
+/** The job's own copy of its field's boundary, or null. */
+export const BOUNDARY_QUERY = createJobQuery(({jobs}, jobId) =>
+    jobs.getJobBoundary(jobId)
+);
+
 export const OUTLINE_QUERY = createJobQuery(({coverage}, jobId, options) =>
     coverage.getOutline(jobId, options)
 );

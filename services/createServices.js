@@ -60,7 +60,8 @@ export function createLocalServices({
         jobQueue,
         jobEvents,
         passWriter,
-        coverage
+        coverage,
+        documents
     });
     const recorder = createRecorder({
         database,

@@ -9,6 +9,9 @@
  * @property {string} id
  * @property {'draft'|'recording'|'paused'|'finished'} status
  * @property {number} revision rises with each change that a backup would carry
+ * @property {string|null} fieldId stays when that field is deleted
+ * @property {object|null} field the job's own copy, with FIELD_COPY_MEMBERS; its
+ *     boundary is stored apart from the job
  */
 
 /**
@@ -45,7 +48,16 @@
  * @typedef {object} JobSnapshot a whole job at one revision
  * @property {Job} job
  * @property {Array<Pass & {points: Point[]}>} passes
- * @property {object} outline GeoJSON MultiPolygon coordinates for each layer
+ * @property {Outline} outline
+ */
+
+/**
+ * @typedef {object} Outline each member holds GeoJSON MultiPolygon coordinates
+ * @property {Array} covered
+ * @property {Array} overlap
+ * @property {Array} missed
+ * @property {Array} [outside] only for a job with a field
+ * @property {Array} [boundary] the job's own copy of that field's boundary
  */
 
 const PLAIN = {type: 'plain', defaultValue: null};
@@ -82,13 +94,25 @@ export const JOB_STATE_MEMBERS = {
     areaM2: PLAIN,
     overlapM2: PLAIN,
     missedM2: PLAIN,
+    outsideM2: {...PLAIN, defaultValue: 0},
     distanceM: PLAIN,
     durationS: PLAIN,
     pointCount: PLAIN,
     // The geometry threw, so the areas are unknown. They are stored as 0.
     hasCoverageFailed: {type: 'boolean', defaultValue: false},
+    fieldId: PLAIN,
+    field: JSON_OBJECT,
     guidanceLine: JSON_OBJECT,
     thumbnailPath: PLAIN
+};
+
+/** What a job copies from its field, besides the boundary. */
+export const FIELD_COPY_MEMBERS = {
+    name: PLAIN,
+    fsaFarmNumber: PLAIN,
+    fsaTractNumber: PLAIN,
+    fsaFieldNumber: PLAIN,
+    areaM2: PLAIN
 };
 
 export const PRODUCT_MEMBERS = {

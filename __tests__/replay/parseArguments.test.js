@@ -12,6 +12,7 @@ test('reads the options as they are typed', () => {
         widthM: 27.5,
         name: 'north',
         shouldRemoveRoad: true,
+        boundaryRequest: null,
         exportRequest: {format: 'kml', outputPath: 'out.kml'}
     });
 });

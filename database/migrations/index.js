@@ -5,6 +5,8 @@ import documents from './004_documents';
 import coverageFailure from './005_coverage_failure';
 import changeFeed from './006_change_feed';
 import removedRanges from './007_removed_ranges';
+import jobFields from './008_job_fields';
+import workDates from './009_work_dates';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
@@ -15,5 +17,7 @@ export const MIGRATIONS = [
     documents,
     coverageFailure,
     changeFeed,
-    removedRanges
+    removedRanges,
+    jobFields,
+    workDates
 ];

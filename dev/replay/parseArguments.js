@@ -6,7 +6,7 @@ import {parseWidthM} from '../../utils/width';
 
 const FORMATS = Object.keys(EXPORT_FORMATS);
 
-export const USAGE = `Usage: npm run --silent replay -- TRACK.csv --width-m METERS [--name TEXT] [--remove-road] [--export ${FORMATS.join(
+export const USAGE = `Usage: npm run --silent replay -- TRACK.csv --width-m METERS [--name TEXT] [--remove-road] [--boundary FILE [--field NAME]] [--export ${FORMATS.join(
     '|'
 )} --output FILE]`;
 
@@ -16,6 +16,8 @@ const OPTIONS = {
     export: {type: 'string'},
     output: {type: 'string'},
     'remove-road': {type: 'boolean'},
+    boundary: {type: 'string'},
+    field: {type: 'string'},
     help: {type: 'boolean'}
 };
 
@@ -64,6 +66,15 @@ function parseExport({export: formatText, output}, trackPath) {
     return {format, outputPath: output};
 }
 
+function parseBoundary({boundary, field}) {
+    if (boundary === undefined && field !== undefined) {
+        throw new Error('--field needs --boundary');
+    }
+    return boundary === undefined
+        ? null
+        : {filePath: boundary, fieldName: field ?? null};
+}
+
 /**
  * @returns {object|null} the replay's options, or null for --help
  * @throws {Error} naming the argument that is wrong
@@ -88,6 +99,7 @@ export function parseArguments(args) {
         widthM: parseWidth(values['width-m']),
         name: parseName(values.name, trackPath),
         shouldRemoveRoad: values['remove-road'] ?? false,
+        boundaryRequest: parseBoundary(values),
         exportRequest: parseExport(values, trackPath)
     };
 }

@@ -1,5 +1,8 @@
 import {readFile, writeFile} from 'node:fs/promises';
+import {foldText} from '../../services/jobs/jobDetails';
 import {getAppliedAreaM2} from '../../utils/record/amounts';
+import {getFieldTotals} from '../../utils/record/fieldTotals';
+import {readFieldsFromPath} from '../inspectBoundaries/readFieldsFromPath';
 import {launchServices} from './launchServices';
 import {parseTrack} from './parseTrack';
 import {replayFixes} from './replayFixes';
@@ -10,6 +13,27 @@ async function readTrack(trackPath) {
     } catch (error) {
         throw new Error(`${trackPath}: ${error.message}`, {cause: error});
     }
+}
+
+/** Imports the field named `fieldName` or, without a name, the file's only field. */
+async function importField(services, {filePath, fieldName}) {
+    const fields = await readFieldsFromPath(filePath);
+    const matches = fields.filter(
+        ({name}) =>
+            fieldName === null || foldText(name) === foldText(fieldName.trim())
+    );
+    if (matches.length !== 1) {
+        const names = JSON.stringify(fields.map(({name}) => name));
+        throw new Error(
+            `${filePath}: --field must name exactly one of ${names}`
+        );
+    }
+    return services.fields.createField(matches[0]);
+}
+
+function pickFieldTotals(job) {
+    const {coveredShare, ...totals} = getFieldTotals(job.field, job) ?? {};
+    return totals;
 }
 
 async function writeExport(services, job, {format, outputPath}) {
@@ -26,16 +50,19 @@ export async function runReplay({
     widthM,
     name,
     shouldRemoveRoad,
+    boundaryRequest,
     exportRequest
 }) {
     const fixes = await readTrack(trackPath);
     const services = await launchServices();
     try {
+        const field =
+            boundaryRequest && (await importField(services, boundaryRequest));
         const job = await replayFixes(
             services,
             fixes,
             {name, widthM},
-            {shouldRemoveRoad}
+            {field, shouldRemoveRoad}
         );
         if (job.hasCoverageFailed) {
             throw new Error(`${trackPath}: the coverage geometry failed`);
@@ -52,7 +79,8 @@ export async function runReplay({
             missedM2,
             distanceM,
             durationS,
-            pointCount
+            pointCount,
+            ...pickFieldTotals(job)
         };
     } finally {
         services.dispose();

@@ -3,6 +3,22 @@ import pytest
 from tests.support.pages import get_page_text
 from tests.support.uploads import replace_member
 
+BOUNDARY = [[[[-93.63, 42.02], [-93.61, 42.02], [-93.61, 42.04], [-93.63, 42.02]]]]
+FIELD_CHANGES = {
+    "formatVersion": 2,
+    "job.fieldId": "5f0c1f0e-6d0b-4a53-9f0b-0c6a4f1d2e3b",
+    "job.field": {
+        "name": "Creek <b>",
+        "fsaFarmNumber": "7654321",
+        "fsaTractNumber": None,
+        "fsaFieldNumber": None,
+        "areaM2": 404_685.6,
+    },
+    "job.outsideM2": 8093.7,
+    "outline.outside": BOUNDARY,
+    "outline.boundary": BOUNDARY,
+}
+
 
 @pytest.fixture
 def open_shared_page(client, owner, upload, share_path):
@@ -43,6 +59,9 @@ def open_shared_page(client, owner, upload, share_path):
         ({"summary.days.0.endedAt": "2026-05-15T06:00:00.000Z"}, "to May 15, 2026, 1:00 AM"),
         ({"passes.0.isExcluded": True}, "1 recorded, 1 excluded"),
         ({"passes.0.trimIndex": 0}, "Pass 1, part removed"),
+        (FIELD_CHANGES, "Field Creek <b>"),
+        (FIELD_CHANGES, "Field area 100.0 ac Share covered 80 % Left 20.00 ac Outside 2.00 ac"),
+        (FIELD_CHANGES | {"outline.covered": []}, "Missed Left Outside"),
         ({"outline.covered": []}, "no covered ground"),
     ],
 )
@@ -62,6 +81,27 @@ def test_user_text_is_escaped(open_shared_page, path):
     html = open_shared_page({path: "<b>bold</b>"}).text
     assert "&lt;b&gt;bold" in html
     assert "<b>" not in html
+
+
+@pytest.mark.parametrize("layer", ["remaining", "outside", "boundary"])
+def test_map_draws_a_field_layer_only_for_a_job_with_a_field(
+    open_shared_page, client, share_path, layer
+):
+    assert f'class="layer-{layer}"' not in client.get(share_path).text
+    assert f'<path class="layer-{layer}" d="M' in open_shared_page(FIELD_CHANGES).text
+
+
+def test_public_page_omits_the_customer_and_the_farm_numbers(open_shared_page):
+    html = open_shared_page(FIELD_CHANGES | {"job.customer": "Pine Farms"}).text
+    assert "Pine Farms" not in html
+    assert "7654321" not in html
+
+
+def test_geojson_has_the_field_layers_with_their_areas(open_shared_page, client, share_path):
+    open_shared_page(FIELD_CHANGES)
+    features = client.get(f"{share_path}/coverage.geojson").json()["features"]
+    areas_m2 = {item["properties"]["layer"]: item["properties"]["areaM2"] for item in features}
+    assert (areas_m2["outside"], areas_m2["boundary"]) == (8093.7, 404_685.6)
 
 
 def test_absent_values_leave_no_trace(open_shared_page, upload):

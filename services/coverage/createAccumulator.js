@@ -82,6 +82,7 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
         getTotals,
         buildPaint: coverage.buildPaint,
         buildOutline: coverage.buildOutline,
+        buildRemainingOutline: coverage.buildRemainingOutline,
         hasFailed: coverage.hasFailed,
 
         /** Steps for runSteps. `endRowIndex` is the row after the last point. */

@@ -3,6 +3,8 @@ import {
     readCheckpoint,
     writeCheckpoint
 } from '../../database/coverage';
+import {readJobBoundary} from '../../database/jobBoundaries';
+import {updateWorkDates} from '../../database/jobLists';
 import {requireJob, updateJobRow} from '../../database/jobs';
 import {listPassRows, updatePassRow} from '../../database/passes';
 import {readPointPages} from '../../database/points';
@@ -13,14 +15,14 @@ import {createAccumulator} from './createAccumulator';
 
 // Reading this many records and verifying them are each a long task.
 const LARGE_RECORD_COUNT = 1000;
-const UNKNOWN_AREAS = {areaM2: 0, overlapM2: 0, missedM2: 0};
+const UNKNOWN_AREAS = {areaM2: 0, overlapM2: 0, missedM2: 0, outsideM2: 0};
 
 /**
  * Keeps a geometry exception from stopping the recording. After one, the
  * coverage carries on from its last results, and `hasFailed()` tells callers
  * not to cache it.
  */
-function guardCoverage(coverage) {
+function guardCoverage(coverage, boundary) {
     let hasFailed = false;
     let totals = {areaM2: 0, overlapM2: 0, missedM2: 0};
     let paint = [];
@@ -56,7 +58,11 @@ function guardCoverage(coverage) {
             return paint;
         },
         takeChangedRecords: () => runGuarded(coverage.takeChangedEntries, []),
-        buildOutline: coverage.buildOutline,
+        *buildOutline() {
+            const layers = yield* coverage.buildOutline();
+            return boundary ? {...layers, boundary} : layers;
+        },
+        buildRemainingOutline: coverage.buildRemainingOutline,
         hasFailed: () => hasFailed
     };
 }
@@ -66,15 +72,18 @@ function guardCoverage(coverage) {
  * includes, so loading replays only the points after it.
  */
 export function createAccumulatorStorage({database, createCoverage}) {
-    const createEmptyAccumulator = ({widthM}) =>
-        createAccumulator(guardCoverage(createCoverage({widthM})));
+    const createEmptyAccumulator = ({widthM, boundary}) =>
+        createAccumulator(
+            guardCoverage(createCoverage({widthM, boundary}), boundary)
+        );
 
-    async function restoreCheckpoint({state, records}, {widthM}) {
+    async function restoreCheckpoint({state, records}, {widthM, boundary}) {
         if (records.length >= LARGE_RECORD_COUNT) {
             await yieldToEventLoop();
         }
         const coverage = guardCoverage(
-            createCoverage({widthM, cacheEntries: records})
+            createCoverage({widthM, boundary, cacheEntries: records}),
+            boundary
         );
         const accumulator = createAccumulator(coverage, state);
         if (
@@ -120,17 +129,22 @@ export function createAccumulatorStorage({database, createCoverage}) {
             logError(`The checkpoint of job ${jobId} is corrupt`, error);
             return null;
         };
-        // One transaction, since a width edit replaces both.
-        const [job, checkpoint] = await database.runTransaction(
+        // One transaction, since an edit of the width or the field replaces them together.
+        const [{widthM}, boundary, checkpoint] = await database.runTransaction(
             async connection => [
                 await requireJob(connection, jobId),
+                await readJobBoundary(connection, jobId),
                 await readCheckpoint(connection, jobId).catch(reportCorruption)
             ]
         );
+        const settings = {widthM, boundary};
         const restoredAccumulator =
             checkpoint &&
-            (await restoreCheckpoint(checkpoint, job).catch(reportCorruption));
-        const accumulator = restoredAccumulator ?? createEmptyAccumulator(job);
+            (await restoreCheckpoint(checkpoint, settings).catch(
+                reportCorruption
+            ));
+        const accumulator =
+            restoredAccumulator ?? createEmptyAccumulator(settings);
         await addStoredPoints(accumulator, jobId, {onProgress});
         return accumulator;
     }
@@ -145,6 +159,7 @@ export function createAccumulatorStorage({database, createCoverage}) {
         const overrides = hasCoverageFailed ? UNKNOWN_AREAS : {};
         await database.runTransaction(async connection => {
             await updateJobRow(connection, jobId, {
+                outsideM2: 0,
                 ...changes.totals,
                 ...overrides,
                 hasCoverageFailed
@@ -162,6 +177,7 @@ export function createAccumulatorStorage({database, createCoverage}) {
                 await writeCheckpoint(connection, jobId, changes);
             }
             await inTransaction?.(connection);
+            await updateWorkDates(connection, jobId);
         });
         accumulator.markSaved();
     }

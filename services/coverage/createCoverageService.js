@@ -1,11 +1,12 @@
 import {deleteCheckpoint} from '../../database/coverage';
+import {readJobBoundary} from '../../database/jobBoundaries';
 import {requireJob, reviseJob} from '../../database/jobs';
 import {logError} from '../../utils/logError';
 import {runSteps, runStepsSync, scaleProgress} from '../../utils/runSteps';
 import {formatIsoTime} from '../../utils/time';
 import {createAccumulatorStorage} from './createAccumulatorStorage';
 import {createOpenJobs} from './createOpenJobs';
-import {createOutlineCache} from './createOutlineCache';
+import {assertComplete, createOutlineCache} from './createOutlineCache';
 
 const REBUILD_PROGRESS_SHARE = 0.7;
 // Time slices need timers, so only a backlog of more points than this gets them.
@@ -70,12 +71,22 @@ export function createCoverageService({
      * The caller holds the job's `jobQueue` turn.
      *
      * @param {object} job the Job with the edit applied
+     * @param {Array|null} [options.boundary] replaces the job's stored boundary
      * @param {Function} [options.editPass] applies the edit to a pass row
      * @param {Function} [options.inTransaction] writes the edit
      */
-    async function rebuildJob(job, {editPass, inTransaction, onProgress} = {}) {
+    async function rebuildJob(
+        job,
+        {boundary, editPass, inTransaction, onProgress} = {}
+    ) {
         const jobId = job.id;
-        const accumulator = accumulatorStorage.createEmptyAccumulator(job);
+        const accumulator = accumulatorStorage.createEmptyAccumulator({
+            widthM: job.widthM,
+            boundary:
+                boundary === undefined
+                    ? await readJobBoundary(database, jobId)
+                    : boundary
+        });
         await addStoredPoints(accumulator, jobId, {
             editPass,
             onProgress: scaleProgress(onProgress, 0, REBUILD_PROGRESS_SHARE)
@@ -183,6 +194,14 @@ export function createCoverageService({
         };
     }
 
+    /** The MultiPolygon coordinates of the field's ground that the job has not covered. */
+    async function getRemainingOutline(jobId, {onProgress} = {}) {
+        const accumulator =
+            openJobs.getAccumulator(jobId) ?? (await loadAccumulator(jobId));
+        assertComplete(accumulator, jobId);
+        return runSteps(accumulator.buildRemainingOutline(), {onProgress});
+    }
+
     jobEvents.subscribe(({type, jobId}) => {
         if (type === 'deleted') {
             openJobs.closeJob(jobId);
@@ -198,6 +217,7 @@ export function createCoverageService({
         getOutline: outlineCache.getOutline,
         invalidateOutline: outlineCache.invalidateOutline,
         initialize: outlineCache.queueMissingOutlines,
+        getRemainingOutline,
         loadJob,
         rebuildJob,
         repairJob,

@@ -12,16 +12,18 @@ import {logError} from '../../utils/logError';
 import {runSteps, scaleProgress} from '../../utils/runSteps';
 
 const LOAD_PROGRESS_SHARE = 0.3;
-// A long job's outline is megabytes of JSON, so each layer is a separate step.
-const LAYER_NAMES = ['covered', 'overlap', 'missed'];
 
 const isPosition = ([lon, lat]) => Number.isFinite(lon) && Number.isFinite(lat);
 
+// A long job's outline is megabytes of JSON, so each layer is a separate step.
 function* parseLayers(layerTexts) {
     const outline = {};
-    for (const name of LAYER_NAMES) {
+    for (const [name, text] of Object.entries(layerTexts)) {
+        if (text === null) {
+            continue;
+        }
         yield;
-        outline[name] = JSON.parse(layerTexts[name]);
+        outline[name] = JSON.parse(text);
         if (!outline[name].flat().every(ring => ring.every(isPosition))) {
             throw new Error(`Layer ${name} has a position that is not finite`);
         }
@@ -29,15 +31,25 @@ function* parseLayers(layerTexts) {
     return outline;
 }
 
-function* serializeLayers(outline) {
-    const thumbnailPath = buildThumbnailPath(outline.covered);
+function* serializeLayers({boundary, ...layers}) {
+    const thumbnailPath = buildThumbnailPath(layers.covered);
     const layerTexts = {};
-    for (const name of LAYER_NAMES) {
+    for (const [name, polygons] of Object.entries(layers)) {
         yield;
-        layerTexts[name] = JSON.stringify(outline[name]);
+        layerTexts[name] = JSON.stringify(polygons);
     }
     yield;
     return {thumbnailPath, layerTexts};
+}
+
+/** @throws {ApplicationError} 'coverageFailed' after a geometry exception */
+export function assertComplete(accumulator, jobId) {
+    if (accumulator.hasFailed()) {
+        throw new ApplicationError(
+            'coverageFailed',
+            `The coverage of job ${jobId} is incomplete`
+        );
+    }
 }
 
 /** Returns the cached outline, or null if it is absent or corrupt. */
@@ -80,12 +92,7 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
         const accumulator = await accumulatorStorage.loadAccumulator(jobId, {
             onProgress: scaleProgress(onProgress, 0, LOAD_PROGRESS_SHARE)
         });
-        if (accumulator.hasFailed()) {
-            throw new ApplicationError(
-                'coverageFailed',
-                `The coverage of job ${jobId} is incomplete`
-            );
-        }
+        assertComplete(accumulator, jobId);
         return runSteps(accumulator.buildOutline(), {
             onProgress: scaleProgress(onProgress, LOAD_PROGRESS_SHARE, 1)
         });

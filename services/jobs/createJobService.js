@@ -1,15 +1,22 @@
+import isEqual from 'fast-deep-equal';
+
+import {readJobBoundary, writeJobBoundary} from '../../database/jobBoundaries';
 import {
-    addWorkDates,
+    listJobsByFieldId,
+    listJobsWithPassInRange,
+    searchJobs,
+    sumJobsOfYear,
+    sumSearchedJobs
+} from '../../database/jobLists';
+import {
     deleteJobRow,
     findJob,
     insertJob,
-    listJobsWithPassInRange,
     requireJob,
-    reviseJob,
-    searchJobs,
-    sumJobsOfYear
+    reviseJob
 } from '../../database/jobs';
 import {readMeanAccuracyM} from '../../database/points';
+import {logError} from '../../utils/logError';
 import {formatIsoTime} from '../../utils/time';
 import {createJobTransfer} from './createJobTransfer';
 import {createPassEditor} from './createPassEditor';
@@ -19,8 +26,7 @@ import {
     normalizeDetails,
     validateDetails
 } from './jobDetails';
-
-const isSameJson = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+import {copyField, listJobsInside, moveDocumentsToField} from './jobFields';
 
 const splitSearchTerms = search => foldText(search ?? '').match(/\S+/g) ?? [];
 
@@ -73,60 +79,113 @@ export function createJobService({
     jobQueue,
     jobEvents,
     passWriter,
-    coverage
+    coverage,
+    documents
 }) {
+    const fields = documents.getCollection('field');
     const getTimestamp = () => formatIsoTime(clock.getTime());
 
-    async function createJob(values) {
+    async function createJob(values, {field = null} = {}) {
         const details = normalizeDetails(values);
         validateDetails(details);
         const id = createId();
         const createdAt = getTimestamp();
-        await insertJob(database, {
-            ...addSearchText(details),
-            id,
-            status: 'draft',
-            revision: 1,
-            createdAt,
-            updatedAt: createdAt,
-            utcOffsetMinutes: clock.getUtcOffsetMinutes()
+        const {boundary, ...fieldMembers} = copyField(field);
+        await database.runTransaction(async connection => {
+            await insertJob(connection, {
+                ...addSearchText({...details, ...fieldMembers}),
+                id,
+                status: 'draft',
+                revision: 1,
+                createdAt,
+                updatedAt: createdAt,
+                utcOffsetMinutes: clock.getUtcOffsetMinutes()
+            });
+            await writeJobBoundary(connection, id, boundary);
         });
         jobEvents.emit({type: 'saved', jobId: id});
         return requireJob(database, id);
     }
 
-    async function saveDetails(job, details, onProgress) {
-        const writeDetails = connection =>
-            reviseJob(connection, job.id, {
-                ...addSearchText(details),
+    /** `job` and `editedJob` each have a `boundary`. */
+    async function saveEdit(job, editedJob, onProgress) {
+        const {boundary, fieldId, field} = editedJob;
+        async function writeEdit(connection) {
+            await reviseJob(connection, job.id, {
+                ...addSearchText({
+                    ...normalizeDetails(editedJob),
+                    fieldId,
+                    field
+                }),
                 updatedAt: getTimestamp()
             });
-        if (details.widthM === job.widthM) {
-            await database.runTransaction(writeDetails);
+            await writeJobBoundary(connection, job.id, boundary);
+        }
+        if (
+            editedJob.widthM === job.widthM &&
+            isEqual(boundary, job.boundary)
+        ) {
+            await database.runTransaction(writeEdit);
             jobEvents.emit({type: 'saved', jobId: job.id});
         } else {
-            await coverage.rebuildJob(
-                {...job, ...details},
-                {inTransaction: writeDetails, onProgress}
-            );
+            await coverage.rebuildJob(editedJob, {
+                boundary,
+                inTransaction: writeEdit,
+                onProgress
+            });
         }
     }
 
-    const updateJob = (jobId, changes, {onProgress} = {}) =>
-        jobQueue.enqueue(jobId, async () => {
-            const job = await requireJob(database, jobId);
-            const details = normalizeDetails({...job, ...changes});
-            validateDetails(details);
-            if (!isSameJson(details, normalizeDetails(job))) {
-                await saveDetails(job, details, onProgress);
-            }
-            return requireJob(database, jobId);
-        });
+    /** The caller holds the job's `jobQueue` turn. */
+    async function editJob(jobId, changes, {field, onProgress} = {}) {
+        const job = {
+            ...(await requireJob(database, jobId)),
+            boundary: await readJobBoundary(database, jobId)
+        };
+        const editedJob = {
+            ...job,
+            ...normalizeDetails({...job, ...changes}),
+            ...(field !== undefined && copyField(field))
+        };
+        validateDetails(editedJob);
+        if (!isEqual(editedJob, {...job, ...normalizeDetails(job)})) {
+            await saveEdit(job, editedJob, onProgress);
+        }
+        if (field) {
+            await moveDocumentsToField(documents, job, field);
+        }
+        return requireJob(database, jobId);
+    }
+
+    /** @param [options.field] a Field to copy, or null for none; without it, the job keeps its copy */
+    const updateJob = (jobId, changes, options) =>
+        jobQueue.enqueue(jobId, () => editJob(jobId, changes, options));
+
+    /** A job without points follows the edits and the deletion of its field. */
+    async function updateDrafts(fieldIds) {
+        const isDraft = job => job?.status === 'draft';
+        const jobs = await listJobsByFieldId(database, fieldIds);
+        for (const {id} of jobs.filter(isDraft)) {
+            await jobQueue.enqueue(id, async () => {
+                const job = await findJob(database, id);
+                if (isDraft(job) && job.fieldId) {
+                    const field = await fields.getDocument(job.fieldId);
+                    await editJob(id, {}, {field});
+                }
+            });
+        }
+    }
+
+    fields.subscribe(({savedIds, deletedIds}) =>
+        updateDrafts([...savedIds, ...deletedIds]).catch(error =>
+            logError('Drafts did not follow their fields', error)
+        )
+    );
 
     async function setGuidanceLine(jobId, guidanceLine) {
         await database.runTransaction(async connection => {
             const job = await requireJob(connection, jobId);
-            if (!isSameJson(guidanceLine, job.guidanceLine)) {
+            if (!isEqual(guidanceLine, job.guidanceLine)) {
                 await reviseJob(connection, jobId, {
                     guidanceLine,
                     updatedAt: getTimestamp()
@@ -147,13 +206,6 @@ export function createJobService({
             })
         );
 
-    const listJobs = ({search, limit, offset} = {}) =>
-        searchJobs(database, {
-            searchTerms: splitSearchTerms(search),
-            limit,
-            offset
-        });
-
     return {
         ...createPassEditor({database, clock, jobQueue, passWriter, coverage}),
         ...createJobTransfer({
@@ -165,12 +217,20 @@ export function createJobService({
         }),
         createJob,
         updateJob,
+        setJobField: (jobId, field, options) =>
+            updateJob(jobId, {}, {...options, field}),
         setGuidanceLine,
         deleteJob,
         getJob: jobId => findJob(database, jobId),
-        listJobs,
-        listDatedJobs: async filter =>
-            addWorkDates(database, await listJobs(filter)),
+        listJobs: ({search, limit, offset} = {}) =>
+            searchJobs(database, {
+                searchTerms: splitSearchTerms(search),
+                limit,
+                offset
+            }),
+        getJobBoundary: jobId => readJobBoundary(database, jobId),
+        listJobsOfField: fieldId => listJobsByFieldId(database, [fieldId]),
+        listJobsInside: field => listJobsInside(database, field),
         listJobsInRange: ({from, to}) =>
             listJobsWithPassInRange(database, {
                 from: formatIsoTime(from),
@@ -178,6 +238,8 @@ export function createJobService({
             }),
         getMeanAccuracyM: jobId => readMeanAccuracyM(database, jobId),
         getYearTotals: year => sumJobsOfYear(database, year),
+        getSearchTotals: search =>
+            sumSearchedJobs(database, splitSearchTerms(search)),
         getSuggestions: async () =>
             collectSuggestions(await searchJobs(database, {})),
         subscribe: jobEvents.subscribe

@@ -1,3 +1,5 @@
+import {readJobBoundary, writeJobBoundary} from '../../database/jobBoundaries';
+import {updateWorkDates} from '../../database/jobLists';
 import {findJob, insertJob, requireJob, reviseJob} from '../../database/jobs';
 import {
     convertRowToPass,
@@ -70,6 +72,11 @@ export function createJobTransfer({
         return passes;
     }
 
+    async function readEmptyOutline(jobId) {
+        const boundary = await readJobBoundary(database, jobId);
+        return boundary ? {...EMPTY_OUTLINE, boundary} : EMPTY_OUTLINE;
+    }
+
     /** Reads again if the job changes meanwhile, so the snapshot is one revision. */
     async function readJobSnapshot(jobId, {onProgress} = {}) {
         for (;;) {
@@ -79,7 +86,7 @@ export function createJobTransfer({
             );
             // The points of a job without areas must still reach a backup.
             const outline = hasCoverageFailed
-                ? EMPTY_OUTLINE
+                ? await readEmptyOutline(jobId)
                 : await coverage.getOutline(jobId, {
                       onProgress: scaleProgress(
                           onProgress,
@@ -137,7 +144,10 @@ export function createJobTransfer({
     async function writeJob(connection, job, isReplacement) {
         const {revision, ...values} = {
             ...pickMembers(job, JOB_STATE_MEMBERS),
-            ...addSearchText(normalizeDetails(job)),
+            ...addSearchText({
+                ...normalizeDetails(job),
+                field: job.field ?? null
+            }),
             status: 'finished'
         };
         if (isReplacement) {
@@ -170,9 +180,11 @@ export function createJobTransfer({
         }
         return database.runTransaction(async connection => {
             await writeJob(connection, job, existingJob !== null);
+            await writeJobBoundary(connection, job.id, outline.boundary);
             for (const stagedPass of stagedPasses) {
                 await attachPass(connection, job.id, stagedPass);
             }
+            await updateWorkDates(connection, job.id);
             await replaceCaches(connection);
             const importedJob = await requireJob(connection, job.id);
             await options.inTransaction?.(connection, importedJob);

@@ -42,8 +42,8 @@ export const foldText = text =>
 
 /** Adds the text that search looks through to the details to be stored. */
 export function addSearchText(details) {
-    const {name, crop, customer, operator, products} = details;
-    const texts = [name, crop, customer, operator];
+    const {name, crop, customer, operator, products, field} = details;
+    const texts = [name, crop, customer, operator, field?.name];
     return {
         ...details,
         searchText: foldText(

@@ -10,7 +10,7 @@ const PAGE_SIZE = 30;
 const JOB_LIST_QUERY = {
     async read({jobs}, {search, limit, year}) {
         // One extra row tells whether another page exists.
-        const items = await jobs.listDatedJobs({search, limit: limit + 1});
+        const items = await jobs.listJobs({search, limit: limit + 1});
         const totals = await jobs.getYearTotals(year);
         const anyJobs =
             items.length > 0 ? items : await jobs.listJobs({limit: 1});

@@ -53,6 +53,16 @@ class GuidanceLine(ApiModel):
     shift_m: SignedQuantity
 
 
+class FieldCopy(ApiModel):
+    """The job's own copy of its field. The boundary is a member of the outline."""
+
+    name: Annotated[ShortText, Field(min_length=1)]
+    fsa_farm_number: ShortText | None
+    fsa_tract_number: ShortText | None
+    fsa_field_number: ShortText | None
+    area_m2: Annotated[float, Field(gt=0, le=MAXIMUM_QUANTITY)]
+
+
 class Job(ApiModel):
     id: UUID
     name: Annotated[ShortText, Field(min_length=1)]
@@ -85,6 +95,9 @@ class Job(ApiModel):
     duration_s: Quantity
     point_count: PointCount
     has_coverage_failed: bool = False
+    field_id: UUID | None = None
+    field: FieldCopy | None = None
+    outside_m2: Quantity = 0
 
 
 class ProductTotal(ApiModel):

@@ -99,3 +99,6 @@ class Outline(ApiModel):
     covered: MultiPolygon
     overlap: MultiPolygon
     missed: MultiPolygon
+    # Only a job with a field has these.
+    outside: MultiPolygon | None = None
+    boundary: MultiPolygon | None = None

@@ -37,18 +37,28 @@ class CoverageMap:
 def build_coverage_map(
     outline: Outline, guidance_line: GuidanceLine | None, units: UnitSystem, tile_url: str
 ) -> CoverageMap | None:
-    if not outline.covered:
+    # A trip far from the field would shrink it, so the ground outside does not widen the view.
+    framed_polygons = (outline.covered or outline.outside or []) + (outline.boundary or [])
+    if not framed_polygons:
         return None
     viewport = fit_viewport(
-        outline.covered, MAP_WIDTH * COVERAGE_FILL_RATIO, MAP_HEIGHT * COVERAGE_FILL_RATIO
+        framed_polygons, MAP_WIDTH * COVERAGE_FILL_RATIO, MAP_HEIGHT * COVERAGE_FILL_RATIO
     )
     return CoverageMap(
         viewport=viewport,
         tiles=list_tiles(viewport, MAP_WIDTH, IMAGERY_HEIGHT, tile_url),
-        paths_by_layer={layer: build_layer_path(viewport, polygons) for layer, polygons in outline},
+        paths_by_layer=build_layer_paths(viewport, outline),
         guidance_path=build_guidance_path(viewport, guidance_line) if guidance_line else None,
         scale_bar=build_scale_bar(viewport, units),
     )
+
+
+def build_layer_paths(viewport: Viewport, outline: Outline) -> dict[str, str]:
+    """Return the path of each layer, bottom first; that of an empty layer is empty."""
+    paths = {layer: build_layer_path(viewport, polygons or []) for layer, polygons in outline}
+    # Under the even-odd rule, the covered ground is a hole in the field.
+    remaining_path = paths["boundary"] and paths["boundary"] + paths["covered"]
+    return {"remaining": remaining_path, **paths}
 
 
 def build_layer_path(viewport: Viewport, polygons: MultiPolygon) -> str:

@@ -1,6 +1,7 @@
 """A stored job's page values and GeoJSON, for its owner and for the public."""
 
 import io
+import math
 from collections.abc import AsyncIterator
 from functools import partial
 from typing import Annotated
@@ -29,6 +30,10 @@ JOB_VIEW_COLUMNS = (
     undefer(StoredJob.outline_gzip),
 )
 PRIVATE_MEMBERS = ("customer", "license_number")
+# These identify the customer's farm.
+PRIVATE_FIELD_MEMBERS = ("fsa_farm_number", "fsa_tract_number", "fsa_field_number")
+# As in the app, it absorbs the rounding of a field that is covered whole.
+SHARE_TOLERANCE = 0.0005
 
 
 async def admit_view(request: Request, context: AppContext) -> AsyncIterator[Lock]:
@@ -50,15 +55,28 @@ async def limit_concurrent_views(
 JOB_VIEW_LIMIT = Depends(limit_concurrent_views, scope="function")
 
 
+def omit_private_members(job: Job) -> Job:
+    field = job.field and job.field.model_copy(update=dict.fromkeys(PRIVATE_FIELD_MEMBERS))
+    return job.model_copy(update={**dict.fromkeys(PRIVATE_MEMBERS), "field": field})
+
+
+def get_covered_percent(job: Job) -> int | None:
+    """Round down, so that 100 means that nothing of the field is left."""
+    if job.field is None:
+        return None
+    return math.floor(100 * (min(1, job.area_m2 / job.field.area_m2) + SHARE_TOLERANCE))
+
+
 def build_page_values(
     settings: Settings, stored_job: StoredJob, *, is_public: bool
 ) -> dict[str, object]:
     job = Job.model_validate(stored_job.details)
     if is_public:
-        job = job.model_copy(update=dict.fromkeys(PRIVATE_MEMBERS))
+        job = omit_private_members(job)
     units = UNIT_SYSTEMS[job.width_unit]
     return {
         "job": job,
+        "covered_percent": get_covered_percent(job),
         "summary": Summary.model_validate(stored_job.summary),
         "passes": [PassDetails.model_validate(details) for details in stored_job.pass_details],
         "units": units,
@@ -86,6 +104,8 @@ def build_geojson_response(stored_job: StoredJob) -> Response:
 
 def serialize_geojson(job: Job, outline_json: bytes) -> bytes:
     areas_m2 = {"covered": job.area_m2, "overlap": job.overlap_m2, "missed": job.missed_m2}
+    if job.field:
+        areas_m2 |= {"outside": job.outside_m2, "boundary": job.field.area_m2}
     features = [
         {
             "type": "Feature",
@@ -100,7 +120,7 @@ def serialize_geojson(job: Job, outline_json: bytes) -> bytes:
             "geometry": {"type": "MultiPolygon", "coordinates": polygons} if polygons else None,
         }
         for layer, polygons in Outline.model_validate_json(outline_json)
-        if not job.has_coverage_failed
+        if layer in areas_m2 and not job.has_coverage_failed
     ]
     return orjson.dumps({"type": "FeatureCollection", "features": features})
 

@@ -42,6 +42,19 @@
     stroke: var(--missed);
     stroke-width: 0.75;
 }
+.layer-remaining {
+    fill: var(--remaining);
+    fill-opacity: 0.4;
+}
+.layer-outside {
+    fill: var(--outside);
+    fill-opacity: 0.4;
+}
+.layer-boundary {
+    fill: none;
+    stroke: var(--card);
+    stroke-width: 2;
+}
 .layer-guidance {
     fill: none;
     stroke: var(--guidance);
@@ -116,6 +129,12 @@
 }
 .legend-missed {
     --swatch: var(--missed);
+}
+.legend-remaining {
+    --swatch: var(--remaining);
+}
+.legend-outside {
+    --swatch: var(--outside);
 }
 .legend-guidance {
     --swatch: var(--guidance);

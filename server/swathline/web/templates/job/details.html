@@ -5,6 +5,12 @@
 {% endmacro %}
 <section class="card details" aria-label="Details">
   <dl>
+    {% if job.field %}
+    {{ row("Field", job.field.name) }}
+    {{ row("FSA farm", job.field.fsa_farm_number) }}
+    {{ row("FSA tract", job.field.fsa_tract_number) }}
+    {{ row("FSA field", job.field.fsa_field_number) }}
+    {% endif %}
     {{ row("Implement", job.implement_type|capitalize ~ " · " ~ units.length.format_value(job.width_m, 3)) }}
     {{ row("Crop", job.crop) }}
     {{ row("Target pest", job.target_pest) }}

@@ -29,6 +29,12 @@
     <span class="legend-covered">Covered</span>
     <span class="legend-overlap">Overlap</span>
     <span class="legend-missed">Missed</span>
+    {% if map.paths_by_layer.remaining %}
+    <span class="legend-remaining">Left</span>
+    {% endif %}
+    {% if map.paths_by_layer.outside %}
+    <span class="legend-outside">Outside</span>
+    {% endif %}
     {% if map.guidance_path %}
     <span class="legend-guidance">A-B line</span>
     {% endif %}

@@ -13,6 +13,14 @@
     <span class="figure">{{ area.value }}<small>{{ "acres" if job.width_unit == "ft" else "hectares" }}</small></span>
     <span class="badge">{{ other_units.format_area(job.area_m2) }}</span>
   </p>
+  {% if job.field %}
+  <dl class="metrics">
+    {{ metric("Field area", units.format_area(job.field.area_m2)) }}
+    {{ metric("Share covered", {"value": covered_percent, "unit": "%"}) }}
+    {{ metric("Left", units.format_area([0, job.field.area_m2 - job.area_m2]|max)) }}
+    {{ metric("Outside", units.format_area(job.outside_m2)) }}
+  </dl>
+  {% endif %}
   {% endif %}
   <dl class="metrics">
     {% if not job.has_coverage_failed %}

@@ -1,0 +1,137 @@
+import {decodeJob} from './jobs';
+
+const NO_LIMIT = -1;
+
+// The passes that count as work, each with the local date on which its counted points start.
+const WORK = `(
+    SELECT job_id, area_m2, overlap_m2,
+        coalesce(counted_started_at, started_at) AS started_at,
+        date(
+            coalesce(counted_started_at, started_at),
+            utc_offset_minutes || ' minutes'
+        ) AS date
+    FROM passes WHERE NOT is_excluded AND duration_s > 0
+) AS work`;
+
+// A job without work is dated by its creation. SORT_TIME is the expression of the index jobs_by_work.
+const SORT_TIME = 'coalesce(worked_at, created_at)';
+const CREATION_DATE = `date(created_at, utc_offset_minutes || ' minutes')`;
+const FIRST_DATE = `coalesce(first_work_date, ${CREATION_DATE})`;
+const LAST_DATE = `coalesce(last_work_date, ${CREATION_DATE})`;
+
+const createSearchCondition = searchTerms =>
+    searchTerms.map(() => 'instr(search_text, ?) > 0').join(' AND ') || 'TRUE';
+
+/** Call in each transaction that changes the times or totals of the job's passes. */
+export const updateWorkDates = (connection, jobId) =>
+    connection.execute(
+        `UPDATE jobs SET (worked_at, first_work_date, last_work_date) = (
+            SELECT max(started_at), min(date), max(date)
+            FROM ${WORK} WHERE job_id = jobs.id
+        ) WHERE id = ?`,
+        [jobId]
+    );
+
+/** Latest work first. Each job has `firstDate` and `lastDate`, local dates as 'YYYY-MM-DD'. */
+async function selectDatedJobs(
+    connection,
+    {condition, parameters, limit = NO_LIMIT, offset = 0}
+) {
+    const {rows} = await connection.execute(
+        `SELECT *, ${FIRST_DATE} AS firstDate, ${LAST_DATE} AS lastDate
+        FROM jobs WHERE ${condition}
+        ORDER BY ${SORT_TIME} DESC, rowid DESC LIMIT ? OFFSET ?`,
+        [...parameters, limit, offset]
+    );
+    return rows.map(row => ({
+        ...decodeJob(row),
+        firstDate: row.firstDate,
+        lastDate: row.lastDate
+    }));
+}
+
+/** Lists the jobs whose search text contains every one of `searchTerms`. */
+export const searchJobs = (connection, {searchTerms = [], limit, offset}) =>
+    selectDatedJobs(connection, {
+        condition: createSearchCondition(searchTerms),
+        parameters: searchTerms,
+        limit,
+        offset
+    });
+
+export const listJobsById = (connection, jobIds) =>
+    selectDatedJobs(connection, {
+        condition: 'id IN (SELECT value FROM json_each(?))',
+        parameters: [JSON.stringify(jobIds)]
+    });
+
+export const listJobsByFieldId = (connection, fieldIds) =>
+    selectDatedJobs(connection, {
+        condition: 'field_id IN (SELECT value FROM json_each(?))',
+        parameters: [JSON.stringify(fieldIds)]
+    });
+
+/** Lists the jobs with a pass whose counted points start at or after `from` and before `to`. */
+export const listJobsWithPassInRange = (connection, {from, to}) =>
+    selectDatedJobs(connection, {
+        condition: `id IN (
+            SELECT job_id FROM passes
+            WHERE coalesce(counted_started_at, started_at) >= ?
+                AND coalesce(counted_started_at, started_at) < ?
+        )`,
+        parameters: [from, to]
+    });
+
+/**
+ * Sums `rowsQuery`, which selects a job's `id` and `status` with areas.
+ * `recordingJob` has the stored totals of the recording job, to which a screen
+ * compares its live ones; its `id` is null if no row belongs to that job.
+ */
+async function sumAreas(connection, rowsQuery, parameters) {
+    const {rows} = await connection.execute(
+        `SELECT count(DISTINCT id) AS jobCount,
+            total(area_m2) AS areaM2,
+            total(overlap_m2) AS overlapM2,
+            max(id) FILTER (WHERE status = 'recording') AS recordingJobId
+        FROM (${rowsQuery})`,
+        parameters
+    );
+    const {recordingJobId, ...totals} = rows[0];
+    const {rows: recordingRows} = await connection.execute(
+        `SELECT max(id) AS id, total(area_m2) AS areaM2, total(overlap_m2) AS overlapM2
+        FROM jobs WHERE id = ?`,
+        [recordingJobId]
+    );
+    return {...totals, recordingJob: recordingRows[0]};
+}
+
+export const sumSearchedJobs = (connection, searchTerms) =>
+    sumAreas(
+        connection,
+        `SELECT id, status, area_m2, overlap_m2
+        FROM jobs WHERE ${createSearchCondition(searchTerms)}`,
+        searchTerms
+    );
+
+/**
+ * Sums the work of `year`. A job that spans New Year counts in both years, each
+ * with its own passes; only the passes of such a job are read.
+ */
+export const sumJobsOfYear = (connection, year) =>
+    sumAreas(
+        connection,
+        `WITH recent_jobs AS (
+            SELECT id, status, area_m2, overlap_m2,
+                substr(${FIRST_DATE}, 1, 4) AS first_year,
+                substr(${LAST_DATE}, 1, 4) AS last_year
+            FROM jobs WHERE ${SORT_TIME} >= ?
+        )
+        SELECT id, status, area_m2, overlap_m2 FROM recent_jobs
+        WHERE first_year = last_year AND last_year = ?
+        UNION ALL
+        SELECT id, status, work.area_m2, work.overlap_m2
+        FROM recent_jobs CROSS JOIN ${WORK} ON job_id = id
+        WHERE first_year < last_year AND substr(work.date, 1, 4) = ?`,
+        // The local year begins at most a day before that of UTC.
+        [`${year - 1}-12-31`, String(year), String(year)]
+    );
