@@ -43,13 +43,17 @@ export function createAndroidPermissions({storage}) {
             ACCESS_BACKGROUND_LOCATION
         ]);
         const isPrecise = statuses[ACCESS_FINE_LOCATION] === RESULTS.GRANTED;
+        const hasGpsProvider =
+            !isPrecise ||
+            (await hasAndroidLocationProvider({enableHighAccuracy: true}));
 
         return {
             access: await getAccess(statuses),
             isPrecise,
-            isLocationEnabled: isPrecise
-                ? await hasAndroidLocationProvider()
-                : true
+            hasGpsProvider,
+            isLocationEnabled:
+                hasGpsProvider ||
+                (await hasAndroidLocationProvider({enableHighAccuracy: false}))
         };
     }
 

@@ -52,16 +52,17 @@ function watchPosition(onFix, onError) {
 }
 
 /**
- * Resolves to whether Android has an enabled GPS provider, built in or added by
- * a receiver's app. No library reports that, but a position request fails at once with
- * POSITION_UNAVAILABLE when it is off. Requires precise location permission.
+ * Resolves to whether Android has an enabled provider: GPS, built in or added by
+ * a receiver's app, with `enableHighAccuracy`, and otherwise GPS or network.
+ * No library reports that, but a position request without a provider fails at
+ * once with POSITION_UNAVAILABLE. Requires precise location permission.
  */
-export function hasAndroidLocationProvider() {
+export function hasAndroidLocationProvider({enableHighAccuracy}) {
     return new Promise(resolve => {
         Geolocation.getCurrentPosition(
             () => resolve(true),
             error => resolve(error.code !== POSITION_UNAVAILABLE),
-            {enableHighAccuracy: true, timeout: 1}
+            {enableHighAccuracy, timeout: 1}
         );
     });
 }

@@ -9,16 +9,18 @@ import {
 
 const {LOCATION_ALWAYS, LOCATION_WHEN_IN_USE} = PERMISSIONS.IOS;
 
+// iOS reports switched-off Location Services as a blocked permission, and
+// chooses the source of positions itself.
+const PROVIDER_STATE = {isLocationEnabled: true, hasGpsProvider: true};
+
 async function getLocationPermission() {
     const foregroundStatus = await check(LOCATION_WHEN_IN_USE);
-    // iOS reports switched-off Location Services as a blocked permission.
-    const isLocationEnabled = true;
 
     if (foregroundStatus !== RESULTS.GRANTED) {
         // The library's DENIED means "not requested yet" on iOS.
         const access =
             foregroundStatus === RESULTS.DENIED ? 'undetermined' : 'denied';
-        return {access, isPrecise: false, isLocationEnabled};
+        return {access, isPrecise: false, ...PROVIDER_STATE};
     }
 
     const backgroundStatus = await check(LOCATION_ALWAYS);
@@ -26,7 +28,7 @@ async function getLocationPermission() {
         access:
             backgroundStatus === RESULTS.GRANTED ? 'background' : 'foreground',
         isPrecise: (await checkLocationAccuracy()) === 'full',
-        isLocationEnabled
+        ...PROVIDER_STATE
     };
 }
 

@@ -257,7 +257,8 @@ describe('getCurrentFix', () => {
     test.each([
         [{}, 'locationTimeout'],
         [{access: 'denied'}, 'locationPermissionDenied'],
-        [{isLocationEnabled: false}, 'locationDisabled']
+        [{isLocationEnabled: false}, 'locationDisabled'],
+        [{hasGpsProvider: false}, 'gpsProviderMissing']
     ])(
         'with the permission %p and no fix rejects with %s',
         async (permission, code) => {

@@ -66,7 +66,8 @@ test.each([
     expect(await permissions.getLocationPermission()).toEqual({
         access,
         isPrecise,
-        isLocationEnabled: true
+        isLocationEnabled: true,
+        hasGpsProvider: true
     });
 });
 
@@ -76,6 +77,19 @@ test('reports that location is switched off', async () => {
 
     expect(await permissions.getLocationPermission()).toMatchObject({
         isLocationEnabled: false
+    });
+});
+
+test('reports a device with location on and no GPS provider', async () => {
+    checkMultiple.mockResolvedValue(PRECISE);
+    Geolocation.getCurrentPosition.mockImplementation(
+        (onSuccess, onError, {enableHighAccuracy}) =>
+            onError({code: enableHighAccuracy ? POSITION_UNAVAILABLE : TIMEOUT})
+    );
+
+    expect(await permissions.getLocationPermission()).toMatchObject({
+        isLocationEnabled: true,
+        hasGpsProvider: false
     });
 });
 

@@ -66,7 +66,8 @@ test('a foreground request resolves to the resulting permission', async () => {
     expect(await iosPermissions.requestForegroundLocation()).toEqual({
         access: 'foreground',
         isPrecise: true,
-        isLocationEnabled: true
+        isLocationEnabled: true,
+        hasGpsProvider: true
     });
 });
 

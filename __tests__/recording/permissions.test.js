@@ -79,6 +79,13 @@ test('location switched off disables Start and links to its switch', async () =>
     expect(app.adapters.permissions.openedSettings).toEqual(['location']);
 });
 
+test('a device without GPS asks for its receiver and disables Start', async () => {
+    await renderWithPermission({hasGpsProvider: false});
+
+    expect(await screen.findByText('No GPS receiver')).toBeVisible();
+    expect(getStartButton()).toBeDisabled();
+});
+
 test('foreground permission shows a notice and allows Start', async () => {
     await renderWithPermission({access: 'foreground'});
 

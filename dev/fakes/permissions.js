@@ -10,7 +10,8 @@ export function createFakePermissions() {
     const {getState, setState, subscribe} = createObservable({
         access: 'background',
         isPrecise: true,
-        isLocationEnabled: true
+        isLocationEnabled: true,
+        hasGpsProvider: true
     });
     let requestResult = null;
 

@@ -34,5 +34,13 @@ export const LOCATION_PROBLEMS = {
             'This phone’s location is switched off. Turn it on, then come back.',
         actionLabel: 'Open location settings',
         command: 'locationSettings'
+    },
+    gpsProviderMissing: {
+        icon: 'satellite-variant',
+        title: 'No GPS receiver',
+        message:
+            'Location is on, but this device offers no GPS. Connect your receiver and start its app. If the device has its own GPS, turn on high accuracy in settings.',
+        actionLabel: 'Open location settings',
+        command: 'locationSettings'
     }
 };

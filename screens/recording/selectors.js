@@ -19,7 +19,7 @@ export function selectSteering(state, guidance) {
     return fix && guidance.getSteering(fix);
 }
 
-/** Why recording cannot work: 'undetermined', 'denied', 'disabled', 'approximate' or null. */
+/** Why recording cannot work: a key of LOCATION_PROBLEMS, or null. */
 export function selectLocationProblem(state) {
     const permission = selectLocationPermission(state);
     if (permission === null) {
@@ -30,6 +30,9 @@ export function selectLocationProblem(state) {
     }
     if (!permission.isLocationEnabled) {
         return 'disabled';
+    }
+    if (!permission.hasGpsProvider) {
+        return 'gpsProviderMissing';
     }
     return permission.isPrecise ? null : 'approximate';
 }

@@ -142,11 +142,17 @@ export function createLocationService({
     async function getCurrentFix({timeoutMs = DEFAULT_FIX_TIMEOUT_MS} = {}) {
         const release = acquire();
         try {
-            const {isLocationEnabled} = await requireAccess();
+            const {isLocationEnabled, hasGpsProvider} = await requireAccess();
             if (!isLocationEnabled) {
                 throw new ApplicationError(
                     'locationDisabled',
                     'Location is off'
+                );
+            }
+            if (!hasGpsProvider) {
+                throw new ApplicationError(
+                    'gpsProviderMissing',
+                    'The device has no GPS provider'
                 );
             }
             return await waitForFix(observable, timeoutMs);

@@ -2,4 +2,6 @@ export const hasLocationAccess = permission =>
     permission?.access === 'foreground' || permission?.access === 'background';
 
 export const canReceiveFixes = permission =>
-    hasLocationAccess(permission) && permission.isLocationEnabled;
+    hasLocationAccess(permission) &&
+    permission.isLocationEnabled &&
+    permission.hasGpsProvider;

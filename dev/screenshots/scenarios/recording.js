@@ -53,6 +53,7 @@ export default [
     ),
     createPermissionScenario('permission-approximate', {isPrecise: false}),
     createPermissionScenario('location-off', {isLocationEnabled: false}),
+    createPermissionScenario('no-receiver', {hasGpsProvider: false}, true),
     {
         name: 'permission-lost',
         async arrange(page) {

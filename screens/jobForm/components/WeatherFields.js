@@ -26,6 +26,7 @@ const FAILURE_CAUSES = {
     offline: 'This phone has no connection.',
     locationPermissionDenied: 'Location is not allowed for Swathline.',
     locationDisabled: 'Location is switched off.',
+    gpsProviderMissing: 'No GPS receiver is connected.',
     locationTimeout: 'GPS has not found your position yet.'
 };
 
