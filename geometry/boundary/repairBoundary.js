@@ -8,7 +8,21 @@ const MINIMUM_RING_AREA_M2 = 0.01;
 const MINIMUM_BOUNDARY_AREA_M2 = 1;
 
 /** All the ground that a ring encloses, in either direction and however often. */
-const fillRing = ring => union([ring], FillRule.NonZero);
+export const fillRing = ring => union([ring], FillRule.NonZero);
+
+/** The boundary of rings on `plane` that do not cross, without specks; empty when it has no area. */
+export function toValidBoundary(rings, plane) {
+    if (toSquareMeters(getArea(rings)) < MINIMUM_BOUNDARY_AREA_M2) {
+        return [];
+    }
+    return plane.toBoundary(
+        rings.filter(
+            ring =>
+                toSquareMeters(Math.abs(getRingArea(ring))) >=
+                MINIMUM_RING_AREA_M2
+        )
+    );
+}
 
 /**
  * Makes a valid boundary of MultiPolygon coordinates whose rings may be open,
@@ -21,22 +35,15 @@ export function repairBoundary(polygons) {
     if (polygons.flat().every(ring => ring.length === 0)) {
         return [];
     }
-    const {toRing, toBoundary} = createBoundaryPlane(polygons);
+    const plane = createBoundaryPlane(polygons);
     const parts = polygons.map(polygon => {
-        const [exterior = [], ...holes] = polygon.map(toRing).map(fillRing);
+        const [exterior = [], ...holes] = polygon
+            .map(plane.toRing)
+            .map(fillRing);
         return holes.length > 0
             ? subtractRings(exterior, holes.flat())
             : exterior;
     });
     const rings = parts.length > 1 ? uniteRings(parts.flat()) : parts[0];
-    if (toSquareMeters(getArea(rings)) < MINIMUM_BOUNDARY_AREA_M2) {
-        return [];
-    }
-    return toBoundary(
-        rings.filter(
-            ring =>
-                toSquareMeters(Math.abs(getRingArea(ring))) >=
-                MINIMUM_RING_AREA_M2
-        )
-    );
+    return toValidBoundary(rings, plane);
 }

@@ -41,6 +41,13 @@ export function bufferLine(vertices, halfWidth) {
     return inflatePaths([vertices], halfWidth, JoinType.Bevel, EndType.Butt);
 }
 
+/**
+ * Moves the edges outward by `distance`, or inward if it is negative. A corner stays sharp while its
+ * tip moves at most `miterLimit` times as far.
+ */
+export const offsetRings = (rings, distance, miterLimit) =>
+    inflatePaths(rings, distance, JoinType.Miter, EndType.Polygon, miterLimit);
+
 export function shrinkRing(ring, distance) {
     return inflatePaths([ring], -distance, JoinType.Miter, EndType.Polygon);
 }
