@@ -12,7 +12,6 @@ import {toSquareMeters, toUnits} from './units';
 
 const COUNTERS_KEY = 'counters';
 const PREVIOUS_BATCH_KEY = 'previousBatch';
-const MIN_FULL_BATCH_LENGTH = toUnits(20);
 const NO_AREAS = {covered: 0, missed: 0, outside: 0, swept: 0};
 
 function addAreas(a, b) {
@@ -70,7 +69,7 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
     const centerline = createCenterline({
         store,
         halfWidth,
-        maxBatchLength: Math.max(grid.cellSize, MIN_FULL_BATCH_LENGTH)
+        maxBatchLength: grid.cellSize
     });
     const restoredSummary = store.readRestored(PREVIOUS_BATCH_KEY);
     let previousBatch = restoredSummary && decodeSummary(restoredSummary);
@@ -92,11 +91,12 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
         update.addOverlapLayer();
         update.changedCells.forEach((cell, key) => grid.setCell(key, cell));
         areas = addAreas(areas, update.addedAreas);
-        previousBatch = update.summary;
+        const cellKeys = [...update.changedCells.keys()];
+        previousBatch = {...update.summary, cellKeys, pointIndex: pointCount};
         store.scheduleWrite(PREVIOUS_BATCH_KEY, () =>
             encodeSummary(previousBatch)
         );
-        paint.registerChangedCells([...update.changedCells.keys()], {
+        paint.registerChangedCells(cellKeys, {
             pointCount,
             layerCount: areas.missed > 0 ? 3 : 2
         });
@@ -128,6 +128,21 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
         return preview.cells;
     }
 
+    /**
+     * The cells that are drawn apart from their chunks. Those of a closed batch stay so for one more
+     * point, so that merging the batch and merging its chunks do not fall into the same frame.
+     */
+    function getDetachedCells() {
+        const closedKeys =
+            previousBatch?.pointIndex === pointCount - 1
+                ? previousBatch.cellKeys
+                : [];
+        return new Map([
+            ...closedKeys.map(key => [key, grid.getCell(key)]),
+            ...getOpenCells()
+        ]);
+    }
+
     function addPoint(point) {
         preview = {};
         centerline
@@ -153,7 +168,9 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
     /** A generator that returns the paint of the points added so far; more may be added meanwhile. */
     function* buildPaint() {
         const currentPreview = preview;
-        currentPreview.polygons ??= yield* paint.buildPolygons(getOpenCells());
+        currentPreview.polygons ??= yield* paint.buildPolygons(
+            getDetachedCells()
+        );
         return currentPreview.polygons;
     }
 

@@ -115,8 +115,8 @@ export function createPaint({store, grid, plane}) {
     }
 
     /**
-     * Returns all polygons, covered first, and yields before each merge. `openCells` are the cells
-     * as the open batch changes them.
+     * Returns all polygons, covered first, and yields before each merge. `openCells` are drawn
+     * apart from their chunks, as the open batch changes them.
      */
     function* buildPolygons(openCells) {
         const openChunkIndexes = new Set(
