@@ -88,3 +88,13 @@ test('no fix arrives while the permission is denied', () => {
 
     expect(fixes).toEqual([]);
 });
+
+test('a placed vehicle parks before its repeated fix counts as frozen', () => {
+    const {simulator, fixes} = startSimulator();
+    simulator.placeVehicle(TRACK.at(-1));
+
+    jest.advanceTimersByTime(9000);
+
+    expect(fixes[0].speedMps).toBe(4);
+    expect(fixes.at(-1)).toMatchObject({lat: TRACK.at(-1).lat, speedMps: 0});
+});

@@ -1,3 +1,4 @@
+export {generateBoundaryDrive} from './boundaryDrive';
 export {
     DEFAULT_ORIGIN,
     DEFAULT_START_TIME,

@@ -1,6 +1,6 @@
 import {preferencesChanged} from '../../../reducers/preferences_reducer';
 import {navigationRef} from '../../../routes/navigationRef';
-import {generateStraightDrive} from '../../drives';
+import {generateBoundaryDrive, generateStraightDrive} from '../../drives';
 import {DEFAULT_WIDTH_M, generateFarmDrive} from '../../sampleJobs/farmDrive';
 import {emitFixes, recordJob} from '../../sampleJobs/recordJob';
 import {loadSampleJobs} from '../../sampleJobs/sampleJobs';
@@ -16,12 +16,16 @@ export function createControls({application, settings, persistence}) {
     const {adapters, services, store} = application;
     const simulator = createSimulator(adapters);
 
-    async function getCurrentWidthM() {
+    async function generateOpenJobDrive() {
         const jobId =
             services.recorder.getState().recordingJobId ??
             navigationRef.getCurrentRoute()?.params?.jobId;
         const job = jobId && (await services.jobs.getJob(jobId));
-        return job?.widthM ?? DEFAULT_WIDTH_M;
+        const widthM = job?.widthM ?? DEFAULT_WIDTH_M;
+        const boundary = job && (await services.jobs.getJobBoundary(jobId));
+        return boundary
+            ? generateBoundaryDrive({boundary, widthM, noiseM: 0.1})
+            : generateFarmDrive({widthM});
     }
 
     /** Runs a task that emits fixes itself, and leaves the vehicle at the last of them. */
@@ -61,8 +65,10 @@ export function createControls({application, settings, persistence}) {
             adapters.files.setDownloadSource(createDownloadSource(fault)),
 
         async playField() {
-            const widthM = await getCurrentWidthM();
-            simulator.playPattern('Field pattern', generateFarmDrive({widthM}));
+            simulator.playPattern(
+                'Field pattern',
+                await generateOpenJobDrive()
+            );
         },
 
         playRoad() {

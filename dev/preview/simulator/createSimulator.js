@@ -11,6 +11,9 @@ import {
 const TICK_INTERVAL_MS = 50;
 // A busy page plays slower instead of falling ever further behind.
 const MAXIMUM_SCALED_TICK_MS = 250;
+// Long enough for a screenshot, and under the 10 s after which the recorder
+// takes a repeated position with a speed for a frozen receiver.
+const PLACED_SPEED_DURATION_MS = 6000;
 
 /** Moves a simulated vehicle and reports its fixes to the fake geolocation adapter. */
 export function createSimulator({geolocation, permissions, clock}) {
@@ -29,6 +32,7 @@ export function createSimulator({geolocation, permissions, clock}) {
     let lastFixTime = clock.getTime();
     let lastTickTime = performance.now();
     let isSuspended = false;
+    let parkingTime = 0;
 
     function stop() {
         vehicle = {...vehicle, speedMps: 0};
@@ -52,7 +56,9 @@ export function createSimulator({geolocation, permissions, clock}) {
             endRoute();
             return scheduleFix();
         }
-        return {...step.fix, t: Math.round(lastFixTime + step.delayMs)};
+        const t = Math.round(lastFixTime + step.delayMs);
+        const isParked = !isMoving && t > parkingTime;
+        return {...step.fix, t, ...(isParked && {speedMps: 0})};
     }
 
     function emitDueFixes() {
@@ -129,10 +135,11 @@ export function createSimulator({geolocation, permissions, clock}) {
             route.turn(degrees);
         },
 
-        /** Ends any route. The vehicle then repeats `fix` every second, speed included. */
+        /** Ends any route. The vehicle then stays at `fix`, whose speed it reports for a few seconds. */
         placeVehicle(fix) {
             endRoute();
             vehicle = {...vehicle, ...fix};
+            parkingTime = clock.getTime() + PLACED_SPEED_DURATION_MS;
             restartSchedule();
         },
 
