@@ -6,6 +6,7 @@ const initialState = {
     dropReason: null,
     roadOfferByJobId: {},
     roadRemoval: null,
+    flagWarning: null,
     recoveredJobId: null,
     notices: []
 };
@@ -25,6 +26,7 @@ export const selectStorageError = state => state.recording.storageError;
 export const selectRoadOffer = (state, jobId) =>
     state.recording.roadOfferByJobId[jobId];
 export const selectRoadRemoval = state => state.recording.roadRemoval;
+export const selectFlagWarning = state => state.recording.flagWarning;
 export const selectDropReason = state => state.recording.dropReason;
 export const selectRecoveredJobId = state => state.recording.recoveredJobId;
 export const selectNotices = state => state.recording.notices;

@@ -67,6 +67,7 @@ export function createLocalServices({
         database,
         location,
         jobs,
+        flags,
         coverage,
         jobQueue,
         jobEvents,

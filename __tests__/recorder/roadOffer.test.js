@@ -6,6 +6,7 @@ import {
     relaunchTestServices,
     WIDTH_M
 } from '../support/recordingServices';
+import {createStripField} from '../support/fieldJobs';
 import {generateRoute, listFieldLegs} from '../support/roadDrives';
 
 const WORK_LENGTH_M = 400;
@@ -187,4 +188,16 @@ test('the offer follows a change of the width', async () => {
     await recorder.waitUntilIdle();
 
     expectLength(getOffer(services, jobId).areaM2 / 2, ROAD_LENGTH_M);
+});
+
+test('in a field, the offer counts only the road inside the boundary', async () => {
+    const services = await recordRoute(WORK_THEN_ROAD);
+    const field = await createStripField(services, {rectangle: {heightM: 600}});
+
+    await services.jobs.setJobField(services.jobId, field);
+    await services.recorder.waitUntilIdle();
+
+    const {areaM2, outsideM2} = getOffer(services, services.jobId);
+    expectLength(areaM2, 200);
+    expectLength(outsideM2, ROAD_LENGTH_M - 200);
 });

@@ -1,4 +1,5 @@
 import {addRanges, subtractRanges} from '../../utils/indexRanges';
+import {createBoundaryIndex} from '../boundary/createBoundaryIndex';
 import {createProjection} from '../projection';
 import {createSampleGrid} from './createSampleGrid';
 import {createSampler, isFast, ROAD_SPEED_MPS} from './createSampler';
@@ -28,6 +29,8 @@ const MAX_WORK_SPEED_DISTANCE_M = 250;
 const MAX_SLOW_DISTANCE_M = 1500;
 /** An edit by hand may leave this much of a road, which is not worth an offer. */
 const MIN_OFFERED_DISTANCE_M = 100;
+/** Where the boom is tested against a boundary, in widths from its center. */
+const BOOM_OFFSETS = [-0.4, -0.2, 0, 0.2, 0.4];
 
 /** The index of the first of `samples` that ends at or after `pointIndex`. */
 function findSampleIndex(samples, pointIndex) {
@@ -67,7 +70,8 @@ const convertToSampleRange = (samples, {startIndex, endIndex}) => ({
  * other slow spots. It is road travel except where it lies beside other paint
  * of the job, whether that was driven before it or after.
  */
-export function createRoadDetector({widthM}) {
+export function createRoadDetector({widthM, boundary = null}) {
+    const boundaryIndex = boundary && createBoundaryIndex(boundary);
     const minSpacingM = Math.max(
         MIN_PASS_SPACING_M,
         MIN_PASS_SPACING_WIDTHS * widthM
@@ -169,6 +173,27 @@ export function createRoadDetector({widthM}) {
         }
     }
 
+    /** The share of the boom that is inside the boundary, halfway along the sample's step. */
+    function getInsideShare({x, y, direction, lengthM}) {
+        if (!boundaryIndex) {
+            return 1;
+        }
+        const isInside = offset =>
+            boundaryIndex.containsPosition(
+                projection.unproject({
+                    x:
+                        x -
+                        (direction.x * lengthM) / 2 +
+                        direction.y * offset * widthM,
+                    y:
+                        y -
+                        (direction.y * lengthM) / 2 -
+                        direction.x * offset * widthM
+                })
+            );
+        return BOOM_OFFSETS.filter(isInside).length / BOOM_OFFSETS.length;
+    }
+
     function addSample(sample) {
         const parallelSamples = grid.findParallelSamples(sample);
         // On the way back along a road, only the strip beside the way out is new.
@@ -176,9 +201,11 @@ export function createRoadDetector({widthM}) {
             widthM,
             ...parallelSamples.map(match => match.lateralDistanceM)
         );
-        sample.areaM2 =
-            (pass.samples[sample.index - 1]?.areaM2 ?? 0) +
-            newWidthM * sample.lengthM;
+        const {areaM2 = 0, outsideM2 = 0} = pass.samples.at(-1) ?? {};
+        const newAreaM2 = newWidthM * sample.lengthM;
+        const insideShare = getInsideShare(sample);
+        sample.areaM2 = areaM2 + insideShare * newAreaM2;
+        sample.outsideM2 = outsideM2 + (1 - insideShare) * newAreaM2;
         pass.samples.push(sample);
         grid.addSample(sample);
         extendRun(sample);
@@ -220,7 +247,8 @@ export function createRoadDetector({widthM}) {
                 passId: run.pass.id,
                 range,
                 distanceM: sumSamples(run.samples, ranges, 'distanceM'),
-                areaM2: sumSamples(run.samples, ranges, 'areaM2')
+                areaM2: sumSamples(run.samples, ranges, 'areaM2'),
+                outsideM2: sumSamples(run.samples, ranges, 'outsideM2')
             };
         });
 
@@ -240,9 +268,10 @@ export function createRoadDetector({widthM}) {
         },
 
         /**
-         * The road travel that still counts in `passes`. `areaM2` is an estimate.
+         * The road travel that still counts in `passes`. The areas are estimates:
+         * `areaM2` within the boundary, if there is one, and `outsideM2` beyond it.
          *
-         * @returns {{passId: string, range: object, distanceM: number, areaM2: number}[]}
+         * @returns {{passId: string, range: object, distanceM: number, areaM2: number, outsideM2: number}[]}
          */
         listRoads: passes =>
             [...closedRuns, ...(openRun ? [openRun] : [])]

@@ -3,6 +3,7 @@ import {listPassRows} from '../../database/passes';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {createBackgroundRecording} from './createBackgroundRecording';
+import {createFlagMonitor} from './createFlagMonitor';
 import {createRecorderState} from './createRecorderState';
 import {createRecordingSession} from './createRecordingSession';
 import {createRoadCommands} from './createRoadCommands';
@@ -16,6 +17,7 @@ export function createRecorder({
     database,
     location,
     jobs,
+    flags,
     coverage,
     jobQueue,
     jobEvents,
@@ -53,6 +55,14 @@ export function createRecorder({
         recorderState,
         roadMonitor,
         pauseJob
+    });
+    const flagMonitor = createFlagMonitor({
+        database,
+        flags,
+        location,
+        jobEvents,
+        recorderState,
+        vibration
     });
     // Keeps commands in the order of the taps. Nothing long runs on it while a
     // job is recording, so Pause takes effect at once.
@@ -122,6 +132,7 @@ export function createRecorder({
             await jobQueue.enqueue(jobId, () =>
                 beginRecording(jobId, onProgress)
             );
+            await flagMonitor.waitUntilIdle();
             await backgroundRecording.updateService();
         });
 
@@ -205,6 +216,7 @@ export function createRecorder({
         pause,
         finish,
         ...roadCommands,
+        dismissFlagWarning: flagMonitor.dismissFlagWarning,
         dismissRecovery,
 
         /** Waits for every command and fix so far, and the work that they caused. */
@@ -214,6 +226,7 @@ export function createRecorder({
             await backgroundRecording.waitUntilIdle();
             await coverage.waitUntilIdle();
             await roadMonitor.waitUntilIdle();
+            await flagMonitor.waitUntilIdle();
         },
 
         dispose() {

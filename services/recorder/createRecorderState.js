@@ -12,6 +12,7 @@ export function createRecorderState({passWriter, location, vibration}) {
         // A job has no entry until its points have been examined.
         roadOfferByJobId: {},
         roadRemoval: null,
+        flagWarning: null,
         recoveredJobId: null,
         notices: [],
         ...passWriter.getState()

@@ -1,7 +1,9 @@
+import {readJobBoundary} from '../../database/jobBoundaries';
 import {findJob, readRoadOfferDismissal} from '../../database/jobs';
 import {listPassRows} from '../../database/passes';
 import {readPointPages} from '../../database/points';
 import {createRoadDetector} from '../../geometry/road/createRoadDetector';
+import {getCoverageSettingsKey} from '../../utils/coverageSettings';
 import {createKeyedQueue} from '../../utils/createKeyedQueue';
 import {logError} from '../../utils/logError';
 import {runSteps, runStepsSync} from '../../utils/runSteps';
@@ -12,13 +14,14 @@ const MAX_UNSLICED_POINT_COUNT = 100;
 /**
  * @typedef {object} RoadOffer
  * @property {number} areaM2 an estimate of what a removal takes from the totals
+ * @property {number} outsideM2 and from the area outside the job's field
  * @property {boolean} isOngoing the machine is recording on a road now
  * @property {boolean} isDismissed the operator chose to keep the job's roads
  */
 
-const createCursor = widthM => ({
-    widthM,
-    detector: createRoadDetector({widthM}),
+const createCursor = (job, boundary) => ({
+    settingsKey: getCoverageSettingsKey(job),
+    detector: createRoadDetector({widthM: job.widthM, boundary}),
     passIndex: 0,
     nextRowIndex: 0,
     pointCount: 0
@@ -50,8 +53,12 @@ export function createRoadMonitor({
         const job = await findJob(database, jobId);
         tracker.passRows = await listPassRows(database, jobId);
         tracker.isDismissed = await readRoadOfferDismissal(database, jobId);
-        if (job && job.widthM !== tracker.cursor?.widthM) {
-            tracker.cursor = createCursor(job.widthM);
+        if (
+            job &&
+            getCoverageSettingsKey(job) !== tracker.cursor?.settingsKey
+        ) {
+            const boundary = await readJobBoundary(database, jobId);
+            tracker.cursor = createCursor(job, boundary);
         }
     }
 
@@ -86,6 +93,7 @@ export function createRoadMonitor({
     function createOffer(roads, {cursor, isDismissed}) {
         return {
             areaM2: roads.reduce((sum, road) => sum + road.areaM2, 0),
+            outsideM2: roads.reduce((sum, road) => sum + road.outsideM2, 0),
             isOngoing: roads.some(
                 ({passId, range}) =>
                     passWriter.isPassOpen(passId) &&
