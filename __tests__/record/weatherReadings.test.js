@@ -53,15 +53,17 @@ describe('Job Detail', () => {
             await screen.findByRole('button', {name: /Start: 6 mph/})
         );
         await app.tap('Remove this reading');
+        await app.tap('Remove');
 
         await waitFor(async () => expect(await readReadings(app)).toEqual([]));
     });
 
-    test('a double tap on a reading does not remove it', async () => {
+    test('a stray tap does not remove a reading', async () => {
         const app = await renderJobDetail(FULL_DETAILS);
 
         await app.tap(/Start: 6 mph/);
-        await app.tapAgain('Remove this reading');
+        await app.tap('Remove this reading');
+        await app.tap('Keep');
 
         expect(await readReadings(app)).toEqual([createReading()]);
     });

@@ -65,6 +65,15 @@ export default [
         }
     },
     {
+        name: 'remove-reading',
+        isFullest: true,
+        async arrange(page) {
+            await openJobDetail(page);
+            await pressControl(page.getByRole('button', {name: /^Start:/}));
+            await pressButton(page, 'Remove this reading');
+        }
+    },
+    {
         name: 'end-weather-sheet',
         isFullest: true,
         async arrange(page) {

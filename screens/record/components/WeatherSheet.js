@@ -11,6 +11,7 @@ import useUnits from '../../../hooks/useUnits';
 import {logError} from '../../../utils/logError';
 import {WEATHER_PHASE_LABELS} from '../../../utils/record/formatRecord';
 import {Banner, BottomSheet, Button, SegmentedControl} from '../../components';
+import FieldRow from '../../jobForm/components/FieldRow';
 import ObservationTimeField from '../../jobForm/components/ObservationTimeField';
 import WeatherFields from '../../jobForm/components/WeatherFields';
 import {
@@ -33,6 +34,7 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
     const units = useUnits();
     const {isShort} = useLayout();
     const [hasFailed, setHasFailed] = useState(false);
+    const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
     const observation = listObservationReadings(job.weatherReadings, reading);
     const phaseOptions = Object.entries(WEATHER_PHASE_LABELS).map(
         ([value, label]) => ({value, label: t(label)})
@@ -103,11 +105,32 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
                     )}
                 />
             )}
-            <Button
-                label={t('Save weather')}
-                isPending={save.isPending}
-                onPress={formik.submitForm}
-            />
+            {isConfirmingRemoval ? (
+                <Banner
+                    tone="warning"
+                    icon="trash-can-outline"
+                    title={t('Remove this reading from the record?')}>
+                    <FieldRow>
+                        <Button
+                            variant="outline"
+                            label={t('Keep')}
+                            onPress={() => setIsConfirmingRemoval(false)}
+                        />
+                        <Button
+                            variant="danger"
+                            label={t('Remove')}
+                            isPending={save.isPending}
+                            onPress={() => save.run([])}
+                        />
+                    </FieldRow>
+                </Banner>
+            ) : (
+                <Button
+                    label={t('Save weather')}
+                    isPending={save.isPending}
+                    onPress={formik.submitForm}
+                />
+            )}
         </>
     );
 
@@ -136,12 +159,12 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
                 <WeatherFields />
                 {/* A fixed footer and the keyboard would leave no room for a field. */}
                 {isShort && footer}
-                {reading && (
+                {reading && !isConfirmingRemoval && (
                     <Button
                         variant="plain"
                         icon="trash-can-outline"
                         label={t('Remove this reading')}
-                        onPress={() => save.run([])}
+                        onPress={() => setIsConfirmingRemoval(true)}
                     />
                 )}
             </FormikProvider>

@@ -76,6 +76,7 @@ tr {
 }
 table + p {
     margin-top: 4px;
+    break-before: avoid;
 }
 .passes summary {
     min-height: 0;
