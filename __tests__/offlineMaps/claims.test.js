@@ -22,6 +22,8 @@ test('an area with absent tiles says how many, and offers Retry', async () => {
     expect(screen.getByText(/did not have 5,465 of the tiles/)).toBeVisible();
     expect(screen.getByRole('button', {name: 'Retry'})).toBeEnabled();
     expect(screen.queryByText('This area is saved')).toBeNull();
+    expect(screen.getByText('Has gaps')).toBeVisible();
+    expect(screen.queryByText('Saved')).toBeNull();
 });
 
 test('"Centered on you" goes when the GPS signal is lost', async () => {

@@ -4,8 +4,11 @@ import {getAreaCenter} from '../../geometry/offlineAreas';
 import {METERS_PER_MILE} from '../../utils/units';
 import {palette} from '../components';
 
-// At 30% opacity.
-export const SAVED_FILL_COLOR = `${palette.goodSignal}4d`;
+// The fill is at 30% opacity.
+const createColors = color => ({fillColor: `${color}4d`, strokeColor: color});
+
+export const SAVED_COLORS = createColors(palette.goodSignal);
+export const PARTIAL_COLORS = createColors(palette.warning);
 
 const VERTEX_COUNT = 96;
 const POSITION_RADIUS_PX = 7;
@@ -26,17 +29,19 @@ function buildRing(center, radiusM) {
 export const buildAreaRing = ({radiusMi, ...area}) =>
     buildRing(getAreaCenter(area), radiusMi * METERS_PER_MILE);
 
-/** The part of an area that is saved, which grows outward from its center. */
-export const buildSavedShape = ({id, percent, ...area}) => ({
+/**
+ * The part of an area that is saved, which grows outward from its center. With
+ * `isPartial`, the service lacked tiles, which can be anywhere in the area.
+ */
+export const buildSavedShape = ({id, percent, isPartial, ...area}) => ({
     id: `saved-${id}`,
     rings: [
         buildAreaRing({
             ...area,
-            radiusMi: area.radiusMi * Math.sqrt(percent / 100)
+            radiusMi: area.radiusMi * (isPartial ? 1 : Math.sqrt(percent / 100))
         })
     ],
-    fillColor: SAVED_FILL_COLOR,
-    strokeColor: palette.goodSignal,
+    ...(isPartial ? PARTIAL_COLORS : SAVED_COLORS),
     strokeWidth: 2,
     zIndex: Z_INDEXES.saved
 });

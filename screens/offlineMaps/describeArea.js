@@ -29,9 +29,11 @@ export function formatResolution(zoom, units) {
     });
 }
 
-/** The key of an area's appearance: its state, or 'partial' when it is ready but lacks tiles. */
-export const getAreaStatus = area =>
-    area.state === 'ready' && !isComplete(area) ? 'partial' : area.state;
+/** Whether the download has ended without the tiles that the service did not have. */
+export const isPartial = area => area.state === 'ready' && !isComplete(area);
+
+/** The key of an area's appearance: its state, or 'partial'. */
+export const getAreaStatus = area => (isPartial(area) ? 'partial' : area.state);
 
 /** "10 mi" or "16 km". */
 export function formatRadius(radiusMi, units) {

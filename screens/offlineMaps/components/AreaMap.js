@@ -9,7 +9,8 @@ import MapChip, {MapChipText} from '../../map/components/MapChip';
 import FieldMap from '../../map/FieldMap';
 import useViewSize from '../../map/hooks/useViewSize';
 import {AERIAL_MAXIMUM_ZOOM} from '../../map/mapSource';
-import {buildAreaRing, SAVED_FILL_COLOR} from '../areaShapes';
+import {buildAreaRing, PARTIAL_COLORS, SAVED_COLORS} from '../areaShapes';
+import {isPartial} from '../describeArea';
 import AreaShapes from './AreaShapes';
 
 const CIRCLE_SIZE_RATIO = 0.82;
@@ -46,6 +47,21 @@ const FittedMap = ({size, fittedArea, ...shapeProps}) => {
     );
 };
 
+const LegendEntry = ({label, colors}) => (
+    <>
+        <View
+            style={[
+                styles.swatch,
+                {
+                    backgroundColor: colors.fillColor,
+                    borderColor: colors.strokeColor
+                }
+            ]}
+        />
+        <MapChipText>{label}</MapChipText>
+    </>
+);
+
 /** The saved areas around `outlinedArea`, the one being chosen or downloaded. */
 const AreaMap = ({areas, outlinedArea, position}) => {
     const {t} = useTranslation();
@@ -69,8 +85,15 @@ const AreaMap = ({areas, outlinedArea, position}) => {
             )}
             {savedAreas.length > 0 && (
                 <MapChip style={styles.legend}>
-                    <View style={styles.swatch} />
-                    <MapChipText>{t('Saved')}</MapChipText>
+                    {!savedAreas.every(isPartial) && (
+                        <LegendEntry label={t('Saved')} colors={SAVED_COLORS} />
+                    )}
+                    {savedAreas.some(isPartial) && (
+                        <LegendEntry
+                            label={t('Has gaps')}
+                            colors={PARTIAL_COLORS}
+                        />
+                    )}
                 </MapChip>
             )}
         </View>
@@ -89,9 +112,7 @@ const styles = StyleSheet.create({
         width: spacing.md,
         height: spacing.md,
         borderRadius: radii.pill,
-        borderWidth: 2,
-        borderColor: palette.goodSignal,
-        backgroundColor: SAVED_FILL_COLOR
+        borderWidth: 2
     }
 });
 

@@ -7,6 +7,7 @@ import {
     buildPositionShape,
     buildSavedShape
 } from '../areaShapes';
+import {isPartial} from '../describeArea';
 
 // The props are primitives, so that progress redraws one circle, once a percent.
 const SavedShape = memo(area => (
@@ -32,6 +33,7 @@ const AreaShapes = ({areas, outlinedArea, position, zoom}) => (
                 key={area.id}
                 id={area.id}
                 percent={Math.ceil(100 * getAreaProgress(area))}
+                isPartial={isPartial(area)}
                 {...getCircle(area)}
             />
         ))}
