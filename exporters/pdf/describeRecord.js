@@ -93,6 +93,14 @@ function describeDays(days, units) {
     };
 }
 
+function describeTotal(total) {
+    const largerTotal = formatLargerTotal(total);
+    return joinTexts(
+        [formatTotal(total), largerTotal && `(${largerTotal})`],
+        '\n'
+    );
+}
+
 function describeProducts(products, totals) {
     const columns = createColumns({
         Product: 108,
@@ -107,10 +115,7 @@ function describeProducts(products, totals) {
         product.registrationNumber,
         product.activeIngredient,
         formatRate(product.rate, product.rateUnit),
-        joinTexts(
-            [formatTotal(totals[index]), formatLargerTotal(totals[index])],
-            '\n'
-        ),
+        describeTotal(totals[index]),
         formatHours(product.reentryHours)
     ]);
     const blankRows = Array(BLANK_PRODUCT_ROW_COUNT).fill(
