@@ -7,6 +7,8 @@ const CHUNK_LENGTH = 4096;
 // macOS adds a hidden twin of each file.
 const METADATA_PATTERN = /(^|\/)(__MACOSX\/|\._)/;
 
+const getPath = ({name}) => name.replace(/\\/g, '/');
+
 function checkLength(byteCount) {
     if (byteCount > LIMITS.importUnzippedBytes) {
         throw createImportError(
@@ -30,11 +32,9 @@ function joinChunks(chunks) {
 
 /**
  * Steps for runSteps that yield their progress and return the `{path, bytes}`
- * of each file whose path `isRelevant`.
+ * of the files that `selectPaths(paths)` returns.
  */
-export function* extractArchive(bytes, isRelevant) {
-    const isSelected = ({name}) =>
-        isRelevant(name) && !METADATA_PATTERN.test(name);
+export function* extractArchive(bytes, selectPaths) {
     // The directory refuses most oversized archives at once; the count below, those whose directory is wrong.
     const directory = [];
     unzipSync(bytes, {
@@ -43,6 +43,12 @@ export function* extractArchive(bytes, isRelevant) {
             return false;
         }
     });
+    const selectedPaths = new Set(
+        selectPaths(
+            directory.map(getPath).filter(path => !METADATA_PATTERN.test(path))
+        )
+    );
+    const isSelected = entry => selectedPaths.has(getPath(entry));
     const selectedEntries = directory.filter(isSelected);
     checkLength(
         selectedEntries.reduce((sum, entry) => sum + entry.originalSize, 0)
@@ -61,7 +67,7 @@ export function* extractArchive(bytes, isRelevant) {
             chunks.push(chunk);
             if (isLast) {
                 files.push({
-                    path: entry.name.replace(/\\/g, '/'),
+                    path: getPath(entry),
                     bytes: joinChunks(chunks)
                 });
             }

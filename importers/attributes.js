@@ -6,6 +6,8 @@ import {LIMITS} from '../utils/limits';
 const ATTRIBUTE_NAMES_BY_MEMBER = {
     name: [
         'fieldname',
+        'fieldnam',
+        'fieldna',
         'fldname',
         'fldnm',
         'field',
@@ -31,6 +33,7 @@ const ATTRIBUTE_NAMES_BY_MEMBER = {
         'client',
         'growername',
         'growernam',
+        'growern',
         'grower',
         'owner'
     ],
@@ -58,6 +61,7 @@ const ATTRIBUTE_NAMES_BY_MEMBER = {
         'fsafield',
         'clunbr',
         'clunumber',
+        'cluno',
         'clunum',
         'fieldnbr',
         'fieldnumber',
@@ -83,10 +87,9 @@ function formatValue(value, maximumLength) {
 /** Picks a field's name, customer and FSA numbers from a feature's attributes; null where absent. */
 export function readFieldDetails(attributes) {
     const valueByKey = new Map(
-        Object.entries(attributes).map(([key, value]) => [
-            normalizeKey(key),
-            value
-        ])
+        Object.entries(attributes)
+            .filter(([, value]) => value !== null && value !== '')
+            .map(([key, value]) => [normalizeKey(key), value])
     );
     return Object.fromEntries(
         Object.entries(ATTRIBUTE_NAMES_BY_MEMBER).map(([member, keys]) => {

@@ -16,15 +16,29 @@ import {groupRings} from './rings';
  * @property {boolean} [hasUngroupedRings] `polygons` does not tell exteriors from holes
  */
 
-// A line is a lap when its ends are at most this share of its length apart.
+// A line is a lap when its ends are at most this share of the way around it apart.
 const MAXIMUM_LAP_GAP_RATIO = 0.1;
+// Farther south is Antarctica, where North American fields land when latitude and longitude are swapped.
+const MINIMUM_LATITUDE = -60;
 const MAXIMUM_LATITUDE = 85;
 // Some programs write western longitudes as 180 to 360.
 const MAXIMUM_LONGITUDE = 360;
 
 const toLatLon = ([lon, lat]) => ({lat, lon});
 
+function getBoundsPerimeterM(line) {
+    const {west, south, east, north} = getBounds(line);
+    const corner = {lat: south, lon: west};
+    return (
+        2 * getDistanceM(corner, {lat: south, lon: east}) +
+        2 * getDistanceM(corner, {lat: north, lon: west})
+    );
+}
+
 function isLap(line) {
+    if (line.length < 3) {
+        return false;
+    }
     const positions = line.map(toLatLon);
     const lengthM = positions
         .slice(1)
@@ -33,10 +47,11 @@ function isLap(line) {
                 sum + getDistanceM(positions[index], position),
             0
         );
+    // The passes of a job are long enough to make any gap a small share of their length.
+    const perimeterM = Math.min(lengthM, getBoundsPerimeterM(line));
     return (
-        line.length >= 3 &&
         getDistanceM(positions[0], positions[line.length - 1]) <=
-            lengthM * MAXIMUM_LAP_GAP_RATIO
+        perimeterM * MAXIMUM_LAP_GAP_RATIO
     );
 }
 
@@ -60,7 +75,8 @@ function convertToDegrees(positions, shape, name) {
         if (
             !(
                 Math.abs(lon) <= MAXIMUM_LONGITUDE &&
-                Math.abs(lat) <= MAXIMUM_LATITUDE
+                lat >= MINIMUM_LATITUDE &&
+                lat <= MAXIMUM_LATITUDE
             )
         ) {
             throw createPlacementError(
@@ -74,7 +90,7 @@ function convertToDegrees(positions, shape, name) {
 }
 
 /** Local meters or feet can pass for degrees, but they make a field as large as a country. */
-function checkSize(polygons, name) {
+function checkExtent(polygons, name) {
     const {west, south, east, north} = getBounds(polygons);
     const extentM = getDistanceM(
         {lat: south, lon: west},
@@ -87,6 +103,9 @@ function checkSize(polygons, name) {
             {name}
         );
     }
+}
+
+function checkPositionCount(polygons, name) {
     const positionCount = countBoundaryPositions(polygons);
     if (positionCount > LIMITS.boundaryPositionCount) {
         throw createImportError(
@@ -98,6 +117,8 @@ function checkSize(polygons, name) {
 }
 
 function buildBoundary(shape, name) {
+    // Before the conversion, so that the refusal is quick.
+    checkPositionCount(shape.polygons, name);
     const convertRings = rings =>
         rings.map(ring => convertToDegrees(ring, shape, name));
     const areas = shape.polygons.map(convertRings);
@@ -108,35 +129,34 @@ function buildBoundary(shape, name) {
     if (countBoundaryPositions(polygons) === 0) {
         return [];
     }
-    checkSize(polygons, name);
-    return repairBoundary(polygons);
+    checkExtent(polygons, name);
+    checkPositionCount(polygons, name);
+    const boundary = repairBoundary(polygons);
+    // Each repaired crossing adds positions.
+    checkPositionCount(boundary, name);
+    return boundary;
 }
 
 function getDefaultName(
     {fsaTractNumber: tract, fsaFieldNumber: field},
-    shape,
-    shapes,
-    number
+    {fileTitle, fileNumber}
 ) {
     if (tract && field) {
         return t('Tract {{tract}}, field {{field}}', {tract, field});
     }
-    return shapes.length === 1
-        ? shape.fileTitle
-        : `${shape.fileTitle} ${number}`;
+    return fileNumber ? `${fileTitle} ${fileNumber}` : fileTitle;
 }
 
 /**
  * Steps for runSteps that yield their progress and return a field for each of
- * `shapes` that encloses ground. Each shape also has its `fileTitle`.
+ * `shapes` that encloses ground. Each shape also has its `fileTitle` and, unless
+ * it is alone in that file, its `fileNumber`.
  */
 export function* buildFields(shapes) {
     const fields = [];
     for (const [index, shape] of shapes.entries()) {
         const details = readFieldDetails(shape.attributes);
-        const name =
-            details.name ??
-            getDefaultName(details, shape, shapes, fields.length + 1);
+        const name = details.name ?? getDefaultName(details, shape);
         const boundary = buildBoundary(shape, name);
         if (boundary.length > 0) {
             fields.push({...details, name, boundary});

@@ -1,6 +1,4 @@
 import {createNamedTransform} from './coordinateSystem';
-import {createImportError} from './importError';
-import {decodeText} from './text';
 
 /** The `polygons` and `lines` of a GeoJSON geometry, which may be null. */
 export function splitGeometry(geometry) {
@@ -21,14 +19,6 @@ export function splitGeometry(geometry) {
     };
 }
 
-function parseJson(text) {
-    try {
-        return JSON.parse(text);
-    } catch (error) {
-        throw createImportError('invalidJson', error.message);
-    }
-}
-
 function listFeatures(value) {
     if (Array.isArray(value)) {
         return value.flatMap(listFeatures);
@@ -40,8 +30,7 @@ function listFeatures(value) {
 }
 
 /** @returns {Promise<Array>} a Shape for each feature, or one for a bare geometry */
-export async function readGeoJson(bytes) {
-    const root = parseJson(decodeText(bytes));
+export async function readGeoJson(root) {
     const {name, code} = root?.crs?.properties ?? {};
     const transform = root?.crs
         ? await createNamedTransform(name || `EPSG:${code ?? '?'}`)

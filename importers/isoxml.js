@@ -5,6 +5,8 @@ import {parseCoordinate} from './text';
 import {listChildren} from './xml';
 
 const BOUNDARY_POLYGON_TYPE = '1';
+// Water surface, building, road and obstacle.
+const UNWORKED_POLYGON_TYPES = ['3', '4', '5', '6'];
 const EXTERIOR_LINE_TYPE = '1';
 const HOLE_LINE_TYPE = '2';
 
@@ -18,23 +20,29 @@ function readPosition({attributes}) {
     return [attributes.D, attributes.C].map(parseCoordinate);
 }
 
-/** A hole may be in the polygon of its exterior or in one of its own. */
+const readRings = (parents, lineType) =>
+    parents
+        .flatMap(parent => listChildren(parent, 'LSG'))
+        .filter(({attributes}) => attributes.A === lineType)
+        .map(line => listChildren(line, 'PNT').map(readPosition))
+        .filter(ring => ring.length > 0);
+
+/** A hole may be in the polygon of its exterior, in one of its own, or be an obstacle's exterior. */
 function readPolygons(partfield) {
-    const lines = [
-        partfield,
-        ...listChildren(partfield, 'PLN').filter(
-            ({attributes}) => attributes.A === BOUNDARY_POLYGON_TYPE
+    const listPolygons = types =>
+        listChildren(partfield, 'PLN').filter(({attributes}) =>
+            types.includes(attributes.A)
+        );
+    const boundaries = [partfield, ...listPolygons([BOUNDARY_POLYGON_TYPE])];
+    const holes = [
+        ...readRings(boundaries, HOLE_LINE_TYPE),
+        ...[EXTERIOR_LINE_TYPE, HOLE_LINE_TYPE].flatMap(lineType =>
+            readRings(listPolygons(UNWORKED_POLYGON_TYPES), lineType)
         )
-    ].flatMap(parent => listChildren(parent, 'LSG'));
-    const readRings = type =>
-        lines
-            .filter(({attributes}) => attributes.A === type)
-            .map(line => listChildren(line, 'PNT').map(readPosition))
-            .filter(ring => ring.length > 0);
-    const holes = readRings(HOLE_LINE_TYPE);
+    ];
 
     // An exterior inside a hole is an island, which that hole must not erase.
-    return readRings(EXTERIOR_LINE_TYPE).map(exterior => [
+    return readRings(boundaries, EXTERIOR_LINE_TYPE).map(exterior => [
         exterior,
         ...holes.filter(hole => !isMostlyInside(exterior, hole))
     ]);

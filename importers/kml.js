@@ -46,29 +46,64 @@ function collectGeometry(element, shape) {
 }
 
 const readAttributes = placemark =>
-    Object.fromEntries([
-        ['name', getChildText(placemark, 'name')],
-        ...listDescendants(placemark, 'Data').map(data => [
-            data.attributes.name,
-            getChildText(data, 'value')
-        ]),
-        ...listDescendants(placemark, 'SimpleData').map(data => [
-            data.attributes.name,
-            data.text
-        ])
-    ]);
+    Object.fromEntries(
+        [
+            ['name', getChildText(placemark, 'name')],
+            ...listDescendants(placemark, 'Data').map(data => [
+                data.attributes.name,
+                getChildText(data, 'value')
+            ]),
+            ...listDescendants(placemark, 'SimpleData').map(data => [
+                data.attributes.name,
+                data.text
+            ])
+        ].filter(([, value]) => value?.trim())
+    );
+
+function readPlacemark(placemark) {
+    const shape = {
+        attributes: readAttributes(placemark),
+        polygons: [],
+        lines: []
+    };
+    collectGeometry(placemark, shape);
+    return shape;
+}
+
+/**
+ * AgOpenGPS writes one field a file: a Placemark for each ring, holes included, beside folders of
+ * guidance lines and painted sections. Returns undefined for the file of another program.
+ */
+function readAgOpenGpsField(root) {
+    const folderByName = new Map(
+        listChildren(root, 'Document')
+            .flatMap(document => listChildren(document, 'Folder'))
+            .map(folder => [getChildText(folder, 'name'), folder])
+    );
+    if (!folderByName.has('Boundaries') || !folderByName.has('AB_Lines')) {
+        return undefined;
+    }
+    const shapes = listChildren(
+        folderByName.get('Boundaries'),
+        'Placemark'
+    ).map(readPlacemark);
+    return {
+        attributes: shapes[0]?.attributes ?? {},
+        polygons: shapes.flatMap(shape => shape.polygons),
+        lines: [],
+        hasUngroupedRings: true
+    };
+}
 
 /** Steps for runSteps that return a Shape for each Placemark. */
 export function* readKml(root) {
+    const field = readAgOpenGpsField(root);
+    if (field) {
+        return [field];
+    }
     const shapes = [];
     for (const placemark of listDescendants(root, 'Placemark')) {
-        const shape = {
-            attributes: readAttributes(placemark),
-            polygons: [],
-            lines: []
-        };
-        collectGeometry(placemark, shape);
-        shapes.push(shape);
+        shapes.push(readPlacemark(placemark));
         yield;
     }
     return shapes;

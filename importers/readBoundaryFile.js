@@ -1,53 +1,48 @@
+import {t} from 'i18next';
 import {ApplicationError} from '../utils/ApplicationError';
 import {LIMITS} from '../utils/limits';
-import {runSteps, scaleProgress} from '../utils/runSteps';
+import {createTimeSlicer, runSteps, scaleProgress} from '../utils/runSteps';
 import {extractArchive} from './archive';
 import {buildFields} from './buildFields';
 import {readGeoJson} from './geoJson';
 import {readGpx} from './gpx';
-import {createImportError} from './importError';
+import {checkShapeCount, createImportError} from './importError';
 import {readIsoxml} from './isoxml';
+import {parseJson} from './json';
 import {readKml} from './kml';
+import {
+    ARCHIVE_EXTENSIONS,
+    DATA_EXTENSIONS,
+    getFileTitle,
+    hasExtension,
+    JSON_EXTENSIONS,
+    readPathAttributes,
+    selectDataPaths,
+    SHAPEFILE_EXTENSIONS,
+    splitPath,
+    XML_EXTENSIONS
+} from './paths';
 import {readShapefile} from './shapefile';
+import {readHead} from './text';
 import {parseXml} from './xml';
 
-const ARCHIVE_EXTENSIONS = ['zip', 'kmz'];
-const XML_EXTENSIONS = ['kml', 'gpx', 'xml'];
-const JSON_EXTENSIONS = ['geojson', 'json'];
-const SHAPEFILE_EXTENSIONS = ['shp', 'dbf', 'prj', 'cpg', 'shx'];
-const DATA_EXTENSIONS = [
-    ...XML_EXTENSIONS,
-    ...JSON_EXTENSIONS,
-    ...SHAPEFILE_EXTENSIONS
-];
+const SIGNATURE_BY_EXTENSION = {
+    zip: /^PK/,
+    xml: /^(\xef\xbb\xbf)?\s*</,
+    json: /^(\xef\xbb\xbf)?\s*[{[]/
+};
 const XML_READER_BY_ROOT = {kml: readKml, gpx: readGpx};
 // XFC is the root of a file that a task file refers to.
 const ISOXML_ROOTS = ['ISO11783_TaskData', 'XFC'];
 const EXTRACTION_END = 0.15;
 const PARSING_END = 0.5;
-const MAXIMUM_TITLE_LENGTH = 100;
 
-function splitPath(path) {
-    const [, directory, title, extension = ''] =
-        /^(.*\/|)(.*?)(?:\.([^./]*))?$/s.exec(path);
-    return {directory, title, extension: extension.toLowerCase()};
-}
-
-const hasExtension = (path, extensions) =>
-    extensions.includes(splitPath(path).extension);
-
-/** Refuses a file by its name and size, before its bytes are read. */
+/** Refuses a file by its name and size, before its bytes are read. `byteCount` may be null. */
 export function checkBoundaryFile({name, byteCount}) {
     if (hasExtension(name, SHAPEFILE_EXTENSIONS)) {
         throw createImportError(
             'unzippedShapefile',
             `${name} is one part of a shapefile`
-        );
-    }
-    if (!hasExtension(name, [...ARCHIVE_EXTENSIONS, ...DATA_EXTENSIONS])) {
-        throw createImportError(
-            'unknownFormat',
-            `${name} has no known extension`
         );
     }
     if (byteCount > LIMITS.importFileBytes) {
@@ -61,83 +56,101 @@ export function checkBoundaryFile({name, byteCount}) {
     }
 }
 
+/** Mail programs and file providers drop and change extensions, so the content decides first. */
 async function listFiles({name, bytes}, onProgress) {
-    if (!hasExtension(name, ARCHIVE_EXTENSIONS)) {
-        return [{path: name, bytes}];
+    const head = readHead(bytes);
+    const extension =
+        Object.keys(SIGNATURE_BY_EXTENSION).find(key =>
+            SIGNATURE_BY_EXTENSION[key].test(head)
+        ) ?? splitPath(name).extension;
+    if (ARCHIVE_EXTENSIONS.includes(extension)) {
+        return runSteps(extractArchive(bytes, selectDataPaths), {onProgress});
     }
-    const isRelevant = path =>
-        hasExtension(path, [...ARCHIVE_EXTENSIONS, ...DATA_EXTENSIONS]);
-    const files = await runSteps(extractArchive(bytes, isRelevant), {
-        onProgress
-    });
-    const innerArchive = files.find(({path}) =>
-        hasExtension(path, ARCHIVE_EXTENSIONS)
-    );
-    if (innerArchive) {
+    if (!DATA_EXTENSIONS.includes(extension)) {
         throw createImportError(
-            'nestedArchive',
-            `${name} holds ${innerArchive.path}`
+            'unknownFormat',
+            `${name} has no known signature or extension`
         );
     }
-    return files;
+    return [{path: `${splitPath(name).title}.${extension}`, bytes}];
 }
 
-/** The bytes of the files that share the name of a .shp file, by extension. */
-function collectShapefile(files, shpPath) {
-    const getStem = path => path.slice(0, path.lastIndexOf('.')).toLowerCase();
-    return Object.fromEntries(
-        files
-            .filter(({path}) => getStem(path) === getStem(shpPath))
-            .map(({path, bytes}) => [splitPath(path).extension, bytes])
-    );
+const getStem = path => path.slice(0, path.lastIndexOf('.')).toLowerCase();
+
+/** For each path without its extension, the bytes of its files by extension. */
+function groupByStem(files) {
+    const partsByStem = new Map();
+    for (const {path, bytes} of files) {
+        partsByStem.set(getStem(path), {
+            ...partsByStem.get(getStem(path)),
+            [splitPath(path).extension]: bytes
+        });
+    }
+    return partsByStem;
 }
 
-async function readShapes(files, onProgress) {
-    const shapeLists = [];
+/** The shapes that have a geometry, with what `buildFields` needs to name them. */
+const labelShapes = (shapes, fileTitle, attributes) =>
+    shapes
+        .filter(({polygons, lines}) => polygons.length + lines.length > 0)
+        .map((shape, index, {length}) => ({
+            ...shape,
+            attributes: {...attributes, ...shape.attributes},
+            fileTitle,
+            fileNumber: length > 1 ? index + 1 : null
+        }));
+
+async function readShapes(files, pickedName, onProgress) {
+    const partsByStem = groupByStem(files);
     const taskSetByDirectory = new Map();
-    const addShapes = (shapes, title) =>
-        shapeLists.push(
-            shapes.map(shape => ({
-                ...shape,
-                fileTitle: title.slice(0, MAXIMUM_TITLE_LENGTH)
-            }))
-        );
 
-    for (const [index, {path, bytes}] of files.entries()) {
+    async function readFileShapes({path, bytes}, options) {
         const {directory, title, extension} = splitPath(path);
         if (extension === 'shp') {
-            addShapes(
-                await readShapefile(collectShapefile(files, path)),
-                title
+            return readShapefile(
+                partsByStem.get(getStem(path)),
+                options.onProgress
             );
-        } else if (JSON_EXTENSIONS.includes(extension)) {
-            addShapes(await readGeoJson(bytes), title);
-        } else if (XML_EXTENSIONS.includes(extension)) {
-            const root = await runSteps(parseXml(bytes), {
-                onProgress: scaleProgress(
-                    onProgress,
-                    index / files.length,
-                    (index + 1) / files.length
-                )
-            });
-            const readXml = XML_READER_BY_ROOT[root.name];
-            if (readXml) {
-                addShapes(await runSteps(readXml(root)), title);
-            } else if (ISOXML_ROOTS.includes(root.name)) {
-                const taskSet = taskSetByDirectory.get(directory) ?? new Map();
-                taskSetByDirectory.set(
-                    directory,
-                    taskSet.set(`${title}.xml`.toUpperCase(), root)
-                );
-            }
         }
+        if (JSON_EXTENSIONS.includes(extension)) {
+            return readGeoJson(await runSteps(parseJson(bytes), options));
+        }
+        if (!XML_EXTENSIONS.includes(extension)) {
+            return [];
+        }
+        const root = await runSteps(parseXml(bytes), options);
+        if (ISOXML_ROOTS.includes(root.name)) {
+            const taskSet = taskSetByDirectory.get(directory) ?? new Map();
+            taskSet.set(`${title}.xml`.toUpperCase(), root);
+            taskSetByDirectory.set(directory, taskSet);
+        }
+        const readXml = XML_READER_BY_ROOT[root.name];
+        return readXml ? runSteps(readXml(root)) : [];
+    }
+
+    const shapeLists = [];
+    const endStep = createTimeSlicer(onProgress);
+    for (const [index, file] of files.entries()) {
+        const end = (index + 1) / files.length;
+        const shapes = await readFileShapes(file, {
+            onProgress: scaleProgress(onProgress, index / files.length, end)
+        });
+        shapeLists.push(
+            labelShapes(
+                shapes,
+                getFileTitle(file.path, pickedName),
+                readPathAttributes(file.path)
+            )
+        );
+        await endStep(end);
     }
     for (const taskSet of taskSetByDirectory.values()) {
-        addShapes(await runSteps(readIsoxml(taskSet)), 'Field');
+        shapeLists.push(
+            labelShapes(await runSteps(readIsoxml(taskSet)), t('Field'))
+        );
+        await endStep(1);
     }
-    return shapeLists
-        .flat()
-        .filter(({polygons, lines}) => polygons.length + lines.length > 0);
+    return shapeLists.flat();
 }
 
 async function readFields(file, onProgress) {
@@ -147,14 +160,10 @@ async function readFields(file, onProgress) {
     );
     const shapes = await readShapes(
         files,
+        file.name,
         scaleProgress(onProgress, EXTRACTION_END, PARSING_END)
     );
-    if (shapes.length > LIMITS.importFieldCount) {
-        throw createImportError(
-            'tooManyFields',
-            `${file.name} has ${shapes.length} shapes`
-        );
-    }
+    checkShapeCount(shapes.length);
     const fields = await runSteps(buildFields(shapes), {
         onProgress: scaleProgress(onProgress, PARSING_END, 1)
     });

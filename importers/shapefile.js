@@ -1,13 +1,13 @@
 // The package's main build needs Node's fs; this is its self-contained one.
 import {open} from 'shapefile/dist/shapefile';
-import {yieldToEventLoop} from '../utils/runSteps';
+import {createTimeSlicer} from '../utils/runSteps';
 import {createWktTransform} from './coordinateSystem';
 import {splitGeometry} from './geoJson';
-import {createImportError} from './importError';
+import {checkShapeCount, createImportError} from './importError';
 import {decodeText} from './text';
 
-const FEATURES_PER_TIME_SLICE = 50;
 const FILE_LENGTH_OFFSET = 24;
+const DELETED_RECORD_FLAG = 0x2a;
 // What GIS programs assume without a .cpg file.
 const DEFAULT_ENCODING = 'windows-1252';
 
@@ -19,10 +19,12 @@ const readEncoding = cpgBytes =>
         .replace(/^(ISO ?)?8859-?(\d+)$/i, 'iso-8859-$2')
         .replace(/^(ANSI ?|CP)?(125\d|874)$/i, 'windows-$2');
 
+const createView = bytes =>
+    new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
 /** The library reads a truncated file as one with fewer features. */
 function checkLength(bytes) {
-    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-    const declaredLength = 2 * view.getInt32(FILE_LENGTH_OFFSET);
+    const declaredLength = 2 * createView(bytes).getInt32(FILE_LENGTH_OFFSET);
     if (bytes.length < declaredLength) {
         throw createImportError(
             'damagedFile',
@@ -31,33 +33,48 @@ function checkLength(bytes) {
     }
 }
 
+/** The library also returns the records that a .dbf file marks as deleted. */
+function readTableHeader(dbf) {
+    const view = createView(dbf);
+    const headerLength = view.getUint16(8, true);
+    const recordLength = view.getUint16(10, true);
+    return {
+        recordCount: view.getUint32(4, true),
+        isDeleted: index =>
+            dbf[headerLength + index * recordLength] === DELETED_RECORD_FLAG
+    };
+}
+
 /** @returns {Promise<Array>} a Shape for each feature. Only `shp` is required. */
-export async function readShapefile({shp, dbf, prj, cpg}) {
+export async function readShapefile({shp, dbf, prj, cpg}, onProgress) {
     checkLength(shp);
     const wkt =
         prj && decodeText(prj, DEFAULT_ENCODING).replace(/^[^A-Z]+/, '');
     const transform = wkt ? createWktTransform(wkt.trim()) : null;
     const encoding = (cpg && readEncoding(cpg)) || DEFAULT_ENCODING;
     // Refuses an encoding that is not supported, by its name.
-    decodeText(new Uint8Array(), encoding);
+    decodeText(Uint8Array.of(0), encoding);
     const source = await open(shp, dbf ?? null, {encoding});
+    const table = dbf && readTableHeader(dbf);
+    const endStep = createTimeSlicer(onProgress);
     const shapes = [];
-    for (
-        let item = await source.read();
-        !item.done;
-        item = await source.read()
-    ) {
+    let item = await source.read();
+    for (let index = 0; !item.done; index += 1) {
         const {polygons, lines} = splitGeometry(item.value.geometry);
-        shapes.push({
-            attributes: item.value.properties ?? {},
-            polygons,
-            lines,
-            transform,
-            hasUngroupedRings: true
-        });
-        if (shapes.length % FEATURES_PER_TIME_SLICE === 0) {
-            await yieldToEventLoop();
+        if (polygons.length + lines.length > 0 && !table?.isDeleted(index)) {
+            shapes.push({
+                attributes: item.value.properties ?? {},
+                polygons,
+                lines,
+                transform,
+                hasUngroupedRings: true
+            });
+            checkShapeCount(shapes.length);
         }
+        await endStep(
+            index < table?.recordCount ? index / table.recordCount : 0
+        );
+        item = await source.read();
     }
     return shapes;
 }

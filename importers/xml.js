@@ -1,9 +1,6 @@
 import {SaxesParser} from 'saxes';
 import {createImportError} from './importError';
-import {decodeText} from './text';
-
-const CHUNK_LENGTH = 16384;
-const DECLARATION_LENGTH = 100;
+import {decodeChunks, readHead} from './text';
 
 /**
  * @typedef {object} XmlElement
@@ -13,16 +10,11 @@ const DECLARATION_LENGTH = 100;
  * @property {string} text
  */
 
-function readDeclaredEncoding(bytes) {
-    const declaration = String.fromCharCode(
-        ...bytes.subarray(0, DECLARATION_LENGTH)
-    );
-    return /^<\?xml[^>]*encoding=["']([\w-]+)/.exec(declaration)?.[1];
-}
+const readDeclaredEncoding = bytes =>
+    /^<\?xml[^>]*encoding=["']([\w-]+)/.exec(readHead(bytes))?.[1];
 
 /** Steps for runSteps that yield their progress and return the root XmlElement. */
 export function* parseXml(bytes) {
-    const text = decodeText(bytes, readDeclaredEncoding(bytes)).trimStart();
     const parser = new SaxesParser();
     const openElements = [{children: [], text: ''}];
     const getOpenElement = () => openElements[openElements.length - 1];
@@ -48,9 +40,10 @@ export function* parseXml(bytes) {
         });
     });
 
-    for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
-        parser.write(text.slice(start, start + CHUNK_LENGTH));
-        yield start / text.length;
+    const chunks = decodeChunks(bytes, readDeclaredEncoding(bytes));
+    for (const {text, progress} of chunks) {
+        parser.write(progress === 0 ? text.trimStart() : text);
+        yield progress;
     }
     parser.close();
     return openElements[0].children[0];

@@ -23,6 +23,18 @@ export async function runSteps(steps, {onProgress} = {}) {
     return step.value;
 }
 
+/** For a loop that awaits: returns `endStep(progress)`, which yields to the event loop once a time slice. */
+export function createTimeSlicer(onProgress) {
+    let sliceStartMs = performance.now();
+    return async progress => {
+        if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+            onProgress?.(progress);
+            await yieldToEventLoop();
+            sliceStartMs = performance.now();
+        }
+    };
+}
+
 /** Runs a generator to its return value at once. */
 export function runStepsSync(steps) {
     let step = steps.next();

@@ -50,7 +50,7 @@ export function createShapefile(
     });
 }
 
-const formatKmlRing = ring =>
+export const formatKmlRing = ring =>
     `<LinearRing><coordinates>${ring
         .map(position => position.join(', '))
         .join('\n')}</coordinates></LinearRing>`;
@@ -64,8 +64,8 @@ export const KML = wrapKml(
     )}</innerBoundaryIs></Polygon>`
 );
 
-const formatIsoPolygon = (lineType, ring) =>
-    `<PLN A="1"><LSG A="${lineType}">${ring
+export const formatIsoPolygon = (lineType, ring, polygonType = 1) =>
+    `<PLN A="${polygonType}"><LSG A="${lineType}">${ring
         .map(([lon, lat]) => `<PNT A="2" C="${lat}" D="${lon}"/>`)
         .join('')}</LSG></PLN>`;
 export const PARTFIELD = `<PFD A="PFD1" C="Home" E="CTR1">${formatIsoPolygon(
