@@ -6,6 +6,7 @@ import {appState} from './appState';
 import {createBackgroundService} from './backgroundService';
 import {clock} from './clock';
 import {hasGoogleMapsKey, readConfiguration} from './configuration';
+import {filePicker} from './filePicker';
 import {files} from './files';
 import {createGeolocation} from './geolocation';
 import {iosPermissions} from './iosPermissions';
@@ -39,6 +40,7 @@ export function createNativeAdapters() {
         keepAwake: createKeepAwake({appState}),
         vibration,
         files,
+        filePicker,
         share,
         links,
         httpAdapter: 'xhr',

@@ -7,6 +7,7 @@ import {createBackupService} from './backup/createBackupService';
 import {createConnectivityService} from './connectivity';
 import {createCoverageService} from './coverage/createCoverageService';
 import {createExportService} from './exports/createExportService';
+import {createFieldImportService} from './fieldImport/createFieldImportService';
 import {createFieldService} from './fields/createFieldService';
 import {createFlagService} from './fields/createFlagService';
 import {createJobService} from './jobs/createJobService';
@@ -86,6 +87,7 @@ export function createLocalServices({
         documents,
         fields,
         flags,
+        fieldImport: createFieldImportService({documents, fields, adapters}),
         exports: createExportService({jobs, coverage, adapters})
     };
 }

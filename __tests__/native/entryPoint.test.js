@@ -27,6 +27,7 @@ jest.mock('@react-native-community/geolocation', () => ({
 jest.mock('@react-native-community/netinfo', () =>
     require('@react-native-community/netinfo/jest/netinfo-mock')
 );
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@sayem314/react-native-keep-awake', () => ({
     deactivateKeepAwake() {}
 }));

@@ -1,4 +1,5 @@
 import {createProjection} from '../../geometry/projection';
+import {createTextFile} from './boundaryFiles';
 
 export const FARM_ORIGIN = {lat: 41.9, lon: -93.6};
 
@@ -31,3 +32,20 @@ export const createTestField = (services, {rectangle, ...values} = {}) =>
         boundary: [[createRectangleRing(rectangle)]],
         ...values
     });
+
+/** A GeoJSON file with a rectangular field for each `{rectangle, ...attributes}`. */
+export const createFarmFile = (features, name = 'farm.geojson') =>
+    createTextFile(
+        name,
+        JSON.stringify({
+            type: 'FeatureCollection',
+            features: features.map(({rectangle, ...properties}) => ({
+                type: 'Feature',
+                properties,
+                geometry: {
+                    type: 'Polygon',
+                    coordinates: [createRectangleRing(rectangle)]
+                }
+            }))
+        })
+    );

@@ -3,6 +3,7 @@ import {createFakeAppState} from './appState';
 import {createFakeBackend} from './backend/createFakeBackend';
 import {createFakeBackgroundService} from './backgroundService';
 import {createFakeClock} from './clock';
+import {createFakeFilePicker} from './filePicker';
 import {createFakeGeolocation} from './geolocation';
 import {createFakeKeepAwake} from './keepAwake';
 import {createFakeKeychain} from './keychain';
@@ -37,6 +38,7 @@ export function assembleFakeAdapters(overrides) {
         appState: createFakeAppState(),
         keepAwake: createFakeKeepAwake(),
         vibration: createFakeVibration(),
+        filePicker: createFakeFilePicker(),
         share: createFakeShare(),
         links: createFakeLinks(),
         backend,

@@ -13,6 +13,8 @@ const MESSAGE_BY_CODE = {
         'A shapefile is several files. Put the .shp, .dbf and .prj files in one ZIP, and choose that.',
     nestedArchive:
         'This ZIP holds other ZIP or KMZ files. Unzip it, then import those one at a time.',
+    unreadableFile:
+        'This file could not be opened. If it is in the cloud, connect and download it, then try again.',
     emptyFile: 'This file is empty. Export or download it again.',
     damagedFile:
         'This file is damaged or incomplete. Export or download it again.',

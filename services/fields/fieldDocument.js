@@ -58,6 +58,14 @@ function checkExtent({west, south, east, north}) {
     }
 }
 
+/** A `boundary` that is already repaired, and the members that derive from it. */
+export const describeBoundary = boundary => ({
+    areaM2: getBoundaryAreaM2(boundary),
+    bounds: getBounds(boundary),
+    outline: simplifyBoundary(boundary),
+    boundary
+});
+
 /** The repaired `boundary` of MultiPolygon coordinates, and the members that derive from it. */
 export function createFieldGeometry(polygons) {
     const inputBounds = getBounds(polygons);
@@ -75,10 +83,5 @@ export function createFieldGeometry(polygons) {
             `boundary has ${positionCount} positions; the limit is ${LIMITS.boundaryPositionCount}`
         );
     }
-    return {
-        areaM2: getBoundaryAreaM2(boundary),
-        bounds: getBounds(boundary),
-        outline: simplifyBoundary(boundary),
-        boundary
-    };
+    return describeBoundary(boundary);
 }

@@ -3,6 +3,7 @@ import fallbackFontUrl from '../../../assets/fonts/NotoSans-Regular.ttf?url';
 import regularFontUrl from '../../../assets/fonts/Poppins-Regular.ttf?url';
 import semiBoldFontUrl from '../../../assets/fonts/Poppins-SemiBold.ttf?url';
 import {assembleFakeAdapters} from '../../fakes/assembleFakeAdapters';
+import {createFakeFilePicker} from '../../fakes/filePicker';
 import {createFakeFiles} from '../../fakes/files';
 import {createFakeKeychain} from '../../fakes/keychain';
 import {createFakeNetwork} from '../../fakes/network';
@@ -45,6 +46,21 @@ async function readFontFile(fontName) {
     return new Uint8Array(await response.arrayBuffer());
 }
 
+/** Opens the browser's file dialog. Resolves to null when the user cancels. */
+async function chooseBrowserFile() {
+    const input = document.createElement('input');
+    input.type = 'file';
+    await new Promise(resolve => {
+        input.onchange = resolve;
+        input.oncancel = resolve;
+        input.click();
+    });
+    const [file] = input.files;
+    return file
+        ? {name: file.name, bytes: new Uint8Array(await file.arrayBuffer())}
+        : null;
+}
+
 function createFiles(network, persistence) {
     const files = createFakeFiles({
         network,
@@ -73,6 +89,7 @@ export async function createBrowserAdapters(settings, persistence) {
     return assembleFakeAdapters({
         network,
         files,
+        filePicker: createFakeFilePicker(chooseBrowserFile),
         sqlDriver,
         clock: createRunningClock(settings.startTime),
         preferenceStorage: browserStorage,

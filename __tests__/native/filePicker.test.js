@@ -1,0 +1,78 @@
+import * as FileSystem from '@dr.pogodin/react-native-fs';
+import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {filePicker} from '../../native/filePicker';
+import {setPlatform} from '../support/setPlatform';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+    exists: async () => true,
+    stat: async () => ({size: 3}),
+    read: jest.fn(async () => 'AQID'),
+    unlink: jest.fn()
+}));
+jest.mock('@react-native-documents/picker', () => ({
+    errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
+    pick: jest.fn(),
+    keepLocalCopy: jest.fn()
+}));
+
+afterEach(() => jest.clearAllMocks());
+
+function pickFile(platform, result) {
+    setPlatform(platform);
+    pick.mockResolvedValue([result]);
+    return filePicker.pickFile();
+}
+
+test('a cancel resolves to null', async () => {
+    pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+
+    expect(await filePicker.pickFile()).toBeNull();
+});
+
+test('a content URI is read through a copy, whose directory is then deleted', async () => {
+    const file = await pickFile('android', {
+        uri: 'content://drive/1',
+        name: null,
+        size: 0
+    });
+    keepLocalCopy.mockResolvedValue([
+        {status: 'success', localUri: 'file:///my%20cache/a1/picked'}
+    ]);
+
+    expect(file).toMatchObject({name: '', byteCount: null});
+    expect(await file.open()).toBe(3);
+    expect(await file.readBytes(0, 3)).toEqual(Uint8Array.of(1, 2, 3));
+    await file.close();
+
+    expect(FileSystem.read).toHaveBeenCalledWith(
+        '/my cache/a1/picked',
+        3,
+        0,
+        'base64'
+    );
+    expect(FileSystem.unlink.mock.calls).toEqual([['/my cache/a1']]);
+});
+
+test.each([
+    ['ios', [['/tmp/Inbox/Peña 2.kml']]],
+    ['android', []]
+])('closing an unopened file on %s deletes %j', async (platform, calls) => {
+    const file = await pickFile(platform, {
+        uri: 'file:///tmp/Inbox/Pe%C3%B1a%202.kml'
+    });
+
+    await file.close();
+
+    expect(FileSystem.unlink.mock.calls).toEqual(calls);
+});
+
+test.each([
+    ['No data was copied to the destination file', 'emptyFile'],
+    ['write failed: ENOSPC (No space left on device)', 'storageFull'],
+    ['Cannot download the document', 'unreadableFile']
+])('the copy error "%s" has the code %s', async (copyError, code) => {
+    const file = await pickFile('android', {uri: 'content://drive/1'});
+    keepLocalCopy.mockResolvedValue([{status: 'error', copyError}]);
+
+    await expect(file.open()).rejects.toMatchObject({code});
+});

@@ -1,0 +1,47 @@
+import {ApplicationError} from '../../utils/ApplicationError';
+
+/**
+ * Picks the file given to `setNextFile`, or else the result of `chooseFile`: null, or
+ * `{name, bytes}` with an optional reported `byteCount`, and `isUnreadable` for a cloud file
+ * without a connection. `pickedFiles` records whether each was opened and closed.
+ */
+export function createFakeFilePicker(chooseFile = async () => null) {
+    const pickedFiles = [];
+    let nextFile = null;
+
+    async function pickFile() {
+        const file = nextFile ?? (await chooseFile());
+        nextFile = null;
+        if (!file) {
+            return null;
+        }
+        const {name, bytes, byteCount = bytes.length, isUnreadable} = file;
+        const record = {name, isOpened: false, isClosed: false};
+        pickedFiles.push(record);
+
+        return {
+            name,
+            byteCount,
+            async open() {
+                if (isUnreadable) {
+                    throw new ApplicationError('unreadableFile');
+                }
+                record.isOpened = true;
+                return bytes.length;
+            },
+            readBytes: async (position, length) =>
+                bytes.slice(position, position + length),
+            async close() {
+                record.isClosed = true;
+            }
+        };
+    }
+
+    return {
+        pickFile,
+        pickedFiles,
+        setNextFile(file) {
+            nextFile = file;
+        }
+    };
+}
