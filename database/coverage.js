@@ -1,6 +1,6 @@
-const RECORD_PAGE_SIZE = 200;
+const ENTRY_PAGE_SIZE = 200;
 
-/** @returns {Promise<{state, records}|null>} throws if the state is not JSON */
+/** @returns {Promise<{state, cacheEntries}|null>} throws if the state is not JSON */
 export async function readCheckpoint(connection, jobId) {
     const {rows} = await connection.execute(
         'SELECT state FROM checkpoints WHERE job_id = ?',
@@ -9,21 +9,25 @@ export async function readCheckpoint(connection, jobId) {
     if (rows.length === 0) {
         return null;
     }
-    const {rows: records} = await connection.execute(
+    const {rows: cacheEntries} = await connection.execute(
         'SELECT key, value FROM coverage_records WHERE job_id = ?',
         [jobId]
     );
-    return {state: JSON.parse(rows[0].state), records};
+    return {state: JSON.parse(rows[0].state), cacheEntries};
 }
 
-/** Writes the state and the records that changed since the last write. */
-export async function writeCheckpoint(connection, jobId, {state, records}) {
+/** Writes the state and the cache entries that changed since the last write. */
+export async function writeCheckpoint(
+    connection,
+    jobId,
+    {state, cacheEntries}
+) {
     await connection.execute(
         'INSERT OR REPLACE INTO checkpoints (job_id, state) VALUES (?, ?)',
         [jobId, JSON.stringify(state)]
     );
-    for (let start = 0; start < records.length; start += RECORD_PAGE_SIZE) {
-        const page = records.slice(start, start + RECORD_PAGE_SIZE);
+    for (let start = 0; start < cacheEntries.length; start += ENTRY_PAGE_SIZE) {
+        const page = cacheEntries.slice(start, start + ENTRY_PAGE_SIZE);
         await connection.execute(
             `INSERT OR REPLACE INTO coverage_records (job_id, key, value)
             VALUES ${page.map(() => '(?, ?, ?)')}`,

@@ -1,8 +1,8 @@
 import {getBearingDeg} from '../../geometry/measure';
 import {createPassMeter} from './createPassMeter';
 
-// Serializing a long rebuild's records in one go would block the thread.
-const POINTS_PER_RECORD_COLLECTION = 2000;
+// Serializing a long rebuild's cache entries in one go would block the thread.
+const POINTS_PER_ENTRY_COLLECTION = 2000;
 
 const INITIAL_STATE = {
     totalsBeforePass: {
@@ -32,7 +32,7 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
     let passMeter = pass && createPassMeter(pass, initialState.passMeter);
     let isRebuilt = initialState === INITIAL_STATE;
     let unsavedPointCount = 0;
-    const unsavedRecords = new Map();
+    const unsavedEntries = new Map();
     const unsavedPassTotals = new Map();
 
     function getTotals() {
@@ -56,9 +56,9 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
         }
     }
 
-    function collectRecords() {
-        for (const {key, value} of coverage.takeChangedRecords()) {
-            unsavedRecords.set(key, value);
+    function collectEntries() {
+        for (const {key, value} of coverage.takeChangedEntries()) {
+            unsavedEntries.set(key, value);
         }
     }
 
@@ -96,8 +96,8 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
                     paintPoint(countedPoint);
                 }
                 unsavedPointCount += 1;
-                if (unsavedPointCount % POINTS_PER_RECORD_COLLECTION === 0) {
-                    collectRecords();
+                if (unsavedPointCount % POINTS_PER_ENTRY_COLLECTION === 0) {
+                    collectEntries();
                 }
                 yield;
             }
@@ -130,12 +130,12 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
         getUnsavedChanges() {
             const totals = getTotals();
             collectPassTotals(totals);
-            collectRecords();
+            collectEntries();
             return {
                 isRebuilt,
                 totals,
                 passTotals: [...unsavedPassTotals],
-                records: [...unsavedRecords].map(([key, value]) => ({
+                cacheEntries: [...unsavedEntries].map(([key, value]) => ({
                     key,
                     value
                 })),
@@ -154,7 +154,7 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
         markSaved() {
             isRebuilt = false;
             unsavedPointCount = 0;
-            unsavedRecords.clear();
+            unsavedEntries.clear();
             unsavedPassTotals.clear();
         }
     };

@@ -13,8 +13,8 @@ import {createPointProgress} from '../../utils/passes';
 import {runSteps, yieldToEventLoop} from '../../utils/runSteps';
 import {createAccumulator} from './createAccumulator';
 
-// Reading this many records and verifying them are each a long task.
-const LARGE_RECORD_COUNT = 1000;
+// Reading this many cache entries and verifying them are each a long task.
+const LARGE_ENTRY_COUNT = 1000;
 const UNKNOWN_AREAS = {areaM2: 0, overlapM2: 0, missedM2: 0, outsideM2: 0};
 
 /**
@@ -57,7 +57,7 @@ function guardCoverage(coverage, boundary) {
             }
             return paint;
         },
-        takeChangedRecords: () => runGuarded(coverage.takeChangedEntries, []),
+        takeChangedEntries: () => runGuarded(coverage.takeChangedEntries, []),
         *buildOutline() {
             const layers = yield* coverage.buildOutline();
             return boundary ? {...layers, boundary} : layers;
@@ -77,12 +77,15 @@ export function createAccumulatorStorage({database, createCoverage}) {
             guardCoverage(createCoverage({widthM, boundary}), boundary)
         );
 
-    async function restoreCheckpoint({state, records}, {widthM, boundary}) {
-        if (records.length >= LARGE_RECORD_COUNT) {
+    async function restoreCheckpoint(
+        {state, cacheEntries},
+        {widthM, boundary}
+    ) {
+        if (cacheEntries.length >= LARGE_ENTRY_COUNT) {
             await yieldToEventLoop();
         }
         const coverage = guardCoverage(
-            createCoverage({widthM, boundary, cacheEntries: records}),
+            createCoverage({widthM, boundary, cacheEntries}),
             boundary
         );
         const accumulator = createAccumulator(coverage, state);
