@@ -4,6 +4,8 @@ import React, {createContext, useContext} from 'react';
 export const ShapesComponentContext = createContext(null);
 
 export const Z_INDEXES = {
+    beneathPaint: 0,
+    outside: 1,
     covered: 1,
     overlap: 2,
     missed: 3,

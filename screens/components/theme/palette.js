@@ -29,6 +29,10 @@ export const palette = {
     covered: 'rgba(53, 194, 255, 0.6)',
     overlap: 'rgba(10, 63, 181, 0.7)',
     missed: '#ff5a36',
+    outside: 'rgba(53, 194, 255, 0.22)',
+    remaining: 'rgba(255, 176, 32, 0.7)',
+    previousJob: 'rgba(255, 255, 255, 0.25)',
+    boundary: '#ffffff',
     guidance: '#ffd60a',
     guidanceInactive: 'rgba(255, 255, 255, 0.7)'
 };
