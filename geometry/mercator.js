@@ -15,7 +15,7 @@ export function projectToPixels({lat, lon}, zoom) {
     };
 }
 
-function unprojectFromPixels({x, y}, zoom) {
+export function unprojectFromPixels({x, y}, zoom) {
     const worldSizePx = getWorldSizePx(zoom);
     const northing = (0.5 - y / worldSizePx) * 2 * Math.PI;
     return {

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {DEFAULT_ORIGIN, generateStraightDrive} from '../../dev/drives';
 import {getDestination} from '../../geometry/measure';
@@ -202,6 +202,21 @@ describe('when the native map does not become ready', () => {
     }
     const getSvgPaint = () =>
         screen.queryAllByTestId(/^paint-/, HIDDEN).map(({props}) => props.d);
+
+    test('the SVG map can be dragged', async () => {
+        const {MapView} = await renderFallback();
+        const {lat} = MapView.getCamera();
+        const map = screen.getByTestId('svg-map');
+
+        await fireEvent(map, 'responderGrant', {
+            nativeEvent: {pageX: 0, pageY: 0}
+        });
+        await fireEvent(map, 'responderMove', {
+            nativeEvent: {pageX: 0, pageY: 100}
+        });
+
+        expect(MapView.getCamera().lat).toBeGreaterThan(lat);
+    });
 
     test('an SVG map goes on painting', async () => {
         const app = await renderFallback();

@@ -261,3 +261,30 @@ describe('shapes', () => {
         }
     );
 });
+
+test('the camera can be read, and its center is reported, while the map moves', async () => {
+    const ref = createRef();
+    const onCameraMove = jest.fn();
+    await render(
+        <MapView
+            ref={ref}
+            initialCamera={CAMERA}
+            tileLayers={NO_LAYERS}
+            onCameraMove={onCameraMove}
+        />
+    );
+    mapCommands.getCamera.mockResolvedValue({
+        center: CENTER,
+        heading: 0,
+        zoom: 16
+    });
+
+    await emitMapEvent('onRegionChange', {
+        ...CENTER,
+        latitudeDelta: 1,
+        longitudeDelta: 1
+    });
+
+    expect(onCameraMove).toHaveBeenCalledWith({lat: 60, lon: 10});
+    expect(await ref.current.readCamera()).toEqual(CAMERA);
+});

@@ -48,6 +48,7 @@ export function createFakeMapView({isReady = true} = {}) {
         }));
 
         useImperativeHandle(ref, () => ({
+            readCamera: async () => map.camera,
             moveCamera(camera, {durationMs = 0} = {}) {
                 map.moveDurationMs = durationMs;
                 map.camera = {...map.camera, ...camera};
@@ -98,6 +99,7 @@ export function createFakeMapView({isReady = true} = {}) {
             const map = getMap();
             map.camera = {...map.camera, ...camera};
             await act(() => map.props.onUserGesture?.());
+            await act(() => map.props.onCameraMove?.(map.camera));
             await act(() => map.props.onCameraChange?.(map.camera));
         },
         emitReady: () => act(() => getMap().props.onReady())

@@ -21,14 +21,18 @@ const MapView = ({
     isInteractive = true,
     onReady,
     onUserGesture,
+    onCameraMove,
     onCameraChange
 }) => {
     const mapRef = useRef(null);
     const isGestureActiveRef = useRef(false);
     const camera = useCamera(mapRef, initialCamera);
-    const {moveCamera} = camera;
+    const {moveCamera, readCamera} = camera;
 
-    useImperativeHandle(ref, () => ({moveCamera}), [moveCamera]);
+    useImperativeHandle(ref, () => ({moveCamera, readCamera}), [
+        moveCamera,
+        readCamera
+    ]);
 
     const handleReady = () => {
         camera.markReady();
@@ -49,11 +53,15 @@ const MapView = ({
         }
     };
 
+    // A region's center is the camera's only on a map without padding.
+    const handleRegionChange = ({latitude, longitude}) =>
+        onCameraMove?.({lat: latitude, lon: longitude});
+
     const handleRegionChangeComplete = async () => {
         const wasGesture = isGestureActiveRef.current;
         isGestureActiveRef.current = false;
         try {
-            const currentCamera = await camera.readCamera();
+            const currentCamera = await readCamera();
             // An interrupted animation rests short of its target, which must
             // not replace the camera that the app requested.
             if (wasGesture) {
@@ -90,6 +98,7 @@ const MapView = ({
             onPanDrag={handleGesture}
             onDoublePress={handleGesture}
             onRegionChangeStart={handleRegionChangeStart}
+            onRegionChange={handleRegionChange}
             onRegionChangeComplete={handleRegionChangeComplete}>
             <TileLayers
                 layers={tileLayers}

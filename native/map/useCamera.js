@@ -37,9 +37,16 @@ export function useCamera(mapRef, initialCamera) {
         [mapRef]
     );
 
+    /** Reads where the native map is now, also in the middle of a movement. */
+    const readCamera = useCallback(async () => {
+        const nativeCamera = await mapRef.current.getCamera();
+        return fromNativeCamera(nativeCamera, viewHeightRef.current);
+    }, [mapRef]);
+
     return {
         initialNativeCamera,
         moveCamera,
+        readCamera,
 
         markReady() {
             isReadyRef.current = true;
@@ -52,12 +59,6 @@ export function useCamera(mapRef, initialCamera) {
                 // The altitude for a zoom level depends on the height.
                 moveCamera({});
             }
-        },
-
-        /** Reads the camera where the native map has come to rest. */
-        async readCamera() {
-            const nativeCamera = await mapRef.current.getCamera();
-            return fromNativeCamera(nativeCamera, viewHeightRef.current);
         },
 
         setCamera(camera) {

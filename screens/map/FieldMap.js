@@ -6,6 +6,7 @@ import {palette} from '../components';
 import MapAttribution from './components/MapAttribution';
 import SvgMap from './components/SvgMap';
 import SvgShapes from './components/SvgShapes';
+import useDragToPan from './hooks/useDragToPan';
 import useMapSource from './hooks/useMapSource';
 import {ShapesComponentContext} from './MapShapes';
 
@@ -16,9 +17,11 @@ const NO_PADDING = {top: 0, right: 0, bottom: 0, left: 0};
  * The map in the preferred style, and on saved tiles where they apply. `children`
  * are MapShapes. `padding` is the margin that the screen's controls cover: the
  * camera centers, and the attribution stays, inside it. Until a late native
- * map becomes ready, an SVG map draws the shapes and follows the camera.
+ * map becomes ready, an SVG map draws the shapes and can be dragged.
  *
- * The ref has `moveCamera(partialCamera, {durationMs})`.
+ * The ref has `moveCamera(partialCamera, {durationMs})` and the asynchronous
+ * `readCamera()`. `onCameraMove` receives the center of a map without padding
+ * while it moves, and `onCameraChange` the camera at which it comes to rest.
  */
 const FieldMap = ({
     ref,
@@ -26,6 +29,7 @@ const FieldMap = ({
     padding = NO_PADDING,
     isInteractive = true,
     onUserGesture,
+    onCameraMove,
     onCameraChange,
     style,
     children
@@ -47,17 +51,27 @@ const FieldMap = ({
         return () => clearTimeout(timer);
     }, [isReady]);
 
-    useImperativeHandle(
-        ref,
-        () => ({
-            moveCamera(partialCamera, options) {
-                cameraRef.current = {...cameraRef.current, ...partialCamera};
-                nativeMapRef.current?.moveCamera(partialCamera, options);
-                svgMapRef.current?.setCamera(cameraRef.current);
-            }
-        }),
-        []
-    );
+    function moveCamera(partialCamera, options) {
+        cameraRef.current = {...cameraRef.current, ...partialCamera};
+        nativeMapRef.current?.moveCamera(partialCamera, options);
+        svgMapRef.current?.setCamera(cameraRef.current);
+    }
+
+    useImperativeHandle(ref, () => ({
+        moveCamera,
+        readCamera: async () =>
+            isReady ? nativeMapRef.current.readCamera() : cameraRef.current
+    }));
+
+    const panHandlers = useDragToPan({
+        getCamera: () => cameraRef.current,
+        onMove(center) {
+            onUserGesture?.();
+            moveCamera(center);
+            onCameraMove?.(center);
+        },
+        onEnd: () => onCameraChange?.(cameraRef.current)
+    });
 
     return (
         <View style={[styles.container, style]}>
@@ -71,6 +85,7 @@ const FieldMap = ({
                 isInteractive={isInteractive}
                 onReady={() => setIsReady(true)}
                 onUserGesture={onUserGesture}
+                onCameraMove={onCameraMove}
                 onCameraChange={onCameraChange}>
                 <ShapesComponentContext value={MapView.Shapes}>
                     {isFallbackVisible ? null : children}
@@ -80,7 +95,8 @@ const FieldMap = ({
                 <SvgMap
                     ref={svgMapRef}
                     initialCamera={cameraRef.current}
-                    padding={padding}>
+                    padding={padding}
+                    {...(isInteractive && panHandlers)}>
                     <ShapesComponentContext value={SvgShapes}>
                         {children}
                     </ShapesComponentContext>

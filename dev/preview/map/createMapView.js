@@ -85,6 +85,9 @@ function useMap(containerRef, props) {
     const [{initialCamera}] = useState(props);
     const handleReady = useEffectEvent(() => props.onReady?.());
     const handleUserGesture = useEffectEvent(() => props.onUserGesture?.());
+    const handleCameraMove = useEffectEvent(({lat, lon}) =>
+        props.onCameraMove?.({lat, lon})
+    );
     const handleCameraChange = useEffectEvent(camera =>
         props.onCameraChange?.(camera)
     );
@@ -108,6 +111,7 @@ function useMap(containerRef, props) {
             'movestart',
             event => event.originalEvent && handleUserGesture()
         );
+        map.on('move', () => handleCameraMove(readCamera(map)));
         map.on('moveend', () => handleCameraChange(readCamera(map)));
         // Screenshots wait for this attribute to clear.
         container.ariaBusy = 'true';
@@ -137,6 +141,8 @@ export function createMapView({files, network, tileServerUrl}) {
         );
 
         useImperativeHandle(ref, () => ({
+            readCamera: async () => readCamera(mapRef.current),
+
             moveCamera(camera, {durationMs = 0} = {}) {
                 // Without a GPU, a frame for each fix of a parked vehicle is costly.
                 if (isCameraAt(mapRef.current, camera)) {

@@ -32,7 +32,7 @@ function buildCameraTransform({camera, project, size, padding}) {
 }
 
 /** Draws SvgShapes on plain ground. The ref has `setCamera(camera)`. */
-const SvgMap = ({ref, initialCamera, padding, children}) => {
+const SvgMap = ({ref, initialCamera, padding, children, ...viewProps}) => {
     const {t} = useTranslation();
     const [camera, setCamera] = useState(initialCamera);
     const [size, handleLayout] = useViewSize();
@@ -49,7 +49,9 @@ const SvgMap = ({ref, initialCamera, padding, children}) => {
     return (
         <View
             style={[StyleSheet.absoluteFill, styles.ground]}
-            onLayout={handleLayout}>
+            testID="svg-map"
+            onLayout={handleLayout}
+            {...viewProps}>
             <Svg aria-hidden width="100%" height="100%">
                 <G testID="svg-map-camera" transform={transform}>
                     <ProjectionContext value={project}>
