@@ -3,5 +3,6 @@ export const clock = {
     // For intervals: unaffected by a change of the phone's date or time.
     getMonotonicTime: () => performance.now(),
     // Subtracting from 0 avoids -0 in UTC.
-    getUtcOffsetMinutes: () => 0 - new Date().getTimezoneOffset()
+    getUtcOffsetMinutes: (timeMs = Date.now()) =>
+        0 - new Date(timeMs).getTimezoneOffset()
 };

@@ -6,9 +6,11 @@ import {useSelector} from 'react-redux';
 import {selectPreferences} from '../reducers/preferences_reducer';
 import AccountNotices from '../screens/account/AccountNotices';
 import SignInScreen from '../screens/account/SignInScreen';
+import FieldScreen from '../screens/fieldDetail/FieldScreen';
+import FieldFlagsScreen from '../screens/fieldFlags/FieldFlagsScreen';
+import FieldFormScreen from '../screens/fieldForm/FieldFormScreen';
 import JobDetailScreen from '../screens/jobDetail/JobDetailScreen';
 import JobFormScreen from '../screens/jobForm/JobFormScreen';
-import JobsScreen from '../screens/jobs/JobsScreen';
 import MoreScreen from '../screens/more/MoreScreen';
 import DownloadNotices from '../screens/offlineMaps/DownloadNotices';
 import OfflineMapsScreen from '../screens/offlineMaps/OfflineMapsScreen';
@@ -17,6 +19,7 @@ import RecordingNotices from '../screens/recording/RecordingNotices';
 import RecordingScreen from '../screens/recording/RecordingScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import WelcomeScreen from '../screens/welcome/WelcomeScreen';
+import HomeTabs from './HomeTabs';
 import {navigationRef} from './navigationRef';
 
 const Stack = createNativeStackNavigator();
@@ -38,7 +41,14 @@ const AppNavigator = () => {
     return (
         <NavigationContainer ref={navigationRef}>
             <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-                <Stack.Screen name="Jobs" component={JobsScreen} />
+                <Stack.Screen name="Home" component={HomeTabs} />
+                <Stack.Screen name="Field" component={FieldScreen} />
+                <Stack.Screen name="FieldFlags" component={FieldFlagsScreen} />
+                <Stack.Screen
+                    name="FieldForm"
+                    component={FieldFormScreen}
+                    options={WITHOUT_BACK_SWIPE}
+                />
                 <Stack.Screen
                     name="JobForm"
                     component={JobFormScreen}

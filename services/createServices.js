@@ -36,7 +36,7 @@ export function createLocalServices({
     const jobEvents = createEmitter();
     const location = createLocationService(adapters);
     const documents = createDocumentStore({database});
-    const fields = createFieldService({documents, clock, createId});
+    const fields = createFieldService({database, documents, clock, createId});
     const flags = createFlagService({documents, fields, clock, createId});
     const coverage = createCoverageService({
         database,

@@ -21,3 +21,13 @@ export const LIMITS = {
     minimumTempF: -80,
     maximumTempF: 160
 };
+
+/** The maximum length of each text that the user enters about a field. */
+export const FIELD_TEXT_LIMITS = {
+    name: LIMITS.shortTextLength,
+    customer: LIMITS.customerLength,
+    fsaFarmNumber: LIMITS.shortTextLength,
+    fsaTractNumber: LIMITS.shortTextLength,
+    fsaFieldNumber: LIMITS.shortTextLength,
+    notes: LIMITS.notesLength
+};

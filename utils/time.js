@@ -14,6 +14,14 @@ export const getLocalTime = (time, utcOffsetMinutes) =>
 export const formatDate = (time, utcOffsetMinutes) =>
     getLocalTime(time, utcOffsetMinutes).format('MMM D, YYYY');
 
+/** "May 14", or "May 14, 2026" when that is not the year of `nowMs`. */
+export function formatRecentDate(time, utcOffsetMinutes, nowMs) {
+    const localTime = getLocalTime(time, utcOffsetMinutes);
+    return localTime.year() === getLocalTime(nowMs, utcOffsetMinutes).year()
+        ? localTime.format('MMM D')
+        : formatDate(time, utcOffsetMinutes);
+}
+
 /** "2:05 PM" */
 export const formatTime = (time, utcOffsetMinutes) =>
     getLocalTime(time, utcOffsetMinutes).format('h:mm A');

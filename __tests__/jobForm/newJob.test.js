@@ -29,7 +29,7 @@ test('a name is enough, and Save replaces the form with Recording', async () => 
         products: [],
         weatherReadings: []
     });
-    expect(listRouteNames()).toEqual(['Jobs', 'Recording']);
+    expect(listRouteNames()).toEqual(['Home', 'Recording']);
 });
 
 test("it starts from the default width and the last job's implement and operator", async () => {
@@ -204,7 +204,7 @@ describe('leaving', () => {
 
         await goBack();
 
-        expect(listRouteNames()).toEqual(['Jobs']);
+        expect(listRouteNames()).toEqual(['Home']);
     });
 
     test('Keep editing keeps the typed text', async () => {
@@ -222,6 +222,6 @@ describe('leaving', () => {
         await user.press(getButton('Back'));
         await user.press(getButton('Discard'));
 
-        expect(listRouteNames()).toEqual(['Jobs']);
+        expect(listRouteNames()).toEqual(['Home']);
     });
 });

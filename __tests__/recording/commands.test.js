@@ -94,7 +94,7 @@ test('finishing opens one Job Detail, with Jobs beneath it', async () => {
     await app.tap('Finish');
     await app.tap('Finish job');
 
-    await waitFor(() => expect(getRouteNames()).toEqual(['Jobs', 'JobDetail']));
+    await waitFor(() => expect(getRouteNames()).toEqual(['Home', 'JobDetail']));
     expect(await readStatus(app)).toBe('finished');
 });
 

@@ -53,6 +53,9 @@ export const setTileFault = (page, fault) =>
 export const showKeyboard = page =>
     callPreview(page, 'setKeyboardVisible', true);
 
+/** Resolves to the sample fields by name. */
+export const loadSampleFields = page => callPreview(page, 'loadSampleFields');
+
 export const loadSampleJobs = page => callPreview(page, 'loadSampleJobs');
 
 /** Delivers `fixes` at once. The vehicle then stays at the last one. */

@@ -1,5 +1,5 @@
 import {readFile, writeFile} from 'node:fs/promises';
-import {foldText} from '../../services/jobs/jobDetails';
+import {foldText} from '../../utils/search';
 import {getAppliedAreaM2} from '../../utils/record/amounts';
 import {getFieldTotals} from '../../utils/record/fieldTotals';
 import {readFieldsFromPath} from '../inspectBoundaries/readFieldsFromPath';

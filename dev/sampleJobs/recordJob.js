@@ -42,11 +42,12 @@ async function recordPasses(application, jobId, passes) {
  * turned back so that the job ends `ageMs` ago. Resolves to the job.
  *
  * @param {object[][]} options.passes the fixes of each pass; none leaves a draft
+ * @param {object} [options.field] the job's field
  * @param {'finished'|'paused'|'recording'} options.status the job's final status
  */
 export async function recordJob(
     application,
-    {details, passes, status = 'finished', ageMs = 0}
+    {details, field, passes, status = 'finished', ageMs = 0}
 ) {
     const {jobs, recorder} = application.services;
     const {clock} = application.adapters;
@@ -59,16 +60,22 @@ export async function recordJob(
     clock.setTime(presentTime - ageMs - durationMs);
 
     try {
-        const {id} = await jobs.createJob({
-            ...details,
-            weatherReadings: (details.weatherReadings ?? []).map(reading => ({
-                observedAt: new Date(
-                    clock.getTime() + (reading.phase === 'end' ? durationMs : 0)
-                ).toISOString(),
-                utcOffsetMinutes: clock.getUtcOffsetMinutes(),
-                ...reading
-            }))
-        });
+        const {id} = await jobs.createJob(
+            {
+                ...details,
+                weatherReadings: (details.weatherReadings ?? []).map(
+                    reading => ({
+                        observedAt: new Date(
+                            clock.getTime() +
+                                (reading.phase === 'end' ? durationMs : 0)
+                        ).toISOString(),
+                        utcOffsetMinutes: clock.getUtcOffsetMinutes(),
+                        ...reading
+                    })
+                )
+            },
+            {field}
+        );
         await recordPasses(application, id, passes);
         if (passes.length > 0 && status !== 'recording') {
             await (status === 'paused'

@@ -12,6 +12,7 @@ import {
     SPREAD_DETAILS,
     TILLAGE_DETAILS
 } from './sampleDetails';
+import {loadSampleFields} from './sampleFields';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PIVOT_RADIUS_M = 205;
@@ -57,11 +58,7 @@ const SAMPLE_JOBS = [
     {
         details: {...PLANT_DETAILS, name: 'Home place'},
         ageDays: 6,
-        drive: {
-            origin: getFieldOrigin({east: -1}),
-            fieldLengthM: 320,
-            speedMps: 3
-        }
+        drive: {speedMps: 4}
     },
     {
         details: {...SPRAY_DETAILS, name: 'East pivot', crop: 'Corn'},
@@ -97,8 +94,12 @@ function splitIntoPasses(fixes, refillRatios) {
         .map((end, index) => fixes.slice(bounds[index], end + 1));
 }
 
-/** Records five varied fields through the app's services. Resolves to the jobs, newest first. */
+/**
+ * Records five varied jobs through the app's services, each in the sample field of its name if
+ * there is one. Resolves to the jobs, newest first.
+ */
 export async function loadSampleJobs(application) {
+    const fieldsByName = await loadSampleFields(application);
     const jobs = [];
     for (const sample of SAMPLE_JOBS) {
         const {
@@ -107,10 +108,12 @@ export async function loadSampleJobs(application) {
             refillRatios = [],
             generateFixes = generateFarmDrive
         } = sample;
+        const field = fieldsByName[details.name];
         const fixes = generateFixes({widthM: details.widthM, ...sample.drive});
         jobs.unshift(
             await recordJob(application, {
-                details,
+                details: {customer: field?.customer, ...details},
+                field,
                 status,
                 passes: splitIntoPasses(fixes, refillRatios),
                 ageMs: Math.round(sample.ageDays * DAY_MS)

@@ -13,7 +13,10 @@ const Badge = ({tone, icon, label}) => {
     return (
         <View style={[styles.badge, {backgroundColor: background}]}>
             <Icon name={icon} size={ICON_SIZE} color={foreground} />
-            <AppText variant="smallStrong" color={foreground}>
+            <AppText
+                variant="smallStrong"
+                color={foreground}
+                style={styles.label}>
                 {label}
             </AppText>
         </View>
@@ -25,12 +28,14 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         alignSelf: 'flex-start',
+        maxWidth: '100%',
         gap: spacing.xs,
         paddingLeft: spacing.sm,
         paddingRight: spacing.md,
         paddingVertical: spacing.xs / 2,
         borderRadius: radii.pill
-    }
+    },
+    label: {flexShrink: 1}
 });
 
 export default Badge;

@@ -1,29 +1,33 @@
 import React from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import useLayout from '../../hooks/useLayout';
+import Button from './Button';
 import ScreenHeader from './ScreenHeader';
-import {palette, sizes, spacing} from './theme';
+import {palette, radii, sizes, spacing} from './theme';
 import useIsShortWithKeyboard from './useIsShortWithKeyboard';
+import useScreenInsets from './useScreenInsets';
 
 /**
  * A header, a body and a footer, clear of the safe areas and the keyboard.
  * The body is a padded, centered, scrolling column, unless `isScrollable` is
- * false. `footer` holds the screen's main action. `sidePane` takes the left
- * side at full height, for landscape.
+ * false. `footer` holds the screen's main action; above a tab bar that is
+ * `floatingAction`, as Button props. `sidePane` takes the left side at full
+ * height, for landscape.
  */
 const Screen = ({
     title,
     onBack,
     action,
+    secondaryAction,
+    floatingAction,
     footer,
     sidePane,
     isScrollable = true,
     scrollRef,
     children
 }) => {
-    const insets = useSafeAreaInsets();
+    const insets = useScreenInsets();
     const {isShort} = useLayout();
     const isShortWithKeyboard = useIsShortWithKeyboard();
     const sideInsets = {
@@ -36,7 +40,13 @@ const Screen = ({
         paddingBottom: Math.max(insets.bottom, footerPadding)
     };
     const contentInsets = {
-        paddingBottom: spacing.xl + (footer ? 0 : insets.bottom)
+        paddingBottom:
+            (floatingAction ? sizes.floatingActionClearance : spacing.xl) +
+            (footer ? 0 : insets.bottom)
+    };
+    const floatingInsets = {
+        right: insets.right + spacing.lg,
+        bottom: Math.max(insets.bottom, spacing.lg)
     };
 
     const body = isScrollable ? (
@@ -56,7 +66,12 @@ const Screen = ({
 
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-            <ScreenHeader title={title} onBack={onBack} action={action} />
+            <ScreenHeader
+                title={title}
+                onBack={onBack}
+                action={action}
+                secondaryAction={secondaryAction}
+            />
             <View style={styles.panes}>
                 {sidePane ? (
                     <View style={[styles.sidePane, {marginLeft: insets.left}]}>
@@ -65,6 +80,12 @@ const Screen = ({
                 ) : null}
                 <View style={styles.fill}>
                     <View style={[styles.fill, sideInsets]}>{body}</View>
+                    {floatingAction && !isShortWithKeyboard ? (
+                        <Button
+                            {...floatingAction}
+                            style={[styles.floatingAction, floatingInsets]}
+                        />
+                    ) : null}
                     {footer && !isShortWithKeyboard ? (
                         <View
                             style={[
@@ -94,6 +115,12 @@ const styles = StyleSheet.create({
         gap: spacing.md
     },
     content: {flexGrow: 1, paddingTop: spacing.lg},
+    floatingAction: {
+        position: 'absolute',
+        paddingHorizontal: spacing.xl,
+        borderRadius: radii.pill,
+        boxShadow: `0 2px 8px ${palette.scrim}`
+    },
     footer: {
         backgroundColor: palette.card,
         borderTopWidth: 1,

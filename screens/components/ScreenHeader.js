@@ -1,17 +1,17 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from 'react-i18next';
 
 import AppText from './AppText';
 import Button from './Button';
 import IconButton from './IconButton';
 import {palette, sizes, spacing} from './theme';
+import useScreenInsets from './useScreenInsets';
 
-/** The green bar. `action` is `{icon, label, onPress}`; without an icon, its label is shown. */
-const ScreenHeader = ({title, onBack, action}) => {
+/** The green bar. Its actions are `{icon, label, onPress}`; without an icon, `action` shows its label. */
+const ScreenHeader = ({title, onBack, action, secondaryAction}) => {
     const {t} = useTranslation();
-    const insets = useSafeAreaInsets();
+    const insets = useScreenInsets();
 
     return (
         <View
@@ -40,6 +40,9 @@ const ScreenHeader = ({title, onBack, action}) => {
                     {title}
                 </AppText>
             </View>
+            {secondaryAction ? (
+                <IconButton color={palette.inverseText} {...secondaryAction} />
+            ) : null}
             {action?.icon ? (
                 <IconButton color={palette.inverseText} {...action} />
             ) : null}

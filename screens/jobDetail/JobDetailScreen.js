@@ -29,6 +29,15 @@ const JobDetailScreen = ({navigation, route}) => {
         return <JobUnavailable status={status} onRetry={retry} />;
     }
 
+    // Closes every screen of the job, back to the list or the field that opened it.
+    const handleDeleted = () => {
+        const {routes} = navigation.getState();
+        const firstIndex = routes.findIndex(
+            ({params}) => params?.jobId === jobId
+        );
+        navigation.pop(routes.length - firstIndex);
+    };
+
     return (
         <MapScreen
             title={job.name}
@@ -59,7 +68,7 @@ const JobDetailScreen = ({navigation, route}) => {
                 job={job}
                 isVisible={isDeleteDialogVisible}
                 onClose={() => setIsDeleteDialogVisible(false)}
-                onDeleted={() => navigation.popToTop()}
+                onDeleted={handleDeleted}
             />
         </MapScreen>
     );

@@ -3,24 +3,17 @@ import {useTranslation} from 'react-i18next';
 
 import useLayout from '../../hooks/useLayout';
 import {Button, EmptyState, LoadingState, Screen} from '../components';
-import SeasonReportSheet from '../export/SeasonReportSheet';
 import JobList from './components/JobList';
 import JobListHeader from './components/JobListHeader';
-import MenuSheet from './components/MenuSheet';
+import MainMenu from './components/MainMenu';
 import useJobList from './hooks/useJobList';
 
 const JobsScreen = ({navigation}) => {
     const {t} = useTranslation();
     const jobList = useJobList();
-    const [visibleSheet, setVisibleSheet] = useState(null);
+    const [isMenuVisible, setIsMenuVisible] = useState(false);
     const {isLandscape} = useLayout();
     const hasJobs = jobList.status === 'ready' && !jobList.isEmpty;
-    const closeSheet = () => setVisibleSheet(null);
-
-    const handleNavigate = routeName => {
-        closeSheet();
-        navigation.navigate(routeName);
-    };
 
     const renderBody = () => {
         if (jobList.status === 'loading') {
@@ -66,25 +59,17 @@ const JobsScreen = ({navigation}) => {
             action={{
                 icon: 'menu',
                 label: t('Menu'),
-                onPress: () => setVisibleSheet('menu')
+                onPress: () => setIsMenuVisible(true)
             }}
-            footer={
-                <Button
-                    icon="plus"
-                    label={t('New Job')}
-                    onPress={() => navigation.navigate('JobForm')}
-                />
-            }>
+            floatingAction={{
+                icon: 'plus',
+                label: t('New Job'),
+                onPress: () => navigation.navigate('JobForm')
+            }}>
             {renderBody()}
-            <MenuSheet
-                isVisible={visibleSheet === 'menu'}
-                onClose={closeSheet}
-                onNavigate={handleNavigate}
-                onSeasonReport={() => setVisibleSheet('seasonReport')}
-            />
-            <SeasonReportSheet
-                isVisible={visibleSheet === 'seasonReport'}
-                onClose={closeSheet}
+            <MainMenu
+                isVisible={isMenuVisible}
+                onClose={() => setIsMenuVisible(false)}
             />
         </Screen>
     );

@@ -2,6 +2,7 @@ import {isInsideBoundary} from '../../geometry/boundary/measureBoundary';
 import {runSteps, scaleProgress} from '../../utils/runSteps';
 import {formatIsoTime} from '../../utils/time';
 import {createFieldGeometry, normalizeFieldTexts} from './fieldDocument';
+import {readFieldActivity} from './readFieldActivity';
 
 const GEOMETRY_PROGRESS = 0.7;
 
@@ -10,7 +11,7 @@ const isInsideBounds = ({west, south, east, north}, {lat, lon}) =>
     lat >= south && lat <= north && (lon < west ? lon + 360 : lon) <= east;
 
 /** The farm's fields. Lists hold summaries, so that no list parses a full boundary. */
-export function createFieldService({documents, clock, createId}) {
+export function createFieldService({database, documents, clock, createId}) {
     const collection = documents.getCollection('field');
     let summariesPromise = null;
     // The fields whose bounds held the last position, since the next one is usually near it.
@@ -105,6 +106,7 @@ export function createFieldService({documents, clock, createId}) {
         getField: collection.getDocument,
         listFields,
         findFieldAt,
+        getActivityByField: () => readFieldActivity(database, clock.getTime()),
         subscribe: collection.subscribe,
         dispose: unsubscribe
     };

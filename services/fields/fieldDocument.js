@@ -7,17 +7,7 @@ import {simplifyBoundary} from '../../geometry/boundary/simplifyBoundary';
 import {getBounds, getDistanceM} from '../../geometry/measure';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {cleanText} from '../../utils/cleanText';
-import {LIMITS} from '../../utils/limits';
-
-/** The maximum length of each text that the user enters about a field. */
-export const FIELD_TEXT_LIMITS = {
-    name: LIMITS.shortTextLength,
-    customer: LIMITS.customerLength,
-    fsaFarmNumber: LIMITS.shortTextLength,
-    fsaTractNumber: LIMITS.shortTextLength,
-    fsaFieldNumber: LIMITS.shortTextLength,
-    notes: LIMITS.notesLength
-};
+import {FIELD_TEXT_LIMITS, LIMITS} from '../../utils/limits';
 
 /** The trimmed text, or null when it is blank. */
 export function normalizeText(name, value, maximumLength) {

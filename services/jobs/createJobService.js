@@ -17,18 +17,12 @@ import {
 } from '../../database/jobs';
 import {readMeanAccuracyM} from '../../database/points';
 import {logError} from '../../utils/logError';
+import {foldText, splitSearchTerms} from '../../utils/search';
 import {formatIsoTime} from '../../utils/time';
 import {createJobTransfer} from './createJobTransfer';
 import {createPassEditor} from './createPassEditor';
-import {
-    addSearchText,
-    foldText,
-    normalizeDetails,
-    validateDetails
-} from './jobDetails';
+import {addSearchText, normalizeDetails, validateDetails} from './jobDetails';
 import {copyField, listJobsInside, moveDocumentsToField} from './jobFields';
-
-const splitSearchTerms = search => foldText(search ?? '').match(/\S+/g) ?? [];
 
 /**
  * Merges entries of the same name. The first one wins, and later ones supply

@@ -5,8 +5,7 @@ import {
     PRODUCT_MEMBERS
 } from '../../utils/entities';
 import {LIMITS} from '../../utils/limits';
-
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+import {foldText} from '../../utils/search';
 
 /** Returns exactly the members of JobDetails, with defaults for absent ones. */
 export function normalizeDetails(values) {
@@ -35,10 +34,6 @@ export function validateDetails({name, widthM}) {
         );
     }
 }
-
-/** Removes case and accents, which SQLite itself cannot do beyond ASCII. */
-export const foldText = text =>
-    text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
 
 /** Adds the text that search looks through to the details to be stored. */
 export function addSearchText(details) {

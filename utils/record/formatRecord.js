@@ -26,6 +26,20 @@ export const formatEquipment = ({implementType, widthM, widthUnit}) =>
         widthUnit
     )}`;
 
+/** "Farm 1234 · Tract 5678 · Field 1" */
+export const formatFsaNumbers = field =>
+    joinTexts(
+        [
+            field.fsaFarmNumber &&
+                t('Farm {{number}}', {number: field.fsaFarmNumber}),
+            field.fsaTractNumber &&
+                t('Tract {{number}}', {number: field.fsaTractNumber}),
+            field.fsaFieldNumber &&
+                t('Field {{number}}', {number: field.fsaFieldNumber})
+        ],
+        ' · '
+    );
+
 /** "15 gal/ac" */
 export const formatRate = (rate, rateUnit) =>
     rate === null

@@ -17,8 +17,8 @@ export function createRunningClock(startTime) {
     return {
         getTime: () => Date.now() + offsetMs,
         getMonotonicTime: () => performance.now() + monotonicOffsetMs,
-        getUtcOffsetMinutes: () =>
-            -new Date(Date.now() + offsetMs).getTimezoneOffset(),
+        getUtcOffsetMinutes: (timeMs = Date.now() + offsetMs) =>
+            -new Date(timeMs).getTimezoneOffset(),
         advanceMonotonicTime(durationMs) {
             monotonicOffsetMs += durationMs;
         },

@@ -3,6 +3,7 @@ import {navigationRef} from '../../../routes/navigationRef';
 import {generateBoundaryDrive, generateStraightDrive} from '../../drives';
 import {DEFAULT_WIDTH_M, generateFarmDrive} from '../../sampleJobs/farmDrive';
 import {emitFixes, recordJob} from '../../sampleJobs/recordJob';
+import {loadSampleFields} from '../../sampleJobs/sampleFields';
 import {loadSampleJobs} from '../../sampleJobs/sampleJobs';
 import {createSimulator} from '../simulator/createSimulator';
 import {createDownloadSource} from './createBrowserAdapters';
@@ -90,6 +91,8 @@ export function createControls({application, settings, persistence}) {
             runDrive(options.passes.flat(), () =>
                 recordJob(application, options)
             ),
+
+        loadSampleFields: () => loadSampleFields(application),
 
         loadSampleJobs: () =>
             simulator.runSuspended(() => loadSampleJobs(application)),

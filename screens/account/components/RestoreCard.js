@@ -64,7 +64,7 @@ const RestoreCard = () => {
                 <Button
                     variant="outline"
                     label={t('View jobs')}
-                    onPress={navigation.popToTop}
+                    onPress={() => navigation.popTo('Home', {screen: 'Jobs'})}
                 />
             )}
         </Card>

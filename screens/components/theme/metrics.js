@@ -5,6 +5,8 @@ export const radii = {sm: 8, md: 12, lg: 20, pill: 999};
 export const sizes = {
     touchTarget: 64,
     primaryTouchTarget: 76,
+    // The padding that lets a list scroll clear of a floating button.
+    floatingActionClearance: 96,
     icon: 24,
     largeIcon: 28,
     contentWidth: 720,

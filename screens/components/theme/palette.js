@@ -24,6 +24,7 @@ export const palette = {
     attributionPanel: 'rgba(5, 9, 22, 0.7)',
     overlayDimmed: '#8790a8',
     goodSignal: '#3ddc84',
+    position: '#0a84ff',
 
     mapGround: '#55603f',
     covered: 'rgba(53, 194, 255, 0.6)',

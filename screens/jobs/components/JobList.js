@@ -69,7 +69,10 @@ const JobList = ({jobList, header}) => {
 };
 
 const styles = StyleSheet.create({
-    content: {paddingVertical: spacing.lg},
+    content: {
+        paddingTop: spacing.lg,
+        paddingBottom: sizes.floatingActionClearance
+    },
     row: {
         width: '100%',
         maxWidth: sizes.contentWidth,

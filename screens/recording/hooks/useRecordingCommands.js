@@ -21,8 +21,8 @@ function openJobDetail(navigation, jobId) {
     navigation.reset({
         index: 1,
         routes: [
-            // The existing route keeps the list's search and scroll position.
-            routes.find(({name}) => name === 'Jobs') ?? {name: 'Jobs'},
+            // The existing Home route keeps its tab, search and scroll position.
+            routes[0],
             {name: 'JobDetail', params: {jobId, hasJustFinished: true}}
         ]
     });

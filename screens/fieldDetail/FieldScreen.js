@@ -1,0 +1,104 @@
+import React, {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import {
+    FIELD_ACTIVITY_QUERY,
+    FIELD_FLAGS_QUERY,
+    FIELD_QUERY
+} from '../../hooks/fieldQueries';
+import useQuery from '../../hooks/useQuery';
+import {ActionTile, Banner, Button, MapScreen, spacing} from '../components';
+import useRestrictions from '../fields/hooks/useRestrictions';
+import BoundaryMap from './components/BoundaryMap';
+import DeleteFieldDialog from './components/DeleteFieldDialog';
+import EarlierJobsOffer from './components/EarlierJobsOffer';
+import FieldCard from './components/FieldCard';
+import FieldJobList from './components/FieldJobList';
+import FieldUnavailable from './components/FieldUnavailable';
+
+const FieldScreen = ({navigation, route}) => {
+    const {t} = useTranslation();
+    const {fieldId} = route.params;
+    const {value, status, retry} = useQuery(FIELD_QUERY, fieldId);
+    const flags = useQuery(FIELD_FLAGS_QUERY, fieldId).value ?? [];
+    const activityByField = useQuery(FIELD_ACTIVITY_QUERY).value;
+    const restriction = useRestrictions(activityByField).get(fieldId);
+    // Keeps the screen as it is from the delete prompt until the screen has closed.
+    const [fieldToDelete, setFieldToDelete] = useState(null);
+    const field = fieldToDelete ?? value;
+
+    if (!field) {
+        return <FieldUnavailable status={status} onRetry={retry} />;
+    }
+
+    const openRoute = name => navigation.navigate(name, {fieldId});
+
+    return (
+        <MapScreen
+            title={field.name}
+            map={
+                <BoundaryMap
+                    field={field}
+                    flags={flags}
+                    isRestricted={Boolean(restriction)}
+                />
+            }
+            onBack={navigation.goBack}
+            action={{
+                icon: 'trash-can-outline',
+                label: t('Delete'),
+                onPress: () => setFieldToDelete(field)
+            }}
+            footer={
+                <Button
+                    icon="plus"
+                    label={t('New job here')}
+                    onPress={() => openRoute('JobForm')}
+                />
+            }>
+            {restriction ? (
+                <Banner
+                    tone="warning"
+                    icon="hand-back-right"
+                    title={restriction}
+                    message={t(
+                        'From the re-entry intervals entered for this field’s jobs.'
+                    )}
+                />
+            ) : null}
+            <FieldCard field={field} />
+            <View style={styles.tiles}>
+                <ActionTile
+                    icon="pencil-outline"
+                    label={t('Edit')}
+                    onPress={() => openRoute('FieldForm')}
+                />
+                <ActionTile
+                    icon="flag-outline"
+                    label={
+                        flags.length > 0
+                            ? t('{{count}} flags', {count: flags.length})
+                            : t('Flags')
+                    }
+                    onPress={() => openRoute('FieldFlags')}
+                />
+            </View>
+            <EarlierJobsOffer field={field} />
+            <FieldJobList fieldId={fieldId} />
+            <DeleteFieldDialog
+                field={field}
+                flagCount={flags.length}
+                isVisible={fieldToDelete !== null}
+                onClose={() => setFieldToDelete(null)}
+                onDeleted={navigation.goBack}
+            />
+        </MapScreen>
+    );
+};
+
+const styles = StyleSheet.create({
+    tiles: {flexDirection: 'row', gap: spacing.sm}
+});
+
+export default FieldScreen;

@@ -1,0 +1,145 @@
+import React, {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import useLayout from '../../hooks/useLayout';
+import {
+    Button,
+    EmptyState,
+    LoadingState,
+    Screen,
+    SearchField,
+    sizes,
+    spacing
+} from '../components';
+import MainMenu from '../jobs/components/MainMenu';
+import AddFieldSheet from './components/AddFieldSheet';
+import FieldList from './components/FieldList';
+import FieldsMap from './components/FieldsMap';
+import useFieldList from './hooks/useFieldList';
+
+const MAP_HEIGHT_RATIO = 0.3;
+
+const FieldsScreen = ({navigation}) => {
+    const {t} = useTranslation();
+    const {isLandscape, height} = useLayout();
+    // Null while the search box is closed.
+    const [search, setSearch] = useState(null);
+    const [visibleSheet, setVisibleSheet] = useState(null);
+    const fieldList = useFieldList(search ?? '');
+    const hasFields = fieldList.status === 'ready' && !fieldList.isEmpty;
+    const isSearching = search !== null;
+    const closeSheet = () => setVisibleSheet(null);
+
+    const map = (
+        <FieldsMap
+            fields={fieldList.fields}
+            restrictions={fieldList.restrictions}
+            position={fieldList.position}
+            onFieldPress={({id}) => navigation.navigate('Field', {fieldId: id})}
+            style={
+                isLandscape ? styles.fill : {height: height * MAP_HEIGHT_RATIO}
+            }
+        />
+    );
+
+    const renderBody = () => {
+        if (fieldList.status === 'loading') {
+            return <LoadingState label={t('Opening your fields')} />;
+        }
+        if (fieldList.status === 'failed') {
+            return (
+                <EmptyState
+                    icon="alert"
+                    title={t('Your fields did not open')}
+                    hint={t('Nothing was erased.')}>
+                    <Button
+                        variant="outline"
+                        label={t('Try again')}
+                        onPress={fieldList.retry}
+                    />
+                </EmptyState>
+            );
+        }
+        if (fieldList.isEmpty) {
+            return (
+                <EmptyState
+                    icon="vector-polygon"
+                    title={t('No fields yet')}
+                    hint={t(
+                        'Add a field’s boundary, and you see what is left to cover as you drive.'
+                    )}
+                />
+            );
+        }
+        return (
+            <>
+                {isSearching && (
+                    <View style={styles.search}>
+                        <SearchField
+                            autoFocus
+                            label={t('Search fields')}
+                            value={search}
+                            onChangeText={setSearch}
+                        />
+                    </View>
+                )}
+                <FieldList
+                    fieldList={fieldList}
+                    map={isLandscape || isSearching ? null : map}
+                    isSearching={isSearching}
+                    onShowAll={() => setSearch(null)}
+                />
+            </>
+        );
+    };
+
+    const searchAction = {
+        icon: isSearching ? 'magnify-close' : 'magnify',
+        label: isSearching ? t('Close the search') : t('Search'),
+        onPress: () => setSearch(isSearching ? null : '')
+    };
+
+    return (
+        <Screen
+            title={t('Fields')}
+            isScrollable={!hasFields}
+            sidePane={hasFields && isLandscape && map}
+            secondaryAction={hasFields ? searchAction : null}
+            action={{
+                icon: 'menu',
+                label: t('Menu'),
+                onPress: () => setVisibleSheet('menu')
+            }}
+            floatingAction={
+                !(hasFields && isSearching) && {
+                    icon: 'plus',
+                    label: t('Add field'),
+                    onPress: () => setVisibleSheet('addField')
+                }
+            }>
+            {renderBody()}
+            <MainMenu
+                isVisible={visibleSheet === 'menu'}
+                onClose={closeSheet}
+            />
+            <AddFieldSheet
+                isVisible={visibleSheet === 'addField'}
+                onClose={closeSheet}
+            />
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    fill: {flex: 1},
+    search: {
+        width: '100%',
+        maxWidth: sizes.contentWidth,
+        alignSelf: 'center',
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.md
+    }
+});
+
+export default FieldsScreen;

@@ -1,0 +1,103 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import {joinTexts} from '../../../utils/record/formatRecord';
+import {
+    AppText,
+    Icon,
+    palette,
+    radii,
+    sizes,
+    spacing,
+    Touchable
+} from '../../components';
+
+const MARKER_WIDTH = sizes.touchTarget;
+const ICON_SIZE = 14;
+
+/** The name of one field on the map, or the count of several that lie close together. */
+const FieldMarker = ({marker: {x, y, fields}, size, isRestricted, onPress}) => {
+    const {t} = useTranslation();
+    const isCluster = fields.length > 1;
+    const title = isCluster
+        ? t('{{count}} fields', {count: fields.length})
+        : fields[0].name;
+    const color = isRestricted ? palette.text : palette.inverseText;
+    const restrictionLabel = isCluster
+        ? t('some with no entry')
+        : t('no entry');
+
+    return (
+        <Touchable
+            label={joinTexts(
+                [
+                    t('On the map: {{title}}', {title}),
+                    isRestricted && restrictionLabel
+                ],
+                ', '
+            )}
+            onPress={onPress}
+            style={[
+                styles.target,
+                {
+                    left: (size.width - MARKER_WIDTH) / 2 + x,
+                    top: (size.height - sizes.touchTarget) / 2 + y
+                }
+            ]}>
+            <View
+                style={[
+                    styles.chip,
+                    isCluster && styles.cluster,
+                    isRestricted && styles.restricted
+                ]}>
+                {isRestricted && (
+                    <Icon
+                        name="hand-back-right"
+                        size={ICON_SIZE}
+                        color={color}
+                    />
+                )}
+                <AppText
+                    variant="smallStrong"
+                    color={color}
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1}
+                    style={styles.title}>
+                    {isCluster ? fields.length : title}
+                </AppText>
+            </View>
+        </Touchable>
+    );
+};
+
+const styles = StyleSheet.create({
+    target: {
+        position: 'absolute',
+        width: MARKER_WIDTH,
+        alignItems: 'center',
+        justifyContent: 'center'
+    },
+    chip: {
+        maxWidth: MARKER_WIDTH,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: spacing.xs,
+        paddingVertical: spacing.xs / 2,
+        borderRadius: radii.sm,
+        backgroundColor: palette.attributionPanel
+    },
+    cluster: {
+        flexDirection: 'row',
+        minWidth: spacing.xxl,
+        height: spacing.xxl,
+        borderRadius: radii.pill,
+        borderWidth: 2,
+        borderColor: palette.inverseText,
+        backgroundColor: palette.primary
+    },
+    restricted: {backgroundColor: palette.warning},
+    title: {maxWidth: '100%', lineHeight: 16, textAlign: 'center'}
+});
+
+export default FieldMarker;

@@ -1,0 +1,33 @@
+import {useCallback} from 'react';
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+
+import {getDistanceM} from '../../../geometry/measure';
+import useServices from '../../../hooks/useServices';
+import {selectLiveFix} from '../../recording/selectors';
+
+const MAXIMUM_ACCURACY_M = 30;
+const MINIMUM_MOVE_M = 5;
+
+function selectAccurateFix(state) {
+    const fix = selectLiveFix(state);
+    return fix && (fix.accuracyM ?? 0) <= MAXIMUM_ACCURACY_M ? fix : null;
+}
+
+const isSamePosition = (first, second) =>
+    first && second
+        ? getDistanceM(first, second) < MINIMUM_MOVE_M
+        : first === second;
+
+/** The position while it is good enough to tell one field from the next, and otherwise null. */
+export default function useAccuratePosition() {
+    const {location} = useServices();
+    const isFocused = useIsFocused();
+    useFocusEffect(useCallback(() => location.acquire(), [location]));
+
+    // A screen beneath Recording must not render for each fix.
+    return useSelector(
+        state => (isFocused ? selectAccurateFix(state) : null),
+        isSamePosition
+    );
+}

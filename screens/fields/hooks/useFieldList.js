@@ -1,0 +1,53 @@
+import {useMemo} from 'react';
+
+import {FIELD_ACTIVITY_QUERY, FIELDS_QUERY} from '../../../hooks/fieldQueries';
+import useQuery from '../../../hooks/useQuery';
+import {groupFields, indexFields, searchFields} from '../fieldRows';
+import useAccuratePosition from './useAccuratePosition';
+import useRestrictions from './useRestrictions';
+
+const CURRENT_FIELD_ID_QUERY = {
+    read: async ({fields}, position) =>
+        position && (await fields.findFieldAt(position))?.id,
+    subscribe: FIELDS_QUERY.subscribe,
+    keepsPreviousValue: true
+};
+
+/** The fields that match `search`, as `fields` for the map and as `rows` for the list. */
+export default function useFieldList(search) {
+    const summaries = useQuery(FIELDS_QUERY);
+    const activity = useQuery(FIELD_ACTIVITY_QUERY);
+    const restrictions = useRestrictions(activity.value);
+    const position = useAccuratePosition();
+    const currentFieldId = useQuery(CURRENT_FIELD_ID_QUERY, position).value;
+
+    const entries = useMemo(
+        () => indexFields(summaries.value ?? []),
+        [summaries.value]
+    );
+    const matches = useMemo(
+        () => searchFields(entries, search),
+        [entries, search]
+    );
+    const fields = useMemo(() => matches.map(({field}) => field), [matches]);
+    const rows = useMemo(
+        () => groupFields(matches, currentFieldId),
+        [matches, currentFieldId]
+    );
+
+    return {
+        // A list without its restrictions would show a closed field as open.
+        status:
+            summaries.status === 'ready' ? activity.status : summaries.status,
+        isEmpty: entries.length === 0,
+        fields,
+        rows,
+        activityByField: activity.value,
+        restrictions,
+        position,
+        retry() {
+            summaries.retry();
+            activity.retry();
+        }
+    };
+}

@@ -1,0 +1,64 @@
+import React, {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {BottomSheet, ListRow} from '../../components';
+import SeasonReportSheet from '../../export/SeasonReportSheet';
+
+/** The menu of the home tabs, and the sheet that it opens. */
+const MainMenu = ({isVisible, onClose}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const [isReportVisible, setIsReportVisible] = useState(false);
+
+    const handleNavigate = routeName => {
+        onClose();
+        navigation.navigate(routeName);
+    };
+
+    const handleSeasonReport = () => {
+        onClose();
+        setIsReportVisible(true);
+    };
+
+    return (
+        <>
+            <BottomSheet
+                isFlush
+                title={t('Menu')}
+                isVisible={isVisible}
+                onClose={onClose}>
+                <ListRow
+                    icon="cog-outline"
+                    title={t('Settings')}
+                    description={t('Units, map style and backup')}
+                    onPress={() => handleNavigate('Settings')}
+                />
+                <ListRow
+                    icon="download-outline"
+                    title={t('Offline Maps')}
+                    description={t('Imagery for fields with no signal')}
+                    onPress={() => handleNavigate('OfflineMaps')}
+                />
+                <ListRow
+                    icon="file-table-outline"
+                    title={t('Season report')}
+                    description={t('A spreadsheet of jobs and products')}
+                    onPress={handleSeasonReport}
+                />
+                <ListRow
+                    icon="satellite-uplink"
+                    title={t('Antenna / More')}
+                    description={t('Better GPS, and about Swathline')}
+                    onPress={() => handleNavigate('More')}
+                />
+            </BottomSheet>
+            <SeasonReportSheet
+                isVisible={isReportVisible}
+                onClose={() => setIsReportVisible(false)}
+            />
+        </>
+    );
+};
+
+export default MainMenu;
