@@ -2,6 +2,7 @@ import './i18n';
 import {openDatabase} from './database/openDatabase';
 import {accountStateChanged} from './reducers/account_reducer';
 import {backupStateChanged} from './reducers/backup_reducer';
+import {boundaryDriveStateChanged} from './reducers/boundary_drive_reducer';
 import {connectivityStateChanged} from './reducers/connectivity_reducer';
 import {coverageStateChanged} from './reducers/coverage_reducer';
 import {locationStateChanged} from './reducers/location_reducer';
@@ -19,6 +20,7 @@ import {subscribeWhileActive} from './utils/subscribeWhileActive';
 const STATE_ACTION_BY_SERVICE = {
     account: accountStateChanged,
     backup: backupStateChanged,
+    boundaryDrive: boundaryDriveStateChanged,
     connectivity: connectivityStateChanged,
     coverage: coverageStateChanged,
     location: locationStateChanged,

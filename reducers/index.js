@@ -3,6 +3,7 @@ import {createMigrate, persistReducer} from 'redux-persist';
 
 import account from './account_reducer';
 import backup from './backup_reducer';
+import boundaryDrive from './boundary_drive_reducer';
 import connectivity from './connectivity_reducer';
 import coverage from './coverage_reducer';
 import location from './location_reducer';
@@ -24,6 +25,7 @@ export function createRootReducer(preferenceStorage) {
     return combineReducers({
         account,
         backup,
+        boundaryDrive,
         connectivity,
         coverage,
         location,

@@ -6,6 +6,8 @@ const initialState = {
     units: 'acres',
     defaultWidthM: 60 * METERS_PER_FOOT,
     defaultWidthUnit: 'ft',
+    // The `{side, offsetM}` of the last boundary drive.
+    boundaryEdge: null,
     mapStyle: 'satellite',
     isHeadingUp: true,
     isBackgroundOfferDismissed: false,

@@ -2,8 +2,10 @@ import {createApiClient} from '../api/createApiClient';
 import {createCoverage as createDefaultCoverage} from '../geometry/coverage/createCoverage';
 import {createEmitter} from '../utils/createEmitter';
 import {createKeyedQueue} from '../utils/createKeyedQueue';
+import {createSerialQueue} from '../utils/createSerialQueue';
 import {createAccountService} from './account/createAccountService';
 import {createBackupService} from './backup/createBackupService';
+import {createBoundaryDrive} from './boundaryDrive/createBoundaryDrive';
 import {createConnectivityService} from './connectivity';
 import {createCoverageService} from './coverage/createCoverageService';
 import {createExportService} from './exports/createExportService';
@@ -64,7 +66,19 @@ export function createLocalServices({
         coverage,
         documents
     });
+    // Keeps the commands of both in the order of the taps. Nothing long runs on
+    // it while either is recording, so Pause takes effect at once.
+    const commandQueue = createSerialQueue();
+    const boundaryDrive = createBoundaryDrive({
+        database,
+        location,
+        fields,
+        commandQueue,
+        isJobRecording: () => recorder.getState().recordingJobId !== null
+    });
     const recorder = createRecorder({
+        boundaryDrive,
+        commandQueue,
         database,
         location,
         jobs,
@@ -83,6 +97,7 @@ export function createLocalServices({
         jobs,
         location,
         recorder,
+        boundaryDrive,
         coverage,
         documents,
         fields,

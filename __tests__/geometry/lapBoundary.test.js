@@ -1,4 +1,4 @@
-import {generateCircleDrive, generateDrive} from '../../dev/drives';
+import {generateCircleDrive} from '../../dev/drives';
 import {buildLapBoundary} from '../../geometry/boundary/lap/buildLapBoundary';
 import {createLap} from '../../geometry/boundary/lap/createLap';
 import {
@@ -7,21 +7,8 @@ import {
 } from '../../geometry/boundary/measureBoundary';
 import {filterFixes} from '../../geometry/fixFilter';
 import {runStepsSync} from '../../utils/runSteps';
-import {FARM_ORIGIN, getFarmPosition} from '../support/fields';
-
-// The field is 400 by 200 m, and is driven counterclockwise 10 m inside its edge.
-const FIELD_M2 = 80000;
-const EDGE = {side: 'right', offsetM: 10};
-const LAP = '10,10 390,10 390,190 10,190 10,10';
-
-const generatePath = (path, options) =>
-    generateDrive(
-        path.split(' ').map(pair => {
-            const [x, y] = pair.split(',').map(Number);
-            return {x, y};
-        }),
-        {origin: FARM_ORIGIN, speedMps: 3.7, ...options}
-    );
+import {EDGE, FIELD_M2, generatePath, LAP_PATH} from '../support/boundaryDrive';
+import {getFarmPosition} from '../support/fields';
 
 function formatArc([x, y], radiusM, startDeg, endDeg) {
     return Array.from({length: 13}, (_, index) => {
@@ -46,23 +33,23 @@ const getAreaError = (boundary, expectedM2 = FIELD_M2) =>
     Math.abs(getBoundaryAreaM2(boundary) / expectedM2 - 1);
 
 describe.each([
-    ['a whole lap', LAP],
+    ['a whole lap', LAP_PATH],
     [
         'a start in the middle of a side',
         '200,10 390,10 390,190 10,190 10,10 200,10'
     ],
     ['a lap that stops 100 m short', '10,10 390,10 390,190 10,190 10,110'],
     ['three sides', '10,10 390,10 390,190 10,190'],
-    ['a lap overshot around a corner', `${LAP} 390,10 390,100`],
+    ['a lap overshot around a corner', `${LAP_PATH} 390,10 390,100`],
     [
         'two and a half laps',
-        `${LAP} 390,10 390,190 10,190 10,10 390,10 390,190`
+        `${LAP_PATH} 390,10 390,190 10,190 10,10 390,10 390,190`
     ],
     [
         'a lead-in from the road and an overshoot',
         '100,-80 100,10 390,10 390,190 10,190 10,10 300,10'
     ],
-    ['driving away without Finish', `${LAP} 10,-300 300,-300`],
+    ['driving away without Finish', `${LAP_PATH} 10,-300 300,-300`],
     [
         'backing up along a side',
         '10,10 200,10 150,11 200,10 390,10 390,190 10,190 10,10'
@@ -124,7 +111,7 @@ describe.each([
 });
 
 test.each([
-    ['counterclockwise', 'left', LAP, 360 * 160],
+    ['counterclockwise', 'left', LAP_PATH, 360 * 160],
     ['clockwise', 'left', '10,10 10,190 390,190 390,10 10,10', FIELD_M2],
     ['clockwise', 'right', '10,10 10,190 390,190 390,10 10,10', 360 * 160]
 ])('%s with the edge on the %s', (direction, side, path, expectedM2) => {

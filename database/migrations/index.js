@@ -7,6 +7,7 @@ import changeFeed from './006_change_feed';
 import removedRanges from './007_removed_ranges';
 import jobFields from './008_job_fields';
 import workDates from './009_work_dates';
+import boundaryDrive from './010_boundary_drive';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
@@ -19,5 +20,6 @@ export const MIGRATIONS = [
     changeFeed,
     removedRanges,
     jobFields,
-    workDates
+    workDates,
+    boundaryDrive
 ];

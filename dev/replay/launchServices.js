@@ -33,6 +33,7 @@ export async function launchServices({createCoverage, ...overrides} = {}) {
         },
         dispose() {
             recorder.dispose();
+            services.boundaryDrive.dispose();
             location.dispose();
         }
     };

@@ -1,13 +1,14 @@
 import {t} from 'i18next';
 import {findJob} from '../../database/jobs';
 import {createSerialQueue} from '../../utils/createSerialQueue';
+import {describeDrive} from '../../utils/describeDrive';
 import {logError} from '../../utils/logError';
 import {hasLocationAccess} from '../location/permissionRules';
 
 /**
- * Runs the background service while a job is recording. Android lets it start
- * only while the app is visible and has location permission; until then, the
- * start is deferred.
+ * Runs the background service while a job or a boundary drive is recording.
+ * Android lets it start only while the app is visible and has location
+ * permission; until then, the start is deferred.
  */
 export function createBackgroundRecording({
     database,
@@ -16,42 +17,55 @@ export function createBackgroundRecording({
     location,
     jobEvents,
     passWriter,
+    boundaryDrive,
     recorderState
 }) {
     const queue = createSerialQueue();
-    let notifiedJobName = null;
+    let notifiedName = null;
     let lastPermission = null;
 
-    async function findExpectedJobName() {
-        const {recordingJobId, storageError} = recorderState.getState();
-        if (storageError && notifiedJobName !== null) {
-            // Also after Pause: the process must outlive its unwritten points.
-            return notifiedJobName;
-        }
-        if (
-            !recordingJobId ||
-            !hasLocationAccess(location.getState().permission)
-        ) {
+    /** The name of what is recording and the notification's description, or null. */
+    async function findSubject() {
+        const {recordingJobId} = recorderState.getState();
+        const {drive, isRecording} = boundaryDrive.getState();
+        if (!hasLocationAccess(location.getState().permission)) {
             return null;
         }
-        return (await findJob(database, recordingJobId))?.name ?? null;
+        if (isRecording) {
+            return {
+                name: describeDrive(drive),
+                description: t('Swathline is mapping the edge.')
+            };
+        }
+        const job = recordingJobId && (await findJob(database, recordingJobId));
+        return (
+            job && {
+                name: job.name,
+                description: t('Swathline is mapping your coverage.')
+            }
+        );
     }
 
+    const hasUnwrittenPoints = () =>
+        [recorderState, boundaryDrive].some(
+            source => source.getState().storageError
+        );
+
     async function applyExpectedState() {
-        const jobName = await findExpectedJobName();
-        if (jobName === notifiedJobName) {
-            return;
-        }
-        if (jobName === null) {
-            notifiedJobName = null;
-            await backgroundService.stop();
-        } else if (appState.isActive()) {
+        const subject = await findSubject();
+        if (!subject) {
+            // Also after Pause: the process must outlive its unwritten points.
+            if (notifiedName !== null && !hasUnwrittenPoints()) {
+                notifiedName = null;
+                await backgroundService.stop();
+            }
+        } else if (subject.name !== notifiedName && appState.isActive()) {
             // If the service is running, this updates its notification.
             await backgroundService.start({
-                title: t('Recording {{name}}', {name: jobName}),
-                description: t('Swathline is mapping your coverage.')
+                title: t('Recording {{name}}', {name: subject.name}),
+                description: subject.description
             });
-            notifiedJobName = jobName;
+            notifiedName = subject.name;
         }
     }
 
@@ -59,7 +73,7 @@ export function createBackgroundRecording({
     const updateService = () =>
         queue.enqueue(applyExpectedState).catch(error => {
             logError('The background service failed', error);
-            if (recorderState.getState().recordingJobId) {
+            if (recorderState.isRecording()) {
                 recorderState.addNotice('backgroundUnavailable');
             }
         });
@@ -71,6 +85,7 @@ export function createBackgroundRecording({
         }
     });
     passWriter.subscribe(updateService);
+    boundaryDrive.subscribe(updateService);
     jobEvents.subscribe(({jobId}) => {
         if (jobId === recorderState.getState().recordingJobId) {
             updateService();

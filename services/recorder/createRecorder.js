@@ -1,7 +1,6 @@
 import {listRecordingJobs} from '../../database/jobs';
 import {listPassRows} from '../../database/passes';
 import {ApplicationError} from '../../utils/ApplicationError';
-import {createSerialQueue} from '../../utils/createSerialQueue';
 import {createBackgroundRecording} from './createBackgroundRecording';
 import {createFlagMonitor} from './createFlagMonitor';
 import {createRecorderState} from './createRecorderState';
@@ -23,11 +22,14 @@ export function createRecorder({
     jobEvents,
     passWriter,
     statusWriter,
+    boundaryDrive,
+    commandQueue,
     appState,
     backgroundService,
     vibration
 }) {
     const recorderState = createRecorderState({
+        boundaryDrive,
         passWriter,
         location,
         vibration
@@ -39,6 +41,7 @@ export function createRecorder({
         location,
         jobEvents,
         passWriter,
+        boundaryDrive,
         recorderState
     });
     const roadMonitor = createRoadMonitor({
@@ -64,9 +67,6 @@ export function createRecorder({
         recorderState,
         vibration
     });
-    // Keeps commands in the order of the taps. Nothing long runs on it while a
-    // job is recording, so Pause takes effect at once.
-    const commandQueue = createSerialQueue();
     let recording = null;
 
     function handleFix({dropReason, isAtPointLimit}) {
@@ -126,6 +126,12 @@ export function createRecorder({
                 throw new ApplicationError(
                     'anotherJobRecording',
                     `Job ${recording.jobId} is recording`
+                );
+            }
+            if (boundaryDrive.getState().isRecording) {
+                throw new ApplicationError(
+                    'boundaryRecording',
+                    'A boundary drive is recording'
                 );
             }
             await location.requireAccess();
@@ -223,6 +229,7 @@ export function createRecorder({
         async waitUntilIdle() {
             await commandQueue.waitUntilIdle();
             await passWriter.waitUntilIdle();
+            await boundaryDrive.waitUntilIdle();
             await backgroundRecording.waitUntilIdle();
             await coverage.waitUntilIdle();
             await roadMonitor.waitUntilIdle();

@@ -5,7 +5,12 @@ import {createReceiverMonitor} from './createReceiverMonitor';
  * The recorder's published state. It vibrates when something begins that needs
  * the operator, who is watching the field.
  */
-export function createRecorderState({passWriter, location, vibration}) {
+export function createRecorderState({
+    passWriter,
+    boundaryDrive,
+    location,
+    vibration
+}) {
     const observable = createObservable({
         recordingJobId: null,
         dropReason: null,
@@ -20,6 +25,12 @@ export function createRecorderState({passWriter, location, vibration}) {
     const {getState, setState} = observable;
     let nextNoticeId = 1;
     let hasReportedSignalLoss = false;
+    let driveState = boundaryDrive.getState();
+
+    /** Whether a job or a boundary drive is recording. */
+    const isRecording = () =>
+        getState().recordingJobId !== null ||
+        boundaryDrive.getState().isRecording;
 
     /** Does nothing while a notice with the same code is showing. */
     function addNotice(code) {
@@ -49,12 +60,16 @@ export function createRecorderState({passWriter, location, vibration}) {
         }
         setState({storageError});
     });
+    boundaryDrive.subscribe(nextState => {
+        const hasBegun = name => nextState[name] && !driveState[name];
+        if (hasBegun('storageError') || hasBegun('dropReason')) {
+            vibration.vibrate();
+        }
+        driveState = nextState;
+    });
+
     location.subscribe(({signal}) => {
-        if (
-            !getState().recordingJobId ||
-            signal === 'good' ||
-            signal === 'weak'
-        ) {
+        if (!isRecording() || signal === 'good' || signal === 'weak') {
             hasReportedSignalLoss = false;
         } else if (signal !== 'waiting' && !hasReportedSignalLoss) {
             hasReportedSignalLoss = true;
@@ -64,6 +79,7 @@ export function createRecorderState({passWriter, location, vibration}) {
 
     return {
         ...observable,
+        isRecording,
 
         /** @param {import('./createRoadMonitor').RoadOffer|null} offer */
         setRoadOffer(jobId, offer) {
