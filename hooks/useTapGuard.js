@@ -9,9 +9,8 @@ export default function useTapGuard(onPress, {isRepeatable = false} = {}) {
     const controlId = useId();
 
     return event => {
-        // A press from a screen reader or a keyboard has no position.
-        const {pageX: x = 0, pageY: y = 0} = event?.nativeEvent ?? {};
-        if (acceptTap({controlId, isRepeatable, x, y})) {
+        const nativeEvent = event?.nativeEvent ?? {};
+        if (acceptTap({controlId, isRepeatable, nativeEvent})) {
             onPress(event);
         }
     };

@@ -3,7 +3,7 @@ export const DOUBLE_TAP_INTERVAL_MS = 600;
 const DOUBLE_TAP_RADIUS_PT = 64;
 
 const isSecondTap = (first, second) =>
-    second.timeMs - first.timeMs < DOUBLE_TAP_INTERVAL_MS &&
+    Math.abs(second.timeMs - first.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(second.x - first.x, second.y - first.y) < DOUBLE_TAP_RADIUS_PT;
 
 /**
@@ -14,8 +14,11 @@ export function createTapGuard(clock) {
     let lastTap = null;
 
     return {
-        acceptTap({controlId, isRepeatable, x, y}) {
-            const tap = {controlId, x, y, timeMs: clock.getMonotonicTime()};
+        acceptTap({controlId, isRepeatable, nativeEvent}) {
+            // A press from a screen reader or a keyboard has no position.
+            const {pageX: x = 0, pageY: y = 0} = nativeEvent;
+            const timeMs = clock.getPressTime(nativeEvent);
+            const tap = {controlId, x, y, timeMs};
             const isRepetition =
                 isRepeatable && lastTap?.controlId === controlId;
             if (lastTap && !isRepetition && isSecondTap(lastTap, tap)) {

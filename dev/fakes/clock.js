@@ -10,6 +10,7 @@ export function createFakeClock() {
     return {
         getTime: () => time,
         getMonotonicTime: () => monotonicTime,
+        getPressTime: () => monotonicTime,
         getUtcOffsetMinutes: () => utcOffsetMinutes,
         setTime(value) {
             time = value;

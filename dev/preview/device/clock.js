@@ -17,6 +17,7 @@ export function createRunningClock(startTime) {
     return {
         getTime: () => Date.now() + offsetMs,
         getMonotonicTime: () => performance.now() + monotonicOffsetMs,
+        getPressTime: nativeEvent => nativeEvent.timeStamp + monotonicOffsetMs,
         getUtcOffsetMinutes: (timeMs = Date.now() + offsetMs) =>
             -new Date(timeMs).getTimezoneOffset(),
         advanceMonotonicTime(durationMs) {
