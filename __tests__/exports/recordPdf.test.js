@@ -61,7 +61,7 @@ test('a total is also given in its larger unit', async () => {
         products: [createProduct({rate: 5000, rateUnit: 'mL/ha'})]
     });
 
-    expect(text).toContain('2,000 mL 2.00 L');
+    expect(text).toContain('2,000 mL (2.00 L)');
 });
 
 test('a bare job prints the labels of its missing fields and no placeholder', async () => {
