@@ -1,15 +1,21 @@
 import gzip
 import json
 import os
+import tracemalloc
+from contextlib import suppress
+from functools import partial
 from uuid import uuid4
 
 import pytest
+from fastapi.exceptions import RequestValidationError
 from sqlalchemy import update
 
 from swathline.jobs import limits
 from swathline.jobs.models import StoredJob
+from swathline.jobs.schemas import JobUpload
 from swathline.transfers.admission import ServerBusyError
 from swathline.transfers.isolation import MAXIMUM_IN_PROCESS_BYTES, run_isolated
+from swathline.transfers.json_body import parse_json
 from tests.support.uploads import replace_member
 
 GZIP_HEADERS = {"Content-Encoding": "gzip"}
@@ -162,6 +168,23 @@ def test_refusal_by_a_child_process_reaches_the_client(
 ):
     body = json.dumps(upload | members) + " " * MAXIMUM_IN_PROCESS_BYTES
     assert owner.request("PUT", job_path, content=body).json()["code"] == expected_code
+
+
+def test_missing_members_do_not_multiply_memory():
+    def measure_peak_bytes(function):
+        tracemalloc.start()
+        with suppress(RequestValidationError):
+            function(b'{"job":{"unknown":[' + b"[0.5]," * 10_000 + b"0]}}")
+        _, peak_bytes = tracemalloc.get_traced_memory()
+        tracemalloc.stop()
+        return peak_bytes
+
+    assert measure_peak_bytes(partial(parse_json, JobUpload)) < 2 * measure_peak_bytes(json.loads)
+
+
+def test_invalid_json_in_a_child_process_is_refused(owner, job_path):
+    response = owner.request("PUT", job_path, content=b"{" + b" " * MAXIMUM_IN_PROCESS_BYTES)
+    assert response.status_code == 422
 
 
 def exit_process(content):

@@ -8,6 +8,7 @@ from typing import IO, TypeVar
 
 from fastapi.exceptions import RequestValidationError
 from pydantic import BaseModel, ValidationError
+from pydantic_core import from_json
 
 from swathline.errors import BodyTooLargeError
 
@@ -40,8 +41,18 @@ class InvalidBodyError(RequestValidationError):
         super().__init__([{"loc": (), "msg": message}])
 
 
+def decode_json(content: bytes) -> object:
+    try:
+        return from_json(content)
+    except ValueError as error:
+        raise RequestValidationError([{"loc": (), "msg": f"invalid JSON: {error}"}]) from None
+
+
 def parse_json(model: type[Model], content: bytes) -> Model:
     try:
+        # In JSON mode each error holds its own copy of the invalid object, so a few missing members
+        # multiply the memory. Python mode shares the input; the strict pass then refuses coercions.
+        model.model_validate(decode_json(content))
         return model.model_validate_json(content, strict=True)
     except ValidationError as error:
         errors = error.errors(include_input=False, include_url=False, include_context=False)
