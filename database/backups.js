@@ -17,7 +17,7 @@ import {
  * @property {string|null} unconfirmedUploadId Set while the server may hold an upload whose
  *     response has not arrived.
  * @property {'deletion'|'revocation'|null} pendingAction Set until the server confirms it.
- * @property {boolean} isDeletionRejected The cloud copy stayed, since another device had changed it.
+ * @property {boolean} isDeletionRejected The cloud copy stayed, since it was not at `baseRevision`.
  * @property {string|null} errorCode Why the upload of the local revision `failedRevision` failed.
  * @property {{id: string, revision: number}|null} conflictCopy The job that an unfinished
  *     "Keep both" has created.

@@ -5,6 +5,11 @@ import {listJobBackups} from '../../database/backups';
 import {openDatabase} from '../../database/openDatabase';
 import {createSqlDriver} from '../../dev/fakes/sqlDriver';
 import {
+    selectBackup,
+    selectPendingActions,
+    selectRejectedDeletions
+} from '../../reducers/backup_reducer';
+import {
     createSignedInDevice,
     getBackupState,
     listCloudJobs,
@@ -45,19 +50,54 @@ test.each([
     expect(await listJobBackups(database)).toMatchObject([expectedBackup]);
 });
 
-test('a deletion that was pending in release 1.0.0 is completed', async () => {
-    const otherDevice = await createSignedInDevice();
-    const job = await recordUploadedJob(otherDevice, {lengthM: 20});
+describe('a deletion that was pending in release 1.0.0', () => {
+    let otherDevice, job;
 
-    await createSignedInDevice({
-        backend: otherDevice.adapters.backend,
-        sqlDriver: await openReleasedDriver(
-            "INSERT INTO pending_cloud_actions VALUES (?, ?, ?, 'deletion')",
-            [otherDevice.services.account.getState().userId, job.id, job.name]
-        )
+    const launchUpdatedDevice = async () =>
+        createSignedInDevice({
+            backend: otherDevice.adapters.backend,
+            sqlDriver: await openReleasedDriver(
+                "INSERT INTO pending_cloud_actions VALUES (?, ?, ?, 'deletion')",
+                [
+                    otherDevice.services.account.getState().userId,
+                    job.id,
+                    job.name
+                ]
+            )
+        });
+
+    beforeEach(async () => {
+        otherDevice = await createSignedInDevice();
+        job = await recordUploadedJob(otherDevice, {lengthM: 20});
+        await otherDevice.services.backup.shareJob(job.id);
     });
 
-    expect(listCloudJobs(otherDevice)).toEqual([]);
+    test('keeps the cloud copy, which may be newer, and ends its link', async () => {
+        await launchUpdatedDevice();
+
+        expect(listCloudJobs(otherDevice)).toHaveLength(1);
+        await otherDevice.services.backup.checkCloud();
+        expect(
+            selectBackup(otherDevice.store.getState(), job.id).shareUrl
+        ).toBeNull();
+    });
+
+    test('is reported as rejected', async () => {
+        const {store} = await launchUpdatedDevice();
+
+        expect(selectRejectedDeletions(store.getState())).toMatchObject([
+            {id: job.id, baseRevision: null}
+        ]);
+    });
+
+    test('ends without a notice when the cloud copy is gone', async () => {
+        otherDevice.adapters.backend.simulateOtherDeviceDeletion(job.id);
+
+        const {store} = await launchUpdatedDevice();
+
+        expect(selectPendingActions(store.getState())).toEqual([]);
+        expect(selectRejectedDeletions(store.getState())).toEqual([]);
+    });
 });
 
 test('a cloud copy that was deleted before there were tombstones is found to be gone', async () => {

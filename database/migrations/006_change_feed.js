@@ -39,7 +39,7 @@ export default [
         CASE WHEN json_valid(conflict) THEN json_extract(conflict, '$.revision') ELSE server_revision END,
         uploaded_at, share_url
     FROM job_backups JOIN jobs ON jobs.id = job_id`,
-    // Such a deletion has no base revision, so it stays unconditional, as it was requested.
+    // Such a deletion has no base revision: its row of job_backups was deleted with the job.
     `INSERT INTO backups (user_id, id, kind, name, pending_action)
     SELECT user_id, job_id, 'job', job_name, type FROM pending_cloud_actions WHERE true
     ON CONFLICT (id, user_id) DO UPDATE SET pending_action = excluded.pending_action`,

@@ -12,6 +12,13 @@ import {
 import {mayHaveCloudCopy} from '../../utils/backupRules';
 import {createCloudCopyPatch} from '../sync/backupPatches';
 
+// A base revision that matches no cloud copy.
+const NO_REVISION = 0;
+const CHILD_DELETION_PATCH = {
+    pendingAction: 'deletion',
+    isUploadRequested: true
+};
+
 function ignoreNotFound(error) {
     if (error.code !== 'notFound') {
         throw error;
@@ -26,12 +33,12 @@ function createDeletionPatch(backup, job, shouldDeleteCloudCopy) {
         isUploadRequested: false,
         errorCode: null
     };
-    // Revision 0 matches no cloud copy. The revocation also ends a link that is not known here yet.
+    // The revocation also ends a link that is not known here yet.
     return shouldDeleteCloudCopy
         ? {
               ...patch,
               pendingAction: 'deletion',
-              baseRevision: backup.cloudRevision ?? 0
+              baseRevision: backup.cloudRevision ?? NO_REVISION
           }
         : {...patch, pendingAction: 'revocation'};
 }
@@ -77,15 +84,16 @@ export function createPendingActions({
             connection,
             key.userId,
             await listChildBackups(connection, key),
-            () => ({pendingAction: 'deletion', isUploadRequested: true})
+            () => CHILD_DELETION_PATCH
         );
     }
 
     async function sendDeletion(session, jobId) {
         const {userId, baseRevision} = store.getJobBackup(session, jobId);
         try {
+            // Release 1.0.0 stored no base with a deletion, so its copy may be a newer one and stays.
             await api
-                .deleteJob(session, jobId, baseRevision)
+                .deleteJob(session, jobId, baseRevision ?? NO_REVISION)
                 .catch(ignoreNotFound);
         } catch (error) {
             if (error.code !== 'conflict') {
@@ -119,8 +127,31 @@ export function createPendingActions({
             await sendRevocation(session, jobId);
         });
 
+    /** Auto backup uploads flags and lines before their job, so an account can hold them without it. */
+    async function deleteChildren(connection, jobId, jobBackups) {
+        const childIds = await listDocumentIdsWithChildren(connection, [jobId]);
+        await deleteDocumentRows(connection, childIds);
+        const userIdsWithJob = jobBackups
+            .filter(mayHaveCloudCopy)
+            .map(backup => backup.userId);
+        for (const backup of await findBackups(connection, childIds)) {
+            if (
+                mayHaveCloudCopy(backup) &&
+                !userIdsWithJob.includes(backup.userId)
+            ) {
+                await updateBackups(
+                    connection,
+                    backup.userId,
+                    [backup],
+                    () => CHILD_DELETION_PATCH
+                );
+            }
+        }
+    }
+
     async function saveJobDeletion(connection, job, deletingUserId) {
-        for (const backup of await findBackups(connection, [job.id])) {
+        const backups = await findBackups(connection, [job.id]);
+        for (const backup of backups) {
             const shouldDeleteCloudCopy = backup.userId === deletingUserId;
             if (mayHaveCloudCopy(backup)) {
                 await updateJobBackup(connection, backup, () =>
@@ -130,10 +161,7 @@ export function createPendingActions({
                 await deleteBackup(connection, backup);
             }
         }
-        await deleteDocumentRows(
-            connection,
-            await listDocumentIdsWithChildren(connection, [job.id])
-        );
+        await deleteChildren(connection, job.id, backups);
     }
 
     return {

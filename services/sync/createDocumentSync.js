@@ -37,6 +37,8 @@ async function mapBatches(states, processBatch) {
 const canDownload = ({backup}) =>
     hasCloudCopy(backup) && !hasNewerFormat(backup);
 
+const isFieldDeletion = ({kind, local}) => kind === 'field' && !local;
+
 const isDownloadDue = (state, isAutoBackupOn) =>
     canDownload(state) &&
     hasNewerCloudVersion(state.backup) &&
@@ -76,23 +78,71 @@ export function createDocumentSync({
     const belongsToDeletedJob = (session, {local}) =>
         Boolean(store.getJobBackup(session, local.parentId)?.isCloudDeleted);
 
-    async function runRound(session, {isAutoBackupOn, signal}) {
+    async function requestUploads({userId}, states) {
+        if (states.length > 0) {
+            await database.runTransaction(connection =>
+                updateBackups(
+                    connection,
+                    userId,
+                    states,
+                    () => UPLOAD_REQUEST_PATCH
+                )
+            );
+        }
+    }
+
+    const downloadDocuments = (session, states, {signal}) =>
+        mapBatches(states, batch => downloadBatch(session, batch, {signal}));
+
+    /**
+     * Applies the deletions of other devices. A flag or line that was added or edited meanwhile counts
+     * as an edit of its field, which therefore stays, whichever device deleted it.
+     */
+    async function reconcileDeletions(session, {isAutoBackupOn, signal}) {
         const states = await listStates(session);
-        const deletions = states.filter(
+        const keptParentIds = new Set(
+            states
+                .filter(state => state.local && !isDeletedElsewhere(state))
+                .filter(
+                    ({backup}) => isAutoBackupOn || backup?.isUploadRequested
+                )
+                .map(state => state.local.parentId)
+        );
+        const isKept = state => keptParentIds.has(state.id);
+        const cloudDeletions = states.filter(
             state =>
-                isAutoBackupOn &&
                 isDeletedElsewhere(state) &&
                 !state.backup.isUploadRequested &&
                 !belongsToDeletedJob(session, state)
         );
-        await mapBatches(deletions, batch => applyDeletions(session, batch));
-        await mapBatches(
-            states.filter(state => isDownloadDue(state, isAutoBackupOn)),
-            batch => downloadBatch(session, batch, {signal})
+        const unsentDeletions = states.filter(
+            state => !state.local && hasUnsentChange(state)
         );
-        const uploads = (await listStates(session)).filter(state =>
-            isUploadDue(state, isAutoBackupOn)
+
+        await requestUploads(session, cloudDeletions.filter(isKept));
+        await downloadDocuments(
+            session,
+            unsentDeletions.filter(isKept).filter(canDownload),
+            {signal}
         );
+        if (isAutoBackupOn) {
+            await mapBatches(
+                cloudDeletions.filter(state => !isKept(state)),
+                batch => applyDeletions(session, batch)
+            );
+        }
+    }
+
+    async function runRound(session, {isAutoBackupOn, signal}) {
+        const downloads = (await listStates(session)).filter(state =>
+            isDownloadDue(state, isAutoBackupOn)
+        );
+        await downloadDocuments(session, downloads, {signal});
+        await reconcileDeletions(session, {isAutoBackupOn, signal});
+        // Another device would keep a field whose deletion arrived before those of its children.
+        const uploads = (await listStates(session))
+            .filter(state => isUploadDue(state, isAutoBackupOn))
+            .sort((a, b) => isFieldDeletion(a) - isFieldDeletion(b));
         const statuses = await mapBatches(uploads, batch =>
             uploadBatch(session, batch, {signal})
         );
@@ -120,10 +170,7 @@ export function createDocumentSync({
                 canDownload(state) &&
                 (!state.local || hasNewerCloudVersion(state.backup))
         );
-        const savedBatches = await mapBatches(states, batch =>
-            downloadBatch(session, batch, {signal})
-        );
-        return savedBatches.flat();
+        return (await downloadDocuments(session, states, {signal})).flat();
     }
 
     async function saveLocalChanges(connection, userId, changes) {
@@ -169,16 +216,7 @@ export function createDocumentSync({
                         ids.includes((state.local ?? state.backup).parentId)) &&
                     (hasUnsentChange(state) || isDeletedElsewhere(state))
             );
-            if (states.length > 0) {
-                await database.runTransaction(connection =>
-                    updateBackups(
-                        connection,
-                        session.userId,
-                        states,
-                        () => UPLOAD_REQUEST_PATCH
-                    )
-                );
-            }
+            await requestUploads(session, states);
         }
     };
 }

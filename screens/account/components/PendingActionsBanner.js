@@ -31,14 +31,20 @@ const PendingActionsBanner = () => {
 
     return (
         <>
-            {rejectedDeletions.map(({id, name}) => (
+            {rejectedDeletions.map(({id, name, baseRevision}) => (
                 <Banner
                     key={id}
                     icon="cloud-check-outline"
                     title={t('“{{name}}” is still in your backup', {name})}
-                    message={t(
-                        'Another device changed it before your deletion arrived. Restore jobs brings that version here.'
-                    )}
+                    message={
+                        baseRevision === null
+                            ? t(
+                                  'You deleted it before the app was updated, and another device may have changed it since. Restore jobs brings it here, to keep or delete again.'
+                              )
+                            : t(
+                                  'Another device changed it before your deletion arrived. Restore jobs brings that version here.'
+                              )
+                    }
                     onDismiss={() => dismiss.run(id)}
                 />
             ))}
