@@ -1,6 +1,8 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {
+    bringToForeground,
+    createDivergedJob,
     createSecondDevice,
     listCloudJobs,
     recordSprayJob,
@@ -48,6 +50,31 @@ test('a double tap on Delete does not answer the cloud prompt', async () => {
     await app.pressButton('Delete');
 
     expect(screen.getByText(CLOUD_PROMPT_TITLE)).toBeOnTheScreen();
+});
+
+test('an answer does not apply to a version that arrives after it', async () => {
+    const app = await renderSignedInJobDetail(recordUploadedJob);
+    await confirmDeletion(app);
+    await app.user.press(screen.getByRole('radio', {name: 'Delete it too'}));
+
+    app.backend.simulateOtherDeviceUpload(app.job.id, {crop: 'Corn'});
+    await act(() => bringToForeground(app));
+
+    expect(
+        screen.getByRole('radio', {name: 'Delete it too'})
+    ).not.toBeChecked();
+});
+
+test('deleting the cloud copy warns of another device’s changes', async () => {
+    const app = await renderSignedInJobDetail(
+        async application => (await createDivergedJob(application)).job
+    );
+
+    await confirmDeletion(app);
+
+    expect(
+        await screen.findByText(/changes from another device/)
+    ).toBeOnTheScreen();
 });
 
 test('cancelling the cloud prompt deletes nothing', async () => {

@@ -38,6 +38,20 @@ test('a changed rate and a changed crop are the only rows', () => {
     ]);
 });
 
+test('a field is a row with its acres', () => {
+    const field = {name: 'Home 80', areaM2: 80 * 4046.8564224};
+
+    expect(compareChanges({field}, {}).rows).toMatchObject([
+        {label: 'Field', deviceText: 'Home 80\n80.00 ac', cloudText: 'None'}
+    ]);
+});
+
+test('another guidance line is a difference', () => {
+    const guidanceLine = {a: {lat: 1, lon: 1}, b: {lat: 2, lon: 1}, shiftM: 0};
+
+    expect(compareChanges({guidanceLine}, {}).hasOtherDifferences).toBe(true);
+});
+
 test('a removed product is one row', () => {
     expect(compareChanges({products: [HERBICIDE]}, {}).rows).toMatchObject([
         {

@@ -91,7 +91,11 @@ const BackupStatus = ({job}) => {
                 'Another device deleted the cloud copy.'
             )} ${describeNextUpload()}`,
         conflict: () =>
-            t('Nothing was overwritten. Choose which version to keep.')
+            job.status === 'finished'
+                ? t('Nothing was overwritten. Choose which version to keep.')
+                : t(
+                      'Nothing was overwritten. Finish the job, then choose which version to keep.'
+                  )
     }[backupState];
 
     if (!userId) {

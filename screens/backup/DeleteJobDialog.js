@@ -19,7 +19,11 @@ const OpenDialog = ({job, onClose, onDeleted}) => {
     const backup = useSelector(state => selectBackup(state, job.id));
     const cloudCheck = useCloudCheck();
     const [isCloudPromptVisible, setIsCloudPromptVisible] = useState(false);
-    const [cloudChoice, setCloudChoice] = useState(null);
+    // An answer holds for the cloud version that it was given about, and not for a later one.
+    const [answer, setAnswer] = useState(null);
+    const cloudRevision = backup?.cloudRevision;
+    const cloudChoice =
+        answer && answer.cloudRevision === cloudRevision ? answer.choice : null;
 
     const deletion = useCloudAction(async () => {
         const shouldDeleteCloudCopy = cloudChoice === 'delete';
@@ -82,7 +86,7 @@ const OpenDialog = ({job, onClose, onDeleted}) => {
                 job={job}
                 cloudCheck={cloudCheck}
                 value={cloudChoice}
-                onChange={setCloudChoice}
+                onChange={choice => setAnswer({cloudRevision, choice})}
             />
         )
     };

@@ -1,7 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import {t} from 'i18next';
 
-import {JOB_DETAIL_MEMBERS, pickMembers} from '../../utils/entities';
+import {
+    JOB_DETAIL_MEMBERS,
+    JOB_STATE_MEMBERS,
+    pickMembers
+} from '../../utils/entities';
 import {formatArea, formatDistance} from '../../utils/format';
 import {
     formatEquipment,
@@ -11,6 +15,12 @@ import {
     formatZonedTime,
     joinTexts
 } from '../../utils/record/formatRecord';
+
+const COMPARED_MEMBERS = {
+    ...JOB_DETAIL_MEMBERS,
+    field: JOB_STATE_MEMBERS.field,
+    guidanceLine: JOB_STATE_MEMBERS.guidanceLine
+};
 
 const describeRate = product => formatRate(product.rate, product.rateUnit);
 
@@ -64,6 +74,12 @@ const createTextRow = (label, member) => ({
 const ROWS = [
     createTextRow('Name', 'name'),
     {
+        label: 'Field',
+        members: ['field'],
+        describe: ({job: {field}}, units) =>
+            field && `${field.name}\n${formatArea(field.areaM2, units)}`
+    },
+    {
         label: 'Covered',
         describe: ({job}, units) => formatArea(job.areaM2, units)
     },
@@ -108,9 +124,9 @@ const ROWS = [
 /** Whether a detail differs that none of `listedRows` shows. */
 function hasUnlistedDifference(listedRows, deviceJob, cloudJob) {
     const listedMembers = listedRows.flatMap(row => row.members ?? []);
-    const device = pickMembers(deviceJob, JOB_DETAIL_MEMBERS);
-    const cloud = pickMembers(cloudJob, JOB_DETAIL_MEMBERS);
-    return Object.keys(JOB_DETAIL_MEMBERS).some(
+    const device = pickMembers(deviceJob, COMPARED_MEMBERS);
+    const cloud = pickMembers(cloudJob, COMPARED_MEMBERS);
+    return Object.keys(COMPARED_MEMBERS).some(
         member =>
             !listedMembers.includes(member) &&
             !isEqual(device[member], cloud[member])

@@ -52,7 +52,11 @@ const CloudCopyOptions = ({job, cloudCheck, value, onChange}) => {
         {
             value: 'delete',
             title: t('Delete it too'),
-            description: t('The job cannot be restored')
+            description: hasNewerCloudVersion(backup)
+                ? t(
+                      'It has changes from another device, which are deleted with it'
+                  )
+                : t('The job cannot be restored')
         }
     ];
 
