@@ -1,5 +1,6 @@
 import {createFakeKeychain} from '../../dev/fakes/keychain';
 import {
+    bringToForeground,
     countRequests,
     createSignedInDevice,
     EMAIL,
@@ -66,6 +67,21 @@ describe('sign-out', () => {
         await waitForCloud(relaunched);
 
         expect(countRequests(relaunched, 'POST /auth/logout')).toBe(1);
+    });
+
+    test('whose request fails revokes the token in the foreground', async () => {
+        const application = await createSignedInDevice();
+        application.adapters.backend.addFault({
+            type: 'disconnect',
+            request: 'POST /auth/logout',
+            count: 1
+        });
+        await application.services.account.signOut();
+        await waitForCloud(application);
+
+        await bringToForeground(application);
+
+        expect(await application.adapters.keychain.readSecret()).toBeNull();
     });
 
     test('keeps the jobs, which show as backed up again in the same account', async () => {

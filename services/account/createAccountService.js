@@ -115,6 +115,11 @@ export function createAccountService({
         }
     }
 
+    const handleForeground = () =>
+        getState().isKeychainUnreadable
+            ? loadCredentials()
+            : revokePendingTokens();
+
     async function signIn(proof) {
         const {userId, email, accessToken} = await api.verifySignIn(proof);
         await updateCredentials(credentials => ({
@@ -155,12 +160,7 @@ export function createAccountService({
                 connectivity.subscribe(
                     ({isOnline}) => isOnline && revokePendingTokens()
                 ),
-                appState.subscribe(
-                    isActive =>
-                        isActive &&
-                        getState().isKeychainUnreadable &&
-                        loadCredentials()
-                )
+                appState.subscribe(isActive => isActive && handleForeground())
             ];
             Promise.resolve(links.getInitialUrl())
                 .then(handleUrl)

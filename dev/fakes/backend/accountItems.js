@@ -32,6 +32,11 @@ export const storeItem = (user, item) => {
     return storedItem;
 };
 
+export function deleteUser(store, user) {
+    store.usersByEmail.delete(user.email);
+    user.isDeleted = true;
+}
+
 export const deleteItem = (store, user, {kind, id}) =>
     storeItem(user, {kind, id, deletedAt: store.getTimestamp()});
 

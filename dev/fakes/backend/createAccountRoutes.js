@@ -1,3 +1,4 @@
+import {deleteUser} from './accountItems';
 import {createErrorResponse, createResponse} from './responses';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
@@ -69,8 +70,7 @@ export const createAccountRoutes = store => {
     };
 
     const deleteAccount = ({user}) => {
-        store.usersByEmail.delete(user.email);
-        user.isDeleted = true;
+        deleteUser(store, user);
         return createResponse(204);
     };
 

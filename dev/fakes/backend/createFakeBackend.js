@@ -1,6 +1,12 @@
 import {AxiosError} from 'axios';
 import {gunzipSync, strFromU8} from 'fflate';
-import {deleteItem, findItem, listItems, storeItem} from './accountItems';
+import {
+    deleteItem,
+    deleteUser,
+    findItem,
+    listItems,
+    storeItem
+} from './accountItems';
 import {createAccountRoutes} from './createAccountRoutes';
 import {createFaultInjector} from './createFaultInjector';
 import {createJobRoutes, listBackups} from './createJobRoutes';
@@ -141,6 +147,7 @@ export const createFakeBackend = ({clock}) => {
         httpAdapter,
         simulateOtherDeviceUpload,
         simulateOtherDeviceDeletion,
+        simulateAccountDeletion: email => deleteUser(store, getUser(email)),
         addFault,
         setQuotaBytes(quotaBytes) {
             store.quotaBytes = quotaBytes;

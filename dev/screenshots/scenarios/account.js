@@ -123,6 +123,19 @@ export default [
         }
     },
     {
+        name: 'account-deleted',
+        async arrange(page) {
+            await openAccount(page);
+            await callPreview(
+                page,
+                'adapters.backend.simulateAccountDeletion',
+                EMAIL
+            );
+            await callPreview(page, 'services.backup.restoreJobs');
+            await page.getByText('Your account was deleted').waitFor();
+        }
+    },
+    {
         name: 'restoring',
         arrange: arrangeRestore(
             request => ({type: 'stall', request}),
