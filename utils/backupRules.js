@@ -32,6 +32,12 @@ export const isNonRetryableError = ({code}) =>
 export const hasCloudCopy = backup =>
     Boolean(backup?.cloudRevision) && !backup.isCloudDeleted;
 
+/** A job's cloud copy that release 1.0.0 recorded, and that no response has described since. */
+export const isUnconfirmedCopy = backup =>
+    hasCloudCopy(backup) &&
+    backup.kind === 'job' &&
+    backup.formatVersion === null;
+
 /** Also true while the response to an upload is outstanding. */
 export const mayHaveCloudCopy = backup =>
     hasCloudCopy(backup) || Boolean(backup?.unconfirmedUploadId);

@@ -13,7 +13,9 @@ import {
     createSignedInDevice,
     getBackupState,
     listCloudJobs,
-    recordUploadedJob
+    recordUploadedJob,
+    relaunch,
+    setOnline
 } from '../support/cloud';
 import {expectReleasedBackupToRestore} from '../support/releasedBackup';
 
@@ -97,6 +99,42 @@ describe('a deletion that was pending in release 1.0.0', () => {
 
         expect(selectPendingActions(store.getState())).toEqual([]);
         expect(selectRejectedDeletions(store.getState())).toEqual([]);
+    });
+});
+
+describe('a job of format 2 that release 1.0.0 restored without a member', () => {
+    let device, job;
+
+    beforeEach(async () => {
+        device = await createSignedInDevice();
+        job = await recordUploadedJob(device, {lengthM: 20, crop: 'Corn'});
+        await setOnline(device, false);
+        // As migrated: in step with the cloud, and with no format or feed cursor.
+        const {sqlDriver} = device.adapters;
+        await sqlDriver.execute('UPDATE jobs SET crop = NULL');
+        await sqlDriver.execute('UPDATE backups SET format_version = NULL');
+        await sqlDriver.execute('DELETE FROM cloud_accounts');
+        device = await relaunch(device);
+    });
+
+    test('gets the member from the cloud', async () => {
+        await setOnline(device, true);
+
+        expect((await device.services.jobs.getJob(job.id)).crop).toBe('Corn');
+    });
+
+    test('does not erase it in the cloud, even before the feed is read', async () => {
+        await device.services.jobs.updateJob(job.id, {notes: 'Edited'});
+        device.adapters.backend.addFault({
+            type: 'disconnect',
+            request: 'GET /changes',
+            count: 1
+        });
+        await setOnline(device, true);
+
+        await expect(
+            device.services.backup.uploadJob(job.id)
+        ).rejects.toMatchObject({code: 'conflict'});
     });
 });
 

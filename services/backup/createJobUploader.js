@@ -1,5 +1,9 @@
 import {ApplicationError} from '../../utils/ApplicationError';
-import {hasNewerCloudVersion, hasNewerFormat} from '../../utils/backupRules';
+import {
+    hasNewerCloudVersion,
+    hasNewerFormat,
+    isUnconfirmedCopy
+} from '../../utils/backupRules';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {scaleProgress} from '../../utils/runSteps';
 import {
@@ -30,6 +34,7 @@ function createErrorPatch(backup, error, job) {
 export function createJobUploader({
     api,
     createId,
+    feed,
     jobs,
     pendingActions,
     requestQueue,
@@ -84,6 +89,9 @@ export function createJobUploader({
         assertFinished(job, jobId);
         try {
             api.assertCanSend({session, signal});
+            if (isUnconfirmedCopy(store.getJobBackup(session, jobId))) {
+                await feed.readChanges(session, {signal});
+            }
             // A link that the user turned off must end before it could show the new content.
             await pendingActions.sendRevocation(session, jobId);
             const snapshot = await jobs.readJobSnapshot(jobId, {

@@ -1,8 +1,16 @@
+import {isUnconfirmedCopy} from '../../utils/backupRules';
+
 // Patches for a Backup of database/backups.js. Responses can arrive in any order, so one that is
 // older than `cloudRevision` changes nothing.
 
 const isStale = (backup, revision) =>
     revision !== null && revision < (backup.cloudRevision ?? 0);
+
+/** Release 1.0.0 recorded no format, and restored a job of a later one without its new members. */
+const isIncompleteRestore = (backup, summary) =>
+    isUnconfirmedCopy(backup) &&
+    backup.pendingAction !== 'deletion' &&
+    summary.formatVersion > 1;
 
 /** The cloud holds the version that `summary` describes. Members that it lacks stay as they are. */
 export function createCloudCopyPatch(backup, summary) {
@@ -20,9 +28,16 @@ export function createCloudCopyPatch(backup, summary) {
     const isOwnUpload =
         backup.unconfirmedUploadId !== null &&
         backup.unconfirmedUploadId === summary.uploadId;
-    // The response was lost, so the local revision that the cloud holds is unknown.
-    return isOwnUpload
-        ? {...patch, baseRevision: summary.revision, uploadedRevision: null}
+    if (isOwnUpload) {
+        // The response was lost, so the local revision that the cloud holds is unknown.
+        return {
+            ...patch,
+            baseRevision: summary.revision,
+            uploadedRevision: null
+        };
+    }
+    return isIncompleteRestore(backup, summary)
+        ? {...patch, baseRevision: null}
         : patch;
 }
 
