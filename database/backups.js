@@ -125,6 +125,18 @@ export async function updateBackups(connection, userId, items, createPatch) {
 export const updateJobBackup = (connection, {userId, id}, createPatch) =>
     updateBackups(connection, userId, [{id, kind: 'job'}], createPatch);
 
+/** Gives the account the jobs and documents that belong to none. Resolves to their ids. */
+export async function assignUnownedItems(connection, userId) {
+    const {rows} = await connection.execute(
+        `INSERT INTO backups (user_id, id, kind)
+         SELECT ?, id, kind FROM (SELECT id, 'job' AS kind FROM jobs UNION ALL SELECT id, kind FROM documents)
+         WHERE id NOT IN (SELECT id FROM backups)
+         RETURNING id`,
+        [userId]
+    );
+    return rows.map(row => row.id);
+}
+
 export const deleteBackup = (connection, {userId, id}) =>
     connection.execute('DELETE FROM backups WHERE id = ? AND user_id = ?', [
         id,

@@ -74,6 +74,17 @@ test('jobs from before any sign-in go to the first account that asks', async () 
     expect(listCloudJobs(application)).toHaveLength(1);
 });
 
+test('jobs from before a sign-in are left out of the next account', async () => {
+    const application = await createTestApplication();
+    await recordSprayJob(application, {lengthM: 20});
+    await signIn(application);
+    await signIn(application, OTHER_EMAIL);
+
+    await turnOnAutoBackup(application);
+
+    expect(listCloudJobs(application, OTHER_EMAIL)).toEqual([]);
+});
+
 test('after the server is restored from a dump, no job counts as backed up', async () => {
     let isRestoredFromDump = false;
     const {backend} = (await createSignedInDevice()).adapters;

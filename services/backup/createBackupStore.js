@@ -1,4 +1,5 @@
 import {
+    assignUnownedItems,
     findBackups,
     listCloudAccounts,
     listJobBackups,
@@ -75,6 +76,14 @@ export function createBackupStore({database}) {
         async loadAccountsAndBackups(ids) {
             await loadBackups(ids);
             await loadAccounts();
+        },
+
+        async assignUnownedItems({userId}) {
+            await loadBackups(
+                await database.runTransaction(connection =>
+                    assignUnownedItems(connection, userId)
+                )
+            );
         },
 
         async updateBackup({userId}, jobId, createPatch) {

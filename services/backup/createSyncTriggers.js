@@ -41,6 +41,10 @@ export function createSyncTriggers({
         if (session && session.userId !== autoBackupSetting.getUserId()) {
             autoBackupSetting.setUserId(null);
         }
+        if (session) {
+            // Work from before the sign-in, or from release 1.0.0, must not go to the next account.
+            runInBackground(store.assignUnownedItems(session));
+        }
         synchronizer.requestTransfers();
     }
 
