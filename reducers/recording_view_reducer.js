@@ -1,6 +1,14 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-const initialState = {pointAByJobId: {}, overlapWarningByJobId: {}};
+const MAXIMUM_WORK_SAMPLE_COUNT = 20;
+const NO_WORK_SAMPLES = [];
+
+const initialState = {
+    pointAByJobId: {},
+    overlapWarningByJobId: {},
+    isPreviousJobVisibleByJobId: {},
+    workSamplesByJobId: {}
+};
 
 // State of the Recording screen that outlasts the screen, but not the process.
 const recordingViewSlice = createSlice({
@@ -12,12 +20,31 @@ const recordingViewSlice = createSlice({
         },
         overlapWarningChanged(state, {payload: warning}) {
             state.overlapWarningByJobId[warning.jobId] = warning;
+        },
+        previousJobToggled({isPreviousJobVisibleByJobId}, {payload: jobId}) {
+            isPreviousJobVisibleByJobId[jobId] =
+                !isPreviousJobVisibleByJobId[jobId];
+        },
+        workSampleAdded(state, {payload: {jobId, ...sample}}) {
+            const samples = state.workSamplesByJobId[jobId] ?? [];
+            const last = samples.at(-1);
+            // Totals from before an edit of the job do not compare with those after it.
+            const isComparable =
+                last?.settingsKey === sample.settingsKey &&
+                last.durationS < sample.durationS;
+            state.workSamplesByJobId[jobId] = isComparable
+                ? [...samples, sample].slice(-MAXIMUM_WORK_SAMPLE_COUNT)
+                : [sample];
         }
     }
 });
 
-export const {overlapWarningChanged, pointAChanged} =
-    recordingViewSlice.actions;
+export const {
+    overlapWarningChanged,
+    pointAChanged,
+    previousJobToggled,
+    workSampleAdded
+} = recordingViewSlice.actions;
 
 export const selectPointA = (state, jobId) =>
     state.recordingView.pointAByJobId[jobId] ?? null;
@@ -26,6 +53,15 @@ export const selectPointA = (state, jobId) =>
 export function selectOverlapWarning(state, {id, widthM}) {
     const warning = state.recordingView.overlapWarningByJobId[id];
     return warning?.widthM === widthM ? warning : null;
+}
+
+export const selectIsPreviousJobVisible = (state, jobId) =>
+    state.recordingView.isPreviousJobVisibleByJobId[jobId] ?? false;
+
+/** The job's recent totals `{areaM2, durationS}` with these coverage settings, oldest first. */
+export function selectWorkSamples(state, jobId, settingsKey) {
+    const samples = state.recordingView.workSamplesByJobId[jobId];
+    return samples?.[0].settingsKey === settingsKey ? samples : NO_WORK_SAMPLES;
 }
 
 export default recordingViewSlice.reducer;

@@ -8,6 +8,7 @@ import AccountNotices from '../screens/account/AccountNotices';
 import SignInScreen from '../screens/account/SignInScreen';
 import FieldScreen from '../screens/fieldDetail/FieldScreen';
 import FieldFlagsScreen from '../screens/fieldFlags/FieldFlagsScreen';
+import JobFlagsScreen from '../screens/fieldFlags/JobFlagsScreen';
 import FieldFormScreen from '../screens/fieldForm/FieldFormScreen';
 import JobDetailScreen from '../screens/jobDetail/JobDetailScreen';
 import JobFormScreen from '../screens/jobForm/JobFormScreen';
@@ -44,6 +45,7 @@ const AppNavigator = () => {
                 <Stack.Screen name="Home" component={HomeTabs} />
                 <Stack.Screen name="Field" component={FieldScreen} />
                 <Stack.Screen name="FieldFlags" component={FieldFlagsScreen} />
+                <Stack.Screen name="JobFlags" component={JobFlagsScreen} />
                 <Stack.Screen
                     name="FieldForm"
                     component={FieldFormScreen}

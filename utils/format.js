@@ -53,6 +53,10 @@ export const getDistanceQuantity = (distanceM, units) =>
 export const formatArea = (areaM2, units) =>
     joinQuantity(getAreaQuantity(areaM2, units));
 
+/** Whether `formatArea` rounds the area to 0. */
+export const isZeroArea = (areaM2, units) =>
+    formatArea(areaM2, units) === formatArea(0, units);
+
 export const formatDistance = (distanceM, units) =>
     joinQuantity(getDistanceQuantity(distanceM, units));
 

@@ -29,7 +29,7 @@ test('turning the phone keeps every control, reading and a pending point A', asy
     expect(portraitLabels[0]).toContain('Set point B');
 });
 
-test('with a line, only Tools and Shift lie on the map', async () => {
+test('with a line, only Tools, Flag and Shift lie on the map', async () => {
     const fixes = generateStraightDrive({lengthM: 40});
 
     await renderRecordingScreen({
@@ -42,6 +42,7 @@ test('with a line, only Tools and Shift lie on the map', async () => {
 
     expect(listLabels('button')).toEqual([
         'Back',
+        'Drop a flag',
         'Finish',
         'Shift lines here',
         'Start',

@@ -12,6 +12,7 @@ import EndWeatherPrompt from '../record/EndWeatherPrompt';
 import JobRecordDetails from '../record/JobRecordDetails';
 import ContinueActions from './components/ContinueActions';
 import JobActions from './components/JobActions';
+import JobFlagsRow from './components/JobFlagsRow';
 import JobMap from './components/JobMap';
 import JobTotalsCard from './components/JobTotalsCard';
 import JobUnavailable from './components/JobUnavailable';
@@ -59,6 +60,7 @@ const JobDetailScreen = ({navigation, route}) => {
             />
             <JobActions job={job} />
             <BackupStatus job={job} />
+            <JobFlagsRow jobId={jobId} />
             {passes && <JobRecordDetails job={job} passes={passes} />}
             {passes && <PassList jobId={jobId} passes={passes} />}
             {job.status !== 'finished' && (

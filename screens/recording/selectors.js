@@ -4,6 +4,7 @@ import {
     selectSignal
 } from '../../reducers/location_reducer';
 import {selectLiveTotals} from '../../reducers/coverage_reducer';
+import {getFieldTotals} from '../../utils/record/fieldTotals';
 
 /** The latest fix, or null when it no longer says where the vehicle is. */
 export const selectLiveFix = state =>
@@ -13,6 +14,10 @@ export const selectHasGoodSignal = state => selectSignal(state) === 'good';
 
 export const selectTotal = (state, jobId, name) =>
     selectLiveTotals(state, jobId)?.[name] ?? 0;
+
+/** A member of `getFieldTotals` for a job that has a field. */
+export const selectFieldTotal = (state, job, name) =>
+    getFieldTotals(job.field, selectLiveTotals(state, job.id) ?? job)[name];
 
 export function selectSteering(state, guidance) {
     const fix = selectLiveFix(state);

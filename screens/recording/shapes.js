@@ -34,7 +34,7 @@ function getOffsetCoordinate(position, rightM, aheadM) {
     return toCoordinate(getDestination(ahead, rightM, headingDeg + 90));
 }
 
-function buildSymbol({position, vertices, zoom, ...polygon}) {
+export function buildSymbol({position, vertices, zoom, ...polygon}) {
     const metersPerPixel = getMetersPerPixel(position.lat, zoom);
     const ring = vertices.map(([rightPx, aheadPx]) =>
         getOffsetCoordinate(

@@ -22,6 +22,7 @@ export const palette = {
     overlayInactive: '#3b4260',
     overlayHairline: 'rgba(255, 255, 255, 0.16)',
     attributionPanel: 'rgba(5, 9, 22, 0.7)',
+    overlayProgress: '#35c2ff',
     overlayDimmed: '#8790a8',
     goodSignal: '#3ddc84',
     position: '#0a84ff',

@@ -3,9 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import {getBounds} from '../../../geometry/measure';
 import useLayout from '../../../hooks/useLayout';
 import {selectRecordingJobId} from '../../../reducers/recording_reducer';
 import {useToastMargins} from '../../components';
+import useFieldLayers from '../hooks/useFieldLayers';
+import useFlagDrop from '../hooks/useFlagDrop';
 import useFollowCamera from '../hooks/useFollowCamera';
 import useGuidance from '../hooks/useGuidance';
 import useMapPadding from '../hooks/useMapPadding';
@@ -13,9 +16,10 @@ import useRecordingCommands from '../hooks/useRecordingCommands';
 import useResumePoint from '../hooks/useResumePoint';
 import {selectLocationProblem} from '../selectors';
 import ContextButton from './controls/ContextButton';
+import FlagButton from './controls/FlagButton';
 import MapButton from './controls/MapButton';
 import RecordButtons from './controls/RecordButtons';
-import FinishDialog from './FinishDialog';
+import FinishDialog from './finish/FinishDialog';
 import BaselineBar from './hud/BaselineBar';
 import Lightbar from './hud/Lightbar';
 import LandscapeOverlay from './LandscapeOverlay';
@@ -43,9 +47,10 @@ const RecordingView = ({job, shouldStart}) => {
     const camera = useFollowCamera(job);
     const commands = useRecordingCommands({jobId: job.id, shouldStart});
     const guidanceControls = useGuidance(job);
-    const {margins, padding, onMapLayout, onWindowChange} = useMapPadding(
-        camera.isHeadingUp
-    );
+    const fieldLayers = useFieldLayers(job);
+    const flagDrop = useFlagDrop(job);
+    const {margins, padding, mapWindow, onMapLayout, onWindowChange} =
+        useMapPadding(camera.isHeadingUp);
     const resumePoint = useResumePoint({
         job,
         isRecording,
@@ -54,6 +59,14 @@ const RecordingView = ({job, shouldStart}) => {
     const {guidance, pointA} = guidanceControls;
     const status = getStatus(job, isRecording);
     const Overlay = isLandscape ? LandscapeOverlay : PortraitOverlay;
+
+    const handleShowRemaining = () => {
+        commands.closeDialog();
+        fieldLayers.setIsRemainingVisible(true);
+        if (fieldLayers.boundary && mapWindow) {
+            camera.fitBounds(getBounds(fieldLayers.boundary), mapWindow);
+        }
+    };
 
     const slots = {
         toolsButton: !problem && (
@@ -64,10 +77,13 @@ const RecordingView = ({job, shouldStart}) => {
             />
         ),
         actionButtons: !problem && (
-            <ContextButton
-                camera={camera}
-                guidanceControls={guidanceControls}
-            />
+            <>
+                <FlagButton onPress={flagDrop.dropFlag} />
+                <ContextButton
+                    camera={camera}
+                    guidanceControls={guidanceControls}
+                />
+            </>
         ),
         recordButtons: (
             <RecordButtons
@@ -89,6 +105,8 @@ const RecordingView = ({job, shouldStart}) => {
                 guidance={guidance}
                 resumePoint={resumePoint}
                 isHeadingUp={camera.isHeadingUp}
+                boundary={fieldLayers.boundary}
+                flagDrop={flagDrop}
             />
         )
     };
@@ -104,6 +122,7 @@ const RecordingView = ({job, shouldStart}) => {
                 job={job}
                 camera={camera}
                 guidance={guidance}
+                fieldLayers={fieldLayers}
                 pointA={pointA}
                 resumePoint={resumePoint}
                 padding={padding}
@@ -119,12 +138,14 @@ const RecordingView = ({job, shouldStart}) => {
                 onClose={() => setAreToolsVisible(false)}
                 camera={camera}
                 guidanceControls={guidanceControls}
+                fieldLayers={fieldLayers}
             />
             {commands.dialog === 'finish' && (
                 <FinishDialog
                     job={job}
                     isRecording={isRecording}
                     finish={commands.finish}
+                    onShowRemaining={handleShowRemaining}
                     onClose={commands.closeDialog}
                 />
             )}

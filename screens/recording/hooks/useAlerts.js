@@ -8,6 +8,7 @@ import {
     selectRecordingJobId,
     selectStorageError
 } from '../../../reducers/recording_reducer';
+import useFlagAlert from './useFlagAlert';
 import useRoadAlert from './useRoadAlert';
 
 // Titles and messages are translation keys.
@@ -61,6 +62,7 @@ const NOTICE_ALERTS = {
 export default function useAlerts(shownJobId) {
     const {recorder} = useServices();
     const storageError = useSelector(selectStorageError);
+    const flagAlert = useFlagAlert();
     const roadAlert = useRoadAlert(shownJobId);
     const dropReason = useSelector(selectDropReason);
     const notices = useSelector(selectNotices);
@@ -90,6 +92,7 @@ export default function useAlerts(shownJobId) {
     }));
 
     return [
+        flagAlert,
         storageAlert,
         dropAlert,
         hasCoverageFailed && COVERAGE_FAILED_ALERT,

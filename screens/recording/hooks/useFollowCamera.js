@@ -1,7 +1,12 @@
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 
-import {getZoomForScale} from '../../../geometry/mercator';
+import {getDestination} from '../../../geometry/measure';
+import {
+    fitCamera,
+    getMetersPerPixel,
+    getZoomForScale
+} from '../../../geometry/mercator';
 import useAdapters from '../../../hooks/useAdapters';
 import {selectFix} from '../../../reducers/location_reducer';
 import {
@@ -17,6 +22,7 @@ const MINIMUM_CENTERED_ZOOM = 11;
 const MAXIMUM_ZOOM = 20;
 const MAXIMUM_INITIAL_ZOOM = 18.5;
 const INITIAL_BOOM_WIDTH_PX = 40;
+const FITTED_WINDOW_SHARE = 0.85;
 const ZOOM_ANIMATION = {durationMs: 300};
 // Shown only until the first fix of a job with no paint.
 const OVERVIEW_CAMERA = {lat: 40, lon: -96, zoom: 4, headingDeg: 0};
@@ -43,6 +49,18 @@ function getCenteredCamera(state, job, zoom) {
     return {lat, lon, zoom, headingDeg: 0};
 }
 
+/** The north-up camera that puts `bounds` in the middle of the `mapWindow` of useMapPadding. */
+function getFittedCamera(bounds, {width, height, aheadRatio}) {
+    const {zoom, ...center} = fitCamera(bounds, {
+        width: FITTED_WINDOW_SHARE * width,
+        height: FITTED_WINDOW_SHARE * height,
+        maximumZoom: MAXIMUM_INITIAL_ZOOM
+    });
+    const offsetM =
+        (aheadRatio - 0.5) * height * getMetersPerPixel(center.lat, zoom);
+    return {...getDestination(center, offsetM, 180), zoom, headingDeg: 0};
+}
+
 /** Keeps the map on the vehicle, north-up or heading-up, until the user moves it. */
 export default function useFollowCamera(job) {
     const store = useStore();
@@ -54,6 +72,8 @@ export default function useFollowCamera(job) {
     );
     const [zoom, setZoom] = useState(() => getInitialZoom(job.widthM));
     const [isFollowing, setIsFollowing] = useState(true);
+    const [restingHeadingDeg, setRestingHeadingDeg] = useState(0);
+    const zoomBeforeFitRef = useRef(null);
     const hasPosition = useSelector(
         state => selectPosition(state, job) !== null
     );
@@ -78,6 +98,8 @@ export default function useFollowCamera(job) {
         );
     }, [store, clock, isFollowing, isHeadingUp, zoom]);
 
+    const followingHeadingDeg = isHeadingUp ? null : 0;
+
     return {
         mapRef,
         initialCamera,
@@ -86,11 +108,14 @@ export default function useFollowCamera(job) {
         canZoomOut: hasPosition && zoom > MINIMUM_ZOOM,
         isFollowing,
         isHeadingUp,
+        /** The heading at the top of the map; null while it turns with the vehicle. */
+        headingDeg: isFollowing ? followingHeadingDeg : restingHeadingDeg,
         handleUserGesture: () => setIsFollowing(false),
         handleCameraChange(camera) {
             // While following, the camera can rest short of an interrupted animation's target.
             if (!isFollowing) {
                 setZoom(camera.zoom);
+                setRestingHeadingDeg(camera.headingDeg);
             }
         },
         changeZoom(step) {
@@ -98,12 +123,23 @@ export default function useFollowCamera(job) {
             setZoom(nextZoom);
             mapRef.current.moveCamera({zoom: nextZoom}, ZOOM_ANIMATION);
         },
+        /** Shows all of `bounds`. Center then returns to the present zoom. */
+        fitBounds(bounds, mapWindow) {
+            const camera = getFittedCamera(bounds, mapWindow);
+            zoomBeforeFitRef.current ??= zoom;
+            setIsFollowing(false);
+            setZoom(camera.zoom);
+            setRestingHeadingDeg(camera.headingDeg);
+            mapRef.current.moveCamera(camera, ZOOM_ANIMATION);
+        },
         recenter() {
             const state = store.getState();
+            const userZoom = zoomBeforeFitRef.current ?? zoom;
             const nextZoom =
-                zoom < MINIMUM_CENTERED_ZOOM
+                userZoom < MINIMUM_CENTERED_ZOOM
                     ? getInitialZoom(job.widthM)
-                    : zoom;
+                    : userZoom;
+            zoomBeforeFitRef.current = null;
             setZoom(nextZoom);
             setIsFollowing(true);
             if (!selectFix(state)) {

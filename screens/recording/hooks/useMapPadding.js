@@ -7,14 +7,15 @@ const HEADING_UP_AHEAD_RATIO = 0.75;
 
 /**
  * `margins` are the edges of the map that controls cover. `padding` adds what
- * puts the machine low in the window with `isHeadingUp`. `onMapLayout` goes on
+ * puts the machine low in the window with `isHeadingUp`: `mapWindow` has the
+ * size of the uncovered part, and the share of it ahead. `onMapLayout` goes on
  * the view that the map fills; `onWindowChange` takes the uncovered frame in it.
  */
 export default function useMapPadding(isHeadingUp) {
     const [mapSize, onMapLayout] = useViewSize();
     const [windowFrame, setWindowFrame] = useState(null);
 
-    const {margins, padding} = useMemo(() => {
+    const {margins, padding, mapWindow} = useMemo(() => {
         if (!mapSize || !windowFrame) {
             return {};
         }
@@ -29,9 +30,16 @@ export default function useMapPadding(isHeadingUp) {
         const aheadRatio = isHeadingUp ? HEADING_UP_AHEAD_RATIO : 0.5;
         return {
             margins: edges,
+            mapWindow: {width, height, aheadRatio},
             padding: {...edges, top: y + (2 * aheadRatio - 1) * height}
         };
     }, [mapSize, windowFrame, isHeadingUp]);
 
-    return {margins, padding, onMapLayout, onWindowChange: setWindowFrame};
+    return {
+        margins,
+        padding,
+        mapWindow,
+        onMapLayout,
+        onWindowChange: setWindowFrame
+    };
 }

@@ -10,10 +10,19 @@ import {
     selectRoadOffer,
     selectRoadRemoval
 } from '../../../reducers/recording_reducer';
-import {formatArea} from '../../../utils/format';
+import {formatArea, isZeroArea} from '../../../utils/format';
 
 // Afterward, the Pass screen restores the road.
 const UNDO_TIMEOUT_MS = 60000;
+
+function getOfferMessage({areaM2, outsideM2}, units) {
+    if (isZeroArea(outsideM2, units)) {
+        return 'About {{area}} painted at road speed.';
+    }
+    return isZeroArea(areaM2, units)
+        ? 'It is outside the field, so it is not counted.'
+        : 'About {{area}} of it counts, inside the field.';
+}
 
 /**
  * The offer to remove road travel, or the Undo of its removal, as Alert props.
@@ -45,7 +54,7 @@ export default function useRoadAlert(shownJobId) {
             title: offer.isOngoing
                 ? 'Driving on the road?'
                 : 'Was part of this a road?',
-            message: 'About {{area}} painted at road speed.',
+            message: getOfferMessage(offer, units),
             values: {area: formatArea(offer.areaM2, units)},
             actions: [
                 {
@@ -69,7 +78,9 @@ export default function useRoadAlert(shownJobId) {
         return {
             id: 'roadRemoval',
             icon: 'road-variant',
-            title: 'Removed {{area}} of road',
+            title: isZeroArea(removal.areaM2, units)
+                ? 'Removed the road'
+                : 'Removed {{area}} of road',
             values: {area: formatArea(removal.areaM2, units)},
             actions: [
                 {

@@ -11,14 +11,15 @@ const MapButton = ({
     label = caption,
     color = palette.inverseText,
     backgroundColor = palette.overlayPanel,
-    isDisabled,
-    onPress
+    style,
+    onPress,
+    ...touchableProps
 }) => (
     <Touchable
         label={label}
-        isDisabled={isDisabled}
-        style={[styles.button, {backgroundColor}]}
-        onPress={() => onPress()}>
+        style={[styles.button, {backgroundColor}, style]}
+        onPress={() => onPress()}
+        {...touchableProps}>
         <Icon name={icon} size={sizes.largeIcon} color={color} />
         <OverlayText
             variant="smallStrong"

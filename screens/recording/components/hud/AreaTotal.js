@@ -12,8 +12,8 @@ import {selectTotal} from '../../selectors';
 import OverlayText from '../OverlayText';
 import FixedDigits from './FixedDigits';
 
-const FONT_SIZE = 16;
-const SHORT_FONT_SIZE = 14;
+export const FONT_SIZE = 16;
+export const SHORT_FONT_SIZE = 14;
 
 const selectAreaM2 = (state, jobId, name) =>
     name === 'applied'

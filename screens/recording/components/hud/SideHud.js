@@ -10,7 +10,9 @@ import BackButton from '../controls/BackButton';
 import AccuracyReading from './AccuracyReading';
 import AreaReading from './AreaReading';
 import AreaTotal from './AreaTotal';
+import FieldProgressBar from './FieldProgressBar';
 import JobName from './JobName';
+import RemainingTotal from './RemainingTotal';
 import SpeedReading from './SpeedReading';
 
 const CONTENT_WIDTH = 160;
@@ -52,7 +54,13 @@ const SideHud = ({job}) => {
                     <SpeedReading fontSize={fontSize} />
                     <AccuracyReading fontSize={fontSize} />
                 </View>
-                <View style={styles.totals}>
+                <View style={[styles.totals, !job.field && styles.separated]}>
+                    {job.field && (
+                        <>
+                            <FieldProgressBar job={job} />
+                            <RemainingTotal job={job} />
+                        </>
+                    )}
                     {isAppliedVisible && (
                         <AreaTotal jobId={job.id} name="applied" />
                     )}
@@ -74,8 +82,8 @@ const styles = StyleSheet.create({
         alignItems: 'flex-end',
         justifyContent: 'space-between'
     },
-    totals: {
-        gap: spacing.xs,
+    totals: {gap: spacing.xs},
+    separated: {
         paddingTop: spacing.md,
         borderTopWidth: 1,
         borderTopColor: palette.overlayHairline

@@ -11,7 +11,9 @@ import OverlayPanel from '../OverlayPanel';
 import AccuracyReading from './AccuracyReading';
 import AreaReading from './AreaReading';
 import AreaTotal from './AreaTotal';
+import FieldProgressBar from './FieldProgressBar';
 import JobName from './JobName';
+import RemainingTotal from './RemainingTotal';
 import SpeedReading from './SpeedReading';
 
 // What the figures need at their full size, and what the rest of the row takes.
@@ -48,18 +50,29 @@ const TopHud = ({job}) => {
                     <AccuracyReading fontSize={fontSize} />
                 </View>
             </View>
+            {job.field ? (
+                <FieldProgressBar job={job} style={styles.separator} />
+            ) : (
+                <View style={[styles.separator, styles.hairline]} />
+            )}
             <View style={[styles.row, styles.totals]}>
-                {isAppliedVisible ? (
-                    <View style={styles.applied}>
+                {job.field && (
+                    <RemainingTotal
+                        job={job}
+                        isShort={!isTablet}
+                        style={styles.leadingTotal}
+                    />
+                )}
+                {isAppliedVisible && (
+                    <View style={styles.leadingTotal}>
                         <AreaTotal
                             jobId={job.id}
                             name="applied"
                             isShort={!isTablet}
                         />
                     </View>
-                ) : (
-                    <JobName name={job.name} />
                 )}
+                {!job.field && !isAppliedVisible && <JobName name={job.name} />}
                 <View style={[styles.row, styles.layerTotals]}>
                     <AreaTotal
                         jobId={job.id}
@@ -90,16 +103,16 @@ const styles = StyleSheet.create({
         paddingRight: spacing.md,
         pointerEvents: 'none'
     },
-    applied: {flexGrow: 1},
+    separator: {marginHorizontal: spacing.md},
+    hairline: {height: 1, backgroundColor: palette.overlayHairline},
+    leadingTotal: {flexGrow: 1},
     layerTotals: {gap: spacing.sm},
     totals: {
         flexWrap: 'wrap',
         columnGap: spacing.sm,
         marginHorizontal: spacing.md,
         paddingTop: spacing.xs,
-        paddingBottom: spacing.xs + 2,
-        borderTopWidth: 1,
-        borderTopColor: palette.overlayHairline
+        paddingBottom: spacing.xs + 2
     }
 });
 

@@ -3,6 +3,8 @@ import {StyleSheet} from 'react-native';
 
 import FieldMap from '../../../map/FieldMap';
 import {buildPointAMarker, buildResumeMarker} from '../../shapes';
+import FieldShapes from './FieldShapes';
+import FlagShapes from './FlagShapes';
 import GuidanceShapes from './GuidanceShapes';
 import MarkerShapes from './MarkerShapes';
 import PaintShapes from './PaintShapes';
@@ -12,6 +14,7 @@ import VehicleShapes from './VehicleShapes';
 const RecordingMap = ({
     job,
     camera,
+    fieldLayers,
     guidance,
     pointA,
     resumePoint,
@@ -24,8 +27,16 @@ const RecordingMap = ({
         onUserGesture={camera.handleUserGesture}
         onCameraChange={camera.handleCameraChange}
         style={StyleSheet.absoluteFill}>
+        {fieldLayers.boundary && (
+            <FieldShapes job={job} fieldLayers={fieldLayers} />
+        )}
         <PaintShapes jobId={job.id} />
         {guidance && <GuidanceShapes guidance={guidance} />}
+        <FlagShapes
+            job={job}
+            zoom={camera.zoom}
+            mapHeadingDeg={camera.headingDeg}
+        />
         {pointA && (
             <MarkerShapes
                 position={pointA}

@@ -9,13 +9,23 @@ import useOtherJobAlert from '../../hooks/useOtherJobAlert';
 import useOverlapAlert from '../../hooks/useOverlapAlert';
 import {selectLocationProblem} from '../../selectors';
 import Alert from './Alert';
+import DroppedFlagPanel from './DroppedFlagPanel';
 import OfflineChip from './OfflineChip';
+import OutsideChip from './OutsideChip';
 import PermissionCard from './PermissionCard';
 import ResumeChip from './ResumeChip';
 import SignalChip from './SignalChip';
 
 /** The most urgent alert, since one leaves room for the map, and the chips below it. */
-const Notices = ({job, isRecording, guidance, resumePoint, isHeadingUp}) => {
+const Notices = ({
+    job,
+    isRecording,
+    guidance,
+    resumePoint,
+    isHeadingUp,
+    boundary,
+    flagDrop
+}) => {
     const problem = useSelector(selectLocationProblem);
     const recorderAlerts = useAlerts(job.id);
     const otherJobAlert = useOtherJobAlert(job.id);
@@ -24,16 +34,22 @@ const Notices = ({job, isRecording, guidance, resumePoint, isHeadingUp}) => {
     const jobAlerts = problem
         ? []
         : [otherJobAlert, backgroundAlert, overlapAlert];
-    const alert = [...recorderAlerts, ...jobAlerts].find(Boolean);
+    const {droppedFlag} = flagDrop;
+    // The dropped flag's panel is brief, so only an error shares the room with it.
+    const alert = [...recorderAlerts, ...jobAlerts].find(
+        candidate => candidate && (!droppedFlag || candidate.tone === 'error')
+    );
 
     return (
         <>
+            {droppedFlag && <DroppedFlagPanel flagDrop={flagDrop} />}
             {alert && <Alert key={alert.id} {...alert} />}
             {problem ? (
                 <PermissionCard problem={problem} isRecording={isRecording} />
             ) : (
                 <View style={styles.chips}>
                     <SignalChip guidance={guidance} isRecording={isRecording} />
+                    {boundary && <OutsideChip boundary={boundary} />}
                     {resumePoint && (
                         <ResumeChip
                             resumePoint={resumePoint}

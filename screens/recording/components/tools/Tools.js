@@ -7,11 +7,12 @@ import {BottomSheet, Divider, ListRow, SwitchRow} from '../../../components';
 import {MAP_STYLES} from '../../../map/mapStyles';
 import MapStyleSheet from '../../../map/MapStyleSheet';
 import ClearLineDialog from './ClearLineDialog';
+import FieldRows from './FieldRows';
 import LineRow from './LineRow';
 import ZoomRow from './ZoomRow';
 
 /** The Tools sheet, and the sheets and dialogs that its rows open in its place. */
-const Tools = ({isVisible, onClose, camera, guidanceControls}) => {
+const Tools = ({isVisible, onClose, camera, guidanceControls, fieldLayers}) => {
     const {t} = useTranslation();
     const mapStyle = useSelector(state => selectPreferences(state).mapStyle);
     const [overlayName, setOverlayName] = useState(null);
@@ -35,6 +36,9 @@ const Tools = ({isVisible, onClose, camera, guidanceControls}) => {
                     onDone={onClose}
                 />
                 <Divider />
+                {fieldLayers.boundary && (
+                    <FieldRows fieldLayers={fieldLayers} />
+                )}
                 <ListRow
                     icon="layers"
                     title={t('Map style')}

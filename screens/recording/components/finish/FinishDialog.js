@@ -2,20 +2,26 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import useUnits from '../../../hooks/useUnits';
-import {selectRoadOffer} from '../../../reducers/recording_reducer';
-import {formatArea} from '../../../utils/format';
-import {AppText, Banner, Dialog, palette, ProgressBar} from '../../components';
-import {selectTotal} from '../selectors';
+import useUnits from '../../../../hooks/useUnits';
+import {selectRoadOffer} from '../../../../reducers/recording_reducer';
+import {formatArea, isZeroArea} from '../../../../utils/format';
+import {
+    AppText,
+    Banner,
+    Dialog,
+    palette,
+    ProgressBar
+} from '../../../components';
+import {selectTotal} from '../../selectors';
+import RemainingBanner from './RemainingBanner';
 
-const FinishDialog = ({job, isRecording, finish, onClose}) => {
+const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const areaM2 = useSelector(state => selectTotal(state, job.id, 'areaM2'));
     const missedM2 = useSelector(state =>
         selectTotal(state, job.id, 'missedM2')
     );
-    const missedArea = formatArea(missedM2, units);
     const roadOffer = useSelector(state => selectRoadOffer(state, job.id));
 
     const finishActions =
@@ -68,10 +74,15 @@ const FinishDialog = ({job, isRecording, finish, onClose}) => {
                     tone="warning"
                     icon="road-variant"
                     message={t(
-                        'About {{area}} of this looks like road travel.',
+                        isZeroArea(roadOffer.areaM2, units)
+                            ? 'Part of this looks like road travel. It adds nothing to the area.'
+                            : 'About {{area}} of this looks like road travel.',
                         {area: formatArea(roadOffer.areaM2, units)}
                     )}
                 />
+            )}
+            {job.field && !finish.isPending && (
+                <RemainingBanner job={job} onShow={onShowRemaining} />
             )}
             {finish.isPending ? (
                 <ProgressBar
@@ -79,10 +90,10 @@ const FinishDialog = ({job, isRecording, finish, onClose}) => {
                     progress={finish.progress}
                 />
             ) : (
-                missedArea !== formatArea(0, units) && (
+                !isZeroArea(missedM2, units) && (
                     <AppText variant="medium" color={palette.warningText}>
                         {t('{{area}} between passes is still missed.', {
-                            area: missedArea
+                            area: formatArea(missedM2, units)
                         })}
                     </AppText>
                 )

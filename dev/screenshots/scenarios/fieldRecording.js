@@ -1,0 +1,139 @@
+import {getDestination} from '../../../geometry/measure';
+import {
+    callPreview,
+    driveFixes,
+    loadSampleFields,
+    navigate,
+    pressButton,
+    pressControl,
+    recordJob
+} from '../../browser';
+import {generateBoundaryDrive, generateStraightDrive} from '../../drives';
+import {DEFAULT_WIDTH_M} from '../../sampleJobs/farmDrive';
+import {openRecordedJob, waitForFix} from '../recordingSteps';
+
+const COMPLETED_RATIO = 0.67;
+// Driven with the screen open, which gives the work rate.
+const LIVE_FIX_COUNT = 120;
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Opens a job that is recording in the sample field with a pond, on a pass beside a flag. */
+async function openFieldJob(page, {hasPreviousJob = false} = {}) {
+    const field = (await loadSampleFields(page))['West pond'];
+    const allFixes = generateBoundaryDrive({
+        boundary: field.boundary,
+        widthM: DEFAULT_WIDTH_M,
+        noiseM: 0.1
+    });
+    const fixes = allFixes.slice(0, COMPLETED_RATIO * allFixes.length);
+    const details = {name: field.name, widthM: DEFAULT_WIDTH_M};
+    if (hasPreviousJob) {
+        await recordJob(page, {
+            field,
+            details: {...details, name: 'Burndown'},
+            passes: [allFixes],
+            ageMs: WEEK_MS
+        });
+    }
+    const job = await recordJob(page, {
+        field,
+        details,
+        status: 'recording',
+        passes: [fixes.slice(0, -LIVE_FIX_COUNT)]
+    });
+    await navigate(page, 'Recording', {jobId: job.id});
+    await waitForFix(page);
+    const fix = fixes.at(-1);
+    await addFlag(page, job, getDestination(fix, 90, fix.headingDeg - 35));
+    await driveFixes(page, fixes.slice(-LIVE_FIX_COUNT));
+    await page.getByLabel(/ left · /).waitFor();
+    return {job, fix};
+}
+
+const addFlag = (page, {id, fieldId}, position) =>
+    callPreview(page, 'services.flags.createFlag', {
+        jobId: id,
+        fieldId,
+        type: 'rock',
+        note: 'Just under the surface',
+        ...position
+    });
+
+const addGuidanceLine = (page, job, fix) =>
+    callPreview(page, 'services.jobs.setGuidanceLine', job.id, {
+        a: getDestination(fix, 0.6, 90),
+        b: getDestination(getDestination(fix, 0.6, 90), 200, 0),
+        shiftM: 0
+    });
+
+async function openFinishDialog(page) {
+    await openFieldJob(page);
+    await pressButton(page, 'Finish');
+}
+
+export default [
+    {
+        name: 'flag-ahead',
+        isFullest: true,
+        async arrange(page) {
+            const {job, fix} = await openFieldJob(page);
+            await addGuidanceLine(page, job, fix);
+            await addFlag(page, job, getDestination(fix, 40, fix.headingDeg + 12));
+            await page.getByText(/^Rock ahead/).waitFor();
+        }
+    },
+    {
+        name: 'flag-dropped',
+        isFullest: true,
+        async arrange(page) {
+            const {job, fix} = await openFieldJob(page);
+            await addGuidanceLine(page, job, fix);
+            await pressButton(page, 'Drop a flag');
+            await page.getByRole('radio', {name: 'Wet spot'}).waitFor();
+        }
+    },
+    {
+        name: 'outside',
+        async arrange(page) {
+            const {fix} = await openFieldJob(page);
+            await driveFixes(
+                page,
+                generateStraightDrive({lengthM: 270, origin: fix, headingDeg: 90})
+            );
+            await page.getByText('Outside the field').waitFor();
+        }
+    },
+    {
+        name: 'previous-job',
+        async arrange(page) {
+            await openFieldJob(page, {hasPreviousJob: true});
+            await pressButton(page, 'Tools');
+            await pressControl(page.getByRole('switch', {name: /Previous job/}));
+            await pressButton(page, 'Close');
+        }
+    },
+    {
+        name: 'tools',
+        async arrange(page) {
+            await openFieldJob(page, {hasPreviousJob: true});
+            await pressButton(page, 'Tools');
+        }
+    },
+    {name: 'finish', isFullest: true, arrange: openFinishDialog},
+    {
+        name: 'what-is-left',
+        async arrange(page) {
+            await openFinishDialog(page);
+            await pressButton(page, 'Show where');
+        }
+    },
+    {
+        name: 'flags-of-a-job',
+        async arrange(page) {
+            const job = await openRecordedJob(page);
+            await pressButton(page, 'Drop a flag');
+            await navigate(page, 'JobDetail', {jobId: job.id});
+            await pressControl(page.getByRole('button', {name: /^1 flag/}));
+        }
+    }
+];
