@@ -6,6 +6,9 @@ import {useSelector} from 'react-redux';
 import {selectPreferences} from '../reducers/preferences_reducer';
 import AccountNotices from '../screens/account/AccountNotices';
 import SignInScreen from '../screens/account/SignInScreen';
+import DrawBoundaryScreen from '../screens/boundaryDraw/DrawBoundaryScreen';
+import DriveBoundaryScreen from '../screens/boundaryDrive/DriveBoundaryScreen';
+import BoundaryFromJobScreen from '../screens/boundaryFromJob/BoundaryFromJobScreen';
 import FieldScreen from '../screens/fieldDetail/FieldScreen';
 import FieldFlagsScreen from '../screens/fieldFlags/FieldFlagsScreen';
 import JobFlagsScreen from '../screens/fieldFlags/JobFlagsScreen';
@@ -60,6 +63,20 @@ const AppNavigator = () => {
                     name="Recording"
                     component={RecordingScreen}
                     options={WITHOUT_BACK_SWIPE}
+                />
+                <Stack.Screen
+                    name="DrawBoundary"
+                    component={DrawBoundaryScreen}
+                    options={WITHOUT_BACK_SWIPE}
+                />
+                <Stack.Screen
+                    name="DriveBoundary"
+                    component={DriveBoundaryScreen}
+                    options={WITHOUT_BACK_SWIPE}
+                />
+                <Stack.Screen
+                    name="BoundaryFromJob"
+                    component={BoundaryFromJobScreen}
                 />
                 <Stack.Screen name="JobDetail" component={JobDetailScreen} />
                 <Stack.Screen

@@ -8,6 +8,7 @@ import {
     FIELD_QUERY
 } from '../../hooks/fieldQueries';
 import useQuery from '../../hooks/useQuery';
+import BoundarySheet from '../boundary/components/BoundarySheet';
 import {ActionTile, Banner, Button, MapScreen, spacing} from '../components';
 import useRestrictions from '../fields/hooks/useRestrictions';
 import BoundaryMap from './components/BoundaryMap';
@@ -26,6 +27,7 @@ const FieldScreen = ({navigation, route}) => {
     const restriction = useRestrictions(activityByField).get(fieldId);
     // Keeps the screen as it is from the delete prompt until the screen has closed.
     const [fieldToDelete, setFieldToDelete] = useState(null);
+    const [isBoundarySheetVisible, setIsBoundarySheetVisible] = useState(false);
     const field = fieldToDelete ?? value;
 
     if (!field) {
@@ -75,6 +77,11 @@ const FieldScreen = ({navigation, route}) => {
                     onPress={() => openRoute('FieldForm')}
                 />
                 <ActionTile
+                    icon="vector-square-edit"
+                    label={t('Boundary')}
+                    onPress={() => setIsBoundarySheetVisible(true)}
+                />
+                <ActionTile
                     icon="flag-outline"
                     label={
                         flags.length > 0
@@ -86,6 +93,11 @@ const FieldScreen = ({navigation, route}) => {
             </View>
             <EarlierJobsOffer field={field} />
             <FieldJobList fieldId={fieldId} />
+            <BoundarySheet
+                fieldId={fieldId}
+                isVisible={isBoundarySheetVisible}
+                onClose={() => setIsBoundarySheetVisible(false)}
+            />
             <DeleteFieldDialog
                 field={field}
                 flagCount={flags.length}

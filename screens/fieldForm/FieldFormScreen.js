@@ -5,7 +5,10 @@ import useQuery from '../../hooks/useQuery';
 import FieldUnavailable from '../fieldDetail/components/FieldUnavailable';
 import FieldForm from './components/FieldForm';
 
-/** Edits the field `fieldId`, or names and saves a new `boundary`, with optional texts beside it. */
+/**
+ * Edits the field `fieldId`, or names and saves a new `boundary`, with optional texts beside it.
+ * With `isDriven`, saving also ends the boundary drive.
+ */
 const FieldFormScreen = ({route: {params}}) => {
     const {value, status, retry} = useQuery(FIELD_QUERY, params.fieldId);
     // The form stays open, with what was typed, when another device changes or deletes the field.

@@ -22,7 +22,7 @@ const ERROR_MESSAGES = {
 export default function useSaveField(field, initialValues) {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const {fields} = useServices();
+    const {boundaryDrive, fields} = useServices();
     const [savedFieldId, setSavedFieldId] = useState(null);
     const isNewField = !field.id;
 
@@ -38,6 +38,9 @@ export default function useSaveField(field, initialValues) {
         const savedField = isNewField
             ? await fields.createField({...values, boundary: field.boundary})
             : await fields.updateField(field.id, changes);
+        if (field.isDriven) {
+            await boundaryDrive.discard();
+        }
         setSavedFieldId(savedField.id);
     };
     const action = useAction(saveField, {

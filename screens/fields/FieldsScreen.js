@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import useLayout from '../../hooks/useLayout';
+import DriveBanner from '../boundaryDrive/DriveBanner';
 import {
     Button,
     EmptyState,
@@ -118,6 +119,7 @@ const FieldsScreen = ({navigation}) => {
                     onPress: () => setVisibleSheet('addField')
                 }
             }>
+            {!isSearching && <DriveBanner style={hasFields && styles.banner} />}
             {renderBody()}
             <MainMenu
                 isVisible={visibleSheet === 'menu'}
@@ -133,6 +135,7 @@ const FieldsScreen = ({navigation}) => {
 
 const styles = StyleSheet.create({
     fill: {flex: 1},
+    banner: {margin: spacing.sm},
     search: {
         width: '100%',
         maxWidth: sizes.contentWidth,

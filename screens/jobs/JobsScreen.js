@@ -2,6 +2,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import useLayout from '../../hooks/useLayout';
+import DriveBanner from '../boundaryDrive/DriveBanner';
 import {Button, EmptyState, LoadingState, Screen} from '../components';
 import JobList from './components/JobList';
 import JobListHeader from './components/JobListHeader';
@@ -66,6 +67,7 @@ const JobsScreen = ({navigation}) => {
                 label: t('New Job'),
                 onPress: () => navigation.navigate('JobForm')
             }}>
+            {!hasJobs && <DriveBanner />}
             {renderBody()}
             <MainMenu
                 isVisible={isMenuVisible}

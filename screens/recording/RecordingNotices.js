@@ -7,6 +7,7 @@ import {useSelector} from 'react-redux';
 import {selectSignal} from '../../reducers/location_reducer';
 import {selectRecordingJobId} from '../../reducers/recording_reducer';
 import {isRouteInFront, navigationRef} from '../../routes/navigationRef';
+import useDriveAlert from '../boundaryDrive/hooks/useDriveAlert';
 import {palette, radii, sizes, spacing} from '../components';
 import Alert from './components/notices/Alert';
 import useAlerts from './hooks/useAlerts';
@@ -86,17 +87,19 @@ const FloatingAlert = ({alerts}) => {
 };
 
 /**
- * Mounted once, above the screens. Shows the recorder's alerts while the
- * Recording screen is not in front.
+ * Mounted once, above the screens. Shows the recorder's alerts while no
+ * screen that records is in front.
  */
 const RecordingNotices = () => {
     const isRecording = useSelector(selectRecordingJobId) !== null;
     const isHidden = useSyncExternalStore(subscribeToNavigation, () =>
-        isRouteInFront('Recording')
+        ['Recording', 'DriveBoundary'].some(isRouteInFront)
     );
-    const alerts = [useLocationAlert(isRecording), ...useAlerts()].filter(
-        Boolean
-    );
+    const alerts = [
+        useLocationAlert(isRecording),
+        useDriveAlert(),
+        ...useAlerts()
+    ].filter(Boolean);
 
     return isHidden ? null : <FloatingAlert alerts={alerts} />;
 };

@@ -36,5 +36,6 @@ export const palette = {
     previousJob: 'rgba(255, 255, 255, 0.25)',
     boundary: '#ffffff',
     guidance: '#ffd60a',
+    draftBoundaryFill: 'rgba(255, 214, 10, 0.22)',
     guidanceInactive: 'rgba(255, 255, 255, 0.7)'
 };

@@ -2,6 +2,7 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
+import DriveBanner from '../../boundaryDrive/DriveBanner';
 import {SearchField, spacing} from '../../components';
 import RecordingBanner from './RecordingBanner';
 import RecoveryBanner from './RecoveryBanner';
@@ -13,6 +14,7 @@ const JobListHeader = ({jobList: {search, yearTotals, changeSearch}}) => {
     return (
         <View style={styles.header}>
             <RecordingBanner />
+            <DriveBanner />
             <RecoveryBanner />
             <YearTotals totals={yearTotals} />
             <SearchField

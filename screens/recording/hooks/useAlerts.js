@@ -32,7 +32,7 @@ const COVERAGE_FAILED_ALERT = {
     message:
         'Your drive is still saved. It is calculated again at Pause or Finish.'
 };
-const DROP_MESSAGES = {
+export const DROP_MESSAGES = {
     accuracy: 'GPS is too inaccurate. Give the phone a clear view of the sky.',
     frozen: 'The GPS position is stuck. Check your receiver, or restart its app.',
     jump: 'GPS positions jump farther than you can drive. Check your receiver.',

@@ -35,7 +35,7 @@ function openJobDetail(navigation, jobId) {
 export default function useRecordingCommands({jobId, shouldStart}) {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const {recorder} = useServices();
+    const {boundaryDrive, recorder} = useServices();
     const [dialog, setDialog] = useState(null);
     const canStart = useSelector(
         state =>
@@ -51,7 +51,11 @@ export default function useRecordingCommands({jobId, shouldStart}) {
         try {
             await recorder.start(jobId);
         } catch (error) {
-            if (error.code !== 'anotherJobRecording') {
+            if (
+                !['anotherJobRecording', 'boundaryRecording'].includes(
+                    error.code
+                )
+            ) {
                 throw error;
             }
             setDialog('switchJob');
@@ -60,6 +64,7 @@ export default function useRecordingCommands({jobId, shouldStart}) {
 
     const switchJob = useAction(async () => {
         setDialog(null);
+        await boundaryDrive.pause();
         await recorder.pause();
         await recorder.start(jobId);
     }, startOptions);

@@ -1,0 +1,41 @@
+import React, {useCallback, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+
+import useQuery from '../../hooks/useQuery';
+import useServices from '../../hooks/useServices';
+import FieldUnavailable from '../fieldDetail/components/FieldUnavailable';
+import BoundaryEditor from './components/BoundaryEditor';
+
+/** The field to edit, if any, and the summaries of the others, the last changed first. */
+const FIELDS_QUERY = {
+    read: async ({fields}, fieldId) => ({
+        field: fieldId ? await fields.getField(fieldId) : null,
+        otherFields: (await fields.listFields())
+            .filter(({id}) => id !== fieldId)
+            .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
+    })
+};
+
+/** Edits the field `fieldId`, or a new `boundary` with its `name` and `customer`, or draws one. */
+const DrawBoundaryScreen = ({route: {params = {}}}) => {
+    const {location} = useServices();
+    const {value, status, retry} = useQuery(FIELDS_QUERY, params.fieldId);
+    // The drawing stays when another device changes or deletes the field.
+    const [fields, setFields] = useState(null);
+    if (!fields && value && (value.field || !params.fieldId)) {
+        setFields(value);
+    }
+
+    useFocusEffect(useCallback(() => location.acquire(), [location]));
+
+    return fields ? (
+        <BoundaryEditor
+            field={fields.field ?? params}
+            otherFields={fields.otherFields}
+        />
+    ) : (
+        <FieldUnavailable status={status} onRetry={retry} />
+    );
+};
+
+export default DrawBoundaryScreen;

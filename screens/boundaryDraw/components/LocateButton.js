@@ -1,0 +1,45 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import useAction from '../../../hooks/useAction';
+import useServices from '../../../hooks/useServices';
+import {IconButton, palette} from '../../components';
+import {selectLocationProblem} from '../../recording/selectors';
+import {LOCATION_PROBLEMS} from '../../recording/locationProblems';
+
+const LocateButton = ({onFix}) => {
+    const {t} = useTranslation();
+    const {location} = useServices();
+    const problem = useSelector(selectLocationProblem);
+
+    const locate = useAction(
+        async () => {
+            if (problem === 'undetermined') {
+                await location.requestForegroundPermission();
+            }
+            onFix(await location.getCurrentFix());
+        },
+        {
+            getErrorMessage: () =>
+                t('{{reason}}. You can still move the map by hand.', {
+                    reason: t(
+                        LOCATION_PROBLEMS[problem]?.title ?? 'No GPS position'
+                    )
+                })
+        }
+    );
+
+    return (
+        <IconButton
+            icon={locate.isPending ? 'crosshairs-question' : 'crosshairs-gps'}
+            label={t('Go to my position')}
+            aria-busy={locate.isPending}
+            color={palette.inverseText}
+            backgroundColor={palette.overlayPanel}
+            onPress={locate.run}
+        />
+    );
+};
+
+export default LocateButton;

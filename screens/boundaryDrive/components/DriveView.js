@@ -1,0 +1,143 @@
+import React, {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {buildLapBoundary} from '../../../geometry/boundary/lap/buildLapBoundary';
+import {getBoundaryAreaM2} from '../../../geometry/boundary/measureBoundary';
+import {FIELD_QUERY} from '../../../hooks/fieldQueries';
+import useQuery from '../../../hooks/useQuery';
+import useUnits from '../../../hooks/useUnits';
+import {
+    selectIsDriveRecording,
+    selectLapPreview
+} from '../../../reducers/boundary_drive_reducer';
+import {getLengthQuantity, joinQuantity} from '../../../utils/format';
+import {runStepsSync} from '../../../utils/runSteps';
+import AreaSummary from '../../boundary/components/AreaSummary';
+import BoundaryLayout from '../../boundary/components/BoundaryLayout';
+import ZoomButtons from '../../boundary/components/ZoomButtons';
+import {Button, palette} from '../../components';
+import MapButton from '../../recording/components/controls/MapButton';
+import RecordButtons from '../../recording/components/controls/RecordButtons';
+import AccuracyReading from '../../recording/components/hud/AccuracyReading';
+import useFollowCamera from '../../recording/hooks/useFollowCamera';
+import useDriveCommands from '../hooks/useDriveCommands';
+import useEdge from '../hooks/useEdge';
+import DriveMap from './DriveMap';
+import DriveNotices from './DriveNotices';
+import EdgeSheet from './EdgeSheet';
+import FinishLapDialog from './FinishLapDialog';
+import LeaveDriveDialog from './LeaveDriveDialog';
+import PauseJobDialog from './PauseJobDialog';
+
+// The camera opens at the zoom of a job of this width.
+const CAMERA_SUBJECT = {id: null, widthM: 30};
+const NO_POSITIONS = [];
+const EDGE_BUTTON_STYLE = {backgroundColor: palette.overlayInactive};
+// Translation keys.
+const HINTS = {
+    draft: 'Line up along the edge, then tap Start.',
+    recording: 'Follow the edge. Pause to cut across.',
+    paused: 'Paused. Resume joins up in a straight line.',
+    closed: 'Back at the start. Tap Finish.'
+};
+const EDGE_LABELS = {
+    left: 'Edge {{distance}} to my left',
+    right: 'Edge {{distance}} to my right'
+};
+
+/** `target` is the drive's `{fieldId, purpose}`, whether or not it has begun. */
+const DriveView = ({target}) => {
+    const {t} = useTranslation();
+    const units = useUnits();
+    const field = useQuery(FIELD_QUERY, target.fieldId).value;
+    const preview = useSelector(selectLapPreview);
+    const isRecording = useSelector(selectIsDriveRecording);
+    const [edge, setEdge] = useEdge();
+    const [isSheetVisible, setIsSheetVisible] = useState(false);
+    const camera = useFollowCamera(CAMERA_SUBJECT);
+    const commands = useDriveCommands(target);
+    const positions = preview?.positions ?? NO_POSITIONS;
+    const boundary = useMemo(
+        () => runStepsSync(buildLapBoundary(positions, edge)),
+        [positions, edge]
+    );
+    const idleStatus = preview ? 'paused' : 'draft';
+    const status = isRecording ? 'recording' : idleStatus;
+    const titles = {
+        whole: field?.name ?? t('Drive a Field'),
+        part: t('Drive a Part'),
+        hole: t('Drive a Cut-out')
+    };
+
+    return (
+        <>
+            <BoundaryLayout
+                title={titles[target.purpose]}
+                summary={
+                    <AreaSummary
+                        areaM2={getBoundaryAreaM2(boundary)}
+                        hint={t(HINTS[preview?.isClosed ? 'closed' : status])}>
+                        <AccuracyReading fontSize={22} />
+                    </AreaSummary>
+                }
+                map={
+                    <DriveMap
+                        camera={camera}
+                        field={field}
+                        positions={positions}
+                        boundary={boundary}
+                        edge={edge}
+                    />
+                }
+                notices={<DriveNotices />}
+                leftButtons={
+                    !camera.isFollowing && (
+                        <MapButton
+                            icon="crosshairs-gps"
+                            caption={t('Center')}
+                            onPress={camera.recenter}
+                        />
+                    )
+                }
+                rightButtons={<ZoomButtons onZoom={camera.changeZoom} />}>
+                <Button
+                    variant="overlay"
+                    icon={`arrow-expand-${edge.side}`}
+                    label={t(EDGE_LABELS[edge.side], {
+                        distance: joinQuantity(
+                            getLengthQuantity(edge.offsetM, units)
+                        )
+                    })}
+                    onPress={() => setIsSheetVisible(true)}
+                    style={EDGE_BUTTON_STYLE}
+                />
+                <RecordButtons status={status} commands={commands} />
+            </BoundaryLayout>
+            {isSheetVisible && (
+                <EdgeSheet
+                    edge={edge}
+                    onChange={setEdge}
+                    onClose={() => setIsSheetVisible(false)}
+                />
+            )}
+            {commands.isJobRecording && (
+                <PauseJobDialog
+                    onConfirm={commands.switchJob.run}
+                    onClose={commands.closeDialog}
+                />
+            )}
+            {commands.result && (
+                <FinishLapDialog
+                    result={commands.result}
+                    preview={preview}
+                    onSave={commands.saveResult}
+                    onClose={commands.closeDialog}
+                />
+            )}
+            <LeaveDriveDialog />
+        </>
+    );
+};
+
+export default DriveView;

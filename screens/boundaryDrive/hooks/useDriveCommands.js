@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import useAction from '../../../hooks/useAction';
+import useServices from '../../../hooks/useServices';
+import {selectLocationPermission} from '../../../reducers/location_reducer';
+import useSaveBoundary from '../../boundary/hooks/useSaveBoundary';
+import {selectLocationProblem} from '../../recording/selectors';
+import useEdge from './useEdge';
+
+/**
+ * The commands that RecordButtons takes, and those of the dialogs. `result` is the `{field,
+ * boundary}` that awaits confirmation after Finish, or null.
+ */
+export default function useDriveCommands(target) {
+    const {t} = useTranslation();
+    const {boundaryDrive, recorder} = useServices();
+    const [edge, setEdge] = useEdge();
+    const [isJobRecording, setIsJobRecording] = useState(false);
+    const [result, setResult] = useState(null);
+    const canStart = useSelector(
+        state =>
+            selectLocationPermission(state) !== null &&
+            selectLocationProblem(state) === null
+    );
+    const save = useSaveBoundary({
+        formParams: {isDriven: true},
+        onSaved: boundaryDrive.discard
+    });
+    const startOptions = {
+        getErrorMessage: ({code}) =>
+            code === 'locationPermissionDenied'
+                ? t('Allow location to start recording.')
+                : undefined
+    };
+
+    async function startDrive() {
+        // Stored, so that a later change of the default width leaves this lap alone.
+        setEdge(edge);
+        try {
+            await boundaryDrive.start(target);
+        } catch (error) {
+            if (error.code !== 'jobRecording') {
+                throw error;
+            }
+            setIsJobRecording(true);
+        }
+    }
+
+    const finish = useAction(async () => {
+        await boundaryDrive.pause();
+        setResult(await boundaryDrive.buildBoundary(edge));
+    });
+
+    return {
+        canStart,
+        start: useAction(startDrive, startOptions),
+        switchJob: useAction(async () => {
+            setIsJobRecording(false);
+            await recorder.pause();
+            await startDrive();
+        }, startOptions),
+        pause: useAction(boundaryDrive.pause),
+        confirmFinish: finish.run,
+        isJobRecording,
+        result,
+        saveResult() {
+            setResult(null);
+            save.run({fieldId: result.field?.id, boundary: result.boundary});
+        },
+        closeDialog() {
+            setIsJobRecording(false);
+            setResult(null);
+        }
+    };
+}

@@ -1,0 +1,127 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import dayjs from 'dayjs';
+import {useTranslation} from 'react-i18next';
+
+import useUnits from '../../../hooks/useUnits';
+import {formatArea} from '../../../utils/format';
+import {
+    Button,
+    Card,
+    EmptyState,
+    ListRow,
+    LoadingState,
+    Screen,
+    SearchField,
+    sizes,
+    spacing
+} from '../../components';
+import JobThumbnail from '../../jobs/components/JobThumbnail';
+import useJobList from '../../jobs/hooks/useJobList';
+
+const JobChooser = ({onSelect}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const units = useUnits();
+    const {
+        items = [],
+        status,
+        isEmpty,
+        search,
+        changeSearch,
+        loadMore,
+        retry
+    } = useJobList();
+
+    const renderJob = ({item: job}) => (
+        <View style={styles.row}>
+            <Card isFlush>
+                <ListRow
+                    title={job.name}
+                    description={`${dayjs(job.lastDate).format(
+                        'MMM D, YYYY'
+                    )} · ${formatArea(job.areaM2, units)}`}
+                    trailing={<JobThumbnail job={job} />}
+                    onPress={() => onSelect(job.id)}
+                />
+            </Card>
+        </View>
+    );
+
+    const emptyStates = {
+        loading: <LoadingState label={t('Opening your jobs')} />,
+        failed: (
+            <EmptyState
+                icon="alert"
+                title={t('Your jobs did not open')}
+                hint={t('Nothing was erased.')}>
+                <Button
+                    variant="outline"
+                    label={t('Try again')}
+                    onPress={retry}
+                />
+            </EmptyState>
+        ),
+        ready: search ? (
+            <EmptyState
+                icon="magnify"
+                title={t('No jobs match')}
+                hint={t(
+                    'Search by job name, crop, product, customer or operator.'
+                )}
+            />
+        ) : (
+            <EmptyState
+                title={t('No job has covered ground yet')}
+                hint={t('Record a job first, or drive or draw the boundary.')}>
+                <Button
+                    variant="outline"
+                    label={t('Go back')}
+                    onPress={navigation.goBack}
+                />
+            </EmptyState>
+        )
+    };
+
+    return (
+        <Screen
+            title={t('Choose a Job')}
+            onBack={navigation.goBack}
+            isScrollable={false}>
+            {status === 'ready' && !isEmpty && (
+                <View style={[styles.row, styles.search]}>
+                    <SearchField
+                        label={t('Search jobs')}
+                        value={search}
+                        onChangeText={changeSearch}
+                    />
+                </View>
+            )}
+            <FlashList
+                data={items.filter(job => job.pointCount > 0)}
+                renderItem={renderJob}
+                keyExtractor={job => job.id}
+                ListEmptyComponent={emptyStates[status]}
+                onEndReached={status === 'ready' ? loadMore : undefined}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+            />
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    content: {paddingTop: spacing.sm, paddingBottom: spacing.xxl},
+    row: {
+        width: '100%',
+        maxWidth: sizes.contentWidth,
+        alignSelf: 'center',
+        paddingHorizontal: spacing.lg,
+        paddingBottom: spacing.sm
+    },
+    search: {paddingTop: spacing.lg}
+});
+
+export default JobChooser;
