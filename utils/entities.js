@@ -60,6 +60,37 @@
  * @property {Array} [boundary] the job's own copy of that field's boundary
  */
 
+/**
+ * @typedef {object} Field a farm field; a text is null when absent
+ * @property {string} id
+ * @property {string} name
+ * @property {string|null} customer
+ * @property {string|null} fsaFarmNumber
+ * @property {string|null} fsaTractNumber
+ * @property {string|null} fsaFieldNumber
+ * @property {string|null} notes
+ * @property {string} createdAt
+ * @property {string} updatedAt
+ * @property {Array} boundary GeoJSON MultiPolygon coordinates, from `repairBoundary`
+ * @property {number} areaM2 derived from the boundary, as are the next two
+ * @property {{west: number, south: number, east: number, north: number}} bounds
+ * @property {Array} outline the boundary, simplified for lists and overview maps
+ */
+
+/** @typedef {Omit<Field, 'boundary'>} FieldSummary */
+
+/**
+ * @typedef {object} Flag exactly one of `fieldId` and `jobId` is set
+ * @property {string} id
+ * @property {string|null} fieldId
+ * @property {string|null} jobId
+ * @property {'rock'|'wetSpot'|'weeds'|'other'} type
+ * @property {string|null} note
+ * @property {number} lat
+ * @property {number} lon
+ * @property {string} createdAt
+ */
+
 const PLAIN = {type: 'plain', defaultValue: null};
 const JSON_OBJECT = {type: 'json', defaultValue: null};
 const JSON_ARRAY = {type: 'json', defaultValue: []};

@@ -6,8 +6,10 @@ from typing import Any
 from fastapi import FastAPI
 
 from swathline.api import api_router
+from swathline.documents.contents import CONTENT_MODELS
 from swathline.documents.schemas import WriteBatch
 from swathline.jobs.schemas import JobUpload
+from swathline.schemas import ApiModel
 
 
 def build_openapi_document() -> dict[str, Any]:
@@ -16,9 +18,10 @@ def build_openapi_document() -> dict[str, Any]:
     document = app.openapi()
     # The upload routes parse their own bodies, so FastAPI does not collect these schemas.
     schemas = document["components"]["schemas"]
-    for model in (JobUpload, WriteBatch):
+    models: list[type[ApiModel]] = [JobUpload, WriteBatch, *CONTENT_MODELS.values()]
+    for model in models:
         schema = model.model_json_schema(ref_template="#/components/schemas/{model}")
-        for name, definition in {**schema.pop("$defs"), model.__name__: schema}.items():
+        for name, definition in {**schema.pop("$defs", {}), model.__name__: schema}.items():
             schemas.setdefault(name, definition)
     return document
 

@@ -8,6 +8,7 @@ import {
     recordSprayJob,
     relaunch
 } from '../cloud';
+import {createTestField} from '../fields';
 
 // Each version of a job or field has unique `notes`. `model.versions` holds those that the user has
 // not discarded; an edit discards the version that it builds on.
@@ -149,9 +150,7 @@ export const ACTIONS = {
     createField: {
         weight: 1,
         run: ({application, model}) =>
-            getFields(application).saveDocument({
-                id: application.adapters.createId(),
-                name: 'Field',
+            createTestField(application.services, {
                 notes: model.createVersion()
             })
     },

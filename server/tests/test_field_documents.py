@@ -1,0 +1,60 @@
+from uuid import uuid4
+
+import pytest
+
+BOUNDARY = [[[[-93.6, 41.9], [-93.59, 41.9], [-93.59, 41.91], [-93.6, 41.9]]]]
+CREATED_AT = "2027-05-14T15:00:00.000Z"
+CONTENTS = {
+    "field": {
+        "name": "Home 80",
+        "customer": None,
+        "fsaFarmNumber": "1234",
+        "fsaTractNumber": None,
+        "fsaFieldNumber": None,
+        "notes": None,
+        "createdAt": CREATED_AT,
+        "updatedAt": CREATED_AT,
+        "areaM2": 460000,
+        "bounds": {"west": -93.6, "south": 41.9, "east": -93.59, "north": 41.91},
+        "outline": BOUNDARY,
+        "boundary": BOUNDARY,
+    },
+    "flag": {
+        "fieldId": str(uuid4()),
+        "jobId": None,
+        "type": "wetSpot",
+        "note": None,
+        "lat": 41.9,
+        "lon": -93.6,
+        "createdAt": CREATED_AT,
+    },
+}
+
+
+def write_content(account, kind, changes):
+    document_id = str(uuid4())
+    content = {"id": document_id} | CONTENTS[kind] | changes
+    write = {"kind": kind, "id": document_id, "baseRevision": None, "content": content}
+    response = account.request("POST", "/documents/write", json={"writes": [write]})
+    return response.json()["results"][0]["status"]
+
+
+@pytest.mark.parametrize("kind", CONTENTS)
+def test_valid_content_is_saved(owner, kind):
+    assert write_content(owner, kind, {}) == "saved"
+
+
+@pytest.mark.parametrize(
+    ("kind", "changes"),
+    [
+        ("field", {"name": ""}),
+        ("field", {"areaM2": 0}),
+        ("field", {"boundary": []}),
+        ("field", {"boundary": [[[[0, 91]] * 4]]}),
+        ("flag", {"type": "tree"}),
+        ("flag", {"fieldId": None}),
+        ("flag", {"jobId": str(uuid4())}),
+    ],
+)
+def test_invalid_content_is_rejected(owner, kind, changes):
+    assert write_content(owner, kind, changes) == "rejected"
