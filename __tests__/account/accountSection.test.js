@@ -140,7 +140,7 @@ describe('Delete account', () => {
         await pressButton('Delete for good');
 
         await screen.findByText(
-            'Account deleted. Your jobs are still on this device.'
+            'Account deleted. Your jobs and fields are still on this device.'
         );
         expect(listCloudJobs(application)).toEqual([]);
     });

@@ -162,7 +162,9 @@ describe('Restore jobs', () => {
         await pressButton('Restore jobs');
 
         expect(
-            await screen.findByText('This account has no backed-up jobs yet.')
+            await screen.findByText(
+                'This account has no backed-up jobs or fields yet.'
+            )
         ).toBeOnTheScreen();
     });
 

@@ -1,7 +1,9 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {createSecondDevice, signIn} from '../support/cloud';
 import {createTestField, getFarmPosition} from '../support/fields';
 import {recordFieldJob, renderFieldsTab} from '../support/fieldScreens';
+import {renderApp} from '../support/renderApp';
 
 const HOUR_MS = 3600000;
 
@@ -127,4 +129,22 @@ test('on the map, a group of fields zooms in and a name opens its field', async 
     await tap('On the map: Creek');
 
     expect(await screen.findByLabelText('Map of Creek')).toBeOnTheScreen();
+});
+
+test('a restore of fields alone counts them and leads to the tab', async () => {
+    const {tap} = await renderApp({
+        route: {name: 'SignIn'},
+        async prepare(application) {
+            const otherDevice = await createSecondDevice(application);
+            await createTwoFields(otherDevice);
+            await otherDevice.services.backup.backUpAll();
+            await signIn(application);
+        }
+    });
+
+    await tap('Restore jobs');
+    await screen.findByText('2 fields restored');
+    await tap('View fields');
+
+    expect(await screen.findByText('Creek')).toBeOnTheScreen();
 });

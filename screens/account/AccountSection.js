@@ -41,7 +41,7 @@ const AccountSection = () => {
                     description={
                         email
                             ? t('Signed in as {{email}}', {email})
-                            : t('Back up, share and restore jobs')
+                            : t('Back up and restore jobs and fields')
                     }
                     onPress={openSignIn}
                 />

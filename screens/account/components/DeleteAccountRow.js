@@ -18,7 +18,9 @@ const DeleteAccountRow = () => {
     const deletion = useInlineAction(async () => {
         await account.deleteAccount();
         showToast({
-            message: t('Account deleted. Your jobs are still on this device.')
+            message: t(
+                'Account deleted. Your jobs and fields are still on this device.'
+            )
         });
     });
 
@@ -41,7 +43,7 @@ const DeleteAccountRow = () => {
                 isVisible={isDialogVisible}
                 title={t('Delete your account?')}
                 message={t(
-                    'Every backup and link of {{email}} will be deleted for good. Jobs on this device stay, so restore any others you need first.',
+                    'Every backup and link of {{email}} will be deleted for good. Jobs and fields on this device stay, so restore any others you need first.',
                     {email}
                 )}
                 actions={[

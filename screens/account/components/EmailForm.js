@@ -26,7 +26,7 @@ const EmailForm = ({initialEmail}) => {
             icon="cloud-upload-outline"
             title={t('Free backup, no password')}
             hint={t(
-                'Sign in to back up finished jobs, share them by link, and restore jobs on a new device.'
+                'Sign in to back up fields and finished jobs, share jobs by link, and restore them on a new device.'
             )}
             schema={EMAIL_SCHEMA}
             initialValue={initialEmail}

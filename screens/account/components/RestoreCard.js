@@ -24,6 +24,9 @@ const RestoreCard = () => {
     const restore = useSelector(selectRestore);
     const restoreJobs = useCloudAction(backup.restoreJobs);
     const isRunning = Boolean(restore?.isRunning);
+    const hasOnlyFields =
+        restore?.restoredCount === 0 &&
+        restore.restoredDocuments.some(({kind}) => kind === 'field');
 
     const getProgressLabel = () =>
         restore.totalCount
@@ -31,7 +34,7 @@ const RestoreCard = () => {
                   number: restore.currentIndex + 1,
                   total: restore.totalCount
               })
-            : t('Looking for your jobs');
+            : t('Looking for your jobs and fields');
 
     return (
         <Card style={styles.card}>
@@ -60,6 +63,13 @@ const RestoreCard = () => {
                 </>
             )}
             {restore && !isRunning ? <RestoreResult restore={restore} /> : null}
+            {!isRunning && hasOnlyFields && (
+                <Button
+                    variant="outline"
+                    label={t('View fields')}
+                    onPress={() => navigation.popTo('Home', {screen: 'Fields'})}
+                />
+            )}
             {!isRunning && restore?.restoredCount > 0 && (
                 <Button
                     variant="outline"

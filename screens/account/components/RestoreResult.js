@@ -17,7 +17,15 @@ const RestoreResult = ({restore}) => {
         failedJobNames,
         errorCode
     } = restore;
-    const restoredText = t('{{count}} jobs restored', {count: restoredCount});
+    const restoredItems = [
+        ...Array(restoredCount).fill({kind: 'job'}),
+        ...restoredDocuments
+    ];
+    const hasRestoredItems = restoredItems.length > 0;
+    const items = describeItems(restoredItems);
+    const restoredText = hasRestoredItems
+        ? t('{{items}} restored', {items})
+        : t('Nothing was restored');
 
     if (errorCode) {
         const isCancelled = errorCode === 'cancelled';
@@ -28,10 +36,8 @@ const RestoreResult = ({restore}) => {
             <Banner
                 tone={isCancelled ? 'neutral' : 'error'}
                 title={
-                    restoredCount > 0
-                        ? t('Stopped after {{count}} jobs', {
-                              count: restoredCount
-                          })
+                    hasRestoredItems
+                        ? t('Stopped after {{items}}', {items})
                         : t('Restore stopped')
                 }
                 message={advice}
@@ -79,24 +85,14 @@ const RestoreResult = ({restore}) => {
               })
             : null;
 
-    const restoredItems = [
-        ...Array(restoredCount).fill({kind: 'job'}),
-        ...restoredDocuments
-    ];
-
-    return restoredItems.length > 0 ? (
-        <Banner
-            tone="success"
-            title={t('{{items}} restored', {
-                items: describeItems(restoredItems)
-            })}
-            message={skippedText}
-        />
+    return hasRestoredItems ? (
+        <Banner tone="success" title={restoredText} message={skippedText} />
     ) : (
         <Banner
             title={t('Nothing to restore')}
             message={
-                skippedText ?? t('This account has no backed-up jobs yet.')
+                skippedText ??
+                t('This account has no backed-up jobs or fields yet.')
             }
         />
     );

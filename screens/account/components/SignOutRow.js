@@ -14,7 +14,9 @@ const SignOutRow = () => {
     const signOut = useInlineAction(async () => {
         await account.signOut();
         showToast({
-            message: t('Signed out. Your jobs are still on this device.')
+            message: t(
+                'Signed out. Your jobs and fields are still on this device.'
+            )
         });
     });
 
@@ -35,7 +37,7 @@ const SignOutRow = () => {
                 isVisible={isDialogVisible}
                 title={t('Sign out?')}
                 message={t(
-                    'Your jobs stay on this device. Uploads stop until you sign in again.'
+                    'Your jobs and fields stay on this device. Uploads stop until you sign in again.'
                 )}
                 actions={[
                     {

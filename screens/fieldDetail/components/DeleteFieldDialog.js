@@ -1,8 +1,10 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 
 import useInlineAction from '../../../hooks/useInlineAction';
 import useServices from '../../../hooks/useServices';
+import {selectIsAutoBackupOn} from '../../../reducers/account_reducer';
 import {joinTexts} from '../../../utils/record/formatRecord';
 import {Banner, Dialog} from '../../components';
 
@@ -15,6 +17,7 @@ const DeleteFieldDialog = ({
 }) => {
     const {t} = useTranslation();
     const {fields} = useServices();
+    const isAutoBackupOn = useSelector(selectIsAutoBackupOn);
     const deletion = useInlineAction(
         async () => {
             await fields.deleteField(field.id);
@@ -39,7 +42,9 @@ const DeleteFieldDialog = ({
                               count: flagCount
                           })
                         : t('Its boundary goes with it.'),
-                    t('Its jobs stay, with their totals.')
+                    t('Its jobs stay, with their totals.'),
+                    isAutoBackupOn &&
+                        t('Auto backup deletes it on your other devices too.')
                 ],
                 ' '
             )}
