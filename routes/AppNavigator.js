@@ -13,6 +13,7 @@ import FieldScreen from '../screens/fieldDetail/FieldScreen';
 import FieldFlagsScreen from '../screens/fieldFlags/FieldFlagsScreen';
 import JobFlagsScreen from '../screens/fieldFlags/JobFlagsScreen';
 import FieldFormScreen from '../screens/fieldForm/FieldFormScreen';
+import ImportFieldsScreen from '../screens/fieldImport/ImportFieldsScreen';
 import JobDetailScreen from '../screens/jobDetail/JobDetailScreen';
 import JobFormScreen from '../screens/jobForm/JobFormScreen';
 import MoreScreen from '../screens/more/MoreScreen';
@@ -47,6 +48,11 @@ const AppNavigator = () => {
             <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
                 <Stack.Screen name="Home" component={HomeTabs} />
                 <Stack.Screen name="Field" component={FieldScreen} />
+                <Stack.Screen
+                    name="ImportFields"
+                    component={ImportFieldsScreen}
+                    options={WITHOUT_BACK_SWIPE}
+                />
                 <Stack.Screen name="FieldFlags" component={FieldFlagsScreen} />
                 <Stack.Screen name="JobFlags" component={JobFlagsScreen} />
                 <Stack.Screen

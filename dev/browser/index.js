@@ -1,4 +1,5 @@
 export * from './actions';
+export {chooseFile, createFieldsFile} from './importFile';
 export {launchBrowser} from './launchBrowser';
 export {
     assertNoPageError,

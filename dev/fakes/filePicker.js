@@ -2,8 +2,8 @@ import {ApplicationError} from '../../utils/ApplicationError';
 
 /**
  * Picks the file given to `setNextFile`, or else the result of `chooseFile`: null, or
- * `{name, bytes}` with an optional reported `byteCount`, and `isUnreadable` for a cloud file
- * without a connection. `pickedFiles` records whether each was opened and closed.
+ * `{name, bytes}` with an optional reported `byteCount`, and `isUnreadable` or `isStalled` for
+ * a cloud file whose download fails or never ends. `pickedFiles` records whether each was opened and closed.
  */
 export function createFakeFilePicker(chooseFile = async () => null) {
     const pickedFiles = [];
@@ -25,6 +25,9 @@ export function createFakeFilePicker(chooseFile = async () => null) {
             async open() {
                 if (isUnreadable) {
                     throw new ApplicationError('unreadableFile');
+                }
+                if (file.isStalled) {
+                    await new Promise(() => {});
                 }
                 record.isOpened = true;
                 return bytes.length;

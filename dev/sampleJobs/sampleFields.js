@@ -85,6 +85,13 @@ const SAMPLE_FIELDS = [
     }
 ];
 
+/** The texts and the boundary of each sample field, as a boundary file would hold them. */
+export const listSampleFields = () =>
+    SAMPLE_FIELDS.map(({parcel, rings, flags, notes, ...texts}) => ({
+        ...texts,
+        boundary: createBoundary(parcel, rings)
+    }));
+
 /** Saves the sample fields that are missing, with their flags. Resolves to all of them by name. */
 export async function loadSampleFields({services: {fields, flags}}) {
     const summaries = await fields.listFields();

@@ -6,7 +6,7 @@ import {palette} from '../../components';
 import AerialBackdrop from '../../map/components/AerialBackdrop';
 
 /** Imagery with boundaries on it. The paths are in pixels from the center; `restrictedPath` is amber. */
-const BoundaryCanvas = ({camera, size, path, restrictedPath}) => (
+const BoundaryCanvas = ({camera, size, path, dimmedPath, restrictedPath}) => (
     <>
         <AerialBackdrop camera={camera} size={size} />
         <Svg aria-hidden {...size} style={StyleSheet.absoluteFill}>
@@ -22,6 +22,15 @@ const BoundaryCanvas = ({camera, size, path, restrictedPath}) => (
                         fill={palette.boundary}
                         fillOpacity={0.18}
                         stroke={palette.boundary}
+                    />
+                ) : null}
+                {dimmedPath ? (
+                    <Path
+                        testID="dimmed-boundaries"
+                        d={dimmedPath}
+                        fill={palette.scrim}
+                        stroke={palette.overlaySecondaryText}
+                        strokeDasharray="4 4"
                     />
                 ) : null}
                 {restrictedPath ? (

@@ -25,8 +25,16 @@ function layOutMap(fields, focusedIds, size) {
 /**
  * A map of `fields`, which are summaries. It needs no pinch: a tap on a group of fields zooms to
  * them. `restrictions` has the ids of those under restricted entry. `style` must give a height.
+ * A field that `isDimmed` has a dashed outline.
  */
-const FieldsMap = ({fields, restrictions, position, onFieldPress, style}) => {
+const FieldsMap = ({
+    fields,
+    restrictions,
+    isDimmed = () => false,
+    position,
+    onFieldPress,
+    style
+}) => {
     const {t} = useTranslation();
     const [size, handleLayout] = useViewSize();
     const [focusedIds, setFocusedIds] = useState(null);
@@ -36,9 +44,9 @@ const FieldsMap = ({fields, restrictions, position, onFieldPress, style}) => {
     );
     const isRestricted = field => restrictions.has(field.id);
 
-    const joinPaths = isPathRestricted =>
+    const joinPaths = isIncluded =>
         map.shapes
-            .filter(({field}) => isRestricted(field) === isPathRestricted)
+            .filter(({field}) => isIncluded(field))
             .map(({path}) => path)
             .join('');
 
@@ -62,8 +70,11 @@ const FieldsMap = ({fields, restrictions, position, onFieldPress, style}) => {
                     <BoundaryCanvas
                         camera={map.camera}
                         size={size}
-                        path={joinPaths(false)}
-                        restrictedPath={joinPaths(true)}
+                        path={joinPaths(
+                            field => !isRestricted(field) && !isDimmed(field)
+                        )}
+                        dimmedPath={joinPaths(isDimmed)}
+                        restrictedPath={joinPaths(isRestricted)}
                     />
                     {map.markers.map(marker => (
                         <FieldMarker

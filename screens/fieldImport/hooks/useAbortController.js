@@ -1,0 +1,16 @@
+import {useEffect, useRef} from 'react';
+
+/** `createSignal` gives the signal of a new task. `abort`, or leaving the screen, aborts the latest. */
+export default function useAbortController() {
+    const controllerRef = useRef(null);
+
+    useEffect(() => () => controllerRef.current?.abort(), []);
+
+    return {
+        createSignal() {
+            controllerRef.current = new AbortController();
+            return controllerRef.current.signal;
+        },
+        abort: () => controllerRef.current?.abort()
+    };
+}
