@@ -14,18 +14,28 @@ const listSegments = passes =>
         }))
     );
 
+function listFieldLayers({job, outline: {boundary = [], outside = []}}) {
+    return [
+        {kind: 'boundary', name: job.field?.name, polygons: boundary},
+        {kind: 'outside', name: 'Outside the field', polygons: outside}
+    ].filter(layer => layer.polygons.length > 0);
+}
+
 /**
  * What the track formats write from a job record: `properties`, `polygons`
- * (the coverage), `segments` (the counted points between pauses and gaps) and
+ * (the coverage), `fieldLayers` (the boundary and the ground outside it, each
+ * `{kind, name, polygons}`), `segments` (the counted points between pauses and gaps) and
  * `lines` (the segments with more than one point). Formats pass points and
  * ring vertices through `splitIntoBatches`, which reports the progress.
  */
 export function createExportSource(record, onProgress) {
     const segments = listSegments(record.passes);
     const polygons = record.outline.covered;
+    const fieldLayers = listFieldLayers(record);
     const totalCount =
         countItems(segments.map(segment => segment.points)) +
-        countItems(polygons.flat());
+        countItems(polygons.flat()) +
+        countItems(fieldLayers.flatMap(layer => layer.polygons.flat()));
     let completedCount = 0;
 
     function* splitIntoBatches(items) {
@@ -40,6 +50,7 @@ export function createExportSource(record, onProgress) {
     return {
         properties: buildJobProperties(record),
         polygons,
+        fieldLayers,
         segments,
         lines: segments.filter(segment => segment.points.length > 1),
         splitIntoBatches

@@ -17,6 +17,9 @@ const streamPositions = (source, items, toPosition = item => item) =>
         JSON.stringify(batch.map(toPosition)).slice(1, -1)
     ]);
 
+const streamRings = (source, rings) =>
+    streamArray(rings, ring => streamPositions(source, ring));
+
 function* streamFeature({properties, type, coordinateChunks}) {
     yield `\n{"type":"Feature","properties":${JSON.stringify(properties)},`;
     yield `"geometry":{"type":"${type}","coordinates":`;
@@ -29,8 +32,15 @@ function* generateFeatures(source) {
         yield {
             type: 'Polygon',
             properties: {kind: 'coverage', ...source.properties},
-            coordinateChunks: streamArray(rings, ring =>
-                streamPositions(source, ring)
+            coordinateChunks: streamRings(source, rings)
+        };
+    }
+    for (const {kind, name, polygons} of source.fieldLayers) {
+        yield {
+            type: 'MultiPolygon',
+            properties: {kind, ...source.properties, name},
+            coordinateChunks: streamArray(polygons, rings =>
+                streamRings(source, rings)
             )
         };
     }

@@ -1,5 +1,6 @@
 import {cleanText} from '../utils/cleanText';
 import {mergePeriods} from '../utils/record/days';
+import {getFieldTotals} from '../utils/record/fieldTotals';
 import {formatReentryNote} from '../utils/record/formatRecord';
 import {summarizeJob} from '../utils/record/summarizeJob';
 import {UNIT_SYSTEMS} from '../utils/units';
@@ -15,6 +16,23 @@ const getProductProperties = (product, total) => ({
     active_ingredient: product.activeIngredient,
     reentry_hours: product.reentryHours
 });
+
+function getFieldProperties(job) {
+    const {field} = job;
+    const totals = getFieldTotals(field, job);
+    const roundTotal = total =>
+        job.hasCoverageFailed ? null : roundNumber(total, 1);
+    return {
+        field: field.name,
+        fsa_farm: field.fsaFarmNumber,
+        fsa_tract: field.fsaTractNumber,
+        fsa_field: field.fsaFieldNumber,
+        field_m2: roundNumber(totals.fieldM2, 1),
+        covered_percent: roundTotal(100 * totals.coveredShare),
+        remaining_m2: roundTotal(totals.remainingM2),
+        outside_m2: roundTotal(totals.outsideM2)
+    };
+}
 
 const getWeatherProperties = reading => ({
     weather_phase: reading.phase,
@@ -58,6 +76,7 @@ export function buildJobProperties({job, passes}) {
         missed_m2: roundNumber(job.missedM2, 1),
         distance_m: roundNumber(job.distanceM, 1),
         duration_s: roundNumber(job.durationS, 0),
+        ...(job.field && getFieldProperties(job)),
         crop: job.crop,
         customer: job.customer,
         operator: job.operator,

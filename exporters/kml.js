@@ -1,3 +1,4 @@
+import {cleanText} from '../utils/cleanText';
 import {
     getIsoTime,
     getPosition,
@@ -15,6 +16,12 @@ const STYLES = [
         LineStyle: {color: 'ffffc235', width: 1},
         PolyStyle: {color: '99ffc235'}
     },
+    {
+        '@id': 'boundary',
+        LineStyle: {color: 'ffffffff', width: 2},
+        PolyStyle: {fill: 0}
+    },
+    {'@id': 'outside', PolyStyle: {color: '38ffc235', outline: 0}},
     {'@id': 'track', LineStyle: {color: 'ffb53f0a', width: 2}}
 ];
 
@@ -40,8 +47,8 @@ function* streamBoundaries(source, rings) {
     }
 }
 
-function* streamPolygons(source) {
-    for (const rings of source.polygons) {
+function* streamPolygons(source, polygons) {
+    for (const rings of polygons) {
         yield* streamElement('Polygon', {}, streamBoundaries(source, rings));
     }
 }
@@ -59,7 +66,11 @@ function streamCoverage(source) {
             styleUrl: '#coverage',
             ExtendedData: {Data: details}
         },
-        streamElement('MultiGeometry', {}, streamPolygons(source))
+        streamElement(
+            'MultiGeometry',
+            {},
+            streamPolygons(source, source.polygons)
+        )
     );
 }
 
@@ -87,6 +98,13 @@ function* streamLines(source) {
 
 function* streamFeatures(source) {
     yield* streamCoverage(source);
+    for (const {kind, name, polygons} of source.fieldLayers) {
+        yield* streamElement(
+            'Placemark',
+            {name: cleanText(name), styleUrl: `#${kind}`},
+            streamElement('MultiGeometry', {}, streamPolygons(source, polygons))
+        );
+    }
     yield* streamElement('Folder', {name: 'Track'}, streamLines(source));
 }
 

@@ -8,6 +8,7 @@ import {
     groupPassesByDay,
     mergePeriods
 } from '../utils/record/days';
+import {getFieldTotals} from '../utils/record/fieldTotals';
 import {
     WEATHER_PHASE_LABELS,
     WEATHER_SOURCE_LABELS,
@@ -48,6 +49,11 @@ const describeReentry = ({job, hasLaterDays}) =>
         ],
         ' '
     );
+
+const toShareCell = (job, period) =>
+    job.hasCoverageFailed
+        ? t('Not calculated')
+        : roundNumber(100 * getFieldTotals(job.field, period).coveredShare, 1);
 
 /** Each column is `[heading, getCell(row)]`. */
 function createColumns(units) {
@@ -90,6 +96,22 @@ function createColumns(units) {
         [
             t('Applied ({{unit}})', {unit}),
             ({job, period}) => toAreaCell(job, getAppliedAreaM2(period))
+        ],
+        [t('Field'), ({job}) => job.field?.name],
+        [t('FSA farm'), ({job}) => job.field?.fsaFarmNumber],
+        [t('FSA tract'), ({job}) => job.field?.fsaTractNumber],
+        [t('FSA field'), ({job}) => job.field?.fsaFieldNumber],
+        [
+            t('Field area ({{unit}})', {unit}),
+            ({job}) => job.field && roundNumber(area.fromBase(job.field.areaM2))
+        ],
+        [
+            t('Share of the field covered (%)'),
+            ({job, period}) => job.field && toShareCell(job, period)
+        ],
+        [
+            t('Outside the field, whole job ({{unit}})', {unit}),
+            ({job}) => job.field && toAreaCell(job, job.outsideM2)
         ],
         [t('Row of job'), ({rowNumber}) => rowNumber],
         [t('Product'), ({product}) => product?.name],

@@ -11,6 +11,7 @@ import {
 import {LIMITS} from '../../utils/limits';
 import {readPortableRecord, recordEditedJob} from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
+import {createStripField} from '../support/fieldJobs';
 import {recordJob} from '../support/recordJob';
 
 const HOUR_MS = 3600000;
@@ -49,11 +50,14 @@ const createText = length => '🌾\u0000\uD83C'.padEnd(length, 'é');
 /** Every value is the most extreme that the job form accepts. */
 async function recordExtremeJob(application) {
     const shortText = createText(LIMITS.shortTextLength);
-    const newValues = getNewValues(undefined, {
-        units: 'hectares',
-        defaultWidthM: LIMITS.maximumWidthM,
-        defaultWidthUnit: 'ft'
-    });
+    const newValues = getNewValues(
+        {},
+        {
+            units: 'hectares',
+            defaultWidthM: LIMITS.maximumWidthM,
+            defaultWidthUnit: 'ft'
+        }
+    );
     const product = toProductValues({
         name: shortText,
         rate: LIMITS.rate,
@@ -92,6 +96,15 @@ test.each([
         )
     ],
     ['record details, pass edits and a guidance line', recordEditedJob],
+    [
+        'a field that it leaves',
+        async application =>
+            recordJob(application, {
+                field: await createStripField(application.services, {
+                    fsaFarmNumber: '1234'
+                })
+            })
+    ],
     ['no points', createDriveRecorder([])],
     ['its only pass excluded', recordExcludedJob],
     [

@@ -3,6 +3,7 @@ import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {generateStraightDrive} from '../../dev/drives';
+import {createStripBoundary} from '../support/fieldJobs';
 
 const HEADER = 't_ms,lat,lon,accuracy_m,speed_mps,heading_deg';
 const ROWS = generateStraightDrive({lengthM: 400}).map(
@@ -40,10 +41,56 @@ test('prints the totals of the track', () => {
     expect(JSON.parse(replayRows(ROWS).stdout)).toEqual({
         areaM2: expect.closeTo(4000, -1),
         overlapM2: expect.closeTo(0, -1),
+        appliedM2: expect.closeTo(4000, -1),
         missedM2: 0,
         distanceM: expect.closeTo(400, 1),
         durationS: 100,
         pointCount: 101
+    });
+});
+
+describe('--boundary', () => {
+    function writeBoundaryFile() {
+        const filePath = path.join(directory, 'fields.geojson');
+        const features = [150, 300].map(heightM => {
+            const [[ring]] = createStripBoundary({heightM});
+            return {
+                type: 'Feature',
+                properties: {name: `Field ${heightM}`},
+                geometry: {type: 'Polygon', coordinates: [[...ring, ring[0]]]}
+            };
+        });
+        writeFileSync(
+            filePath,
+            JSON.stringify({type: 'FeatureCollection', features})
+        );
+        return filePath;
+    }
+
+    test('adds the totals of the field that --field names', () => {
+        const {stdout} = replayRows(ROWS, [
+            '--boundary',
+            writeBoundaryFile(),
+            '--field',
+            ' field 300'
+        ]);
+
+        expect(JSON.parse(stdout)).toMatchObject({
+            areaM2: expect.closeTo(3000, -1),
+            fieldM2: expect.closeTo(30000, -1),
+            remainingM2: expect.closeTo(27000, -1),
+            outsideM2: expect.closeTo(1000, -1)
+        });
+    });
+
+    test('refuses to choose among several fields', () => {
+        const {status, stderr} = replayRows(ROWS, [
+            '--boundary',
+            writeBoundaryFile()
+        ]);
+
+        expect(status).toBe(1);
+        expect(stderr).toContain('"Field 150","Field 300"');
     });
 });
 

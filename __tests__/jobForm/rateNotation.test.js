@@ -5,11 +5,14 @@ import {getNewValues, toProductValues} from '../../screens/jobForm/jobValues';
 
 /** The first error message for a named job with `changes`, or null. */
 function findErrorMessage(units, changes) {
-    const values = getNewValues(undefined, {
-        units,
-        defaultWidthM: 10,
-        defaultWidthUnit: 'm'
-    });
+    const values = getNewValues(
+        {},
+        {
+            units,
+            defaultWidthM: 10,
+            defaultWidthUnit: 'm'
+        }
+    );
     return validateYupSchema(
         {...values, name: 'Creek bottom', ...changes},
         jobSchema

@@ -39,7 +39,8 @@ export async function renderJobForm({getParams, ...appOptions} = {}) {
             await waitFor(() =>
                 expect(screen.queryByLabelText('Job name')).toBeNull()
             );
-            return (await app.services.jobs.listJobs({limit: 1}))[0];
+            const [{id}] = await app.services.jobs.listJobs({limit: 1});
+            return app.services.jobs.getJob(id);
         }
     };
 }

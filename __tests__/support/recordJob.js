@@ -22,11 +22,15 @@ export async function recordJob(
     {
         status = 'finished',
         drives = [generateStraightDrive({lengthM: 400})],
+        field,
         ...details
     } = {}
 ) {
     const {jobs, recorder} = application.services;
-    const {id} = await jobs.createJob({...DEFAULT_DETAILS, ...details});
+    const {id} = await jobs.createJob(
+        {...DEFAULT_DETAILS, ...details},
+        {field}
+    );
 
     for (const fixes of status === 'draft' ? [] : drives) {
         await recorder.start(id);

@@ -66,6 +66,9 @@ function* drawContent(flow, content, map) {
     yield* drawParagraph(flow, content.heading, TEXT_STYLES.heading);
     yield* drawParagraph(flow, content.title, TEXT_STYLES.title);
     yield* drawOverview(flow, content.figures, map);
+    if (content.farmField) {
+        drawFields(flow, content.farmField);
+    }
     drawFields(flow, content.siteFields);
     yield* drawTable(flow, content.days);
     yield* drawTable(flow, content.products);

@@ -4,11 +4,13 @@ import {t} from 'i18next';
 import {wrapDegrees} from '../../geometry/ellipsoid';
 import {formatArea, formatDuration} from '../../utils/format';
 import {getAppliedAreaM2} from '../../utils/record/amounts';
+import {formatShare, getFieldTotals} from '../../utils/record/fieldTotals';
 import {
     WEATHER_PHASE_LABELS,
     WEATHER_SOURCE_LABELS,
     formatEndTime,
     formatEquipment,
+    formatFsaNumbers,
     formatHours,
     formatLargerTotal,
     formatRate,
@@ -67,6 +69,31 @@ function describeFigures(job, center, units) {
             center ? formatCoordinates(center) : NO_VALUE
         )
     ];
+}
+
+/** The job's farm field as one row of labelled values, or null without one. */
+function describeFarmField(job, units) {
+    const totals = getFieldTotals(job.field, job);
+    const formatAreas = areaM2 => formatInBothUnits(formatArea, areaM2, units);
+    return (
+        totals && [
+            createField(
+                t('Field'),
+                joinTexts([job.field.name, formatFsaNumbers(job.field)], ' · '),
+                2
+            ),
+            createField(t('Field area'), formatAreas(totals.fieldM2)),
+            createField(
+                t('Share covered'),
+                formatShare(totals.coveredShare),
+                0.6
+            ),
+            createField(
+                t('Outside, not counted'),
+                formatAreas(totals.outsideM2)
+            )
+        ]
+    );
 }
 
 function describeDays(days, units) {
@@ -169,6 +196,7 @@ export function describeRecord({job, passes}, center) {
         ),
         title: job.name,
         figures: describeFigures(job, center, units),
+        farmField: describeFarmField(job, units),
         siteFields: [
             // A row cannot continue on the next page, so its line count is kept low.
             createField(

@@ -1,15 +1,24 @@
 import {
+    clip,
     closePath,
+    endPath,
     fillEvenOdd,
     lineTo,
     moveTo,
-    setFillingColor
+    popGraphicsState,
+    pushGraphicsState,
+    rectangle,
+    setFillingColor,
+    setLineWidth,
+    setStrokingColor,
+    stroke
 } from '@cantoo/pdf-lib';
 import {t} from 'i18next';
 
-import {getBounds} from '../../geometry/measure';
+import {getOutlineBounds} from '../../geometry/outlineBounds';
 import {createProjection} from '../../geometry/projection';
 import {simplifyVertices} from '../../geometry/simplify';
+import {LAYER_LABELS} from '../../utils/coverageLayers';
 import {selectScaleBar} from '../../utils/scaleBar';
 import {roundNumber} from '../roundNumber';
 import {drawTextLine} from './createPageFlow';
@@ -20,10 +29,16 @@ const KEY_HEIGHT = 16;
 const NORTH_ARROW_WIDTH = 10;
 const NORTH_ARROW_PATH = 'M5 0L10 15L5 11.5L0 15Z';
 const SWATCH_SIZE = 7;
-const SCALE_BAR_MAXIMUM_LENGTH = 80;
+const LEGEND_GAP = 7;
+const SCALE_BAR_MAXIMUM_LENGTH = 70;
 const SCALE_BAR_HEIGHT = 4;
-// Bottom first; the labels are translation keys.
-const LAYER_LABELS = {covered: 'Covered', overlap: 'Overlap', missed: 'Missed'};
+const BOUNDARY_WIDTH = 0.75;
+
+/** `{name, polygons}`, bottom first. The paint is opaque, so what stays visible of the field is what is left. */
+const listLayers = ({covered, overlap, missed, outside, boundary}) =>
+    Object.entries({remaining: boundary, outside, covered, overlap, missed})
+        .filter(([, polygons]) => polygons)
+        .map(([name, polygons]) => ({name, polygons}));
 
 /** Fits `bounds` into `box`, north up, clear of the north arrow and the key. */
 function createView({bounds, center}, box) {
@@ -50,7 +65,7 @@ function createView({bounds, center}, box) {
     };
 }
 
-function* drawPolygon(page, rings, view) {
+function* drawPolygon(page, rings, view, paintOperator) {
     for (const ring of rings) {
         simplifyVertices(ring.map(view.toPage)).forEach(({x, y}, index) => {
             const createOperator = index === 0 ? moveTo : lineTo;
@@ -59,7 +74,7 @@ function* drawPolygon(page, rings, view) {
         page.pushOperators(closePath());
         yield;
     }
-    page.pushOperators(fillEvenOdd());
+    page.pushOperators(paintOperator);
 }
 
 function drawNorthArrow({page, layoutText}, box) {
@@ -77,9 +92,11 @@ function drawNorthArrow({page, layoutText}, box) {
     });
 }
 
-function drawLegend({page, layoutText}, box) {
+function drawLegend({page, layoutText}, box, layers) {
     let x = box.x + PADDING;
-    for (const [layer, label] of Object.entries(LAYER_LABELS)) {
+    for (const [layer, label] of Object.entries(LAYER_LABELS).filter(([name]) =>
+        layers.some(other => other.name === name)
+    )) {
         const [line] = layoutText(t(label), TEXT_STYLES.label);
         page.drawRectangle({
             x,
@@ -90,7 +107,7 @@ function drawLegend({page, layoutText}, box) {
         });
         x += SWATCH_SIZE + PADDING / 3;
         drawTextLine(page, line, {x, y: box.y + KEY_HEIGHT});
-        x += line.width + PADDING;
+        x += line.width + LEGEND_GAP;
     }
 }
 
@@ -113,9 +130,9 @@ function drawScaleBar({page, layoutText}, box, {pointsPerMeter, units}) {
     });
 }
 
-/** The coverage's `{bounds, center}`, or null when nothing is covered. */
+/** The map's `{bounds, center}`, or null when it has nothing to show. */
 export function locateCoverage(outline) {
-    const bounds = getBounds(outline.covered);
+    const bounds = getOutlineBounds(outline);
     return (
         bounds && {
             bounds,
@@ -140,13 +157,34 @@ export function* drawCoverageMap(flow, box, {outline, location, units}) {
         return;
     }
     const view = createView(location, box);
-    for (const layer of Object.keys(LAYER_LABELS)) {
-        page.pushOperators(setFillingColor(COLORS[layer]));
-        for (const rings of outline[layer]) {
-            yield* drawPolygon(page, rings, view);
+    const layers = listLayers(outline);
+    // The ground outside the field can reach beyond the map.
+    page.pushOperators(
+        pushGraphicsState(),
+        rectangle(
+            box.x,
+            box.y + KEY_HEIGHT,
+            box.width,
+            box.height - KEY_HEIGHT
+        ),
+        clip(),
+        endPath()
+    );
+    for (const {name, polygons} of layers) {
+        page.pushOperators(setFillingColor(COLORS[name]));
+        for (const rings of polygons) {
+            yield* drawPolygon(page, rings, view, fillEvenOdd());
         }
     }
+    page.pushOperators(
+        setStrokingColor(COLORS.text),
+        setLineWidth(BOUNDARY_WIDTH)
+    );
+    for (const rings of outline.boundary ?? []) {
+        yield* drawPolygon(page, rings, view, stroke());
+    }
+    page.pushOperators(popGraphicsState());
     drawNorthArrow(flow, box);
-    drawLegend(flow, box);
+    drawLegend(flow, box, layers);
     drawScaleBar(flow, box, {pointsPerMeter: view.pointsPerMeter, units});
 }

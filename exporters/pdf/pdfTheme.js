@@ -11,7 +11,9 @@ export const COLORS = {
     mapGround: fromBytes(245, 247, 250),
     covered: fromBytes(134, 218, 255),
     overlap: fromBytes(10, 63, 181),
-    missed: fromBytes(255, 90, 54)
+    missed: fromBytes(255, 90, 54),
+    remaining: fromBytes(255, 233, 184),
+    outside: fromBytes(205, 213, 226)
 };
 
 const createStyle = (size, lineHeight, color, weight = 'regular') => ({

@@ -7,11 +7,13 @@ import Touchable from './Touchable';
 import {palette, spacing} from './theme';
 
 /**
- * A pressable row. With `isSelected` (true or false) it is one option of
+ * A pressable row that starts with `icon` or `leading`.
+ * With `isSelected` (true or false) it is one option of
  * several; otherwise it ends in `trailing`, a chevron by default.
  */
 const ListRow = ({
     icon,
+    leading,
     title,
     description,
     color,
@@ -41,6 +43,7 @@ const ListRow = ({
             {icon ? (
                 <Icon name={icon} color={color ?? palette.primary} />
             ) : null}
+            {leading}
             <View style={styles.text}>
                 <AppText variant="medium" color={color}>
                     {title}

@@ -12,6 +12,7 @@ import EndWeatherPrompt from '../record/EndWeatherPrompt';
 import JobRecordDetails from '../record/JobRecordDetails';
 import ContinueActions from './components/ContinueActions';
 import JobActions from './components/JobActions';
+import JobFieldCard from './components/JobFieldCard';
 import JobFlagsRow from './components/JobFlagsRow';
 import JobMap from './components/JobMap';
 import JobTotalsCard from './components/JobTotalsCard';
@@ -58,6 +59,7 @@ const JobDetailScreen = ({navigation, route}) => {
                 isVisible={hasJustFinished}
                 onClose={() => navigation.setParams({hasJustFinished: false})}
             />
+            {job.field && <JobFieldCard job={job} />}
             <JobActions job={job} />
             <BackupStatus job={job} />
             <JobFlagsRow jobId={jobId} />

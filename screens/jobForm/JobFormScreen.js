@@ -1,8 +1,8 @@
-import React from 'react';
+import React, {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {createJobQuery} from '../../hooks/jobQueries';
+import {JOB_QUERY} from '../../hooks/jobQueries';
 import useQuery from '../../hooks/useQuery';
 import {selectPreferences} from '../../reducers/preferences_reducer';
 import {groupPassesByDay} from '../../utils/record/days';
@@ -10,17 +10,27 @@ import {Button, EmptyState, LoadingState, Screen} from '../components';
 import JobForm from './components/JobForm';
 import {getEditValues, getNewValues, getRepeatValues} from './jobValues';
 
-/** `sourceJob` is the job with `jobId` or, without one, the last job. */
-const FORM_SOURCES_QUERY = createJobQuery(async ({jobs}, jobId) => {
-    const sourceJob = jobId
-        ? await jobs.getJob(jobId)
-        : (await jobs.listJobs({limit: 1}))[0];
-    return {
-        sourceJob,
-        days: groupPassesByDay(jobId ? await jobs.listPasses(jobId) : []),
-        suggestions: await jobs.getSuggestions()
-    };
-});
+/**
+ * `sourceJob` is the job with `jobId` or, without one, the last job. `field` is the
+ * present version of that job's field, or else the one with `fieldId`; it may be null.
+ */
+const FORM_SOURCES_QUERY = {
+    async read({jobs, fields}, {jobId, fieldId}) {
+        const sourceJob = jobId
+            ? await jobs.getJob(jobId)
+            : (await jobs.listJobs({limit: 1}))[0];
+        const sourceFieldId = jobId ? sourceJob?.fieldId : fieldId;
+        return {
+            sourceJob,
+            field: sourceFieldId ? await fields.getField(sourceFieldId) : null,
+            hasFields: (await fields.listFields()).length > 0,
+            days: groupPassesByDay(jobId ? await jobs.listPasses(jobId) : []),
+            suggestions: await jobs.getSuggestions()
+        };
+    },
+    subscribe: (services, {jobId}, listener) =>
+        JOB_QUERY.subscribe(services, jobId, listener)
+};
 
 function selectMode({jobId, templateJobId}) {
     if (jobId) {
@@ -31,17 +41,21 @@ function selectMode({jobId, templateJobId}) {
         : {title: 'New Job', getValues: getNewValues};
 }
 
-/** Edits the job `jobId`, or creates one, from the details of `templateJobId` if given. */
+/** Edits the job `jobId`, or creates one, from the details of `templateJobId` or in the field `fieldId` if given. */
 const JobFormScreen = ({navigation, route}) => {
     const {t} = useTranslation();
     const preferences = useSelector(selectPreferences);
-    const {jobId, templateJobId} = route.params ?? {};
+    const {jobId, templateJobId, fieldId} = route.params ?? {};
     const sourceJobId = jobId ?? templateJobId;
+    const sourceIds = useMemo(
+        () => ({jobId: sourceJobId, fieldId}),
+        [sourceJobId, fieldId]
+    );
     const {
         value: sources,
         status,
         retry
-    } = useQuery(FORM_SOURCES_QUERY, sourceJobId);
+    } = useQuery(FORM_SOURCES_QUERY, sourceIds);
     const {title, getValues} = selectMode({jobId, templateJobId});
 
     if (sources && (sources.sourceJob || !sourceJobId)) {
@@ -50,11 +64,9 @@ const JobFormScreen = ({navigation, route}) => {
                 title={t(title)}
                 job={jobId ? sources.sourceJob : null}
                 days={sources.days}
-                initialValues={getValues(
-                    sources.sourceJob,
-                    preferences,
-                    sources.days
-                )}
+                initialValues={getValues(sources, preferences)}
+                hasFields={sources.hasFields}
+                shouldProposeField={!jobId && !fieldId}
                 suggestions={sources.suggestions}
             />
         );

@@ -6,6 +6,7 @@ import {
     SPRAY_VOLUME_UNITS
 } from '../../utils/record/rateUnits';
 import {getWidthText, parseWidthM} from '../../utils/width';
+import {applyField, getFieldValues} from './fieldChoice';
 import {OPERATOR_LINK, PRODUCT_LINK, keepDetails} from './linkedDetails';
 import {
     getDayObservationTime,
@@ -83,22 +84,41 @@ function toJobValues(details, {units, isRateCopied, startTime}) {
 }
 
 /** Start weather that a worked job lacks gets the time at which its first day began. */
-export const getEditValues = (job, {units}, [firstDay]) =>
-    toJobValues(job, {
+export const getEditValues = (
+    {sourceJob: job, field, days: [firstDay]},
+    {units}
+) => ({
+    ...toJobValues(job, {
         units,
         startTime: firstDay && getDayObservationTime(firstDay, 'start')
-    });
+    }),
+    ...getFieldValues({
+        job,
+        field: job.field && {...job.field, id: job.fieldId},
+        replaceableTexts: {name: job.field?.name, customer: field?.customer}
+    })
+});
 
 /** Weather and notes describe the earlier job's day, so they are not repeated. */
-export const getRepeatValues = (job, {units}) =>
-    toJobValues(
+export const getRepeatValues = ({sourceJob: job, field}, {units}) => ({
+    ...toJobValues(
         {...job, weatherReadings: [], notes: null},
         {units, isRateCopied: true}
-    );
+    ),
+    ...getFieldValues({
+        job,
+        field,
+        // A job without a field is usually named after its ground.
+        replaceableTexts: {
+            name: (job.field ?? job).name,
+            customer: job.customer
+        }
+    })
+});
 
-/** `lastJob` is undefined on a device without jobs. */
-export const getNewValues = (lastJob, preferences) =>
-    toJobValues(
+/** `sourceJob` is the last job, which is undefined on a device without jobs. */
+export function getNewValues({sourceJob: lastJob, field}, preferences) {
+    const values = toJobValues(
         {
             implementType: lastJob?.implementType ?? 'spray',
             operator: lastJob?.operator,
@@ -108,6 +128,8 @@ export const getNewValues = (lastJob, preferences) =>
         },
         {units: preferences.units}
     );
+    return applyField({...values, ...getFieldValues({})}, field);
+}
 
 export const getRateUnit = (product, {units, implementType}) =>
     product.rateUnit ?? DEFAULT_RATE_UNITS[units][implementType];

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
 import {useTranslation} from 'react-i18next';
 
-import {getBounds} from '../../geometry/measure';
 import {fitCamera, getMetersPerPixel} from '../../geometry/mercator';
+import {getOutlineBounds} from '../../geometry/outlineBounds';
 import {palette, spacing} from '../components';
 import AerialBackdrop from './components/AerialBackdrop';
 import CoverageLegend from './components/CoverageLegend';
@@ -13,7 +13,8 @@ import ScaleBar from './components/ScaleBar';
 import useViewSize from './hooks/useViewSize';
 import {buildLinePath, buildRingsPath, createPixelProjection} from './svgPaths';
 
-const LAYERS = ['covered', 'overlap', 'missed'];
+// A strip under a pixel wide must stay visible.
+const STROKED_LAYERS = ['covered', 'missed'];
 const MAXIMUM_ZOOM = 18;
 // The field stays out of the strips that hold the scale bar and the legend:
 // above and below a wide field, or beside a tall one.
@@ -21,43 +22,68 @@ const ARRANGEMENTS = [
     {isStacked: false, marginX: spacing.lg, marginY: 44},
     {isStacked: true, marginX: 104, marginY: spacing.lg}
 ];
-// On a narrower map, the legend's row would cover the imagery credit.
+// On a narrower map, or with a field's layers, the legend's row would cover the imagery credit.
 const LEGEND_BESIDE_CREDIT_WIDTH = 376;
 const LEGEND_RAISE_PX = 16;
 const NO_LINES = [];
 
-const getLegendRaise = (isStacked, width) =>
-    !isStacked && width < LEGEND_BESIDE_CREDIT_WIDTH ? LEGEND_RAISE_PX : 0;
+const getLegendRaise = (isStacked, width, hasBoundary) =>
+    !isStacked && (hasBoundary || width < LEGEND_BESIDE_CREDIT_WIDTH)
+        ? LEGEND_RAISE_PX
+        : 0;
 
 /** The arrangement in which the field is largest, with its camera. */
-function selectArrangement(bounds, {width, height}) {
-    return ARRANGEMENTS.map(({isStacked, marginX, marginY}) => ({
-        isStacked,
-        camera: fitCamera(bounds, {
+function selectArrangement(bounds, {width, height}, hasBoundary) {
+    return ARRANGEMENTS.map(({isStacked, marginX, marginY}) => {
+        const legendRaise = getLegendRaise(isStacked, width, hasBoundary);
+        const camera = fitCamera(bounds, {
             width: Math.max(width - 2 * marginX, 1),
-            height: Math.max(
-                height - 2 * (marginY + getLegendRaise(isStacked, width)),
-                1
-            ),
+            height: Math.max(height - 2 * (marginY + legendRaise), 1),
             maximumZoom: MAXIMUM_ZOOM
-        })
-    })).reduce((best, other) =>
+        });
+        return {isStacked, legendRaise, camera};
+    }).reduce((best, other) =>
         other.camera.zoom > best.camera.zoom ? other : best
     );
 }
 
+/** `{layers, boundaryPath}`; the layers that are not empty, bottom first. */
+function buildLayers(outline, project) {
+    const buildPath = name =>
+        buildRingsPath((outline[name] ?? []).flat(), project);
+    const boundaryPath = buildPath('boundary');
+    const covered = buildPath('covered');
+    const layers = Object.entries({
+        // Under the even-odd rule, the covered ground is a hole in the field.
+        remaining: boundaryPath && boundaryPath + covered,
+        outside: buildPath('outside'),
+        covered,
+        overlap: buildPath('overlap'),
+        missed: buildPath('missed')
+    })
+        .filter(([, path]) => path !== '')
+        .map(([name, path]) => ({name, path}));
+    return {layers, boundaryPath};
+}
+
 function layOutMap(outline, lines, size) {
-    const bounds = size && getBounds([outline.covered, lines]);
+    const bounds = size && getOutlineBounds(outline, lines);
     if (!bounds) {
         return null;
     }
-    const {camera, isStacked} = selectArrangement(bounds, size);
-    const project = createPixelProjection(camera);
-    const layers = LAYERS.filter(name => outline[name].length > 0).map(
-        name => ({name, path: buildRingsPath(outline[name].flat(), project)})
+    const arrangement = selectArrangement(
+        bounds,
+        size,
+        Boolean(outline.boundary)
     );
+    const project = createPixelProjection(arrangement.camera);
     const linePath = lines.map(line => buildLinePath(line, project)).join('');
-    return {camera, isStacked, layers, linePath, project};
+    return {
+        ...arrangement,
+        ...buildLayers(outline, project),
+        linePath,
+        project
+    };
 }
 
 /**
@@ -102,15 +128,23 @@ const CoverageSvg = ({
                                     d={path}
                                     fill={palette[name]}
                                     fillRule="evenodd"
-                                    // A strip under a pixel wide must stay visible.
                                     stroke={
-                                        name === 'overlap'
-                                            ? 'none'
-                                            : palette[name]
+                                        STROKED_LAYERS.includes(name)
+                                            ? palette[name]
+                                            : 'none'
                                     }
                                     strokeWidth={0.75}
                                 />
                             ))}
+                            {map.boundaryPath !== '' && (
+                                <Path
+                                    testID="boundary"
+                                    d={map.boundaryPath}
+                                    fill="none"
+                                    stroke={palette.boundary}
+                                    strokeWidth={1.5}
+                                />
+                            )}
                             {map.linePath !== '' && (
                                 <Path
                                     testID="track-lines"
@@ -138,10 +172,8 @@ const CoverageSvg = ({
                         style={[
                             styles.legend,
                             {
-                                marginBottom: getLegendRaise(
-                                    map.isStacked,
-                                    size.width
-                                )
+                                marginBottom: map.legendRaise,
+                                maxWidth: size.width - 2 * spacing.sm
                             }
                         ]}
                     />
@@ -155,7 +187,13 @@ const styles = StyleSheet.create({
     ground: {backgroundColor: palette.mapGround, overflow: 'hidden'},
     scaleBar: {position: 'absolute', top: spacing.sm, left: spacing.sm},
     northArrow: {position: 'absolute', top: spacing.sm, right: spacing.sm},
-    legend: {position: 'absolute', bottom: spacing.sm, left: spacing.sm}
+    legend: {
+        position: 'absolute',
+        bottom: spacing.sm,
+        left: spacing.sm,
+        flexWrap: 'wrap',
+        rowGap: 0
+    }
 });
 
 export default memo(CoverageSvg);

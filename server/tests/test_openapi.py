@@ -35,6 +35,8 @@ def make_consistent(upload):
     upload["summary"]["productTotals"] = [None] * len(upload["job"]["products"])
     for job_pass in upload["passes"]:
         job_pass["id"] = str(uuid4())
+        job_pass.pop("trimIndex", None)
+        job_pass["removedRanges"] = []
         job_pass["points"] = {name: [] for name in job_pass["points"]}
     upload["job"]["id"] = str(uuid4())
     upload["baseRevision"] = None

@@ -17,6 +17,9 @@ export function getFieldTotals(field, {areaM2, outsideM2 = 0}) {
 // Absorbs the rounding of a field that is covered whole.
 const SHARE_TOLERANCE = 0.0005;
 
-/** "99%", rounded down, so that 100% means that nothing is left. */
-export const formatShare = share =>
-    `${Math.floor(100 * (share + SHARE_TOLERANCE))}%`;
+/** Rounded down, so that 100 means that nothing is left. */
+export const getSharePercent = share =>
+    Math.floor(100 * (share + SHARE_TOLERANCE));
+
+/** "99%" */
+export const formatShare = share => `${getSharePercent(share)}%`;

@@ -8,6 +8,7 @@ import {
 } from '../../browser';
 import {generateFarmDrive} from '../../sampleJobs/farmDrive';
 import {SPRAY_DETAILS} from '../../sampleJobs/sampleDetails';
+import {recordFieldJob} from './fieldJobs';
 
 const DESKTOP = {viewport: {width: 1280, height: 800}, isMobile: false};
 // The printable area of a Letter page with 12 mm margins.
@@ -107,6 +108,12 @@ const ARRANGERS_BY_STATE = {
     },
     async 'shared-job'(page, server) {
         const {shareUrl} = await uploadSprayJob(page, server);
+        await page.goto(shareUrl);
+    },
+    async 'field-job'(page, server) {
+        const {shareUrl} = await uploadJobs(page, server, [
+            await recordFieldJob(page)
+        ]);
         await page.goto(shareUrl);
     },
     'revoked-link': (page, server) => page.goto(`${server.url}/s/revoked`),

@@ -3,23 +3,15 @@ import {useMemo} from 'react';
 import {FIELD_ACTIVITY_QUERY, FIELDS_QUERY} from '../../../hooks/fieldQueries';
 import useQuery from '../../../hooks/useQuery';
 import {groupFields, indexFields, searchFields} from '../fieldRows';
-import useAccuratePosition from './useAccuratePosition';
+import useCurrentFieldId from './useCurrentFieldId';
 import useRestrictions from './useRestrictions';
-
-const CURRENT_FIELD_ID_QUERY = {
-    read: async ({fields}, position) =>
-        position && (await fields.findFieldAt(position))?.id,
-    subscribe: FIELDS_QUERY.subscribe,
-    keepsPreviousValue: true
-};
 
 /** The fields that match `search`, as `fields` for the map and as `rows` for the list. */
 export default function useFieldList(search) {
     const summaries = useQuery(FIELDS_QUERY);
     const activity = useQuery(FIELD_ACTIVITY_QUERY);
     const restrictions = useRestrictions(activity.value);
-    const position = useAccuratePosition();
-    const currentFieldId = useQuery(CURRENT_FIELD_ID_QUERY, position).value;
+    const {position, currentFieldId} = useCurrentFieldId();
 
     const entries = useMemo(
         () => indexFields(summaries.value ?? []),

@@ -24,7 +24,10 @@ const JobMap = ({jobId, trackLines, renderOverlay}) => {
         retry
     } = useQuery(OUTLINE_QUERY, jobId);
 
-    if (outline && (outline.covered.length > 0 || trackLines)) {
+    if (
+        outline &&
+        (outline.covered.length > 0 || outline.boundary || trackLines)
+    ) {
         return (
             <CoverageSvg
                 outline={outline}

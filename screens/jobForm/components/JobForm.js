@@ -18,6 +18,7 @@ import useSaveJob from '../hooks/useSaveJob';
 import {findFirstError, jobSchema} from '../jobSchema';
 import {hasRecordDetails, listStartReadings} from '../jobValues';
 import {validateObservationTime} from '../weatherValues';
+import FieldChoice from './FieldChoice';
 import FormTextField from './FormTextField';
 import ImplementFields from './ImplementFields';
 import ObservationTimeField from './ObservationTimeField';
@@ -28,7 +29,15 @@ import UnsavedChangesDialog from './UnsavedChangesDialog';
 import WeatherFields from './WeatherFields';
 
 /** `job` is the job to update, or null for a new one; `days` are those of its work. */
-const JobForm = ({title, job, days, initialValues, suggestions}) => {
+const JobForm = ({
+    title,
+    job,
+    days,
+    initialValues,
+    suggestions,
+    hasFields,
+    shouldProposeField
+}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {clock} = useAdapters();
@@ -98,6 +107,12 @@ const JobForm = ({title, job, days, initialValues, suggestions}) => {
                     scrollRef={errorScroll.scrollRef}
                     {...saveProps}>
                     <View ref={errorScroll.contentRef} style={styles.fields}>
+                        {(hasFields || job?.field) && (
+                            <FieldChoice
+                                job={job}
+                                shouldPropose={shouldProposeField}
+                            />
+                        )}
                         <FormTextField
                             name="name"
                             label={t('Job name')}

@@ -12,6 +12,7 @@ import {
     SegmentedControl,
     palette
 } from '../../components';
+import {getCustomerName} from '../../fields/fieldRows';
 import {toProductValues} from '../jobValues';
 import {OPERATOR_LINK, setDetails} from '../linkedDetails';
 import FormTextField from './FormTextField';
@@ -59,7 +60,13 @@ const RecordDetailsSection = ({suggestions, isExpanded, onToggle}) => {
                 <ListRow
                     icon="clipboard-text-outline"
                     title={t('Record details')}
-                    description={t('Customer, license, more products')}
+                    description={
+                        values.customer.trim()
+                            ? t('For {{customer}}', {
+                                  customer: getCustomerName(values)
+                              })
+                            : t('Customer, license, more products')
+                    }
                     aria-expanded={isExpanded}
                     trailing={
                         <Icon

@@ -20,11 +20,19 @@ const pickChangedMembers = (details, originalDetails) =>
  */
 export default function useSaveJob(job, initialValues) {
     const navigation = useNavigation();
-    const {jobs} = useServices();
+    const {jobs, fields} = useServices();
     const {clock} = useAdapters();
     const [savedJobId, setSavedJobId] = useState(null);
     const [originalValues] = useState(initialValues);
     const isNewJob = job === null;
+
+    /** The present version of the chosen field; undefined when an edit leaves the job's own copy. */
+    async function readField({field}) {
+        if (!isNewJob && field?.id === originalValues.field?.id) {
+            return undefined;
+        }
+        return field && fields.getField(field.id);
+    }
 
     const action = useAction(async values => {
         if (savedJobId) {
@@ -32,17 +40,16 @@ export default function useSaveJob(job, initialValues) {
         }
         const options = {weatherReadings: job?.weatherReadings ?? [], clock};
         const details = toJobDetails(values, options);
+        const field = await readField(values);
         const savedJob = isNewJob
-            ? await jobs.createJob(details)
+            ? await jobs.createJob(details, {field})
             : await jobs.updateJob(
                   job.id,
                   pickChangedMembers(
                       details,
                       toJobDetails(originalValues, options)
                   ),
-                  {
-                      onProgress: action.onProgress
-                  }
+                  {field, onProgress: action.onProgress}
               );
         setSavedJobId(savedJob.id);
     });

@@ -6,9 +6,9 @@ import DriveBanner from '../../boundaryDrive/DriveBanner';
 import {SearchField, spacing} from '../../components';
 import RecordingBanner from './RecordingBanner';
 import RecoveryBanner from './RecoveryBanner';
-import YearTotals from './YearTotals';
+import ListTotals from './ListTotals';
 
-const JobListHeader = ({jobList: {search, yearTotals, changeSearch}}) => {
+const JobListHeader = ({jobList: {search, totals, changeSearch}}) => {
     const {t} = useTranslation();
 
     return (
@@ -16,7 +16,7 @@ const JobListHeader = ({jobList: {search, yearTotals, changeSearch}}) => {
             <RecordingBanner />
             <DriveBanner />
             <RecoveryBanner />
-            <YearTotals totals={yearTotals} />
+            <ListTotals totals={totals} />
             <SearchField
                 label={t('Search jobs')}
                 value={search}

@@ -26,6 +26,7 @@ import {
     StatusBadge,
     Touchable
 } from '../../components';
+import {getCustomerName} from '../../fields/fieldRows';
 import JobThumbnail from './JobThumbnail';
 
 const JobRow = ({job}) => {
@@ -47,12 +48,16 @@ const JobRow = ({job}) => {
     const description = `${t(
         IMPLEMENT_TYPES[job.implementType].label
     )} · ${date}`;
+    const subjects = [getCustomerName(job), job.products[0]?.name].filter(
+        Boolean
+    );
 
     return (
         <Touchable
             label={[
                 job.name,
                 description,
+                ...subjects,
                 hasCoverageFailed
                     ? t('Area not calculated')
                     : joinQuantity(area),
@@ -71,7 +76,21 @@ const JobRow = ({job}) => {
                         <AppText variant="small" color={palette.secondaryText}>
                             {description}
                         </AppText>
-                        <StatusBadge status={job.status} />
+                        {subjects.length > 0 && (
+                            <View>
+                                {subjects.map((subject, index) => (
+                                    <AppText
+                                        key={index}
+                                        variant="small"
+                                        numberOfLines={1}>
+                                        {subject}
+                                    </AppText>
+                                ))}
+                            </View>
+                        )}
+                        {job.status !== 'finished' && (
+                            <StatusBadge status={job.status} />
+                        )}
                     </View>
                     <View style={styles.figures}>
                         <Metric quantity={area} />

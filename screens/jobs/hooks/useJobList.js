@@ -6,12 +6,14 @@ import useQuery from '../../../hooks/useQuery';
 
 const PAGE_SIZE = 30;
 
-/** The first `limit` jobs that match `search`, and the totals of `year`. */
+/** The first `limit` jobs that match `search`, and their totals or, without a search, those of `year`. */
 const JOB_LIST_QUERY = {
     async read({jobs}, {search, limit, year}) {
         // One extra row tells whether another page exists.
         const items = await jobs.listJobs({search, limit: limit + 1});
-        const totals = await jobs.getYearTotals(year);
+        const totals = search.trim()
+            ? {year: null, ...(await jobs.getSearchTotals(search))}
+            : {year, ...(await jobs.getYearTotals(year))};
         const anyJobs =
             items.length > 0 ? items : await jobs.listJobs({limit: 1});
 
@@ -20,7 +22,7 @@ const JOB_LIST_QUERY = {
             isEmpty: anyJobs.length === 0,
             items: items.slice(0, limit),
             hasMore: items.length > limit,
-            yearTotals: {year, ...totals}
+            totals
         };
     },
     subscribe: ({jobs}, filter, listener) => jobs.subscribe(listener),

@@ -2,11 +2,10 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
+import {LAYER_LABELS} from '../../../utils/coverageLayers';
 import {spacing} from '../../components';
 import LayerSwatch from './LayerSwatch';
 import MapChip, {MapChipText} from './MapChip';
-
-const LABELS = {covered: 'Covered', overlap: 'Overlap', missed: 'Missed'};
 
 /** Names the colors of the `layers` that a map shows. */
 const CoverageLegend = ({layers, isStacked, style}) => {
@@ -14,12 +13,14 @@ const CoverageLegend = ({layers, isStacked, style}) => {
 
     return layers.length === 0 ? null : (
         <MapChip isStacked={isStacked} style={style}>
-            {layers.map(layer => (
-                <View key={layer} style={styles.entry}>
-                    <LayerSwatch layer={layer} />
-                    <MapChipText>{t(LABELS[layer])}</MapChipText>
-                </View>
-            ))}
+            {Object.keys(LAYER_LABELS)
+                .filter(layer => layers.includes(layer))
+                .map(layer => (
+                    <View key={layer} style={styles.entry}>
+                        <LayerSwatch layer={layer} />
+                        <MapChipText>{t(LAYER_LABELS[layer])}</MapChipText>
+                    </View>
+                ))}
         </MapChip>
     );
 };

@@ -34,7 +34,6 @@
     --overlap: #0a3fb5;
     --missed: #ff5a36;
     --remaining: #ffb020;
-    --outside: #d7f3ff;
     --guidance: #ffd60a;
     --map-ground: #3d4a35;
     --radius: 12px;

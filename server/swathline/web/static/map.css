@@ -47,8 +47,8 @@
     fill-opacity: 0.4;
 }
 .layer-outside {
-    fill: var(--outside);
-    fill-opacity: 0.4;
+    fill: var(--covered);
+    fill-opacity: 0.22;
 }
 .layer-boundary {
     fill: none;
@@ -134,7 +134,7 @@
     --swatch: var(--remaining);
 }
 .legend-outside {
-    --swatch: var(--outside);
+    --swatch: color-mix(in srgb, var(--covered) 22%, transparent);
 }
 .legend-guidance {
     --swatch: var(--guidance);

@@ -7,7 +7,8 @@ import useUnits from '../../../hooks/useUnits';
 import {formatFixed, getAreaQuantity} from '../../../utils/format';
 import {Card, Metric, palette} from '../../components';
 
-const YearTotals = ({totals}) => {
+/** The totals of `totals.year` or, when that is null, of the jobs that match the search. */
+const ListTotals = ({totals}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const {year, jobCount, recordingJob} = totals;
@@ -21,11 +22,11 @@ const YearTotals = ({totals}) => {
         <Card style={styles.card}>
             <Metric
                 quantity={getAreaQuantity(areaM2, units)}
-                label={t('Covered in {{year}}', {year})}
+                label={year ? t('Covered in {{year}}', {year}) : t('Covered')}
             />
             <Metric
                 quantity={{value: formatFixed(jobCount, 0)}}
-                label={t('Jobs', {count: jobCount})}
+                label={t(year ? 'Jobs' : 'Matching jobs', {count: jobCount})}
             />
             <Metric
                 quantity={{value: formatFixed(overlapPercent, 1), unit: '%'}}
@@ -44,4 +45,4 @@ const styles = StyleSheet.create({
     }
 });
 
-export default YearTotals;
+export default ListTotals;

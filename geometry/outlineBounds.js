@@ -1,0 +1,15 @@
+import {getBounds} from './measure';
+
+/**
+ * The bounds that a map of an Outline shows, with `extraCoordinates`; null when it is empty.
+ * A trip far from the field would shrink it, so the ground outside counts only when nothing is covered.
+ */
+export const getOutlineBounds = (
+    {covered, outside = [], boundary = []},
+    extraCoordinates = []
+) =>
+    getBounds([
+        covered.length > 0 ? covered : outside,
+        boundary,
+        extraCoordinates
+    ]);

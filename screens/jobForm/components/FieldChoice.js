@@ -1,0 +1,93 @@
+import {useFormikContext} from 'formik';
+import React, {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+
+import {FIELDS_QUERY} from '../../../hooks/fieldQueries';
+import useQuery from '../../../hooks/useQuery';
+import {Card, FormField} from '../../components';
+import useCurrentFieldId from '../../fields/hooks/useCurrentFieldId';
+import {applyField} from '../fieldChoice';
+import FieldOption from './FieldOption';
+import FieldSheet from './FieldSheet';
+
+/** The job's field. With `shouldPropose`, it follows the user's position until they choose one. */
+const FieldChoice = ({job, shouldPropose}) => {
+    const {t} = useTranslation();
+    const {values, dirty, isSubmitting, setValues, resetForm} =
+        useFormikContext();
+    const summaries = useQuery(FIELDS_QUERY).value;
+    const {currentFieldId} = useCurrentFieldId();
+    const [isSheetVisible, setIsSheetVisible] = useState(false);
+    const hasChosenRef = useRef(false);
+    const findSummary = id => summaries?.find(summary => summary.id === id);
+    const currentField = findSummary(currentFieldId);
+
+    useEffect(() => {
+        const isProposalDue =
+            shouldPropose &&
+            !hasChosenRef.current &&
+            !isSubmitting &&
+            currentField &&
+            currentField.id !== values.field?.id;
+        // A proposal alone is not a change that leaving the form would lose.
+        if (isProposalDue && dirty) {
+            setValues(applyField(values, currentField));
+        } else if (isProposalDue) {
+            resetForm({values: applyField(values, currentField)});
+        }
+    }, [
+        shouldPropose,
+        isSubmitting,
+        currentField,
+        values,
+        dirty,
+        setValues,
+        resetForm
+    ]);
+
+    const handleOpen = () => {
+        Keyboard.dismiss();
+        setIsSheetVisible(true);
+    };
+
+    const handleSelect = field => {
+        hasChosenRef.current = true;
+        setIsSheetVisible(false);
+        setValues(applyField(values, field));
+    };
+
+    return (
+        <FormField
+            label={t('Field')}
+            hint={
+                job?.pointCount > 0
+                    ? t('Another field recalculates the whole job.')
+                    : undefined
+            }>
+            <Card isFlush>
+                <FieldOption
+                    field={
+                        values.field && {
+                            outline: findSummary(values.field.id)?.outline,
+                            ...values.field
+                        }
+                    }
+                    isCurrent={values.field?.id === currentFieldId}
+                    label={t('Field: {{name}}', {
+                        name: values.field?.name ?? t('No field')
+                    })}
+                    onPress={handleOpen}
+                />
+            </Card>
+            <FieldSheet
+                isVisible={isSheetVisible}
+                selectedFieldId={values.field?.id ?? null}
+                onSelect={handleSelect}
+                onClose={() => setIsSheetVisible(false)}
+            />
+        </FormField>
+    );
+};
+
+export default FieldChoice;
