@@ -85,6 +85,18 @@ test('jobs from before a sign-in are left out of the next account', async () => 
     expect(listCloudJobs(application, OTHER_EMAIL)).toEqual([]);
 });
 
+test('jobs of a deleted account belong to the new one of the same address', async () => {
+    const application = await createSignedInDevice();
+    const job = await recordUploadedJob(application, {lengthM: 20});
+    await application.services.account.signOut();
+    application.adapters.backend.simulateAccountDeletion(EMAIL);
+    await signIn(application);
+
+    await signIn(application, OTHER_EMAIL);
+
+    expect(await getBackupState(application, job.id)).toBe('otherAccount');
+});
+
 test('after the server is restored from a dump, no job counts as backed up', async () => {
     let isRestoredFromDump = false;
     const {backend} = (await createSignedInDevice()).adapters;

@@ -1,4 +1,5 @@
 import {
+    assignUnownedItems,
     clearUploadErrors,
     deleteCloudAccount,
     insertCloudAccount,
@@ -58,6 +59,7 @@ export function createChangeFeed({api, clock, database, store, onChange}) {
                 }
             }
             await insertCloudAccount(connection, {userId, email});
+            await assignUnownedItems(connection, userId);
         });
         await store.loadAll();
     }
