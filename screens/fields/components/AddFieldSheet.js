@@ -35,7 +35,6 @@ const BOUNDARY_SOURCES = [
 const AddFieldSheet = ({isVisible, onClose}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const {routeNames} = navigation.getParent().getState();
 
     const handleSelect = routeName => {
         onClose();
@@ -48,9 +47,7 @@ const AddFieldSheet = ({isVisible, onClose}) => {
             title={t('Add a field')}
             isVisible={isVisible}
             onClose={onClose}>
-            {BOUNDARY_SOURCES.filter(({routeName}) =>
-                routeNames.includes(routeName)
-            ).map(({routeName, icon, title, description}) => (
+            {BOUNDARY_SOURCES.map(({routeName, icon, title, description}) => (
                 <ListRow
                     key={routeName}
                     icon={icon}

@@ -22,6 +22,8 @@ const MapCaption = ({text, padding}) => (
 const styles = StyleSheet.create({
     caption: {
         position: 'absolute',
+        // The credit must stay legible over shapes that are drawn after it.
+        zIndex: 1,
         margin: spacing.xs,
         paddingHorizontal: spacing.xs,
         fontSize: 10,
