@@ -6,7 +6,8 @@ import {calculateTotal, getAppliedAreaM2} from '../utils/record/amounts';
 import {
     findNearestDay,
     groupPassesByDay,
-    mergePeriods
+    mergePeriods,
+    resolveUtcOffsetMinutes
 } from '../utils/record/days';
 import {getFieldTotals} from '../utils/record/fieldTotals';
 import {
@@ -24,7 +25,7 @@ import {roundNumber} from './roundNumber';
 
 // Spreadsheets read this notation as a date and time in every locale.
 const formatCellTime = (time, {utcOffsetMinutes}) =>
-    time && getLocalTime(time, utcOffsetMinutes).format('YYYY-MM-DD HH:mm');
+    getLocalTime(time, utcOffsetMinutes).format('YYYY-MM-DD HH:mm');
 
 const describeReading = (reading, units) =>
     `${t(WEATHER_PHASE_LABELS[reading.phase])} ${formatCellTime(
@@ -40,10 +41,14 @@ const describeTimeZones = (...days) =>
         t(', then ')
     );
 
-const describeReentry = ({job, hasLaterDays}) =>
+const describeReentry = ({job, lastDay, reentry, hasLaterDays}) =>
     joinTexts(
         [
             formatReentryNote(job),
+            reentry.utcOffsetMinutes !== lastDay.utcOffsetMinutes &&
+                t('The clocks change before then, to {{zone}}.', {
+                    zone: formatUtcOffset(reentry.utcOffsetMinutes)
+                }),
             hasLaterDays &&
                 t('The job has later days, with a later re-entry time.')
         ],
@@ -134,9 +139,9 @@ function createColumns(units) {
         ],
         [
             t('Re-entry allowed'),
-            ({lastDay, reentryAt}) => formatCellTime(reentryAt, lastDay)
+            ({reentry}) => reentry && formatCellTime(reentry.time, reentry)
         ],
-        [t('Re-entry note'), row => row.reentryAt && describeReentry(row)],
+        [t('Re-entry note'), row => row.reentry && describeReentry(row)],
         [t('Spray volume'), ({job}) => job.sprayVolume],
         [t('Spray volume unit'), ({job}) => job.sprayVolumeUnit],
         [t('Operator'), ({job}) => job.operator],
@@ -166,7 +171,7 @@ function createColumns(units) {
  * Only the days from `from` to `to` (local dates, inclusive) count, so the
  * reports of adjacent ranges add up.
  */
-export function listSeasonRows({job, passes}, {from, to}) {
+export function listSeasonRows({job, passes}, {from, to}, clock) {
     const days = groupPassesByDay(passes);
     const daysInRange = days.filter(({date}) => date >= from && date <= to);
     if (daysInRange.length === 0) {
@@ -177,13 +182,18 @@ export function listSeasonRows({job, passes}, {from, to}) {
     const readings = job.weatherReadings.filter(reading =>
         daysInRange.includes(findNearestDay(days, reading))
     );
+    const reentryAt = calculateReentryAt(job.products, daysInRange);
+    const reentry = reentryAt && {
+        time: reentryAt,
+        utcOffsetMinutes: resolveUtcOffsetMinutes(reentryAt, lastDay, clock)
+    };
     const products = job.products.length > 0 ? job.products : [null];
     return products.map((product, index) => ({
         job,
         period,
         lastDay,
         readings,
-        reentryAt: calculateReentryAt(job.products, daysInRange),
+        reentry,
         hasLaterDays: lastDay !== days.at(-1),
         product,
         rowNumber: index + 1,

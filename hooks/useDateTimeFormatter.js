@@ -5,5 +5,9 @@ import useAdapters from './useAdapters';
 export default function useDateTimeFormatter() {
     const {clock} = useAdapters();
 
-    return time => formatDateTime(time, clock.getUtcOffsetMinutes());
+    return time =>
+        formatDateTime(
+            time,
+            clock.getUtcOffsetMinutes(new Date(time).getTime())
+        );
 }

@@ -1,3 +1,4 @@
+import {createFakeClock} from '../../dev/fakes/clock';
 import {
     decodeJobDocument,
     encodeJobDocument
@@ -29,7 +30,9 @@ test.each([0, 20, STRIP_FIX_COUNT])(
         const [pass] = await jobs.listPasses(jobId);
         await removeRange(jobs, jobId, pass.id, trimIndex);
         const snapshot = await jobs.readJobSnapshot(jobId);
-        const document = convertToReleasedDocument(encodeJobDocument(snapshot));
+        const document = convertToReleasedDocument(
+            encodeJobDocument(snapshot, createFakeClock())
+        );
         const otherDevice = await launchTestServices();
 
         await otherDevice.jobs.importJobSnapshot(decodeJobDocument(document));

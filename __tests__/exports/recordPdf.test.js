@@ -2,6 +2,7 @@ import {createTestApplication} from '../support/createTestApplication';
 import {setUpExport} from '../support/exportFiles';
 import {
     FULL_DETAILS,
+    OFFSET_CHANGE,
     createProduct,
     createReading,
     generateTwoDays
@@ -182,3 +183,12 @@ test.each(['pdf', 'geojson', 'kml', 'gpx', 'csv'])(
         );
     }
 );
+
+test('re-entry after a daylight-saving change is in the new offset', async () => {
+    const {adapters, exportBytes} = await setUpExport(FULL_DETAILS);
+    adapters.clock.setOffsetChange(OFFSET_CHANGE);
+
+    const [text] = await readPdfPages(await exportBytes('pdf'));
+
+    expect(text).toContain('May 5, 2026, 9:02 PM (UTC-06:00)');
+});

@@ -2,6 +2,7 @@ import {parseCsv, readSharedText, setUpExport} from '../support/exportFiles';
 import {
     FULL_DETAILS,
     HOUR_MS,
+    OFFSET_CHANGE,
     createProduct,
     createReading,
     generatePass,
@@ -115,6 +116,17 @@ test("times after a daylight-saving change are in their own day's offset", async
         End: '2026-05-06 09:01',
         'Time zone': 'UTC-05:00, then UTC-06:00',
         'Re-entry allowed': '2026-05-06 21:02'
+    });
+});
+
+test('re-entry after a daylight-saving change is in the new offset', async () => {
+    const context = await setUpExport(FULL_DETAILS);
+    context.adapters.clock.setOffsetChange(OFFSET_CHANGE);
+
+    expect((await exportRows(context))[0]).toMatchObject({
+        'Time zone': 'UTC-05:00',
+        'Re-entry allowed': '2026-05-05 21:02',
+        'Re-entry note': expect.stringContaining('then, to UTC-06:00.')
     });
 });
 

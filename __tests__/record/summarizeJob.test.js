@@ -1,3 +1,4 @@
+import {createFakeClock} from '../../dev/fakes/clock';
 import {
     formatEndTime,
     formatReentryTime
@@ -91,10 +92,29 @@ describe('re-entry', () => {
             [4, 24, null]
         );
 
-        expect(formatReentryTime(summary)).toBe(
+        expect(formatReentryTime(summary, createFakeClock())).toBe(
             'May 6, 2026, 9:00 PM (UTC-05:00)'
         );
     });
+
+    test.each([
+        ["the job's", -300, 'May 6, 2026, 9:00 AM (UTC-06:00)'],
+        ['another', 60, 'May 6, 2026, 10:00 AM (UTC-05:00)']
+    ])(
+        'after a daylight-saving change, on a device in %s time zone',
+        (_, utcOffsetMinutes, expected) => {
+            const clock = createFakeClock();
+            clock.setUtcOffsetMinutes(utcOffsetMinutes);
+            clock.setOffsetChange({
+                timeMs: Date.parse('2026-05-06T07:00Z'),
+                utcOffsetMinutes: utcOffsetMinutes - 60
+            });
+
+            expect(
+                formatReentryTime(summarizePasses([MORNING_PASS], [24]), clock)
+            ).toBe(expected);
+        }
+    );
 
     test('counts from the end of a trimmed pass', () => {
         const pass = {

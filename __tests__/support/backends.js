@@ -14,7 +14,8 @@ export async function createSampleDocument() {
     const application = await createTestApplication();
     const {id} = await recordEditedJob(application);
     return encodeJobDocument(
-        await application.services.jobs.readJobSnapshot(id)
+        await application.services.jobs.readJobSnapshot(id),
+        application.adapters.clock
     );
 }
 

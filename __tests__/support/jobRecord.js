@@ -7,6 +7,12 @@ import {getDestination} from '../../geometry/measure';
 
 export const HOUR_MS = 3600000;
 
+/** Sets the clocks back an hour between the work of FULL_DETAILS and its re-entry. */
+export const OFFSET_CHANGE = {
+    timeMs: DEFAULT_START_TIME + 6 * HOUR_MS,
+    utcOffsetMinutes: -360
+};
+
 export const createProduct = members => ({
     name: null,
     rate: null,

@@ -6,12 +6,16 @@ export function createFakeClock() {
     let time = DEFAULT_TIME;
     let monotonicTime = 0;
     let utcOffsetMinutes = DEFAULT_UTC_OFFSET_MINUTES;
+    let offsetChange = null;
 
     return {
         getTime: () => time,
         getMonotonicTime: () => monotonicTime,
         getPressTime: () => monotonicTime,
-        getUtcOffsetMinutes: () => utcOffsetMinutes,
+        getUtcOffsetMinutes: (timeMs = time) =>
+            offsetChange && timeMs >= offsetChange.timeMs
+                ? offsetChange.utcOffsetMinutes
+                : utcOffsetMinutes,
         setTime(value) {
             time = value;
         },
@@ -20,6 +24,10 @@ export function createFakeClock() {
         },
         setUtcOffsetMinutes(value) {
             utcOffsetMinutes = value;
+        },
+        /** A daylight-saving change, `{timeMs, utcOffsetMinutes}`. */
+        setOffsetChange(change) {
+            offsetChange = change;
         }
     };
 }

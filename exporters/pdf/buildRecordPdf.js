@@ -110,14 +110,17 @@ function drawFooters(pages, {layoutText, width}, jobId) {
 }
 
 /**
- * The application record as PDF bytes. They depend on `record` alone, not on
- * the device's clock, time zone or preferences. Passes need no points.
+ * The application record as PDF bytes. They depend on `record` alone, except that
+ * `clock` gives a daylight-saving change before re-entry. Passes need no points.
  */
-export async function buildRecordPdf(record, {readFontFile, onProgress}) {
+export async function buildRecordPdf(
+    record,
+    {clock, readFontFile, onProgress}
+) {
     const {job, outline} = record;
     const units = getJobUnits(job);
     const location = locateCoverage(outline);
-    const content = describeRecord(record, location?.center);
+    const content = describeRecord(record, {center: location?.center, clock});
 
     const pdf = await PDFDocument.create({updateMetadata: false});
     pdf.setTitle(cleanText(job.name));

@@ -183,7 +183,7 @@ function describeWeather(readings, units) {
 }
 
 /** `center` is the middle of the coverage, or null. */
-export function describeRecord({job, passes}, center) {
+export function describeRecord({job, passes}, {center, clock}) {
     const units = getJobUnits(job);
     const summary = summarizeJob(job, passes);
     return {
@@ -212,7 +212,7 @@ export function describeRecord({job, passes}, center) {
         applicationFields: [
             createField(
                 t('Re-entry allowed from'),
-                formatReentryTime(summary),
+                formatReentryTime(summary, clock),
                 2
             ),
             createField(

@@ -44,6 +44,7 @@ def open_shared_page(client, owner, upload, share_path):
         ({}, "Glufosinate-ammonium 12 h"),
         ({}, "applied area of 84.00 ac"),
         ({}, "Re-entry Allowed from May 14, 2026, 9:05 PM (UTC-05:00)"),
+        ({"summary.reentryUtcOffsetMinutes": -360}, "from May 14, 2026, 8:05 PM (UTC-06:00)"),
         ({"job.products.0.reentryHours": None}, "Not every product has one: check the labels."),
         ({"job.createdAt": "2025-12-29T15:00:00.000Z"}, "Spray · May 14, 2026"),
         ({}, "9:05 AM 6 mph NW 68 °F Forecast"),

@@ -33,6 +33,7 @@ function createErrorPatch(backup, error, job) {
 /** Uploads one job at a time, with at most one upload waiting or running for a job. */
 export function createJobUploader({
     api,
+    clock,
     createId,
     feed,
     jobs,
@@ -75,7 +76,7 @@ export function createJobUploader({
         assertFinished(await jobs.getJob(jobId), jobId);
         const summary = await api.putJob(
             session,
-            {...write, ...encodeJobDocument(snapshot)},
+            {...write, ...encodeJobDocument(snapshot, clock)},
             {signal, onProgress: scaleProgress(onProgress, READ_PROGRESS, 1)}
         );
         await store.updateBackup(session, jobId, backup =>

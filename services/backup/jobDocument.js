@@ -1,5 +1,6 @@
 import {FORMAT_VERSION} from '../../utils/backupRules';
 import {upgradePass} from '../../utils/passes';
+import {resolveUtcOffsetMinutes} from '../../utils/record/days';
 import {summarizeJob} from '../../utils/record/summarizeJob';
 
 const COLUMN_NAMES = ['t', 'lat', 'lon', 'accuracyM', 'speedMps', 'headingDeg'];
@@ -36,11 +37,18 @@ function decodePoints(columns) {
     }));
 }
 
+const encodeSummary = (summary, clock) => ({
+    ...summary,
+    reentryUtcOffsetMinutes:
+        summary.reentryAt &&
+        resolveUtcOffsetMinutes(summary.reentryAt, summary.days.at(-1), clock)
+});
+
 /**
  * Converts a JobSnapshot to what the server stores: points as columns, which compress well, and no
  * member that describes only this device's copy.
  */
-export function encodeJobDocument({job, passes, outline}) {
+export function encodeJobDocument({job, passes, outline}, clock) {
     const {revision, status, thumbnailPath, ...portableJob} = job;
     return {
         formatVersion: FORMAT_VERSION,
@@ -50,7 +58,7 @@ export function encodeJobDocument({job, passes, outline}) {
             points: encodePoints(pass.points)
         })),
         outline,
-        summary: summarizeJob(job, passes)
+        summary: encodeSummary(summarizeJob(job, passes), clock)
     };
 }
 

@@ -20,7 +20,7 @@ const JOBS_PER_TIME_SLICE = 25;
  * 'nothingRecorded', 'coverageFailed', 'storageFull' or 'cancelled'.
  */
 export function createExportService({jobs, coverage, adapters}) {
-    const {files, share} = adapters;
+    const {clock, files, share} = adapters;
     const writer = createExportWriter(files);
 
     async function shareBlocks(blocks, {title, dateLabel, format, signal}) {
@@ -46,7 +46,9 @@ export function createExportService({jobs, coverage, adapters}) {
             '../../exporters/pdf/buildRecordPdf'
         );
         const readFontFile = name => files.readFontFile(name);
-        return [await buildRecordPdf(record, {readFontFile, onProgress})];
+        return [
+            await buildRecordPdf(record, {clock, readFontFile, onProgress})
+        ];
     }
 
     /** `format` is a key of EXPORT_FORMATS. */
@@ -94,7 +96,9 @@ export function createExportService({jobs, coverage, adapters}) {
         const rows = [];
         for (const [index, job] of candidateJobs.entries()) {
             const jobPasses = await jobs.listPasses(job.id);
-            rows.push(...listSeasonRows({job, passes: jobPasses}, range));
+            rows.push(
+                ...listSeasonRows({job, passes: jobPasses}, range, clock)
+            );
             if (index % JOBS_PER_TIME_SLICE === 0) {
                 onProgress?.(index / candidateJobs.length);
                 await yieldToEventLoop();

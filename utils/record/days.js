@@ -5,6 +5,20 @@ import {getLocalTime} from '../time';
 export const getLocalDate = (time, utcOffsetMinutes) =>
     getLocalTime(time, utcOffsetMinutes).format('YYYY-MM-DD');
 
+/**
+ * The UTC offset of the wall clock at `time`, where the work of `day` was done.
+ * A day stores no time zone, so this device's stands in for it if their offsets
+ * agreed on that day. Otherwise a daylight-saving change cannot be known.
+ */
+export function resolveUtcOffsetMinutes(time, day, clock) {
+    const isDeviceTimeZone =
+        clock.getUtcOffsetMinutes(Date.parse(day.startedAt)) ===
+        day.utcOffsetMinutes;
+    return isDeviceTimeZone
+        ? clock.getUtcOffsetMinutes(Date.parse(time))
+        : day.utcOffsetMinutes;
+}
+
 function toDay(pass) {
     const {startedAt, endedAt} = getCountedPeriod(pass);
     return {

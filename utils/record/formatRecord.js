@@ -7,7 +7,7 @@ import {formatDateTime, formatTime, formatUtcOffset} from '../time';
 import {UNIT_SYSTEMS} from '../units';
 import {formatWidth} from '../width';
 import {convertToLargerUnit} from './amounts';
-import {getLocalDate} from './days';
+import {getLocalDate, resolveUtcOffsetMinutes} from './days';
 
 const RATE_DECIMAL_COUNT = 6;
 
@@ -97,8 +97,12 @@ export const formatZonedTime = (time, utcOffsetMinutes) =>
         utcOffsetMinutes
     )})`;
 
-export const formatReentryTime = ({reentryAt, days}) =>
-    reentryAt && formatZonedTime(reentryAt, days.at(-1).utcOffsetMinutes);
+export const formatReentryTime = ({reentryAt, days}, clock) =>
+    reentryAt &&
+    formatZonedTime(
+        reentryAt,
+        resolveUtcOffsetMinutes(reentryAt, days.at(-1), clock)
+    );
 
 /** What a reader must know about the re-entry time of `job`; it goes wherever that time does. */
 export const formatReentryNote = job =>

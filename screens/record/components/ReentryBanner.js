@@ -20,7 +20,7 @@ const ReentryBanner = ({job, summary}) => {
                 isRestricted ? 'hand-back-right-outline' : 'clock-check-outline'
             }
             title={t('Re-entry allowed from {{time}}', {
-                time: formatReentryTime(summary)
+                time: formatReentryTime(summary, clock)
             })}
             message={formatReentryNote(job)}
         />

@@ -120,4 +120,5 @@ class Summary(ApiModel):
         list[ProductTotal | None], Field(max_length=limits.MAXIMUM_PRODUCT_COUNT, fail_fast=True)
     ]
     reentry_at: Timestamp | None
+    reentry_utc_offset_minutes: UtcOffsetMinutes | None = None
     days: Annotated[list[WorkDay], Field(max_length=limits.MAXIMUM_PASS_COUNT, fail_fast=True)]

@@ -1,4 +1,5 @@
-{% set offset = summary.days[-1].utc_offset_minutes if summary.days else job.utc_offset_minutes %}
+{% set work_offset = summary.days[-1].utc_offset_minutes if summary.days else job.utc_offset_minutes %}
+{% set offset = work_offset if summary.reentry_utc_offset_minutes is none else summary.reentry_utc_offset_minutes %}
 {% set has_missing_interval = job.products|selectattr("reentry_hours", "none")|list %}
 <section class="card reentry{{ " reentry-warning" if has_missing_interval }}">
   <h2>Re-entry</h2>
