@@ -93,10 +93,12 @@ test('past the boundary, the paint is faint and a chip says so', async () => {
 });
 
 test("Tools shows the field's previous job beneath", async () => {
-    const app = await renderFieldRecording({async prepare(application, field) {
-const {id} = await recordJob(application);
-await application.services.jobs.setJobField(id, field);
-}});
+    const app = await renderFieldRecording({
+        async prepare(application, field) {
+            const {id} = await recordJob(application);
+            await application.services.jobs.setJobField(id, field);
+        }
+    });
     expect(app.MapView.getPolygons('previousJob-')).toEqual([]);
 
     await toggleTool(app, /Previous job/);

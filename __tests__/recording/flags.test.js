@@ -79,7 +79,9 @@ test('a flag of a job without a field gets its note from Job Detail', async () =
     await app.tap('Save');
 
     expect(await screen.findByText(/Tile inlet$/)).toBeOnTheScreen();
-    expect(await app.services.flags.listFlags({jobId: app.job.id})).toMatchObject([{note: 'Tile inlet'}]);
+    expect(
+        await app.services.flags.listFlags({jobId: app.job.id})
+    ).toMatchObject([{note: 'Tile inlet'}]);
 });
 
 test('without a position, no flag can be dropped', async () => {

@@ -12,7 +12,7 @@ export async function renderFieldRecording({fieldValues, prepare} = {}) {
     const app = await renderRecordingScreen({
         preferences: {units: 'hectares'},
         async prepare(application, job) {
- const {services} = application;
+            const {services} = application;
             field = await createStripField(services, fieldValues);
             await services.jobs.setJobField(job.id, field);
             await prepare?.(application, field);

@@ -81,13 +81,22 @@ function followRing(entry, exit) {
         : backward;
 }
 
-/** The vertices between `start` and `end` that lead round holes and inside corners. */
-function buildDetour(start, end, rings) {
+/**
+ * The vertices between `start` and `end` that lead round holes and inside corners.
+ * One of `unlappedHoles` first gets a whole lap, and is deleted from that set.
+ */
+function buildDetour(start, end, {rings, unlappedHoles}) {
     const crossings = findCrossings(start, end, rings);
     const vertices = [];
     for (let index = 0; index < crossings.length; index++) {
         const entry = crossings[index];
         index = crossings.findLastIndex(({ring}) => ring === entry.ring);
+        if (unlappedHoles.delete(entry.ring)) {
+            vertices.push(
+                entry,
+                ...rotateRing(entry.ring, entry.edgeIndex + 1)
+            );
+        }
         vertices.push(...followRing(entry, crossings[index]));
     }
     return vertices;
@@ -112,7 +121,7 @@ function buildPassEnds(rings, width) {
 
 /**
  * The fixes of a drive over a whole boundary: for each part, a lap along its
- * edge and round each hole, then parallel passes. None if the width does not fit.
+ * edge, then parallel passes that lead round its holes. None if the width does not fit.
  * The other options are those of `generateDrive`.
  */
 export function generateBoundaryDrive({boundary, widthM, ...options}) {
@@ -127,11 +136,17 @@ export function generateBoundaryDrive({boundary, widthM, ...options}) {
         })
     );
     const detourRings = insetRings(fieldRings, DETOUR_INSET * width);
+    const obstacles = {
+        rings: detourRings,
+        unlappedHoles: new Set(
+            detourRings.filter(ring => getRingArea(ring) < 0)
+        )
+    };
     const path = [];
 
     function driveTo(vertex) {
         if (path.length > 0) {
-            path.push(...buildDetour(path.at(-1), vertex, detourRings));
+            path.push(...buildDetour(path.at(-1), vertex, obstacles));
         }
         path.push(vertex);
     }
@@ -149,7 +164,7 @@ export function generateBoundaryDrive({boundary, widthM, ...options}) {
 
     const listParts = rings => runStepsSync(nestRings(rings));
     for (const part of listParts(insetRings(fieldRings, LAP_INSET * width))) {
-        part.forEach(driveLap);
+        driveLap(part[0]);
         listParts(insetRings(part, (PASS_END_INSET - LAP_INSET) * width))
             .flatMap(rings => buildPassEnds(rings, width))
             .forEach(driveTo);

@@ -12,7 +12,7 @@ import {generateBoundaryDrive, generateStraightDrive} from '../../drives';
 import {DEFAULT_WIDTH_M} from '../../sampleJobs/farmDrive';
 import {openRecordedJob, waitForFix} from '../recordingSteps';
 
-const COMPLETED_RATIO = 0.67;
+const COMPLETED_RATIO = 0.62;
 // Driven with the screen open, which gives the work rate.
 const LIVE_FIX_COUNT = 120;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
@@ -78,7 +78,11 @@ export default [
         async arrange(page) {
             const {job, fix} = await openFieldJob(page);
             await addGuidanceLine(page, job, fix);
-            await addFlag(page, job, getDestination(fix, 40, fix.headingDeg + 12));
+            await addFlag(
+                page,
+                job,
+                getDestination(fix, 40, fix.headingDeg + 12)
+            );
             await page.getByText(/^Rock ahead/).waitFor();
         }
     },
@@ -98,7 +102,11 @@ export default [
             const {fix} = await openFieldJob(page);
             await driveFixes(
                 page,
-                generateStraightDrive({lengthM: 270, origin: fix, headingDeg: 90})
+                generateStraightDrive({
+                    lengthM: 270,
+                    origin: fix,
+                    headingDeg: 90
+                })
             );
             await page.getByText('Outside the field').waitFor();
         }
@@ -108,7 +116,9 @@ export default [
         async arrange(page) {
             await openFieldJob(page, {hasPreviousJob: true});
             await pressButton(page, 'Tools');
-            await pressControl(page.getByRole('switch', {name: /Previous job/}));
+            await pressControl(
+                page.getByRole('switch', {name: /Previous job/})
+            );
             await pressButton(page, 'Close');
         }
     },
