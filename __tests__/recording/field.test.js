@@ -121,7 +121,7 @@ test('Finish says what is left, and the map shows where', async () => {
     await app.tap('Finish');
     expect(screen.getByText('1.35 ha of the field is left')).toBeOnTheScreen();
 
-    await app.tap('Show where');
+    await app.tap('Show what is left');
 
     expectArea(
         await readLayerAreaM2(app, 'remaining-'),
@@ -129,7 +129,7 @@ test('Finish says what is left, and the map shows where', async () => {
     );
 });
 
-test('after Show where has fitted the field, Center restores the zoom', async () => {
+test('after Show what is left has fitted the field, Center restores the zoom', async () => {
     const app = await renderFieldRecording({
         fieldValues: {rectangle: {heightM: 1000}}
     });
@@ -142,7 +142,7 @@ test('after Show where has fitted the field, Center restores the zoom', async ()
     await app.drive(FIXES.slice(0, 10));
     const {zoom} = app.MapView.getCamera();
     await app.tap('Finish');
-    await app.tap('Show where');
+    await app.tap('Show what is left');
     expect(app.MapView.getCamera().zoom).toBeLessThan(zoom - 2);
 
     await app.tap('Recenter');

@@ -12,12 +12,13 @@ import {generateBoundaryDrive, generateStraightDrive} from '../../drives';
 import {DEFAULT_WIDTH_M} from '../../sampleJobs/farmDrive';
 import {openRecordedJob, waitForFix} from '../recordingSteps';
 
-const COMPLETED_RATIO = 0.62;
+const COMPLETED_RATIO = 0.5;
+const STRAIGHT_FIX_COUNT = 50;
 // Driven with the screen open, which gives the work rate.
 const LIVE_FIX_COUNT = 120;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Opens a job that is recording in the sample field with a pond, on a pass beside a flag. */
+/** Opens a job that is recording in the sample field with a pond, on a northbound pass beside a flag. */
 async function openFieldJob(page, {hasPreviousJob = false} = {}) {
     const field = (await loadSampleFields(page))['West pond'];
     const allFixes = generateBoundaryDrive({
@@ -25,7 +26,14 @@ async function openFieldJob(page, {hasPreviousJob = false} = {}) {
         widthM: DEFAULT_WIDTH_M,
         noiseM: 0.1
     });
-    const fixes = allFixes.slice(0, COMPLETED_RATIO * allFixes.length);
+    const endIndex = allFixes.findIndex(
+        (_, index) =>
+            index > COMPLETED_RATIO * allFixes.length &&
+            allFixes
+                .slice(index - STRAIGHT_FIX_COUNT, index)
+                .every(({headingDeg}) => headingDeg === 0)
+    );
+    const fixes = allFixes.slice(0, endIndex);
     const details = {name: field.name, widthM: DEFAULT_WIDTH_M};
     if (hasPreviousJob) {
         await recordJob(page, {
@@ -103,7 +111,7 @@ export default [
             await driveFixes(
                 page,
                 generateStraightDrive({
-                    lengthM: 270,
+                    lengthM: 330,
                     origin: fix,
                     headingDeg: 90
                 })
@@ -134,7 +142,17 @@ export default [
         name: 'what-is-left',
         async arrange(page) {
             await openFinishDialog(page);
-            await pressButton(page, 'Show where');
+            await pressButton(page, 'Show what is left');
+        }
+    },
+    {
+        name: 'wrong-field',
+        async arrange(page) {
+            const field = (await loadSampleFields(page))['West pond'];
+            const job = await openRecordedJob(page);
+            await callPreview(page, 'services.jobs.setJobField', job.id, field);
+            await pressButton(page, 'Finish');
+            await page.getByText('Is West pond the right field?').waitFor();
         }
     },
     {

@@ -19,7 +19,7 @@ import ContextButton from './controls/ContextButton';
 import FlagButton from './controls/FlagButton';
 import MapButton from './controls/MapButton';
 import RecordButtons from './controls/RecordButtons';
-import FinishDialog from './finish/FinishDialog';
+import FinishPrompts from './finish/FinishPrompts';
 import BaselineBar from './hud/BaselineBar';
 import Lightbar from './hud/Lightbar';
 import LandscapeOverlay from './LandscapeOverlay';
@@ -141,7 +141,7 @@ const RecordingView = ({job, shouldStart}) => {
                 fieldLayers={fieldLayers}
             />
             {commands.dialog === 'finish' && (
-                <FinishDialog
+                <FinishPrompts
                     job={job}
                     isRecording={isRecording}
                     finish={commands.finish}

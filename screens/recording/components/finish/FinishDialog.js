@@ -12,8 +12,7 @@ import {
     palette,
     ProgressBar
 } from '../../../components';
-import {selectTotal} from '../../selectors';
-import RemainingBanner from './RemainingBanner';
+import {selectFieldTotal, selectTotal} from '../../selectors';
 
 const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
     const {t} = useTranslation();
@@ -22,6 +21,10 @@ const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
     const missedM2 = useSelector(state =>
         selectTotal(state, job.id, 'missedM2')
     );
+    const remainingM2 = useSelector(state =>
+        job.field ? selectFieldTotal(state, job, 'remainingM2') : 0
+    );
+    const hasRemainder = !isZeroArea(remainingM2, units);
     const roadOffer = useSelector(state => selectRoadOffer(state, job.id));
 
     const finishActions =
@@ -61,13 +64,19 @@ const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
             )}
             actions={[
                 ...finishActions,
+                hasRemainder && {
+                    label: t('Show what is left'),
+                    variant: 'outline',
+                    isDisabled: finish.isPending,
+                    onPress: onShowRemaining
+                },
                 {
                     label: isRecording ? t('Keep recording') : t('Not yet'),
                     variant: 'neutral',
                     isDisabled: finish.isPending,
                     onPress: onClose
                 }
-            ]}
+            ].filter(Boolean)}
             onClose={() => !finish.isPending && onClose()}>
             {roadOffer && !finish.isPending && (
                 <Banner
@@ -81,9 +90,21 @@ const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
                     )}
                 />
             )}
-            {job.field && !finish.isPending && (
-                <RemainingBanner job={job} onShow={onShowRemaining} />
-            )}
+            {job.field &&
+                !finish.isPending &&
+                (hasRemainder ? (
+                    <Banner
+                        icon="texture-box"
+                        title={t('{{area}} of the field is left', {
+                            area: formatArea(remainingM2, units)
+                        })}
+                    />
+                ) : (
+                    <Banner
+                        tone="success"
+                        title={t('The whole field is covered')}
+                    />
+                ))}
             {finish.isPending ? (
                 <ProgressBar
                     label={t('Saving the coverage map')}

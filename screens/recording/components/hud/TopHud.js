@@ -64,7 +64,7 @@ const TopHud = ({job}) => {
                     />
                 )}
                 {isAppliedVisible && (
-                    <View style={styles.leadingTotal}>
+                    <View style={!job.field && styles.leadingTotal}>
                         <AreaTotal
                             jobId={job.id}
                             name="applied"

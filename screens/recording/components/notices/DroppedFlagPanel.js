@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     },
     title: {textAlign: 'center'},
     buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
-    button: {flex: 1}
+    button: {flexGrow: 1}
 });
 
 export default DroppedFlagPanel;
