@@ -2,7 +2,7 @@ import {projectToPixels, unprojectFromPixels} from '../../geometry/mercator';
 import {palette} from '../components';
 import {Z_INDEXES} from '../map/MapShapes';
 
-const DOT_VERTEX_COUNT = 12;
+const DOT_VERTEX_COUNT = 16;
 
 export const buildAreaPolygons = (id, boundary) =>
     boundary.map((rings, index) => ({

@@ -32,7 +32,7 @@ const waitForText = (page, text) => page.getByText(text).last().waitFor();
 
 /** Drags the map so that the crosshair moves `x` pixels right and `y` down. */
 async function moveCrosshair(page, x, y) {
-    const box = await page.locator('canvas').last().boundingBox();
+    const box = await page.getByRole('region', {name: 'Map'}).boundingBox();
     const start = [box.x + (box.width + x) / 2, box.y + (box.height + y) / 2];
     await page.mouse.move(...start);
     await page.mouse.down();
@@ -44,7 +44,7 @@ async function moveCrosshair(page, x, y) {
 
 async function openEditor(page, params) {
     await navigate(page, 'DrawBoundary', params);
-    await page.locator('[aria-busy=false] canvas').waitFor();
+    await page.locator('[aria-busy=false] .maplibregl-canvas').waitFor();
 }
 
 async function drawCorners(page) {

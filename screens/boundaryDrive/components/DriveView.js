@@ -100,7 +100,11 @@ const DriveView = ({target}) => {
                         />
                     )
                 }
-                rightButtons={<ZoomButtons onZoom={camera.changeZoom} />}>
+                rightButtons={
+                    commands.canStart && (
+                        <ZoomButtons onZoom={camera.changeZoom} />
+                    )
+                }>
                 <Button
                     variant="overlay"
                     icon={`arrow-expand-${edge.side}`}

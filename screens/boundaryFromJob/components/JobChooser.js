@@ -25,15 +25,8 @@ const JobChooser = ({onSelect}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const units = useUnits();
-    const {
-        items = [],
-        status,
-        isEmpty,
-        search,
-        changeSearch,
-        loadMore,
-        retry
-    } = useJobList();
+    const {items, status, isEmpty, search, changeSearch, loadMore, retry} =
+        useJobList();
 
     const renderJob = ({item: job}) => (
         <View style={styles.row}>
@@ -85,26 +78,27 @@ const JobChooser = ({onSelect}) => {
         )
     };
 
+    const screenProps = {title: t('Choose a Job'), onBack: navigation.goBack};
+
+    if (status !== 'ready' || isEmpty) {
+        return <Screen {...screenProps}>{emptyStates[status]}</Screen>;
+    }
+
     return (
-        <Screen
-            title={t('Choose a Job')}
-            onBack={navigation.goBack}
-            isScrollable={false}>
-            {status === 'ready' && !isEmpty && (
-                <View style={[styles.row, styles.search]}>
-                    <SearchField
-                        label={t('Search jobs')}
-                        value={search}
-                        onChangeText={changeSearch}
-                    />
-                </View>
-            )}
+        <Screen {...screenProps} isScrollable={false}>
+            <View style={[styles.row, styles.search]}>
+                <SearchField
+                    label={t('Search jobs')}
+                    value={search}
+                    onChangeText={changeSearch}
+                />
+            </View>
             <FlashList
                 data={items.filter(job => job.pointCount > 0)}
                 renderItem={renderJob}
                 keyExtractor={job => job.id}
-                ListEmptyComponent={emptyStates[status]}
-                onEndReached={status === 'ready' ? loadMore : undefined}
+                ListEmptyComponent={emptyStates.ready}
+                onEndReached={loadMore}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
             />
