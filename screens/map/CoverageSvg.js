@@ -25,6 +25,9 @@ const ARRANGEMENTS = [
 // On a narrower map, or with a field's layers, the legend's row would cover the imagery credit.
 const LEGEND_BESIDE_CREDIT_WIDTH = 376;
 const LEGEND_RAISE_PX = 16;
+// On a narrower map, the legend's row with a field's layers takes a second line.
+const FIELD_LEGEND_WIDTH = 400;
+const LEGEND_LINE_HEIGHT = 20;
 const NO_LINES = [];
 
 const getLegendRaise = (isStacked, width, hasBoundary) =>
@@ -36,9 +39,12 @@ const getLegendRaise = (isStacked, width, hasBoundary) =>
 function selectArrangement(bounds, {width, height}, hasBoundary) {
     return ARRANGEMENTS.map(({isStacked, marginX, marginY}) => {
         const legendRaise = getLegendRaise(isStacked, width, hasBoundary);
+        const isWrapped =
+            !isStacked && hasBoundary && width < FIELD_LEGEND_WIDTH;
+        const legendMargin = legendRaise + (isWrapped ? LEGEND_LINE_HEIGHT : 0);
         const camera = fitCamera(bounds, {
             width: Math.max(width - 2 * marginX, 1),
-            height: Math.max(height - 2 * (marginY + legendRaise), 1),
+            height: Math.max(height - 2 * (marginY + legendMargin), 1),
             maximumZoom: MAXIMUM_ZOOM
         });
         return {isStacked, legendRaise, camera};

@@ -61,7 +61,7 @@ def open_shared_page(client, owner, upload, share_path):
         ({"passes.0.isExcluded": True}, "1 recorded, 1 excluded"),
         ({"passes.0.trimIndex": 0}, "Pass 1, part removed"),
         (FIELD_CHANGES, "Field Creek <b>"),
-        (FIELD_CHANGES, "Field area 100.0 ac Share covered 80 % Left 20.00 ac Outside 2.00 ac"),
+        (FIELD_CHANGES, "Field area 100.0 ac Covered 80 % Left 20.00 ac Outside 2.00 ac"),
         (FIELD_CHANGES | {"outline.covered": []}, "Missed Left Outside"),
         ({"outline.covered": []}, "no covered ground"),
     ],

@@ -16,7 +16,7 @@
   {% if job.field %}
   <dl class="metrics">
     {{ metric("Field area", units.format_area(job.field.area_m2)) }}
-    {{ metric("Share covered", {"value": covered_percent, "unit": "%"}) }}
+    {{ metric("Covered", {"value": covered_percent, "unit": "%"}) }}
     {{ metric("Left", units.format_area([0, job.field.area_m2 - job.area_m2]|max)) }}
     {{ metric("Outside", units.format_area(job.outside_m2)) }}
   </dl>
