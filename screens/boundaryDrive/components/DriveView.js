@@ -11,8 +11,9 @@ import {
     selectIsDriveRecording,
     selectLapPreview
 } from '../../../reducers/boundary_drive_reducer';
-import {getLengthQuantity, joinQuantity} from '../../../utils/format';
+import {formatNumber} from '../../../utils/format';
 import {runStepsSync} from '../../../utils/runSteps';
+import {UNIT_SYSTEMS} from '../../../utils/units';
 import AreaSummary from '../../boundary/components/AreaSummary';
 import BoundaryLayout from '../../boundary/components/BoundaryLayout';
 import ZoomButtons from '../../boundary/components/ZoomButtons';
@@ -42,14 +43,14 @@ const HINTS = {
     closed: 'Back at the start. Tap Finish.'
 };
 const EDGE_LABELS = {
-    left: 'Edge {{distance}} to my left',
-    right: 'Edge {{distance}} to my right'
+    left: 'Edge {{distance}} {{unit}} to my left',
+    right: 'Edge {{distance}} {{unit}} to my right'
 };
 
 /** `target` is the drive's `{fieldId, purpose}`, whether or not it has begun. */
 const DriveView = ({target}) => {
     const {t} = useTranslation();
-    const units = useUnits();
+    const {fromBase, symbol} = UNIT_SYSTEMS[useUnits()].length;
     const field = useQuery(FIELD_QUERY, target.fieldId).value;
     const preview = useSelector(selectLapPreview);
     const isRecording = useSelector(selectIsDriveRecording);
@@ -109,9 +110,8 @@ const DriveView = ({target}) => {
                     variant="overlay"
                     icon={`arrow-expand-${edge.side}`}
                     label={t(EDGE_LABELS[edge.side], {
-                        distance: joinQuantity(
-                            getLengthQuantity(edge.offsetM, units)
-                        )
+                        distance: formatNumber(fromBase(edge.offsetM)),
+                        unit: symbol
                     })}
                     onPress={() => setIsSheetVisible(true)}
                     style={EDGE_BUTTON_STYLE}

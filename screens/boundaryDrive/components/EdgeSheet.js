@@ -2,7 +2,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import useUnits from '../../../hooks/useUnits';
-import {getLengthQuantity} from '../../../utils/format';
+import {formatNumber} from '../../../utils/format';
 import {LIMITS} from '../../../utils/limits';
 import {parseNumber} from '../../../utils/parseNumber';
 import {UNIT_SYSTEMS} from '../../../utils/units';
@@ -20,7 +20,7 @@ const EdgeSheet = ({edge, onChange, onClose}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const {symbol, fromBase, toBase} = UNIT_SYSTEMS[units].length;
-    const initialText = getLengthQuantity(edge.offsetM, units).value;
+    const initialText = formatNumber(fromBase(edge.offsetM));
     const [side, setSide] = useState(edge.side);
     const [text, setText] = useState(initialText);
     const [error, setError] = useState();
