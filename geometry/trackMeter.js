@@ -3,14 +3,10 @@ import {getDistanceM} from './measure';
 /** Measuring between positions this far apart keeps a phone's jitter out of a length. */
 export const COARSE_STEP_M = 2;
 const FINE_STEP_M = 0.1;
-const STEP_ACCURACY_RATIO = 6;
 
 /** The shortest step that is not mostly jitter. An exact receiver's is short enough for tight turns. */
 export const getMinStepM = accuracyM =>
-    Math.min(
-        COARSE_STEP_M,
-        Math.max(FINE_STEP_M, accuracyM * STEP_ACCURACY_RATIO)
-    );
+    Math.min(COARSE_STEP_M, Math.max(FINE_STEP_M, accuracyM));
 
 const INITIAL_STATE = {measuredM: 0, remainderM: 0, anchor: null};
 

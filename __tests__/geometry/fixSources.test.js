@@ -37,6 +37,20 @@ describe('two sources', () => {
         }
     );
 
+    test.each([1.5, 2.5, null])(
+        'a receiver with an accuracy of %p is preferred to a phone with 4 m',
+        accuracyM => {
+            const fixes = mixSources({}).map(fix =>
+                fix.accuracyM === 5
+                    ? {...fix, accuracyM: 4}
+                    : {...fix, accuracyM}
+            );
+            expect(filterFixes(fixes)).toEqual(
+                filterFixes(withMembers(DRIVE, {accuracyM}))
+            );
+        }
+    );
+
     test('a receiver that appears, drops and returns loses no ground', () => {
         const fixes = mixSources({
             hasReceiver: index => index % 40 >= 20 || index >= 80
@@ -79,6 +93,14 @@ describe('bursts stamped on arrival', () => {
     test('lose nothing without a reported speed', () => {
         const fixes = withMembers(DRIVE, {speedMps: null, headingDeg: null});
         expectWithin(getAreaM2(stampInBursts(fixes, 3)), 4000, 2);
+    });
+
+    test("lose no fix when a phone's accuracy varies", () => {
+        const fixes = DRIVE.map((fix, index) => ({
+            ...fix,
+            accuracyM: index % 2 ? 6 : 3
+        }));
+        expect(filterFixes(stampInBursts(fixes, 3))).toHaveLength(DRIVE.length);
     });
 
     test('lose nothing when there is only one', () => {

@@ -194,6 +194,62 @@ test.each([
     }
 );
 
+test.each([
+    [
+        'in two steps',
+        [
+            [3, 4],
+            [16, 2],
+            [10, -6],
+            [11, -6],
+            [12, 9]
+        ]
+    ],
+    [
+        'into another jump',
+        [
+            [15, 4],
+            [15, 3],
+            [16, 3],
+            [-6, 12]
+        ]
+    ]
+])(
+    'a jump %s during a stop with unknown speed keeps no point',
+    (_, offsets) => {
+        const {unproject} = createProjection(DRIVE[49]);
+        const stop = Array(30).fill(DRIVE[49]);
+        const countPoints = jump =>
+            filterFixes(
+                withMembers(
+                    joinDrives(
+                        DRIVE.slice(0, 50),
+                        stop,
+                        jump,
+                        stop,
+                        DRIVE.slice(50)
+                    ),
+                    {speedMps: null, headingDeg: null}
+                )
+            ).length;
+        const jump = toWaypoints(offsets).map(offset => ({
+            ...DRIVE[49],
+            ...unproject(offset)
+        }));
+        expect(countPoints(jump)).toBe(countPoints([]));
+    }
+);
+
+test('a short move between two stops with unknown speed is painted', () => {
+    const fixes = joinDrives(
+        DRIVE.slice(0, 50),
+        Array(30).fill(DRIVE[49]),
+        DRIVE.slice(50, 53),
+        Array(30).fill(DRIVE[52])
+    );
+    expectWithin(getAreaM2(withSpeed(fixes, null)), 2080, 5);
+});
+
 test('the end of a pass keeps a slow departure that was not yet certain', () => {
     const slowDrive = generateDrive(
         toWaypoints([

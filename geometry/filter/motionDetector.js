@@ -14,6 +14,10 @@ const MAX_STOP_RADIUS_M = 20;
 const DEFAULT_ACCURACY_M = 3;
 /** A slow step counts once it is this many times the jitter. */
 const MIN_STEP_FACTOR = 4;
+/** A departure gains distance in each of these intervals, by this share of its mean gain. */
+const PROGRESS_INTERVAL_MS = 900;
+const PROGRESS_INTERVAL_COUNT = 5;
+const MIN_PROGRESS_RATIO = 0.3;
 const MIN_CREEP_M = 1;
 const BRAKING_MS = 3000;
 const BRAKING_SPEED_RATIO = 0.2;
@@ -56,6 +60,39 @@ export function createMotionDetector() {
         (speedMps >= MIN_SPEED_MPS &&
             measuredMs - lastReportedStopMs > WINDOW_MS);
 
+    const findEarlierFix = (fix, durationMs) =>
+        trail.findLast(
+            ({measuredMs}) => fix.measuredMs - measuredMs >= durationMs
+        ) ?? trail[0];
+
+    function hasSteadyProgress(fix) {
+        const gainsM = [];
+        let later = fix;
+        while (gainsM.length < PROGRESS_INTERVAL_COUNT) {
+            const earlier = findEarlierFix(later, PROGRESS_INTERVAL_MS);
+            gainsM.push(
+                getDistanceM(stopPosition, later) -
+                    getDistanceM(stopPosition, earlier)
+            );
+            later = earlier;
+        }
+        const meanGainM = gainsM.reduce((a, b) => a + b) / gainsM.length;
+        return (
+            meanGainM >= (MIN_SPEED_MPS * PROGRESS_INTERVAL_MS) / 1000 &&
+            Math.min(...gainsM) >= MIN_PROGRESS_RATIO * meanGainM
+        );
+    }
+
+    /** A jump of a parked phone covers its distance in one step, and is back within the window. */
+    const mayBeJump = (fix, distanceM) =>
+        fix.measuredMs - stopPosition.measuredMs > WINDOW_MS &&
+        !hasSteadyProgress(fix) &&
+        trail.some(
+            earlier =>
+                fix.measuredMs - earlier.measuredMs <= WINDOW_MS &&
+                getDistanceM(stopPosition, earlier) < distanceM
+        );
+
     function hasDeparted(fix) {
         const radiusM = Math.max(MIN_DISPLACEMENT_M, getStopRadiusM(fix));
         return [
@@ -64,19 +101,15 @@ export function createMotionDetector() {
         ].some(
             ([distanceM, durationMs]) =>
                 getDistanceM(stopPosition, fix) >= distanceM &&
-                hasMoved(fix, distanceM, durationMs)
+                hasMoved(fix, distanceM, durationMs) &&
+                !mayBeJump(fix, distanceM)
         );
     }
 
     /** After braking, a stop shows long before the window has passed. */
     function hasBraked(fix) {
         const [recentSpeedMps, windowSpeedMps] = [BRAKING_MS, WINDOW_MS].map(
-            durationMs => {
-                const earlier = trail.findLast(
-                    ({measuredMs}) => fix.measuredMs - measuredMs >= durationMs
-                );
-                return getMeanSpeedMps(earlier ?? trail[0], fix);
-            }
+            durationMs => getMeanSpeedMps(findEarlierFix(fix, durationMs), fix)
         );
         return (
             recentSpeedMps < MAX_SPEED_NOISE_MPS &&

@@ -141,7 +141,12 @@ export function createSmoother(firstFix) {
         const error = getError(fix);
         const nextError = getError(nextFix);
         const toleranceM = getLength(error) / 2;
-        if (getLength(nextError) < toleranceM) {
+        // One jump can lead into another, after which `offset` no longer applies.
+        const uncorrectedError = model.getError(nextFix, nextFix.position);
+        const isOutlier =
+            Math.min(getLength(nextError), getLength(uncorrectedError)) <
+                toleranceM || getDotProduct(error, nextError) < 0;
+        if (isOutlier) {
             return estimateFix(fix, error);
         }
         const sum = addScaled(offset, error);

@@ -1,4 +1,9 @@
 const SOURCE_ACCURACY_RATIO = 3;
+/** A smaller ratio suffices after a receiver's fix, for one that comes sooner than the next second. */
+const INTERLEAVED_ACCURACY_RATIO = 1.5;
+const MAX_INTERLEAVED_STEP_MS = 950;
+/** A phone seldom reports a better accuracy, and its own varies by more than that ratio. */
+const MAX_RECEIVER_ACCURACY_M = 2.5;
 /** The better source has stopped once only worse fixes have arrived for this long. */
 const SOURCE_TIMEOUT_MS = 2500;
 
@@ -6,6 +11,20 @@ const SOURCE_TIMEOUT_MS = 2500;
 export const isFromWorseSource = (fix, otherFix) =>
     otherFix?.accuracyM > 0 &&
     fix.accuracyM >= SOURCE_ACCURACY_RATIO * otherFix.accuracyM;
+
+/** A phone always reports an accuracy, so a fix without one comes from a receiver. */
+function isWorseInterleavedFix(fix, otherFix) {
+    const otherAccuracyM = otherFix?.accuracyM ?? 0;
+    return (
+        fix.t - otherFix?.t < MAX_INTERLEAVED_STEP_MS &&
+        otherAccuracyM <= MAX_RECEIVER_ACCURACY_M &&
+        fix.accuracyM >
+            Math.max(
+                MAX_RECEIVER_ACCURACY_M,
+                INTERLEAVED_ACCURACY_RATIO * otherAccuracyM
+            )
+    );
+}
 
 /**
  * Selects the better of two sources that deliver alternately. The fixes of the worse one are held,
@@ -23,7 +42,10 @@ export function createSourceSelector() {
     }
 
     function addFix(fix) {
-        if (!isFromWorseSource(fix, lastSelectedFix)) {
+        if (
+            !isFromWorseSource(fix, lastSelectedFix) &&
+            !isWorseInterleavedFix(fix, lastSelectedFix)
+        ) {
             return selectFixes([fix]);
         }
         heldFixes.push(fix);
