@@ -255,6 +255,8 @@ export default [
                 page,
                 generateStraightDrive({lengthM: 80, origin, accuracyM: 16})
             );
+            await page.getByText('GPS accuracy dropped').waitFor();
+            await pressButton(page, 'Dismiss');
             await page.getByText('Overlap is unreliable').waitFor();
         }
     },
