@@ -50,6 +50,20 @@ test.each([
     );
 });
 
+test('a checkpoint of an older format is rebuilt without a logged error', async () => {
+    const errorLog = silenceErrorLog().mockClear();
+    const services = await relaunchCorrupted(
+        `UPDATE coverage_records SET value = '{"version":1,"widthM":10,"checksum":0}' WHERE key = 'manifest'`
+    );
+
+    await services.coverage.openJob(services.jobId);
+
+    expect(services.record.job).toMatchObject(
+        getLiveTotals(services, services.jobId)
+    );
+    expect(errorLog).not.toHaveBeenCalled();
+});
+
 test.each([`lat = 'x'`, 'lon = 999', 't = 1e300'])(
     'a point row with %s is skipped',
     async assignment => {

@@ -1,5 +1,5 @@
 const MANIFEST_KEY = 'manifest';
-const FORMAT_VERSION = 4;
+const FORMAT_VERSION = 5;
 const CHECKSUM_MODULUS = 16777213;
 const CHECKSUM_MULTIPLIER = 31;
 
@@ -12,6 +12,13 @@ function hashEntry(key, value) {
             CHECKSUM_MODULUS;
     }
     return hash;
+}
+
+/** Whether `cacheEntries` were written in another format, as by an earlier release. */
+export function hasOtherFormat(cacheEntries) {
+    const manifest = cacheEntries.find(({key}) => key === MANIFEST_KEY);
+    const version = manifest?.value.match(/^{"version":(\d+),/)?.[1];
+    return version !== undefined && Number(version) !== FORMAT_VERSION;
 }
 
 /**

@@ -64,7 +64,12 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
     });
     const plane = createPlane(store);
     const grid = createGrid({store, widthM});
-    const field = createFieldMask({boundary, plane, cellSize: grid.cellSize});
+    const field = createFieldMask({
+        boundary,
+        plane,
+        cellSize: grid.cellSize,
+        widthM
+    });
     const paint = createPaint({store, grid, plane});
     const centerline = createCenterline({
         store,

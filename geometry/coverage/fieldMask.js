@@ -13,9 +13,12 @@ const SQUARES_PER_SIDE = 4;
 const BLOCK_LEVEL = 1;
 const TOP_LEVEL = 3;
 /** No boundary is surveyed more exactly, and a driven one has many vertices on each straight side. */
-const SIMPLIFICATION = {tolerance: toUnits(0.02), minThickness: toUnits(0.003)};
-/** Thinner ground between paint and boundary is a remainder of simplification. */
-const MIN_REMAINING_THICKNESS = toUnits(0.03);
+const TOLERANCE_WIDTH_RATIO = 0.003;
+const MIN_TOLERANCE_M = 0.02;
+const MAX_TOLERANCE_M = 0.1;
+const MIN_EXCLUDED_THICKNESS = toUnits(0.003);
+/** Ground between paint and boundary under this many tolerances thick is a remainder of simplification. */
+const REMAINDER_TOLERANCE_RATIO = 1.5;
 const NO_RINGS = [];
 
 function projectBoundary(boundary, plane) {
@@ -41,7 +44,13 @@ const toBoxRing = ({left, top, right, bottom}) => [
  * needed, so that a batch is clipped against the few vertices in its cells. Without a `boundary`,
  * no ground is excluded and there is no block.
  */
-export function createFieldMask({boundary, plane, cellSize}) {
+export function createFieldMask({boundary, plane, cellSize, widthM}) {
+    const tolerance = toUnits(
+        Math.min(
+            MAX_TOLERANCE_M,
+            Math.max(MIN_TOLERANCE_M, TOLERANCE_WIDTH_RATIO * widthM)
+        )
+    );
     const getSize = level => cellSize * SQUARES_PER_SIDE ** level;
     const topSquares = cutIntoSquares(
         projectBoundary(boundary ?? [], plane),
@@ -81,7 +90,10 @@ export function createFieldMask({boundary, plane, cellSize}) {
             );
             excludedRingsByKey.set(
                 key,
-                simplifyInBox(rings, box, SIMPLIFICATION)
+                simplifyInBox(rings, box, {
+                    tolerance,
+                    minThickness: MIN_EXCLUDED_THICKNESS
+                })
             );
         }
         return excludedRingsByKey.get(key);
@@ -106,7 +118,7 @@ export function createFieldMask({boundary, plane, cellSize}) {
             key => getCell(key).covered
         );
         return subtractRings(fieldRings, coveredRings).filter(ring =>
-            isThickerThan(ring, MIN_REMAINING_THICKNESS)
+            isThickerThan(ring, REMAINDER_TOLERANCE_RATIO * tolerance)
         );
     }
 

@@ -1,5 +1,6 @@
 import {getDistanceM} from '../measure';
 import {createProjection} from '../projection';
+import {createRingUnprojector} from './ringUnprojector';
 import {toUnits, UNITS_PER_METER} from './units';
 
 const ENTRY_KEY = 'origins';
@@ -42,5 +43,9 @@ export function createPlane(store) {
         });
     }
 
-    return {toVertex, toPosition};
+    return {
+        toVertex,
+        toPosition,
+        unprojectRing: createRingUnprojector(toPosition)
+    };
 }

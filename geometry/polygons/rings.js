@@ -21,22 +21,21 @@ export const getArea = rings =>
 /** The signed area, the bounding box and the `thickness`: twice the area over the perimeter, which is a long ring's mean width. */
 export function measureRing(ring) {
     const {x: originX, y: originY} = ring[ring.length - 1];
-    let left = 0;
-    let top = 0;
-    let right = 0;
-    let bottom = 0;
-    let previousX = 0;
-    let previousY = 0;
+    let left = originX;
+    let top = originY;
+    let right = originX;
+    let bottom = originY;
+    let previousX = originX;
+    let previousY = originY;
     let doubleArea = 0;
     let perimeter = 0;
+    const doubleOriginX = 2 * originX;
     for (let index = 0; index < ring.length; index += 1) {
-        const x = ring[index].x - originX;
-        const y = ring[index].y - originY;
-        doubleArea += previousX * y - x * previousY;
-        perimeter += Math.sqrt(
-            (x - previousX) * (x - previousX) +
-                (y - previousY) * (y - previousY)
-        );
+        const {x, y} = ring[index];
+        const dx = x - previousX;
+        const dy = y - previousY;
+        doubleArea += (x + previousX - doubleOriginX) * dy;
+        perimeter += Math.sqrt(dx * dx + dy * dy);
         left = x < left ? x : left;
         right = x > right ? x : right;
         top = y < top ? y : top;
@@ -47,10 +46,10 @@ export function measureRing(ring) {
     return {
         area: doubleArea / 2,
         thickness: Math.abs(doubleArea) / perimeter,
-        left: originX + left,
-        top: originY + top,
-        right: originX + right,
-        bottom: originY + bottom
+        left,
+        top,
+        right,
+        bottom
     };
 }
 

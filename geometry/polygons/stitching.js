@@ -4,40 +4,37 @@ import {getDirection, getDotProduct, getLeftNormal} from './vectors';
 const CHAINS_PER_STEP = 500;
 const HASH_MULTIPLIER = 1000003;
 
-const getVertexKey = ({x, y}) => `${x},${y}`;
-
-function appendToGroup(groups, key, item) {
-    const group = groups.get(key);
-    if (group) {
-        group.push(item);
-    } else {
-        groups.set(key, [item]);
-    }
-}
-
 /** Registers an edge that runs along the grid line at `offset` from position `start` to `end`. */
-function addLineEdge(endsByLine, offset, start, end) {
-    appendToGroup(endsByLine, offset, {position: start, sign: 1});
-    endsByLine.get(offset).push({position: end, sign: -1});
+function addLineEdge(linesByOffset, offset, start, end) {
+    let line = linesByOffset.get(offset);
+    if (!line) {
+        line = {starts: [], ends: []};
+        linesByOffset.set(offset, line);
+    }
+    line.starts.push(start);
+    line.ends.push(end);
 }
 
-/** The parts of a grid line's edges that no opposite edge cancels. `ends` are `{position, sign}`. */
-function findRemainingEdges(ends, toVertex) {
-    const edges = [];
-    let edgeCount = 0;
-    ends.sort((a, b) => a.position - b.position).forEach(
-        ({position, sign}, index) => {
-            edgeCount += sign;
-            if (edgeCount !== 0 && ends[index + 1].position > position) {
-                const edge = [
-                    toVertex(position),
-                    toVertex(ends[index + 1].position)
-                ];
-                edges.push(edgeCount > 0 ? edge : edge.reverse());
-            }
+/** Calls `onEdge(start, end)` for the parts of a grid line's edges that no opposite edge cancels. */
+function visitRemainingEdges(line, onEdge) {
+    const starts = Float64Array.from(line.starts).sort();
+    const ends = Float64Array.from(line.ends).sort();
+    let startIndex = 0;
+    let endIndex = 0;
+    let previousPosition = 0;
+    while (startIndex < starts.length || endIndex < ends.length) {
+        const start = starts[startIndex] ?? Infinity;
+        const end = ends[endIndex] ?? Infinity;
+        const position = start < end ? start : end;
+        if (position > previousPosition && startIndex > endIndex) {
+            onEdge(previousPosition, position);
+        } else if (position > previousPosition && startIndex < endIndex) {
+            onEdge(position, previousPosition);
         }
-    );
-    return edges;
+        startIndex += start === position ? 1 : 0;
+        endIndex += end === position ? 1 : 0;
+        previousPosition = position;
+    }
 }
 
 /** Returns a predicate for the vertices at which `rings` may touch; a hash collision is harmless. */
@@ -56,8 +53,8 @@ function takeNextChain(chains, previousChain) {
     if (chains.length === 1 || !previousChain) {
         return chains.pop();
     }
-    const incoming = getDirection(...previousChain.slice(-2));
-    const angles = chains.map(([start, next]) => {
+    const incoming = getDirection(...previousChain.vertices.slice(-2));
+    const angles = chains.map(({vertices: [start, next]}) => {
         const outgoing = getDirection(start, next);
         return Math.atan2(
             getDotProduct(getLeftNormal(incoming), outgoing),
@@ -67,6 +64,79 @@ function takeNextChain(chains, previousChain) {
     return chains.splice(angles.indexOf(Math.max(...angles)), 1)[0];
 }
 
+/** Follows the chains from each junction until they return there, closing a ring at each repeated junction. */
+function* traceRings(junctions) {
+    const rings = [];
+    let chainCount = 0;
+    for (let startIndex = 0; startIndex < junctions.length; startIndex += 1) {
+        let junction = junctions[startIndex];
+        if (junction.chains.length === 0) {
+            continue;
+        }
+        const path = [];
+        const pathJunctions = [junction];
+        let chain = null;
+        junction.pathLength = 0;
+        while (junction.chains.length > 0) {
+            chain = takeNextChain(junction.chains, chain);
+            const {vertices} = chain;
+            for (let index = 1; index < vertices.length; index += 1) {
+                path.push(vertices[index]);
+            }
+            junction = chain.end;
+            if (junction.pathLength >= 0) {
+                rings.push(path.splice(junction.pathLength));
+                while (pathJunctions[pathJunctions.length - 1] !== junction) {
+                    pathJunctions.pop().pathLength = -1;
+                }
+            } else {
+                junction.pathLength = path.length;
+                pathJunctions.push(junction);
+            }
+            chainCount += 1;
+            if (chainCount % CHAINS_PER_STEP === 0) {
+                yield;
+            }
+        }
+        while (pathJunctions.length > 0) {
+            pathJunctions.pop().pathLength = -1;
+        }
+    }
+    return rings;
+}
+
+/**
+ * Yields between short steps and returns rings that do not touch themselves. It is no closure of the
+ * stitcher, because each new generator function keeps its scope alive until a full garbage collection.
+ */
+function* buildRings({
+    verticalLines,
+    horizontalLines,
+    junctions,
+    closedRings,
+    addChain
+}) {
+    for (const [x, line] of verticalLines) {
+        visitRemainingEdges(line, (start, end) =>
+            addChain([
+                {x, y: start},
+                {x, y: end}
+            ])
+        );
+        yield;
+    }
+    for (const [y, line] of horizontalLines) {
+        visitRemainingEdges(line, (start, end) =>
+            addChain([
+                {x: start, y},
+                {x: end, y}
+            ])
+        );
+        yield;
+    }
+    return closedRings.concat(yield* traceRings(junctions));
+}
+
 /**
  * Joins rings that lie in the squares of a grid into the rings of their union. Edges that run along
  * a grid line in opposite directions cancel, and the remaining chains are linked end to start.
@@ -74,22 +144,42 @@ function takeNextChain(chains, previousChain) {
  */
 export function createStitcher(squareSize) {
     const closedRings = [];
-    const chainsByStart = new Map();
-    const endsByVerticalLine = new Map();
-    const endsByHorizontalLine = new Map();
+    const junctions = [];
+    const junctionsByX = new Map();
+    const verticalLines = new Map();
+    const horizontalLines = new Map();
 
-    function addChain(chain) {
-        appendToGroup(chainsByStart, getVertexKey(chain[0]), chain);
+    /** `chains` start at the vertex; `pathLength` is that of the traced path there, or -1 off it. */
+    function getJunction({x, y}) {
+        let junctionsByY = junctionsByX.get(x);
+        if (!junctionsByY) {
+            junctionsByY = new Map();
+            junctionsByX.set(x, junctionsByY);
+        }
+        let junction = junctionsByY.get(y);
+        if (!junction) {
+            junction = {chains: [], pathLength: -1};
+            junctionsByY.set(y, junction);
+            junctions.push(junction);
+        }
+        return junction;
     }
 
-    /** Registers the edge from `a` to `b` if it lies on a grid line, and returns whether it does. */
-    function addBorderEdge(a, b) {
-        if (a.x === b.x && a.x % squareSize === 0) {
-            addLineEdge(endsByVerticalLine, a.x, a.y, b.y);
+    function addChain(vertices) {
+        getJunction(vertices[0]).chains.push({
+            vertices,
+            end: getJunction(vertices[vertices.length - 1])
+        });
+    }
+
+    /** Registers the edge from (x, y) to `end` if it lies on a grid line, and returns whether it does. */
+    function addBorderEdge(x, y, end) {
+        if (x === end.x && x % squareSize === 0) {
+            addLineEdge(verticalLines, x, y, end.y);
             return true;
         }
-        if (a.y === b.y && a.y % squareSize === 0) {
-            addLineEdge(endsByHorizontalLine, a.y, a.x, b.x);
+        if (y === end.y && y % squareSize === 0) {
+            addLineEdge(horizontalLines, y, x, end.x);
             return true;
         }
         return false;
@@ -100,18 +190,18 @@ export function createStitcher(squareSize) {
         let startIndex = 0;
         let isCut = false;
         for (let index = 0; index < ring.length; index += 1) {
-            const vertex = ring[index];
+            const {x, y} = ring[index];
             if (
-                vertex.x % squareSize === 0 ||
-                vertex.y % squareSize === 0 ||
-                isJunction?.(vertex)
+                x % squareSize === 0 ||
+                y % squareSize === 0 ||
+                isJunction?.(ring[index])
             ) {
                 isCut = true;
                 if (index > startIndex) {
                     addChain(ring.slice(startIndex, index + 1));
                 }
                 const nextVertex = ring[(index + 1) % ring.length];
-                startIndex = addBorderEdge(vertex, nextVertex)
+                startIndex = addBorderEdge(x, y, nextVertex)
                     ? index + 1
                     : index;
             }
@@ -131,56 +221,18 @@ export function createStitcher(squareSize) {
         rings.forEach(ring => addRing(ring, isJunction));
     }
 
-    /** Follows chains from `startKey` until it returns there, closing a ring at each repeated vertex. */
-    function* traceRings(startKey, rings) {
-        const path = [];
-        const keys = [startKey];
-        const pathLengthsByKey = new Map([[startKey, 0]]);
-        let chains = chainsByStart.get(startKey);
-        let chain = null;
-        for (let count = 1; chains.length > 0; count += 1) {
-            chain = takeNextChain(chains, chain);
-            for (let index = 1; index < chain.length; index += 1) {
-                path.push(chain[index]);
-            }
-            const key = getVertexKey(chain[chain.length - 1]);
-            if (pathLengthsByKey.has(key)) {
-                rings.push(path.splice(pathLengthsByKey.get(key)));
-                while (keys[keys.length - 1] !== key) {
-                    pathLengthsByKey.delete(keys.pop());
-                }
-            } else {
-                keys.push(key);
-                pathLengthsByKey.set(key, path.length);
-            }
-            chains = chainsByStart.get(key);
-            if (count % CHAINS_PER_STEP === 0) {
-                yield;
-            }
-        }
-    }
-
-    /** Yields between short steps and returns rings that do not touch themselves. */
-    function* buildRings() {
-        for (const [x, ends] of endsByVerticalLine) {
-            findRemainingEdges(ends, y => ({x, y})).forEach(addChain);
-            yield;
-        }
-        for (const [y, ends] of endsByHorizontalLine) {
-            findRemainingEdges(ends, x => ({x, y})).forEach(addChain);
-            yield;
-        }
-        const rings = [...closedRings];
-        for (const [startKey, chains] of chainsByStart) {
-            if (chains.length > 0) {
-                yield* traceRings(startKey, rings);
-                yield;
-            }
-        }
-        return rings;
-    }
-
-    return {addRing, addRings, buildRings};
+    return {
+        addRing,
+        addRings,
+        buildRings: () =>
+            buildRings({
+                verticalLines,
+                horizontalLines,
+                junctions,
+                closedRings,
+                addChain
+            })
+    };
 }
 
 /** Stitches a few squares at once. It skips the search for junctions, so a ring may touch itself. */

@@ -8,6 +8,7 @@ import {updateWorkDates} from '../../database/jobLists';
 import {requireJob, updateJobRow} from '../../database/jobs';
 import {listPassRows, updatePassRow} from '../../database/passes';
 import {readPointPages} from '../../database/points';
+import {hasOtherFormat} from '../../geometry/coverage/cacheStore';
 import {logError} from '../../utils/logError';
 import {createPointProgress} from '../../utils/passes';
 import {runSteps, yieldToEventLoop} from '../../utils/runSteps';
@@ -77,10 +78,14 @@ export function createAccumulatorStorage({database, createCoverage}) {
             guardCoverage(createCoverage({widthM, boundary}), boundary)
         );
 
+    /** Resolves to null for a checkpoint of another format, and rejects for a corrupt one. */
     async function restoreCheckpoint(
         {state, cacheEntries},
         {widthM, boundary}
     ) {
+        if (hasOtherFormat(cacheEntries)) {
+            return null;
+        }
         if (cacheEntries.length >= LARGE_ENTRY_COUNT) {
             await yieldToEventLoop();
         }

@@ -2,7 +2,6 @@ import {nestRings} from '../../polygons/nesting';
 import {isThickerThan} from '../../polygons/rings';
 import {getSquareBox} from '../../polygons/squares';
 import {createStitcher} from '../../polygons/stitching';
-import {toCoordinates} from '../degreeRings';
 import {toUnits} from '../units';
 import {
     cutCellIntoTiles,
@@ -67,7 +66,12 @@ function* convertRings(rings) {
     for (const polygon of yield* nestRings(thickRings)) {
         const coordinates = [];
         for (const ring of polygon) {
-            coordinates.push(toCoordinates(ring, DEGREE_SCALE));
+            coordinates.push(
+                [...ring, ring[0]].map(({x, y}) => [
+                    x / DEGREE_SCALE,
+                    y / DEGREE_SCALE
+                ])
+            );
             yield;
         }
         polygons.push(coordinates);

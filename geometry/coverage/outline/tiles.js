@@ -7,7 +7,6 @@ import {
     getSquareBox,
     getSquareKey
 } from '../../polygons/squares';
-import {toDegreeRings} from '../degreeRings';
 import {toUnits} from '../units';
 
 /** Outlines have 7 decimals: one degree unit is about 1.1 cm of latitude. */
@@ -58,10 +57,13 @@ function unwrapLongitudes(rings) {
 
 /** Converts the rings of one cell to degree units and cuts them into `[tileKey, rings]` entries. */
 export function cutCellIntoTiles({rings, cellBox, plane, tileSize}) {
-    const degreeRings = toDegreeRings(
-        rings.map(ring => pushBorderOutward(ring, cellBox)),
-        plane,
-        DEGREE_SCALE
+    const degreeRings = rings.map(ring =>
+        plane
+            .unprojectRing(pushBorderOutward(ring, cellBox))
+            .map(([lon, lat]) => ({
+                x: Math.round(lon * DEGREE_SCALE),
+                y: Math.round(lat * DEGREE_SCALE)
+            }))
     );
     return [...cutIntoSquares(unwrapLongitudes(degreeRings), tileSize)].map(
         ([key, tileRings]) => {

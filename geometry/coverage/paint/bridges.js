@@ -40,20 +40,18 @@ function findEdgeToWest(pieces, x, y) {
         ) {
             continue;
         }
-        let a = ring[ring.length - 1];
+        let previousY = ring[ring.length - 1].y;
         for (let index = 0; index < ring.length; index += 1) {
-            const b = ring[index];
-            if (a.y <= y && y < b.y) {
-                const edgeX = getEdgeX(a, b, y);
+            const vertexY = ring[index].y;
+            if (previousY <= y && y < vertexY) {
+                const edgeIndex = (index || ring.length) - 1;
+                const edgeX = getEdgeX(ring[edgeIndex], ring[index], y);
                 if (edgeX <= x && edgeX > nearestX) {
                     nearestX = edgeX;
-                    nearestEdge = {
-                        piece: pieces[pieceIndex],
-                        edgeIndex: (index || ring.length) - 1
-                    };
+                    nearestEdge = {piece: pieces[pieceIndex], edgeIndex};
                 }
             }
-            a = b;
+            previousY = vertexY;
         }
     }
     return nearestEdge;
@@ -73,7 +71,9 @@ function addBridge(exterior, pieces) {
 
 /** Appends the ring of `piece` from `startIndex` to `path`, with a detour over each of its bridges. */
 function tracePiece({ring, bridges}, startIndex, path) {
-    bridges.sort((a, b) => a.y - b.y);
+    if (bridges.length > 1) {
+        bridges.sort((a, b) => a.y - b.y);
+    }
     for (let count = 0; count < ring.length; count += 1) {
         const index = (startIndex + count) % ring.length;
         path.push(ring[index]);
@@ -95,13 +95,13 @@ function traceBridge({exterior, vertexIndex, edgeIndex, y}, ring, path) {
     const b = ring[(edgeIndex + 1) % ring.length];
     const x = exterior.measure.left;
     const returnY = Math.min(b.y, y + BRIDGE_WIDTH);
-    path.push({x: getEdgeX(a, b, y), y});
+    path.push({x: Math.round(getEdgeX(a, b, y)), y});
     const firstIndex = path.length;
     tracePiece(exterior, vertexIndex, path);
     path[firstIndex] = {x, y};
     path.push(
         {x, y: y + BRIDGE_WIDTH},
-        {x: getEdgeX(a, b, returnY), y: returnY}
+        {x: Math.round(getEdgeX(a, b, returnY)), y: returnY}
     );
 }
 

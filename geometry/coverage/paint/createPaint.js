@@ -1,11 +1,8 @@
 import {decodeRing, encodeRing} from '../../polygons/rings';
-import {toCoordinates, toDegreeRings} from '../degreeRings';
 import {LAYERS} from '../grid';
 import {joinIntoPolygon} from './bridges';
 import {createChunks} from './chunks';
 
-/** About a millimeter, which keeps the sides of a bridge apart. */
-const DEGREE_SCALE = 1e8;
 const OPEN_BATCH_NAME = 'open';
 
 const getEntryKey = chunkIndex => `paint:${chunkIndex}`;
@@ -22,12 +19,6 @@ function countVertices(cell) {
     return count;
 }
 
-/** The polygon of one layer of a chunk, in a list that is empty when the layer is. */
-function toPaintPolygons(name, layer, degreeRings) {
-    const rings = degreeRings.map(ring => toCoordinates(ring, DEGREE_SCALE));
-    return rings.length > 0 ? [{id: `${layer}-${name}`, layer, rings}] : [];
-}
-
 /**
  * The polygons that a map draws. An inactive chunk is merged once and saved, so that a restored job
  * is drawn without clipping. The cells that the open batch changes are drawn apart from their
@@ -37,6 +28,13 @@ export function createPaint({store, grid, plane}) {
     const mergedLayers = new Map();
     const inactivePolygons = new Map();
     const changedChunkIndexes = new Set();
+
+    /** The polygon of one layer of a chunk, in a list that is empty when the layer is. */
+    function toPaintPolygons(name, layer, planeRings) {
+        const rings = planeRings.map(plane.unprojectRing);
+        rings.forEach(ring => ring.push(ring[0].slice()));
+        return rings.length > 0 ? [{id: `${layer}-${name}`, layer, rings}] : [];
+    }
 
     /** Merges one layer of `cells`, unless the last call with this `name` had the same rings. */
     function mergeLayer(name, layer, cells) {
@@ -48,15 +46,11 @@ export function createPaint({store, grid, plane}) {
             !mergedLayers.has(cacheKey) ||
             !hasSameItems(mergedLayers.get(cacheKey).sources, sources)
         ) {
-            const degreeRings = toDegreeRings(
-                joinIntoPolygon(sources.flat(), grid.cellSize),
-                plane,
-                DEGREE_SCALE
-            );
+            const planeRings = joinIntoPolygon(sources.flat(), grid.cellSize);
             mergedLayers.set(cacheKey, {
                 sources,
-                degreeRings,
-                polygons: toPaintPolygons(name, layer, degreeRings)
+                planeRings,
+                polygons: toPaintPolygons(name, layer, planeRings)
             });
         }
         return mergedLayers.get(cacheKey);
@@ -72,8 +66,8 @@ export function createPaint({store, grid, plane}) {
         changedChunkIndexes.add(chunkIndex);
         inactivePolygons.delete(chunkIndex);
         store.scheduleWrite(getEntryKey(chunkIndex), () =>
-            mergeChunk(chunkIndex).map(({degreeRings}) =>
-                degreeRings.map(encodeRing)
+            mergeChunk(chunkIndex).map(({planeRings}) =>
+                planeRings.map(encodeRing)
             )
         );
     }
