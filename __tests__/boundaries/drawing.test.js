@@ -23,7 +23,10 @@ const addVertices = (drawing, ...corners) =>
         drawing
     );
 const findVertex = ({shapes}, x, y) =>
-    listNearbyVertices(shapes, getFarmPosition(x, y), 5)[0];
+    listNearbyVertices(shapes, getFarmPosition(x, y), {
+        radiusM: 5,
+        cellSizeM: 1
+    })[0];
 /** Rounded to 10 m². */
 const getAreaM2 = ({shapes}) =>
     Math.round(getBoundaryAreaM2(combineShapes(shapes)) / 10) * 10;

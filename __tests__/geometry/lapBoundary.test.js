@@ -160,6 +160,17 @@ test.each([25, 60, 400])('a circle of %d m stays round', radiusM => {
     );
 });
 
+test('the preview of a pivot is within 0.5% of its area', () => {
+    const lap = driveLap(generateCircleDrive({radiusM: 400}));
+
+    expect(
+        getAreaError(
+            buildBoundary(lap.getPreview().positions),
+            Math.PI * 410 ** 2
+        )
+    ).toBeLessThan(0.005);
+});
+
 test('a drive there and back encloses nothing', () => {
     expect(driveBoundary(generatePath('0,0 300,0 0,1'))).toEqual([]);
 });

@@ -51,19 +51,34 @@ function createLocalProjection(center) {
     });
 }
 
-/** The `{shapeIndex, vertexIndex, position, distanceM}` within `radiusM` of `center`, the nearest first. */
-export function listNearbyVertices(shapes, center, radiusM) {
+/**
+ * The `{shapeIndex, vertexIndex, position, distanceM}` within `radiusM` of `center`, the nearest
+ * first. Of those in one square of `cellSizeM`, only the nearest is listed.
+ */
+export function listNearbyVertices(shapes, center, {radiusM, cellSizeM}) {
     const project = createLocalProjection(center);
-    const vertices = [];
+    const vertexByCell = new Map();
     shapes.forEach(({positions}, shapeIndex) =>
         positions.forEach((position, vertexIndex) => {
-            const distanceM = getDistance(ORIGIN, project(position));
-            if (distanceM <= radiusM) {
-                vertices.push({shapeIndex, vertexIndex, position, distanceM});
+            const offset = project(position);
+            const distanceM = getDistance(ORIGIN, offset);
+            if (distanceM > radiusM) {
+                return;
+            }
+            const key = `${Math.round(offset.x / cellSizeM)},${Math.round(
+                offset.y / cellSizeM
+            )}`;
+            if (distanceM < (vertexByCell.get(key)?.distanceM ?? Infinity)) {
+                vertexByCell.set(key, {
+                    shapeIndex,
+                    vertexIndex,
+                    position,
+                    distanceM
+                });
             }
         })
     );
-    return vertices.sort((a, b) => a.distanceM - b.distanceM);
+    return [...vertexByCell.values()].sort((a, b) => a.distanceM - b.distanceM);
 }
 
 /** Where a vertex at `center` goes to join the nearest edge: `{shapeIndex, vertexIndex}`, or null. */

@@ -7,7 +7,7 @@ import {
 } from '../../polygons/vectors';
 
 const MINIMUM_STEP_M = 2;
-const PREVIEW_VERTEX_COUNT = 80;
+const PREVIEW_VERTEX_COUNT = 60;
 const REVISIT_RADIUS_M = 8;
 const MAXIMUM_VERTICES_PER_CELL = 8;
 // The two sides of a narrow field are driven in opposite directions, which is no revisit. The start

@@ -20,6 +20,7 @@ import {
 } from '../drawing';
 
 const VISIBLE_RADIUS_PX = 600;
+const HANDLE_SPACING_PX = 20;
 const SELECTION_RADIUS_PX = 48;
 // A boundary can have thousands of vertices, and each handle is a native overlay.
 const MAXIMUM_HANDLE_COUNT = 40;
@@ -47,11 +48,10 @@ export default function useDrawing(
     }, [shapes]);
     const nearbyVertices = useMemo(
         () =>
-            listNearbyVertices(
-                shapes,
-                camera,
-                VISIBLE_RADIUS_PX * metersPerPixel
-            ).slice(0, MAXIMUM_HANDLE_COUNT),
+            listNearbyVertices(shapes, camera, {
+                radiusM: VISIBLE_RADIUS_PX * metersPerPixel,
+                cellSizeM: HANDLE_SPACING_PX * metersPerPixel
+            }).slice(0, MAXIMUM_HANDLE_COUNT),
         [shapes, camera, metersPerPixel]
     );
     const isSelectable =
