@@ -69,8 +69,9 @@
  * @property {string|null} fsaTractNumber
  * @property {string|null} fsaFieldNumber
  * @property {string|null} notes
- * @property {string} createdAt
- * @property {string} updatedAt
+ * @property {string|null} createdAt null when imported
+ * @property {string|null} updatedAt null when imported and not changed since
+ * @property {{name: string, boundaryId: string}} [source] as in the file from which it was last imported
  * @property {Array} boundary GeoJSON MultiPolygon coordinates, from `repairBoundary`
  * @property {number} areaM2 derived from the boundary, as are the next two
  * @property {{west: number, south: number, east: number, north: number}} bounds

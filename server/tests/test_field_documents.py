@@ -44,6 +44,13 @@ def test_valid_content_is_saved(owner, kind):
     assert write_content(owner, kind, {}) == "saved"
 
 
+def test_imported_field_is_saved(owner):
+    source = {"name": "Home 80", "boundaryId": str(uuid4())}
+    changes = {"createdAt": None, "updatedAt": None, "source": source}
+
+    assert write_content(owner, "field", changes) == "saved"
+
+
 @pytest.mark.parametrize(
     ("kind", "changes"),
     [

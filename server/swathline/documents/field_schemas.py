@@ -23,6 +23,13 @@ class Bounds(ApiModel):
     north: Latitude
 
 
+class FieldSource(ApiModel):
+    """The name and the boundary that a field had in the file from which it was last imported."""
+
+    name: ShortText
+    boundary_id: UUID
+
+
 class FieldContent(ApiModel):
     """A farm field. `areaM2`, `bounds` and the simplified `outline` derive from `boundary`."""
 
@@ -33,8 +40,10 @@ class FieldContent(ApiModel):
     fsa_tract_number: ShortText | None
     fsa_field_number: ShortText | None
     notes: Notes | None
-    created_at: Timestamp
-    updated_at: Timestamp
+    # Null for an imported field, so that two devices' imports of one file are equal.
+    created_at: Timestamp | None
+    updated_at: Timestamp | None
+    source: FieldSource | None = None
     area_m2: Annotated[float, Field(gt=0, le=MAXIMUM_QUANTITY)]
     bounds: Bounds
     outline: Boundary
