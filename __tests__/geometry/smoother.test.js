@@ -4,7 +4,7 @@ import {
     generateStraightDrive
 } from '../../dev/drives';
 import {createFixFilter} from '../../geometry/fixFilter';
-import {getDistanceM} from '../../geometry/measure';
+import {getDestination, getDistanceM} from '../../geometry/measure';
 import {
     coverDrives,
     expectWithin,
@@ -149,4 +149,16 @@ test('a pass that ends on the first fix of a sharp turn keeps it', () => {
 test('a point keeps the extra members of its fix', () => {
     const fixes = DRIVE.map((fix, index) => ({...fix, extra: index}));
     expect(filterFixes(fixes)[7]).toEqual({...filterFixes(DRIVE)[7], extra: 7});
+});
+
+test('a sideways jump with a short next step is not taken for braking', () => {
+    const lagsM = {50: 0.5, 51: 2};
+    const fixes = changeFixes(50, 52, (fix, index) =>
+        moveEast({...fix, ...getDestination(fix, lagsM[index], 180)}, 9)
+    );
+    const {overlapM2} = coverDrives(
+        10,
+        withMembers(fixes, {speedMps: null, headingDeg: null})
+    ).getTotals();
+    expect(overlapM2).toBeLessThan(5);
 });

@@ -21,6 +21,8 @@ const OFFSET_TIME_CONSTANT_S = 15;
 const MAX_OFFSET_M = 25;
 /** An error is no jump if the model's lag in a turn explains this share of it. */
 const MAX_LAG_RATIO = 0.25;
+/** Braking leaves an error within 45 degrees of straight behind. */
+const MIN_BRAKING_COSINE = 0.7;
 const BRAKING_STEP_RATIO = 0.7;
 /** Keeps the filter's gain finite for exact positions. */
 const MIN_JITTER_M = 1e-6;
@@ -126,11 +128,13 @@ export function createSmoother(firstFix) {
     /** Without a reported speed, hard braking looks like a jump backward, except for the next step. */
     function isBraking(fix, nextFix) {
         const {velocity} = model.getEstimate();
+        const error = getError(fix);
         const step = subtract(nextFix.position, fix.position);
         const expectedStep = scale(velocity, getIntervalS(fix, nextFix));
         return (
             !fix.speedMps &&
-            getDotProduct(getError(fix), velocity) < 0 &&
+            -getDotProduct(error, velocity) >
+                MIN_BRAKING_COSINE * getLength(error) * getLength(velocity) &&
             getLength(expectedStep) > MIN_JUMP_M &&
             getDotProduct(step, expectedStep) <
                 BRAKING_STEP_RATIO * getLength(expectedStep) ** 2
