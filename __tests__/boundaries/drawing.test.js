@@ -25,7 +25,8 @@ const addVertices = (drawing, ...corners) =>
 const findVertex = ({shapes}, x, y) =>
     listNearbyVertices(shapes, getFarmPosition(x, y), {
         radiusM: 5,
-        cellSizeM: 1
+        spacingM: 1,
+        limit: 1
     })[0];
 /** Rounded to 10 m². */
 const getAreaM2 = ({shapes}) =>

@@ -52,33 +52,44 @@ function createLocalProjection(center) {
 }
 
 /**
- * The `{shapeIndex, vertexIndex, position, distanceM}` within `radiusM` of `center`, the nearest
- * first. Of those in one square of `cellSizeM`, only the nearest is listed.
+ * Up to `limit` of the `{shapeIndex, vertexIndex, position, distanceM}` within `radiusM` of `center`,
+ * the nearest first, without those that lie within `spacingM` of a nearer one.
  */
-export function listNearbyVertices(shapes, center, {radiusM, cellSizeM}) {
+export function listNearbyVertices(shapes, center, {radiusM, spacingM, limit}) {
     const project = createLocalProjection(center);
-    const vertexByCell = new Map();
+    const candidates = [];
     shapes.forEach(({positions}, shapeIndex) =>
         positions.forEach((position, vertexIndex) => {
             const offset = project(position);
             const distanceM = getDistance(ORIGIN, offset);
-            if (distanceM > radiusM) {
-                return;
-            }
-            const key = `${Math.round(offset.x / cellSizeM)},${Math.round(
-                offset.y / cellSizeM
-            )}`;
-            if (distanceM < (vertexByCell.get(key)?.distanceM ?? Infinity)) {
-                vertexByCell.set(key, {
+            if (distanceM <= radiusM) {
+                candidates.push({
                     shapeIndex,
                     vertexIndex,
                     position,
+                    offset,
                     distanceM
                 });
             }
         })
     );
-    return [...vertexByCell.values()].sort((a, b) => a.distanceM - b.distanceM);
+    const vertices = [];
+    for (const candidate of candidates.sort(
+        (a, b) => a.distanceM - b.distanceM
+    )) {
+        if (vertices.length === limit) {
+            break;
+        }
+        // From the end, where a vertex that is too near is found soonest.
+        if (
+            !vertices.findLast(
+                ({offset}) => getDistance(offset, candidate.offset) < spacingM
+            )
+        ) {
+            vertices.push(candidate);
+        }
+    }
+    return vertices;
 }
 
 /** Where a vertex at `center` goes to join the nearest edge: `{shapeIndex, vertexIndex}`, or null. */

@@ -6,7 +6,7 @@ import {useSelector} from 'react-redux';
 import useQuery from '../../hooks/useQuery';
 import useServices from '../../hooks/useServices';
 import {selectDrive} from '../../reducers/boundary_drive_reducer';
-import {Button, EmptyState, LoadingState, Screen} from '../components';
+import {FailureState, LoadingState, Screen} from '../components';
 import DriveView from './components/DriveView';
 import OtherDriveDialog from './components/OtherDriveDialog';
 
@@ -32,16 +32,10 @@ const DriveBoundaryScreen = ({navigation, route}) => {
                 {status === 'loading' ? (
                     <LoadingState label={t('Loading the map')} />
                 ) : (
-                    <EmptyState
-                        icon="alert"
+                    <FailureState
                         title={t('This boundary did not open')}
-                        hint={t('Nothing was erased.')}>
-                        <Button
-                            variant="outline"
-                            label={t('Try again')}
-                            onPress={retry}
-                        />
-                    </EmptyState>
+                        onRetry={retry}
+                    />
                 )}
             </Screen>
         );

@@ -7,6 +7,7 @@ export {default as Card} from './Card';
 export {default as DetailList} from './DetailList';
 export {default as Divider} from './Divider';
 export {default as EmptyState} from './EmptyState';
+export {default as FailureState} from './FailureState';
 export {default as FieldIllustration} from './FieldIllustration';
 export {default as Icon} from './Icon';
 export {default as IconButton} from './IconButton';

@@ -20,7 +20,7 @@ import {
 } from '../drawing';
 
 const VISIBLE_RADIUS_PX = 600;
-const HANDLE_SPACING_PX = 20;
+const HANDLE_SPACING_PX = 16;
 const SELECTION_RADIUS_PX = 48;
 // A boundary can have thousands of vertices, and each handle is a native overlay.
 const MAXIMUM_HANDLE_COUNT = 40;
@@ -50,8 +50,9 @@ export default function useDrawing(
         () =>
             listNearbyVertices(shapes, camera, {
                 radiusM: VISIBLE_RADIUS_PX * metersPerPixel,
-                cellSizeM: HANDLE_SPACING_PX * metersPerPixel
-            }).slice(0, MAXIMUM_HANDLE_COUNT),
+                spacingM: HANDLE_SPACING_PX * metersPerPixel,
+                limit: MAXIMUM_HANDLE_COUNT
+            }),
         [shapes, camera, metersPerPixel]
     );
     const isSelectable =

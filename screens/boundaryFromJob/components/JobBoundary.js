@@ -16,6 +16,7 @@ import {
     Button,
     Card,
     EmptyState,
+    FailureState,
     LoadingState,
     MapScreen,
     Metric,
@@ -84,16 +85,10 @@ const JobBoundary = ({jobId}) => {
         return (
             <Screen {...screenProps}>
                 {status === 'failed' && (
-                    <EmptyState
-                        icon="alert"
+                    <FailureState
                         title={t('This job did not open')}
-                        hint={t('Nothing was erased.')}>
-                        <Button
-                            variant="outline"
-                            label={t('Try again')}
-                            onPress={retry}
-                        />
-                    </EmptyState>
+                        onRetry={retry}
+                    />
                 )}
                 {value?.areaM2 === 0 && (
                     <EmptyState

@@ -11,6 +11,7 @@ import {
     Button,
     Card,
     EmptyState,
+    FailureState,
     ListRow,
     LoadingState,
     Screen,
@@ -46,16 +47,7 @@ const JobChooser = ({onSelect}) => {
     const emptyStates = {
         loading: <LoadingState label={t('Opening your jobs')} />,
         failed: (
-            <EmptyState
-                icon="alert"
-                title={t('Your jobs did not open')}
-                hint={t('Nothing was erased.')}>
-                <Button
-                    variant="outline"
-                    label={t('Try again')}
-                    onPress={retry}
-                />
-            </EmptyState>
+            <FailureState title={t('Your jobs did not open')} onRetry={retry} />
         ),
         ready: search ? (
             <EmptyState
