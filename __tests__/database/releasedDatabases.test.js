@@ -95,7 +95,7 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the database %s', fileName => {
         });
     });
 
-    test('opens the finished job without recalculating it', async () => {
+    test('keeps the totals of the finished job when it is opened', async () => {
         const {jobs, coverage, jobId} = await launchFixture();
         const job = await jobs.getJob(jobId);
         const warn = jest.spyOn(console, 'warn');
