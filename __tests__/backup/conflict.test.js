@@ -5,7 +5,7 @@ import {
     createSignedInDevice,
     getBackupState,
     listCloudJobs,
-    readPortableRecord,
+    readPortableSnapshot,
     relaunch,
     waitForCloud,
     waitForRequest
@@ -67,11 +67,11 @@ test.each([
     }
 );
 
-test('choosing the cloud version gives the record of the other device', async () => {
+test('choosing the cloud version gives the snapshot of the other device', async () => {
     await backup.resolveConflict(job.id, 'cloud');
 
-    expect(await readPortableRecord(application, job.id)).toEqual(
-        await readPortableRecord(secondDevice, job.id)
+    expect(await readPortableSnapshot(application, job.id)).toEqual(
+        await readPortableSnapshot(secondDevice, job.id)
     );
 });
 

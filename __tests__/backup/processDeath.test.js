@@ -4,7 +4,7 @@ import {
     createSignedInDevice,
     getBackupState,
     listCloudJobs,
-    readPortableRecord,
+    readPortableSnapshot,
     recordSprayJob,
     recordUploadedJob,
     waitForCloud
@@ -45,8 +45,8 @@ test('a restore leaves whole jobs only, and the next one gets the rest', async (
         async verify({application}) {
             const {backup, jobs} = application.services;
             for (const {id} of await jobs.listJobs()) {
-                expect(await readPortableRecord(application, id)).toEqual(
-                    await readPortableRecord(firstDevice, id)
+                expect(await readPortableSnapshot(application, id)).toEqual(
+                    await readPortableSnapshot(firstDevice, id)
                 );
                 expect(await getBackupState(application, id)).toBe('synced');
             }

@@ -3,7 +3,7 @@ import {
     createSignedInDevice,
     getBackupState,
     OTHER_EMAIL,
-    readPortableRecord,
+    readPortableSnapshot,
     recordEditedJob,
     recordUploadedJob,
     signIn,
@@ -39,8 +39,8 @@ test('details, pass edits, points, outline and guidance line are the same after 
 
     await backup.restoreJobs();
 
-    expect(await readPortableRecord(device, job.id)).toEqual(
-        await readPortableRecord(firstDevice, job.id)
+    expect(await readPortableSnapshot(device, job.id)).toEqual(
+        await readPortableSnapshot(firstDevice, job.id)
     );
 });
 

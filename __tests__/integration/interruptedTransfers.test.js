@@ -4,7 +4,7 @@ import {startProxy} from '../../dev/server/startProxy';
 import {startRestartableServer} from '../../dev/server/startRestartableServer';
 import {
     getBackupState,
-    readPortableRecord,
+    readPortableSnapshot,
     recordSprayJob,
     relaunch
 } from '../support/cloud';
@@ -70,8 +70,8 @@ test('an upload cut before its response does not conflict with the next edit', a
     await device.services.backup.uploadJob(job.id);
 
     expect(
-        await readPortableRecord(await restoreOnNewDevice(), job.id)
-    ).toEqual(await readPortableRecord(device, job.id));
+        await readPortableSnapshot(await restoreOnNewDevice(), job.id)
+    ).toEqual(await readPortableSnapshot(device, job.id));
 });
 
 test('a download cut in its body leaves no job, and the next restore gets it', async () => {
@@ -103,6 +103,6 @@ test('an upload to a server that is killed in the middle completes after its res
     const relaunchedDevice = await relaunch(device);
 
     expect(
-        await readPortableRecord(await restoreOnNewDevice(), job.id)
-    ).toEqual(await readPortableRecord(relaunchedDevice, job.id));
+        await readPortableSnapshot(await restoreOnNewDevice(), job.id)
+    ).toEqual(await readPortableSnapshot(relaunchedDevice, job.id));
 });

@@ -9,7 +9,7 @@ import {
     toProductValues
 } from '../../screens/jobForm/jobValues';
 import {LIMITS} from '../../utils/limits';
-import {readPortableRecord, recordEditedJob} from '../support/cloud';
+import {readPortableSnapshot, recordEditedJob} from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
 import {createStripField} from '../support/fieldJobs';
 import {recordJob} from '../support/recordJob';
@@ -151,8 +151,8 @@ test.each([
         await firstDevice.services.backup.uploadJob(id);
         await secondDevice.services.backup.restoreJobs();
 
-        expect(await readPortableRecord(secondDevice, id)).toEqual(
-            await readPortableRecord(firstDevice, id)
+        expect(await readPortableSnapshot(secondDevice, id)).toEqual(
+            await readPortableSnapshot(firstDevice, id)
         );
     }
 );

@@ -15,12 +15,12 @@ import {removeRange} from '../support/removeRange';
 
 const LONG_STRIP = generateStrip(0, {lengthM: 6000});
 
-async function createRecord(drives = [generateStrip(0), generateStrip(1)]) {
+async function createSnapshot(drives = [generateStrip(0), generateStrip(1)]) {
     const {jobs, jobId} = await launchFinished(drives);
     return jobs.readJobSnapshot(jobId);
 }
 
-test('a record holds the points of excluded passes too', async () => {
+test('a snapshot holds the points of excluded passes too', async () => {
     const {jobs, jobId} = await launchFinished([
         generateStrip(0),
         generateStrip(1)
@@ -28,16 +28,16 @@ test('a record holds the points of excluded passes too', async () => {
     const [pass] = await jobs.listPasses(jobId);
     await jobs.excludePass(jobId, pass.id, true);
 
-    const record = await jobs.readJobSnapshot(jobId);
+    const snapshot = await jobs.readJobSnapshot(jobId);
 
-    expect(record.passes.map(({points}) => points.length)).toEqual([
+    expect(snapshot.passes.map(({points}) => points.length)).toEqual([
         STRIP_FIX_COUNT,
         STRIP_FIX_COUNT
     ]);
-    expect(record.job.pointCount).toBe(STRIP_FIX_COUNT);
+    expect(snapshot.job.pointCount).toBe(STRIP_FIX_COUNT);
 });
 
-test('a record is of one revision when the job changes during the read', async () => {
+test('a snapshot is of one revision when the job changes during the read', async () => {
     const {jobs, coverage, jobId} = await launchFinished([LONG_STRIP]);
     const [pass] = await jobs.listPasses(jobId);
     let trim;
@@ -45,31 +45,31 @@ test('a record is of one revision when the job changes during the read', async (
         trim ??= removeRange(jobs, jobId, pass.id, 2);
     };
 
-    const record = await jobs.readJobSnapshot(jobId, {onProgress});
+    const snapshot = await jobs.readJobSnapshot(jobId, {onProgress});
     await trim;
 
-    const isTrimmed = record.job.areaM2 < STRIP_AREA_M2;
+    const isTrimmed = snapshot.job.areaM2 < STRIP_AREA_M2;
     const trimmedOutline = JSON.stringify(await coverage.getOutline(jobId));
-    expect(record.passes[0].removedRanges.length > 0).toBe(isTrimmed);
-    expect(JSON.stringify(record.outline) === trimmedOutline).toBe(isTrimmed);
+    expect(snapshot.passes[0].removedRanges.length > 0).toBe(isTrimmed);
+    expect(JSON.stringify(snapshot.outline) === trimmedOutline).toBe(isTrimmed);
 });
 
 test('an imported job reads back as its original', async () => {
-    const record = await createRecord([LONG_STRIP, generateStrip(5)]);
+    const snapshot = await createSnapshot([LONG_STRIP, generateStrip(5)]);
     const {jobs} = await launchTestServices();
 
-    await jobs.importJobSnapshot(record);
+    await jobs.importJobSnapshot(snapshot);
 
-    expect(await jobs.readJobSnapshot(record.job.id)).toEqual({
-        ...record,
-        job: {...record.job, revision: 1}
+    expect(await jobs.readJobSnapshot(snapshot.job.id)).toEqual({
+        ...snapshot,
+        job: {...snapshot.job, revision: 1}
     });
 });
 
 test('an imported job can be continued', async () => {
-    const record = await createRecord();
+    const snapshot = await createSnapshot();
     const services = await launchTestServices();
-    const {id} = await services.jobs.importJobSnapshot(record);
+    const {id} = await services.jobs.importJobSnapshot(snapshot);
 
     await recordPasses(services, id, [generateStrip(2)]);
 
@@ -85,12 +85,12 @@ test('an import does not overwrite a job unasked', async () => {
 });
 
 test('an import does not replace the recording job', async () => {
-    const record = await createRecord();
+    const snapshot = await createSnapshot();
     const {jobs, jobId} = await launchRecording();
 
     await expect(
         jobs.importJobSnapshot(
-            {...record, job: {...record.job, id: jobId}},
+            {...snapshot, job: {...snapshot.job, id: jobId}},
             {shouldReplace: true}
         )
     ).rejects.toMatchObject({code: 'jobIsRecording'});
@@ -99,10 +99,10 @@ test('an import does not replace the recording job', async () => {
 test('a replaced job continues from the imported points', async () => {
     const services = await launchFinished();
     const {jobs, jobId} = services;
-    const record = await jobs.readJobSnapshot(jobId);
+    const snapshot = await jobs.readJobSnapshot(jobId);
     await recordPasses(services, jobId, [generateStrip(1), generateStrip(2)]);
 
-    await jobs.importJobSnapshot(record, {shouldReplace: true});
+    await jobs.importJobSnapshot(snapshot, {shouldReplace: true});
     await recordPasses(services, jobId, [generateStrip(3)]);
 
     expectArea((await jobs.getJob(jobId)).areaM2, 2 * STRIP_AREA_M2);
@@ -110,58 +110,61 @@ test('a replaced job continues from the imported points', async () => {
 
 test('a copy of a job gets its own pass ids', async () => {
     const {jobs, jobId} = await launchFinished();
-    const record = await jobs.readJobSnapshot(jobId);
+    const snapshot = await jobs.readJobSnapshot(jobId);
 
-    await jobs.importJobSnapshot({...record, job: {...record.job, id: 'copy'}});
+    await jobs.importJobSnapshot({
+        ...snapshot,
+        job: {...snapshot.job, id: 'copy'}
+    });
 
     const [copiedPass] = await jobs.listPasses('copy');
-    expect(copiedPass.id).not.toBe(record.passes[0].id);
+    expect(copiedPass.id).not.toBe(snapshot.passes[0].id);
 });
 
 test('a failed import leaves no points behind', async () => {
-    const record = await createRecord();
+    const snapshot = await createSnapshot();
     const services = await launchTestServices();
     const inTransaction = () => Promise.reject(new Error('refused'));
 
     await expect(
-        services.jobs.importJobSnapshot(record, {inTransaction})
+        services.jobs.importJobSnapshot(snapshot, {inTransaction})
     ).rejects.toThrow('refused');
     expect(await countRows(services, 'points')).toBe(0);
 });
 
 test('process death after each write of an import leaves all or nothing', async () => {
-    const record = await createRecord();
+    const snapshot = await createSnapshot();
     let isImported = false;
     for (let writeCount = 1; !isImported; writeCount++) {
         const original = await launchTestServices();
         await Promise.race([
             original.adapters.sqlDriver.killAfterWrites(writeCount),
-            original.jobs.importJobSnapshot(record)
+            original.jobs.importJobSnapshot(snapshot)
         ]);
 
         const services = await relaunchTestServices(original);
 
-        isImported = (await services.jobs.getJob(record.job.id)) !== null;
+        isImported = (await services.jobs.getJob(snapshot.job.id)) !== null;
         expect(await countRows(services, 'points')).toBe(
-            isImported ? record.job.pointCount : 0
+            isImported ? snapshot.job.pointCount : 0
         );
     }
 });
 
 test("a long import does not hold up another job's points", async () => {
-    const record = await createRecord([LONG_STRIP]);
+    const snapshot = await createSnapshot([LONG_STRIP]);
     const services = await launchTestServices();
     const jobId = await createJobId(services);
     await services.recorder.start(jobId);
     const fixes = generateStrip();
     let recordedPointCount;
 
-    await services.jobs.importJobSnapshot(record, {
+    await services.jobs.importJobSnapshot(snapshot, {
         onProgress: () =>
             fixes.splice(0).forEach(services.adapters.geolocation.emitFix),
         async inTransaction(connection) {
             const rowCount = await countRows({database: connection}, 'points');
-            recordedPointCount = rowCount - record.job.pointCount;
+            recordedPointCount = rowCount - snapshot.job.pointCount;
         }
     });
 

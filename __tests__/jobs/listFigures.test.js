@@ -53,9 +53,9 @@ const EDITS = [
         1,
         async ({jobs, jobId}) => {
             const source = await launchFinished();
-            const record = await source.jobs.readJobSnapshot(source.jobId);
+            const snapshot = await source.jobs.readJobSnapshot(source.jobId);
             await jobs.importJobSnapshot(
-                {...record, job: {...record.job, id: jobId}},
+                {...snapshot, job: {...snapshot.job, id: jobId}},
                 {shouldReplace: true}
             );
         }

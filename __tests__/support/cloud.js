@@ -144,9 +144,9 @@ export async function waitForRequest(application, prefix, count = 1) {
     }
 }
 
-/** A job's record without the members that describe one device's copy. */
-export async function readPortableRecord({services}, jobId) {
-    const {job, ...record} = await services.jobs.readJobSnapshot(jobId);
+/** A job's snapshot without the members that describe one device's copy. */
+export async function readPortableSnapshot({services}, jobId) {
+    const {job, ...snapshot} = await services.jobs.readJobSnapshot(jobId);
     const {revision, ...portableJob} = job;
-    return {job: portableJob, ...record};
+    return {job: portableJob, ...snapshot};
 }

@@ -4,7 +4,7 @@ import {
     createSecondDevice,
     createSignedInDevice,
     EMAIL,
-    readPortableRecord,
+    readPortableSnapshot,
     recordSprayJob,
     setOnline,
     turnOnAutoBackup,
@@ -73,8 +73,8 @@ describe('a tap on Upload of a job in a field', () => {
     test('lets another device restore the job with its field', async () => {
         await deviceB.services.backup.restoreJobs();
 
-        expect(await readPortableRecord(deviceB, jobId)).toEqual(
-            await readPortableRecord(deviceA, jobId)
+        expect(await readPortableSnapshot(deviceB, jobId)).toEqual(
+            await readPortableSnapshot(deviceA, jobId)
         );
         expect(await deviceB.services.fields.getField(field.id)).toEqual(field);
     });

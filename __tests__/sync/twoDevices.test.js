@@ -10,7 +10,7 @@ import {
     getBackupState,
     listCloudJobs,
     listPendingActions,
-    readPortableRecord,
+    readPortableSnapshot,
     recordUploadedJob,
     relaunch,
     setOnline,
@@ -137,8 +137,8 @@ describe('after B changes the acres and uploads', () => {
     ])('an unedited A takes that version %s', async (_, trigger) => {
         await trigger(deviceA);
 
-        expect(await readPortableRecord(deviceA, job.id)).toEqual(
-            await readPortableRecord(deviceB, job.id)
+        expect(await readPortableSnapshot(deviceA, job.id)).toEqual(
+            await readPortableSnapshot(deviceB, job.id)
         );
         expect(await getBackupState(deviceA, job.id)).toBe('synced');
     });

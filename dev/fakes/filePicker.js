@@ -16,8 +16,8 @@ export function createFakeFilePicker(chooseFile = async () => null) {
             return null;
         }
         const {name, bytes, byteCount = bytes.length, isUnreadable} = file;
-        const record = {name, isOpened: false, isClosed: false};
-        pickedFiles.push(record);
+        const pickedFile = {name, isOpened: false, isClosed: false};
+        pickedFiles.push(pickedFile);
 
         return {
             name,
@@ -29,13 +29,13 @@ export function createFakeFilePicker(chooseFile = async () => null) {
                 if (file.isStalled) {
                     await new Promise(() => {});
                 }
-                record.isOpened = true;
+                pickedFile.isOpened = true;
                 return bytes.length;
             },
             readBytes: async (position, length) =>
                 bytes.slice(position, position + length),
             async close() {
-                record.isClosed = true;
+                pickedFile.isClosed = true;
             }
         };
     }

@@ -6,16 +6,16 @@ from uuid import uuid4
 import pytest
 
 from dev.sample_jobs import generate_upload
-from swathline.jobs.schemas import JobRecord
+from swathline.jobs.schemas import JobSnapshot
 from tests.support.accounts import Account
 from tests.support.uploads import rename_job, replace_member
 
-RECORD_MEMBERS = ("job", "passes", "outline", "summary")
+SNAPSHOT_MEMBERS = ("job", "passes", "outline", "summary")
 JOB_ROUTES = [("GET", ""), ("DELETE", ""), ("POST", "/share"), ("DELETE", "/share")]
 
 
-def select_record(body):
-    return {member: body[member] for member in RECORD_MEMBERS}
+def select_snapshot(body):
+    return {member: body[member] for member in SNAPSHOT_MEMBERS}
 
 
 @pytest.mark.parametrize(
@@ -35,7 +35,9 @@ def select_record(body):
 def test_download_equals_upload(owner, upload, path, value):
     upload = replace_member(upload, path, value)
     job_id = owner.upload_job(upload).json()["id"]
-    assert select_record(owner.request("GET", f"/jobs/{job_id}").json()) == select_record(upload)
+    assert select_snapshot(owner.request("GET", f"/jobs/{job_id}").json()) == select_snapshot(
+        upload
+    )
 
 
 @pytest.mark.parametrize(
@@ -61,7 +63,7 @@ def test_repeated_upload_succeeds_and_changes_nothing(owner, upload, clock):
 def test_upload_on_the_stored_revision_replaces_the_job(owner, upload, job_path):
     new_upload = replace_member(upload, "passes.0.points.lat.0", 42) | {"baseRevision": 1}
     assert owner.upload_job(new_upload).json()["revision"] == 2
-    assert select_record(owner.request("GET", job_path).json()) == select_record(new_upload)
+    assert select_snapshot(owner.request("GET", job_path).json()) == select_snapshot(new_upload)
 
 
 @pytest.mark.usefixtures("job_path")
@@ -105,8 +107,8 @@ def test_newer_format_is_reported_instead_of_its_unknown_members(owner, upload):
     assert (response.status_code, response.json()["code"]) == (422, "format_unsupported")
 
 
-def test_download_holds_every_member_of_a_job_record(owner, job_path):
-    members = {field.alias for field in JobRecord.model_fields.values()}
+def test_download_holds_every_member_of_a_job_snapshot(owner, job_path):
+    members = {field.alias for field in JobSnapshot.model_fields.values()}
     assert members <= owner.request("GET", job_path).json().keys()
 
 

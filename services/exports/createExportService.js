@@ -31,7 +31,7 @@ export function createExportService({jobs, coverage, adapters}) {
         return path;
     }
 
-    async function readRecordWithoutPoints(jobId, options) {
+    async function readSnapshotWithoutPoints(jobId, options) {
         const outline = await coverage.getOutline(jobId, options);
         return {
             job: await jobs.getJob(jobId),
@@ -40,14 +40,14 @@ export function createExportService({jobs, coverage, adapters}) {
         };
     }
 
-    async function buildPdfBlocks(record, onProgress) {
+    async function buildPdfBlocks(snapshot, onProgress) {
         // The PDF libraries take longer to load than the rest of the services together.
         const {buildRecordPdf} = await import(
             '../../exporters/pdf/buildRecordPdf'
         );
         const readFontFile = name => files.readFontFile(name);
         return [
-            await buildRecordPdf(record, {clock, readFontFile, onProgress})
+            await buildRecordPdf(snapshot, {clock, readFontFile, onProgress})
         ];
     }
 
@@ -60,13 +60,13 @@ export function createExportService({jobs, coverage, adapters}) {
                 `The areas of job ${jobId} are unknown`
             );
         }
-        const readRecord = streamText
+        const readSnapshot = streamText
             ? jobs.readJobSnapshot
-            : readRecordWithoutPoints;
-        const record = await readRecord(jobId, {
+            : readSnapshotWithoutPoints;
+        const snapshot = await readSnapshot(jobId, {
             onProgress: scaleProgress(onProgress, 0, READ_PROGRESS)
         });
-        const [firstDay] = groupPassesByDay(record.passes);
+        const [firstDay] = groupPassesByDay(snapshot.passes);
         if (!firstDay) {
             throw new ApplicationError(
                 'nothingRecorded',
@@ -76,11 +76,11 @@ export function createExportService({jobs, coverage, adapters}) {
         const onWriteProgress = scaleProgress(onProgress, READ_PROGRESS, 1);
         const blocks = streamText
             ? joinChunks(
-                  streamText(createExportSource(record, onWriteProgress))
+                  streamText(createExportSource(snapshot, onWriteProgress))
               )
-            : await buildPdfBlocks(record, onWriteProgress);
+            : await buildPdfBlocks(snapshot, onWriteProgress);
         return shareBlocks(blocks, {
-            title: record.job.name,
+            title: snapshot.job.name,
             dateLabel: firstDay.date,
             format,
             signal

@@ -12,7 +12,7 @@ from swathline.jobs.track_schemas import Outline, Pass
 from swathline.schemas import FORMAT_VERSION, ApiModel, Timestamp, UploadId
 
 
-class JobRecord(ApiModel):
+class JobSnapshot(ApiModel):
     job: Job
     passes: Annotated[list[Pass], Field(max_length=MAXIMUM_PASS_COUNT, fail_fast=True)]
     outline: Outline
@@ -30,7 +30,7 @@ class JobRecord(ApiModel):
         return self
 
 
-class JobUpload(JobRecord):
+class JobUpload(JobSnapshot):
     base_revision: int | None = Field(
         description="The revision of the stored job or its tombstone; null for a first upload."
     )
@@ -38,7 +38,7 @@ class JobUpload(JobRecord):
     format_version: Annotated[int, Field(ge=1, le=FORMAT_VERSION)] = 1
 
 
-class JobDownload(JobRecord):
+class JobDownload(JobSnapshot):
     revision: int
     format_version: int
     share_token: str | None
