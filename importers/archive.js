@@ -1,4 +1,5 @@
 import {Unzip, UnzipInflate, unzipSync} from 'fflate';
+import {concatenateBytes} from '../utils/concatenateBytes';
 import {LIMITS} from '../utils/limits';
 import {createImportError} from './importError';
 
@@ -16,18 +17,6 @@ function checkLength(byteCount) {
             `The archive holds more than ${LIMITS.importUnzippedBytes} bytes`
         );
     }
-}
-
-function joinChunks(chunks) {
-    const bytes = new Uint8Array(
-        chunks.reduce((sum, chunk) => sum + chunk.length, 0)
-    );
-    let offset = 0;
-    for (const chunk of chunks) {
-        bytes.set(chunk, offset);
-        offset += chunk.length;
-    }
-    return bytes;
 }
 
 /**
@@ -68,7 +57,7 @@ export function* extractArchive(bytes, selectPaths) {
             if (isLast) {
                 files.push({
                     path: getPath(entry),
-                    bytes: joinChunks(chunks)
+                    bytes: concatenateBytes(chunks)
                 });
             }
         };
