@@ -80,15 +80,6 @@ export const findBackups = (connection, ids) =>
         JSON.stringify(ids)
     ]);
 
-/** @returns {Promise<Backup|null>} */
-export async function findBackup(connection, {userId, id}) {
-    const [backup] = await selectBackups(connection, 'id = ? AND user_id = ?', [
-        id,
-        userId
-    ]);
-    return backup ?? null;
-}
-
 /**
  * Applies `createPatch(backup, item)` to the backup of each of `items`, which have `id` and `kind`.
  * A missing row is created, unless the patch is null. Call it within a transaction.
