@@ -1,5 +1,8 @@
 import {t} from 'i18next';
-import {countBoundaryPositions} from '../geometry/boundary/measureBoundary';
+import {
+    countBoundaryPositions,
+    getExtentM
+} from '../geometry/boundary/measureBoundary';
 import {repairBoundary} from '../geometry/boundary/repairBoundary';
 import {getBounds, getDistanceM} from '../geometry/measure';
 import {LIMITS} from '../utils/limits';
@@ -91,12 +94,8 @@ function convertToDegrees(positions, shape, name) {
 
 /** Local meters or feet can pass for degrees, but they make a field as large as a country. */
 function checkExtent(polygons, name) {
-    const {west, south, east, north} = getBounds(polygons);
-    const extentM = getDistanceM(
-        {lat: south, lon: west},
-        {lat: north, lon: east}
-    );
-    if (extentM > LIMITS.fieldExtentM || east - west > 180) {
+    const extentM = getExtentM(getBounds(polygons));
+    if (extentM > LIMITS.fieldExtentM) {
         throw createImportError(
             'fieldTooLarge',
             `Shape ${name} is ${extentM} m across`,

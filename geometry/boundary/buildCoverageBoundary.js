@@ -1,7 +1,7 @@
 import {getBoundsPaths, rectClip} from 'clipper2-ts';
 import {toUnits} from '../coverage/units';
 import {intersectRings, offsetRings, uniteRings} from '../polygons/clipping';
-import {getRingArea} from '../polygons/rings';
+import {getRingArea, toBoxRing} from '../polygons/rings';
 import {simplifyOpenRing} from '../simplify';
 import {createBoundaryPlane} from './boundaryPlane';
 
@@ -16,13 +16,6 @@ const growBox = ({left, top, right, bottom}, margin) => ({
     right: right + margin,
     bottom: bottom + margin
 });
-
-const toBoxRing = ({left, top, right, bottom}) => [
-    {x: left, y: top},
-    {x: right, y: top},
-    {x: right, y: bottom},
-    {x: left, y: bottom}
-];
 
 function splitBox(box) {
     const x = Math.round((box.left + box.right) / 2);

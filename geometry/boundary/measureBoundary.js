@@ -2,6 +2,7 @@
 // followed by its holes, of [lon, lat] positions.
 import {toSquareMeters} from '../coverage/units';
 import {wrapDegrees} from '../ellipsoid';
+import {getDistanceM} from '../measure';
 import {getRingArea} from '../polygons/rings';
 import {createBoundaryPlane} from './boundaryPlane';
 
@@ -53,3 +54,9 @@ export const isInsideBoundary = (boundary, {lat, lon}) =>
             isInsideRing(exterior, [lon, lat]) &&
             !holes.some(hole => isInsideRing(hole, [lon, lat]))
     );
+
+/** The diagonal of `bounds`, or Infinity if they span over half of the longitudes. */
+export const getExtentM = ({west, south, east, north}) =>
+    east - west > 180
+        ? Infinity
+        : getDistanceM({lat: south, lon: west}, {lat: north, lon: east});

@@ -1,5 +1,10 @@
 import {subtractRings} from '../polygons/clipping';
-import {isThickerThan, simplifyInBox, toExterior} from '../polygons/rings';
+import {
+    isThickerThan,
+    simplifyInBox,
+    toBoxRing,
+    toExterior
+} from '../polygons/rings';
 import {
     cutIntoSquares,
     getSquareBox,
@@ -31,13 +36,6 @@ function projectBoundary(boundary, plane) {
         })
     );
 }
-
-const toBoxRing = ({left, top, right, bottom}) => [
-    {x: left, y: top},
-    {x: right, y: top},
-    {x: right, y: bottom},
-    {x: left, y: bottom}
-];
 
 /**
  * A field's boundary, cut along the grid. It is cut in levels of squares, and only where it is

@@ -1,4 +1,4 @@
-import {addScaled, getLength, subtract, ZERO} from './vectors';
+import {addScaled, getLength, subtract, ZERO} from '../polygons/vectors';
 
 /** Sampling about once a second gives the same estimate at every fix rate. */
 const MIN_INTERVAL_S = 0.9;

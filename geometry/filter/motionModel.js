@@ -1,7 +1,13 @@
 import {toDegrees, toRadians} from '../ellipsoid';
-import {getDotProduct} from '../polygons/vectors';
+import {
+    addScaled,
+    getDotProduct,
+    getLength,
+    scale,
+    subtract,
+    ZERO
+} from '../polygons/vectors';
 import {getIntervalS, MIN_SPEED_MPS} from './fix';
-import {addScaled, getLength, scale, subtract, ZERO} from './vectors';
 
 /** The acceleration expected on a pass: a constant, plus that of a curve of this radius. */
 const MIN_ACCELERATION_MPS2 = 0.01;

@@ -1,10 +1,16 @@
-import {getDotProduct} from '../polygons/vectors';
+import {
+    addScaled,
+    getDotProduct,
+    getLength,
+    scale,
+    subtract,
+    ZERO
+} from '../polygons/vectors';
 import {createProjection} from '../projection';
 import {getIntervalS} from './fix';
 import {createJitterEstimator} from './jitterEstimator';
 import {createMotionModel} from './motionModel';
 import {isFromWorseSource} from './sourceSelector';
-import {addScaled, getLength, scale, subtract, ZERO} from './vectors';
 
 /** A fix may be a jump if it misses its prediction by this, and by this many times the jitter. */
 const MIN_JUMP_M = 1.5;

@@ -143,3 +143,10 @@ export function decodeRing(differences) {
     }
     return ring;
 }
+
+export const toBoxRing = ({left, top, right, bottom}) => [
+    {x: left, y: top},
+    {x: right, y: top},
+    {x: right, y: bottom},
+    {x: left, y: bottom}
+];

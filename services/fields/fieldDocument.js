@@ -1,10 +1,11 @@
 import {
     countBoundaryPositions,
-    getBoundaryAreaM2
+    getBoundaryAreaM2,
+    getExtentM
 } from '../../geometry/boundary/measureBoundary';
 import {repairBoundary} from '../../geometry/boundary/repairBoundary';
 import {simplifyBoundary} from '../../geometry/boundary/simplifyBoundary';
-import {getBounds, getDistanceM} from '../../geometry/measure';
+import {getBounds} from '../../geometry/measure';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {cleanText} from '../../utils/cleanText';
 import {FIELD_TEXT_LIMITS, LIMITS} from '../../utils/limits';
@@ -35,12 +36,9 @@ export function normalizeFieldTexts(values) {
     return texts;
 }
 
-function checkExtent({west, south, east, north}) {
-    const extentM = getDistanceM(
-        {lat: south, lon: west},
-        {lat: north, lon: east}
-    );
-    if (extentM > LIMITS.fieldExtentM || east - west > 180) {
+function checkExtent(bounds) {
+    const extentM = getExtentM(bounds);
+    if (extentM > LIMITS.fieldExtentM) {
         throw new ApplicationError(
             'fieldTooLarge',
             `boundary spans ${extentM} m; the limit is ${LIMITS.fieldExtentM}`

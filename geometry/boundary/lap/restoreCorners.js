@@ -6,7 +6,8 @@ import {
     getDistance,
     getDotProduct,
     moveAlong,
-    roundVertex
+    roundVertex,
+    subtract
 } from '../../polygons/vectors';
 
 /** A machine makes its turn within this distance of a vertex. */
@@ -15,8 +16,6 @@ const MAXIMUM_SIDE_DEVIATION = toUnits(1.25);
 const MINIMUM_TURN_COSINE = Math.cos(toRadians(140));
 const MAXIMUM_TURN_COSINE = Math.cos(toRadians(50));
 const MAXIMUM_BEND_COSINE = Math.cos(toRadians(30));
-
-const subtract = (a, b) => ({x: a.x - b.x, y: a.y - b.y});
 
 /**
  * Follows the ring from `centerIndex` by `step` (1 or -1) until it is `radius` away.
