@@ -129,7 +129,7 @@ async function readShapes(files, pickedName, onProgress) {
     }
 
     const shapeLists = [];
-    const endStep = createTimeSlicer(onProgress);
+    const endStep = createTimeSlicer({onProgress});
     for (const [index, file] of files.entries()) {
         const end = (index + 1) / files.length;
         const shapes = await readFileShapes(file, {

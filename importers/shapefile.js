@@ -56,7 +56,7 @@ export async function readShapefile({shp, dbf, prj, cpg}, onProgress) {
     decodeText(Uint8Array.of(0), encoding);
     const source = await open(shp, dbf ?? null, {encoding});
     const table = dbf && readTableHeader(dbf);
-    const endStep = createTimeSlicer(onProgress);
+    const endStep = createTimeSlicer({onProgress});
     const shapes = [];
     let item = await source.read();
     for (let index = 0; !item.done; index += 1) {

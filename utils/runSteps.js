@@ -23,15 +23,23 @@ export async function runSteps(steps, {onProgress} = {}) {
     return step.value;
 }
 
-/** For a loop that awaits: returns `endStep(progress)`, which yields to the event loop once a time slice. */
-export function createTimeSlicer(onProgress) {
+/**
+ * For loops that await only settled promises: returns `endStep(progress)`, which
+ * yields to the event loop once a time slice. Concurrent loops share the slice.
+ */
+export function createTimeSlicer({onProgress, sliceMs = TIME_SLICE_MS} = {}) {
     let sliceStartMs = performance.now();
-    return async progress => {
-        if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+    let pendingYield = null;
+
+    return function endStep(progress) {
+        if (!pendingYield && performance.now() - sliceStartMs >= sliceMs) {
             onProgress?.(progress);
-            await yieldToEventLoop();
-            sliceStartMs = performance.now();
+            pendingYield = yieldToEventLoop().then(() => {
+                sliceStartMs = performance.now();
+                pendingYield = null;
+            });
         }
+        return pendingYield;
     };
 }
 

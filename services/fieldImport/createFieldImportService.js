@@ -22,7 +22,7 @@ const createCancellableProgress =
 
 async function readAllBytes(file, byteCount, onProgress) {
     const bytes = new Uint8Array(byteCount);
-    const endStep = createTimeSlicer(onProgress);
+    const endStep = createTimeSlicer({onProgress});
     for (let position = 0; position < byteCount; ) {
         const chunk = await file.readBytes(
             position,
@@ -116,9 +116,9 @@ export function createFieldImportService({documents, fields, adapters}) {
      */
     async function saveItems(items, {customer, ...options} = {}) {
         const onProgress = createCancellableProgress(options);
-        const endStep = createTimeSlicer(
-            scaleProgress(onProgress, 0, BUILDING_END)
-        );
+        const endStep = createTimeSlicer({
+            onProgress: scaleProgress(onProgress, 0, BUILDING_END)
+        });
         // Read again, since a restore or another tap may have saved fields after the preview.
         const savedIds = new Set(
             (await fields.listFields()).map(field => field.id)

@@ -1,6 +1,8 @@
 import {getRowRange, listColumns} from '../../geometry/tiles';
 import {createSerialQueue} from '../../utils/createSerialQueue';
-import {createTimeSlicer} from './createTimeSlicer';
+import {createTimeSlicer} from '../../utils/runSteps';
+
+const TIME_SLICE_MS = 8;
 
 const parseRowIndex = fileName => parseInt(fileName, 10);
 
@@ -13,7 +15,7 @@ export function createTileStore({files, createId}) {
     const getColumnPath = ({zoom, x}) => `${files.tileDirectory}/${zoom}/${x}`;
     const getTilePath = tile => `${getColumnPath(tile)}/${tile.y}`;
 
-    async function deleteColumn(column, retainedAreas, yieldIfDue) {
+    async function deleteColumn(column, retainedAreas, endStep) {
         const directory = getColumnPath(column);
         const ranges = retainedAreas
             .map(area => getRowRange(area, column))
@@ -26,7 +28,7 @@ export function createTileStore({files, createId}) {
             const y = parseRowIndex(name);
             if (!ranges.some(({first, last}) => y >= first && y <= last)) {
                 await files.deletePath(`${directory}/${name}`);
-                await yieldIfDue();
+                await endStep();
             }
         }
     }
@@ -67,12 +69,12 @@ export function createTileStore({files, createId}) {
 
         /** Deletes the tiles of `area` that no area of `getRetainedAreas()` needs by then. */
         async deleteTiles(area, getRetainedAreas) {
-            const yieldIfDue = createTimeSlicer();
+            const endStep = createTimeSlicer({sliceMs: TIME_SLICE_MS});
             for (const column of listColumns(area)) {
                 await columnQueue.enqueue(() =>
-                    deleteColumn(column, getRetainedAreas(), yieldIfDue)
+                    deleteColumn(column, getRetainedAreas(), endStep)
                 );
-                await yieldIfDue();
+                await endStep();
             }
         }
     };

@@ -1,9 +1,10 @@
 import {iterateTiles, OVERVIEW_MAXIMUM_ZOOM} from '../../geometry/tiles';
 import {ApplicationError} from '../../utils/ApplicationError';
+import {createTimeSlicer} from '../../utils/runSteps';
 import {createBackoff} from './createBackoff';
-import {createTimeSlicer} from './createTimeSlicer';
 
 const WORKER_COUNT = 4;
+const TIME_SLICE_MS = 8;
 const CHECKPOINT_TILE_COUNT = 100;
 // The service has overview tiles even where it has no imagery. When this many
 // of the nearest detailed tiles are absent, and none is present, it has none.
@@ -58,7 +59,7 @@ export function startDownload(
     const backoff = createBackoff({signal, connectivity, onFailure});
     const readColumn = createColumnCache(tileStore);
     const checkImagery = createImageryCheck();
-    const yieldIfDue = createTimeSlicer();
+    const endStep = createTimeSlicer({sliceMs: TIME_SLICE_MS});
     const failedTiles = [];
     let completedTileCount = 0;
     let absentTileCount = 0;
@@ -104,7 +105,7 @@ export function startDownload(
                 return;
             }
             await processTile(tile);
-            await yieldIfDue();
+            await endStep();
         }
     }
 
