@@ -22,7 +22,7 @@ const SHORT_DRIVE = {completedRatio: 0.1};
 // The home field is a square of 434.4 m; the turns leave its corners bare.
 const HOME_FIELD_AREA_M2 = 434.4 ** 2;
 
-const environment = setUpBrowser();
+const environment = setUpBrowser({needsServer: true});
 let page;
 
 beforeEach(async () => {
@@ -152,7 +152,14 @@ describe('after a reload', () => {
     });
 
     test('the keychain is kept', async () => {
-        await signIn(page, {email: 'owner@example.com'});
+        // A reload empties the in-memory backend, which then refuses the token at launch.
+        const {preview, server} = environment;
+        await loadPreview(page, {
+            preview,
+            serverUrl: server.url,
+            isPersistent: true
+        });
+        await signIn(page, {email: 'owner@example.com', server});
 
         await reloadApp();
 
