@@ -9,6 +9,8 @@ const MINIMUM_ALIGNMENT = 0.25;
 const CROSSING_ANGLE_DEG = 45;
 // Farther from the baseline than the diagonal of a square mile, with a margin.
 const FAR_DISTANCE_M = 3000;
+// Beyond a field's extent: room for a turn, and for a boundary that is drawn short.
+const FIELD_MARGIN_M = 200;
 const MAXIMUM_ACCURACY_M = 5;
 const MAXIMUM_ACCURACY_WIDTHS = 0.5;
 
@@ -43,8 +45,44 @@ const isAccurateEnough = ({accuracyM}, widthM) =>
     accuracyM === null ||
     accuracyM <= Math.min(MAXIMUM_ACCURACY_M, widthM * MAXIMUM_ACCURACY_WIDTHS);
 
+/** Returns the distance from an `{alongM, acrossM}` to the rectangle around `positions` in `frame`. */
+function createExtentMeasure(frame, positions) {
+    const points = positions.map(frame.project);
+    const [along, across] = ['alongM', 'acrossM'].map(axis =>
+        points.reduce(
+            ({minimum, maximum}, point) => ({
+                minimum: Math.min(minimum, point[axis]),
+                maximum: Math.max(maximum, point[axis])
+            }),
+            {minimum: Infinity, maximum: -Infinity}
+        )
+    );
+    const getExcessM = (valueM, {minimum, maximum}) =>
+        Math.max(0, minimum - valueM, valueM - maximum);
+    return ({alongM, acrossM}) =>
+        Math.hypot(getExcessM(alongM, along), getExcessM(acrossM, across));
+}
+
+/** `boundary` decides only if `line` was set in it, since a job can name the wrong field. */
+function createFarPredicate(frame, line, boundary) {
+    if (boundary) {
+        const measureFromFieldM = createExtentMeasure(
+            frame,
+            boundary.flat(2).map(([lon, lat]) => ({lat, lon}))
+        );
+        const isFarFromField = point =>
+            measureFromFieldM(point) > FIELD_MARGIN_M;
+        if (![line.a, line.b].map(frame.project).some(isFarFromField)) {
+            return isFarFromField;
+        }
+    }
+    const measureFromBaselineM = createExtentMeasure(frame, [line.a, line.b]);
+    return point => measureFromBaselineM(point) > FAR_DISTANCE_M;
+}
+
 /**
- * Follows a drive along the parallel lines of `line`, `widthM` apart.
+ * Follows a drive along the parallel lines of `line`, `widthM` apart, in the
+ * field with `boundary` if there is one.
  *
  * `getSteering(fix)` returns `{lineIndex, passNumber, alongM, distanceM, side,
  * lightCount, isAccurate, isCrossing, isFar}`. `passNumber` counts outward from
@@ -52,9 +90,9 @@ const isAccurateEnough = ({accuracyM}, widthM) =>
  * until the direction of travel is known. `lightCount` is 0 on the line.
  * Repeating a call with the same fix returns the same object.
  */
-export function createGuidance({line, widthM}) {
+export function createGuidance({line, widthM, boundary = null}) {
     const frame = createGuidanceFrame(line);
-    const baselineM = frame.project(line.b).alongM;
+    const isFar = createFarPredicate(frame, line, boundary);
     let lineIndex = null;
     let direction = null;
     let latest = null;
@@ -67,7 +105,6 @@ export function createGuidance({line, widthM}) {
                 ? null
                 : Math.cos(toRadians(fix.headingDeg - frame.bearingDeg));
         direction = selectDirection(alignment, direction);
-        const pastEndM = Math.max(0, -alongM, alongM - baselineM);
         const correctionM = lineIndex * widthM - acrossM;
         const side = correctionM * direction > 0 ? 'right' : 'left';
 
@@ -82,7 +119,7 @@ export function createGuidance({line, widthM}) {
             isCrossing:
                 alignment !== null &&
                 Math.abs(alignment) < Math.cos(toRadians(CROSSING_ANGLE_DEG)),
-            isFar: Math.hypot(pastEndM, acrossM) > FAR_DISTANCE_M
+            isFar: isFar({alongM, acrossM})
         };
     }
 

@@ -1,14 +1,20 @@
 import {createGuidance} from '../../geometry/guidance';
 import {createGuidanceLine} from '../../geometry/guidanceLine';
+import {createRectangleRing} from '../support/fields';
 import {getGeodesicDestination} from '../support/geodesic';
 
 const A = {lat: 42, lon: -93.5};
 
 /** A guidance over a line from A, and fixes at a distance to its right. */
-function createScenario({bearingDeg = 0, widthM = 10, shiftM = 0} = {}) {
+function createScenario({
+    bearingDeg = 0,
+    widthM = 10,
+    shiftM = 0,
+    boundary
+} = {}) {
     const b = getGeodesicDestination(A, 300, bearingDeg);
     const line = {...createGuidanceLine(A, b), shiftM};
-    const guidance = createGuidance({line, widthM});
+    const guidance = createGuidance({line, widthM, boundary});
     const createFix = (rightM, overrides) => ({
         ...getGeodesicDestination(b, rightM, bearingDeg + 90),
         accuracyM: 1,
@@ -114,4 +120,16 @@ test('the same fix gives the same object', () => {
     const fix = createFix(1);
 
     expect(guidance.getSteering(fix)).toBe(guidance.getSteering(fix));
+});
+
+test.each([
+    ['in a turn beyond the field', {widthM: 400}, 550, false],
+    ['on the road beyond the field', {widthM: 400}, 700, true],
+    ['at the far side of a large field', {widthM: 4000}, 3900, false],
+    ['on a line set outside the field', {x: 1500, widthM: 400}, 20, false]
+])('%s, isFar follows the boundary', (_, rectangle, rightM, isFar) => {
+    const ring = createRectangleRing({...rectangle, heightM: 400, origin: A});
+    const {steerAt} = createScenario({boundary: [[ring]]});
+
+    expect(steerAt(rightM).isFar).toBe(isFar);
 });

@@ -5,13 +5,17 @@ import {renderFieldRecording} from '../support/fieldRecordingScreen';
 import {generateStrip} from '../support/recordingServices';
 
 /** Drives 0.2 ha in "East", with a job in "Home 80", and taps Finish. */
-async function finishInWrongField() {
+async function finishInWrongField(details = {}) {
     const app = await renderFieldRecording({
-        prepare: ({services}) =>
-            createStripField(services, {
+        async prepare({services}) {
+            const [{id}] = await services.jobs.listJobs();
+            await services.jobs.updateJob(id, details);
+            await createStripField(services, {
                 name: 'East',
+                customer: 'Oak Farms',
                 rectangle: {x: 150, y: -10, heightM: 250}
-            })
+            });
+        }
     });
     await app.drive(generateStrip(0, {x: 200}));
     await app.tap('Finish');
@@ -19,17 +23,21 @@ async function finishInWrongField() {
     return app;
 }
 
+async function changeFieldAndFinish(app, optionName) {
+    await app.tap('Change the field');
+    await app.user.press(
+        await screen.findByRole('radio', {name: new RegExp(`^${optionName}`)})
+    );
+    await app.tap('Finish job');
+}
+
 test.each([
     ['East', {name: 'East'}],
     ['No field', null]
 ])('choosing %s counts the job', async (optionName, expectedField) => {
     const app = await finishInWrongField();
-    await app.tap('Change the field');
 
-    await app.user.press(
-        await screen.findByRole('radio', {name: new RegExp(`^${optionName}`)})
-    );
-    await app.tap('Finish job');
+    await changeFieldAndFinish(app, optionName);
 
     expect(await app.services.jobs.getJob(app.job.id)).toMatchObject({
         status: 'finished',
@@ -38,10 +46,50 @@ test.each([
     });
 });
 
-test('confirming the field leads to the Finish dialog', async () => {
-    const app = await finishInWrongField();
+test.each([
+    [
+        "the wrong field's name and customer are replaced",
+        {name: 'Home 80', customer: 'Pine Farms'},
+        {name: 'East', customer: 'Oak Farms'}
+    ],
+    [
+        'a typed name and customer stay',
+        {name: 'Burndown', customer: 'Co-op'},
+        {name: 'Burndown', customer: 'Co-op'}
+    ]
+])('%s', async (_, details, expectedDetails) => {
+    const app = await finishInWrongField(details);
 
+    await changeFieldAndFinish(app, 'East');
+
+    expect(await app.services.jobs.getJob(app.job.id)).toMatchObject(
+        expectedDetails
+    );
+});
+
+async function confirmFieldAndKeepRecording() {
+    const app = await finishInWrongField();
     await app.tap('Yes, it is right');
+    await screen.findByText('Finish this job?');
+    await app.tap('Keep recording');
+    return app;
+}
+
+test('a confirmed field is not questioned again', async () => {
+    const app = await confirmFieldAndKeepRecording();
+
+    await app.tap('Finish');
 
     expect(await screen.findByText('Finish this job?')).toBeOnTheScreen();
+});
+
+test('much more work outside raises the question again', async () => {
+    const app = await confirmFieldAndKeepRecording();
+
+    await app.drive(generateStrip(1, {x: 230}));
+    await app.tap('Finish');
+
+    expect(
+        await screen.findByText('Is Home 80 the right field?')
+    ).toBeOnTheScreen();
 });

@@ -14,6 +14,14 @@ export const getFieldValues = ({job, field = null, replaceableTexts = {}}) => ({
     textsWithoutField: {name: job?.name ?? '', customer: job?.customer ?? ''}
 });
 
+/** For an edit of `job`. `field` is the present version of its field, or null. */
+export const getEditFieldValues = (job, field) =>
+    getFieldValues({
+        job,
+        field: job.field && {...job.field, id: job.fieldId},
+        replaceableTexts: {name: job.field?.name, customer: field?.customer}
+    });
+
 /** `values` with `field`, or none for null, and with its name and customer unless the user typed others. */
 export function applyField(values, field) {
     if (field?.id === values.field?.id) {
@@ -31,4 +39,14 @@ export function applyField(values, field) {
         customer: isReplaceable('customer') ? customer : values.customer,
         replaceableTexts: {name: texts.name, customer: texts.customer}
     };
+}
+
+/** The `name` and `customer` that the form would give `job` on a change from `previousField` to `field`. */
+export function getTextsInField(job, previousField, field) {
+    const values = getEditFieldValues(job, previousField);
+    const {name, customer} = applyField(
+        {...values, ...values.textsWithoutField},
+        field
+    );
+    return {name, customer: customer || null};
 }

@@ -6,7 +6,7 @@ import {
     SPRAY_VOLUME_UNITS
 } from '../../utils/record/rateUnits';
 import {getWidthText, parseWidthM} from '../../utils/width';
-import {applyField, getFieldValues} from './fieldChoice';
+import {applyField, getEditFieldValues, getFieldValues} from './fieldChoice';
 import {OPERATOR_LINK, PRODUCT_LINK, keepDetails} from './linkedDetails';
 import {
     getDayObservationTime,
@@ -92,11 +92,7 @@ export const getEditValues = (
         units,
         startTime: firstDay && getDayObservationTime(firstDay, 'start')
     }),
-    ...getFieldValues({
-        job,
-        field: job.field && {...job.field, id: job.fieldId},
-        replaceableTexts: {name: job.field?.name, customer: field?.customer}
-    })
+    ...getEditFieldValues(job, field)
 });
 
 /** Weather and notes describe the earlier job's day, so they are not repeated. */

@@ -42,12 +42,13 @@ const RecordingView = ({job, shouldStart}) => {
     const {t} = useTranslation();
     const {isLandscape} = useLayout();
     const [areToolsVisible, setAreToolsVisible] = useState(false);
+    const [confirmedOutsideM2, setConfirmedOutsideM2] = useState(0);
     const isRecording = useSelector(selectRecordingJobId) === job.id;
     const problem = useSelector(selectLocationProblem);
     const camera = useFollowCamera(job);
     const commands = useRecordingCommands({jobId: job.id, shouldStart});
-    const guidanceControls = useGuidance(job);
     const fieldLayers = useFieldLayers(job);
+    const guidanceControls = useGuidance(job, fieldLayers.boundary);
     const flagDrop = useFlagDrop(job);
     const {margins, padding, mapWindow, onMapLayout, onWindowChange} =
         useMapPadding(camera.isHeadingUp);
@@ -145,6 +146,8 @@ const RecordingView = ({job, shouldStart}) => {
                     job={job}
                     isRecording={isRecording}
                     finish={commands.finish}
+                    confirmedOutsideM2={confirmedOutsideM2}
+                    onConfirmOutside={setConfirmedOutsideM2}
                     onShowRemaining={handleShowRemaining}
                     onClose={commands.closeDialog}
                 />

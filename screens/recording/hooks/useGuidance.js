@@ -27,7 +27,10 @@ function useStableValue(value) {
 }
 
 /** The job's A-B guidance, or the point A that waits for its B, and their commands. */
-export default function useGuidance({id: jobId, guidanceLine, widthM}) {
+export default function useGuidance(
+    {id: jobId, guidanceLine, widthM},
+    boundary
+) {
     const {t} = useTranslation();
     const {jobs} = useServices();
     const store = useStore();
@@ -41,8 +44,8 @@ export default function useGuidance({id: jobId, guidanceLine, widthM}) {
     // reset the active line and the direction of travel.
     const line = useStableValue(guidanceLine);
     const guidance = useMemo(
-        () => line && createGuidance({line, widthM}),
-        [line, widthM]
+        () => line && createGuidance({line, widthM, boundary}),
+        [line, widthM, boundary]
     );
 
     const markB = useAction(

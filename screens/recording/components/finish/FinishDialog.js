@@ -113,9 +113,14 @@ const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
             ) : (
                 !isZeroArea(missedM2, units) && (
                     <AppText variant="medium" color={palette.warningText}>
-                        {t('{{area}} between passes is still missed.', {
-                            area: formatArea(missedM2, units)
-                        })}
+                        {t(
+                            hasRemainder
+                                ? '{{area}} of that is missed between passes.'
+                                : '{{area}} between passes is still missed.',
+                            {
+                                area: formatArea(missedM2, units)
+                            }
+                        )}
                     </AppText>
                 )
             )}

@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 
 import useAction from '../../../../hooks/useAction';
 import useServices from '../../../../hooks/useServices';
@@ -9,6 +9,7 @@ import {selectRoadOffer} from '../../../../reducers/recording_reducer';
 import {formatArea} from '../../../../utils/format';
 import {Dialog, ProgressBar} from '../../../components';
 import FieldSheet from '../../../jobForm/components/FieldSheet';
+import {getTextsInField} from '../../../jobForm/fieldChoice';
 import {selectTotal} from '../../selectors';
 import FinishDialog from './FinishDialog';
 
@@ -17,37 +18,49 @@ const MINIMUM_OUTSIDE_SHARE = 0.25;
 const MINIMUM_OUTSIDE_M2 = 400;
 
 /** A road says nothing about the field, and has its own question. */
-function selectIsMuchOutside(state, jobId) {
-    const roadOffer = selectRoadOffer(state, jobId);
-    const outsideM2 =
-        selectTotal(state, jobId, 'outsideM2') - (roadOffer?.outsideM2 ?? 0);
+const selectWorkOutsideM2 = (state, jobId) =>
+    selectTotal(state, jobId, 'outsideM2') -
+    (selectRoadOffer(state, jobId)?.outsideM2 ?? 0);
+
+function selectIsMuchOutside(state, jobId, confirmedOutsideM2) {
+    const outsideM2 = selectWorkOutsideM2(state, jobId) - confirmedOutsideM2;
     const workM2 = selectTotal(state, jobId, 'areaM2') + outsideM2;
     return (
-        roadOffer !== undefined &&
+        selectRoadOffer(state, jobId) !== undefined &&
         outsideM2 >=
             Math.max(MINIMUM_OUTSIDE_M2, MINIMUM_OUTSIDE_SHARE * workM2)
     );
 }
 
-/** The Finish dialog, after the question whether the field is right when much of the job lies outside. */
-const FinishPrompts = props => {
+/**
+ * The Finish dialog, after the question whether the field is right when much of the job lies
+ * outside. `confirmedOutsideM2` is the area that the user has already answered for.
+ */
+const FinishPrompts = ({confirmedOutsideM2, onConfirmOutside, ...props}) => {
     const {job, isRecording, finish, onClose} = props;
     const {t} = useTranslation();
     const units = useUnits();
-    const {jobs} = useServices();
-    const [isFieldConfirmed, setIsFieldConfirmed] = useState(false);
+    const store = useStore();
+    const {fields, jobs} = useServices();
     const [isChoosingField, setIsChoosingField] = useState(false);
     const isMuchOutside = useSelector(state =>
-        selectIsMuchOutside(state, job.id)
+        selectIsMuchOutside(state, job.id, confirmedOutsideM2)
     );
     const outsideM2 = useSelector(state =>
         selectTotal(state, job.id, 'outsideM2')
     );
     const changeField = useAction(async field => {
         setIsChoosingField(false);
-        await jobs.setJobField(job.id, field, {
-            onProgress: changeField.onProgress
-        });
+        const previousField = await fields.getField(job.fieldId);
+        await jobs.updateJob(
+            job.id,
+            getTextsInField(job, previousField, field),
+            {
+                field,
+                onProgress: changeField.onProgress
+            }
+        );
+        onConfirmOutside(0);
     });
 
     if (isChoosingField) {
@@ -74,7 +87,7 @@ const FinishPrompts = props => {
             </Dialog>
         );
     }
-    if (!job.field || !isMuchOutside || isFieldConfirmed || finish.isPending) {
+    if (!job.field || !isMuchOutside || finish.isPending) {
         return <FinishDialog {...props} />;
     }
     return (
@@ -93,7 +106,10 @@ const FinishPrompts = props => {
                 {
                     label: t('Yes, it is right'),
                     variant: 'outline',
-                    onPress: () => setIsFieldConfirmed(true)
+                    onPress: () =>
+                        onConfirmOutside(
+                            selectWorkOutsideM2(store.getState(), job.id)
+                        )
                 },
                 {
                     label: isRecording ? t('Keep recording') : t('Not yet'),
