@@ -51,6 +51,32 @@ test('New Job proposes the field that the user is in, and Save is enough', async
     });
 });
 
+test('New Job says that it waits for GPS until the first fix', async () => {
+    const form = await renderJobForm({prepare: createFields});
+    await screen.findByText(/^Waiting for GPS/);
+
+    await act(() => emitFixes(form, [{...FIX_IN_FIELD, lat: 10}]));
+
+    expect(screen.queryByText(/^Waiting for GPS/)).toBeNull();
+});
+
+test('a first job can ask for the location that finds its field', async () => {
+    const form = await renderJobForm({
+        prepare(application) {
+            const {permissions} = application.adapters;
+            permissions.setPermission({access: 'undetermined'});
+            return createFields(application);
+        }
+    });
+
+    await form.user.press(
+        await screen.findByText('Allow location to see which field you are in.')
+    );
+    await parkInField(form);
+
+    expect(await screen.findByText(/You are in this field/)).toBeOnTheScreen();
+});
+
 test('a proposal alone does not ask before leaving', async () => {
     const form = await renderJobForm({prepare: createFields});
     await parkInField(form);

@@ -1,12 +1,15 @@
 import {useFormikContext} from 'formik';
-import React, {useEffect, useRef, useState} from 'react';
+import React, {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {FIELDS_QUERY} from '../../../hooks/fieldQueries';
 import useQuery from '../../../hooks/useQuery';
 import {Card, FormField} from '../../components';
+import NoLocationRow from '../../fields/components/NoLocationRow';
 import useCurrentFieldId from '../../fields/hooks/useCurrentFieldId';
+import {selectLocationProblem} from '../../recording/selectors';
 import {applyField} from '../fieldChoice';
 import FieldOption from './FieldOption';
 import FieldSheet from './FieldSheet';
@@ -17,16 +20,19 @@ const FieldChoice = ({job, shouldPropose}) => {
     const {values, dirty, isSubmitting, setValues, resetForm} =
         useFormikContext();
     const summaries = useQuery(FIELDS_QUERY).value;
-    const {currentFieldId} = useCurrentFieldId();
+    const {position, currentFieldId} = useCurrentFieldId();
     const [isSheetVisible, setIsSheetVisible] = useState(false);
-    const hasChosenRef = useRef(false);
+    const [hasChosen, setHasChosen] = useState(false);
+    const isProposing = shouldPropose && !hasChosen;
+    const hasLocationProblem = useSelector(selectLocationProblem) !== null;
+    const isLocating =
+        isProposing && !values.field && !position && !hasLocationProblem;
     const findSummary = id => summaries?.find(summary => summary.id === id);
     const currentField = findSummary(currentFieldId);
 
     useEffect(() => {
         const isProposalDue =
-            shouldPropose &&
-            !hasChosenRef.current &&
+            isProposing &&
             !isSubmitting &&
             currentField &&
             currentField.id !== values.field?.id;
@@ -37,7 +43,7 @@ const FieldChoice = ({job, shouldPropose}) => {
             resetForm({values: applyField(values, currentField)});
         }
     }, [
-        shouldPropose,
+        isProposing,
         isSubmitting,
         currentField,
         values,
@@ -52,7 +58,7 @@ const FieldChoice = ({job, shouldPropose}) => {
     };
 
     const handleSelect = field => {
-        hasChosenRef.current = true;
+        setHasChosen(true);
         setIsSheetVisible(false);
         setValues(applyField(values, field));
     };
@@ -77,9 +83,13 @@ const FieldChoice = ({job, shouldPropose}) => {
                     label={t('Field: {{name}}', {
                         name: values.field?.name ?? t('No field')
                     })}
+                    {...(isLocating && {
+                        description: t('Waiting for GPS to find your field…')
+                    })}
                     onPress={handleOpen}
                 />
             </Card>
+            {isProposing && <NoLocationRow />}
             <FieldSheet
                 isVisible={isSheetVisible}
                 selectedFieldId={values.field?.id ?? null}
