@@ -145,7 +145,7 @@ test('after Show what is left has fitted the field, Center restores the zoom', a
     await app.tap('Show what is left');
     expect(app.MapView.getCamera().zoom).toBeLessThan(zoom - 2);
 
-    await app.tap('Recenter');
+    await app.tap('Center the map');
 
     expect(app.MapView.getCamera().zoom).toBe(zoom);
 });

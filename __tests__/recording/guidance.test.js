@@ -36,7 +36,7 @@ async function setPointA(job) {
 async function setLine(job) {
     const app = await setPointA(job);
     await app.driveAlong(0, 0, 100);
-    await app.tap('Set point B');
+    await app.tap('Set B');
     await screen.findByRole('button', {name: 'Shift lines here'});
     return app;
 }
@@ -109,7 +109,7 @@ test('B too close to A is refused, and A is kept', async () => {
     const app = await setPointA();
     await app.driveAlong(0, 0, 12);
 
-    await app.tap('Set point B');
+    await app.tap('Set B');
 
     expect(await screen.findByText(/^B is too close to A/)).toBeOnTheScreen();
     expect(await readLine(app)).toBeNull();
@@ -119,7 +119,7 @@ test('B too close to A is refused, and A is kept', async () => {
 test('a double tap on A does not try B', async () => {
     const app = await setPointA();
 
-    await app.tapAgain('Set point B');
+    await app.tapAgain('Set B');
 
     expect(screen.queryByText(/^B is too close to A/)).toBeNull();
 });
@@ -129,7 +129,7 @@ test('point A can be cancelled', async () => {
 
     await tapTool(app, 'Cancel point A');
 
-    expect(screen.queryByRole('button', {name: 'Set point B'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Set B'})).toBeNull();
     expect(app.MapView.getPolygons('point-a')).toHaveLength(0);
 });
 
@@ -178,9 +178,7 @@ test('point A survives leaving the map', async () => {
 
     await app.navigate('Recording', {jobId: app.job.id});
 
-    expect(
-        await screen.findByRole('button', {name: 'Set point B'})
-    ).toBeVisible();
+    expect(await screen.findByRole('button', {name: 'Set B'})).toBeVisible();
 });
 
 test('an edit of the job keeps the active line', async () => {

@@ -26,7 +26,7 @@ test('turning the phone keeps every control, reading and a pending point A', asy
     await setWindowSize(844, 390);
 
     expect(['button', 'status'].map(listLabels)).toEqual(portraitLabels);
-    expect(portraitLabels[0]).toContain('Set point B');
+    expect(portraitLabels[0]).toContain('Set B');
 });
 
 test('with a line, only Tools, Flag and Shift lie on the map', async () => {

@@ -97,13 +97,13 @@ describe('a fix one second after the previous one', () => {
     });
 });
 
-test('without a fix, Recenter returns to the paint', async () => {
+test('without a fix, Center returns to the paint', async () => {
     const app = await renderRecordingScreen({
         job: {status: 'paused', drives: [EAST_DRIVE]}
     });
     await app.MapView.panTo({lat: 10, lon: 10});
 
-    await app.tap('Recenter');
+    await app.tap('Center the map');
 
     expect(app.MapView.getCamera().lon).toBeCloseTo(LAST_FIX.lon, 5);
 });
@@ -127,14 +127,14 @@ test('two quick taps on Zoom in zoom twice', async () => {
     expect(app.MapView.getCamera().zoom).toBeCloseTo(zoom + 2);
 });
 
-test('a panned map stays put until Recenter', async () => {
+test('a panned map stays put until Center', async () => {
     const app = await driveEast({}, EAST_DRIVE.slice(0, 5));
 
     await app.MapView.panTo({lat: 42.1, headingDeg: 30});
     await app.drive(EAST_DRIVE.slice(5));
     expect(app.MapView.getCamera().lat).toBe(42.1);
 
-    await app.tap('Recenter');
+    await app.tap('Center the map');
     expect(app.MapView.getCamera()).toMatchObject({
         lat: LAST_FIX.lat,
         headingDeg: expect.closeTo(90)

@@ -78,7 +78,7 @@ export default [
         async arrange(page) {
             await openRecordedJob(page);
             await pressTool(page, 'Set point A');
-            await pressButton(page, 'Set point B');
+            await pressButton(page, 'Set B');
         }
     },
     {

@@ -169,7 +169,7 @@ export default [
             await page.mouse.down();
             await page.mouse.move(290, 300, {steps: 5});
             await page.mouse.up();
-            await page.getByRole('button', {name: 'Recenter'}).waitFor();
+            await page.getByRole('button', {name: 'Center the map'}).waitFor();
         }
     },
     {

@@ -16,7 +16,7 @@ const ContextButton = ({camera, guidanceControls}) => {
         return (
             <MapButton
                 icon="crosshairs-gps"
-                label={t('Recenter')}
+                label={t('Center the map')}
                 caption={t('Center')}
                 color={palette.text}
                 backgroundColor={palette.card}
@@ -28,7 +28,6 @@ const ContextButton = ({camera, guidanceControls}) => {
         return (
             <MapButton
                 icon="alpha-b-circle"
-                label={t('Set point B')}
                 caption={t('Set B')}
                 color={palette.guidance}
                 isDisabled={!hasGoodSignal}
