@@ -19,8 +19,12 @@ const CREATION_DATE = `date(created_at, utc_offset_minutes || ' minutes')`;
 const FIRST_DATE = `coalesce(first_work_date, ${CREATION_DATE})`;
 const LAST_DATE = `coalesce(last_work_date, ${CREATION_DATE})`;
 
+// Rows from database version 3 still have the apostrophes that foldText removes.
+const SEARCH_TEXT = `replace(replace(search_text, char(39), ''), char(8217), '')`;
+
 const createSearchCondition = searchTerms =>
-    searchTerms.map(() => 'instr(search_text, ?) > 0').join(' AND ') || 'TRUE';
+    searchTerms.map(() => `instr(${SEARCH_TEXT}, ?) > 0`).join(' AND ') ||
+    'TRUE';
 
 /** Call in each transaction that changes the times or totals of the job's passes. */
 export const updateWorkDates = (connection, jobId) =>

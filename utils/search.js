@@ -1,8 +1,14 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+// The iOS keyboard types U+2019, while files and Android keyboards have U+0027.
+const APOSTROPHES = /['\u2019]/g;
 
-/** Removes case and accents, which SQLite itself cannot do beyond ASCII. */
+/** Removes apostrophes, and case and accents, which SQLite itself cannot do beyond ASCII. */
 export const foldText = text =>
-    text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
+    text
+        .normalize('NFD')
+        .replace(COMBINING_MARKS, '')
+        .replace(APOSTROPHES, '')
+        .toLowerCase();
 
 /** The folded words of `search`, which may be absent. */
 export const splitSearchTerms = search =>

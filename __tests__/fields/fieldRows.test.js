@@ -51,3 +51,15 @@ test.each([
         expectedNames
     );
 });
+
+test.each(["o'brien", 'O’Brien', 'obrien'])(
+    'a search for "%s" finds the name with either apostrophe',
+    search => {
+        const entries = indexFields([
+            createField("O'Brien east", null),
+            createField('O’Brien west', null)
+        ]);
+
+        expect(searchFields(entries, search)).toHaveLength(2);
+    }
+);

@@ -180,6 +180,21 @@ describe('listJobs', () => {
 
         expect(await listNames(services, {search})).toEqual(expectedNames);
     });
+
+    test.each(["o'brien", 'O’Brien', 'obrien'])(
+        'finds either apostrophe with %p, also in text stored with it',
+        async search => {
+            const services = await launchTestServices();
+            await createJobId(services, {name: 'O’Brien west'});
+            const jobId = await createJobId(services, {name: "O'Brien east"});
+            await services.database.execute(
+                'UPDATE jobs SET search_text = ? WHERE id = ?',
+                ["o'brien east", jobId]
+            );
+
+            expect(await listNames(services, {search})).toHaveLength(2);
+        }
+    );
 });
 
 test('year totals follow the local date of each job', async () => {
