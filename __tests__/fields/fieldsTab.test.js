@@ -93,7 +93,7 @@ test('restricted entry is marked in the list and on the map until its time', asy
     });
     await layOutMap();
     const activity = await services.fields.getActivityByField();
-    const {reentryMs} = activity.get(prepared.id);
+    const reentryMs = activity.get(prepared.id).reentry.timeMs;
     const returnAt = timeMs =>
         act(async () => {
             adapters.appState.setActive(false);
@@ -129,6 +129,24 @@ test('on the map, a group of fields zooms in and a name opens its field', async 
     await tap('On the map: Creek');
 
     expect(await screen.findByLabelText('Map of Creek')).toBeOnTheScreen();
+});
+
+test('Zoom out returns to the map before the tap', async () => {
+    const {tap} = await renderFieldsTab({
+        async prepare(application) {
+            await createTwoFields(application);
+            await createTestField(application.services, {
+                name: 'Far',
+                rectangle: {x: 30000}
+            });
+        }
+    });
+    await layOutMap();
+    await tap('On the map: 2 fields');
+
+    await tap('Zoom out');
+
+    expect(screen.getByLabelText('On the map: Far')).toBeOnTheScreen();
 });
 
 test('a restore of fields alone counts them and leads to the tab', async () => {

@@ -9,10 +9,19 @@ const MARGIN_Y_PX = 28;
 // A smaller field is drawn as its bounding box, which costs a fraction of its outline.
 const MINIMUM_OUTLINE_PX = 12;
 const MINIMUM_BOX_PX = 3;
-// Fields whose centers are closer than this share a marker.
-const MARKER_SPACING_PX = 58;
-// A marker nearer to the edge than this would be cut off or cover the imagery's credit.
-const MARKER_MARGIN_PX = 32;
+// The least distance between the centers of two markers, and the width of a count's marker.
+const MARKER_SIZE_PX = 58;
+const MAXIMUM_MARKER_WIDTH_PX = 104;
+// A generous average for the marker's font, and the room around the text.
+const CHARACTER_WIDTH_PX = 8;
+const NAME_PADDING_PX = 12;
+// A marker nearer to the top or bottom would be cut off or cover the imagery's credit.
+const MARKER_MARGIN_TOP_PX = 32;
+const MARKER_MARGIN_BOTTOM_PX = 42;
+const MINIMUM_ZOOM_STEP = 0.25;
+
+const clamp = (value, minimum, maximum) =>
+    Math.max(minimum, Math.min(value, maximum));
 
 const listCorners = ({bounds: {west, south, east, north}}) => [
     [west, north],
@@ -27,7 +36,7 @@ export const fitFields = (fields, {width, height}) =>
         maximumZoom: MAXIMUM_ZOOM
     });
 
-/** `{field, x, y, path}` for each field that is at least partly in view; `x` and `y` are its center. */
+/** `{field, path}` for each field that is at least partly in view. */
 export function projectFields(fields, camera, size) {
     const project = createPixelProjection(camera);
 
@@ -53,31 +62,105 @@ export function projectFields(fields, camera, size) {
             Math.max(width, height) < MINIMUM_OUTLINE_PX
                 ? `M${left} ${top}h${boxWidth}v${boxHeight}h${-boxWidth}Z`
                 : buildRingsPath(field.outline.flat(), project);
-        return [{field, x, y, path}];
+        return [{field, path}];
     });
 }
 
-function clampToView(offsetPx, lengthPx) {
-    const limitPx = lengthPx / 2 - MARKER_MARGIN_PX;
-    return Math.max(-limitPx, Math.min(offsetPx, limitPx));
+const getMarkerWidth = fields =>
+    fields.length > 1
+        ? MARKER_SIZE_PX
+        : clamp(
+              fields[0].name.length * CHARACTER_WIDTH_PX + NAME_PADDING_PX,
+              MARKER_SIZE_PX,
+              MAXIMUM_MARKER_WIDTH_PX
+          );
+
+/** The marker of `fields`, as near to their `center` as the view's edges and its button allow. */
+function createMarker(fields, center, view) {
+    const width = getMarkerWidth(fields);
+    const limitX = (view.width - width) / 2;
+    const x = clamp(center.x, -limitX, limitX);
+    const y = clamp(
+        center.y,
+        MARKER_MARGIN_TOP_PX - view.height / 2,
+        view.height / 2 - MARKER_MARGIN_BOTTOM_PX
+    );
+    const marker = {fields, center, width, x, y};
+
+    const overlapX = x - (limitX - view.buttonSizePx);
+    const overlapY = view.buttonSizePx + (MARKER_SIZE_PX - view.height) / 2 - y;
+    if (overlapX <= 0 || overlapY <= 0) {
+        return marker;
+    }
+    return overlapX < overlapY
+        ? {...marker, x: x - overlapX}
+        : {...marker, y: y + overlapY};
 }
 
-/** Groups the shapes of `projectFields` into markers that do not overlap: `{x, y, fields}`. */
-export function clusterShapes(shapes, {width, height}) {
+const isOverlapping = (a, b) =>
+    Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
+    Math.abs(a.y - b.y) < MARKER_SIZE_PX;
+
+function mergeMarkers(a, b, view) {
+    const fields = a.fields.concat(b.fields);
+    const getMean = axis =>
+        (a.center[axis] * a.fields.length + b.center[axis] * b.fields.length) /
+        fields.length;
+    return createMarker(fields, {x: getMean('x'), y: getMean('y')}, view);
+}
+
+/**
+ * Markers that do not overlap, `{x, y, width, fields}`, and keep clear of a square of
+ * `buttonSizePx` in the top right corner. Each of `fields` is in one, at the edge if it is out of
+ * view. Those of `neighbors` get their own where there is room.
+ */
+export function layOutMarkers(
+    fields,
+    camera,
+    size,
+    {neighbors = [], buttonSizePx = 0} = {}
+) {
+    const project = createPixelProjection(camera);
+    const view = {...size, buttonSizePx};
     const markers = [];
-    for (const {field, ...center} of shapes) {
-        const x = clampToView(center.x, width);
-        const y = clampToView(center.y, height);
-        const nearMarker = markers.find(
-            marker =>
-                Math.abs(marker.x - x) < MARKER_SPACING_PX &&
-                Math.abs(marker.y - y) < MARKER_SPACING_PX
-        );
-        if (nearMarker) {
-            nearMarker.fields.push(field);
+
+    const createFieldMarker = field => {
+        const {west, south, east, north} = field.bounds;
+        const center = project([(west + east) / 2, (south + north) / 2]);
+        return createMarker([field], center, view);
+    };
+
+    // A merged marker moves to the mean of its fields, where it can overlap another.
+    function addMarker(marker) {
+        const index = markers.findIndex(other => isOverlapping(marker, other));
+        if (index === -1) {
+            markers.push(marker);
         } else {
-            markers.push({x, y, fields: [field]});
+            addMarker(mergeMarkers(markers.splice(index, 1)[0], marker, view));
+        }
+    }
+
+    fields.map(createFieldMarker).forEach(addMarker);
+    for (const marker of neighbors.map(createFieldMarker)) {
+        const isDisplaced =
+            marker.x !== marker.center.x || marker.y !== marker.center.y;
+        if (
+            !isDisplaced &&
+            !markers.some(other => isOverlapping(marker, other))
+        ) {
+            markers.push(marker);
         }
     }
     return markers;
+}
+
+/** The next camera after `camera` that spreads `fields` further apart, or null at the maximum zoom. */
+export function zoomToFields(fields, camera, size) {
+    const fittedCamera = fitFields(fields, size);
+    if (fittedCamera.zoom - camera.zoom >= MINIMUM_ZOOM_STEP) {
+        return fittedCamera;
+    }
+    // Narrow strips fill the view before their names separate.
+    const zoom = camera.zoom + 1;
+    return zoom <= MAXIMUM_ZOOM ? {...fittedCamera, zoom} : null;
 }

@@ -13,12 +13,13 @@ import {
     Touchable
 } from '../../components';
 
-const MARKER_WIDTH = sizes.touchTarget;
 const ICON_SIZE = 14;
 
 /** The name of one field on the map, or the count of several that lie close together. */
-const FieldMarker = ({marker: {x, y, fields}, size, isRestricted, onPress}) => {
+const FieldMarker = ({marker, size, isRestricted, onPress}) => {
     const {t} = useTranslation();
+    const {x, y, fields} = marker;
+    const width = Math.max(marker.width, sizes.touchTarget);
     const isCluster = fields.length > 1;
     const title = isCluster
         ? t('{{count}} fields', {count: fields.length})
@@ -41,7 +42,8 @@ const FieldMarker = ({marker: {x, y, fields}, size, isRestricted, onPress}) => {
             style={[
                 styles.target,
                 {
-                    left: (size.width - MARKER_WIDTH) / 2 + x,
+                    width,
+                    left: (size.width - width) / 2 + x,
                     top: (size.height - sizes.touchTarget) / 2 + y
                 }
             ]}>
@@ -61,7 +63,8 @@ const FieldMarker = ({marker: {x, y, fields}, size, isRestricted, onPress}) => {
                 <AppText
                     variant="smallStrong"
                     color={color}
-                    numberOfLines={2}
+                    // A single word is shortened, not broken across lines.
+                    numberOfLines={title.includes(' ') ? 2 : 1}
                     maxFontSizeMultiplier={1}
                     style={styles.title}>
                     {isCluster ? fields.length : title}
@@ -74,12 +77,11 @@ const FieldMarker = ({marker: {x, y, fields}, size, isRestricted, onPress}) => {
 const styles = StyleSheet.create({
     target: {
         position: 'absolute',
-        width: MARKER_WIDTH,
         alignItems: 'center',
         justifyContent: 'center'
     },
     chip: {
-        maxWidth: MARKER_WIDTH,
+        maxWidth: '100%',
         alignItems: 'center',
         justifyContent: 'center',
         paddingHorizontal: spacing.xs,

@@ -2,24 +2,40 @@ import React, {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton, palette, spacing} from '../../components';
+import {IconButton, palette, sizes, spacing} from '../../components';
 import useViewSize from '../../map/hooks/useViewSize';
-import {clusterShapes, fitFields, projectFields} from '../mapLayout';
+import {
+    fitFields,
+    layOutMarkers,
+    projectFields,
+    zoomToFields
+} from '../mapLayout';
 import BoundaryCanvas from './BoundaryCanvas';
 import FieldMarker from './FieldMarker';
 import PositionDot from './PositionDot';
 
-const MINIMUM_ZOOM_STEP = 0.25;
+const ZOOM_BUTTON_EXTENT = sizes.touchTarget + spacing.sm;
 
-function layOutMap(fields, focusedIds, size) {
+/** `focus` is the `{camera, ids}` of the group zoomed to, if any. */
+function layOutMap(fields, focus, size) {
     if (!size || fields.length === 0) {
         return null;
     }
-    const focusedFields = fields.filter(field => focusedIds?.has(field.id));
-    const isFocused = focusedFields.length > 0;
-    const camera = fitFields(isFocused ? focusedFields : fields, size);
-    const shapes = projectFields(fields, camera, size);
-    return {camera, isFocused, shapes, markers: clusterShapes(shapes, size)};
+    const isInFocus = field => focus?.ids.has(field.id);
+    const isFocused = fields.some(isInFocus);
+    const camera = isFocused ? focus.camera : fitFields(fields, size);
+    const markers = isFocused
+        ? layOutMarkers(fields.filter(isInFocus), camera, size, {
+              neighbors: fields.filter(field => !isInFocus(field)),
+              buttonSizePx: ZOOM_BUTTON_EXTENT
+          })
+        : layOutMarkers(fields, camera, size);
+    return {
+        camera,
+        isFocused,
+        markers,
+        shapes: projectFields(fields, camera, size)
+    };
 }
 
 /**
@@ -37,10 +53,10 @@ const FieldsMap = ({
 }) => {
     const {t} = useTranslation();
     const [size, handleLayout] = useViewSize();
-    const [focusedIds, setFocusedIds] = useState(null);
+    const [focusStack, setFocusStack] = useState([]);
     const map = useMemo(
-        () => layOutMap(fields, focusedIds, size),
-        [fields, focusedIds, size]
+        () => layOutMap(fields, focusStack.at(-1), size),
+        [fields, focusStack, size]
     );
     const isRestricted = field => restrictions.has(field.id);
 
@@ -51,12 +67,17 @@ const FieldsMap = ({
             .join('');
 
     const handleMarkerPress = marker => {
-        const zoomStep = fitFields(marker.fields, size).zoom - map.camera.zoom;
-        // No zoom separates fields that lie on top of each other.
-        if (marker.fields.length === 1 || zoomStep < MINIMUM_ZOOM_STEP) {
-            onFieldPress(marker.fields[0]);
+        const camera =
+            marker.fields.length > 1 &&
+            zoomToFields(marker.fields, map.camera, size);
+        if (camera) {
+            const ids = new Set(marker.fields.map(field => field.id));
+            setFocusStack([
+                ...(map.isFocused ? focusStack : []),
+                {camera, ids}
+            ]);
         } else {
-            setFocusedIds(new Set(marker.fields.map(field => field.id)));
+            onFieldPress(marker.fields[0]);
         }
     };
 
@@ -94,11 +115,14 @@ const FieldsMap = ({
                     )}
                     {map.isFocused && (
                         <IconButton
-                            icon="arrow-expand-all"
-                            label={t('Zoom out to all fields')}
+                            isRepeatable
+                            icon="magnify-minus-outline"
+                            label={t('Zoom out')}
                             color={palette.inverseText}
                             backgroundColor={palette.overlayPanel}
-                            onPress={() => setFocusedIds(null)}
+                            onPress={() =>
+                                setFocusStack(focusStack.slice(0, -1))
+                            }
                             style={styles.zoomOut}
                         />
                     )}
