@@ -63,10 +63,8 @@ const FieldScreen = ({navigation, route}) => {
                 <Banner
                     tone="warning"
                     icon="hand-back-right"
-                    title={restriction}
-                    message={t(
-                        'From the re-entry intervals entered for this field’s jobs.'
-                    )}
+                    title={restriction.title}
+                    message={restriction.note}
                 />
             ) : null}
             <FieldCard field={field} />

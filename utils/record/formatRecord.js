@@ -104,17 +104,25 @@ export const formatReentryTime = ({reentryAt, days}, clock) =>
         resolveUtcOffsetMinutes(reentryAt, days.at(-1), clock)
     );
 
-/** What a reader must know about the re-entry time of `job`; it goes wherever that time does. */
-export const formatReentryNote = job =>
+/** What a reader must know about a re-entry time; it goes wherever that time does. */
+export const formatIntervalNote = ({hasMissingInterval, hasUnfinishedJob}) =>
     joinTexts(
         [
             t('The longest interval entered, counted from the last pass.'),
-            job.products.some(product => product.reentryHours === null) &&
+            hasMissingInterval &&
                 t('Not every product has one: check the labels.'),
-            job.status !== 'finished' && t('It moves later as you record more.')
+            hasUnfinishedJob && t('It moves later as you record more.')
         ],
         ' '
     );
+
+export const formatReentryNote = ({products, status}) =>
+    formatIntervalNote({
+        hasMissingInterval: products.some(
+            product => product.reentryHours === null
+        ),
+        hasUnfinishedJob: status !== 'finished'
+    });
 
 /** The time at which a day's work ended, with its date when that is past midnight. */
 export const formatEndTime = ({date, endedAt, utcOffsetMinutes}) =>

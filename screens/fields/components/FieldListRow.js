@@ -61,11 +61,14 @@ const FieldListRow = ({field, isCurrent, position, lastWork, restriction}) => {
         [isCurrent ? getCustomerName(field) : distance, work],
         ' · '
     );
+    const warning =
+        restriction?.hasMissingInterval &&
+        t('Not every product has an interval: check the labels.');
 
     return (
         <Touchable
             label={joinTexts(
-                [field.name, joinQuantity(area), restriction],
+                [field.name, joinQuantity(area), restriction?.title, warning],
                 ', '
             )}
             accessibilityHint={description}
@@ -90,9 +93,14 @@ const FieldListRow = ({field, isCurrent, position, lastWork, restriction}) => {
                         <Badge
                             tone="warning"
                             icon="hand-back-right"
-                            label={restriction}
+                            label={restriction.title}
                         />
                     </View>
+                ) : null}
+                {warning ? (
+                    <AppText variant="small" color={palette.warningText}>
+                        {warning}
+                    </AppText>
                 ) : null}
             </View>
         </Touchable>
