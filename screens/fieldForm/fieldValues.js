@@ -2,7 +2,7 @@ import {t} from 'i18next';
 import * as yup from 'yup';
 
 import {FIELD_TEXT_LIMITS} from '../../utils/limits';
-import {createTextRule, getLengthError} from '../jobForm/fieldRules';
+import {createTextRule, getLengthError} from '../components/forms/textRules';
 
 const mapTexts = getValue =>
     Object.fromEntries(

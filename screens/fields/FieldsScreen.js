@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import useLayout from '../../hooks/useLayout';
 import DriveBanner from '../boundaryDrive/DriveBanner';
 import {
-    Button,
     EmptyState,
+    FailureState,
     LoadingState,
     Screen,
     SearchField,
@@ -50,16 +50,10 @@ const FieldsScreen = ({navigation}) => {
         }
         if (fieldList.status === 'failed') {
             return (
-                <EmptyState
-                    icon="alert"
+                <FailureState
                     title={t('Your fields did not open')}
-                    hint={t('Nothing was erased.')}>
-                    <Button
-                        variant="outline"
-                        label={t('Try again')}
-                        onPress={fieldList.retry}
-                    />
-                </EmptyState>
+                    onRetry={fieldList.retry}
+                />
             );
         }
         if (fieldList.isEmpty) {

@@ -10,7 +10,7 @@ import {
     createTextRule,
     getLengthError,
     getRangeError
-} from './fieldRules';
+} from '../components/forms/textRules';
 import {getRateUnit} from './jobValues';
 import {
     OPERATOR_LINK,

@@ -3,7 +3,7 @@ import {t} from 'i18next';
 import {formatNumber} from '../../utils/format';
 import {LIMITS} from '../../utils/limits';
 import {RATE_UNITS} from '../../utils/record/rateUnits';
-import {createTextRule, getNumberError} from './fieldRules';
+import {createTextRule, getNumberError} from '../components/forms/textRules';
 
 // The smallest rate that the record does not print as 0.
 const MINIMUM_RATE = 0.000001;

@@ -9,7 +9,7 @@ import {LIMITS} from '../../utils/limits';
 import {parseNumber} from '../../utils/parseNumber';
 import {formatDateTime, formatIsoTime, parseLocalTime} from '../../utils/time';
 import {UNIT_SYSTEMS} from '../../utils/units';
-import {createTextRule, getRangeError} from './fieldRules';
+import {createTextRule, getRangeError} from '../components/forms/textRules';
 
 export const WEATHER_MEMBERS = ['windMph', 'windDir', 'tempF'];
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import useLayout from '../../hooks/useLayout';
 import DriveBanner from '../boundaryDrive/DriveBanner';
-import {Button, EmptyState, LoadingState, Screen} from '../components';
+import {EmptyState, FailureState, LoadingState, Screen} from '../components';
 import JobList from './components/JobList';
 import JobListHeader from './components/JobListHeader';
 import MainMenu from './components/MainMenu';
@@ -22,16 +22,10 @@ const JobsScreen = ({navigation}) => {
         }
         if (jobList.status === 'failed') {
             return (
-                <EmptyState
-                    icon="alert"
+                <FailureState
                     title={t('Your jobs did not open')}
-                    hint={t('Nothing was erased.')}>
-                    <Button
-                        variant="outline"
-                        label={t('Try again')}
-                        onPress={jobList.retry}
-                    />
-                </EmptyState>
+                    onRetry={jobList.retry}
+                />
             );
         }
         if (jobList.isEmpty) {

@@ -4,15 +4,15 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useLocationAccessAction from '../../hooks/useLocationAccessAction';
 import {selectSignal} from '../../reducers/location_reducer';
 import {selectRecordingJobId} from '../../reducers/recording_reducer';
 import {isRouteInFront, navigationRef} from '../../routes/navigationRef';
+import {LOCATION_PROBLEMS} from '../../utils/locationProblems';
 import useDriveAlert from '../boundaryDrive/hooks/useDriveAlert';
 import {palette, radii, sizes, spacing} from '../components';
 import Alert from './components/notices/Alert';
 import useAlerts from './hooks/useAlerts';
-import useLocationAccessAction from './hooks/useLocationAccessAction';
-import {LOCATION_PROBLEMS} from './locationProblems';
 import {selectLocationProblem} from './selectors';
 
 const SIGNAL_LOST_ALERT = {

@@ -8,9 +8,8 @@ import {
     selectAccount,
     selectIsAutoBackupOn
 } from '../../../reducers/account_reducer';
-import {Dialog, SwitchRow} from '../../components';
+import {CheckboxRow, Dialog, SwitchRow} from '../../components';
 import {describeItems} from '../describeItems';
-import CheckboxRow from './CheckboxRow';
 
 /** The Auto backup switch. It asks first when the device holds something that it could upload. */
 const AutoBackupRow = ({onSignInNeeded}) => {

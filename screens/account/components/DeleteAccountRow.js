@@ -5,8 +5,14 @@ import {useSelector} from 'react-redux';
 import useInlineAction from '../../../hooks/useInlineAction';
 import useServices from '../../../hooks/useServices';
 import {selectAccount} from '../../../reducers/account_reducer';
-import {Banner, Dialog, ListRow, palette, showToast} from '../../components';
-import CheckboxRow from './CheckboxRow';
+import {
+    Banner,
+    CheckboxRow,
+    Dialog,
+    ListRow,
+    palette,
+    showToast
+} from '../../components';
 
 const DeleteAccountRow = () => {
     const {t} = useTranslation();

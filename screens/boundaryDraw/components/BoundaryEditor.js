@@ -8,7 +8,7 @@ import AreaSummary from '../../boundary/components/AreaSummary';
 import BoundaryLayout from '../../boundary/components/BoundaryLayout';
 import ZoomButtons from '../../boundary/components/ZoomButtons';
 import useSaveBoundary from '../../boundary/hooks/useSaveBoundary';
-import UnsavedChangesDialog from '../../jobForm/components/UnsavedChangesDialog';
+import {UnsavedChangesDialog} from '../../components';
 import FieldMap from '../../map/FieldMap';
 import OfflineChip from '../../recording/components/notices/OfflineChip';
 import {MINIMUM_VERTEX_COUNT} from '../drawing';

@@ -4,9 +4,9 @@ import {useSelector} from 'react-redux';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
+import {LOCATION_PROBLEMS} from '../../../utils/locationProblems';
 import {IconButton, palette} from '../../components';
 import {selectLocationProblem} from '../../recording/selectors';
-import {LOCATION_PROBLEMS} from '../../recording/locationProblems';
 
 const LocateButton = ({onFix}) => {
     const {t} = useTranslation();

@@ -14,7 +14,7 @@ import {
     SegmentedControl,
     TextField
 } from '../../components';
-import {getRangeError} from '../../jobForm/fieldRules';
+import {getRangeError} from '../../components/forms/textRules';
 
 const EdgeSheet = ({edge, onChange, onClose}) => {
     const {t} = useTranslation();

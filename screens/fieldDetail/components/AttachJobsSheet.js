@@ -8,12 +8,12 @@ import useServices from '../../../hooks/useServices';
 import useUnits from '../../../hooks/useUnits';
 import {formatArea} from '../../../utils/format';
 import {scaleProgress} from '../../../utils/runSteps';
-import CheckboxRow from '../../account/components/CheckboxRow';
 import {
     AppText,
     Banner,
     BottomSheet,
     Button,
+    CheckboxRow,
     palette,
     ProgressBar,
     spacing

@@ -2,7 +2,13 @@ import React from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {Button, EmptyState, LoadingState, Screen} from '../../components';
+import {
+    Button,
+    EmptyState,
+    FailureState,
+    LoadingState,
+    Screen
+} from '../../components';
 
 /** The whole screen while a field is loading, has failed to load or no longer exists. */
 const FieldUnavailable = ({status, onRetry}) => {
@@ -15,16 +21,10 @@ const FieldUnavailable = ({status, onRetry}) => {
                 <LoadingState label={t('Opening the field')} />
             )}
             {status === 'failed' && (
-                <EmptyState
-                    icon="alert"
+                <FailureState
                     title={t('This field did not open')}
-                    hint={t('Nothing was erased.')}>
-                    <Button
-                        variant="outline"
-                        label={t('Try again')}
-                        onPress={onRetry}
-                    />
-                </EmptyState>
+                    onRetry={onRetry}
+                />
             )}
             {status === 'ready' && (
                 <EmptyState

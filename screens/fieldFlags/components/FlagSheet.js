@@ -13,11 +13,11 @@ import {
     BottomSheet,
     Button,
     Dialog,
+    FormTextField,
     SegmentedControl,
     spacing
 } from '../../components';
-import FormTextField from '../../jobForm/components/FormTextField';
-import {createLengthRule} from '../../jobForm/fieldRules';
+import {createLengthRule} from '../../components/forms/textRules';
 
 const flagSchema = yup.object({note: createLengthRule(LIMITS.notesLength)});
 

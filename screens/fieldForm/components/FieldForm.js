@@ -6,14 +6,19 @@ import {useTranslation} from 'react-i18next';
 
 import useLayout from '../../../hooks/useLayout';
 import useQuery from '../../../hooks/useQuery';
-import {Button, Screen, SectionHeading, spacing} from '../../components';
-import FieldRow from '../../jobForm/components/FieldRow';
-import FormTextField from '../../jobForm/components/FormTextField';
-import SuggestionList from '../../jobForm/components/SuggestionList';
-import UnsavedChangesDialog from '../../jobForm/components/UnsavedChangesDialog';
+import {
+    Button,
+    FormRow,
+    FormTextField,
+    Screen,
+    SectionHeading,
+    spacing,
+    SuggestionList,
+    UnsavedChangesDialog
+} from '../../components';
 import useErrorScroll, {
     ErrorScrollContext
-} from '../../jobForm/hooks/useErrorScroll';
+} from '../../components/forms/useErrorScroll';
 import {fieldSchema, toFieldValues} from '../fieldValues';
 import useSaveField from '../useSaveField';
 import BoundaryCard from './BoundaryCard';
@@ -92,7 +97,7 @@ const FieldForm = ({field}) => {
                         <SectionHeading>
                             {t('FSA numbers (optional)')}
                         </SectionHeading>
-                        <FieldRow>
+                        <FormRow>
                             <FormTextField
                                 name="fsaFarmNumber"
                                 label={t('Farm')}
@@ -105,7 +110,7 @@ const FieldForm = ({field}) => {
                                 name="fsaFieldNumber"
                                 label={t('Field')}
                             />
-                        </FieldRow>
+                        </FormRow>
                         <FormTextField
                             multiline
                             name="notes"

@@ -16,10 +16,10 @@ import {
     SearchField,
     sizes,
     spacing,
-    TextField
+    TextField,
+    UnsavedChangesDialog
 } from '../../components';
 import FieldsMap from '../../fields/components/FieldsMap';
-import UnsavedChangesDialog from '../../jobForm/components/UnsavedChangesDialog';
 import useImportSelection, {isSelectable} from '../hooks/useImportSelection';
 import ImportFooter from './ImportFooter';
 import ImportItemRow from './ImportItemRow';

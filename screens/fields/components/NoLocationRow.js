@@ -3,9 +3,9 @@ import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useLocationAccessAction from '../../../hooks/useLocationAccessAction';
+import {LOCATION_PROBLEMS} from '../../../utils/locationProblems';
 import {Card, ListRow, spacing} from '../../components';
-import useLocationAccessAction from '../../recording/hooks/useLocationAccessAction';
-import {LOCATION_PROBLEMS} from '../../recording/locationProblems';
 import {selectLocationProblem} from '../../recording/selectors';
 
 /** Stands where the field that you are in would, while the app cannot get a position. */

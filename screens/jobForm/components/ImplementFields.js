@@ -4,8 +4,12 @@ import {useTranslation} from 'react-i18next';
 
 import {IMPLEMENT_TYPES} from '../../../utils/implementTypes';
 import {getWidthText} from '../../../utils/width';
-import {FormField, SegmentedControl, WidthField} from '../../components';
-import FormTextField from './FormTextField';
+import {
+    FormField,
+    FormTextField,
+    SegmentedControl,
+    WidthField
+} from '../../components';
 
 const ImplementFields = ({job}) => {
     const {t} = useTranslation();

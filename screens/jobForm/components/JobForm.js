@@ -8,24 +8,26 @@ import useAdapters from '../../../hooks/useAdapters';
 import useLayout from '../../../hooks/useLayout';
 import {
     Button,
+    FormTextField,
     ProgressBar,
     Screen,
     SectionHeading,
-    spacing
+    spacing,
+    UnsavedChangesDialog
 } from '../../components';
-import useErrorScroll, {ErrorScrollContext} from '../hooks/useErrorScroll';
+import useErrorScroll, {
+    ErrorScrollContext
+} from '../../components/forms/useErrorScroll';
 import useSaveJob from '../hooks/useSaveJob';
 import {findFirstError, jobSchema} from '../jobSchema';
 import {hasRecordDetails, listStartReadings} from '../jobValues';
 import {validateObservationTime} from '../weatherValues';
 import FieldChoice from './FieldChoice';
-import FormTextField from './FormTextField';
 import ImplementFields from './ImplementFields';
 import ObservationTimeField from './ObservationTimeField';
 import OperatorField from './OperatorField';
 import ProductRateFields from './ProductRateFields';
 import RecordDetailsSection from './RecordDetailsSection';
-import UnsavedChangesDialog from './UnsavedChangesDialog';
 import WeatherFields from './WeatherFields';
 
 /** `job` is the job to update, or null for a new one; `days` are those of its work. */

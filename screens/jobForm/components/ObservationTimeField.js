@@ -9,10 +9,9 @@ import {
     getLocalTime,
     splitLocalTime
 } from '../../../utils/time';
-import {DateField, SelectField, spacing} from '../../components';
-import {useErrorTarget} from '../hooks/useErrorScroll';
+import {DateField, FormRow, SelectField, spacing} from '../../components';
+import {useErrorTarget} from '../../components/forms/useErrorScroll';
 import {resolveObservationTime} from '../weatherValues';
-import FieldRow from './FieldRow';
 
 const CUSTOM_TIME = 'custom';
 
@@ -94,7 +93,7 @@ const ObservationTimeField = ({suggestedTimes = [], days}) => {
                         value={customTime.date}
                         onChange={handleDateChange}
                     />
-                    <FieldRow>
+                    <FormRow>
                         <SelectField
                             label={t('Hour')}
                             options={HOUR_OPTIONS}
@@ -107,7 +106,7 @@ const ObservationTimeField = ({suggestedTimes = [], days}) => {
                             value={customTime.minute}
                             onChange={minute => handleCustomChange({minute})}
                         />
-                    </FieldRow>
+                    </FormRow>
                 </>
             )}
         </View>

@@ -2,14 +2,13 @@ import {useFormikContext} from 'formik';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {FormTextField, SuggestionList} from '../../components';
 import {
     OPERATOR_LINK,
     applySuggestion,
     listStaleMembers
 } from '../linkedDetails';
-import FormTextField from './FormTextField';
 import StaleDetailsPrompt from './StaleDetailsPrompt';
-import SuggestionList from './SuggestionList';
 
 const OperatorField = ({suggestions}) => {
     const {t} = useTranslation();

@@ -3,9 +3,15 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, Card, IconButton, palette, spacing} from '../../components';
+import {
+    AppText,
+    Card,
+    FormTextField,
+    IconButton,
+    palette,
+    spacing
+} from '../../components';
 import {PRODUCT_LINK, setDetails} from '../linkedDetails';
-import FormTextField from './FormTextField';
 import ProductRateFields from './ProductRateFields';
 
 /** The fields of `products[index]`. The first product's name and rate are in the main form. */

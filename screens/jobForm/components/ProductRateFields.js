@@ -4,17 +4,19 @@ import {useTranslation} from 'react-i18next';
 
 import {formatRate, joinTexts} from '../../../utils/record/formatRecord';
 import {RATE_UNITS} from '../../../utils/record/rateUnits';
-import {SelectField} from '../../components';
+import {
+    FormRow,
+    FormTextField,
+    SelectField,
+    SuggestionList
+} from '../../components';
 import {getRateUnit, toText} from '../jobValues';
 import {
     PRODUCT_LINK,
     applySuggestion,
     listStaleMembers
 } from '../linkedDetails';
-import FieldRow from './FieldRow';
-import FormTextField from './FormTextField';
 import StaleDetailsPrompt from './StaleDetailsPrompt';
-import SuggestionList from './SuggestionList';
 
 /** The symbols of all rate units, those of the system `units` first. */
 function listRateUnits(units) {
@@ -96,7 +98,7 @@ const ProductRateFields = ({index, suggestions}) => {
                 link={PRODUCT_LINK}
                 onChange={change => setFieldValue(path, change)}
             />
-            <FieldRow>
+            <FormRow>
                 <FormTextField
                     name={`${path}.rate`}
                     label={t('Rate')}
@@ -109,7 +111,7 @@ const ProductRateFields = ({index, suggestions}) => {
                     value={getRateUnit(product, values)}
                     onChange={rateUnit => handleRateChange({rateUnit})}
                 />
-            </FieldRow>
+            </FormRow>
         </>
     );
 };

@@ -7,17 +7,17 @@ import {SPRAY_VOLUME_UNITS} from '../../../utils/record/rateUnits';
 import {
     Button,
     Card,
+    FormTextField,
     Icon,
     ListRow,
+    palette,
     SegmentedControl,
-    palette
+    SuggestionList
 } from '../../components';
 import {getCustomerName} from '../../fields/fieldRows';
 import {toProductValues} from '../jobValues';
 import {OPERATOR_LINK, setDetails} from '../linkedDetails';
-import FormTextField from './FormTextField';
 import ProductCard from './ProductCard';
-import SuggestionList from './SuggestionList';
 
 const SPRAY_VOLUME_OPTIONS = Object.values(SPRAY_VOLUME_UNITS).map(unit => ({
     value: unit,

@@ -1,13 +1,12 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Banner, Button} from '../../components';
+import {Banner, Button, FormRow} from '../../components';
 import {
     clearStaleDetails,
     keepDetails,
     listStaleMembers
 } from '../linkedDetails';
-import FieldRow from './FieldRow';
 
 /** Asks whether the details of `link` still apply after its name changed in `values`. */
 const StaleDetailsPrompt = ({values, link, onChange}) => {
@@ -28,7 +27,7 @@ const StaleDetailsPrompt = ({values, link, onChange}) => {
                 name: values.ownerNames[members[0]].trim()
             })}
             message={members.map(describeDetail).join('\n')}>
-            <FieldRow>
+            <FormRow>
                 <Button
                     variant="outline"
                     label={t('Keep')}
@@ -39,7 +38,7 @@ const StaleDetailsPrompt = ({values, link, onChange}) => {
                     label={t('Clear')}
                     onPress={() => onChange(clearStaleDetails(values, link))}
                 />
-            </FieldRow>
+            </FormRow>
         </Banner>
     );
 };

@@ -3,14 +3,18 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 
+import useLocationAccessAction from '../../../hooks/useLocationAccessAction';
+import {LOCATION_PROBLEMS} from '../../../utils/locationProblems';
 import {formatDateTime} from '../../../utils/time';
-import {Banner, Button, SelectField} from '../../components';
-import useLocationAccessAction from '../../recording/hooks/useLocationAccessAction';
-import {LOCATION_PROBLEMS} from '../../recording/locationProblems';
+import {
+    Banner,
+    Button,
+    FormRow,
+    FormTextField,
+    SelectField
+} from '../../components';
 import useFillWeather from '../hooks/useFillWeather';
 import {getMemberScale, hasForecastValue} from '../weatherValues';
-import FieldRow from './FieldRow';
-import FormTextField from './FormTextField';
 
 const COMPASS_POINTS =
     'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
@@ -97,7 +101,7 @@ const WeatherFields = () => {
                     )}
                 />
             )}
-            <FieldRow>
+            <FormRow>
                 <FormTextField
                     name="weather.windMph"
                     label={t('Wind speed')}
@@ -110,7 +114,7 @@ const WeatherFields = () => {
                     value={windDir}
                     onChange={point => setFieldValue('weather.windDir', point)}
                 />
-            </FieldRow>
+            </FormRow>
             <FormTextField
                 name="weather.tempF"
                 label={t('Temperature')}

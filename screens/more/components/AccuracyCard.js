@@ -4,13 +4,13 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useLocationAccessAction from '../../../hooks/useLocationAccessAction';
 import useServices from '../../../hooks/useServices';
 import useUnits from '../../../hooks/useUnits';
 import {RECEIVER_ACCURACY_M} from '../../../utils/accuracy';
 import {joinQuantity} from '../../../utils/format';
+import {LOCATION_PROBLEMS} from '../../../utils/locationProblems';
 import {AppText, Badge, Button, Card, palette, spacing} from '../../components';
-import useLocationAccessAction from '../../recording/hooks/useLocationAccessAction';
-import {LOCATION_PROBLEMS} from '../../recording/locationProblems';
 import {getSmallLengthQuantity} from '../../recording/quantities';
 import {selectLiveFix, selectLocationProblem} from '../../recording/selectors';
 

@@ -2,9 +2,9 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useLocationAccessAction from '../../../hooks/useLocationAccessAction';
+import {LOCATION_PROBLEMS} from '../../../utils/locationProblems';
 import {Banner, Button} from '../../components';
-import useLocationAccessAction from '../../recording/hooks/useLocationAccessAction';
-import {LOCATION_PROBLEMS} from '../../recording/locationProblems';
 import {selectLocationProblem} from '../../recording/selectors';
 
 /** Why there is no position yet, and the action that resolves it, if any. */

@@ -10,8 +10,13 @@ import useServices from '../../../hooks/useServices';
 import useUnits from '../../../hooks/useUnits';
 import {logError} from '../../../utils/logError';
 import {WEATHER_PHASE_LABELS} from '../../../utils/record/formatRecord';
-import {Banner, BottomSheet, Button, SegmentedControl} from '../../components';
-import FieldRow from '../../jobForm/components/FieldRow';
+import {
+    Banner,
+    BottomSheet,
+    Button,
+    FormRow,
+    SegmentedControl
+} from '../../components';
 import ObservationTimeField from '../../jobForm/components/ObservationTimeField';
 import WeatherFields from '../../jobForm/components/WeatherFields';
 import {
@@ -110,7 +115,7 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
                     tone="warning"
                     icon="trash-can-outline"
                     title={t('Remove this reading from the record?')}>
-                    <FieldRow>
+                    <FormRow>
                         <Button
                             variant="outline"
                             label={t('Keep')}
@@ -122,7 +127,7 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
                             isPending={save.isPending}
                             onPress={() => save.run([])}
                         />
-                    </FieldRow>
+                    </FormRow>
                 </Banner>
             ) : (
                 <Button

@@ -2,6 +2,8 @@ import React from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
+import useLocationAccessAction from '../../../../hooks/useLocationAccessAction';
+import {LOCATION_PROBLEMS} from '../../../../utils/locationProblems';
 import {
     AppText,
     Button,
@@ -12,8 +14,6 @@ import {
     spacing,
     tones
 } from '../../../components';
-import useLocationAccessAction from '../../hooks/useLocationAccessAction';
-import {LOCATION_PROBLEMS} from '../../locationProblems';
 
 /** Explains a location problem and offers the action that resolves it. */
 const PermissionCard = ({problem, isRecording}) => {

@@ -1,6 +1,6 @@
-import useAction from '../../../hooks/useAction';
-import useAdapters from '../../../hooks/useAdapters';
-import useServices from '../../../hooks/useServices';
+import useAction from './useAction';
+import useAdapters from './useAdapters';
+import useServices from './useServices';
 
 /** The action that runs the `command` of an entry of LOCATION_PROBLEMS. */
 export default function useLocationAccessAction() {

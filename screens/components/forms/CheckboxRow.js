@@ -1,6 +1,6 @@
 import React from 'react';
 
-import {ListRow} from '../../components';
+import ListRow from '../ListRow';
 
 const CheckboxRow = ({value, onChange, ...rowProps}) => (
     <ListRow

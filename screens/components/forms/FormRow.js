@@ -1,10 +1,10 @@
 import React, {Children} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../../components';
+import {spacing} from '../theme';
 
 /** Fields side by side, in equal widths. */
-const FieldRow = ({children}) => (
+const FormRow = ({children}) => (
     <View style={styles.row}>
         {Children.map(children, child => (
             <View style={styles.column}>{child}</View>
@@ -17,4 +17,4 @@ const styles = StyleSheet.create({
     column: {flex: 1}
 });
 
-export default FieldRow;
+export default FormRow;

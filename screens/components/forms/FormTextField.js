@@ -1,8 +1,8 @@
 import {useField} from 'formik';
 import React, {useRef} from 'react';
 
-import {TextField} from '../../components';
-import {useErrorTarget} from '../hooks/useErrorScroll';
+import TextField from './TextField';
+import {useErrorTarget} from './useErrorScroll';
 
 /** A TextField, or another `component` with its props, bound to the Formik field `name`. */
 const FormTextField = ({

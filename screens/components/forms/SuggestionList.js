@@ -2,14 +2,10 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {
-    AppText,
-    Icon,
-    Touchable,
-    palette,
-    radii,
-    spacing
-} from '../../components';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import {palette, radii, spacing} from '../theme';
+import Touchable from '../Touchable';
 
 const MAXIMUM_SUGGESTION_COUNT = 8;
 const MAXIMUM_CHIP_WIDTH = 280;

@@ -2,7 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Dialog} from '../../components';
+import Dialog from './Dialog';
 
 /** Asks before the header's arrow, a back gesture or Android's back button drops typed text. */
 const UnsavedChangesDialog = ({hasChanges, isSaving}) => {

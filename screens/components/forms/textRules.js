@@ -2,8 +2,8 @@
 import {t} from 'i18next';
 import * as yup from 'yup';
 
-import {formatNumber} from '../../utils/format';
-import {parseNumber} from '../../utils/parseNumber';
+import {formatNumber} from '../../../utils/format';
+import {parseNumber} from '../../../utils/parseNumber';
 
 /** A rule for text whose message is `getError(text, siblingValues, formValues)`; undefined means valid. */
 export const createTextRule = getError =>
