@@ -15,4 +15,28 @@ export const selectLocationPermission = state => state.location.permission;
 export const selectFix = state => state.location.fix;
 export const selectSignal = state => state.location.signal;
 
+/** The latest fix, or null when it no longer says where the vehicle is. */
+export const selectLiveFix = state =>
+    ['good', 'weak'].includes(selectSignal(state)) ? selectFix(state) : null;
+
+export const selectHasGoodSignal = state => selectSignal(state) === 'good';
+
+/** Why recording cannot work: a key of LOCATION_PROBLEMS, or null. */
+export function selectLocationProblem(state) {
+    const permission = selectLocationPermission(state);
+    if (permission === null) {
+        return null;
+    }
+    if (['undetermined', 'denied'].includes(permission.access)) {
+        return permission.access;
+    }
+    if (!permission.isLocationEnabled) {
+        return 'disabled';
+    }
+    if (!permission.hasGpsProvider) {
+        return 'gpsProviderMissing';
+    }
+    return permission.isPrecise ? null : 'approximate';
+}
+
 export default locationSlice.reducer;

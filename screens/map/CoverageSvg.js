@@ -5,12 +5,12 @@ import {useTranslation} from 'react-i18next';
 
 import {fitCamera, getMetersPerPixel} from '../../geometry/mercator';
 import {getOutlineBounds} from '../../geometry/outlineBounds';
+import useViewSize from '../../hooks/useViewSize';
 import {palette, spacing} from '../components';
 import AerialBackdrop from './components/AerialBackdrop';
 import CoverageLegend from './components/CoverageLegend';
 import NorthArrow from './components/NorthArrow';
 import ScaleBar from './components/ScaleBar';
-import useViewSize from './hooks/useViewSize';
 import {buildLinePath, buildRingsPath, createPixelProjection} from './svgPaths';
 
 // A strip under a pixel wide must stay visible.

@@ -5,7 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useLocationAccessAction from '../../hooks/useLocationAccessAction';
-import {selectSignal} from '../../reducers/location_reducer';
+import {
+    selectLocationProblem,
+    selectSignal
+} from '../../reducers/location_reducer';
 import {selectRecordingJobId} from '../../reducers/recording_reducer';
 import {isRouteInFront, navigationRef} from '../../routes/navigationRef';
 import {LOCATION_PROBLEMS} from '../../utils/locationProblems';
@@ -13,7 +16,6 @@ import useDriveAlert from '../boundaryDrive/hooks/useDriveAlert';
 import {palette, radii, sizes, spacing} from '../components';
 import Alert from './components/notices/Alert';
 import useAlerts from './hooks/useAlerts';
-import {selectLocationProblem} from './selectors';
 
 const SIGNAL_LOST_ALERT = {
     id: 'signalLost',

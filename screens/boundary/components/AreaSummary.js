@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import useUnits from '../../../hooks/useUnits';
 import {getAreaQuantity} from '../../../utils/format';
 import {spacing} from '../../components';
-import FixedDigits from '../../recording/components/hud/FixedDigits';
-import Reading from '../../recording/components/hud/Reading';
-import OverlayText from '../../recording/components/OverlayText';
+import FixedDigits from '../../map/components/FixedDigits';
+import OverlayText from '../../map/components/OverlayText';
+import Reading from '../../map/components/Reading';
 
 const FONT_SIZE = 36;
 

@@ -4,9 +4,9 @@ import {useSelector} from 'react-redux';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
+import {selectLocationProblem} from '../../../reducers/location_reducer';
 import {LOCATION_PROBLEMS} from '../../../utils/locationProblems';
 import {IconButton, palette} from '../../components';
-import {selectLocationProblem} from '../../recording/selectors';
 
 const LocateButton = ({onFix}) => {
     const {t} = useTranslation();

@@ -1,10 +1,10 @@
 import React, {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 
+import {selectLiveFix} from '../../../reducers/location_reducer';
 import {buildDot, buildReferenceLines} from '../../boundary/mapShapes';
 import {palette} from '../../components';
 import MapShapes from '../../map/MapShapes';
-import {selectLiveFix} from '../../recording/selectors';
 
 // The fields that are drawn change only when the camera enters another cell of this grid.
 const CELL_SIZE_DEG = 0.02;

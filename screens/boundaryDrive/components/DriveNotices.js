@@ -1,13 +1,13 @@
 import React from 'react';
 import {useSelector} from 'react-redux';
 
+import {selectLocationProblem} from '../../../reducers/location_reducer';
 import Alert from '../../recording/components/notices/Alert';
 import OfflineChip from '../../recording/components/notices/OfflineChip';
 import PermissionCard from '../../recording/components/notices/PermissionCard';
 import SignalChip from '../../recording/components/notices/SignalChip';
 import useAlerts from '../../recording/hooks/useAlerts';
 import useBackgroundAlert from '../../recording/hooks/useBackgroundAlert';
-import {selectLocationProblem} from '../../recording/selectors';
 import useDriveAlert from '../hooks/useDriveAlert';
 
 /** The most urgent alert, or else the chips. */

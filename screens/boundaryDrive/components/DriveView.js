@@ -18,7 +18,7 @@ import AreaSummary from '../../boundary/components/AreaSummary';
 import BoundaryLayout from '../../boundary/components/BoundaryLayout';
 import ZoomButtons from '../../boundary/components/ZoomButtons';
 import {Button, palette} from '../../components';
-import MapButton from '../../recording/components/controls/MapButton';
+import MapButton from '../../map/components/MapButton';
 import RecordButtons from '../../recording/components/controls/RecordButtons';
 import AccuracyReading from '../../recording/components/hud/AccuracyReading';
 import useFollowCamera from '../../recording/hooks/useFollowCamera';

@@ -4,9 +4,11 @@ import {useSelector} from 'react-redux';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
-import {selectLocationPermission} from '../../../reducers/location_reducer';
+import {
+    selectLocationPermission,
+    selectLocationProblem
+} from '../../../reducers/location_reducer';
 import useSaveBoundary from '../../boundary/hooks/useSaveBoundary';
-import {selectLocationProblem} from '../../recording/selectors';
 import useEdge from './useEdge';
 
 /**

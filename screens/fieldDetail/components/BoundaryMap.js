@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {getBounds} from '../../../geometry/measure';
 import {getMetersPerPixel} from '../../../geometry/mercator';
+import useViewSize from '../../../hooks/useViewSize';
 import {palette, spacing} from '../../components';
 import FlagSymbol, {
     FLAG_SYMBOL_SIZE
@@ -13,7 +14,6 @@ import PositionDot from '../../fields/components/PositionDot';
 import useAccuratePosition from '../../fields/hooks/useAccuratePosition';
 import {fitFields} from '../../fields/mapLayout';
 import ScaleBar from '../../map/components/ScaleBar';
-import useViewSize from '../../map/hooks/useViewSize';
 import {buildRingsPath, createPixelProjection} from '../../map/svgPaths';
 
 const getFlagPosition = ({lat, lon}) => [lon, lat];

@@ -2,8 +2,8 @@ import React, {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
+import useViewSize from '../../../hooks/useViewSize';
 import {IconButton, palette, sizes, spacing} from '../../components';
-import useViewSize from '../../map/hooks/useViewSize';
 import {
     fitFields,
     layOutMarkers,

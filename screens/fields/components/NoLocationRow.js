@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useLocationAccessAction from '../../../hooks/useLocationAccessAction';
+import {selectLocationProblem} from '../../../reducers/location_reducer';
 import {LOCATION_PROBLEMS} from '../../../utils/locationProblems';
 import {Card, ListRow, spacing} from '../../components';
-import {selectLocationProblem} from '../../recording/selectors';
 
 /** Stands where the field that you are in would, while the app cannot get a position. */
 const NoLocationRow = () => {

@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 
 import {getDistanceM} from '../../../geometry/measure';
 import useServices from '../../../hooks/useServices';
-import {selectLiveFix} from '../../recording/selectors';
+import {selectLiveFix} from '../../../reducers/location_reducer';
 
 const MAXIMUM_ACCURACY_M = 30;
 const MINIMUM_MOVE_M = 5;

@@ -6,10 +6,10 @@ import {useSelector} from 'react-redux';
 
 import {FIELDS_QUERY} from '../../../hooks/fieldQueries';
 import useQuery from '../../../hooks/useQuery';
+import {selectLocationProblem} from '../../../reducers/location_reducer';
 import {Card, FormField} from '../../components';
 import NoLocationRow from '../../fields/components/NoLocationRow';
 import useCurrentFieldId from '../../fields/hooks/useCurrentFieldId';
-import {selectLocationProblem} from '../../recording/selectors';
 import {applyField} from '../fieldChoice';
 import FieldOption from './FieldOption';
 import FieldSheet from './FieldSheet';

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
 import {useTranslation} from 'react-i18next';
 
+import useViewSize from '../../../hooks/useViewSize';
 import {palette} from '../../components';
-import useViewSize from '../hooks/useViewSize';
 import {createPixelProjection} from '../svgPaths';
 import MapCaption from './MapCaption';
 import {ProjectionContext} from './SvgShapes';

@@ -7,12 +7,15 @@ import {useSelector} from 'react-redux';
 import useLocationAccessAction from '../../../hooks/useLocationAccessAction';
 import useServices from '../../../hooks/useServices';
 import useUnits from '../../../hooks/useUnits';
+import {
+    selectLiveFix,
+    selectLocationProblem
+} from '../../../reducers/location_reducer';
 import {RECEIVER_ACCURACY_M} from '../../../utils/accuracy';
 import {joinQuantity} from '../../../utils/format';
 import {LOCATION_PROBLEMS} from '../../../utils/locationProblems';
 import {AppText, Badge, Button, Card, palette, spacing} from '../../components';
 import {getSmallLengthQuantity} from '../../recording/quantities';
-import {selectLiveFix, selectLocationProblem} from '../../recording/selectors';
 
 const TYPICAL_PHONE_ACCURACY_M = 3;
 

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 
 import {getBounds} from '../../../geometry/measure';
 import {fitCamera} from '../../../geometry/mercator';
+import useViewSize from '../../../hooks/useViewSize';
 import {FieldIllustration, palette, radii, spacing} from '../../components';
 import MapChip, {MapChipText} from '../../map/components/MapChip';
 import FieldMap from '../../map/FieldMap';
-import useViewSize from '../../map/hooks/useViewSize';
 import {AERIAL_MAXIMUM_ZOOM} from '../../map/mapSource';
 import {buildAreaRing, PARTIAL_COLORS, SAVED_COLORS} from '../areaShapes';
 import {isPartial} from '../describeArea';

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useLocationAccessAction from '../../../hooks/useLocationAccessAction';
+import {selectLocationProblem} from '../../../reducers/location_reducer';
 import {LOCATION_PROBLEMS} from '../../../utils/locationProblems';
 import {Banner, Button} from '../../components';
-import {selectLocationProblem} from '../../recording/selectors';
 
 /** Why there is no position yet, and the action that resolves it, if any. */
 const LocationNotice = () => {

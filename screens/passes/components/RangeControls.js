@@ -2,8 +2,8 @@ import React, {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
+import useViewSize from '../../../hooks/useViewSize';
 import {Button, Card, palette, radii, spacing} from '../../components';
-import useViewSize from '../../map/hooks/useViewSize';
 import {formatPointTime} from '../describePass';
 import {convertToSelection, findIndexAtOffset, moveHandle} from '../selection';
 import RangeHandle, {THUMB_SIZE} from './RangeHandle';

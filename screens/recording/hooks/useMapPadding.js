@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 
-import useViewSize from '../../map/hooks/useViewSize';
+import useViewSize from '../../../hooks/useViewSize';
 
 // With heading up, this share of the window's height lies ahead of the machine.
 const HEADING_UP_AHEAD_RATIO = 0.75;

@@ -1,12 +1,12 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 
+import {selectLiveFix} from '../../../reducers/location_reducer';
 import {
     overlapWarningChanged,
     selectOverlapWarning
 } from '../../../reducers/recording_view_reducer';
 import {isOverlapUnreliable} from '../../../utils/accuracy';
-import {selectLiveFix} from '../selectors';
 
 // The first fixes of a watch are often poor.
 const MINIMUM_DURATION_MS = 10000;

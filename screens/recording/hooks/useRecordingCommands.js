@@ -5,8 +5,10 @@ import {useSelector} from 'react-redux';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
-import {selectLocationPermission} from '../../../reducers/location_reducer';
-import {selectLocationProblem} from '../selectors';
+import {
+    selectLocationPermission,
+    selectLocationProblem
+} from '../../../reducers/location_reducer';
 
 const JOB_FULL_MESSAGE =
     'This job is full. Finish it, then start a new job for the rest.';

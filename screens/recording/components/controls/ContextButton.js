@@ -2,9 +2,9 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import {selectHasGoodSignal} from '../../../../reducers/location_reducer';
 import {palette} from '../../../components';
-import {selectHasGoodSignal} from '../../selectors';
-import MapButton from './MapButton';
+import MapButton from '../../../map/components/MapButton';
 
 /** Center while the map is moved away, otherwise B or Shift while there is a use for it. */
 const ContextButton = ({camera, guidanceControls}) => {

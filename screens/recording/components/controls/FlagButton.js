@@ -2,8 +2,8 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {selectLiveFix} from '../../selectors';
-import MapButton from './MapButton';
+import {selectLiveFix} from '../../../../reducers/location_reducer';
+import MapButton from '../../../map/components/MapButton';
 
 const FlagButton = ({onPress}) => {
     const {t} = useTranslation();

@@ -4,13 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useUnits from '../../../../hooks/useUnits';
-import {selectSignal} from '../../../../reducers/location_reducer';
+import {
+    selectLiveFix,
+    selectSignal
+} from '../../../../reducers/location_reducer';
 import {Icon, palette, radii, spacing} from '../../../components';
+import FixedDigits, {measureDigits} from '../../../map/components/FixedDigits';
+import OverlayText from '../../../map/components/OverlayText';
+import Reading from '../../../map/components/Reading';
 import {getSmallLengthQuantity} from '../../quantities';
-import {selectLiveFix} from '../../selectors';
-import OverlayText from '../OverlayText';
-import FixedDigits, {measureDigits} from './FixedDigits';
-import Reading from './Reading';
 
 const NO_FIX_ICON = {
     name: 'circle-outline',

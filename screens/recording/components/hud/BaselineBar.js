@@ -7,8 +7,8 @@ import {MINIMUM_BASELINE_M} from '../../../../geometry/guidanceLine';
 import {getDistanceM} from '../../../../geometry/measure';
 import {selectFix} from '../../../../reducers/location_reducer';
 import {palette, radii, spacing} from '../../../components';
+import OverlayText from '../../../map/components/OverlayText';
 import OverlayPanel from '../OverlayPanel';
-import OverlayText from '../OverlayText';
 import {LIGHTBAR_HEIGHT} from './Lightbar';
 
 /** Takes the lightbar's position between the taps on A and B. */

@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import useLayout from '../../../../hooks/useLayout';
 import {formatWidth} from '../../../../utils/width';
 import {Icon, JOB_STATUSES, palette, spacing} from '../../../components';
+import OverlayText from '../../../map/components/OverlayText';
 import OverlayPanel from '../OverlayPanel';
-import OverlayText from '../OverlayText';
 
 const COLOR_BY_STATUS = {
     draft: palette.overlaySecondaryText,

@@ -8,11 +8,11 @@ import useLayout from '../../../../hooks/useLayout';
 import useUnits from '../../../../hooks/useUnits';
 import {joinQuantity} from '../../../../utils/format';
 import {Icon, palette, radii, spacing} from '../../../components';
+import FixedDigits from '../../../map/components/FixedDigits';
+import OverlayText from '../../../map/components/OverlayText';
 import {getSmallLengthQuantity} from '../../quantities';
 import {selectSteering} from '../../selectors';
 import OverlayPanel from '../OverlayPanel';
-import OverlayText from '../OverlayText';
-import FixedDigits from './FixedDigits';
 
 const LIGHT_INDEXES = [...Array(LIGHTS_PER_SIDE).keys()];
 export const LIGHTBAR_HEIGHT = 62;

@@ -6,11 +6,11 @@ import {useSelector} from 'react-redux';
 import useUnits from '../../../../hooks/useUnits';
 import {formatDuration, getAreaQuantity} from '../../../../utils/format';
 import {palette, spacing} from '../../../components';
+import FixedDigits from '../../../map/components/FixedDigits';
+import OverlayText from '../../../map/components/OverlayText';
 import useTimeLeft from '../../hooks/useTimeLeft';
 import {selectFieldTotal} from '../../selectors';
-import OverlayText from '../OverlayText';
 import {FONT_SIZE, SHORT_FONT_SIZE} from './AreaTotal';
-import FixedDigits from './FixedDigits';
 
 /** The area of the field that is left and, once known, its time. `isShort` omits the unit. */
 const RemainingTotal = ({job, isShort = false, style}) => {

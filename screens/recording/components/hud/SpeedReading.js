@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useUnits from '../../../../hooks/useUnits';
+import {selectLiveFix} from '../../../../reducers/location_reducer';
 import {getSpeedQuantity, joinQuantity} from '../../../../utils/format';
-import {selectLiveFix} from '../../selectors';
-import FixedDigits, {measureDigits} from './FixedDigits';
-import Reading from './Reading';
+import FixedDigits, {measureDigits} from '../../../map/components/FixedDigits';
+import Reading from '../../../map/components/Reading';
 
 /** Aligned to the right, so that the decimal point stays put from 9.9 to 10.0. */
 const SpeedReading = ({fontSize}) => {

@@ -1,9 +1,9 @@
 import React from 'react';
 import {useSelector} from 'react-redux';
 
+import {selectLiveFix} from '../../../../reducers/location_reducer';
 import MapShapes from '../../../map/MapShapes';
 import useGlidingPose from '../../hooks/useGlidingPose';
-import {selectLiveFix} from '../../selectors';
 import {buildVehicleShapes} from '../../shapes';
 
 const VehicleShapes = ({widthM, zoom}) => {

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {Button, Icon, IconButton, palette, spacing} from '../../../components';
+import OverlayText from '../../../map/components/OverlayText';
 import OverlayPanel from '../OverlayPanel';
-import OverlayText from '../OverlayText';
 
 /**
  * Something that needs the operator. `title` and `message` are translation

@@ -2,8 +2,8 @@ import React from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Icon, palette, spacing} from '../../../components';
+import OverlayText from '../../../map/components/OverlayText';
 import OverlayPanel from '../OverlayPanel';
-import OverlayText from '../OverlayText';
 
 /** A short, passive notice over the map. */
 const Chip = ({

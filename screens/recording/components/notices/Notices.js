@@ -2,12 +2,12 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {selectLocationProblem} from '../../../../reducers/location_reducer';
 import {spacing} from '../../../components';
 import useAlerts from '../../hooks/useAlerts';
 import useBackgroundAlert from '../../hooks/useBackgroundAlert';
 import useOtherJobAlert from '../../hooks/useOtherJobAlert';
 import useOverlapAlert from '../../hooks/useOverlapAlert';
-import {selectLocationProblem} from '../../selectors';
 import Alert from './Alert';
 import DroppedFlagPanel from './DroppedFlagPanel';
 import OfflineChip from './OfflineChip';

@@ -4,8 +4,8 @@ import {useSelector} from 'react-redux';
 
 import {createBoundaryIndex} from '../../../../geometry/boundary/createBoundaryIndex';
 import {getDestination} from '../../../../geometry/measure';
+import {selectLiveFix} from '../../../../reducers/location_reducer';
 import {palette} from '../../../components';
-import {selectLiveFix} from '../../selectors';
 import Chip from './Chip';
 
 // GPS error must not raise the chip on a lap along the edge.

@@ -5,12 +5,12 @@ import {useSelector} from 'react-redux';
 
 import {getBearingDeg, getDistanceM} from '../../../../geometry/measure';
 import useUnits from '../../../../hooks/useUnits';
+import {selectLiveFix} from '../../../../reducers/location_reducer';
 import {formatDistance} from '../../../../utils/format';
 import {Icon, palette, spacing} from '../../../components';
+import OverlayText from '../../../map/components/OverlayText';
 import {ARRIVAL_RADIUS_M} from '../../hooks/useResumePoint';
-import {selectLiveFix} from '../../selectors';
 import OverlayPanel from '../OverlayPanel';
-import OverlayText from '../OverlayText';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 

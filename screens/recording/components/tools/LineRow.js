@@ -2,8 +2,8 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import {selectHasGoodSignal} from '../../../../reducers/location_reducer';
 import {ListRow, palette} from '../../../components';
-import {selectHasGoodSignal} from '../../selectors';
 
 /** Begins, cancels or clears the A-B line. `onDone` follows a command that needs no confirmation. */
 const LineRow = ({controls, onClear, onDone}) => {

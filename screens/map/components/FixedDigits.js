@@ -1,7 +1,7 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, palette} from '../../../components';
+import {AppText, palette} from '../../components';
 
 // Poppins has no tabular figures, so each character gets a cell of fixed width.
 const DIGIT_WIDTH_EM = 0.64;

@@ -1,8 +1,8 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Icon, palette, radii, sizes, Touchable} from '../../../components';
-import OverlayText from '../OverlayText';
+import {Icon, palette, radii, sizes, Touchable} from '../../components';
+import OverlayText from './OverlayText';
 
 /** A button that lies on the map: an `icon` over its `caption`. */
 const MapButton = ({

@@ -1,8 +1,8 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {palette, spacing} from '../../../components';
-import OverlayText from '../OverlayText';
+import {palette, spacing} from '../../components';
+import OverlayText from './OverlayText';
 
 /** A figure (`children`) over its caption. `label` is what a screen reader says. */
 const Reading = ({label, caption, captionIcon, style, children}) => (
