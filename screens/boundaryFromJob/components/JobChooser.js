@@ -13,10 +13,10 @@ import {
     EmptyState,
     FailureState,
     ListRow,
+    listStyles,
     LoadingState,
     Screen,
     SearchField,
-    sizes,
     spacing
 } from '../../components';
 import JobThumbnail from '../../jobs/components/JobThumbnail';
@@ -30,7 +30,7 @@ const JobChooser = ({onSelect}) => {
         useJobList();
 
     const renderJob = ({item: job}) => (
-        <View style={styles.row}>
+        <View style={listStyles.item}>
             <Card isFlush>
                 <ListRow
                     title={job.name}
@@ -78,7 +78,7 @@ const JobChooser = ({onSelect}) => {
 
     return (
         <Screen {...screenProps} isScrollable={false}>
-            <View style={[styles.row, styles.search]}>
+            <View style={[listStyles.item, styles.search]}>
                 <SearchField
                     label={t('Search jobs')}
                     value={search}
@@ -100,13 +100,6 @@ const JobChooser = ({onSelect}) => {
 
 const styles = StyleSheet.create({
     content: {paddingTop: spacing.sm, paddingBottom: spacing.xxl},
-    row: {
-        width: '100%',
-        maxWidth: sizes.contentWidth,
-        alignSelf: 'center',
-        paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.sm
-    },
     search: {paddingTop: spacing.lg}
 });
 

@@ -1,3 +1,4 @@
+export * from './listStyles';
 export * from './metrics';
 export * from './palette';
 export * from './tones';

@@ -9,11 +9,10 @@ import {joinTexts} from '../../../utils/record/formatRecord';
 import {
     AppText,
     Icon,
+    listStyles,
     palette,
-    radii,
     ShapeThumbnail,
     sizes,
-    spacing,
     Touchable
 } from '../../components';
 import {isSelectable} from '../hooks/useImportSelection';
@@ -80,7 +79,7 @@ const ImportItemRow = ({item, isSelected, onPress}) => {
 
     if (!isSelectable(item)) {
         return (
-            <View accessible style={styles.row}>
+            <View accessible style={listStyles.card}>
                 {content}
             </View>
         );
@@ -91,7 +90,7 @@ const ImportItemRow = ({item, isSelected, onPress}) => {
             aria-checked={isSelected}
             label={joinTexts([item.name, details, note], ', ')}
             onPress={onPress}
-            style={styles.row}>
+            style={listStyles.card}>
             {content}
             <Icon
                 name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -103,14 +102,6 @@ const ImportItemRow = ({item, isSelected, onPress}) => {
 };
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        padding: spacing.md,
-        borderRadius: radii.md,
-        backgroundColor: palette.card
-    },
     text: {flex: 1}
 });
 

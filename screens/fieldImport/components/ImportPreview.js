@@ -11,6 +11,7 @@ import {
     AppText,
     Banner,
     Button,
+    listStyles,
     palette,
     Screen,
     SearchField,
@@ -91,7 +92,7 @@ const ImportPreview = ({items, onSaved, onChooseAgain, ...screenProps}) => {
     const header = (
         <>
             {!isLandscape && !isSearching && map}
-            <View style={[styles.column, styles.header]}>
+            <View style={[listStyles.item, styles.header]}>
                 {!isSearching && items.some(lacksCustomer) && (
                     <TextField
                         label={
@@ -124,7 +125,7 @@ const ImportPreview = ({items, onSaved, onChooseAgain, ...screenProps}) => {
     );
 
     const renderItem = ({item}) => (
-        <View style={styles.column}>
+        <View style={listStyles.item}>
             <ImportItemRow
                 item={item}
                 isSelected={selectedIds.has(item.id)}
@@ -159,7 +160,7 @@ const ImportPreview = ({items, onSaved, onChooseAgain, ...screenProps}) => {
                 )
             }>
             {isSearching && (
-                <View style={[styles.column, styles.header]}>
+                <View style={[listStyles.item, styles.header]}>
                     <SearchField
                         autoFocus
                         label={t('Search this file')}
@@ -177,7 +178,7 @@ const ImportPreview = ({items, onSaved, onChooseAgain, ...screenProps}) => {
                 ListEmptyComponent={
                     <AppText
                         color={palette.secondaryText}
-                        style={styles.column}>
+                        style={listStyles.item}>
                         {t(
                             'No fields match. Search by field name, customer or FSA number.'
                         )}
@@ -194,13 +195,6 @@ const ImportPreview = ({items, onSaved, onChooseAgain, ...screenProps}) => {
 
 const styles = StyleSheet.create({
     fill: {flex: 1},
-    column: {
-        width: '100%',
-        maxWidth: sizes.contentWidth,
-        alignSelf: 'center',
-        paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.sm
-    },
     header: {paddingTop: spacing.md, gap: spacing.xs},
     summary: {
         flexDirection: 'row',

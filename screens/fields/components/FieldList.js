@@ -9,6 +9,7 @@ import {
     AppText,
     Button,
     EmptyState,
+    listStyles,
     palette,
     SectionHeading,
     sizes,
@@ -41,7 +42,7 @@ const FieldList = ({fieldList, map, isSearching, onShowAll}) => {
     const {rows, activityByField, restrictions, position} = fieldList;
 
     const renderRow = ({item: row}) => (
-        <View style={styles.row}>
+        <View style={listStyles.item}>
             {row.type === 'currentHeading' && (
                 <SectionHeading>{t('You are in')}</SectionHeading>
             )}
@@ -61,7 +62,9 @@ const FieldList = ({fieldList, map, isSearching, onShowAll}) => {
     const header = (
         <>
             {map}
-            <View style={styles.row}>{!isSearching && <NoLocationRow />}</View>
+            <View style={listStyles.item}>
+                {!isSearching && <NoLocationRow />}
+            </View>
         </>
     );
     const noMatch = (
@@ -95,13 +98,6 @@ const FieldList = ({fieldList, map, isSearching, onShowAll}) => {
 
 const styles = StyleSheet.create({
     content: {paddingBottom: sizes.floatingActionClearance},
-    row: {
-        width: '100%',
-        maxWidth: sizes.contentWidth,
-        alignSelf: 'center',
-        paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.sm
-    },
     heading: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md},
     customer: {flex: 1}
 });

@@ -18,9 +18,9 @@ import {formatRecentDate} from '../../../utils/time';
 import {
     AppText,
     Badge,
+    listStyles,
     Metric,
     palette,
-    radii,
     ShapeThumbnail,
     spacing,
     Touchable
@@ -73,7 +73,7 @@ const FieldListRow = ({field, isCurrent, position, lastWork, restriction}) => {
             )}
             accessibilityHint={description}
             onPress={() => navigation.navigate('Field', {fieldId: field.id})}
-            style={styles.row}>
+            style={listStyles.card}>
             <ShapeThumbnail path={thumbnailPath} size={THUMBNAIL_SIZE} />
             <View style={styles.text}>
                 <View style={styles.line}>
@@ -108,14 +108,6 @@ const FieldListRow = ({field, isCurrent, position, lastWork, restriction}) => {
 };
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        padding: spacing.md,
-        borderRadius: radii.md,
-        backgroundColor: palette.card
-    },
     text: {flex: 1},
     line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
     name: {flex: 1},

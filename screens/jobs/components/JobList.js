@@ -8,6 +8,7 @@ import {getLocalTime} from '../../../utils/time';
 import {
     Button,
     EmptyState,
+    listStyles,
     SectionHeading,
     sizes,
     spacing
@@ -19,7 +20,7 @@ import JobRow from './JobRow';
 const UNANCHORED = {disabled: true};
 
 const renderRow = ({item}) => (
-    <View style={styles.row}>
+    <View style={listStyles.item}>
         {item.type === 'job' ? (
             <JobRow job={item.job} />
         ) : (
@@ -56,7 +57,7 @@ const JobList = ({jobList, header}) => {
             keyExtractor={row => row.key}
             getItemType={row => row.type}
             ListHeaderComponent={
-                header && <View style={styles.row}>{header}</View>
+                header && <View style={listStyles.item}>{header}</View>
             }
             ListEmptyComponent={noMatch}
             onEndReached={loadMore}
@@ -72,13 +73,6 @@ const styles = StyleSheet.create({
     content: {
         paddingTop: spacing.lg,
         paddingBottom: sizes.floatingActionClearance
-    },
-    row: {
-        width: '100%',
-        maxWidth: sizes.contentWidth,
-        alignSelf: 'center',
-        paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.sm
     }
 });
 

@@ -19,9 +19,9 @@ import {BACKUP_STATES} from '../../backup/backupStates';
 import {
     AppText,
     JOB_STATUSES,
+    listStyles,
     Metric,
     palette,
-    radii,
     spacing,
     StatusBadge,
     Touchable
@@ -65,7 +65,7 @@ const JobRow = ({job}) => {
             ].join(', ')}
             accessibilityHint={t(BACKUP_STATES[backupState].label)}
             onPress={() => navigation.navigate('JobDetail', {jobId: job.id})}
-            style={styles.row}>
+            style={listStyles.card}>
             <JobThumbnail job={job} />
             <View style={styles.text}>
                 <AppText variant="strong" numberOfLines={2}>
@@ -103,14 +103,6 @@ const JobRow = ({job}) => {
 };
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        padding: spacing.md,
-        borderRadius: radii.md,
-        backgroundColor: palette.card
-    },
     text: {flex: 1},
     line: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs},
     details: {flex: 1, gap: spacing.xs},
