@@ -4,7 +4,8 @@ import {
     loadSampleJobs,
     navigate,
     pressButton,
-    recordJob
+    recordJob,
+    setPermission
 } from '../../browser';
 import {generateFarmDrive} from '../../sampleJobs/farmDrive';
 import {generateFields} from '../../sampleJobs/sampleFields';
@@ -71,6 +72,15 @@ async function openNewJobInField(page) {
 
 export default [
     {name: 'new-job', isFullest: true, arrange: openNewJobInField},
+    {
+        name: 'new-job-without-location',
+        async arrange(page) {
+            await createField(page);
+            await setPermission(page, {access: 'undetermined'});
+            await navigate(page, 'JobForm');
+            await page.getByText(/^Allow location to see/).waitFor();
+        }
+    },
     {
         name: 'choose-field',
         async arrange(page) {

@@ -36,7 +36,7 @@ const ContinueActions = ({job}) => {
                     icon="play"
                     label={t('Continue')}
                     onPress={() => openRecording(true)}
-                    style={styles.button}
+                    style={styles.continueButton}
                 />
             )}
         </View>
@@ -45,7 +45,9 @@ const ContinueActions = ({job}) => {
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: spacing.sm},
-    button: {flex: 1}
+    button: {flex: 1},
+    // It grows past half of the row for large text, since its one word cannot wrap.
+    continueButton: {minWidth: '49%'}
 });
 
 export default ContinueActions;
