@@ -3,7 +3,7 @@ import {estimateTimeLeftS} from '../../screens/recording/workRate';
 const WORK = [30, 1200];
 
 /** The running totals of intervals of `[durationS, areaM2]`. */
-const accumulate = intervals =>
+const accumulateIntervals = intervals =>
     intervals.reduce(
         (samples, [durationS, areaM2]) => [
             ...samples,
@@ -24,7 +24,7 @@ test.each([
     ['no new ground', [[90, 0]], null],
     ['no interval', [], null]
 ])('the time for 4 ha after %s', (_, intervals, expectedS) => {
-    expect(estimateTimeLeftS(accumulate(intervals), 40000)).toEqual(
+    expect(estimateTimeLeftS(accumulateIntervals(intervals), 40000)).toEqual(
         expectedS && expect.closeTo(expectedS)
     );
 });

@@ -2,10 +2,10 @@ import writeShapefile from '@mapbox/shp-write/src/write';
 import {strToU8, zipSync} from 'fflate';
 import {getGeodesicDestination} from './geodesic';
 
-export const FARM_ORIGIN = {lat: 42.03, lon: -93.62};
+const FILE_ORIGIN = {lat: 42.03, lon: -93.62};
 
 /** The `[lon, lat]` that is `x` meters east and `y` meters north of `origin`. */
-export function getFarmPosition([x, y], origin = FARM_ORIGIN) {
+function toDegreePosition([x, y], origin = FILE_ORIGIN) {
     const {lat, lon} = getGeodesicDestination(
         origin,
         Math.hypot(x, y),
@@ -24,7 +24,7 @@ export const createRectangle = (x, y, width, height) => [
 ];
 
 export const toDegreeRing = (ring, origin) =>
-    ring.map(position => getFarmPosition(position, origin));
+    ring.map(position => toDegreePosition(position, origin));
 
 export const createTextFile = (name, text) => ({name, bytes: strToU8(text)});
 
