@@ -6,7 +6,7 @@ import {
 import {repairBoundary} from '../../geometry/boundary/repairBoundary';
 import {
     createRectangle,
-    getFarmPosition,
+    toDegreePosition,
     toDegreeRing
 } from '../support/boundaryFiles';
 import {getGeodesicAreaM2} from '../support/geodesic';
@@ -20,7 +20,7 @@ const repairPolygons = (polygons, origin) =>
     );
 
 function isInside(boundary, position, origin) {
-    const [lon, lat] = getFarmPosition(position, origin);
+    const [lon, lat] = toDegreePosition(position, origin);
     return isInsideBoundary(boundary, {lat, lon});
 }
 

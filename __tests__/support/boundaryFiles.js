@@ -5,7 +5,7 @@ import {getGeodesicDestination} from './geodesic';
 const FILE_ORIGIN = {lat: 42.03, lon: -93.62};
 
 /** The `[lon, lat]` that is `x` meters east and `y` meters north of `origin`. */
-function toDegreePosition([x, y], origin = FILE_ORIGIN) {
+export function toDegreePosition([x, y], origin = FILE_ORIGIN) {
     const {lat, lon} = getGeodesicDestination(
         origin,
         Math.hypot(x, y),
