@@ -10,7 +10,7 @@ const MARGIN_Y_PX = 28;
 const MINIMUM_OUTLINE_PX = 12;
 const MINIMUM_BOX_PX = 3;
 // The least distance between the centers of two markers, and the width of a count's marker.
-const MARKER_SIZE_PX = 58;
+const MARKER_SIZE_PX = 48;
 const MAXIMUM_MARKER_WIDTH_PX = 104;
 // A generous average for the marker's font, and the room around the text.
 const CHARACTER_WIDTH_PX = 8;
@@ -18,7 +18,7 @@ const NAME_PADDING_PX = 12;
 // A marker nearer to the top or bottom would be cut off or cover the imagery's credit.
 const MARKER_MARGIN_TOP_PX = 32;
 const MARKER_MARGIN_BOTTOM_PX = 42;
-const MINIMUM_ZOOM_STEP = 0.25;
+const MINIMUM_ZOOM_STEP = 0.5;
 
 const clamp = (value, minimum, maximum) =>
     Math.max(minimum, Math.min(value, maximum));
@@ -101,12 +101,46 @@ const isOverlapping = (a, b) =>
     Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
     Math.abs(a.y - b.y) < MARKER_SIZE_PX;
 
-function mergeMarkers(a, b, view) {
-    const fields = a.fields.concat(b.fields);
-    const getMean = axis =>
-        (a.center[axis] * a.fields.length + b.center[axis] * b.fields.length) /
-        fields.length;
-    return createMarker(fields, {x: getMean('x'), y: getMean('y')}, view);
+const hasRoom = (marker, others) =>
+    !others.some(other => isOverlapping(marker, other));
+
+const findNearest = (marker, others) => {
+    const getDistance = ({x, y}) => (x - marker.x) ** 2 + (y - marker.y) ** 2;
+    return others.reduce((nearest, other) =>
+        getDistance(other) < getDistance(nearest) ? other : nearest
+    );
+};
+
+/** Keeps the `fieldMarkers` that have room, and adds each of the others to the nearest of those. */
+function groupMarkers(fieldMarkers, view) {
+    const markers = [];
+    for (const marker of fieldMarkers) {
+        if (hasRoom(marker, markers)) {
+            markers.push(marker);
+        }
+    }
+    const groups = new Map(markers.map(marker => [marker, []]));
+    fieldMarkers.forEach(marker =>
+        groups.get(findNearest(marker, markers)).push(marker)
+    );
+
+    // A group moves to the mean of its fields, unless another marker is there.
+    [...groups].forEach(([anchor, members], index) => {
+        const fields = members.flatMap(member => member.fields);
+        const getMean = axis =>
+            members.reduce((sum, {center}) => sum + center[axis], 0) /
+            members.length;
+        const centered = createMarker(
+            fields,
+            {x: getMean('x'), y: getMean('y')},
+            view
+        );
+        const others = markers.filter(marker => marker !== anchor);
+        markers[index] = hasRoom(centered, others)
+            ? centered
+            : {...centered, x: anchor.x, y: anchor.y};
+    });
+    return markers;
 }
 
 /**
@@ -122,7 +156,6 @@ export function layOutMarkers(
 ) {
     const project = createPixelProjection(camera);
     const view = {...size, buttonSizePx};
-    const markers = [];
 
     const createFieldMarker = field => {
         const {west, south, east, north} = field.bounds;
@@ -130,24 +163,11 @@ export function layOutMarkers(
         return createMarker([field], center, view);
     };
 
-    // A merged marker moves to the mean of its fields, where it can overlap another.
-    function addMarker(marker) {
-        const index = markers.findIndex(other => isOverlapping(marker, other));
-        if (index === -1) {
-            markers.push(marker);
-        } else {
-            addMarker(mergeMarkers(markers.splice(index, 1)[0], marker, view));
-        }
-    }
-
-    fields.map(createFieldMarker).forEach(addMarker);
+    const markers = groupMarkers(fields.map(createFieldMarker), view);
     for (const marker of neighbors.map(createFieldMarker)) {
         const isDisplaced =
             marker.x !== marker.center.x || marker.y !== marker.center.y;
-        if (
-            !isDisplaced &&
-            !markers.some(other => isOverlapping(marker, other))
-        ) {
+        if (!isDisplaced && hasRoom(marker, markers)) {
             markers.push(marker);
         }
     }

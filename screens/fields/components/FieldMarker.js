@@ -24,7 +24,9 @@ const FieldMarker = ({marker, size, isRestricted, onPress}) => {
     const title = isCluster
         ? t('{{count}} fields', {count: fields.length})
         : fields[0].name;
-    const color = isRestricted ? palette.text : palette.inverseText;
+    // An amber count would read as the number of restricted fields.
+    const isAmber = isRestricted && !isCluster;
+    const color = isAmber ? palette.text : palette.inverseText;
     const restrictionLabel = isCluster
         ? t('some with no entry')
         : t('no entry');
@@ -51,14 +53,17 @@ const FieldMarker = ({marker, size, isRestricted, onPress}) => {
                 style={[
                     styles.chip,
                     isCluster && styles.cluster,
-                    isRestricted && styles.restricted
+                    isAmber && styles.restricted
                 ]}>
                 {isRestricted && (
-                    <Icon
-                        name="hand-back-right"
-                        size={ICON_SIZE}
-                        color={color}
-                    />
+                    <View
+                        style={isCluster && [styles.badge, styles.restricted]}>
+                        <Icon
+                            name="hand-back-right"
+                            size={ICON_SIZE}
+                            color={palette.text}
+                        />
+                    </View>
                 )}
                 <AppText
                     variant="smallStrong"
@@ -90,13 +95,19 @@ const styles = StyleSheet.create({
         backgroundColor: palette.attributionPanel
     },
     cluster: {
-        flexDirection: 'row',
         minWidth: spacing.xxl,
         height: spacing.xxl,
         borderRadius: radii.pill,
         borderWidth: 2,
         borderColor: palette.inverseText,
         backgroundColor: palette.primary
+    },
+    badge: {
+        position: 'absolute',
+        top: -spacing.md,
+        right: -spacing.md,
+        padding: spacing.xs / 2,
+        borderRadius: radii.pill
     },
     restricted: {backgroundColor: palette.warning},
     title: {maxWidth: '100%', lineHeight: 16, textAlign: 'center'}
