@@ -23,8 +23,12 @@ export const FIELD_FLAGS_QUERY = {
     subscribe: ({flags}, fieldId, listener) => flags.subscribe(listener)
 };
 
-/** A Map from field id to FieldActivity. */
+/**
+ * A Map from field id to FieldActivity. Its argument is the current minute, since a
+ * recording moves the re-entry time without a job event.
+ */
 export const FIELD_ACTIVITY_QUERY = {
     read: ({fields}) => fields.getActivityByField(),
-    subscribe: ({jobs}, argument, listener) => jobs.subscribe(listener)
+    subscribe: ({jobs}, minuteMs, listener) => jobs.subscribe(listener),
+    keepsPreviousValue: true
 };

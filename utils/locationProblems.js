@@ -15,7 +15,7 @@ export const LOCATION_PROBLEMS = {
         icon: 'map-marker-off',
         title: 'Location is not allowed',
         message:
-            'Without it, Swathline cannot paint your passes. Allow location in settings, then come back.',
+            'Without it, Swathline cannot record where you drive. Allow location in settings, then come back.',
         actionLabel: 'Open settings',
         command: 'appSettings'
     },

@@ -1,6 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {createTestField} from '../support/fields';
+import {generateStraightDrive} from '../../dev/drives';
+import {createSecondDevice, signIn} from '../support/cloud';
+import {createTestField, getFarmPosition} from '../support/fields';
 import {
     recordFieldJob,
     renderFieldRoute,
@@ -55,4 +57,49 @@ test('a device in another time zone shows the time at the field, with its offset
     expect(
         await screen.findByText(/^No entry until .* \(UTC-05:00\)$/)
     ).toBeOnTheScreen();
+});
+
+test('a recording marks its field on an open screen by the next minute', async () => {
+    const {adapters, services, drive} = await renderFieldRoute(
+        'Field',
+        async ({services: {jobs, recorder}}, field) => {
+            const job = await jobs.createJob(
+                {name: 'Burndown', widthM: 20, products: [HERBICIDE]},
+                {field}
+            );
+            await recorder.start(job.id);
+        }
+    );
+    await drive(
+        generateStraightDrive({
+            origin: getFarmPosition(0, 100),
+            headingDeg: 90,
+            lengthM: 100,
+            startTime: adapters.clock.getTime()
+        })
+    );
+    await act(() => services.recorder.waitUntilIdle());
+
+    await act(async () => {
+        adapters.appState.setActive(false);
+        adapters.clock.setTime(adapters.clock.getTime() + 60000);
+        adapters.appState.setActive(true);
+    });
+
+    expect(await screen.findByText(/It moves later/)).toBeOnTheScreen();
+});
+
+test('a restore marks the field on a second device', async () => {
+    await renderFieldsTab({
+        async prepare(application) {
+            const otherDevice = await createSecondDevice(application);
+            const field = await createTestField(otherDevice.services);
+            await recordFieldJob(otherDevice, field, {products: [HERBICIDE]});
+            await otherDevice.services.backup.backUpAll();
+            await signIn(application);
+            await application.services.backup.restoreJobs();
+        }
+    });
+
+    expect(screen.getByText(/^No entry until/)).toBeOnTheScreen();
 });

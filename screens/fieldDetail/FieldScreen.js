@@ -7,6 +7,7 @@ import {
     FIELD_FLAGS_QUERY,
     FIELD_QUERY
 } from '../../hooks/fieldQueries';
+import useCurrentMinute from '../../hooks/useCurrentMinute';
 import useQuery from '../../hooks/useQuery';
 import BoundarySheet from '../boundary/components/BoundarySheet';
 import {ActionTile, Banner, Button, MapScreen, spacing} from '../components';
@@ -23,7 +24,10 @@ const FieldScreen = ({navigation, route}) => {
     const {fieldId} = route.params;
     const {value, status, retry} = useQuery(FIELD_QUERY, fieldId);
     const flags = useQuery(FIELD_FLAGS_QUERY, fieldId).value ?? [];
-    const activityByField = useQuery(FIELD_ACTIVITY_QUERY).value;
+    const activityByField = useQuery(
+        FIELD_ACTIVITY_QUERY,
+        useCurrentMinute()
+    ).value;
     const restriction = useRestrictions(activityByField).get(fieldId);
     // Keeps the screen as it is from the delete prompt until the screen has closed.
     const [fieldToDelete, setFieldToDelete] = useState(null);

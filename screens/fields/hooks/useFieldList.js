@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 
 import {FIELD_ACTIVITY_QUERY, FIELDS_QUERY} from '../../../hooks/fieldQueries';
+import useCurrentMinute from '../../../hooks/useCurrentMinute';
 import useQuery from '../../../hooks/useQuery';
 import {groupFields, indexFields, searchFields} from '../fieldRows';
 import useCurrentFieldId from './useCurrentFieldId';
@@ -9,7 +10,7 @@ import useRestrictions from './useRestrictions';
 /** The fields that match `search`, as `fields` for the map and as `rows` for the list. */
 export default function useFieldList(search) {
     const summaries = useQuery(FIELDS_QUERY);
-    const activity = useQuery(FIELD_ACTIVITY_QUERY);
+    const activity = useQuery(FIELD_ACTIVITY_QUERY, useCurrentMinute());
     const restrictions = useRestrictions(activity.value);
     const {position, currentFieldId} = useCurrentFieldId();
 
