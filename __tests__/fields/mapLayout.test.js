@@ -66,6 +66,15 @@ test('long names share a marker at a distance that separates short ones', () => 
     expect(countMarkers('Schoolhouse')).toBe(1);
 });
 
+test('a name that can wrap needs no more room than a short one', () => {
+    const fields = [
+        createFieldAt(0, 0, 'Creek bottom'),
+        createFieldAt(80, 0, 'North quarter')
+    ];
+
+    expect(layOutMarkers(fields, CAMERA, SIZE)).toHaveLength(2);
+});
+
 test('a marker keeps clear of the button in the corner', () => {
     const [{x, width}] = layOutMarkers(
         [createFieldAt(120, -60)],

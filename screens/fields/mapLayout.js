@@ -15,6 +15,7 @@ const MAXIMUM_MARKER_WIDTH_PX = 104;
 // A generous average for the marker's font, and the room around the text.
 const CHARACTER_WIDTH_PX = 8;
 const NAME_PADDING_PX = 12;
+const SHORT_NAME_LENGTH = 8;
 // A marker nearer to the top or bottom would be cut off or cover the imagery's credit.
 const MARKER_MARGIN_TOP_PX = 32;
 const MARKER_MARGIN_BOTTOM_PX = 42;
@@ -66,14 +67,22 @@ export function projectFields(fields, camera, size) {
     });
 }
 
-const getMarkerWidth = fields =>
-    fields.length > 1
-        ? MARKER_SIZE_PX
-        : clamp(
-              fields[0].name.length * CHARACTER_WIDTH_PX + NAME_PADDING_PX,
-              MARKER_SIZE_PX,
-              MAXIMUM_MARKER_WIDTH_PX
-          );
+/** Wide enough for a short name on one line, and for the longest word of a name that wraps. */
+function getMarkerWidth(fields) {
+    if (fields.length > 1) {
+        return MARKER_SIZE_PX;
+    }
+    const {name} = fields[0];
+    const characterCount = Math.max(
+        Math.min(name.length, SHORT_NAME_LENGTH),
+        ...name.split(' ').map(word => word.length)
+    );
+    return clamp(
+        characterCount * CHARACTER_WIDTH_PX + NAME_PADDING_PX,
+        MARKER_SIZE_PX,
+        MAXIMUM_MARKER_WIDTH_PX
+    );
+}
 
 /** The marker of `fields`, as near to their `center` as the view's edges and its button allow. */
 function createMarker(fields, center, view) {
