@@ -12,6 +12,14 @@ async function createTwoFields({services}) {
     return createTestField(services, {customer: 'Pine Farms'});
 }
 
+async function createGroupAndFarField(application) {
+    await createTwoFields(application);
+    await createTestField(application.services, {
+        name: 'Far',
+        rectangle: {x: 30000}
+    });
+}
+
 const reportPosition = ({adapters, drive}, accuracyM) =>
     drive([
         {...getFarmPosition(600, 50), t: adapters.clock.getTime(), accuracyM}
@@ -114,15 +122,7 @@ test('restricted entry is marked in the list and on the map until its time', asy
 });
 
 test('on the map, a group of fields zooms in and a name opens its field', async () => {
-    const {tap} = await renderFieldsTab({
-        async prepare(application) {
-            await createTwoFields(application);
-            await createTestField(application.services, {
-                name: 'Far',
-                rectangle: {x: 30000}
-            });
-        }
-    });
+    const {tap} = await renderFieldsTab({prepare: createGroupAndFarField});
     await layOutMap();
 
     await tap('On the map: 2 fields');
@@ -132,15 +132,7 @@ test('on the map, a group of fields zooms in and a name opens its field', async 
 });
 
 test('Zoom out returns to the map before the tap', async () => {
-    const {tap} = await renderFieldsTab({
-        async prepare(application) {
-            await createTwoFields(application);
-            await createTestField(application.services, {
-                name: 'Far',
-                rectangle: {x: 30000}
-            });
-        }
-    });
+    const {tap} = await renderFieldsTab({prepare: createGroupAndFarField});
     await layOutMap();
     await tap('On the map: 2 fields');
 

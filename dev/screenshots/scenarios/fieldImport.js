@@ -73,7 +73,9 @@ export default [
         isFullest: true,
         async arrange(page) {
             await openFile(page, FARM_FILE);
-            await pressButton(page, 'On the map: East pivot');
+            await pressControl(
+                page.getByRole('checkbox', {name: /^East pivot/})
+            );
         }
     },
     {
