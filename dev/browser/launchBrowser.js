@@ -3,6 +3,8 @@ import path from 'node:path';
 import {chromium} from 'playwright-core';
 
 const EXECUTABLE_NAMES = [
+    // Starts no browser interface for each page, which saves a third of the time.
+    'chromium-headless-shell',
     'chromium',
     'chromium-browser',
     'google-chrome',

@@ -116,8 +116,8 @@ export default [
                 status: 'recording',
                 drive: {completedRatio: 0.1}
             });
-            // No row can be rendered in an unknown unit system.
-            await setPreferences(page, {units: 'unknown'});
+            // No row can be rendered without a unit system.
+            await setPreferences(page, {units: null});
             await page.getByText('This screen could not be shown').waitFor();
         }
     },
