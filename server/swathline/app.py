@@ -21,6 +21,7 @@ from swathline.mail.message import Mailer
 from swathline.response_headers import ResponseHeadersMiddleware
 from swathline.settings import Settings
 from swathline.transfers.admission import AdmissionLimit
+from swathline.transfers.isolation import start_fork_server
 from swathline.transfers.pacing import ResponsePacingMiddleware
 from swathline.weather.forecast import ForecastClient
 from swathline.web.routes import web_router
@@ -40,6 +41,7 @@ def create_app(
 
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        start_fork_server()
         listener_task = asyncio.create_task(change_listener.listen_forever())
         yield
         listener_task.cancel()

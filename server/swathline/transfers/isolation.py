@@ -9,6 +9,7 @@ import logging
 import multiprocessing
 from collections.abc import Callable
 from concurrent.futures.process import BrokenProcessPool, ProcessPoolExecutor
+from multiprocessing import forkserver
 from typing import TypeVar
 
 from swathline.transfers.admission import ServerBusyError
@@ -21,6 +22,11 @@ logger = logging.getLogger(__name__)
 
 process_context = multiprocessing.get_context("forkserver")
 process_context.set_forkserver_preload(["swathline.app"])
+
+
+def start_fork_server() -> None:
+    """Import the application in the background, so that the first large upload need not wait."""
+    forkserver.ensure_running()
 
 
 def run_isolated(function: Callable[[bytes], Result], content: bytes) -> Result:
