@@ -14,6 +14,8 @@ const BROWSER_ARGUMENTS = [
     '--disable-background-networking',
     '--disable-component-update',
     '--no-proxy-server',
+    // The headless shell otherwise spaces letters by whole pixels, unlike a phone.
+    '--font-render-hinting=none',
     // Every host name except the loopback ones fails to resolve.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     // WebGL for the map on a machine without a GPU.
