@@ -9,7 +9,7 @@ import uvicorn
 
 from dev import databases
 from dev.app import create_dev_app
-from swathline.settings import USGS_TILE_URL
+from swathline.settings import KEEP_ALIVE_TIMEOUT_S, USGS_TILE_URL
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -34,7 +34,13 @@ def run_server(arguments: argparse.Namespace) -> None:
         app = create_dev_app(
             database_url, arguments.port, arguments.tile_url, arguments.app_link_url
         )
-        uvicorn.run(app, host="127.0.0.1", port=arguments.port, timeout_graceful_shutdown=2)
+        uvicorn.run(
+            app,
+            host="127.0.0.1",
+            port=arguments.port,
+            timeout_graceful_shutdown=2,
+            timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
+        )
 
 
 if __name__ == "__main__":

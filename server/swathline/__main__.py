@@ -7,13 +7,10 @@ import uvicorn
 from pydantic import ValidationError
 
 from swathline.body_limit import MAXIMUM_BODY_BYTES
-from swathline.settings import ProductionSettings
+from swathline.settings import KEEP_ALIVE_TIMEOUT_S, ProductionSettings
 
 # A worker that parses the largest upload on a loaded host must not be taken for a hung one.
 WORKER_HEALTHCHECK_TIMEOUT_S = 30
-# Longer than the 60 s for which proxies keep an idle connection, so that none is closed as a
-# request arrives on it.
-KEEP_ALIVE_TIMEOUT_S = 75
 
 
 def check_settings() -> None:

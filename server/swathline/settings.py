@@ -7,6 +7,9 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
+# Longer than the 60 s for which proxies keep an idle connection, so that none is closed as a
+# request arrives on it.
+KEEP_ALIVE_TIMEOUT_S = 75
 USGS_TILE_URL = (
     "https://basemap.nationalmap.gov/arcgis/rest/services/USGSImageryOnly/MapServer"
     "/tile/{z}/{y}/{x}"
