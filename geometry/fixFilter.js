@@ -23,7 +23,7 @@ const isRepeatOf = (previousFix, fix) =>
             fix.speedMps >= MIN_SPEED_MPS));
 
 /**
- * Turns the fixes of one pass into the points to store. `addFix` returns zero or more, and `finish`
+ * Turns the fixes of one pass into the points to store. `addFix` returns zero or more, and `flushPoints`
  * those still held at the end of the pass. A fix becomes at most one point, which keeps the members
  * that the filter does not know and always has a `speedMps` and a `headingDeg`, the direction of
  * travel.
@@ -60,8 +60,8 @@ export function createFixFilter() {
         const {smoother, motionDetector} = segment;
         segment = null;
         return [
-            ...smoother.finish().flatMap(motionDetector.addFix),
-            ...motionDetector.finish()
+            ...smoother.flushFixes().flatMap(motionDetector.addFix),
+            ...motionDetector.flushFixes()
         ];
     }
 
@@ -107,17 +107,17 @@ export function createFixFilter() {
         return sourceSelector.addFix(fix).flatMap(addSelectedFix).map(toPoint);
     }
 
-    const finish = () =>
+    const flushPoints = () =>
         [
-            ...sourceSelector.flush().flatMap(addSelectedFix),
+            ...sourceSelector.flushFixes().flatMap(addSelectedFix),
             ...finishSegment()
         ].map(toPoint);
 
-    return {addFix, finish, getDropReason: dropMonitor.getReason};
+    return {addFix, flushPoints, getDropReason: dropMonitor.getReason};
 }
 
 /** The points of a whole pass. */
 export function filterFixes(fixes) {
-    const {addFix, finish} = createFixFilter();
-    return [...fixes.flatMap(addFix), ...finish()];
+    const {addFix, flushPoints} = createFixFilter();
+    return [...fixes.flatMap(addFix), ...flushPoints()];
 }

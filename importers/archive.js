@@ -5,7 +5,7 @@ import {createImportError} from './importError';
 
 // Inflates to 4 MB at most.
 const CHUNK_LENGTH = 4096;
-// macOS adds a hidden twin of each file.
+// macOS adds a hidden metadata file for each file.
 const METADATA_PATTERN = /(^|\/)(__MACOSX\/|\._)/;
 
 const getPath = ({name}) => name.replace(/\\/g, '/');

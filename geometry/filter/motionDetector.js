@@ -206,7 +206,7 @@ export function createMotionDetector() {
     }
 
     /** The last meters of a slow drive, which were not yet told from drift. */
-    function finish() {
+    function flushFixes() {
         const fix = trail.pop();
         const isPending =
             fix?.measuredMs > lastSelected?.measuredMs &&
@@ -229,5 +229,5 @@ export function createMotionDetector() {
         );
     }
 
-    return {addFix, finish, isCreeping};
+    return {addFix, flushFixes, isCreeping};
 }

@@ -188,7 +188,7 @@ export function createSmoother(firstFix) {
     }
 
     /** At the end of a segment, a held fix is a jump if its step is too long for any turn. */
-    function finish() {
+    function flushFixes() {
         if (!heldFix) {
             return [];
         }
@@ -200,5 +200,5 @@ export function createSmoother(firstFix) {
         return [estimateFix(heldFix, isJump ? getError(heldFix) : ZERO)];
     }
 
-    return {addFix, finish};
+    return {addFix, flushFixes};
 }

@@ -55,7 +55,8 @@ export function createSourceSelector() {
     }
 
     /** A single held fix is the normal state of two alternating sources. */
-    const flush = () => (heldFixes.length > 1 ? selectFixes(heldFixes) : []);
+    const flushFixes = () =>
+        heldFixes.length > 1 ? selectFixes(heldFixes) : [];
 
-    return {addFix, flush};
+    return {addFix, flushFixes};
 }

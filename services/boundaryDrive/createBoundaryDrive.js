@@ -82,7 +82,7 @@ export function createBoundaryDrive({
 
     async function stopSession() {
         if (session) {
-            session.flush();
+            session.flushPoints();
             session.stop();
             session = null;
             await lapStore.waitUntilIdle();

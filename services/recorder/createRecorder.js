@@ -87,7 +87,7 @@ export function createRecorder({
     }
 
     async function endRecording(status) {
-        recording.session.flush();
+        recording.session.flushPoints();
         stopSession();
         await passWriter.endPass(status);
         await backgroundRecording.updateService();

@@ -34,8 +34,8 @@ export function createRecordingSession({
 
     return {
         /** Writes the points that the filter still holds. Call it before `stop()`. */
-        flush() {
-            const points = fixFilter.finish();
+        flushPoints() {
+            const points = fixFilter.flushPoints();
             if (points.length > 0) {
                 writePoints(points, points.at(-1).t);
             }
