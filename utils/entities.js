@@ -12,6 +12,8 @@
  * @property {string|null} fieldId stays when that field is deleted
  * @property {object|null} field the job's own copy, with FIELD_COPY_MEMBERS; its
  *     boundary is stored apart from the job
+ * @property {string|null} implementId stays when that implement is deleted, as does `mixId`
+ * @property {object|null} implement the job's own copy, with IMPLEMENT_COPY_MEMBERS
  */
 
 /**
@@ -93,6 +95,7 @@
  */
 
 const PLAIN = {type: 'plain', defaultValue: null};
+const BOOLEAN = {type: 'boolean', defaultValue: false};
 const JSON_OBJECT = {type: 'json', defaultValue: null};
 const JSON_ARRAY = {type: 'json', defaultValue: []};
 
@@ -102,6 +105,10 @@ export const JOB_DETAIL_MEMBERS = {
     implementType: {...PLAIN, defaultValue: 'spray'},
     widthM: PLAIN,
     widthUnit: {...PLAIN, defaultValue: 'm'},
+    implementId: PLAIN,
+    implement: JSON_OBJECT,
+    hasAutoShutoff: BOOLEAN,
+    mixId: PLAIN,
     crop: PLAIN,
     operator: PLAIN,
     licenseNumber: PLAIN,
@@ -131,7 +138,7 @@ export const JOB_STATE_MEMBERS = {
     durationS: PLAIN,
     pointCount: PLAIN,
     // The geometry threw, so the areas are unknown. They are stored as 0.
-    hasCoverageFailed: {type: 'boolean', defaultValue: false},
+    hasCoverageFailed: BOOLEAN,
     fieldId: PLAIN,
     field: JSON_OBJECT,
     guidanceLine: JSON_OBJECT,
@@ -145,6 +152,20 @@ export const FIELD_COPY_MEMBERS = {
     fsaTractNumber: PLAIN,
     fsaFieldNumber: PLAIN,
     areaM2: PLAIN
+};
+
+/** What a job copies from its implement, besides the type, the width and the automatic shut-off. */
+export const IMPLEMENT_COPY_MEMBERS = {
+    name: PLAIN,
+    // Left to right, adding up to the width. Empty without sections.
+    sectionWidthsM: JSON_ARRAY,
+    // Positive behind and to the right of the antenna.
+    rearOffsetM: {...PLAIN, defaultValue: 0},
+    sideOffsetM: {...PLAIN, defaultValue: 0},
+    isTowed: BOOLEAN,
+    plannedOverlapM: {...PLAIN, defaultValue: 0},
+    capacity: PLAIN,
+    capacityUnit: PLAIN
 };
 
 export const PRODUCT_MEMBERS = {

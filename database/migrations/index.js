@@ -8,6 +8,7 @@ import removedRanges from './007_removed_ranges';
 import jobFields from './008_job_fields';
 import workDates from './009_work_dates';
 import boundaryDrive from './010_boundary_drive';
+import jobImplements from './011_job_implements';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
@@ -21,5 +22,6 @@ export const MIGRATIONS = [
     removedRanges,
     jobFields,
     workDates,
-    boundaryDrive
+    boundaryDrive,
+    jobImplements
 ];

@@ -21,6 +21,8 @@ SignedQuantity = Annotated[float, Field(ge=-MAXIMUM_QUANTITY, le=MAXIMUM_QUANTIT
 PointCount = Annotated[int, Field(ge=0, le=limits.MAXIMUM_POINT_COUNT)]
 UtcOffsetMinutes = Annotated[int, Field(ge=-18 * 60, le=18 * 60)]
 WidthUnit = Literal["ft", "m"]
+ImplementOffset = Annotated[float, Field(ge=-60, le=60)]
+CapacityUnit = Literal["gal", "L", "lb", "kg", "ton", "t", "bu", "seeds"]
 
 
 class Product(ApiModel):
@@ -63,6 +65,21 @@ class FieldCopy(ApiModel):
     area_m2: Annotated[float, Field(gt=0, le=MAXIMUM_QUANTITY)]
 
 
+class ImplementCopy(ApiModel):
+    """The job's own copy of its implement. The type and the width are members of the job."""
+
+    name: ShortText | None
+    section_widths_m: Annotated[
+        list[Annotated[float, Field(gt=0, le=60)]], Field(max_length=16, fail_fast=True)
+    ]
+    rear_offset_m: ImplementOffset
+    side_offset_m: ImplementOffset
+    is_towed: bool
+    planned_overlap_m: Annotated[float, Field(ge=0, le=60)]
+    capacity: Annotated[float, Field(gt=0, le=MAXIMUM_QUANTITY)] | None
+    capacity_unit: CapacityUnit | None
+
+
 class Job(ApiModel):
     id: UUID
     name: Annotated[ShortText, Field(min_length=1)]
@@ -98,6 +115,10 @@ class Job(ApiModel):
     field_id: UUID | None = None
     field: FieldCopy | None = None
     outside_m2: Quantity = 0
+    implement_id: UUID | None = None
+    implement: ImplementCopy | None = None
+    has_auto_shutoff: bool = False
+    mix_id: UUID | None = None
 
 
 class ProductTotal(ApiModel):
