@@ -40,7 +40,9 @@ const LandscapeOverlay = ({job, status, slots, onWindowChange}) => {
                     {slots.notices}
                 </MapWindow>
                 <View style={styles.panels}>
-                    <ImplementRow job={job} status={status} />
+                    <ImplementRow job={job} status={status}>
+                        {slots.tankTile}
+                    </ImplementRow>
                 </View>
             </View>
             <View

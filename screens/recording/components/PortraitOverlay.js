@@ -29,7 +29,9 @@ const PortraitOverlay = ({job, status, slots, onWindowChange}) => {
                 {slots.notices}
             </MapWindow>
             <View style={styles.panels}>
-                <ImplementRow job={job} status={status} />
+                <ImplementRow job={job} status={status}>
+                    {slots.tankTile}
+                </ImplementRow>
                 {slots.recordButtons}
             </View>
         </View>

@@ -15,8 +15,8 @@ const COLOR_BY_STATUS = {
     finished: palette.goodSignal
 };
 
-/** The row below the map: whether the implement is painting, and how wide. */
-const ImplementRow = ({job, status}) => {
+/** The row below the map: whether the implement is painting, and how wide. `children` follow it. */
+const ImplementRow = ({job, status, children}) => {
     const {t} = useTranslation();
     const {isTablet} = useLayout();
     const {label, icon} = JOB_STATUSES[status];
@@ -36,6 +36,7 @@ const ImplementRow = ({job, status}) => {
                     {formatWidth(job.widthM, job.widthUnit)}
                 </OverlayText>
             </OverlayPanel>
+            {children}
         </View>
     );
 };
