@@ -13,6 +13,12 @@ const WORK = `(
     FROM passes WHERE NOT is_excluded AND duration_s > 0
 ) AS work`;
 
+const ENTERED_START = `json_extract(entered_work, '$.startedAt')`;
+const ENTERED_DATE = `date(
+    ${ENTERED_START},
+    json_extract(entered_work, '$.utcOffsetMinutes') || ' minutes'
+)`;
+
 // A job without work is dated by its creation. SORT_TIME is the expression of the index jobs_by_work.
 const SORT_TIME = 'coalesce(worked_at, created_at)';
 const CREATION_DATE = `date(created_at, utc_offset_minutes || ' minutes')`;
@@ -26,11 +32,13 @@ const createSearchCondition = searchTerms =>
     searchTerms.map(() => `instr(${SEARCH_TEXT}, ?) > 0`).join(' AND ') ||
     'TRUE';
 
-/** Call in each transaction that changes the times or totals of the job's passes. */
+/** Call in each transaction that changes the times or totals of the job's passes, or its `enteredWork`. */
 export const updateWorkDates = (connection, jobId) =>
     connection.execute(
         `UPDATE jobs SET (worked_at, first_work_date, last_work_date) = (
-            SELECT max(started_at), min(date), max(date)
+            SELECT coalesce(max(started_at), ${ENTERED_START}),
+                coalesce(min(date), ${ENTERED_DATE}),
+                coalesce(max(date), ${ENTERED_DATE})
             FROM ${WORK} WHERE job_id = jobs.id
         ) WHERE id = ?`,
         [jobId]
@@ -75,15 +83,15 @@ export const listJobsByFieldId = (connection, fieldIds) =>
         parameters: [JSON.stringify(fieldIds)]
     });
 
-/** Lists the jobs with a pass whose counted points start at or after `from` and before `to`. */
-export const listJobsWithPassInRange = (connection, {from, to}) =>
+/** Lists the jobs whose entered work, or the counted points of a pass, start at or after `from` and before `to`. */
+export const listJobsWithWorkInRange = (connection, {from, to}) =>
     selectDatedJobs(connection, {
         condition: `id IN (
             SELECT job_id FROM passes
             WHERE coalesce(counted_started_at, started_at) >= ?
                 AND coalesce(counted_started_at, started_at) < ?
-        )`,
-        parameters: [from, to]
+        ) OR (${ENTERED_START} >= ? AND ${ENTERED_START} < ?)`,
+        parameters: [from, to, from, to]
     });
 
 /**

@@ -14,6 +14,15 @@
  *     boundary is stored apart from the job
  * @property {string|null} implementId stays when that implement is deleted, as does `mixId`
  * @property {object|null} implement the job's own copy, with IMPLEMENT_COPY_MEMBERS
+ * @property {EnteredWork|null} enteredWork set for a job that was entered without a drive
+ */
+
+/**
+ * @typedef {object} EnteredWork what the user entered in place of passes
+ * @property {string} startedAt
+ * @property {string} endedAt
+ * @property {number} utcOffsetMinutes at the start
+ * @property {number} areaM2
  */
 
 /**
@@ -117,6 +126,7 @@ export const JOB_DETAIL_MEMBERS = {
     sprayVolume: PLAIN,
     sprayVolumeUnit: PLAIN,
     notes: PLAIN,
+    enteredWork: JSON_OBJECT,
     products: JSON_ARRAY,
     weatherReadings: JSON_ARRAY
 };

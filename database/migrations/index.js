@@ -9,6 +9,7 @@ import jobFields from './008_job_fields';
 import workDates from './009_work_dates';
 import boundaryDrive from './010_boundary_drive';
 import jobImplements from './011_job_implements';
+import enteredWork from './012_entered_work';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
@@ -23,5 +24,6 @@ export const MIGRATIONS = [
     jobFields,
     workDates,
     boundaryDrive,
-    jobImplements
+    jobImplements,
+    enteredWork
 ];

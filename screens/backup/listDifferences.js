@@ -84,8 +84,19 @@ const ROWS = [
         describe: ({job}, units) => formatArea(job.areaM2, units)
     },
     {
+        label: 'Entered by hand',
+        members: ['enteredWork'],
+        describe: ({job: {enteredWork: work}}, units) =>
+            work &&
+            `${t('{{from}} to {{to}}', {
+                from: formatZonedTime(work.startedAt, work.utcOffsetMinutes),
+                to: formatZonedTime(work.endedAt, work.utcOffsetMinutes)
+            })}\n${formatArea(work.areaM2, units)}`
+    },
+    {
         label: 'Distance',
-        describe: ({job}, units) => formatDistance(job.distanceM, units)
+        describe: ({job}, units) =>
+            !job.enteredWork && formatDistance(job.distanceM, units)
     },
     {
         label: 'Passes counted',

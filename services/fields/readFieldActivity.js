@@ -1,6 +1,6 @@
 import {listFieldWork} from '../../database/fieldWork';
 import {listPassRows} from '../../database/passes';
-import {groupPassesByDay} from '../../utils/record/days';
+import {listWorkDays} from '../../utils/record/days';
 import {calculateReentryAt} from '../../utils/record/summarizeJob';
 
 const MS_PER_HOUR = 3600000;
@@ -28,7 +28,7 @@ async function readReentry(database, work, nowMs) {
     if (hours === 0 || !isWithinHours(work, hours + 1, nowMs)) {
         return null;
     }
-    const days = groupPassesByDay(await listPassRows(database, work.jobId));
+    const days = listWorkDays(work, await listPassRows(database, work.jobId));
     const reentryAt = calculateReentryAt(work.intervals, days);
     return reentryAt && {timeMs: Date.parse(reentryAt), lastDay: days.at(-1)};
 }

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import {readJobBoundary, writeJobBoundary} from '../../database/jobBoundaries';
 import {
     listJobsByFieldId,
-    listJobsWithPassInRange,
+    listJobsWithWorkInRange,
     searchJobs,
     sumJobsOfYear,
     sumSearchedJobs
@@ -21,6 +21,7 @@ import {foldText, splitSearchTerms} from '../../utils/search';
 import {formatIsoTime} from '../../utils/time';
 import {createJobTransfer} from './createJobTransfer';
 import {createPassEditor} from './createPassEditor';
+import {applyEnteredWork} from './enteredWork';
 import {addSearchText, normalizeDetails, validateDetails} from './jobDetails';
 import {copyField, listJobsInside, moveDocumentsToField} from './jobFields';
 
@@ -96,6 +97,9 @@ export function createJobService({
                 utcOffsetMinutes: clock.getUtcOffsetMinutes()
             });
             await writeJobBoundary(connection, id, boundary);
+            if (details.enteredWork) {
+                await applyEnteredWork(connection, {...details, id});
+            }
         });
         jobEvents.emit({type: 'saved', jobId: id});
         return requireJob(database, id);
@@ -115,7 +119,16 @@ export function createJobService({
             });
             await writeJobBoundary(connection, job.id, boundary);
         }
-        if (
+        if (editedJob.enteredWork) {
+            // It has no points, so a rebuild would replace its area with 0.
+            await database.runTransaction(async connection => {
+                await writeEdit(connection);
+                await applyEnteredWork(connection, editedJob);
+                await coverage.invalidateOutline(connection, job.id);
+            });
+            coverage.closeJob(job.id);
+            jobEvents.emit({type: 'saved', jobId: job.id});
+        } else if (
             editedJob.widthM === job.widthM &&
             isEqual(boundary, job.boundary)
         ) {
@@ -139,6 +152,8 @@ export function createJobService({
         const editedJob = {
             ...job,
             ...normalizeDetails({...job, ...changes}),
+            // Without it, the entered area would pass for a measured one.
+            enteredWork: changes.enteredWork ?? job.enteredWork,
             ...(field !== undefined && copyField(field))
         };
         validateDetails(editedJob);
@@ -226,7 +241,7 @@ export function createJobService({
         listJobsOfField: fieldId => listJobsByFieldId(database, [fieldId]),
         listJobsInside: field => listJobsInside(database, field),
         listJobsInRange: ({from, to}) =>
-            listJobsWithPassInRange(database, {
+            listJobsWithWorkInRange(database, {
                 from: formatIsoTime(from),
                 to: formatIsoTime(to)
             }),

@@ -18,8 +18,20 @@ export function normalizeDetails(values) {
     };
 }
 
-/** Checks the two members without which a job cannot be listed or recorded. */
-export function validateDetails({name, widthM}) {
+function validateEnteredWork({startedAt, endedAt, areaM2}) {
+    if (!(Date.parse(startedAt) < Date.parse(endedAt) && areaM2 > 0)) {
+        throw new ApplicationError(
+            'invalidJobDetails',
+            `enteredWork needs startedAt before endedAt and areaM2 above 0, not ${startedAt}, ${endedAt} and ${areaM2}`
+        );
+    }
+}
+
+/** Checks the members without which a job cannot be listed or recorded. */
+export function validateDetails({name, widthM, enteredWork}) {
+    if (enteredWork) {
+        validateEnteredWork(enteredWork);
+    }
     if (!name?.trim()) {
         throw new ApplicationError(
             'invalidJobDetails',

@@ -26,6 +26,13 @@ function checkCapacity(passRows) {
     return LIMITS.pointCount - pointCount;
 }
 
+/** The totals of a pass would replace the area that the user entered. */
+function assertNotEntered({id, enteredWork}) {
+    if (enteredWork) {
+        throw new ApplicationError('jobIsEntered', `Job ${id} has enteredWork`);
+    }
+}
+
 /** Writes the status changes of a job, each as one transaction. */
 export function createStatusWriter({
     database,
@@ -65,6 +72,7 @@ export function createStatusWriter({
     /** Moves the job to recording and adds its next pass. */
     async function openPass(jobId) {
         const result = await database.runTransaction(async connection => {
+            assertNotEntered(await requireJob(connection, jobId));
             const passRows = await listPassRows(connection, jobId);
             const pointCapacity = checkCapacity(passRows);
             await writeStatus(connection, jobId, 'recording');

@@ -56,6 +56,23 @@ export function groupPassesByDay(passes) {
     return [...daysByDate.keys()].sort().map(date => daysByDate.get(date));
 }
 
+/** The one day of a job that was entered without a drive. */
+export const getEnteredDay = enteredWork =>
+    toDay({
+        ...enteredWork,
+        overlapM2: 0,
+        durationS:
+            (Date.parse(enteredWork.endedAt) -
+                Date.parse(enteredWork.startedAt)) /
+            1000
+    });
+
+/** The days of a job's work, whether it was recorded or entered. */
+export const listWorkDays = (job, passes) =>
+    job.enteredWork
+        ? [getEnteredDay(job.enteredWork)]
+        : groupPassesByDay(passes);
+
 /** The day that a weather reading belongs to. It can precede the work, or follow it past midnight. */
 export function findNearestDay(days, {observedAt}) {
     const timeMs = Date.parse(observedAt);

@@ -1,5 +1,5 @@
 import {calculateTotal, getAppliedAreaM2} from './amounts';
-import {groupPassesByDay, mergePeriods} from './days';
+import {listWorkDays, mergePeriods} from './days';
 
 const MS_PER_MINUTE = 60000;
 const MINUTES_PER_HOUR = 60;
@@ -26,7 +26,7 @@ export function calculateReentryAt(products, days) {
  * each product: `{amount, unit}`, or null when it has no rate or the job no area.
  */
 export function summarizeJob(job, passes) {
-    const days = groupPassesByDay(passes);
+    const days = listWorkDays(job, passes);
     return {
         productTotals: job.products.map(product =>
             job.hasCoverageFailed

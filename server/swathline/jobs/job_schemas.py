@@ -80,6 +80,15 @@ class ImplementCopy(ApiModel):
     capacity_unit: CapacityUnit | None
 
 
+class EnteredWork(ApiModel):
+    """The times and area of a job that was entered without a drive."""
+
+    started_at: Timestamp
+    ended_at: Timestamp
+    utc_offset_minutes: UtcOffsetMinutes
+    area_m2: Annotated[float, Field(gt=0, le=MAXIMUM_QUANTITY)]
+
+
 class Job(ApiModel):
     id: UUID
     name: Annotated[ShortText, Field(min_length=1)]
@@ -115,6 +124,7 @@ class Job(ApiModel):
     field_id: UUID | None = None
     field: FieldCopy | None = None
     outside_m2: Quantity = 0
+    entered_work: EnteredWork | None = None
     implement_id: UUID | None = None
     implement: ImplementCopy | None = None
     has_auto_shutoff: bool = False

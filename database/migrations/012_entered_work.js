@@ -1,0 +1,1 @@
+export default ['ALTER TABLE jobs ADD COLUMN entered_work TEXT'];
