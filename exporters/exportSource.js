@@ -1,9 +1,7 @@
 import {getCountedPoints, splitIntoSegments} from '../utils/passes';
+import {summarizeJob} from '../utils/record/summarizeJob';
+import {countItems, createBatchSplitter} from './batches';
 import {buildJobProperties} from './jobProperties';
-
-const BATCH_SIZE = 500;
-
-const countItems = lists => lists.reduce((sum, list) => sum + list.length, 0);
 
 const listSegments = passes =>
     passes.flatMap((pass, passIndex) =>
@@ -22,40 +20,55 @@ function listFieldLayers({job, outline: {boundary = [], outside = []}}) {
 }
 
 /**
- * What the track formats write from a job record: `properties`, `polygons`
- * (the coverage), `fieldLayers` (the boundary and the ground outside it, each
- * `{kind, name, polygons}`), `segments` (the counted points between pauses and gaps) and
- * `lines` (the segments with more than one point). Formats pass points and
- * ring vertices through `splitIntoBatches`, which reports the progress.
+ * What the track formats write from a job's snapshot: `properties`, `summary`, `polygons`
+ * (the coverage), `field` (the job's copy with its boundary, or null), `fieldLayers` (the boundary
+ * and the ground outside it, each `{kind, name, polygons}`), `segments` (the counted points between
+ * pauses and gaps), `lines` (the segments with more than one point) and the members of `context`.
+ * Formats pass points and ring vertices through `splitIntoBatches`, which reports the progress.
+ *
+ * @param {object} context `flags`, `guidanceLines`, `appVersion` and `onProgress`
  */
-export function createExportSource(record, onProgress) {
-    const segments = listSegments(record.passes);
-    const polygons = record.outline.covered;
-    const fieldLayers = listFieldLayers(record);
+export function createExportSource(snapshot, context) {
+    const {job, passes, outline} = snapshot;
+    const segments = listSegments(passes);
+    const polygons = outline.covered;
+    const fieldLayers = listFieldLayers(snapshot);
     const totalCount =
         countItems(segments.map(segment => segment.points)) +
         countItems(polygons.flat()) +
         countItems(fieldLayers.flatMap(layer => layer.polygons.flat()));
-    let completedCount = 0;
-
-    function* splitIntoBatches(items) {
-        for (let start = 0; start < items.length; start += BATCH_SIZE) {
-            const batch = items.slice(start, start + BATCH_SIZE);
-            yield batch;
-            completedCount += batch.length;
-            onProgress(completedCount / totalCount);
-        }
-    }
 
     return {
-        properties: buildJobProperties(record),
+        ...context,
+        job,
+        properties: buildJobProperties(snapshot),
+        summary: summarizeJob(job, passes),
         polygons,
+        field: job.field && {
+            ...job.field,
+            customer: job.customer,
+            boundary: outline.boundary ?? []
+        },
         fieldLayers,
         segments,
         lines: segments.filter(segment => segment.points.length > 1),
-        splitIntoBatches
+        splitIntoBatches: createBatchSplitter(totalCount, context.onProgress)
     };
 }
+
+/**
+ * What the formats write from `fields`, each a Field with its `flags` and `guidanceLines`.
+ *
+ * @param {object} context `title`, `appVersion` and `onProgress`
+ */
+export const createFieldSource = (fields, context) => ({
+    ...context,
+    fields,
+    splitIntoBatches: createBatchSplitter(
+        countItems(fields.flatMap(field => field.boundary.flat())),
+        context.onProgress
+    )
+});
 
 /** Yields the text of points or vertices, one chunk for each batch. */
 export function* streamItems(source, items, formatItem) {

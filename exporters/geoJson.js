@@ -1,4 +1,14 @@
+import {getBoundaryAreaM2} from '../geometry/boundary/measureBoundary';
 import {getIsoTime, getPosition, getSegmentName} from './exportSource';
+import {buildFieldProperties} from './fieldProperties';
+import {roundNumber} from './roundNumber';
+
+// Every other number is a total of the whole job, which would multiply in a sum if it were repeated.
+const REPEATED_NUMBER_PATTERN =
+    /^(width_m|rate|spray_volume|reentry_hours|wind_mph|temp_f)(_\d+)?$/;
+// The totals of which each coverage polygon has its own share.
+const SHARED_NUMBER_PATTERN = /^(area_(m2|ac|ha)|calculated_total(_\d+)?)$/;
+const SHARE_DECIMAL_COUNT = 3;
 
 /** Yields a JSON array whose content for each item comes from `streamItem`. */
 function* streamArray(items, streamItem) {
@@ -27,23 +37,72 @@ function* streamFeature({properties, type, coordinateChunks}) {
     yield '}}';
 }
 
-function* generateFeatures(source) {
-    for (const rings of source.polygons) {
-        yield {
+const streamPolygons = (source, polygons) =>
+    streamArray(polygons, rings => streamRings(source, rings));
+
+const filterProperties = (properties, isKept) =>
+    Object.fromEntries(
+        Object.entries(properties).filter(([key, value]) => isKept(key, value))
+    );
+
+/** For each polygon, its part of `totals` by area. Rounding the running sum keeps the parts' sum exact. */
+function splitTotals(totals, polygons) {
+    const runningAreasM2 = [0];
+    for (const rings of polygons) {
+        runningAreasM2.push(runningAreasM2.at(-1) + getBoundaryAreaM2([rings]));
+    }
+    const roundShare = value => roundNumber(value, SHARE_DECIMAL_COUNT);
+    const getRunningTotal = (total, index) =>
+        roundShare((total * runningAreasM2[index]) / runningAreasM2.at(-1));
+    return polygons.map((_, index) =>
+        Object.fromEntries(
+            Object.entries(totals).map(([key, total]) => [
+                key,
+                roundShare(
+                    getRunningTotal(total, index + 1) -
+                        getRunningTotal(total, index)
+                )
+            ])
+        )
+    );
+}
+
+function listAreaFeatures(source) {
+    const {properties, polygons, fieldLayers} = source;
+    const shares = splitTotals(
+        filterProperties(properties, key => SHARED_NUMBER_PATTERN.test(key)),
+        polygons
+    );
+    const repeatedProperties = filterProperties(
+        properties,
+        (key, value) =>
+            typeof value !== 'number' || REPEATED_NUMBER_PATTERN.test(key)
+    );
+    return [
+        ...polygons.map((rings, index) => ({
+            kind: 'coverage',
             type: 'Polygon',
-            properties: {kind: 'coverage', ...source.properties},
+            ownProperties: shares[index],
             coordinateChunks: streamRings(source, rings)
-        };
-    }
-    for (const {kind, name, polygons} of source.fieldLayers) {
-        yield {
+        })),
+        ...fieldLayers.map(layer => ({
+            kind: layer.kind,
             type: 'MultiPolygon',
-            properties: {kind, ...source.properties, name},
-            coordinateChunks: streamArray(polygons, rings =>
-                streamRings(source, rings)
-            )
-        };
-    }
+            ownProperties: {name: layer.name},
+            coordinateChunks: streamPolygons(source, layer.polygons)
+        }))
+    ].map(({kind, ownProperties, ...geometry}, index) => ({
+        ...geometry,
+        properties: {
+            kind,
+            ...(index === 0 ? properties : repeatedProperties),
+            ...ownProperties
+        }
+    }));
+}
+
+function* generateJobFeatures(source) {
+    yield* listAreaFeatures(source);
     for (const line of source.lines) {
         const {points} = line;
         yield {
@@ -62,10 +121,25 @@ function* generateFeatures(source) {
     }
 }
 
-/** Yields an RFC 7946 FeatureCollection in chunks. `source` comes from `createExportSource`. */
-export function* streamGeoJson(source) {
-    const name = JSON.stringify(source.properties.name);
-    yield `{"type":"FeatureCollection","name":${name},"features":`;
-    yield* streamArray(generateFeatures(source), streamFeature);
+function* streamCollection(name, features) {
+    yield `{"type":"FeatureCollection","name":${JSON.stringify(
+        name
+    )},"features":`;
+    yield* streamArray(features, streamFeature);
     yield '}\n';
 }
+
+/** Yields an RFC 7946 FeatureCollection in chunks. `source` comes from `createExportSource`. */
+export const streamGeoJson = source =>
+    streamCollection(source.properties.name, generateJobFeatures(source));
+
+/** The same for a `source` from `createFieldSource`. */
+export const streamFieldsGeoJson = source =>
+    streamCollection(
+        source.title,
+        source.fields.map(field => ({
+            type: 'MultiPolygon',
+            properties: buildFieldProperties(field),
+            coordinateChunks: streamPolygons(source, field.boundary)
+        }))
+    );

@@ -3,7 +3,7 @@ import {mergePeriods} from '../utils/record/days';
 import {getFieldTotals} from '../utils/record/fieldTotals';
 import {formatReentryNote} from '../utils/record/formatRecord';
 import {summarizeJob} from '../utils/record/summarizeJob';
-import {UNIT_SYSTEMS} from '../utils/units';
+import {getAreaProperties} from './areaProperties';
 import {roundNumber} from './roundNumber';
 
 const getProductProperties = (product, total) => ({
@@ -66,12 +66,7 @@ export function buildJobProperties({job, passes}) {
         width_m: roundNumber(job.widthM, 3),
         started_at: period.startedAt,
         ended_at: period.endedAt,
-        area_m2: roundNumber(job.areaM2, 1),
-        area_ac: roundNumber(UNIT_SYSTEMS.acres.area.fromBase(job.areaM2), 3),
-        area_ha: roundNumber(
-            UNIT_SYSTEMS.hectares.area.fromBase(job.areaM2),
-            3
-        ),
+        ...getAreaProperties(job.areaM2),
         overlap_m2: roundNumber(job.overlapM2, 1),
         missed_m2: roundNumber(job.missedM2, 1),
         distance_m: roundNumber(job.distanceM, 1),

@@ -5,6 +5,7 @@ import {
     getSegmentName,
     streamItems
 } from './exportSource';
+import {buildFieldProperties} from './fieldProperties';
 import {XML_DECLARATION, formatDegrees, streamElement} from './xml';
 
 const KML_NAMESPACE = 'http://www.opengis.net/kml/2.2';
@@ -53,24 +54,18 @@ function* streamPolygons(source, polygons) {
     }
 }
 
-function streamCoverage(source) {
-    const {properties} = source;
-    const details = Object.entries(properties).map(([name, value]) => ({
-        '@name': name,
-        value
-    }));
+function streamAreaPlacemark(source, {kind, name, properties, polygons}) {
+    const details = Object.entries(properties ?? {})
+        .filter(([, value]) => value !== null)
+        .map(([key, value]) => ({'@name': key, value}));
     return streamElement(
         'Placemark',
         {
-            name: properties.name,
-            styleUrl: '#coverage',
-            ExtendedData: {Data: details}
+            name: cleanText(name),
+            styleUrl: `#${kind}`,
+            ...(properties && {ExtendedData: {Data: details}})
         },
-        streamElement(
-            'MultiGeometry',
-            {},
-            streamPolygons(source, source.polygons)
-        )
+        streamElement('MultiGeometry', {}, streamPolygons(source, polygons))
     );
 }
 
@@ -96,28 +91,45 @@ function* streamLines(source) {
     }
 }
 
-function* streamFeatures(source) {
-    yield* streamCoverage(source);
-    for (const {kind, name, polygons} of source.fieldLayers) {
-        yield* streamElement(
-            'Placemark',
-            {name: cleanText(name), styleUrl: `#${kind}`},
-            streamElement('MultiGeometry', {}, streamPolygons(source, polygons))
-        );
+// The job's details are on one placemark only, so that its totals sum to the truth.
+function* streamJobFeatures(source) {
+    const {properties, polygons, fieldLayers} = source;
+    const coverage = {
+        kind: 'coverage',
+        name: properties.name,
+        properties,
+        polygons
+    };
+    for (const layer of [coverage, ...fieldLayers]) {
+        yield* streamAreaPlacemark(source, layer);
     }
     yield* streamElement('Folder', {name: 'Track'}, streamLines(source));
 }
 
-/** Yields a KML 2.2 document in chunks. `source` comes from `createExportSource`. */
-export function* streamKml(source) {
+function* streamFieldFeatures(source) {
+    for (const field of source.fields) {
+        yield* streamAreaPlacemark(source, {
+            kind: 'boundary',
+            name: field.name,
+            properties: buildFieldProperties(field),
+            polygons: field.boundary
+        });
+    }
+}
+
+function* streamDocument(name, featureChunks) {
     yield XML_DECLARATION;
     yield* streamElement(
         'kml',
         {'@xmlns': KML_NAMESPACE},
-        streamElement(
-            'Document',
-            {name: source.properties.name, Style: STYLES},
-            streamFeatures(source)
-        )
+        streamElement('Document', {name, Style: STYLES}, featureChunks)
     );
 }
+
+/** Yields a KML 2.2 document in chunks. `source` comes from `createExportSource`. */
+export const streamKml = source =>
+    streamDocument(source.properties.name, streamJobFeatures(source));
+
+/** The same for a `source` from `createFieldSource`. */
+export const streamFieldsKml = source =>
+    streamDocument(source.title, streamFieldFeatures(source));

@@ -103,7 +103,7 @@ export function createLocalServices({
         fields,
         flags,
         fieldImport: createFieldImportService({documents, fields, adapters}),
-        exports: createExportService({jobs, coverage, adapters})
+        exports: createExportService({jobs, coverage, fields, flags, adapters})
     };
 }
 

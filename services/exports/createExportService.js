@@ -2,31 +2,46 @@ import dayjs from 'dayjs';
 import {t} from 'i18next';
 
 import {EXPORT_FORMATS} from '../../exporters/exportFormats';
-import {createExportSource} from '../../exporters/exportSource';
+import {
+    createExportSource,
+    createFieldSource
+} from '../../exporters/exportSource';
 import {buildFileName} from '../../exporters/fileName';
 import {listSeasonRows, streamSeasonReport} from '../../exporters/seasonReport';
 import {ApplicationError} from '../../utils/ApplicationError';
-import {groupPassesByDay} from '../../utils/record/days';
-import {scaleProgress, yieldToEventLoop} from '../../utils/runSteps';
+import {getLocalDate, groupPassesByDay} from '../../utils/record/days';
+import {
+    createTimeSlicer,
+    scaleProgress,
+    yieldToEventLoop
+} from '../../utils/runSteps';
 import {createExportWriter, joinChunks} from './createExportWriter';
 
 // The part of the progress bar that reading from the database takes.
 const READ_PROGRESS = 0.4;
 const JOBS_PER_TIME_SLICE = 25;
 
+const toBlocks = (format, chunks) =>
+    EXPORT_FORMATS[format].isArchive ? chunks : joinChunks(chunks);
+
 /**
- * Writes export files and hands them to the share sheet. Both commands take
+ * Writes export files and hands them to the share sheet. The commands take
  * `{onProgress, signal}`, resolve to the file's path, and reject with the code
  * 'nothingRecorded', 'coverageFailed', 'storageFull' or 'cancelled'.
  */
-export function createExportService({jobs, coverage, adapters}) {
-    const {clock, files, share} = adapters;
+export function createExportService({jobs, coverage, fields, flags, adapters}) {
+    const {clock, configuration, files, share} = adapters;
     const writer = createExportWriter(files);
 
     async function shareBlocks(blocks, {title, dateLabel, format, signal}) {
-        const fileName = buildFileName({title, dateLabel, extension: format});
+        const {mimeType, isArchive} = EXPORT_FORMATS[format];
+        const fileName = buildFileName({
+            title,
+            dateLabel,
+            extension: format,
+            isArchive
+        });
         const path = await writer.writeFile(fileName, blocks, signal);
-        const {mimeType} = EXPORT_FORMATS[format];
         await share.shareFile({path, mimeType, title});
         return path;
     }
@@ -51,16 +66,31 @@ export function createExportService({jobs, coverage, adapters}) {
         ];
     }
 
+    /** The flags and guidance lines of a field and a job. */
+    async function readMarkers(parentIds) {
+        return {flags: await flags.listFlags(parentIds), guidanceLines: []};
+    }
+
+    async function buildTrackBlocks(snapshot, format, onProgress) {
+        const {id, fieldId} = snapshot.job;
+        const source = createExportSource(snapshot, {
+            ...(await readMarkers({fieldId, jobId: id})),
+            appVersion: configuration.appVersion,
+            onProgress
+        });
+        return toBlocks(format, EXPORT_FORMATS[format].streamJob(source));
+    }
+
     /** `format` is a key of EXPORT_FORMATS. */
     async function exportJob(jobId, format, {onProgress, signal} = {}) {
-        const {streamText, hasOnlyPoints} = EXPORT_FORMATS[format];
+        const {streamJob, hasOnlyPoints} = EXPORT_FORMATS[format];
         if (!hasOnlyPoints && (await jobs.getJob(jobId))?.hasCoverageFailed) {
             throw new ApplicationError(
                 'coverageFailed',
                 `The areas of job ${jobId} are unknown`
             );
         }
-        const readSnapshot = streamText
+        const readSnapshot = streamJob
             ? jobs.readJobSnapshot
             : readSnapshotWithoutPoints;
         const snapshot = await readSnapshot(jobId, {
@@ -74,10 +104,8 @@ export function createExportService({jobs, coverage, adapters}) {
             );
         }
         const onWriteProgress = scaleProgress(onProgress, READ_PROGRESS, 1);
-        const blocks = streamText
-            ? joinChunks(
-                  streamText(createExportSource(snapshot, onWriteProgress))
-              )
+        const blocks = streamJob
+            ? await buildTrackBlocks(snapshot, format, onWriteProgress)
             : await buildPdfBlocks(snapshot, onWriteProgress);
         return shareBlocks(blocks, {
             title: snapshot.job.name,
@@ -85,6 +113,53 @@ export function createExportService({jobs, coverage, adapters}) {
             format,
             signal
         });
+    }
+
+    async function readFields(fieldIds, onProgress) {
+        const endStep = createTimeSlicer({onProgress});
+        const foundFields = [];
+        for (const [index, fieldId] of fieldIds.entries()) {
+            const field = await fields.getField(fieldId);
+            if (field) {
+                foundFields.push({...field, ...(await readMarkers({fieldId}))});
+            }
+            await endStep(index / fieldIds.length);
+        }
+        return foundFields;
+    }
+
+    /** `format` is a key of EXPORT_FORMATS with `streamFields`. Rejects with 'noFields' when none of `fieldIds` exists. */
+    async function exportFields(fieldIds, format, {onProgress, signal} = {}) {
+        const foundFields = await readFields(
+            fieldIds,
+            scaleProgress(onProgress, 0, READ_PROGRESS)
+        );
+        if (foundFields.length === 0) {
+            throw new ApplicationError(
+                'noFields',
+                `None of ${fieldIds.length} fieldIds names a field`
+            );
+        }
+        const title =
+            foundFields.length === 1 ? foundFields[0].name : t('Fields');
+        const source = createFieldSource(foundFields, {
+            title,
+            appVersion: configuration.appVersion,
+            onProgress: scaleProgress(onProgress, READ_PROGRESS, 1)
+        });
+        const timeMs = clock.getTime();
+        return shareBlocks(
+            toBlocks(format, EXPORT_FORMATS[format].streamFields(source)),
+            {
+                title,
+                dateLabel: getLocalDate(
+                    timeMs,
+                    clock.getUtcOffsetMinutes(timeMs)
+                ),
+                format,
+                signal
+            }
+        );
     }
 
     async function readSeasonRows(range, onProgress) {
@@ -127,5 +202,5 @@ export function createExportService({jobs, coverage, adapters}) {
         });
     }
 
-    return {exportJob, exportSeasonReport};
+    return {exportJob, exportFields, exportSeasonReport};
 }
