@@ -77,6 +77,22 @@ export const listJobsById = (connection, jobIds) =>
         parameters: [JSON.stringify(jobIds)]
     });
 
+export const listDraftJobs = connection =>
+    selectDatedJobs(connection, {
+        condition: `status = 'draft'`,
+        parameters: []
+    });
+
+/** The implement of the latest job whose implement still exists, or null. */
+export async function findLastUsedImplementId(connection) {
+    const [job] = await selectDatedJobs(connection, {
+        condition: `implement_id IN (SELECT id FROM documents WHERE kind = 'implement')`,
+        parameters: [],
+        limit: 1
+    });
+    return job?.implementId ?? null;
+}
+
 export const listJobsByFieldId = (connection, fieldIds) =>
     selectDatedJobs(connection, {
         condition: 'field_id IN (SELECT value FROM json_each(?))',

@@ -12,8 +12,10 @@ import {createExportService} from './exports/createExportService';
 import {createFieldImportService} from './fieldImport/createFieldImportService';
 import {createFieldService} from './fields/createFieldService';
 import {createFlagService} from './fields/createFlagService';
+import {createImplementService} from './implements/createImplementService';
 import {createJobService} from './jobs/createJobService';
 import {createLocationService} from './location/createLocationService';
+import {createMixService} from './mixes/createMixService';
 import {createOfflineMapService} from './offlineMaps/createOfflineMapService';
 import {createPassWriter} from './recorder/createPassWriter';
 import {createRecorder} from './recorder/createRecorder';
@@ -102,6 +104,13 @@ export function createLocalServices({
         documents,
         fields,
         flags,
+        implements: createImplementService({
+            database,
+            documents,
+            clock,
+            createId
+        }),
+        mixes: createMixService({documents, clock, createId}),
         fieldImport: createFieldImportService({documents, fields, adapters}),
         exports: createExportService({jobs, coverage, fields, flags, adapters})
     };

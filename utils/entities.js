@@ -103,6 +103,22 @@
  * @property {string} createdAt
  */
 
+/**
+ * @typedef {object} Implement the members of IMPLEMENT_MEMBERS
+ * @property {string} id
+ * @property {string} createdAt
+ * @property {'spray'|'spread'|'tillage'|'plant'} type
+ * @property {'ft'|'m'} widthUnit the unit in which all of its lengths are shown
+ * @property {number|null} capacity of the tank or hopper, in `capacityUnit`
+ */
+
+/**
+ * @typedef {object} Mix the members of MIX_CONTENT_MEMBERS, with at least one product
+ * @property {string} id
+ * @property {string} name
+ * @property {string} createdAt
+ */
+
 const PLAIN = {type: 'plain', defaultValue: null};
 const BOOLEAN = {type: 'boolean', defaultValue: false};
 const JSON_OBJECT = {type: 'json', defaultValue: null};
@@ -117,6 +133,8 @@ export const JOB_DETAIL_MEMBERS = {
     implementId: PLAIN,
     implement: JSON_OBJECT,
     hasAutoShutoff: BOOLEAN,
+    // The user chose `hasAutoShutoff` for this job, so no device offers it again.
+    isShutoffAnswered: BOOLEAN,
     mixId: PLAIN,
     crop: PLAIN,
     operator: PLAIN,
@@ -176,6 +194,21 @@ export const IMPLEMENT_COPY_MEMBERS = {
     plannedOverlapM: {...PLAIN, defaultValue: 0},
     capacity: PLAIN,
     capacityUnit: PLAIN
+};
+
+export const IMPLEMENT_MEMBERS = {
+    ...IMPLEMENT_COPY_MEMBERS,
+    type: JOB_DETAIL_MEMBERS.implementType,
+    widthM: PLAIN,
+    widthUnit: JOB_DETAIL_MEMBERS.widthUnit,
+    hasAutoShutoff: BOOLEAN
+};
+
+/** What a job copies from its mix. */
+export const MIX_CONTENT_MEMBERS = {
+    products: JSON_ARRAY,
+    sprayVolume: PLAIN,
+    sprayVolumeUnit: PLAIN
 };
 
 export const PRODUCT_MEMBERS = {

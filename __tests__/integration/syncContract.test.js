@@ -1,6 +1,14 @@
 import {v4 as createId} from 'uuid';
 
+import {BURNDOWN_MIX} from '../../dev/sampleJobs/sampleImplements';
 import {BACKENDS, createSampleDocument} from '../support/backends';
+
+const createMix = name => ({
+    ...BURNDOWN_MIX,
+    id: createId(),
+    name,
+    createdAt: '2027-05-14T15:00:00.000Z'
+});
 
 let sampleDocument;
 
@@ -40,7 +48,7 @@ describe.each(BACKENDS)('%s', (backendName, startBackend) => {
         id,
         baseRevision: null,
         formatVersion: 2,
-        content: {name: 'Burndown'},
+        content: createMix('Burndown'),
         ...members
     });
 
@@ -157,7 +165,10 @@ describe.each(BACKENDS)('%s', (backendName, startBackend) => {
     describe('small documents', () => {
         test('more than one batch is written and read back in order', async () => {
             const writes = Array.from({length: 101}, (_, index) =>
-                createWrite({id: createId(), content: {name: `Pré ${index}`}})
+                createWrite({
+                    id: createId(),
+                    content: createMix(`Pré ${index}`)
+                })
             );
 
             await api.writeDocuments(session, writes);
@@ -171,9 +182,9 @@ describe.each(BACKENDS)('%s', (backendName, startBackend) => {
 
         test.each([
             ['saved', 1, {}],
-            ['saved', 2, {baseRevision: 1, content: {name: 'B'}}],
+            ['saved', 2, {baseRevision: 1, content: createMix('B')}],
             ['saved', 2, {baseRevision: 1, content: null}],
-            ['conflict', 1, {content: {name: 'B'}}],
+            ['conflict', 1, {content: createMix('B')}],
             ['conflict', 1, {content: null}],
             ['appOutdated', 1, {baseRevision: 1, formatVersion: 1}],
             ['serverOutdated', null, {baseRevision: 1, formatVersion: 3}]

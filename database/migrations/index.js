@@ -10,6 +10,7 @@ import workDates from './009_work_dates';
 import boundaryDrive from './010_boundary_drive';
 import jobImplements from './011_job_implements';
 import enteredWork from './012_entered_work';
+import shutoffAnswer from './013_shutoff_answer';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
@@ -25,5 +26,6 @@ export const MIGRATIONS = [
     workDates,
     boundaryDrive,
     jobImplements,
-    enteredWork
+    enteredWork,
+    shutoffAnswer
 ];

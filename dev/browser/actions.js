@@ -56,6 +56,10 @@ export const showKeyboard = page =>
 /** Resolves to the sample fields by name. */
 export const loadSampleFields = page => callPreview(page, 'loadSampleFields');
 
+/** Resolves to the sample implements by type. It also saves the sample mixes. */
+export const loadSampleImplements = page =>
+    callPreview(page, 'loadSampleImplements');
+
 export const loadSampleJobs = page => callPreview(page, 'loadSampleJobs');
 
 /** Delivers `fixes` at once. The vehicle then stays at the last one. */

@@ -1,3 +1,4 @@
+import {copyImplement} from '../../utils/implement';
 import {generateDrive} from '../drives';
 import {getFarmPosition, PARCEL_SIZE_M} from '../tiles/layout';
 import {
@@ -13,6 +14,7 @@ import {
     TILLAGE_DETAILS
 } from './sampleDetails';
 import {loadSampleFields} from './sampleFields';
+import {loadSampleImplements} from './sampleImplements';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PIVOT_RADIUS_M = 205;
@@ -95,11 +97,12 @@ function splitIntoPasses(fixes, refillRatios) {
 }
 
 /**
- * Records five varied jobs through the app's services, each in the sample field of its name if
- * there is one. Resolves to the jobs, newest first.
+ * Records five varied jobs through the app's services, each with the sample field of its name and
+ * the sample implement of its type, if there are any. Resolves to the jobs, newest first.
  */
 export async function loadSampleJobs(application) {
     const fieldsByName = await loadSampleFields(application);
+    const implementsByType = await loadSampleImplements(application);
     const jobs = [];
     for (const sample of SAMPLE_JOBS) {
         const {
@@ -109,10 +112,15 @@ export async function loadSampleJobs(application) {
             generateFixes = generateFarmDrive
         } = sample;
         const field = fieldsByName[details.name];
+        const implement = implementsByType[details.implementType];
         const fixes = generateFixes({widthM: details.widthM, ...sample.drive});
         jobs.unshift(
             await recordJob(application, {
-                details: {customer: field?.customer, ...details},
+                details: {
+                    customer: field?.customer,
+                    ...details,
+                    ...(implement && copyImplement(implement))
+                },
                 field,
                 status,
                 passes: splitIntoPasses(fixes, refillRatios),

@@ -14,6 +14,12 @@ from tests.support.accounts import Account
 from tests.support.uploads import replace_member
 
 
+@pytest.fixture(autouse=True)
+def accept_any_mix(monkeypatch):
+    """These tests are about the mechanism, so their documents have no schema."""
+    monkeypatch.delitem(CONTENT_MODELS, "mix")
+
+
 def create_write(**members):
     defaults = {"kind": "mix", "id": str(uuid4()), "baseRevision": None, "formatVersion": 2}
     return defaults | {"content": {"name": "Burndown"}} | members

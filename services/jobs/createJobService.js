@@ -16,7 +16,6 @@ import {
     reviseJob
 } from '../../database/jobs';
 import {readMeanAccuracyM} from '../../database/points';
-import {logError} from '../../utils/logError';
 import {foldText, splitSearchTerms} from '../../utils/search';
 import {formatIsoTime} from '../../utils/time';
 import {createJobTransfer} from './createJobTransfer';
@@ -24,6 +23,7 @@ import {createPassEditor} from './createPassEditor';
 import {applyEnteredWork} from './enteredWork';
 import {addSearchText, normalizeDetails, validateDetails} from './jobDetails';
 import {copyField, listJobsInside, moveDocumentsToField} from './jobFields';
+import {subscribeDrafts} from './subscribeDrafts';
 
 /**
  * Merges entries of the same name. The first one wins, and later ones supply
@@ -77,7 +77,6 @@ export function createJobService({
     coverage,
     documents
 }) {
-    const fields = documents.getCollection('field');
     const getTimestamp = () => formatIsoTime(clock.getTime());
 
     async function createJob(values, {field = null} = {}) {
@@ -170,26 +169,7 @@ export function createJobService({
     const updateJob = (jobId, changes, options) =>
         jobQueue.enqueue(jobId, () => editJob(jobId, changes, options));
 
-    /** A job without points follows the edits and the deletion of its field. */
-    async function updateDrafts(fieldIds) {
-        const isDraft = job => job?.status === 'draft';
-        const jobs = await listJobsByFieldId(database, fieldIds);
-        for (const {id} of jobs.filter(isDraft)) {
-            await jobQueue.enqueue(id, async () => {
-                const job = await findJob(database, id);
-                if (isDraft(job) && job.fieldId) {
-                    const field = await fields.getDocument(job.fieldId);
-                    await editJob(id, {}, {field});
-                }
-            });
-        }
-    }
-
-    fields.subscribe(({savedIds, deletedIds}) =>
-        updateDrafts([...savedIds, ...deletedIds]).catch(error =>
-            logError('Drafts did not follow their fields', error)
-        )
-    );
+    subscribeDrafts({database, documents, jobQueue, editJob});
 
     async function setGuidanceLine(jobId, guidanceLine) {
         await database.runTransaction(async connection => {

@@ -4,6 +4,7 @@ import {
     pickMembers,
     PRODUCT_MEMBERS
 } from '../../utils/entities';
+import {fitImplementToWidth} from '../../utils/implement';
 import {LIMITS} from '../../utils/limits';
 import {foldText} from '../../utils/search';
 
@@ -12,6 +13,9 @@ export function normalizeDetails(values) {
     const details = pickMembers(values, JOB_DETAIL_MEMBERS);
     return {
         ...details,
+        implement:
+            details.implement &&
+            fitImplementToWidth(details.implement, details.widthM),
         products: details.products.map(product =>
             pickMembers(product, PRODUCT_MEMBERS)
         )

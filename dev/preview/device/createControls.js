@@ -4,6 +4,7 @@ import {generateBoundaryDrive, generateStraightDrive} from '../../drives';
 import {DEFAULT_WIDTH_M, generateFarmDrive} from '../../sampleJobs/farmDrive';
 import {emitFixes, recordJob} from '../../sampleJobs/recordJob';
 import {loadSampleFields} from '../../sampleJobs/sampleFields';
+import {loadSampleImplements} from '../../sampleJobs/sampleImplements';
 import {loadSampleJobs} from '../../sampleJobs/sampleJobs';
 import {createSimulator} from '../simulator/createSimulator';
 import {createDownloadSource} from './createBrowserAdapters';
@@ -93,6 +94,8 @@ export function createControls({application, settings, persistence}) {
             ),
 
         loadSampleFields: () => loadSampleFields(application),
+
+        loadSampleImplements: () => loadSampleImplements(application),
 
         loadSampleJobs: () =>
             simulator.runSuspended(() => loadSampleJobs(application)),

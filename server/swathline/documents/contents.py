@@ -4,11 +4,17 @@ import json
 from typing import Any
 
 from swathline.documents.field_schemas import FieldContent, FlagContent
+from swathline.documents.implement_schemas import ImplementContent, MixContent
 from swathline.documents.schemas import MAXIMUM_CONTENT_BYTES, DocumentKind
 from swathline.schemas import ApiModel
 
 # The content of a kind that has no model here may be any JSON object.
-CONTENT_MODELS: dict[DocumentKind, type[ApiModel]] = {"field": FieldContent, "flag": FlagContent}
+CONTENT_MODELS: dict[DocumentKind, type[ApiModel]] = {
+    "field": FieldContent,
+    "flag": FlagContent,
+    "implement": ImplementContent,
+    "mix": MixContent,
+}
 
 
 def encode_content(kind: DocumentKind, content: dict[str, Any]) -> bytes:

@@ -20,6 +20,9 @@ Quantity = Annotated[float, Field(ge=0, le=MAXIMUM_QUANTITY)]
 SignedQuantity = Annotated[float, Field(ge=-MAXIMUM_QUANTITY, le=MAXIMUM_QUANTITY)]
 PointCount = Annotated[int, Field(ge=0, le=limits.MAXIMUM_POINT_COUNT)]
 UtcOffsetMinutes = Annotated[int, Field(ge=-18 * 60, le=18 * 60)]
+ImplementType = Literal["spray", "spread", "tillage", "plant"]
+SprayVolumeUnit = Literal["gal/ac", "L/ha"]
+Width = Annotated[float, Field(ge=0.5, le=60)]
 WidthUnit = Literal["ft", "m"]
 ImplementOffset = Annotated[float, Field(ge=-60, le=60)]
 CapacityUnit = Literal["gal", "L", "lb", "kg", "ton", "t", "bu", "seeds"]
@@ -76,7 +79,7 @@ class ImplementCopy(ApiModel):
     side_offset_m: ImplementOffset
     is_towed: bool
     planned_overlap_m: Annotated[float, Field(ge=0, le=60)]
-    capacity: Annotated[float, Field(gt=0, le=MAXIMUM_QUANTITY)] | None
+    capacity: Annotated[float, Field(gt=0, le=10_000_000_000)] | None
     capacity_unit: CapacityUnit | None
 
 
@@ -92,8 +95,8 @@ class EnteredWork(ApiModel):
 class Job(ApiModel):
     id: UUID
     name: Annotated[ShortText, Field(min_length=1)]
-    implement_type: Literal["spray", "spread", "tillage", "plant"]
-    width_m: Annotated[float, Field(ge=0.5, le=60)]
+    implement_type: ImplementType
+    width_m: Width
     width_unit: WidthUnit
     crop: ShortText | None
     operator: ShortText | None
@@ -101,7 +104,7 @@ class Job(ApiModel):
     customer: Annotated[Text, Field(max_length=limits.MAXIMUM_CUSTOMER_LENGTH)] | None
     target_pest: ShortText | None
     spray_volume: Rate | None
-    spray_volume_unit: Literal["gal/ac", "L/ha"] | None
+    spray_volume_unit: SprayVolumeUnit | None
     notes: Annotated[Text, Field(max_length=limits.MAXIMUM_NOTES_LENGTH)] | None
     products: Annotated[
         list[Product], Field(max_length=limits.MAXIMUM_PRODUCT_COUNT, fail_fast=True)
@@ -128,6 +131,7 @@ class Job(ApiModel):
     implement_id: UUID | None = None
     implement: ImplementCopy | None = None
     has_auto_shutoff: bool = False
+    is_shutoff_answered: bool = False
     mix_id: UUID | None = None
 
 

@@ -1,0 +1,3 @@
+export default [
+    'ALTER TABLE jobs ADD COLUMN is_shutoff_answered INTEGER NOT NULL DEFAULT 0'
+];
