@@ -12,6 +12,7 @@ const NATIVE_PACKAGES = [
     '@react-native-community/*',
     '@react-native-documents/picker',
     '@sayem314/react-native-keep-awake',
+    'react-native-audio-api',
     'react-native-background-actions',
     'react-native-config',
     'react-native-keychain',

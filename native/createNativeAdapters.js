@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import {createAndroidPermissions} from './androidPermissions';
 import {appState} from './appState';
+import {createAudio} from './audio';
 import {createBackgroundService} from './backgroundService';
 import {clock} from './clock';
 import {hasGoogleMapsKey, readConfiguration} from './configuration';
@@ -39,6 +40,7 @@ export function createNativeAdapters() {
         network: createNetwork(),
         keepAwake: createKeepAwake({appState}),
         vibration,
+        audio: createAudio(),
         files,
         filePicker,
         share,

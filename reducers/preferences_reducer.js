@@ -10,6 +10,7 @@ const initialState = {
     boundaryEdge: null,
     mapStyle: 'satellite',
     isHeadingUp: true,
+    isSoundOn: true,
     isBackgroundOfferDismissed: false,
     autoBackupUserId: null,
     hasSeenWarnings: false

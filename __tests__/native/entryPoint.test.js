@@ -31,6 +31,7 @@ jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@sayem314/react-native-keep-awake', () => ({
     deactivateKeepAwake() {}
 }));
+jest.mock('react-native-audio-api', () => ({}));
 jest.mock('react-native-background-actions', () => ({}));
 jest.mock('react-native-config', () => ({}));
 jest.mock('react-native-keychain', () => ({

@@ -1,5 +1,6 @@
 import {v4 as createId} from 'uuid';
 import {createFakeAppState} from './appState';
+import {createFakeAudio} from './audio';
 import {createFakeBackend} from './backend/createFakeBackend';
 import {createFakeBackgroundService} from './backgroundService';
 import {createFakeClock} from './clock';
@@ -38,6 +39,7 @@ export function assembleFakeAdapters(overrides) {
         appState: createFakeAppState(),
         keepAwake: createFakeKeepAwake(),
         vibration: createFakeVibration(),
+        audio: createFakeAudio(),
         filePicker: createFakeFilePicker(),
         share: createFakeShare(),
         links: createFakeLinks(),

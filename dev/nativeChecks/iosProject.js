@@ -14,7 +14,9 @@ const USAGE_DESCRIPTION_KEYS = [
     'NSLocationWhenInUseUsageDescription',
     // react-native-share and react-native-fs link the Photos framework, and App
     // Store Connect refuses such a build without this key.
-    'NSPhotoLibraryUsageDescription'
+    'NSPhotoLibraryUsageDescription',
+    // Likewise for the recording API that react-native-audio-api links.
+    'NSMicrophoneUsageDescription'
 ];
 
 const listFontFiles = () =>
@@ -29,7 +31,7 @@ export function checkInfoPropertyList() {
         USAGE_DESCRIPTION_KEYS.filter(key => !info[key]),
         []
     );
-    assert.deepEqual(info.UIBackgroundModes, ['location']);
+    assert.deepEqual(info.UIBackgroundModes, ['audio', 'location']);
     assert.deepEqual(info.CFBundleURLTypes[0].CFBundleURLSchemes, [
         'swathline'
     ]);

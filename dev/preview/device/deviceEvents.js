@@ -1,4 +1,5 @@
 import {createEmitter} from '../../../utils/createEmitter';
+import {findToneName} from '../../fakes/audio';
 
 const getFileName = path => path.split('/').at(-1);
 
@@ -24,6 +25,7 @@ function observeCalls(adapter, methodName, listener) {
  * turns a shared file into a browser download. Returns the subscribe function.
  */
 export function observeDeviceEvents({
+    audio,
     files,
     links,
     permissions,
@@ -34,6 +36,9 @@ export function observeDeviceEvents({
 
     observeCalls(vibration, 'vibrate', () =>
         emit({type: 'vibration', text: 'Vibrated'})
+    );
+    observeCalls(audio, 'playNotes', notes =>
+        emit({type: 'tone', text: `Played ${findToneName(notes)}`})
     );
     observeCalls(share, 'shareFile', file => {
         downloadSharedFile(files, file);

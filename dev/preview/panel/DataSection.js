@@ -5,6 +5,7 @@ import PanelButton from './PanelButton';
 
 const EVENT_ICONS = {
     vibration: 'vibrate',
+    tone: 'volume-high',
     share: 'export-variant',
     link: 'open-in-new',
     settings: 'cog-outline'
