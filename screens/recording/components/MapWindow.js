@@ -6,14 +6,22 @@ import {MAP_CAPTION_HEIGHT} from '../../map/components/MapCaption';
 
 /**
  * The part of the map between the panels: `children` at its top and, above the
- * map's credits, a column of buttons at each side.
+ * map's credits, a column of buttons at each side or, with `hasButtonRow`, one row.
  */
-const MapWindow = ({leftButtons, rightButtons, onLayout, children}) => (
+const MapWindow = ({
+    leftButtons,
+    rightButtons,
+    hasButtonRow = false,
+    onLayout,
+    children
+}) => (
     <View testID="map-window" style={styles.window} onLayout={onLayout}>
         <View style={styles.notices}>{children}</View>
         <View style={styles.bottomRow}>
             <View style={styles.buttons}>{leftButtons}</View>
-            <View style={styles.buttons}>{rightButtons}</View>
+            <View style={[styles.buttons, hasButtonRow && styles.buttonRow]}>
+                {rightButtons}
+            </View>
         </View>
     </View>
 );
@@ -40,7 +48,9 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         pointerEvents: 'box-none'
     },
-    buttons: {gap: spacing.sm, pointerEvents: 'box-none'}
+    buttons: {gap: spacing.sm, pointerEvents: 'box-none'},
+    // The first button stays at the edge as the second comes and goes.
+    buttonRow: {flexDirection: 'row-reverse'}
 });
 
 export default MapWindow;

@@ -3,13 +3,25 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {palette, sizes, spacing} from '../../components';
+import useIsCompact from '../hooks/useIsCompact';
 import ImplementRow from './hud/ImplementRow';
 import TopHud from './hud/TopHud';
 import MapWindow from './MapWindow';
 
-/** The controls above and below the map. `onWindowChange` reports the part of the map between them. */
-const PortraitOverlay = ({job, status, slots, onWindowChange}) => {
+/**
+ * The controls above and below the map. `onWindowChange` reports the part of the
+ * map between them. On a small phone, a notice's panel takes its room from the
+ * totals, and the buttons keep to one row below it.
+ */
+const PortraitOverlay = ({
+    job,
+    status,
+    slots,
+    hasNoticePanel,
+    onWindowChange
+}) => {
     const insets = useSafeAreaInsets();
+    const isCompact = useIsCompact();
 
     return (
         <View
@@ -19,12 +31,13 @@ const PortraitOverlay = ({job, status, slots, onWindowChange}) => {
             ]}>
             <View style={[styles.statusBar, {height: insets.top}]} />
             <View style={[styles.panels, styles.top]}>
-                <TopHud job={job} />
+                <TopHud job={job} hasTotals={!(isCompact && hasNoticePanel)} />
                 {slots.guidanceBar}
             </View>
             <MapWindow
                 leftButtons={slots.toolsButton}
                 rightButtons={slots.actionButtons}
+                hasButtonRow={isCompact}
                 onLayout={event => onWindowChange(event.nativeEvent.layout)}>
                 {slots.notices}
             </MapWindow>

@@ -43,6 +43,7 @@ const RecordingView = ({job, shouldStart}) => {
     const {isLandscape} = useLayout();
     const [areToolsVisible, setAreToolsVisible] = useState(false);
     const [confirmedOutsideM2, setConfirmedOutsideM2] = useState(0);
+    const [hasNoticePanel, setHasNoticePanel] = useState(false);
     const isRecording = useSelector(selectRecordingJobId) === job.id;
     const problem = useSelector(selectLocationProblem);
     const camera = useFollowCamera(job);
@@ -108,6 +109,7 @@ const RecordingView = ({job, shouldStart}) => {
                 isHeadingUp={camera.isHeadingUp}
                 boundary={fieldLayers.boundary}
                 flagDrop={flagDrop}
+                onPanelChange={setHasNoticePanel}
             />
         )
     };
@@ -132,6 +134,7 @@ const RecordingView = ({job, shouldStart}) => {
                 job={job}
                 status={status}
                 slots={slots}
+                hasNoticePanel={hasNoticePanel}
                 onWindowChange={onWindowChange}
             />
             <Tools

@@ -31,6 +31,8 @@ export default function useFlagAlert() {
         tone: 'error',
         icon,
         title: flag.note ? '{{name}} ahead: {{note}}' : '{{name}} ahead',
+        // A long note must not hide the ground that the flag is on.
+        titleLineCount: 1,
         message: MESSAGE_BY_SIDE[side],
         values: {
             name: t(flag.type === 'other' ? 'Flag' : label),

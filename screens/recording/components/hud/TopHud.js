@@ -22,34 +22,14 @@ const MARGINS_WIDTH = 80;
 const COMPACT_SCALE = 0.9;
 const TABLET_SCALE = 1.5;
 
-/** The heads-up display of the portrait layout. */
-const TopHud = ({job}) => {
-    const {width, isTablet} = useLayout();
-    const isCompact = useIsCompact();
+const Totals = ({job}) => {
+    const {isTablet} = useLayout();
     const isAppliedVisible = useSelector(
         state => selectOverlapWarning(state, job) !== null
     );
-    const scale = isTablet
-        ? TABLET_SCALE
-        : Math.min(
-              isCompact ? COMPACT_SCALE : 1,
-              (width - MARGINS_WIDTH) / READINGS_WIDTH
-          );
-    const fontSize = typography.figure.fontSize * scale;
 
     return (
-        <OverlayPanel style={styles.panel}>
-            <View style={styles.row}>
-                <BackButton style={styles.back} />
-                <View style={styles.readings}>
-                    <AreaReading
-                        jobId={job.id}
-                        fontSize={typography.largeFigure.fontSize * scale}
-                    />
-                    <SpeedReading fontSize={fontSize} />
-                    <AccuracyReading fontSize={fontSize} />
-                </View>
-            </View>
+        <>
             {job.field ? (
                 <FieldProgressBar job={job} style={styles.separator} />
             ) : (
@@ -86,6 +66,36 @@ const TopHud = ({job}) => {
                     />
                 </View>
             </View>
+        </>
+    );
+};
+
+/** The heads-up display of the portrait layout. */
+const TopHud = ({job, hasTotals}) => {
+    const {width, isTablet} = useLayout();
+    const isCompact = useIsCompact();
+    const scale = isTablet
+        ? TABLET_SCALE
+        : Math.min(
+              isCompact ? COMPACT_SCALE : 1,
+              (width - MARGINS_WIDTH) / READINGS_WIDTH
+          );
+    const fontSize = typography.figure.fontSize * scale;
+
+    return (
+        <OverlayPanel style={styles.panel}>
+            <View style={styles.row}>
+                <BackButton style={styles.back} />
+                <View style={styles.readings}>
+                    <AreaReading
+                        jobId={job.id}
+                        fontSize={typography.largeFigure.fontSize * scale}
+                    />
+                    <SpeedReading fontSize={fontSize} />
+                    <AccuracyReading fontSize={fontSize} />
+                </View>
+            </View>
+            {hasTotals && <Totals job={job} />}
         </OverlayPanel>
     );
 };

@@ -9,8 +9,19 @@ import OverlayPanel from '../OverlayPanel';
 /**
  * Something that needs the operator. `title` and `message` are translation
  * keys, filled with `values`; `actions` are Button props, the main one first.
+ * `isBrief` leaves out the message and the actions.
  */
-const Alert = ({tone, icon, title, message, values, actions, onDismiss}) => {
+const Alert = ({
+    tone,
+    icon,
+    title,
+    titleLineCount = 2,
+    message,
+    values,
+    actions,
+    isBrief = false,
+    onDismiss
+}) => {
     const {t} = useTranslation();
     const isError = tone === 'error';
 
@@ -22,10 +33,12 @@ const Alert = ({tone, icon, title, message, values, actions, onDismiss}) => {
                     color={isError ? palette.inverseText : palette.warning}
                 />
                 <View accessible role="alert" style={styles.text}>
-                    <OverlayText variant="strong" numberOfLines={2}>
+                    <OverlayText
+                        variant="strong"
+                        numberOfLines={titleLineCount}>
                         {t(title, values)}
                     </OverlayText>
-                    {message ? (
+                    {message && !isBrief ? (
                         <OverlayText>{t(message, values)}</OverlayText>
                     ) : null}
                 </View>
@@ -39,7 +52,7 @@ const Alert = ({tone, icon, title, message, values, actions, onDismiss}) => {
                     />
                 ) : null}
             </View>
-            {actions ? (
+            {actions && !isBrief ? (
                 <View style={styles.actions}>
                     {actions.map((action, index) => (
                         <Button

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
@@ -16,7 +16,10 @@ import PermissionCard from './PermissionCard';
 import ResumeChip from './ResumeChip';
 import SignalChip from './SignalChip';
 
-/** The most urgent alert, since one leaves room for the map, and the chips below it. */
+/**
+ * The most urgent alert, since one leaves room for the map, and the chips below
+ * it. `onPanelChange` reports whether there is more than chips.
+ */
 const Notices = ({
     job,
     isRecording,
@@ -24,7 +27,8 @@ const Notices = ({
     resumePoint,
     isHeadingUp,
     boundary,
-    flagDrop
+    flagDrop,
+    onPanelChange
 }) => {
     const problem = useSelector(selectLocationProblem);
     const recorderAlerts = useAlerts(job.id);
@@ -35,15 +39,24 @@ const Notices = ({
         ? []
         : [otherJobAlert, backgroundAlert, overlapAlert];
     const {droppedFlag} = flagDrop;
-    // The dropped flag's panel is brief, so only an error shares the room with it.
+    // The dropped flag's panel is brief, so only an error's title shares the room with it.
     const alert = [...recorderAlerts, ...jobAlerts].find(
         candidate => candidate && (!droppedFlag || candidate.tone === 'error')
     );
+    const hasPanel = Boolean(droppedFlag || alert);
+
+    useEffect(() => onPanelChange(hasPanel), [hasPanel, onPanelChange]);
 
     return (
         <>
             {droppedFlag && <DroppedFlagPanel flagDrop={flagDrop} />}
-            {alert && <Alert key={alert.id} {...alert} />}
+            {alert && (
+                <Alert
+                    key={alert.id}
+                    {...alert}
+                    isBrief={Boolean(droppedFlag)}
+                />
+            )}
             {problem ? (
                 <PermissionCard problem={problem} isRecording={isRecording} />
             ) : (
