@@ -18,6 +18,7 @@ export const LIMITS = {
     sectionCount: 16,
     implementOffsetM: 60,
     capacity: 10000000000,
+    enteredAreaM2: 100000000,
     rate: 10000000,
     reentryHours: 8760,
     windMph: 200,

@@ -8,8 +8,12 @@ export const JOB_STATUSES = {
     draft: {tone: 'neutral', icon: 'circle-outline', label: 'Not started'},
     recording: {tone: 'error', icon: 'record-circle', label: 'Recording'},
     paused: {tone: 'warning', icon: 'pause', label: 'Paused'},
-    finished: {tone: 'success', icon: 'check-bold', label: 'Finished'}
+    finished: {tone: 'success', icon: 'check-bold', label: 'Finished'},
+    entered: {tone: 'neutral', icon: 'square-edit-outline', label: 'Entered'}
 };
+
+/** The key of JOB_STATUSES that stands for `job`. */
+export const getBadgeStatus = job => (job.enteredWork ? 'entered' : job.status);
 
 const StatusBadge = ({status}) => {
     const {t} = useTranslation();

@@ -19,7 +19,11 @@ export {default as ProgressBar} from './ProgressBar';
 export {default as Screen} from './Screen';
 export {default as SectionHeading} from './SectionHeading';
 export {default as ShapeThumbnail} from './ShapeThumbnail';
-export {default as StatusBadge, JOB_STATUSES} from './StatusBadge';
+export {
+    default as StatusBadge,
+    getBadgeStatus,
+    JOB_STATUSES
+} from './StatusBadge';
 export {default as StatusLine} from './StatusLine';
 export {default as Touchable} from './Touchable';
 export {TabBarPositionContext} from './useScreenInsets';

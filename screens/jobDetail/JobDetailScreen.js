@@ -6,14 +6,16 @@ import {PASSES_QUERY} from '../../hooks/jobQueries';
 import useQuery from '../../hooks/useQuery';
 import BackupStatus from '../backup/BackupStatus';
 import DeleteJobDialog from '../backup/DeleteJobDialog';
-import {MapScreen} from '../components';
+import {MapScreen, Screen} from '../components';
 import RecordingBanner from '../jobs/components/RecordingBanner';
 import EndWeatherPrompt from '../record/EndWeatherPrompt';
 import JobRecordDetails from '../record/JobRecordDetails';
-import ContinueActions from './components/ContinueActions';
+import EnteredWorkCard from './components/EnteredWorkCard';
+import EnterWorkRow from './components/EnterWorkRow';
 import JobActions from './components/JobActions';
 import JobFieldCard from './components/JobFieldCard';
 import JobFlagsRow from './components/JobFlagsRow';
+import JobFooter from './components/JobFooter';
 import JobMap from './components/JobMap';
 import JobTotalsCard from './components/JobTotalsCard';
 import JobUnavailable from './components/JobUnavailable';
@@ -40,8 +42,10 @@ const JobDetailScreen = ({navigation, route}) => {
         navigation.pop(routes.length - firstIndex);
     };
 
+    const Layout = job.enteredWork ? Screen : MapScreen;
+
     return (
-        <MapScreen
+        <Layout
             title={job.name}
             map={<JobMap jobId={jobId} />}
             onBack={navigation.goBack}
@@ -50,9 +54,13 @@ const JobDetailScreen = ({navigation, route}) => {
                 label: t('Delete'),
                 onPress: () => setIsDeleteDialogVisible(true)
             }}
-            footer={<ContinueActions job={job} />}>
+            footer={<JobFooter job={job} />}>
             <RecordingBanner exceptJobId={jobId} />
-            <JobTotalsCard job={job} />
+            {job.enteredWork ? (
+                <EnteredWorkCard job={job} />
+            ) : (
+                <JobTotalsCard job={job} />
+            )}
             <EndWeatherPrompt
                 job={job}
                 passes={passes ?? []}
@@ -62,6 +70,10 @@ const JobDetailScreen = ({navigation, route}) => {
             {job.field && <JobFieldCard job={job} />}
             <JobActions job={job} />
             <BackupStatus job={job} />
+            {job.status === 'finished' && (
+                <RepeatJobButton job={job} variant="outline" />
+            )}
+            {passes?.length === 0 && <EnterWorkRow job={job} />}
             <JobFlagsRow jobId={jobId} />
             {passes && <JobRecordDetails job={job} passes={passes} />}
             {passes && <PassList jobId={jobId} passes={passes} />}
@@ -74,7 +86,7 @@ const JobDetailScreen = ({navigation, route}) => {
                 onClose={() => setIsDeleteDialogVisible(false)}
                 onDeleted={handleDeleted}
             />
-        </MapScreen>
+        </Layout>
     );
 };
 

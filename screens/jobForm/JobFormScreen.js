@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {JOB_QUERY} from '../../hooks/jobQueries';
+import useAdapters from '../../hooks/useAdapters';
 import useQuery from '../../hooks/useQuery';
 import {selectPreferences} from '../../reducers/preferences_reducer';
 import {groupPassesByDay} from '../../utils/record/days';
 import {Button, EmptyState, LoadingState, Screen} from '../components';
 import JobForm from './components/JobForm';
+import {toEnteredWorkValues} from './enteredWorkValues';
 import {getEditValues, getNewValues, getRepeatValues} from './jobValues';
 
 /**
@@ -32,7 +34,13 @@ const FORM_SOURCES_QUERY = {
         JOB_QUERY.subscribe(services, jobId, listener)
 };
 
-function selectMode({jobId, templateJobId}) {
+function selectMode({jobId, templateJobId, isEntered}) {
+    if (isEntered) {
+        return {
+            title: 'Enter a Job',
+            getValues: jobId ? getEditValues : getNewValues
+        };
+    }
     if (jobId) {
         return {title: 'Edit Job', getValues: getEditValues};
     }
@@ -41,11 +49,15 @@ function selectMode({jobId, templateJobId}) {
         : {title: 'New Job', getValues: getNewValues};
 }
 
-/** Edits the job `jobId`, or creates one, from the details of `templateJobId` or in the field `fieldId` if given. */
+/**
+ * Edits the job `jobId`, or creates one, from the details of `templateJobId` or in the field
+ * `fieldId` if given. With `isEntered`, the user enters its times and area in place of a drive.
+ */
 const JobFormScreen = ({navigation, route}) => {
     const {t} = useTranslation();
     const preferences = useSelector(selectPreferences);
-    const {jobId, templateJobId, fieldId} = route.params ?? {};
+    const {clock} = useAdapters();
+    const {jobId, templateJobId, fieldId, isEntered} = route.params ?? {};
     const sourceJobId = jobId ?? templateJobId;
     const sourceIds = useMemo(
         () => ({jobId: sourceJobId, fieldId}),
@@ -56,17 +68,25 @@ const JobFormScreen = ({navigation, route}) => {
         status,
         retry
     } = useQuery(FORM_SOURCES_QUERY, sourceIds);
-    const {title, getValues} = selectMode({jobId, templateJobId});
+    const {title, getValues} = selectMode({jobId, templateJobId, isEntered});
 
     if (sources && (sources.sourceJob || !sourceJobId)) {
+        const storedWork = jobId ? sources.sourceJob.enteredWork : null;
+        const enteredWork =
+            isEntered || storedWork
+                ? toEnteredWorkValues(storedWork, clock)
+                : null;
         return (
             <JobForm
                 title={t(title)}
                 job={jobId ? sources.sourceJob : null}
                 days={sources.days}
-                initialValues={getValues(sources, preferences)}
+                initialValues={{
+                    ...getValues(sources, preferences),
+                    enteredWork
+                }}
                 hasFields={sources.hasFields}
-                shouldProposeField={!jobId && !fieldId}
+                shouldProposeField={!jobId && !fieldId && !isEntered}
                 suggestions={sources.suggestions}
             />
         );

@@ -66,6 +66,10 @@ export const jobSchema = yup.object({
 // Field paths, in the order in which the form shows them.
 const MAIN_FIELDS = [
     'name',
+    'enteredWork.date',
+    'enteredWork.start',
+    'enteredWork.end',
+    'enteredWork.area',
     'width',
     'crop',
     'products.0.name',

@@ -6,6 +6,7 @@ import {
     SPRAY_VOLUME_UNITS
 } from '../../utils/record/rateUnits';
 import {getWidthText, parseWidthM} from '../../utils/width';
+import {getDatedWeather, toEnteredWork} from './enteredWorkValues';
 import {applyField, getEditFieldValues, getFieldValues} from './fieldChoice';
 import {OPERATOR_LINK, PRODUCT_LINK, keepDetails} from './linkedDetails';
 import {
@@ -158,6 +159,7 @@ export function toJobDetails(values, {weatherReadings, clock}) {
         widthM:
             values.storedWidthM ?? parseWidthM(values.width, values.widthUnit),
         widthUnit: values.widthUnit,
+        enteredWork: toEnteredWork(values, clock),
         sprayVolume,
         sprayVolumeUnit: sprayVolume === null ? null : values.sprayVolumeUnit,
         products: values.products
@@ -168,7 +170,10 @@ export function toJobDetails(values, {weatherReadings, clock}) {
         weatherReadings: replaceObservation(
             weatherReadings,
             listStartReadings(weatherReadings),
-            toWeatherReadings(values.weather, {phase: 'start', clock})
+            toWeatherReadings(getDatedWeather(values, clock), {
+                phase: 'start',
+                clock
+            })
         )
     };
 }

@@ -12,7 +12,7 @@ const MINIMUM_RATE = 0.000001;
 const AMBIGUOUS_PATTERN = /^([1-9]\d{0,2})(,(?!000)\d{3}|\.\d\d0)$/;
 
 /** Both marks group thousands in some country that uses hectares, and a wrong guess is 1000x off. */
-function getAmbiguityError(text) {
+export function getAmbiguityError(text) {
     const [, integerPart, suffix] = text.trim().match(AMBIGUOUS_PATTERN) ?? [];
     if (!suffix) {
         return undefined;

@@ -20,7 +20,7 @@ import {foldText, splitSearchTerms} from '../../utils/search';
 import {formatIsoTime} from '../../utils/time';
 import {createJobTransfer} from './createJobTransfer';
 import {createPassEditor} from './createPassEditor';
-import {applyEnteredWork} from './enteredWork';
+import {applyEnteredWork, moveWeatherReadings} from './enteredWork';
 import {addSearchText, normalizeDetails, validateDetails} from './jobDetails';
 import {copyField, listJobsInside, moveDocumentsToField} from './jobFields';
 import {subscribeDrafts} from './subscribeDrafts';
@@ -155,6 +155,10 @@ export function createJobService({
             enteredWork: changes.enteredWork ?? job.enteredWork,
             ...(field !== undefined && copyField(field))
         };
+        editedJob.weatherReadings = moveWeatherReadings(
+            editedJob,
+            job.enteredWork
+        );
         validateDetails(editedJob);
         if (!isEqual(editedJob, {...job, ...normalizeDetails(job)})) {
             await saveEdit(job, editedJob, onProgress);

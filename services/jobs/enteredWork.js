@@ -4,6 +4,24 @@ import {listPassRows} from '../../database/passes';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {getEnteredDay} from '../../utils/record/days';
 
+/** An edited job's readings, of which those typed for the start or the end of `previousWork` follow a correction of these times. */
+export function moveWeatherReadings(
+    {weatherReadings, enteredWork},
+    previousWork
+) {
+    return weatherReadings.map(reading => {
+        const member = reading.phase === 'start' ? 'startedAt' : 'endedAt';
+        return reading.source === 'typed' &&
+            reading.observedAt === previousWork?.[member]
+            ? {
+                  ...reading,
+                  observedAt: enteredWork[member],
+                  utcOffsetMinutes: enteredWork.utcOffsetMinutes
+              }
+            : reading;
+    });
+}
+
 /**
  * Finishes a job with the totals of `enteredWork`, in the transaction that stores that member.
  *

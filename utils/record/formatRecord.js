@@ -105,10 +105,20 @@ export const formatReentryTime = ({reentryAt, days}, clock) =>
     );
 
 /** What a reader must know about a re-entry time; it goes wherever that time does. */
-export const formatIntervalNote = ({hasMissingInterval, hasUnfinishedJob}) =>
+export const formatIntervalNote = ({
+    hasMissingInterval,
+    hasUnfinishedJob,
+    isEntered
+}) =>
     joinTexts(
         [
-            t('The longest interval entered, counted from the last pass.'),
+            isEntered
+                ? t(
+                      'The longest interval entered, counted from the end of the work.'
+                  )
+                : t(
+                      'The longest interval entered, counted from the last pass.'
+                  ),
             hasMissingInterval &&
                 t('Not every product has one: check the labels.'),
             hasUnfinishedJob && t('It moves later as you record more.')
@@ -116,8 +126,9 @@ export const formatIntervalNote = ({hasMissingInterval, hasUnfinishedJob}) =>
         ' '
     );
 
-export const formatReentryNote = ({products, status}) =>
+export const formatReentryNote = ({products, status, enteredWork}) =>
     formatIntervalNote({
+        isEntered: Boolean(enteredWork),
         hasMissingInterval: products.some(
             product => product.reentryHours === null
         ),

@@ -6,10 +6,10 @@ import {logError} from '../../../utils/logError';
 
 /**
  * Runs `exportFile(request, {onProgress, signal})` for a sheet, which it closes
- * after sharing. Unmounting cancels it. A failure is returned as `errorCode`,
+ * after sharing. Unmounting and `cancelExport` cancel it. A failure is returned as `errorCode`,
  * because a toast would be hidden behind the sheet.
  */
-export default function useExport(exportFile, {onClose}) {
+export default function useExport(exportFile, {onClose} = {}) {
     const [controller, setController] = useState(null);
     const [errorCode, setErrorCode] = useState(null);
 
@@ -23,18 +23,19 @@ export default function useExport(exportFile, {onClose}) {
         try {
             await exportFile(request, {onProgress, signal});
             if (!signal.aborted) {
-                onClose();
+                onClose?.();
             }
         } catch (error) {
             if (!(error instanceof ApplicationError)) {
                 logError('Export failed', error);
             }
-            setErrorCode(error.code ?? 'unknown');
+            setErrorCode(signal.aborted ? null : error.code ?? 'unknown');
         }
     });
 
     return {
         startExport: run,
+        cancelExport: () => controller?.abort(),
         isPending,
         progress,
         errorCode,

@@ -13,6 +13,7 @@ import {
     Banner,
     Button,
     Card,
+    getBadgeStatus,
     JOB_STATUSES,
     ListRow,
     palette,
@@ -32,6 +33,7 @@ const FieldJobRow = ({job}) => {
     const navigation = useNavigation();
     const {clock} = useAdapters();
     const totals = useJobTotals(job);
+    const status = getBadgeStatus(job);
     const share =
         job.status !== 'draft' &&
         !totals.hasCoverageFailed &&
@@ -49,8 +51,7 @@ const FieldJobRow = ({job}) => {
                             t('{{share}} of the field', {
                                 share: formatShare(share.coveredShare)
                             }),
-                        job.status !== 'finished' &&
-                            t(JOB_STATUSES[job.status].label)
+                        status !== 'finished' && t(JOB_STATUSES[status].label)
                     ],
                     ' · '
                 )}

@@ -36,6 +36,7 @@ const JobFieldCard = ({job}) => {
         totals
     );
     const {name} = job.field;
+    const isMeasured = !totals.hasCoverageFailed && !job.enteredWork;
     const fsaNumbers = formatFsaNumbers(job.field);
 
     const renderArea = (label, areaM2) => (
@@ -65,7 +66,7 @@ const JobFieldCard = ({job}) => {
                 </View>
             )}
             <View style={styles.content}>
-                {!totals.hasCoverageFailed && (
+                {isMeasured && (
                     <ProgressBar
                         label={t('Share of the field covered')}
                         percent={getSharePercent(coveredShare)}
@@ -73,14 +74,16 @@ const JobFieldCard = ({job}) => {
                 )}
                 <View style={styles.metrics}>
                     {renderArea(t('Field area'), fieldM2)}
-                    {!totals.hasCoverageFailed && (
+                    {isMeasured && (
                         <>
                             {renderArea(t('Left'), remainingM2)}
                             {renderArea(t('Outside'), outsideM2)}
                         </>
                     )}
                 </View>
-                {field && <BoundaryChangeOffer job={job} field={field} />}
+                {field && !job.enteredWork && (
+                    <BoundaryChangeOffer job={job} field={field} />
+                )}
             </View>
         </Card>
     );

@@ -19,9 +19,11 @@ import useErrorScroll, {
     ErrorScrollContext
 } from '../../components/forms/useErrorScroll';
 import useSaveJob from '../hooks/useSaveJob';
+import {isWeatherDatedByWork, validateEnteredWork} from '../enteredWorkValues';
 import {findFirstError, jobSchema} from '../jobSchema';
 import {hasRecordDetails, listStartReadings} from '../jobValues';
 import {validateObservationTime} from '../weatherValues';
+import EnteredWorkFields from './EnteredWorkFields';
 import FieldChoice from './FieldChoice';
 import ImplementFields from './ImplementFields';
 import ObservationTimeField from './ObservationTimeField';
@@ -52,13 +54,15 @@ const JobForm = ({
     const formik = useFormik({
         initialValues,
         validationSchema: jobSchema,
-        validate: ({weather}) =>
-            validateObservationTime(weather, {
+        validate: values => ({
+            ...validateEnteredWork(values, clock),
+            ...validateObservationTime(values.weather, {
                 phase: 'start',
                 clock,
                 readings: job?.weatherReadings ?? [],
                 observation: listStartReadings(job?.weatherReadings)
-            }),
+            })
+        }),
         onSubmit: values => save.run(values)
     });
 
@@ -120,6 +124,7 @@ const JobForm = ({
                             label={t('Job name')}
                             placeholder={t('Field or job')}
                         />
+                        {formik.values.enteredWork && <EnteredWorkFields />}
                         <ImplementFields job={job} />
                         <SectionHeading>
                             {t('Application (optional)')}
@@ -133,7 +138,9 @@ const JobForm = ({
                         <SectionHeading>
                             {t('Weather at the start')}
                         </SectionHeading>
-                        {job && <ObservationTimeField days={days} />}
+                        {job && !isWeatherDatedByWork(formik.values) && (
+                            <ObservationTimeField days={days} />
+                        )}
                         <WeatherFields />
                         <FormTextField
                             multiline

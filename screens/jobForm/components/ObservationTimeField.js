@@ -4,25 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import useAdapters from '../../../hooks/useAdapters';
-import {
-    formatDateTime,
-    getLocalTime,
-    splitLocalTime
-} from '../../../utils/time';
+import {formatDateTime, splitLocalTime} from '../../../utils/time';
 import {DateField, FormRow, SelectField, spacing} from '../../components';
+import {HOUR_OPTIONS, MINUTE_OPTIONS} from '../../components/forms/timeOptions';
 import {useErrorTarget} from '../../components/forms/useErrorScroll';
 import {resolveObservationTime} from '../weatherValues';
 
 const CUSTOM_TIME = 'custom';
-
-const createOptions = (count, unit, format) =>
-    Array.from({length: count}, (_, value) => ({
-        value,
-        label: getLocalTime(0, 0).set(unit, value).format(format)
-    }));
-
-const HOUR_OPTIONS = createOptions(24, 'hour', 'h A');
-const MINUTE_OPTIONS = createOptions(60, 'minute', 'mm');
 
 /**
  * The time of the Formik value `weather`: its own, one of `suggestedTimes`, the

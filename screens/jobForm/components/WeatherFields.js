@@ -64,7 +64,14 @@ const FailureBanner = ({code}) => {
 const WeatherFields = () => {
     const {t} = useTranslation();
     const {values, setFieldValue} = useFormikContext();
-    const {canFill, fillWeather, isPending, error} = useFillWeather();
+    const {
+        canFill: isCurrent,
+        fillWeather,
+        isPending,
+        error
+    } = useFillWeather();
+    // Entered work lies in the past, and a forecast is for the present.
+    const canFill = isCurrent && !values.enteredWork;
     const {windDir, units, baseline} = values.weather;
     const directionOptions = [
         {value: '', label: t('Not set')},

@@ -25,6 +25,9 @@ export default function useSaveJob(job, initialValues) {
     const [savedJobId, setSavedJobId] = useState(null);
     const [originalValues] = useState(initialValues);
     const isNewJob = job === null;
+    const nextRouteName = originalValues.enteredWork
+        ? 'JobDetail'
+        : 'Recording';
 
     /** The present version of the chosen field; undefined when an edit leaves the job's own copy. */
     async function readField({field}) {
@@ -57,11 +60,11 @@ export default function useSaveJob(job, initialValues) {
     // In an effect, so that the unsaved-changes guard has been lifted by then.
     useEffect(() => {
         if (savedJobId && isNewJob) {
-            navigation.replace('Recording', {jobId: savedJobId});
+            navigation.replace(nextRouteName, {jobId: savedJobId});
         } else if (savedJobId) {
             navigation.goBack();
         }
-    }, [savedJobId, isNewJob, navigation]);
+    }, [savedJobId, isNewJob, nextRouteName, navigation]);
 
     return {...action, isSaved: savedJobId !== null};
 }

@@ -18,6 +18,7 @@ import BackupIcon from '../../backup/BackupIcon';
 import {BACKUP_STATES} from '../../backup/backupStates';
 import {
     AppText,
+    getBadgeStatus,
     JOB_STATUSES,
     listStyles,
     Metric,
@@ -37,6 +38,7 @@ const JobRow = ({job}) => {
     const area = hasCoverageFailed
         ? UNKNOWN_QUANTITY
         : getAreaQuantity(areaM2, units);
+    const status = getBadgeStatus(job);
     const backupState = useSelector(state => selectBackupState(state, job));
     const [from, to] = [job.firstDate, job.lastDate].map(value =>
         dayjs(value).format('MMM D')
@@ -61,7 +63,7 @@ const JobRow = ({job}) => {
                 hasCoverageFailed
                     ? t('Area not calculated')
                     : joinQuantity(area),
-                t(JOB_STATUSES[job.status].label)
+                t(JOB_STATUSES[status].label)
             ].join(', ')}
             accessibilityHint={t(BACKUP_STATES[backupState].label)}
             onPress={() => navigation.navigate('JobDetail', {jobId: job.id})}
@@ -88,8 +90,8 @@ const JobRow = ({job}) => {
                                 ))}
                             </View>
                         )}
-                        {job.status !== 'finished' && (
-                            <StatusBadge status={job.status} />
+                        {status !== 'finished' && (
+                            <StatusBadge status={status} />
                         )}
                     </View>
                     <View style={styles.figures}>

@@ -11,9 +11,9 @@ const MainMenu = ({isVisible, onClose}) => {
     const navigation = useNavigation();
     const [isReportVisible, setIsReportVisible] = useState(false);
 
-    const handleNavigate = routeName => {
+    const handleNavigate = (routeName, params) => {
         onClose();
-        navigation.navigate(routeName);
+        navigation.navigate(routeName, params);
     };
 
     const handleSeasonReport = () => {
@@ -43,8 +43,14 @@ const MainMenu = ({isVisible, onClose}) => {
                 <ListRow
                     icon="file-table-outline"
                     title={t('Season report')}
-                    description={t('A spreadsheet of jobs and products')}
+                    description={t('Spreadsheet, customer report or shapefile')}
                     onPress={handleSeasonReport}
+                />
+                <ListRow
+                    icon="square-edit-outline"
+                    title={t('Enter a job by hand')}
+                    description={t('For work done without this phone')}
+                    onPress={() => handleNavigate('JobForm', {isEntered: true})}
                 />
                 <ListRow
                     icon="satellite-uplink"

@@ -17,10 +17,15 @@ const DaySection = ({job, days}) => {
             from: formatTime(day.startedAt, day.utcOffsetMinutes),
             to: formatEndTime(day)
         }),
-        t('{{duration}} recorded · {{zone}}', {
-            duration: formatDuration(day.durationS),
-            zone: formatUtcOffset(day.utcOffsetMinutes)
-        })
+        t(
+            job.enteredWork
+                ? '{{duration}} · {{zone}}'
+                : '{{duration}} recorded · {{zone}}',
+            {
+                duration: formatDuration(day.durationS),
+                zone: formatUtcOffset(day.utcOffsetMinutes)
+            }
+        )
     ];
 
     return (
@@ -40,7 +45,11 @@ const DaySection = ({job, days}) => {
                                 !job.hasCoverageFailed &&
                                 formatArea(day.areaM2, units)
                             }
-                            caption={t('Area covered')}
+                            caption={
+                                job.enteredWork
+                                    ? t('Area entered')
+                                    : t('Area covered')
+                            }
                         />
                     </Fragment>
                 ))}

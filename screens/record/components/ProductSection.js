@@ -61,7 +61,9 @@ const ProductSection = ({job, totals}) => {
                         <Divider />
                         <AppText variant="small" color={palette.secondaryText}>
                             {t(
-                                'Totals are the rate times {{area}} applied (covered plus overlap). They are not measured.',
+                                job.enteredWork
+                                    ? 'Totals are the rate times the {{area}} entered. They are not measured.'
+                                    : 'Totals are the rate times {{area}} applied (covered plus overlap). They are not measured.',
                                 {
                                     area: formatArea(appliedAreaM2, units)
                                 }

@@ -89,7 +89,7 @@ class EnteredWork(ApiModel):
     started_at: Timestamp
     ended_at: Timestamp
     utc_offset_minutes: UtcOffsetMinutes
-    area_m2: Annotated[float, Field(gt=0, le=MAXIMUM_QUANTITY)]
+    area_m2: Annotated[float, Field(gt=0, le=100_000_000)]
 
 
 class Job(ApiModel):
