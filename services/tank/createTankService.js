@@ -1,0 +1,183 @@
+import {requireJob, reviseJob} from '../../database/jobs';
+import {listPassRows} from '../../database/passes';
+import {readNextRowIndex} from '../../database/points';
+import {ApplicationError} from '../../utils/ApplicationError';
+import {LIMITS} from '../../utils/limits';
+import {getJobContents, getTank} from '../../utils/record/tank';
+import {countStoredPoints} from '../../utils/record/usage';
+import {formatIsoTime} from '../../utils/time';
+import {createTankMonitor} from './createTankMonitor';
+import {
+    addFullStart,
+    addLoad,
+    correctLevel,
+    createTankLevel,
+    replaceLoads
+} from './tankChanges';
+
+function validateAmount(amount, minimum = 0) {
+    if (
+        !Number.isFinite(amount) ||
+        amount < minimum ||
+        amount > LIMITS.tankAmount
+    ) {
+        throw new ApplicationError(
+            'invalidAmount',
+            `amount must be from ${minimum} to ${LIMITS.tankAmount}, not ${amount}`
+        );
+    }
+}
+
+function requireTank(job) {
+    const tank = getTank(job);
+    if (!tank || tank.problem) {
+        throw new ApplicationError(
+            'noTank',
+            `Job ${job.id} has no capacity with a matching rate`
+        );
+    }
+    return tank;
+}
+
+/** A job's loads, the level of its tank and the amount that it used. Each command is one write. */
+export function createTankService({
+    database,
+    clock,
+    createId,
+    coverage,
+    jobQueue,
+    jobEvents,
+    passWriter,
+    location,
+    recorder,
+    vibration
+}) {
+    const monitor = createTankMonitor({
+        database,
+        coverage,
+        jobEvents,
+        location,
+        recorder,
+        vibration
+    });
+
+    /** @returns {Promise<import('./tankChanges').Moment>} */
+    async function readMoment(connection, job, passRows) {
+        const lastRow = passRows.at(-1);
+        const liveTotals = coverage.getState().totalsByJobId[job.id];
+        return {
+            time: formatIsoTime(clock.getTime()),
+            utcOffsetMinutes: clock.getUtcOffsetMinutes(),
+            totals: (job.status === 'recording' && liveTotals) || job,
+            passIndex: lastRow?.index ?? 0,
+            rowIndex: lastRow
+                ? await readNextRowIndex(connection, lastRow.passKey)
+                : 0
+        };
+    }
+
+    async function writeChanges(connection, jobId, getChanges) {
+        const job = await requireJob(connection, jobId);
+        const passRows = await listPassRows(connection, jobId);
+        const moment = await readMoment(connection, job, passRows);
+        const changes = getChanges(job, moment, passRows);
+        if (changes?.loads?.length > LIMITS.loadCount) {
+            throw new ApplicationError(
+                'loadLimitReached',
+                `Job ${jobId} has ${job.loads.length} loads`
+            );
+        }
+        if (changes) {
+            await reviseJob(connection, jobId, {
+                ...changes,
+                updatedAt: moment.time
+            });
+        }
+    }
+
+    /** `getChanges(job, moment, passRows)` returns null to change nothing. No recalculation or point intervenes. */
+    async function changeJob(jobId, getChanges) {
+        await jobQueue.enqueue(jobId, () =>
+            passWriter.runAfterFlush(jobId, () =>
+                database.runTransaction(connection =>
+                    writeChanges(connection, jobId, getChanges)
+                )
+            )
+        );
+        jobEvents.emit({type: 'saved', jobId});
+    }
+
+    const omitLoad = (job, loadId) =>
+        job.loads.filter(load => load.id !== loadId);
+
+    return {
+        ...monitor,
+
+        /** Logs `amount`, in the tank's unit, as added now. A repeated `id` is logged once. */
+        async logLoad(jobId, {id = createId(), amount}) {
+            validateAmount(amount, Number.MIN_VALUE);
+            await changeJob(jobId, (job, moment) =>
+                job.loads.some(load => load.id === id)
+                    ? null
+                    : addLoad(job, requireTank(job), moment, {
+                          id,
+                          amount,
+                          createId
+                      })
+            );
+        },
+
+        /** For a job that began with a full tank and has no load logged. */
+        logFullStart: jobId =>
+            changeJob(jobId, (job, moment, passRows) =>
+                job.loads.length > 0
+                    ? null
+                    : addFullStart(job, requireTank(job), {
+                          id: createId(),
+                          startedAt: passRows[0]?.startedAt ?? moment.time
+                      })
+            ),
+
+        /** Sets what is in the tank now, in its unit. */
+        async setLevel(jobId, amount) {
+            validateAmount(amount);
+            await changeJob(jobId, (job, moment) =>
+                correctLevel(job, requireTank(job), moment, {
+                    id: createId(),
+                    amount
+                })
+            );
+        },
+
+        /** Replaces the Load with the id of `load`, or adds one that was forgotten. */
+        async saveLoad(jobId, load) {
+            validateAmount(
+                load.amount,
+                load.kind === 'adjustment' ? -LIMITS.tankAmount : 0
+            );
+            await changeJob(jobId, job =>
+                replaceLoads(job, [...omitLoad(job, load.id), load])
+            );
+        },
+
+        deleteLoad: (jobId, loadId) =>
+            changeJob(jobId, job => replaceLoads(job, omitLoad(job, loadId))),
+
+        /** `kind` is 'left' or 'used', and `amount` is in the unit of `getJobContents`. */
+        async setUsage(jobId, {kind, amount}) {
+            validateAmount(amount, kind === 'used' ? Number.MIN_VALUE : 0);
+            await changeJob(jobId, (job, moment, passRows) => {
+                const {unit, isSprayMix} = getJobContents(job);
+                const pointCount = countStoredPoints(passRows);
+                return {
+                    usage: {kind, amount, unit, isSprayMix, pointCount},
+                    ...(kind === 'left' && {
+                        tankLevel: createTankLevel(moment, {amount, unit})
+                    })
+                };
+            });
+        },
+
+        clearUsage: jobId => changeJob(jobId, () => ({usage: null}))
+    };
+}

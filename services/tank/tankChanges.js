@@ -1,0 +1,145 @@
+// Each function returns the changes of a job's `loads`, `tankLevel` and `usage`.
+import {getAppliedAreaM2} from '../../utils/record/amounts';
+import {convertAmount} from '../../utils/record/amountUnits';
+import {calculateLevel, hasAppliedSince} from '../../utils/record/tank';
+
+/**
+ * @typedef {object} Moment the time of a reading, and the job's progress then
+ * @property {string} time
+ * @property {number} utcOffsetMinutes
+ * @property {object} totals
+ * @property {number} passIndex with `rowIndex`, the first point that is not recorded yet
+ * @property {number} rowIndex
+ */
+
+const sortLoads = loads =>
+    [...loads].sort((a, b) => a.loadedAt.localeCompare(b.loadedAt));
+
+const createLoad = ({time, utcOffsetMinutes}, members) => ({
+    loadedAt: time,
+    utcOffsetMinutes,
+    ...members
+});
+
+export const createTankLevel = (moment, {amount, unit, loadId = null}) => ({
+    amount,
+    unit,
+    loadId,
+    readAt: moment.time,
+    passIndex: moment.passIndex,
+    rowIndex: moment.rowIndex,
+    appliedM2: getAppliedAreaM2(moment.totals)
+});
+
+/** What was left at Finish no longer gives the amount used once the level changes. */
+const dropLeftover = usage => (usage?.kind === 'left' ? null : usage);
+
+/** Work before the first reading came from an amount that nobody logged, and the loads say so. */
+function addUnloggedOpening(job, tank, moment, id) {
+    const isUnlogged =
+        job.loads.length === 0 && hasAppliedSince(tank, null, moment.totals);
+    const opening = createLoad(
+        {time: job.createdAt, utcOffsetMinutes: job.utcOffsetMinutes},
+        {id, kind: 'opening', amount: null, unit: tank.unit}
+    );
+    return isUnlogged ? [opening] : job.loads;
+}
+
+export function addLoad(job, tank, moment, {id, amount, createId}) {
+    const {unit, capacity} = tank;
+    const level = calculateLevel(tank, job.tankLevel, moment.totals) ?? 0;
+    return {
+        loads: [
+            ...addUnloggedOpening(job, tank, moment, createId()),
+            createLoad(moment, {id, kind: 'load', amount, unit})
+        ],
+        tankLevel: createTankLevel(moment, {
+            amount: Math.min(capacity, level + amount),
+            unit,
+            loadId: id
+        }),
+        usage: dropLeftover(job.usage)
+    };
+}
+
+/** Logs a full load before the job's first point. */
+export function addFullStart(job, {capacity, unit}, {id, startedAt}) {
+    const start = {
+        time: startedAt,
+        utcOffsetMinutes: job.utcOffsetMinutes,
+        totals: {areaM2: 0, overlapM2: 0},
+        passIndex: 0,
+        rowIndex: 0
+    };
+    return {
+        loads: [createLoad(start, {id, kind: 'load', amount: capacity, unit})],
+        tankLevel: createTankLevel(start, {amount: capacity, unit, loadId: id})
+    };
+}
+
+/**
+ * After some work, a difference from the calculated level went onto the field.
+ * Straight after the start, a load or Finish it cannot have, so it is logged
+ * with the loads, whose sum then still gives the amount used.
+ */
+export function correctLevel(job, tank, moment, {id, amount}) {
+    const {unit} = tank;
+    const {loads, tankLevel, usage} = job;
+    const level = calculateLevel(tank, tankLevel, moment.totals);
+    const isStart = loads.length === 0 && tankLevel === null;
+    const isLevelAccounted =
+        isStart ||
+        (level !== null &&
+            (tankLevel.loadId !== null || usage?.kind === 'left'));
+    if (!isLevelAccounted || hasAppliedSince(tank, tankLevel, moment.totals)) {
+        return {
+            loads: addUnloggedOpening(job, tank, moment, id),
+            tankLevel: createTankLevel(moment, {amount, unit}),
+            usage: dropLeftover(usage)
+        };
+    }
+    const difference = amount - (level ?? 0);
+    const entry = createLoad(moment, {
+        id,
+        kind: loads.length === 0 ? 'opening' : 'adjustment',
+        amount: difference,
+        unit
+    });
+    return {
+        loads: difference === 0 ? loads : [...loads, entry],
+        tankLevel: createTankLevel(moment, {amount, unit, loadId: id}),
+        usage: dropLeftover(usage)
+    };
+}
+
+/** The level follows an edit of the load that set it, and of any load after it. */
+export function replaceLoads({loads, tankLevel, usage}, editedLoads) {
+    if (editedLoads.length === 0 && usage?.kind !== 'left') {
+        return {loads: [], tankLevel: null};
+    }
+    const sumInLevel = entries =>
+        entries
+            .filter(
+                ({id, loadedAt}) =>
+                    id === tankLevel.loadId || loadedAt > tankLevel.readAt
+            )
+            .reduce(
+                (sum, load) => sum + (convertAmount(load, tankLevel.unit) ?? 0),
+                0
+            );
+    const isLevelFixed = tankLevel === null || usage?.kind === 'left';
+    return {
+        loads: sortLoads(editedLoads),
+        tankLevel: isLevelFixed
+            ? tankLevel
+            : {
+                  ...tankLevel,
+                  amount: Math.max(
+                      0,
+                      tankLevel.amount +
+                          sumInLevel(editedLoads) -
+                          sumInLevel(loads)
+                  )
+              }
+    };
+}
