@@ -12,6 +12,7 @@ import {
     selectPreferences
 } from './reducers/preferences_reducer';
 import {recordingStateChanged} from './reducers/recording_reducer';
+import {tankStateChanged} from './reducers/tank_reducer';
 import {createServices} from './services/createServices';
 import {createStore} from './store';
 import {subscribeWhileActive} from './utils/subscribeWhileActive';
@@ -25,7 +26,8 @@ const STATE_ACTION_BY_SERVICE = {
     coverage: coverageStateChanged,
     location: locationStateChanged,
     offlineMaps: offlineMapsStateChanged,
-    recorder: recordingStateChanged
+    recorder: recordingStateChanged,
+    tank: tankStateChanged
 };
 
 const createAutoBackupSetting = store => ({

@@ -50,14 +50,14 @@ export function insertPoints(connection, passKey, firstRowIndex, points) {
 }
 
 /**
- * Reads the points of a pass from `firstRowIndex` on, a page at a time. A
+ * Reads the points of a pass from `firstRowIndex` to before `endRowIndex`, a page at a time. A
  * corrupt row is skipped; if it started a segment, the next point does.
  *
  * @param {Function} handlePage awaited with `(points, nextRowIndex)`
  */
 export async function readPointPages(
     connection,
-    {passKey, firstRowIndex = 0},
+    {passKey, firstRowIndex = 0, endRowIndex = Number.MAX_SAFE_INTEGER},
     handlePage
 ) {
     let nextRowIndex = firstRowIndex;
@@ -66,9 +66,9 @@ export async function readPointPages(
         const {rows} = await connection.execute(
             `SELECT point_index, t, lat, lon, accuracy_m, speed_mps,
                 heading_deg, starts_segment
-            FROM points WHERE pass_key = ? AND point_index >= ?
+            FROM points WHERE pass_key = ? AND point_index >= ? AND point_index < ?
             ORDER BY point_index LIMIT ?`,
-            [passKey, nextRowIndex, POINT_PAGE_SIZE]
+            [passKey, nextRowIndex, endRowIndex, POINT_PAGE_SIZE]
         );
         const points = [];
         for (const row of rows) {
@@ -107,4 +107,13 @@ export async function readMeanAccuracyM(connection, jobId) {
         [jobId]
     );
     return rows[0].accuracyM;
+}
+
+/** The index of the row that follows the stored points of a pass. */
+export async function readNextRowIndex(connection, passKey) {
+    const {rows} = await connection.execute(
+        'SELECT max(point_index) AS lastIndex FROM points WHERE pass_key = ?',
+        [passKey]
+    );
+    return (rows[0].lastIndex ?? -1) + 1;
 }

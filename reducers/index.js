@@ -11,6 +11,7 @@ import offlineMaps from './offline_maps_reducer';
 import preferences, {PREFERENCE_MIGRATIONS} from './preferences_reducer';
 import recording from './recording_reducer';
 import recordingView from './recording_view_reducer';
+import tank from './tank_reducer';
 
 export function createRootReducer(preferenceStorage) {
     const persistence = {
@@ -32,6 +33,7 @@ export function createRootReducer(preferenceStorage) {
         offlineMaps,
         preferences: persistReducer(persistence, preferences),
         recording,
-        recordingView
+        recordingView,
+        tank
     });
 }

@@ -21,6 +21,7 @@ import {createPassWriter} from './recorder/createPassWriter';
 import {createRecorder} from './recorder/createRecorder';
 import {createStatusWriter} from './recorder/createStatusWriter';
 import {createDocumentStore} from './sync/createDocumentStore';
+import {createTankService} from './tank/createTankService';
 import {createWeatherService} from './weather/createWeatherService';
 
 /**
@@ -94,6 +95,18 @@ export function createLocalServices({
         backgroundService,
         vibration
     });
+    const tank = createTankService({
+        database,
+        clock,
+        createId,
+        coverage,
+        jobQueue,
+        jobEvents,
+        passWriter,
+        location,
+        recorder,
+        vibration
+    });
 
     return {
         jobs,
@@ -111,6 +124,7 @@ export function createLocalServices({
             createId
         }),
         mixes: createMixService({documents, clock, createId}),
+        tank,
         fieldImport: createFieldImportService({documents, fields, adapters}),
         exports: createExportService({jobs, coverage, fields, flags, adapters})
     };

@@ -119,6 +119,37 @@
  * @property {string} createdAt
  */
 
+/**
+ * @typedef {object} Load one of a job's `loads`, which are in the order of their times
+ * @property {string} id
+ * @property {'load'|'opening'|'adjustment'} kind an opening is what the tank held at the
+ *     start, and an adjustment is a correction of the level that no work explains
+ * @property {string} loadedAt
+ * @property {number} utcOffsetMinutes
+ * @property {number|null} amount what was added; null for an opening that nobody logged
+ * @property {string} unit
+ */
+
+/**
+ * @typedef {object} TankLevel a job's `tankLevel`: the last level that the user confirmed
+ * @property {number} amount
+ * @property {string} unit
+ * @property {string|null} loadId the Load that gave this level
+ * @property {string} readAt
+ * @property {number} passIndex with `rowIndex`, the first point after the reading
+ * @property {number} rowIndex
+ * @property {number} appliedM2 the applied area before that point; derived again by each rebuild
+ */
+
+/**
+ * @typedef {object} Usage a job's `usage`: what was left, or really used, at Finish
+ * @property {'left'|'used'} kind
+ * @property {number} amount
+ * @property {string} unit
+ * @property {boolean} isSprayMix the amount includes the water
+ * @property {number} pointCount the job's stored points then; with more, it is out of date
+ */
+
 const PLAIN = {type: 'plain', defaultValue: null};
 const BOOLEAN = {type: 'boolean', defaultValue: false};
 const JSON_OBJECT = {type: 'json', defaultValue: null};
@@ -170,6 +201,9 @@ export const JOB_STATE_MEMBERS = {
     fieldId: PLAIN,
     field: JSON_OBJECT,
     guidanceLine: JSON_OBJECT,
+    loads: JSON_ARRAY,
+    tankLevel: JSON_OBJECT,
+    usage: JSON_OBJECT,
     thumbnailPath: PLAIN
 };
 

@@ -5,6 +5,8 @@ export const LIMITS = {
     notesLength: 5000,
     productCount: 20,
     weatherReadingCount: 200,
+    loadCount: 500,
+    tankAmount: 1e12,
     pointCount: 500000,
     passCount: 5000,
     documentBytes: 1000000,

@@ -13,6 +13,7 @@ import {readPortableSnapshot, recordEditedJob} from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
 import {createStripField} from '../support/fieldJobs';
 import {recordJob} from '../support/recordJob';
+import {recordTankJob} from '../support/tank';
 
 const HOUR_MS = 3600000;
 const DRIVE = generateStraightDrive({lengthM: 200});
@@ -105,6 +106,7 @@ test.each([
                 })
             })
     ],
+    ['loads and what was left', recordTankJob],
     ['no points', createDriveRecorder([])],
     ['its only pass excluded', recordExcludedJob],
     [

@@ -11,6 +11,7 @@ import boundaryDrive from './010_boundary_drive';
 import jobImplements from './011_job_implements';
 import enteredWork from './012_entered_work';
 import shutoffAnswer from './013_shutoff_answer';
+import jobLoads from './014_job_loads';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
@@ -27,5 +28,6 @@ export const MIGRATIONS = [
     boundaryDrive,
     jobImplements,
     enteredWork,
-    shutoffAnswer
+    shutoffAnswer,
+    jobLoads
 ];

@@ -15,10 +15,13 @@ import {
     formatZonedTime,
     joinTexts
 } from '../../utils/record/formatRecord';
+import {formatAmount, formatLoadAmount} from '../../utils/record/formatTank';
 
 const COMPARED_MEMBERS = {
     ...JOB_DETAIL_MEMBERS,
     field: JOB_STATE_MEMBERS.field,
+    loads: JOB_STATE_MEMBERS.loads,
+    usage: JOB_STATE_MEMBERS.usage,
     guidanceLine: JOB_STATE_MEMBERS.guidanceLine
 };
 
@@ -63,6 +66,12 @@ const describeReading = (reading, units) =>
         reading.observedAt,
         reading.utcOffsetMinutes
     )}: ${formatWeather(reading, units)}`;
+
+const describeLoad = load =>
+    `${formatZonedTime(
+        load.loadedAt,
+        load.utcOffsetMinutes
+    )}: ${formatLoadAmount(load)}`;
 
 const createTextRow = (label, member) => ({
     label,
@@ -117,6 +126,20 @@ const ROWS = [
         label: 'Spray volume',
         members: ['sprayVolume', 'sprayVolumeUnit'],
         describe: ({job}) => formatRate(job.sprayVolume, job.sprayVolumeUnit)
+    },
+    {
+        label: 'Loads',
+        members: ['loads'],
+        describe: ({job}) => job.loads?.map(describeLoad).join('\n')
+    },
+    {
+        label: 'Amount used',
+        members: ['usage'],
+        describe: ({job: {usage}}) =>
+            usage &&
+            t(usage.kind === 'left' ? '{{amount}} left' : '{{amount}} used', {
+                amount: formatAmount(usage)
+            })
     },
     createTextRow('Customer', 'customer'),
     createTextRow('Operator', 'operator'),

@@ -107,21 +107,29 @@ export function createAccumulatorStorage({database, createCoverage}) {
      * Adds the stored points that `accumulator` does not include yet.
      *
      * @param {Function} [options.editPass] applies an unsaved edit to a pass row
+     * @param {{passIndex: number, rowIndex: number}} [options.endPosition] the point before which to stop
      */
     async function addStoredPoints(
         accumulator,
         jobId,
-        {editPass = passRow => passRow, onProgress} = {}
+        {editPass = passRow => passRow, endPosition, onProgress} = {}
     ) {
         const passRows = (await listPassRows(database, jobId))
             .map(editPass)
+            .filter(({index}) => index <= (endPosition?.passIndex ?? Infinity))
             .filter(passRow => accumulator.getNextRowIndex(passRow) !== null);
         const reportPoints = createPointProgress(passRows, onProgress);
         for (const passRow of passRows) {
             const firstRowIndex = accumulator.getNextRowIndex(passRow);
             await readPointPages(
                 database,
-                {passKey: passRow.passKey, firstRowIndex},
+                {
+                    passKey: passRow.passKey,
+                    firstRowIndex,
+                    ...(passRow.index === endPosition?.passIndex && {
+                        endRowIndex: endPosition.rowIndex
+                    })
+                },
                 async (points, endRowIndex) => {
                     await runSteps(
                         accumulator.addPoints(passRow, points, endRowIndex)

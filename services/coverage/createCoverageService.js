@@ -1,7 +1,8 @@
 import {deleteCheckpoint} from '../../database/coverage';
 import {readJobBoundary} from '../../database/jobBoundaries';
-import {requireJob, reviseJob} from '../../database/jobs';
+import {requireJob, reviseJob, updateJobRow} from '../../database/jobs';
 import {logError} from '../../utils/logError';
+import {getAppliedAreaM2} from '../../utils/record/amounts';
 import {runSteps, runStepsSync, scaleProgress} from '../../utils/runSteps';
 import {formatIsoTime} from '../../utils/time';
 import {createAccumulatorStorage} from './createAccumulatorStorage';
@@ -65,6 +66,25 @@ export function createCoverageService({
         openJobs.setAccumulator(jobId, accumulator);
     }
 
+    /** Adds the stored points, and returns the job's `tankLevel` with the applied area at its reading. */
+    async function addPointsAndMeasureLevel(accumulator, job, options) {
+        if (!job.tankLevel) {
+            await addStoredPoints(accumulator, job.id, options);
+            return null;
+        }
+        await addStoredPoints(accumulator, job.id, {
+            ...options,
+            endPosition: job.tankLevel,
+            onProgress: scaleProgress(options.onProgress, 0, 0.5)
+        });
+        const appliedM2 = getAppliedAreaM2(accumulator.getTotals());
+        await addStoredPoints(accumulator, job.id, {
+            ...options,
+            onProgress: scaleProgress(options.onProgress, 0.5, 1)
+        });
+        return {...job.tankLevel, appliedM2};
+    }
+
     /**
      * Derives the totals again from the points, as they will be after an edit,
      * and commits them together with that edit. Recording goes on meanwhile.
@@ -87,7 +107,7 @@ export function createCoverageService({
                     ? await readJobBoundary(database, jobId)
                     : boundary
         });
-        await addStoredPoints(accumulator, jobId, {
+        const tankLevel = await addPointsAndMeasureLevel(accumulator, job, {
             editPass,
             onProgress: scaleProgress(onProgress, 0, REBUILD_PROGRESS_SHARE)
         });
@@ -95,6 +115,7 @@ export function createCoverageService({
             await addStoredPoints(accumulator, jobId, {editPass});
             await saveAccumulator(accumulator, jobId, async connection => {
                 await outlineCache.invalidateOutline(connection, jobId);
+                await updateJobRow(connection, jobId, {tankLevel});
                 await inTransaction?.(connection);
             });
             if (openJobs.getAccumulator(jobId)) {

@@ -58,7 +58,11 @@ export function createTankMonitor({
         if (level === null) {
             return null;
         }
-        const {neededAmount} = planRefill(tank, {level, field: job.field, totals});
+        const {neededAmount} = planRefill(tank, {
+            level,
+            field: job.field,
+            totals
+        });
         if (neededAmount === 0) {
             return null;
         }
@@ -66,7 +70,9 @@ export function createTankMonitor({
             return 'empty';
         }
         const factor = getState().warning ? RELEASE_FACTOR : 1;
-        return level / tank.amountPerM2 < factor * getRunAreaM2() ? 'low' : null;
+        return level / tank.amountPerM2 < factor * getRunAreaM2()
+            ? 'low'
+            : null;
     }
 
     const getWarningKind = () => getState().warning?.kind ?? null;
@@ -101,15 +107,15 @@ export function createTankMonitor({
         if (storedJob?.id !== job?.id && storedJob && getTank(storedJob)) {
             runMeter = await measureStoredRuns(storedJob.id);
         }
+        const hasNewReading =
+            storedJob?.tankLevel?.amount !== job?.tankLevel?.amount ||
+            storedJob?.tankLevel?.readAt !== job?.tankLevel?.readAt;
         job = storedJob?.id === jobId && getTank(storedJob) ? storedJob : null;
-        if (job?.tankLevel?.readAt !== warnedReadAt) {
-            warnedReadAt = job?.tankLevel?.readAt;
+        if (hasNewReading || findWarningKind() === null) {
             setState({warning: null});
         }
         const kind = findWarningKind();
-        if (kind === null) {
-            setState({warning: null});
-        } else if (kind !== getWarningKind() && isRecording()) {
+        if (kind !== getWarningKind() && isRecording()) {
             vibration.vibrate();
             setState({warning: {jobId, kind, isDismissed: false}});
         }

@@ -113,33 +113,24 @@ export function correctLevel(job, tank, moment, {id, amount}) {
 }
 
 /** The level follows an edit of the load that set it, and of any load after it. */
-export function replaceLoads({loads, tankLevel, usage}, editedLoads) {
-    if (editedLoads.length === 0 && usage?.kind !== 'left') {
-        return {loads: [], tankLevel: null};
-    }
+function shiftLevel(tankLevel, loads, editedLoads) {
+    const {amount, unit, loadId, readAt} = tankLevel;
     const sumInLevel = entries =>
         entries
-            .filter(
-                ({id, loadedAt}) =>
-                    id === tankLevel.loadId || loadedAt > tankLevel.readAt
-            )
-            .reduce(
-                (sum, load) => sum + (convertAmount(load, tankLevel.unit) ?? 0),
-                0
-            );
-    const isLevelFixed = tankLevel === null || usage?.kind === 'left';
-    return {
-        loads: sortLoads(editedLoads),
-        tankLevel: isLevelFixed
-            ? tankLevel
-            : {
-                  ...tankLevel,
-                  amount: Math.max(
-                      0,
-                      tankLevel.amount +
-                          sumInLevel(editedLoads) -
-                          sumInLevel(loads)
-                  )
-              }
-    };
+            .filter(({id, loadedAt}) => id === loadId || loadedAt > readAt)
+            .reduce((sum, load) => sum + (convertAmount(load, unit) ?? 0), 0);
+    const difference = sumInLevel(editedLoads) - sumInLevel(loads);
+    const isUnconfirmed =
+        loadId !== null && editedLoads.every(load => load.amount === null);
+    return isUnconfirmed
+        ? null
+        : {...tankLevel, amount: Math.max(0, amount + difference)};
 }
+
+export const replaceLoads = ({loads, tankLevel, usage}, editedLoads) => ({
+    loads: sortLoads(editedLoads),
+    tankLevel:
+        tankLevel === null || usage?.kind === 'left'
+            ? tankLevel
+            : shiftLevel(tankLevel, loads, editedLoads)
+});

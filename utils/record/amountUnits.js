@@ -43,7 +43,10 @@ const MEASURING_MINIMUMS = {
     g: METRIC_DRY_MINIMUMS
 };
 
-export const isLiquidUnit = unit => AMOUNT_UNITS[unit].dimension === 'volume';
+/** Amounts of one dimension convert into each other. An unknown unit is its own. */
+export const getDimension = unit => AMOUNT_UNITS[unit]?.dimension ?? unit;
+
+export const isLiquidUnit = unit => getDimension(unit) === 'volume';
 
 /** `amount` in `targetUnit`, or null when the two units have different dimensions. */
 export function convertAmount({amount, unit}, targetUnit) {

@@ -1,36 +1,12 @@
 // Sums of products across jobs. The server follows the same rule, and both are
 // tested with __tests__/fixtures/productTotals.json.
-const LITERS_PER_GALLON = 3.785411784;
-const KILOGRAMS_PER_POUND = 0.45359237;
+import {convertAmount, getDimension} from './amountUnits';
 
-// `sizes` gives each unit in liters or kilograms. A sum of different units is in the one of `sumUnits`.
-const DIMENSIONS = [
-    {
-        sumUnits: {acres: 'gal', hectares: 'L'},
-        sizes: {
-            L: 1,
-            mL: 0.001,
-            gal: LITERS_PER_GALLON,
-            qt: LITERS_PER_GALLON / 4,
-            pt: LITERS_PER_GALLON / 8,
-            'fl oz': LITERS_PER_GALLON / 128
-        }
-    },
-    {
-        sumUnits: {acres: 'lb', hectares: 'kg'},
-        sizes: {
-            kg: 1,
-            g: 0.001,
-            t: 1000,
-            lb: KILOGRAMS_PER_POUND,
-            oz: KILOGRAMS_PER_POUND / 16,
-            ton: KILOGRAMS_PER_POUND * 2000
-        }
-    }
-];
-
-const findDimension = unit =>
-    DIMENSIONS.find(({sizes}) => Object.hasOwn(sizes, unit));
+// The unit of a sum of different units, by dimension and unit system.
+const SUM_UNITS = {
+    volume: {acres: 'gal', hectares: 'L'},
+    mass: {acres: 'lb', hectares: 'kg'}
+};
 
 /** Equal for names that differ only in case or spacing. */
 export const getProductKey = name =>
@@ -38,17 +14,13 @@ export const getProductKey = name =>
 
 function sumAmounts(items, units) {
     const [{unit: firstUnit}] = items;
-    const dimension = findDimension(firstUnit);
     const unit = items.every(item => item.unit === firstUnit)
         ? firstUnit
-        : dimension.sumUnits[units];
-    const convertAmount = item =>
-        item.unit === unit
-            ? item.amount
-            : (item.amount * dimension.sizes[item.unit]) /
-              dimension.sizes[unit];
+        : SUM_UNITS[getDimension(firstUnit)][units];
+    const getAmount = item =>
+        item.unit === unit ? item.amount : convertAmount(item, unit);
     return {
-        amount: items.reduce((sum, item) => sum + convertAmount(item), 0),
+        amount: items.reduce((sum, item) => sum + getAmount(item), 0),
         unit
     };
 }
@@ -62,7 +34,7 @@ function sumAmounts(items, units) {
 export function sumProductAmounts(items, units) {
     const itemsByKey = new Map();
     for (const item of items) {
-        const dimensionKey = findDimension(item.unit)?.sumUnits.hectares;
+        const dimensionKey = SUM_UNITS[getDimension(item.unit)]?.hectares;
         const key = `${getProductKey(item.name)}\n${dimensionKey ?? item.unit}`;
         if (!itemsByKey.has(key)) {
             itemsByKey.set(key, []);

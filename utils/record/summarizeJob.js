@@ -1,5 +1,6 @@
 import {calculateTotal, getAppliedAreaM2} from './amounts';
 import {listWorkDays, mergePeriods} from './days';
+import {summarizeUsage} from './usage';
 
 const MS_PER_MINUTE = 60000;
 const MINUTES_PER_HOUR = 60;
@@ -21,17 +22,46 @@ export function calculateReentryAt(products, days) {
     return new Date(Math.ceil(minuteCount) * MS_PER_MINUTE).toISOString();
 }
 
+function calculateRecordTotal(product, productUsage, appliedAreaM2) {
+    const total = calculateTotal(product, appliedAreaM2);
+    return (
+        total && {...total, amount: total.amount * (productUsage?.ratio ?? 1)}
+    );
+}
+
+/**
+ * The part of a product's total that falls on `appliedAreaM2` of the job, such
+ * as one day's, as `{amount, unit, isUsed}`; null without a rate.
+ */
+export function calculatePeriodTotal(job, passes, productIndex, appliedAreaM2) {
+    const productUsage = summarizeUsage(job, passes)?.products[productIndex];
+    const total = calculateRecordTotal(
+        job.products[productIndex],
+        productUsage,
+        appliedAreaM2
+    );
+    return total && {...total, isUsed: Boolean(productUsage)};
+}
+
 /**
  * The calculated part of a job's record. `productTotals` has one entry for
  * each product: `{amount, unit}`, or null when it has no rate or the job no area.
+ * It is the amount used where `usage.products` has an entry, and otherwise the
+ * rate times the applied area.
  */
 export function summarizeJob(job, passes) {
     const days = listWorkDays(job, passes);
+    const usage = summarizeUsage(job, passes);
     return {
-        productTotals: job.products.map(product =>
+        usage,
+        productTotals: job.products.map((product, index) =>
             job.hasCoverageFailed
                 ? null
-                : calculateTotal(product, getAppliedAreaM2(job))
+                : calculateRecordTotal(
+                      product,
+                      usage?.products[index],
+                      getAppliedAreaM2(job)
+                  )
         ),
         reentryAt: calculateReentryAt(job.products, days),
         days

@@ -12,6 +12,8 @@ import {getFieldTotals} from './fieldTotals';
 const MINIMUM_UNDILUTED_LITERS_PER_M2 = 0.0018;
 // A share of the capacity that absorbs the rounding of unit conversions.
 const ROUNDING_TOLERANCE = 1e-6;
+// The share of the capacity that a short move with the boom on takes.
+const NEGLIGIBLE_SHARE = 0.01;
 
 /**
  * @typedef {object} Contents what the implement applies from its tank
@@ -167,6 +169,12 @@ export function calculateLevel(tank, tankLevel, totals) {
     const level = amount - tank.amountPerM2 * Math.max(0, appliedM2);
     return Math.min(tank.capacity, Math.max(0, level));
 }
+
+/** Whether the job has applied a noticeable amount since `tankLevel` or, if that is null, at all. */
+export const hasAppliedSince = (tank, tankLevel, totals) =>
+    (getAppliedAreaM2(totals) - (tankLevel?.appliedM2 ?? 0)) *
+        tank.amountPerM2 >
+    tank.capacity * NEGLIGIBLE_SHARE;
 
 /**
  * The amounts to add to a tank that holds `level`.

@@ -26,6 +26,7 @@ Width = Annotated[float, Field(ge=0.5, le=60)]
 WidthUnit = Literal["ft", "m"]
 ImplementOffset = Annotated[float, Field(ge=-60, le=60)]
 CapacityUnit = Literal["gal", "L", "lb", "kg", "ton", "t", "bu", "seeds"]
+AmountUnit = Literal[CapacityUnit, "qt", "pt", "fl oz", "mL", "oz", "g"]
 
 
 class Product(ApiModel):
@@ -92,6 +93,39 @@ class EnteredWork(ApiModel):
     area_m2: Annotated[float, Field(gt=0, le=100_000_000)]
 
 
+class Load(ApiModel):
+    """An amount added to the tank. It is null for an opening that nobody logged."""
+
+    id: UUID
+    kind: Literal["load", "opening", "adjustment"]
+    loaded_at: Timestamp
+    utc_offset_minutes: UtcOffsetMinutes
+    amount: SignedQuantity | None
+    unit: AmountUnit
+
+
+class TankLevel(ApiModel):
+    """The last level that the user confirmed, and where in the job that was."""
+
+    amount: Quantity
+    unit: AmountUnit
+    load_id: UUID | None
+    read_at: Timestamp
+    pass_index: Annotated[int, Field(ge=0)]
+    row_index: PointCount
+    applied_m2: SignedQuantity
+
+
+class Usage(ApiModel):
+    """What was left, or really used, at Finish."""
+
+    kind: Literal["left", "used"]
+    amount: Quantity
+    unit: AmountUnit
+    is_spray_mix: bool
+    point_count: PointCount
+
+
 class Job(ApiModel):
     id: UUID
     name: Annotated[ShortText, Field(min_length=1)]
@@ -133,11 +167,38 @@ class Job(ApiModel):
     has_auto_shutoff: bool = False
     is_shutoff_answered: bool = False
     mix_id: UUID | None = None
+    loads: list[Load] = Field(default=[], max_length=limits.MAXIMUM_LOAD_COUNT, fail_fast=True)
+    tank_level: TankLevel | None = None
+    usage: Usage | None = None
 
 
 class ProductTotal(ApiModel):
     amount: Annotated[float, Field(ge=0)]
     unit: ShortText
+
+
+class ActualRate(ApiModel):
+    rate: Annotated[float, Field(ge=0)]
+    rate_unit: ShortText
+
+
+class ProductUsage(ApiModel):
+    calculated: ProductTotal
+    actual_rate: Annotated[float, Field(ge=0)]
+    ratio: Annotated[float, Field(ge=0, description="The amount used over the calculated one.")]
+
+
+class UsageSummary(ApiModel):
+    """Used beside calculated. A product with an entry here has a used amount as its total."""
+
+    used: ProductTotal
+    calculated: ProductTotal
+    actual_rate: ActualRate
+    loaded: ProductTotal | None
+    left: ProductTotal | None
+    products: Annotated[
+        list[ProductUsage | None], Field(max_length=limits.MAXIMUM_PRODUCT_COUNT, fail_fast=True)
+    ]
 
 
 class WorkDay(ApiModel):
@@ -154,6 +215,7 @@ class Summary(ApiModel):
     product_totals: Annotated[
         list[ProductTotal | None], Field(max_length=limits.MAXIMUM_PRODUCT_COUNT, fail_fast=True)
     ]
+    usage: UsageSummary | None = None
     reentry_at: Timestamp | None
     reentry_utc_offset_minutes: UtcOffsetMinutes | None = None
     days: Annotated[list[WorkDay], Field(max_length=limits.MAXIMUM_PASS_COUNT, fail_fast=True)]

@@ -27,6 +27,8 @@ class JobSnapshot(ApiModel):
             raise ValueError("pass ids must be unique")
         if len(self.summary.product_totals) != len(self.job.products):
             raise ValueError("summary.productTotals must have the length of job.products")
+        if self.summary.usage and len(self.summary.usage.products) != len(self.job.products):
+            raise ValueError("summary.usage.products must have the length of job.products")
         return self
 
 
