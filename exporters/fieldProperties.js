@@ -1,3 +1,4 @@
+import {CREATOR} from '../utils/exportMarkup';
 import {getAreaProperties} from './areaProperties';
 
 /** A field's texts, under keys that fit a shapefile and that the importers read. Absent ones are null. */
@@ -7,7 +8,8 @@ export const getFieldTexts = field => ({
     fsa_farm: field.fsaFarmNumber,
     fsa_tract: field.fsaTractNumber,
     fsa_field: field.fsaFieldNumber,
-    notes: field.notes ?? null
+    notes: field.notes ?? null,
+    creator: CREATOR
 });
 
 export const buildFieldProperties = field => ({

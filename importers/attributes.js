@@ -1,5 +1,6 @@
 import {cleanText} from '../utils/cleanText';
-import {LIMITS} from '../utils/limits';
+import {CREATOR} from '../utils/exportMarkup';
+import {FIELD_TEXT_LIMITS} from '../utils/limits';
 
 // The usual attribute names, without case, spaces and punctuation, the most specific first.
 // A shapefile cuts them to ten characters.
@@ -68,24 +69,26 @@ const ATTRIBUTE_NAMES_BY_MEMBER = {
         'fieldnumb',
         'fieldnum',
         'fieldno'
-    ]
+    ],
+    notes: ['notes', 'note', 'comments', 'comment', 'remarks']
 };
 
 const normalizeKey = key => key.toLowerCase().replace(/[^a-z0-9]/g, '');
 
-function formatValue(value, maximumLength) {
+function formatValue(value, member, isOwnExport) {
     const text =
         typeof value === 'string' || Number.isFinite(value)
-            ? String(value)
+            ? String(value).trim()
             : '';
+    const fullText =
+        isOwnExport || member === 'notes' ? text : text.replace(/\s+/g, ' ');
     // Cutting can split a surrogate pair, which cleanText then removes.
-    return cleanText(
-        text.replace(/\s+/g, ' ').trim().slice(0, maximumLength)
-    ).trim();
+    return cleanText(fullText.slice(0, FIELD_TEXT_LIMITS[member])).trim();
 }
 
-/** Picks a field's name, customer and FSA numbers from a feature's attributes; null where absent. */
+/** Picks a field's name, customer, FSA numbers and notes from a feature's attributes; null where absent. */
 export function readFieldDetails(attributes) {
+    const isOwnExport = attributes.creator === CREATOR;
     const valueByKey = new Map(
         Object.entries(attributes)
             .filter(([, value]) => value !== null && value !== '')
@@ -93,13 +96,11 @@ export function readFieldDetails(attributes) {
     );
     return Object.fromEntries(
         Object.entries(ATTRIBUTE_NAMES_BY_MEMBER).map(([member, keys]) => {
-            const maximumLength =
-                member === 'customer'
-                    ? LIMITS.customerLength
-                    : LIMITS.shortTextLength;
             const texts = keys
                 .filter(key => valueByKey.has(key))
-                .map(key => formatValue(valueByKey.get(key), maximumLength));
+                .map(key =>
+                    formatValue(valueByKey.get(key), member, isOwnExport)
+                );
             return [member, texts.find(Boolean) ?? null];
         })
     );

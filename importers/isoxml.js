@@ -1,4 +1,5 @@
 // ISO 11783-10 names its elements with three letters and their attributes with one.
+import {parseTextComment} from '../utils/exportMarkup';
 import {isMostlyInside} from './rings';
 import {createImportError} from './importError';
 import {parseCoordinate} from './text';
@@ -61,6 +62,18 @@ function checkExternalFiles(rootByFileName) {
     }
 }
 
+const isShortened = (designator, text) =>
+    String(text).replace(/\s+/g, ' ').startsWith(designator);
+
+/** Adds the whole `texts` of this app's export, except where the file's own names were edited since. */
+function restoreTexts({name, customer}, texts) {
+    if (!texts || !isShortened(name, texts.name)) {
+        return {name, customer};
+    }
+    const hasSameCustomer = customer && isShortened(customer, texts.customer);
+    return hasSameCustomer ? texts : {...texts, customer};
+}
+
 /**
  * Steps for runSteps that return a Shape for each partfield.
  *
@@ -76,17 +89,27 @@ export function* readIsoxml(rootByFileName) {
         );
     const customerById = indexById('CTR');
     const farmById = indexById('FRM');
+    const textsById = new Map(
+        [...rootByFileName.values()]
+            .flatMap(root => root.comments.map(parseTextComment))
+            .filter(Boolean)
+    );
     const shapes = [];
     for (const partfield of listElements('PFD')) {
-        const {C: name, E: customerId, F: farmId} = partfield.attributes;
+        const {A: id, C: name, E: customerId, F: farmId} = partfield.attributes;
         const customer = customerById.get(
             customerId ?? farmById.get(farmId)?.I
         );
         shapes.push({
-            attributes: {
-                name,
-                customer: [customer?.C, customer?.B].filter(Boolean).join(' ')
-            },
+            attributes: restoreTexts(
+                {
+                    name,
+                    customer: [customer?.C, customer?.B]
+                        .filter(Boolean)
+                        .join(' ')
+                },
+                textsById.get(id)
+            ),
             polygons: readPolygons(partfield),
             lines: []
         });

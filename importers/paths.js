@@ -20,6 +20,8 @@ const TRIMBLE_OTHER_LAYER_PATTERN =
     /(^|\/)(Coverage|Swaths|(Area|Line|Point)Feature)\.\w+$|(^|\/)origin\.kml$/i;
 const TRIMBLE_DIRECTORY_PATTERN =
     /(?:^|\/)AgGPS\/Data\/([^/]+)\/[^/]+\/([^/]+)\/[^/]+$/i;
+// The layers beside the boundary in this app's shapefile of a job.
+const JOB_LAYER_PATTERN = /_(coverage|track|flags)\.\w+$/;
 const GENERIC_TITLE_PATTERN = /^(doc|boundary|field)$/i;
 const MAXIMUM_TITLE_LENGTH = 100;
 
@@ -45,6 +47,9 @@ export function selectDataPaths(paths) {
     }
     const hasShapefile = paths.some(path => hasExtension(path, ['shp']));
     const isTrimble = paths.some(path => TRIMBLE_BOUNDARY_PATTERN.test(path));
+    const isJobLayer = path =>
+        JOB_LAYER_PATTERN.test(path) &&
+        paths.includes(path.replace(JOB_LAYER_PATTERN, '_boundary.shp'));
     const isMetadata = path =>
         hasShapefile &&
         hasExtension(path, ['xml']) &&
@@ -54,6 +59,7 @@ export function selectDataPaths(paths) {
         path =>
             hasExtension(path, DATA_EXTENSIONS) &&
             !isMetadata(path) &&
+            !isJobLayer(path) &&
             !(isTrimble && TRIMBLE_OTHER_LAYER_PATTERN.test(path))
     );
 }

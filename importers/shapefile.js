@@ -1,5 +1,6 @@
 // The package's main build needs Node's fs; this is its self-contained one.
 import {open} from 'shapefile/dist/shapefile';
+import {CONTINUATION_MARK, isContinuationColumn} from '../utils/exportMarkup';
 import {createTimeSlicer} from '../utils/runSteps';
 import {createWktTransform} from './coordinateSystem';
 import {splitGeometry} from './geoJson';
@@ -45,6 +46,27 @@ function readTableHeader(dbf) {
     };
 }
 
+/** Joins text that this app's exports continue over several columns. */
+function joinContinuedText(properties) {
+    const attributes = {};
+    let textKey = null;
+    for (const [key, value] of Object.entries(properties)) {
+        const text = attributes[textKey];
+        if (!isContinuationColumn(key)) {
+            textKey = key;
+            attributes[key] = value;
+        } else if (
+            String(text).endsWith(CONTINUATION_MARK) &&
+            String(value).startsWith(CONTINUATION_MARK)
+        ) {
+            attributes[textKey] =
+                text.slice(0, -CONTINUATION_MARK.length) +
+                value.slice(CONTINUATION_MARK.length);
+        }
+    }
+    return attributes;
+}
+
 /** @returns {Promise<Array>} a Shape for each feature. Only `shp` is required. */
 export async function readShapefile({shp, dbf, prj, cpg}, onProgress) {
     checkLength(shp);
@@ -63,7 +85,7 @@ export async function readShapefile({shp, dbf, prj, cpg}, onProgress) {
         const {polygons, lines} = splitGeometry(item.value.geometry);
         if (polygons.length + lines.length > 0 && !table?.isDeleted(index)) {
             shapes.push({
-                attributes: item.value.properties ?? {},
+                attributes: joinContinuedText(item.value.properties ?? {}),
                 polygons,
                 lines,
                 transform,

@@ -8,6 +8,7 @@ import {decodeChunks, readHead} from './text';
  * @property {object} attributes
  * @property {XmlElement[]} children
  * @property {string} text
+ * @property {string[]} [comments] of the root only: those outside it
  */
 
 const readDeclaredEncoding = bytes =>
@@ -34,6 +35,12 @@ export function* parseXml(bytes) {
     parser.on('closetag', () => openElements.pop());
     parser.on('text', appendText);
     parser.on('cdata', appendText);
+    const comments = [];
+    parser.on('comment', comment => {
+        if (openElements.length === 1) {
+            comments.push(comment);
+        }
+    });
     parser.on('error', error => {
         throw createImportError('invalidXml', error.message, {
             line: parser.line
@@ -46,7 +53,7 @@ export function* parseXml(bytes) {
         yield progress;
     }
     parser.close();
-    return openElements[0].children[0];
+    return {...openElements[0].children[0], comments};
 }
 
 export const listChildren = (element, name) =>

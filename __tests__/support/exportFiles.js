@@ -1,5 +1,7 @@
 import {XMLParser} from 'fast-xml-parser';
+import {strFromU8, unzipSync} from 'fflate';
 import Papa from 'papaparse';
+import {read as readShapefile} from 'shapefile/dist/shapefile';
 
 import {createTestApplication} from './createTestApplication';
 import {recordJob} from './recordJob';
@@ -58,3 +60,37 @@ export async function setUpExport(jobOptions) {
             adapters.files.readFile(await exportJob(format))
     };
 }
+
+/** The features of each shapefile in a ZIP, by the last word of its name. */
+export async function readShapefileLayers(bytes) {
+    const files = unzipSync(bytes);
+    const layers = {};
+    for (const path of Object.keys(files).filter(name =>
+        name.endsWith('.shp')
+    )) {
+        const stem = path.slice(0, -'.shp'.length);
+        const {features} = await readShapefile(
+            files[path],
+            files[`${stem}.dbf`],
+            {
+                encoding: strFromU8(files[`${stem}.cpg`])
+            }
+        );
+        layers[stem.split('_').at(-1)] = features;
+    }
+    return layers;
+}
+
+const isoxmlParser = new XMLParser({
+    ignoreAttributes: false,
+    attributeNamePrefix: '',
+    isArray: (name, path, isLeaf, isAttribute) =>
+        !isAttribute && name.length === 3
+});
+
+/** The root of the task file in a ZIP. Each child element is in an array under its name. */
+export const readTaskData = bytes =>
+    isoxmlParser.parse(
+        strFromU8(unzipSync(bytes)['TASKDATA/TASKDATA.XML']),
+        true
+    ).ISO11783_TaskData;

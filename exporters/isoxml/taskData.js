@@ -1,7 +1,7 @@
 // ISO 11783-10, version 4.3, names its elements with three letters and their attributes with one.
 import {t} from 'i18next';
 
-import {formatTextComment} from '../../utils/isoxmlComment';
+import {formatTextComment} from '../../utils/exportMarkup';
 import {countItems, createBatchSplitter} from '../batches';
 import {getFieldTexts} from '../fieldProperties';
 import {XML_DECLARATION, buildElement, streamElement} from '../xml';

@@ -6,7 +6,7 @@ import {concatenateBytes} from '../../utils/concatenateBytes';
 import {
     CONTINUATION_MARK,
     formatContinuationSuffix
-} from '../../utils/continuedText';
+} from '../../utils/exportMarkup';
 
 const MAXIMUM_NAME_LENGTH = 10;
 const MAXIMUM_CELL_LENGTH = 254;

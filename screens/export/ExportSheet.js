@@ -1,9 +1,9 @@
-import React, {useState} from 'react';
+import React from 'react';
 import {useTranslation} from 'react-i18next';
 
 import useServices from '../../hooks/useServices';
-import {Banner, BottomSheet, ListRow, ProgressBar} from '../components';
-import ExportError from './components/ExportError';
+import {Banner, BottomSheet} from '../components';
+import FormatSheet from './components/FormatSheet';
 import useExport from './hooks/useExport';
 
 // Titles and descriptions are translation keys.
@@ -13,6 +13,18 @@ const FORMAT_OPTIONS = [
         icon: 'file-document-outline',
         title: 'Record (PDF)',
         description: 'For a customer or an inspector'
+    },
+    {
+        format: 'shapefile',
+        icon: 'layers-outline',
+        title: 'Shapefile',
+        description: 'Coverage and track, for an agronomist'
+    },
+    {
+        format: 'isoxml',
+        icon: 'tractor-variant',
+        title: 'ISOXML',
+        description: 'Field and task, for ISOBUS farm software'
     },
     {
         format: 'kml',
@@ -43,17 +55,14 @@ const FORMAT_OPTIONS = [
 const OpenExportSheet = ({job, onClose}) => {
     const {t} = useTranslation();
     const services = useServices();
-    const [formatTitle, setFormatTitle] = useState(null);
-    const {startExport, isPending, progress, errorCode} = useExport(
-        ({format, title}, options) => {
-            setFormatTitle(title);
-            return services.exports.exportJob(job.id, format, options);
-        },
+    const exportState = useExport(
+        (format, options) =>
+            services.exports.exportJob(job.id, format, options),
         {onClose}
     );
     // The point count of a job that is recording lags behind its points.
     const isEmpty =
-        errorCode === 'nothingRecorded' ||
+        exportState.errorCode === 'nothingRecorded' ||
         (job.pointCount === 0 && job.status !== 'recording');
     const sheetProps = {isVisible: true, title: t('Export'), onClose};
 
@@ -69,30 +78,13 @@ const OpenExportSheet = ({job, onClose}) => {
         );
     }
 
-    const footer = isPending ? (
-        <ProgressBar
-            label={t('Preparing {{format}}…', {format: t(formatTitle)})}
-            progress={progress}
-        />
-    ) : (
-        errorCode && <ExportError errorCode={errorCode} />
-    );
-
-    // The rows stay while the file is written: a shorter sheet would let a
-    // second tap land on the backdrop, which closes it and cancels the export.
     return (
-        <BottomSheet {...sheetProps} isFlush footer={footer}>
-            {FORMAT_OPTIONS.map(option => (
-                <ListRow
-                    key={option.format}
-                    icon={option.icon}
-                    title={t(option.title)}
-                    description={t(option.description)}
-                    isDisabled={isPending}
-                    onPress={() => startExport(option)}
-                />
-            ))}
-        </BottomSheet>
+        <FormatSheet
+            title={t('Export')}
+            options={FORMAT_OPTIONS}
+            exportState={exportState}
+            onClose={onClose}
+        />
     );
 };
 

@@ -5,6 +5,7 @@ const MESSAGE_BY_CODE = {
     nothingRecorded: 'Nothing recorded',
     storageFull:
         'This phone is out of storage. Free some space, then try again.',
+    noFields: 'This field was deleted.',
     coverageFailed:
         'The area of this job is not calculated. Tap Calculate again on the job, or export its GPS points as CSV.'
 };

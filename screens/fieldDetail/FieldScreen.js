@@ -11,6 +11,7 @@ import useCurrentMinute from '../../hooks/useCurrentMinute';
 import useQuery from '../../hooks/useQuery';
 import BoundarySheet from '../boundary/components/BoundarySheet';
 import {ActionTile, Banner, Button, MapScreen, spacing} from '../components';
+import FieldExportSheet from '../export/FieldExportSheet';
 import useRestrictions from '../fields/hooks/useRestrictions';
 import BoundaryMap from './components/BoundaryMap';
 import DeleteFieldDialog from './components/DeleteFieldDialog';
@@ -32,6 +33,7 @@ const FieldScreen = ({navigation, route}) => {
     // Keeps the screen as it is from the delete prompt until the screen has closed.
     const [fieldToDelete, setFieldToDelete] = useState(null);
     const [isBoundarySheetVisible, setIsBoundarySheetVisible] = useState(false);
+    const [isExportSheetVisible, setIsExportSheetVisible] = useState(false);
     const field = fieldToDelete ?? value;
 
     if (!field) {
@@ -92,6 +94,11 @@ const FieldScreen = ({navigation, route}) => {
                     }
                     onPress={() => openRoute('FieldFlags')}
                 />
+                <ActionTile
+                    icon="export-variant"
+                    label={t('Export')}
+                    onPress={() => setIsExportSheetVisible(true)}
+                />
             </View>
             <EarlierJobsOffer field={field} />
             <FieldJobList fieldId={fieldId} />
@@ -99,6 +106,11 @@ const FieldScreen = ({navigation, route}) => {
                 fieldId={fieldId}
                 isVisible={isBoundarySheetVisible}
                 onClose={() => setIsBoundarySheetVisible(false)}
+            />
+            <FieldExportSheet
+                fieldIds={[fieldId]}
+                isVisible={isExportSheetVisible}
+                onClose={() => setIsExportSheetVisible(false)}
             />
             <DeleteFieldDialog
                 field={field}

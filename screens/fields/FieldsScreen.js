@@ -7,12 +7,14 @@ import DriveBanner from '../boundaryDrive/DriveBanner';
 import {
     EmptyState,
     FailureState,
+    ListRow,
     LoadingState,
     Screen,
     SearchField,
     sizes,
     spacing
 } from '../components';
+import FieldExportSheet from '../export/FieldExportSheet';
 import MainMenu from '../jobs/components/MainMenu';
 import AddFieldSheet from './components/AddFieldSheet';
 import FieldList from './components/FieldList';
@@ -115,8 +117,19 @@ const FieldsScreen = ({navigation}) => {
             }>
             {!isSearching && <DriveBanner style={hasFields && styles.banner} />}
             {renderBody()}
-            <MainMenu
-                isVisible={visibleSheet === 'menu'}
+            <MainMenu isVisible={visibleSheet === 'menu'} onClose={closeSheet}>
+                {hasFields && (
+                    <ListRow
+                        icon="export-variant"
+                        title={t('Export all fields')}
+                        description={t('Shapefile, ISOXML, KML or GeoJSON')}
+                        onPress={() => setVisibleSheet('export')}
+                    />
+                )}
+            </MainMenu>
+            <FieldExportSheet
+                fieldIds={fieldList.allFieldIds}
+                isVisible={visibleSheet === 'export'}
                 onClose={closeSheet}
             />
             <AddFieldSheet

@@ -1,6 +1,7 @@
 import {
     callPreview,
     createJob,
+    loadSampleFields,
     navigate,
     pressButton,
     pressControl,
@@ -16,6 +17,13 @@ async function openSeasonReport(page) {
     await recordJob(page);
     await pressButton(page, 'Menu');
     await pressButton(page, 'Season report');
+}
+
+async function openFieldsMenu(page) {
+    await loadSampleFields(page);
+    await pressControl(page.getByRole('tab', {name: 'Fields'}));
+    await page.getByText('Home place').first().waitFor();
+    await pressButton(page, 'Menu');
 }
 
 export default [
@@ -45,6 +53,26 @@ export default [
             await openExportSheet(page, await recordJob(page));
             await callPreview(page, 'adapters.files.setFreeBytes', 0);
             await pressButton(page, 'Record (PDF)');
+            await page.getByText('out of storage').waitFor();
+        }
+    },
+    {
+        name: 'field',
+        isFullest: true,
+        async arrange(page) {
+            const field = (await loadSampleFields(page))['Home place'];
+            await navigate(page, 'Field', {fieldId: field.id});
+            await pressButton(page, 'Export');
+        }
+    },
+    {name: 'fields-menu', arrange: openFieldsMenu},
+    {
+        name: 'all-fields-storage-full',
+        async arrange(page) {
+            await openFieldsMenu(page);
+            await pressButton(page, 'Export all fields');
+            await callPreview(page, 'adapters.files.setFreeBytes', 0);
+            await pressButton(page, 'Shapefile');
             await page.getByText('out of storage').waitFor();
         }
     },

@@ -33,6 +33,7 @@ export default function useFieldList(search) {
         status:
             summaries.status === 'ready' ? activity.status : summaries.status,
         isEmpty: entries.length === 0,
+        allFieldIds: entries.map(({field}) => field.id),
         fields,
         rows,
         activityByField: activity.value,

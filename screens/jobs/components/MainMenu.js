@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {BottomSheet, ListRow} from '../../components';
 import SeasonReportSheet from '../../export/SeasonReportSheet';
 
-/** The menu of the home tabs, and the sheet that it opens. */
-const MainMenu = ({isVisible, onClose}) => {
+/** The menu of the home tabs, and the sheet that it opens. `children` are the rows of one tab. */
+const MainMenu = ({isVisible, onClose, children}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const [isReportVisible, setIsReportVisible] = useState(false);
@@ -28,6 +28,7 @@ const MainMenu = ({isVisible, onClose}) => {
                 title={t('Menu')}
                 isVisible={isVisible}
                 onClose={onClose}>
+                {children}
                 <ListRow
                     icon="cog-outline"
                     title={t('Settings')}

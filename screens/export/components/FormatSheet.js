@@ -1,0 +1,53 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {BottomSheet, ListRow, ProgressBar} from '../../components';
+import ExportError from './ExportError';
+
+/**
+ * A row for each of `options`, `{format, icon, title, description}` with translation
+ * keys, and the progress or failure of `exportState`, which comes from `useExport`.
+ */
+const FormatSheet = ({title, options, exportState, onClose}) => {
+    const {t} = useTranslation();
+    const {startExport, isPending, progress, errorCode} = exportState;
+    const [formatTitle, setFormatTitle] = useState(null);
+
+    const handleSelect = option => {
+        setFormatTitle(option.title);
+        startExport(option.format);
+    };
+
+    const footer = isPending ? (
+        <ProgressBar
+            label={t('Preparing {{format}}…', {format: t(formatTitle)})}
+            progress={progress}
+        />
+    ) : (
+        errorCode && <ExportError errorCode={errorCode} />
+    );
+
+    // The rows stay while the file is written: a shorter sheet would let a
+    // second tap land on the backdrop, which closes it and cancels the export.
+    return (
+        <BottomSheet
+            isVisible
+            isFlush
+            title={title}
+            footer={footer}
+            onClose={onClose}>
+            {options.map(option => (
+                <ListRow
+                    key={option.format}
+                    icon={option.icon}
+                    title={t(option.title)}
+                    description={t(option.description)}
+                    isDisabled={isPending}
+                    onPress={() => handleSelect(option)}
+                />
+            ))}
+        </BottomSheet>
+    );
+};
+
+export default FormatSheet;
