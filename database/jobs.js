@@ -68,3 +68,17 @@ export const saveRoadOfferDismissal = (connection, jobId) =>
         'UPDATE jobs SET is_road_offer_dismissed = 1 WHERE id = ?',
         [jobId]
     );
+
+export async function readSectionStates(connection, jobId) {
+    const {rows} = await connection.execute(
+        'SELECT section_states FROM jobs WHERE id = ?',
+        [jobId]
+    );
+    return rows[0]?.section_states ?? null;
+}
+
+export const saveSectionStates = (connection, jobId, states) =>
+    connection.execute('UPDATE jobs SET section_states = ? WHERE id = ?', [
+        states,
+        jobId
+    ]);

@@ -1,9 +1,10 @@
 import {yieldToEventLoop} from '../utils/runSteps';
+import {areValidStates} from '../utils/sections';
 
 /** The most points that one statement reads or writes. */
 export const POINT_PAGE_SIZE = 500;
 
-const ROW_PLACEHOLDERS = '(?, ?, ?, ?, ?, ?, ?, ?, ?)';
+const ROW_PLACEHOLDERS = '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?)';
 const MAXIMUM_LATITUDE = 90;
 const MAXIMUM_LONGITUDE = 180;
 const MAXIMUM_TIME_MS = Date.UTC(9999, 11, 31);
@@ -11,7 +12,22 @@ const MAXIMUM_TIME_MS = Date.UTC(9999, 11, 31);
 const isInRange = (value, minimum, maximum) =>
     Number.isFinite(value) && value >= minimum && value <= maximum;
 
+// As in "110 3,4,3": the states, then the width of each section.
+const encodeSections = sections =>
+    sections ? `${sections.states} ${sections.widthsM.join(',')}` : null;
+
+/** Returns null for corrupt text. */
+function decodeSections(text) {
+    const [states, widthsText = ''] = String(text).split(' ');
+    const widthsM = widthsText.split(',').map(Number);
+    return areValidStates(states, widthsM.length) &&
+        widthsM.every(widthM => Number.isFinite(widthM) && widthM > 0)
+        ? {states, widthsM}
+        : null;
+}
+
 const isValidRow = row =>
+    (row.sections === null || decodeSections(row.sections) !== null) &&
     isInRange(row.t, 0, MAXIMUM_TIME_MS) &&
     isInRange(row.lat, -MAXIMUM_LATITUDE, MAXIMUM_LATITUDE) &&
     isInRange(row.lon, -MAXIMUM_LONGITUDE, MAXIMUM_LONGITUDE);
@@ -25,7 +41,8 @@ const decodeRow = (row, startsSegment) => ({
     accuracyM: decodeOptionalNumber(row.accuracy_m),
     speedMps: decodeOptionalNumber(row.speed_mps),
     headingDeg: decodeOptionalNumber(row.heading_deg),
-    startsSegment
+    startsSegment,
+    ...(row.sections !== null && {sections: decodeSections(row.sections)})
 });
 
 /** Inserts up to POINT_PAGE_SIZE points atomically, from `firstRowIndex` on. */
@@ -39,11 +56,12 @@ export function insertPoints(connection, passKey, firstRowIndex, points) {
         point.accuracyM ?? null,
         point.speedMps ?? null,
         point.headingDeg ?? null,
-        Number(point.startsSegment)
+        Number(point.startsSegment),
+        encodeSections(point.sections)
     ]);
     return connection.execute(
         `INSERT OR REPLACE INTO points (pass_key, point_index, t, lat, lon, accuracy_m,
-            speed_mps, heading_deg, starts_segment)
+            speed_mps, heading_deg, starts_segment, sections)
         VALUES ${points.map(() => ROW_PLACEHOLDERS)}`,
         parameters
     );
@@ -65,7 +83,7 @@ export async function readPointPages(
     for (;;) {
         const {rows} = await connection.execute(
             `SELECT point_index, t, lat, lon, accuracy_m, speed_mps,
-                heading_deg, starts_segment
+                heading_deg, starts_segment, sections
             FROM points WHERE pass_key = ? AND point_index >= ? AND point_index < ?
             ORDER BY point_index LIMIT ?`,
             [passKey, nextRowIndex, endRowIndex, POINT_PAGE_SIZE]

@@ -1,6 +1,7 @@
 import {getCountedPoints, splitIntoSegments} from '../utils/passes';
 import {summarizeJob} from '../utils/record/summarizeJob';
 import {countItems, createBatchSplitter} from './batches';
+import {resolveStates} from '../utils/sections';
 import {buildJobProperties} from './jobProperties';
 
 const listSegments = passes =>
@@ -50,6 +51,8 @@ export function createExportSource(snapshot, context) {
             boundary: outline.boundary ?? []
         },
         fieldLayers,
+        // The section states of a point that has no `sections`.
+        fullStates: resolveStates(job, null),
         segments,
         lines: segments.filter(segment => segment.points.length > 1),
         splitIntoBatches: createBatchSplitter(totalCount, context.onProgress)

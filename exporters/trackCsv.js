@@ -10,11 +10,12 @@ const POINT_COLUMNS = [
     'heading_deg',
     'time',
     'pass',
-    'segment'
+    'segment',
+    'sections'
 ];
 
 // Numbers and times need no escaping, which would take most of the export's time.
-const formatPointCells = (point, segment) =>
+const formatPointCells = (point, segment, fullStates) =>
     [
         point.t,
         point.lat,
@@ -24,7 +25,8 @@ const formatPointCells = (point, segment) =>
         point.headingDeg,
         getIsoTime(point),
         segment.passNumber,
-        segment.segmentNumber
+        segment.segmentNumber,
+        point.sections?.states ?? fullStates
     ].join(',');
 
 /**
@@ -47,7 +49,11 @@ export function* streamTrackCsv(source) {
         for (const points of source.splitIntoBatches(segment.points)) {
             let lines = '';
             for (const point of points) {
-                lines += `${formatPointCells(point, segment)},${lineEnd}`;
+                lines += `${formatPointCells(
+                    point,
+                    segment,
+                    source.fullStates
+                )},${lineEnd}`;
                 lineEnd = nameOnlyLineEnd;
             }
             yield lines;

@@ -1,5 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+import {intersectStates, resolveStates} from '../utils/sections';
+
 const initialState = {
     recordingJobId: null,
     storageError: null,
@@ -7,6 +9,8 @@ const initialState = {
     roadOfferByJobId: {},
     roadRemoval: null,
     flagWarning: null,
+    sectionStatesByJobId: {},
+    boom: null,
     recoveredJobId: null,
     notices: []
 };
@@ -30,5 +34,22 @@ export const selectFlagWarning = state => state.recording.flagWarning;
 export const selectDropReason = state => state.recording.dropReason;
 export const selectRecoveredJobId = state => state.recording.recoveredJobId;
 export const selectNotices = state => state.recording.notices;
+
+/** The implement's pose at the last point of the pass being recorded, or null. */
+export const selectBoom = state => state.recording.boom;
+
+/** The section states that the operator has set. */
+export const selectManualSections = (state, job) =>
+    resolveStates(job, state.recording.sectionStatesByJobId[job.id]);
+
+/** The section states after automatic shut-off. */
+export function selectAppliedSections(state, job) {
+    const boom = selectRecordingJobId(state) === job.id && selectBoom(state);
+    const shutoffStates = job.hasAutoShutoff ? boom?.shutoffSections : null;
+    return intersectStates(
+        selectManualSections(state, job),
+        resolveStates(job, shutoffStates)
+    );
+}
 
 export default recordingSlice.reducer;

@@ -53,6 +53,8 @@
  * @property {number|null} speedMps
  * @property {number|null} headingDeg
  * @property {boolean} startsSegment nothing is painted from the previous point to this one
+ * @property {{states: string, widthsM: number[]}} [sections] for the step that ends
+ *     here, with the section widths of that time; absent when all are on
  */
 
 /**

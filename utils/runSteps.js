@@ -1,4 +1,5 @@
 const TIME_SLICE_MS = 20;
+const MAX_UNSLICED_POINT_COUNT = 20;
 
 export const yieldToEventLoop = () =>
     new Promise(resolve => setTimeout(resolve, 0));
@@ -51,6 +52,15 @@ export function runStepsSync(steps) {
     }
     return step.value;
 }
+
+/**
+ * Runs steps that add `pointCount` points. Time slices need timers, which can
+ * stop while the screen is locked, so only a backlog gets them.
+ */
+export const runPointSteps = (steps, pointCount) =>
+    pointCount > MAX_UNSLICED_POINT_COUNT
+        ? runSteps(steps)
+        : runStepsSync(steps);
 
 /** Maps the progress of one phase, 0 to 1, to its range within the whole. */
 export const scaleProgress = (onProgress, start, end) => progress =>

@@ -10,6 +10,8 @@ test('reads the options as they are typed', () => {
     ).toEqual({
         trackPath: 'north.csv',
         widthM: 27.5,
+        implement: null,
+        hasAutoShutoff: false,
         name: 'north',
         shouldRemoveRoad: true,
         boundaryRequest: null,

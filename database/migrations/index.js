@@ -12,6 +12,7 @@ import jobImplements from './011_job_implements';
 import enteredWork from './012_entered_work';
 import shutoffAnswer from './013_shutoff_answer';
 import jobLoads from './014_job_loads';
+import sections from './015_sections';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
@@ -29,5 +30,6 @@ export const MIGRATIONS = [
     jobImplements,
     enteredWork,
     shutoffAnswer,
-    jobLoads
+    jobLoads,
+    sections
 ];

@@ -3,15 +3,21 @@ import {parseArgs} from 'node:util';
 import {EXPORT_FORMATS} from '../../exporters/exportFormats';
 import {LIMITS} from '../../utils/limits';
 import {parseWidthM} from '../../utils/width';
+import {
+    IMPLEMENT_OPTIONS,
+    joinNegativeValues,
+    parseImplement
+} from './parseImplement';
 
 const FORMATS = Object.keys(EXPORT_FORMATS);
 
-export const USAGE = `Usage: npm run --silent replay -- TRACK.csv --width-m METERS [--name TEXT] [--remove-road] [--boundary FILE [--field NAME]] [--export ${FORMATS.join(
+export const USAGE = `Usage: npm run --silent replay -- TRACK.csv --width-m METERS [--name TEXT] [--remove-road] [--rear-offset-m METERS [--towed]] [--side-offset-m METERS] [--section-widths-m A,B,C] [--auto-shutoff] [--boundary FILE [--field NAME]] [--export ${FORMATS.join(
     '|'
 )} --output FILE]`;
 
 const OPTIONS = {
     'width-m': {type: 'string'},
+    ...IMPLEMENT_OPTIONS,
     name: {type: 'string'},
     export: {type: 'string'},
     output: {type: 'string'},
@@ -81,7 +87,7 @@ function parseBoundary({boundary, field}) {
  */
 export function parseArguments(args) {
     const {values, positionals} = parseArgs({
-        args,
+        args: joinNegativeValues(args),
         options: OPTIONS,
         allowPositionals: true
     });
@@ -94,9 +100,12 @@ export function parseArguments(args) {
         );
     }
     const [trackPath] = positionals;
+    const widthM = parseWidth(values['width-m']);
     return {
         trackPath,
-        widthM: parseWidth(values['width-m']),
+        widthM,
+        implement: parseImplement(values, widthM),
+        hasAutoShutoff: values['auto-shutoff'] ?? false,
         name: parseName(values.name, trackPath),
         shouldRemoveRoad: values['remove-road'] ?? false,
         boundaryRequest: parseBoundary(values),

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import {parseNumber} from '../../utils/parseNumber';
+import {areValidStates} from '../../utils/sections';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DECIMAL_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
@@ -43,6 +44,14 @@ const COLUMNS = [
 ];
 const COLUMN_NAMES = COLUMNS.map(({name}) => name);
 
+const createSectionsColumn = sectionCount => ({
+    name: 'sections',
+    member: 'sectionStates',
+    parse: text => text || '1'.repeat(sectionCount),
+    isValid: states => areValidStates(states, sectionCount),
+    expected: `a blank, or a 0 or 1 for each of the ${sectionCount} sections of --section-widths-m`
+});
+
 const normalizeName = cell =>
     cell
         .trim()
@@ -75,9 +84,9 @@ function findHeader(lines) {
     return {lineIndex, names, delimiter: meta.delimiter};
 }
 
-function parseRow(cells, names, lineNumber) {
+function parseRow(cells, {names, columns}, lineNumber) {
     const fix = {};
-    for (const {name, member, parse, isValid, expected} of COLUMNS) {
+    for (const {name, member, parse, isValid, expected} of columns) {
         const text = cells[names.indexOf(name)]?.trim() ?? '';
         fix[member] = parse(text);
         if (!isValid(fix[member])) {
@@ -97,12 +106,16 @@ function parseRow(cells, names, lineNumber) {
 
 /**
  * Parses a track CSV into fixes. A blank accuracy, speed or heading is unknown.
+ * With a `sections` column, each fix has `sectionStates`; a blank is all on.
  *
  * @throws {Error} naming the line, the column and the value of the first fault
  */
-export function parseTrack(text) {
+export function parseTrack(text, {sectionCount = 1} = {}) {
     const lines = text.split(/\r\n|\r|\n/);
     const {lineIndex, names, delimiter} = findHeader(lines);
+    const columns = names.includes('sections')
+        ? [...COLUMNS, createSectionsColumn(sectionCount)]
+        : COLUMNS;
     const fixes = [];
     let lineNumber = lineIndex + 1;
     Papa.parse(lines.slice(lineNumber).join('\n'), {
@@ -114,7 +127,7 @@ export function parseTrack(text) {
                 throw new Error(`Line ${lineNumber}: ${errors[0].message}`);
             }
             if (!isBlankRow(cells)) {
-                fixes.push(parseRow(cells, names, lineNumber));
+                fixes.push(parseRow(cells, {names, columns}, lineNumber));
             }
         }
     });

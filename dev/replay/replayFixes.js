@@ -2,6 +2,24 @@ import {LIMITS} from '../../utils/limits';
 
 const BATCH_SIZE = 500;
 
+/** Splits `fixes` into batches, each with the same `sectionStates` throughout. */
+function splitIntoBatches(fixes) {
+    const batches = [];
+    for (const {sectionStates, ...fix} of fixes) {
+        const batch = batches.at(-1);
+        if (
+            batch &&
+            batch.sectionStates === sectionStates &&
+            batch.fixes.length < BATCH_SIZE
+        ) {
+            batch.fixes.push(fix);
+        } else {
+            batches.push({sectionStates, fixes: [fix]});
+        }
+    }
+    return batches;
+}
+
 /** Records `fixes` as a new job, as fast as they are accepted, and finishes it. */
 export async function replayFixes(
     services,
@@ -13,13 +31,16 @@ export async function replayFixes(
     adapters.clock.setTime(fixes[0].t);
     const {id} = await jobs.createJob(details, {field});
     await recorder.start(id);
-    for (let start = 0; start < fixes.length; start += BATCH_SIZE) {
+    for (const batch of splitIntoBatches(fixes)) {
         if (recorder.getState().recordingJobId === null) {
             throw new Error(
                 `The track has more than ${LIMITS.pointCount} points, the limit of a job`
             );
         }
-        await services.drive(fixes.slice(start, start + BATCH_SIZE));
+        if (batch.sectionStates) {
+            await recorder.setSections(id, batch.sectionStates);
+        }
+        await services.drive(batch.fixes);
     }
     adapters.clock.setTime(fixes[fixes.length - 1].t);
     await recorder.finish(id, {shouldRemoveRoad});

@@ -1,5 +1,6 @@
 import {readFile, writeFile} from 'node:fs/promises';
 import {foldText} from '../../utils/search';
+import {getSectionWidthsM} from '../../utils/sections';
 import {getAppliedAreaM2} from '../../utils/record/amounts';
 import {getFieldTotals} from '../../utils/record/fieldTotals';
 import {readFieldsFromPath} from '../inspectBoundaries/readFieldsFromPath';
@@ -7,9 +8,9 @@ import {launchServices} from './launchServices';
 import {parseTrack} from './parseTrack';
 import {replayFixes} from './replayFixes';
 
-async function readTrack(trackPath) {
+async function readTrack(trackPath, sectionCount) {
     try {
-        return parseTrack(await readFile(trackPath, 'utf8'));
+        return parseTrack(await readFile(trackPath, 'utf8'), {sectionCount});
     } catch (error) {
         throw new Error(`${trackPath}: ${error.message}`, {cause: error});
     }
@@ -48,12 +49,17 @@ async function writeExport(services, job, {format, outputPath}) {
 export async function runReplay({
     trackPath,
     widthM,
+    implement,
+    hasAutoShutoff,
     name,
     shouldRemoveRoad,
     boundaryRequest,
     exportRequest
 }) {
-    const fixes = await readTrack(trackPath);
+    const fixes = await readTrack(
+        trackPath,
+        getSectionWidthsM({widthM, implement}).length
+    );
     const services = await launchServices();
     try {
         const field =
@@ -61,7 +67,7 @@ export async function runReplay({
         const job = await replayFixes(
             services,
             fixes,
-            {name, widthM},
+            {name, widthM, implement, hasAutoShutoff},
             {field, shouldRemoveRoad}
         );
         if (job.hasCoverageFailed) {

@@ -3,23 +3,32 @@ import {cutIntoSquares} from '../polygons/squares';
 import {getDirection, getLineLength} from '../polygons/vectors';
 import {createCellChanges} from './cellChanges';
 import {updateMissed} from './missed/updateMissed';
-import {buildSwath, hasSmoothJoint} from './swath';
+import {planSections} from './sectionPlan';
+import {hasSmoothJoint} from './swath';
+
+export const NO_AREAS = {covered: 0, missed: 0, outside: 0, swept: 0};
+
+export function addAreas(a, b) {
+    return {
+        covered: a.covered + b.covered,
+        missed: a.missed + b.missed,
+        outside: a.outside + b.outside,
+        swept: a.swept + b.swept
+    };
+}
 
 function updateOverlap({
     batch,
     isContinuation,
+    plan,
     swathParts,
-    halfWidth,
     cellSize,
     changes,
     getEarlierCovered
 }) {
     const hasSharpJoint = batch.leadIn !== null && !isContinuation;
     const parts = hasSharpJoint
-        ? cutIntoSquares(
-              buildSwath({...batch, leadIn: null}, halfWidth),
-              cellSize
-          )
+        ? cutIntoSquares(plan.buildRings({hasJoint: false}), cellSize)
         : swathParts;
     parts.forEach((rings, key) =>
         changes.addOverlap(key, rings, getEarlierCovered(key))
@@ -31,13 +40,8 @@ function updateOverlap({
  * the `summary` of the update before. The overlap layer costs time and the totals do not need it,
  * so it is computed only by `addOverlapLayer()`.
  */
-export function computeBatchUpdate({
-    batch,
-    previousBatch,
-    grid,
-    field,
-    halfWidth
-}) {
+export function computeBatchUpdate({batch, previousBatch, grid, field, boom}) {
+    const {halfWidth} = boom;
     const {cellSize} = grid;
     const changes = createCellChanges({
         grid,
@@ -48,7 +52,8 @@ export function computeBatchUpdate({
         )
     });
     const isContinuation = previousBatch !== null && hasSmoothJoint(batch);
-    const swath = buildSwath(batch, halfWidth);
+    const plan = planSections({batch, boom, grid, field});
+    const {swath} = plan;
     const swathParts = cutIntoSquares(swath, cellSize);
     // A continuation ignores the previous batch: their joint is neither overlap nor a gap.
     const getEarlierCovered = key =>
@@ -58,6 +63,7 @@ export function computeBatchUpdate({
         batch,
         previousBatch,
         isContinuation,
+        plan,
         swath,
         swathParts,
         halfWidth,
@@ -72,7 +78,11 @@ export function computeBatchUpdate({
     swathParts.forEach((rings, key) => {
         outsideArea += changes.addSwath(key, rings, batch.accuracy);
     });
-    const insideRatio = Math.max(0, 1 - outsideArea / getArea(swath));
+    // Relative to the full width's swath, so that switching a section off never adds swept area.
+    const appliedRatio = Math.min(
+        1,
+        Math.max(0, getArea(swath) - outsideArea) / plan.fullArea
+    );
     const missedSummary = updateMissed(context);
     const coveredBefore = new Map(
         [...swathParts.keys()].map(key => [key, grid.getCell(key).covered])
@@ -81,9 +91,49 @@ export function computeBatchUpdate({
         changedCells: changes.changedCells,
         addedAreas: {
             ...changes.addedAreas,
-            swept: getLineLength(batch.vertices) * 2 * halfWidth * insideRatio
+            swept: getLineLength(batch.vertices) * 2 * halfWidth * appliedRatio
         },
-        summary: {...missedSummary, coveredBefore},
+        summary: {
+            ...missedSummary,
+            coveredBefore,
+            shutoffStates: plan.shutoffStates
+        },
         addOverlapLayer: () => updateOverlap(context)
     };
+}
+
+/**
+ * What consecutive `batches` would change, leaving the grid as it is: `addedAreas`, the last `summary`,
+ * and `buildCells()`, which returns the changed cells with their overlap layer.
+ */
+export function previewBatches({batches, previousBatch, grid, field, boom}) {
+    const cells = new Map();
+    const previewGrid = {
+        cellSize: grid.cellSize,
+        getCell: key => cells.get(key) ?? grid.getCell(key)
+    };
+    let addedAreas = NO_AREAS;
+    let summary = previousBatch;
+    let update = null;
+
+    function buildCells() {
+        update?.addOverlapLayer();
+        update?.changedCells.forEach((cell, key) => cells.set(key, cell));
+        update = null;
+        return cells;
+    }
+
+    for (const batch of batches) {
+        buildCells();
+        update = computeBatchUpdate({
+            batch,
+            previousBatch: summary,
+            grid: previewGrid,
+            field,
+            boom
+        });
+        addedAreas = addAreas(addedAreas, update.addedAreas);
+        summary = update.summary;
+    }
+    return {addedAreas, summary, buildCells};
 }

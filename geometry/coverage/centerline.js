@@ -1,4 +1,5 @@
 import {ramerDouglasPeuckerD} from 'clipper2-ts';
+import isEqual from 'fast-deep-equal';
 import {
     getDirection,
     getDistance,
@@ -7,12 +8,12 @@ import {
     getTurnCosine,
     interpolate,
     moveAlong,
-    roundVertex
+    roundVertex,
+    subtract
 } from '../polygons/vectors';
 import {getMinStepM, COARSE_STEP_M} from '../trackMeter';
 import {toUnits} from './units';
 
-const ENTRY_KEY = 'centerline';
 /** Shorter edges would turn the least jitter into swings of the implement's ends. */
 const MIN_EDGE_WIDTH_RATIO = 0.25;
 const MAX_EDGE_LENGTH = toUnits(25);
@@ -26,7 +27,14 @@ const TOLERANCE_ACCURACY_RATIO = 0.1;
 const MIN_TOLERANCE = toUnits(0.005);
 const MAX_TOLERANCE = toUnits(0.3);
 
-const INITIAL_STATE = {leadIn: null, vertices: [], lastPosition: null};
+const INITIAL_STATE = {
+    leadIn: null,
+    vertices: [],
+    lastPosition: null,
+    sections: null,
+    // The batch's travel along the implement's heading, negative in reverse.
+    advance: 0
+};
 
 /** A batch stays short and nearly straight, so that it is cheap to clip and never overlaps itself. */
 function canExtendBatch(vertices, vertex, maxBatchLength) {
@@ -65,7 +73,7 @@ function extendToPosition(vertices, position, halfWidth) {
     return [...vertices.slice(0, -1), {...position, ...roundVertex(end)}];
 }
 
-function createBatch(leadIn, vertices) {
+function createBatch({leadIn, vertices, sections, advance}) {
     const accuracy = Math.round(
         vertices.reduce((sum, vertex) => sum + vertex.accuracy, 0) /
             vertices.length
@@ -77,7 +85,10 @@ function createBatch(leadIn, vertices) {
     return {
         leadIn,
         vertices: ramerDouglasPeuckerD(vertices, tolerance),
-        accuracy
+        accuracy,
+        stepLength: getLineLength(vertices) / (vertices.length - 1),
+        sections,
+        isReversed: advance < 0
     };
 }
 
@@ -88,13 +99,25 @@ function getNextLeadIn({vertices}) {
 }
 
 /**
- * Thins positions to vertices and cuts them into batches, `{leadIn, vertices, accuracy, endsSegment}`.
- * A batch starts at the last vertex of the one before; `leadIn` is a position on that batch's last
- * edge, or null at a segment's start. `accuracy` is the mean of the reported ones, 0 when unknown.
+ * @typedef {object} Batch it starts at the last vertex of the one before
+ * @property {object|null} leadIn a position on that batch's last edge; null at a segment's start
+ * @property {object[]} vertices
+ * @property {number} accuracy the mean of the reported ones, 0 when unknown
+ * @property {number} stepLength the mean length of an edge before simplification
+ * @property {object|null} sections those of its points
+ * @property {boolean} isReversed the implement moves backward, so its left is the batch's right
+ * @property {boolean} [endsSegment]
  */
-export function createCenterline({store, halfWidth, maxBatchLength}) {
-    let {leadIn, vertices, lastPosition} =
-        store.readRestored(ENTRY_KEY) ?? INITIAL_STATE;
+
+/**
+ * Thins the implement's positions to vertices and cuts them into batches. `getState()` can be passed
+ * back as `state`.
+ */
+export function createCenterline(
+    {halfWidth, maxBatchLength},
+    state = INITIAL_STATE
+) {
+    let {leadIn, vertices, lastPosition, sections, advance} = state;
     const closedBatches = [];
     const minEdgeLength = Math.min(
         toUnits(COARSE_STEP_M),
@@ -107,17 +130,22 @@ export function createCenterline({store, halfWidth, maxBatchLength}) {
             ? extendToPosition(vertices, lastPosition, halfWidth)
             : [];
         return openVertices.length >= 2
-            ? createBatch(leadIn, openVertices)
+            ? createBatch({leadIn, vertices: openVertices, sections, advance})
             : null;
     }
 
-    function addVertex(vertex) {
+    function closeBatch(batch) {
+        closedBatches.push(batch);
+        leadIn = getNextLeadIn(batch);
+        vertices = [{...vertices.at(-1), ...batch.vertices.at(-1)}];
+        advance = 0;
+    }
+
+    function addVertex(vertex, heading) {
         if (!canExtendBatch(vertices, vertex, maxBatchLength)) {
-            const batch = createBatch(leadIn, vertices);
-            closedBatches.push(batch);
-            leadIn = getNextLeadIn(batch);
-            vertices = vertices.slice(-1);
+            closeBatch(createBatch({leadIn, vertices, sections, advance}));
         }
+        advance += getDotProduct(subtract(vertex, vertices.at(-1)), heading);
         vertices = [...vertices, vertex];
     }
 
@@ -128,25 +156,34 @@ export function createCenterline({store, halfWidth, maxBatchLength}) {
         }
         leadIn = null;
         vertices = [position];
+        advance = 0;
     }
 
-    function extendSegment(position, minStepLength) {
+    function extendSegment(position, sample) {
+        // States that lasted less than one edge give way to the next ones.
+        const openBatch = !isEqual(sample.sections, sections) && getOpenBatch();
+        if (openBatch) {
+            closeBatch(openBatch);
+        }
         const lastVertex = vertices[vertices.length - 1];
         const distance = getDistance(lastVertex, position);
+        const minStepLength = toUnits(getMinStepM(sample.accuracyM ?? 0));
         const edgeCount =
             distance < Math.max(minEdgeLength, minStepLength)
                 ? 0
                 : Math.ceil(distance / MAX_EDGE_LENGTH);
+        sections = sample.sections;
         for (let index = 1; index <= edgeCount; index += 1) {
             const {x, y} = roundVertex(
                 interpolate(lastVertex, position, index / edgeCount)
             );
-            addVertex({x, y, accuracy: position.accuracy});
+            addVertex({x, y, accuracy: position.accuracy}, sample.heading);
         }
     }
 
-    /** Returns the batches that the position `{x, y}` of a stored point closes. */
-    function addPosition({x, y}, {startsSegment, accuracyM}) {
+    /** Returns the batches that a sample of the implement tracker closes. */
+    function addSample(sample) {
+        const {x, y, startsSegment, accuracyM} = sample;
         const position = {x, y, accuracy: toUnits(accuracyM ?? 0)};
         if (
             startsSegment ||
@@ -155,16 +192,15 @@ export function createCenterline({store, halfWidth, maxBatchLength}) {
         ) {
             startSegment(position);
         } else {
-            extendSegment(position, toUnits(getMinStepM(accuracyM ?? 0)));
+            extendSegment(position, sample);
         }
         lastPosition = position;
-        store.scheduleWrite(ENTRY_KEY, () => ({
-            leadIn,
-            vertices,
-            lastPosition
-        }));
         return closedBatches.splice(0);
     }
 
-    return {addPosition, getOpenBatch};
+    return {
+        addSample,
+        getOpenBatch,
+        getState: () => ({leadIn, vertices, lastPosition, sections, advance})
+    };
 }

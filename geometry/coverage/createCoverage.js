@@ -1,27 +1,24 @@
+import {getCoverageSettings} from '../../utils/coverageSettings';
 import {runStepsSync} from '../../utils/runSteps';
 import {decodeRing, encodeRing} from '../polygons/rings';
-import {computeBatchUpdate} from './batchUpdate';
-import {createCenterline} from './centerline';
+import {
+    addAreas,
+    computeBatchUpdate,
+    NO_AREAS,
+    previewBatches
+} from './batchUpdate';
 import {createFieldMask} from './fieldMask';
 import {createGrid, LAYERS} from './grid';
+import {createImplementPath} from './implementPath';
 import {buildOutline} from './outline/buildOutline';
 import {createPaint} from './paint/createPaint';
 import {createPlane} from './plane';
+import {createBoom} from './sectionPlan';
 import {createCacheStore} from './cacheStore';
-import {toSquareMeters, toUnits} from './units';
+import {toSquareMeters} from './units';
 
 const COUNTERS_KEY = 'counters';
 const PREVIOUS_BATCH_KEY = 'previousBatch';
-const NO_AREAS = {covered: 0, missed: 0, outside: 0, swept: 0};
-
-function addAreas(a, b) {
-    return {
-        covered: a.covered + b.covered,
-        missed: a.missed + b.missed,
-        outside: a.outside + b.outside,
-        swept: a.swept + b.swept
-    };
-}
 
 function encodeSummary({coveredBefore, ...summary}) {
     return {
@@ -47,20 +44,23 @@ function* selectRemaining(outlineSteps) {
 }
 
 /**
- * The ground that an implement `widthM` wide covers along a growing list of points; see docs/acres.md.
+ * The ground that a job's implement covers along a growing list of points; see docs/acres.md. It takes
+ * the job's `widthM` and, optionally, its `implement` and `hasAutoShutoff`.
  *
- * Closed batches of the centerline are merged into the grid. The open batch is only previewed, so
+ * Closed batches of the centerline are merged into the grid. Open batches are only previewed, so
  * every result depends on the points alone and not on when it was asked for. `cacheEntries` is the set
  * that `takeChangedEntries()` has built up; if it is incomplete or damaged, this throws.
  *
  * With a `boundary`, the coordinates of a GeoJSON MultiPolygon, only the ground inside it counts. The
  * rest is the `outside` layer and `outsideM2`, which are absent without one.
  */
-export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
-    const halfWidth = toUnits(widthM / 2);
+export function createCoverage({boundary = null, cacheEntries = [], ...job}) {
+    const settings = getCoverageSettings(job);
+    const {widthM, implement} = settings;
+    const boom = createBoom(settings);
     const store = createCacheStore({
         cacheEntries,
-        settings: {widthM, boundary}
+        settings: {...settings, boundary}
     });
     const plane = createPlane(store);
     const grid = createGrid({store, widthM});
@@ -71,9 +71,11 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
         widthM
     });
     const paint = createPaint({store, grid, plane});
-    const centerline = createCenterline({
+    const path = createImplementPath({
         store,
-        halfWidth,
+        plane,
+        implement,
+        halfWidth: boom.halfWidth,
         maxBatchLength: grid.cellSize
     });
     const restoredSummary = store.readRestored(PREVIOUS_BATCH_KEY);
@@ -91,7 +93,7 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
             previousBatch: batchBefore,
             grid,
             field,
-            halfWidth
+            boom
         });
         update.addOverlapLayer();
         update.changedCells.forEach((cell, key) => grid.setCell(key, cell));
@@ -107,29 +109,19 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
         });
     }
 
-    /** What the open batch would change, or null when it has no edge yet. */
     function getOpenUpdate() {
-        if (preview.update === undefined) {
-            const batch = centerline.getOpenBatch();
-            preview.update =
-                batch &&
-                computeBatchUpdate({
-                    batch,
-                    previousBatch,
-                    grid,
-                    field,
-                    halfWidth
-                });
-        }
+        preview.update ??= previewBatches({
+            batches: path.listOpenBatches(),
+            previousBatch,
+            grid,
+            field,
+            boom
+        });
         return preview.update;
     }
 
     function getOpenCells() {
-        if (!preview.cells) {
-            const update = getOpenUpdate();
-            update?.addOverlapLayer();
-            preview.cells = update?.changedCells ?? new Map();
-        }
+        preview.cells ??= getOpenUpdate().buildCells();
         return preview.cells;
     }
 
@@ -150,9 +142,7 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
 
     function addPoint(point) {
         preview = {};
-        centerline
-            .addPosition(plane.toVertex(point), point)
-            .forEach(mergeBatch);
+        path.addPoint(point).forEach(mergeBatch);
         pointCount += 1;
         store.scheduleWrite(COUNTERS_KEY, () => ({pointCount, areas}));
     }
@@ -160,7 +150,7 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
     function getTotals() {
         const {covered, missed, outside, swept} = addAreas(
             areas,
-            getOpenUpdate()?.addedAreas ?? NO_AREAS
+            getOpenUpdate().addedAreas
         );
         return {
             areaM2: toSquareMeters(covered),
@@ -168,6 +158,15 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
             missedM2: toSquareMeters(Math.max(0, missed)),
             ...(boundary && {outsideM2: toSquareMeters(outside)})
         };
+    }
+
+    /** The implement's pose at the last point, or null. `shutoffSections` is null without automatic shut-off. */
+    function getBoom() {
+        const pose = path.getPose();
+        const summary = boom.hasAutoShutoff ? getOpenUpdate().summary : null;
+        return (
+            pose && {...pose, shutoffSections: summary?.shutoffStates ?? null}
+        );
     }
 
     /** A generator that returns the paint of the points added so far; more may be added meanwhile. */
@@ -215,6 +214,8 @@ export function createCoverage({widthM, boundary = null, cacheEntries = []}) {
     return {
         addPoint,
         getTotals,
+        getPose: path.getPose,
+        getBoom,
         buildPaint,
         getPaint: () => runStepsSync(buildPaint()),
         takeChangedEntries: store.takeChangedEntries,

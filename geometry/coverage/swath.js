@@ -1,4 +1,5 @@
 import {bufferLine} from '../polygons/clipping';
+import {toExterior} from '../polygons/rings';
 import {
     getCrossProduct,
     getDirection,
@@ -21,6 +22,14 @@ const JOINT_MARGIN = toUnits(0.05);
 export const hasSmoothJoint = ({leadIn, vertices}) =>
     leadIn !== null &&
     getTurnCosine([leadIn, vertices[0]], vertices) >= MIN_SMOOTH_JOINT_COSINE;
+
+export const listEdges = vertices =>
+    vertices.slice(1).map((end, index) => ({
+        start: vertices[index],
+        end,
+        direction: getDirection(vertices[index], end),
+        length: getDistance(vertices[index], end)
+    }));
 
 const getCorner = (vertex, direction, offset) =>
     moveAlong(vertex, getLeftNormal(direction), offset);
@@ -75,12 +84,7 @@ function buildJoint(leadIn, {start, direction}, halfWidth) {
  */
 export function buildSwath(batch, halfWidth) {
     const {leadIn, vertices} = batch;
-    const edges = vertices.slice(1).map((end, index) => ({
-        start: vertices[index],
-        end,
-        direction: getDirection(vertices[index], end),
-        length: getDistance(vertices[index], end)
-    }));
+    const edges = listEdges(vertices);
     const right = buildSide(edges, -halfWidth);
     const left = buildSide(edges, halfWidth);
     if (!left || !right || (leadIn && !hasSmoothJoint(batch))) {
@@ -88,4 +92,53 @@ export function buildSwath(batch, halfWidth) {
     }
     const joint = leadIn ? buildJoint(leadIn, edges[0], halfWidth) : [];
     return [[...right, ...left.reverse(), ...joint].map(roundVertex)];
+}
+
+/** The part of a span's joint that opens outside the turn from `previousDirection` into an edge. */
+function buildSpanJoint(previousDirection, {start, direction}, span) {
+    const isLeftTurn = getCrossProduct(previousDirection, direction) > 0;
+    const clampToOuterSide = isLeftTurn ? Math.min : Math.max;
+    const [right, left] = [span.right, span.left].map(offset =>
+        clampToOuterSide(offset, 0)
+    );
+    const [inner, outer] = isLeftTurn ? [left, right] : [right, left];
+    const rear = moveAlong(start, previousDirection, -JOINT_MARGIN);
+    const ring = [
+        getCorner(rear, previousDirection, inner),
+        getCorner(rear, previousDirection, outer),
+        getCorner(start, previousDirection, outer),
+        getCorner(start, direction, outer),
+        getCorner(start, direction, inner)
+    ];
+    return inner === outer ? [] : [toExterior(ring.map(roundVertex))];
+}
+
+/**
+ * Like `buildSwath`, for the `span` of the boom between the offsets `right` and `left`, both measured
+ * to the left of `edges`. The rings overlap until they are united.
+ *
+ * @param previousDirection that of the edge before the first, or null
+ */
+export function buildSpanRings(edges, span, previousDirection) {
+    const [first, ...rest] = edges;
+    const margin = previousDirection ? JOINT_MARGIN : 0;
+    const start = moveAlong(first.start, first.direction, -margin);
+    const [right, left] = [span.right, span.left].map(offset =>
+        buildSide([{...first, start}, ...rest], offset)
+    );
+    if (!left || !right) {
+        return edges.flatMap((edge, index) =>
+            buildSpanRings(
+                [edge],
+                span,
+                edges[index - 1]?.direction ?? previousDirection
+            )
+        );
+    }
+    return [
+        [...right, ...left.reverse()].map(roundVertex),
+        ...(previousDirection
+            ? buildSpanJoint(previousDirection, first, span)
+            : [])
+    ];
 }

@@ -16,6 +16,16 @@ export function getDirection(a, b) {
 
 export const getLeftNormal = direction => ({x: -direction.y, y: direction.x});
 
+/** Counterclockwise, by `angle` radians. */
+export function rotate({x, y}, angle) {
+    const [sine, cosine] = [Math.sin(angle), Math.cos(angle)];
+    return {x: x * cosine - y * sine, y: x * sine + y * cosine};
+}
+
+/** The counterclockwise angle between two directions, from -pi to pi. */
+export const getAngle = (from, to) =>
+    Math.atan2(getCrossProduct(from, to), getDotProduct(from, to));
+
 export function moveAlong(origin, direction, distance) {
     return {
         x: origin.x + direction.x * distance,

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import {FORMAT_VERSION} from '../../utils/backupRules';
 import {upgradePass} from '../../utils/passes';
 import {resolveUtcOffsetMinutes} from '../../utils/record/days';
@@ -11,8 +13,28 @@ const ESTIMATED_BYTES_PER_POINT = 100;
 export const estimateDocumentBytes = pointCount =>
     ESTIMATED_DETAILS_BYTES + pointCount * ESTIMATED_BYTES_PER_POINT;
 
+/** The ranges of consecutive points that have the same sections off. */
+function listSectionRuns(points) {
+    const runs = [];
+    points.forEach(({sections}, index) => {
+        if (!sections) {
+            return;
+        }
+        if (isEqual(sections, points[index - 1]?.sections)) {
+            runs.at(-1).endIndex += 1;
+        } else {
+            runs.push({startIndex: index, endIndex: index + 1, ...sections});
+        }
+    });
+    return runs;
+}
+
 function encodePoints(points) {
-    const columns = {segmentStarts: []};
+    const sectionRuns = listSectionRuns(points);
+    const columns = {
+        segmentStarts: [],
+        ...(sectionRuns.length > 0 && {sectionRuns})
+    };
     for (const name of COLUMN_NAMES) {
         columns[name] = points.map(point => point[name]);
     }
@@ -26,7 +48,7 @@ function encodePoints(points) {
 
 function decodePoints(columns) {
     const segmentStarts = new Set(columns.segmentStarts);
-    return columns.t.map((t, index) => ({
+    const points = columns.t.map((t, index) => ({
         t,
         lat: columns.lat[index],
         lon: columns.lon[index],
@@ -35,6 +57,13 @@ function decodePoints(columns) {
         headingDeg: columns.headingDeg[index],
         startsSegment: segmentStarts.has(index)
     }));
+    for (const {startIndex, endIndex, ...sections} of columns.sectionRuns ??
+        []) {
+        for (let index = startIndex; index < endIndex; index += 1) {
+            points[index].sections = sections;
+        }
+    }
+    return points;
 }
 
 const encodeSummary = (summary, clock) => ({

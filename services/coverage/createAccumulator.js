@@ -144,16 +144,26 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
         passMeter = createPassMeter(pass);
     }
 
+    /** The implement's position after the last painted step. A step keeps it as `end` once its segment has ended. */
+    function getPaintEnd() {
+        const {lat, lon} =
+            lastPaintedStep.end ?? coverage.getPose() ?? lastPaintedStep.to;
+        return {lat, lon};
+    }
+
     function paintPoint(point) {
-        coverage.addPoint(point);
         if (!point.startsSegment) {
             lastPaintedStep = {from: lastPoint, to: point};
+        } else if (lastPaintedStep) {
+            lastPaintedStep = {...lastPaintedStep, end: getPaintEnd()};
         }
+        coverage.addPoint(point);
         lastPoint = point;
     }
 
     return {
         getTotals,
+        getBoom: coverage.getBoom,
         buildPaint: coverage.buildPaint,
         buildOutline: coverage.buildOutline,
         buildRemainingOutline: coverage.buildRemainingOutline,
@@ -195,7 +205,7 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
             }
             const {from, to} = lastPaintedStep;
             const headingDeg = to.headingDeg ?? getBearingDeg(from, to);
-            return {lat: to.lat, lon: to.lon, headingDeg};
+            return {...getPaintEnd(), headingDeg};
         },
 
         hasUnsavedPoints: () => unsavedPointCount > 0,

@@ -50,6 +50,8 @@ function guardCoverage(coverage, boundary) {
             totals = runGuarded(coverage.getTotals, totals);
             return totals;
         },
+        getPose: () => runGuarded(coverage.getPose, null),
+        getBoom: () => runGuarded(coverage.getBoom, null),
         *buildPaint() {
             try {
                 paint = yield* coverage.buildPaint();
@@ -73,16 +75,13 @@ function guardCoverage(coverage, boundary) {
  * includes, so loading replays only the points after it.
  */
 export function createAccumulatorStorage({database, createCoverage}) {
-    const createEmptyAccumulator = ({widthM, boundary}) =>
+    const createEmptyAccumulator = ({job, boundary}) =>
         createAccumulator(
-            guardCoverage(createCoverage({widthM, boundary}), boundary)
+            guardCoverage(createCoverage({...job, boundary}), boundary)
         );
 
     /** Resolves to null for a checkpoint of another format, and rejects for a corrupt one. */
-    async function restoreCheckpoint(
-        {state, cacheEntries},
-        {widthM, boundary}
-    ) {
+    async function restoreCheckpoint({state, cacheEntries}, {job, boundary}) {
         if (hasOtherFormat(cacheEntries)) {
             return null;
         }
@@ -90,7 +89,7 @@ export function createAccumulatorStorage({database, createCoverage}) {
             await yieldToEventLoop();
         }
         const coverage = guardCoverage(
-            createCoverage({widthM, boundary, cacheEntries}),
+            createCoverage({...job, boundary, cacheEntries}),
             boundary
         );
         const accumulator = createAccumulator(coverage, state);
@@ -145,15 +144,15 @@ export function createAccumulatorStorage({database, createCoverage}) {
             logError(`The checkpoint of job ${jobId} is corrupt`, error);
             return null;
         };
-        // One transaction, since an edit of the width or the field replaces them together.
-        const [{widthM}, boundary, checkpoint] = await database.runTransaction(
+        // One transaction, since an edit of the implement or the field replaces them together.
+        const [job, boundary, checkpoint] = await database.runTransaction(
             async connection => [
                 await requireJob(connection, jobId),
                 await readJobBoundary(connection, jobId),
                 await readCheckpoint(connection, jobId).catch(reportCorruption)
             ]
         );
-        const settings = {widthM, boundary};
+        const settings = {job, boundary};
         const restoredAccumulator =
             checkpoint &&
             (await restoreCheckpoint(checkpoint, settings).catch(

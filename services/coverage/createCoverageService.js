@@ -3,15 +3,14 @@ import {readJobBoundary} from '../../database/jobBoundaries';
 import {requireJob, reviseJob, updateJobRow} from '../../database/jobs';
 import {logError} from '../../utils/logError';
 import {getAppliedAreaM2} from '../../utils/record/amounts';
-import {runSteps, runStepsSync, scaleProgress} from '../../utils/runSteps';
+import {runPointSteps, runSteps, scaleProgress} from '../../utils/runSteps';
 import {formatIsoTime} from '../../utils/time';
 import {createAccumulatorStorage} from './createAccumulatorStorage';
 import {createOpenJobs} from './createOpenJobs';
 import {assertComplete, createOutlineCache} from './createOutlineCache';
+import {createShutoffEstimator} from './createShutoffEstimator';
 
 const REBUILD_PROGRESS_SHARE = 0.7;
-// Time slices need timers, so only a backlog of more points than this gets them.
-const MAX_UNSLICED_POINT_COUNT = 20;
 
 /**
  * The one owner of what is derived from a job's points: totals, paint, outline,
@@ -101,7 +100,7 @@ export function createCoverageService({
     ) {
         const jobId = job.id;
         const accumulator = accumulatorStorage.createEmptyAccumulator({
-            widthM: job.widthM,
+            job,
             boundary:
                 boundary === undefined
                     ? await readJobBoundary(database, jobId)
@@ -170,12 +169,9 @@ export function createCoverageService({
         return {
             /** `endRowIndex` is the row after the last of `points`. */
             async addPoints(passRow, points, endRowIndex) {
-                const runAddition =
-                    points.length > MAX_UNSLICED_POINT_COUNT
-                        ? runSteps
-                        : runStepsSync;
-                await runAddition(
-                    getAccumulator().addPoints(passRow, points, endRowIndex)
+                await runPointSteps(
+                    getAccumulator().addPoints(passRow, points, endRowIndex),
+                    points.length
                 );
                 openJobs.updatePaint(jobId);
             },
@@ -186,6 +182,7 @@ export function createCoverageService({
                     attemptRepair(jobId);
                 }
             },
+            getBoom: () => getAccumulator().getBoom(),
             publishTotals: () => openJobs.publishTotals(jobId),
             publishResumePoint: () => openJobs.publishResumePoint(jobId),
             hasUnsavedPoints: () => getAccumulator().hasUnsavedPoints(),
@@ -238,6 +235,10 @@ export function createCoverageService({
         getOutline: outlineCache.getOutline,
         invalidateOutline: outlineCache.invalidateOutline,
         initialize: outlineCache.queueMissingOutlines,
+        estimateShutoffSavingM2: createShutoffEstimator({
+            database,
+            accumulatorStorage
+        }),
         getRemainingOutline,
         loadJob,
         rebuildJob,

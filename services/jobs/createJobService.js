@@ -16,6 +16,7 @@ import {
     reviseJob
 } from '../../database/jobs';
 import {readMeanAccuracyM} from '../../database/points';
+import {getCoverageSettings} from '../../utils/coverageSettings';
 import {foldText, splitSearchTerms} from '../../utils/search';
 import {formatIsoTime} from '../../utils/time';
 import {createJobTransfer} from './createJobTransfer';
@@ -128,7 +129,7 @@ export function createJobService({
             coverage.closeJob(job.id);
             jobEvents.emit({type: 'saved', jobId: job.id});
         } else if (
-            editedJob.widthM === job.widthM &&
+            isEqual(getCoverageSettings(editedJob), getCoverageSettings(job)) &&
             isEqual(boundary, job.boundary)
         ) {
             await database.runTransaction(writeEdit);

@@ -1,4 +1,5 @@
 import {insertPoints, POINT_PAGE_SIZE} from '../../database/points';
+import {createEmitter} from '../../utils/createEmitter';
 import {createObservable} from '../../utils/createObservable';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {logError} from '../../utils/logError';
@@ -51,6 +52,7 @@ function createPointBuffer(database, passKey) {
  */
 export function createPassWriter({database, coverage, statusWriter}) {
     const observable = createObservable({storageError: null});
+    const boomEmitter = createEmitter();
     const queue = createSerialQueue();
     let openPass = null;
     let isFlushQueued = false;
@@ -77,6 +79,7 @@ export function createPassWriter({database, coverage, statusWriter}) {
         if (points.length > 0) {
             await pass.liveCoverage.addPoints(pass.row, points, endRowIndex);
             pass.hasUnpublishedTotals = true;
+            boomEmitter.emit(pass.liveCoverage.getBoom());
         }
         const isDue =
             pass.closingStatus !== null ||
@@ -175,6 +178,8 @@ export function createPassWriter({database, coverage, statusWriter}) {
     return {
         getState: observable.getState,
         subscribe: observable.subscribe,
+        /** The listener receives the coverage's boom after each painted point. */
+        subscribeToBoom: boomEmitter.subscribe,
         waitUntilIdle: queue.waitUntilIdle,
         dispose: () => clearTimeout(retryTimer),
         isPassOpen: passId => openPass?.row.id === passId,

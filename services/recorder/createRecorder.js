@@ -7,6 +7,7 @@ import {createRecorderState} from './createRecorderState';
 import {createRecordingSession} from './createRecordingSession';
 import {createRoadCommands} from './createRoadCommands';
 import {createRoadMonitor} from './createRoadMonitor';
+import {createSectionControl} from './createSectionControl';
 
 /**
  * The commands of recording. One job records at a time, and a repeated command
@@ -67,6 +68,12 @@ export function createRecorder({
         recorderState,
         vibration
     });
+    const sectionControl = createSectionControl({
+        database,
+        coverage,
+        jobEvents,
+        recorderState
+    });
     let recording = null;
 
     function handleFix({dropReason, isAtPointLimit}) {
@@ -82,7 +89,8 @@ export function createRecorder({
         recording = null;
         recorderState.setState({
             recordingJobId: null,
-            dropReason: null
+            dropReason: null,
+            boom: null
         });
     }
 
@@ -102,11 +110,13 @@ export function createRecorder({
 
     async function beginRecording(jobId, onProgress) {
         await coverage.loadJob(jobId, {onProgress});
+        await sectionControl.loadJob(jobId);
         const {pointCapacity} = await passWriter.beginPass(jobId);
         const session = createRecordingSession({
             location,
             passWriter,
             pointCapacity,
+            getSections: () => sectionControl.getPointSections(jobId),
             onFix: handleFix
         });
         recording = {jobId, session};
@@ -221,6 +231,7 @@ export function createRecorder({
         start,
         pause,
         finish,
+        setSections: sectionControl.setSections,
         ...roadCommands,
         dismissFlagWarning: flagMonitor.dismissFlagWarning,
         dismissRecovery,
@@ -233,6 +244,7 @@ export function createRecorder({
             await backgroundRecording.waitUntilIdle();
             await coverage.waitUntilIdle();
             await roadMonitor.waitUntilIdle();
+            await sectionControl.waitUntilIdle();
             await flagMonitor.waitUntilIdle();
         },
 

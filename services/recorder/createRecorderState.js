@@ -59,6 +59,8 @@ export function createRecorderState({
         roadOfferByJobId: {},
         roadRemoval: null,
         flagWarning: null,
+        sectionStatesByJobId: {},
+        boom: null,
         recoveredJobId: null,
         notices: [],
         ...passWriter.getState()
@@ -100,6 +102,11 @@ export function createRecorderState({
             vibration.vibrate();
         }
         setState({storageError});
+    });
+    passWriter.subscribeToBoom(boom => {
+        if (getState().recordingJobId !== null) {
+            setState({boom});
+        }
     });
     boundaryDrive.subscribe(nextState => {
         const hasBegun = name => nextState[name] && !driveState[name];

@@ -5,6 +5,7 @@ import {createFixFilter} from '../../geometry/fixFilter';
  * `stop()`, and holds the location watch for that time.
  *
  * @param {number} options.pointCapacity how many more points the job can take
+ * @param {Function} options.getSections returns the `sections` of a point recorded now
  * @param {Function} options.onFix called after each fix with
  *     `{dropReason, isAtPointLimit}`
  */
@@ -12,6 +13,7 @@ export function createRecordingSession({
     location,
     passWriter,
     pointCapacity,
+    getSections,
     onFix
 }) {
     const fixFilter = createFixFilter();
@@ -24,7 +26,8 @@ export function createRecordingSession({
     }
 
     const unsubscribe = location.subscribeToFixes(fix => {
-        writePoints(fixFilter.addFix(fix), fix.t);
+        // The states travel with the fix, since the filter may hold it for seconds.
+        writePoints(fixFilter.addFix({...fix, sections: getSections()}), fix.t);
         onFix({
             dropReason: fixFilter.getDropReason(),
             isAtPointLimit: remainingCapacity === 0

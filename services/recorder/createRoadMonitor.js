@@ -6,10 +6,7 @@ import {createRoadDetector} from '../../geometry/road/createRoadDetector';
 import {getCoverageSettingsKey} from '../../utils/coverageSettings';
 import {createKeyedQueue} from '../../utils/createKeyedQueue';
 import {logError} from '../../utils/logError';
-import {runSteps, runStepsSync} from '../../utils/runSteps';
-
-// Time slices need timers, which can stop while the screen is locked.
-const MAX_UNSLICED_POINT_COUNT = 100;
+import {runPointSteps} from '../../utils/runSteps';
 
 /**
  * @typedef {object} RoadOffer
@@ -21,7 +18,7 @@ const MAX_UNSLICED_POINT_COUNT = 100;
 
 const createCursor = (job, boundary) => ({
     settingsKey: getCoverageSettingsKey(job),
-    detector: createRoadDetector({widthM: job.widthM, boundary}),
+    detector: createRoadDetector({...job, boundary}),
     passIndex: 0,
     nextRowIndex: 0,
     pointCount: 0
@@ -78,11 +75,10 @@ export function createRoadMonitor({
                 database,
                 {passKey, firstRowIndex: cursor.nextRowIndex},
                 async (points, nextRowIndex) => {
-                    const runAddition =
-                        points.length > MAX_UNSLICED_POINT_COUNT
-                            ? runSteps
-                            : runStepsSync;
-                    await runAddition(addPoints(cursor.detector, id, points));
+                    await runPointSteps(
+                        addPoints(cursor.detector, id, points),
+                        points.length
+                    );
                     cursor.nextRowIndex = nextRowIndex;
                     cursor.pointCount += points.length;
                 }

@@ -1,4 +1,4 @@
-import {requireJob, reviseJob} from '../../database/jobs';
+import {requireJob, reviseJob, saveSectionStates} from '../../database/jobs';
 import {
     deletePassIfEmpty,
     insertPassRow,
@@ -41,10 +41,13 @@ export function createStatusWriter({
     coverage,
     jobEvents
 }) {
-    function writeStatus(connection, jobId, status) {
+    async function writeStatus(connection, jobId, status) {
         const updatedAt = formatIsoTime(clock.getTime());
         const finishedAt = status === 'finished' ? updatedAt : null;
-        return reviseJob(connection, jobId, {status, updatedAt, finishedAt});
+        await reviseJob(connection, jobId, {status, updatedAt, finishedAt});
+        if (status === 'finished') {
+            await saveSectionStates(connection, jobId, null);
+        }
     }
 
     const emitStatusEvent = (jobId, status) =>

@@ -26,10 +26,10 @@ export function getEndDirection(line) {
 }
 
 /**
- * The left and right borders of the swath along `line`. Their first rays are parallel to the
+ * The left and right borders of the swath of `span` along `line`. Their first rays are parallel to the
  * previous batch's last ones, given by `previousDirection`, so that no wedge between them is skipped.
  */
-export function getSideBorders({line, swath, halfWidth, previousDirection}) {
+export function getSideBorders({line, swath, span, previousDirection}) {
     const length = getLineLength(line);
     return [1, -1].map(side => ({
         length,
@@ -41,7 +41,7 @@ export function getSideBorders({line, swath, halfWidth, previousDirection}) {
             const normal = {x: left.x * side, y: left.y * side};
             const center = getPositionAlongLine(line, offset);
             const distance = Math.max(
-                halfWidth,
+                side > 0 ? span.left : -span.right,
                 ...findCrossings(swath, center, normal)
             );
             return {edge: moveAlong(center, normal, distance), normal};
@@ -49,16 +49,16 @@ export function getSideBorders({line, swath, halfWidth, previousDirection}) {
     }));
 }
 
-/** The flat end of a swath whose outermost edge runs from `innerVertex` to `endVertex`. */
-export function getEndBorder(innerVertex, endVertex, halfWidth) {
+/** The flat end of a swath whose outermost edge runs from `innerVertex` to `endVertex`; `span` is seen along that edge. */
+export function getEndBorder(innerVertex, endVertex, span) {
     const normal = getDirection(innerVertex, endVertex);
     return {
-        length: 2 * halfWidth,
+        length: span.left - span.right,
         getRay: offset => ({
             edge: moveAlong(
                 endVertex,
                 getLeftNormal(normal),
-                offset - halfWidth
+                span.right + offset
             ),
             normal
         })

@@ -1,6 +1,6 @@
 import {cutIntoSquares} from '../../polygons/squares';
 import {getDotProduct} from '../../polygons/vectors';
-import {buildSwath} from '../swath';
+import {mirrorSpan} from '../sectionPlan';
 import {getEndBorder, getEndDirection, getSideBorders} from './borders';
 import {findPockets} from './pockets';
 import {createResolutionTests} from './resolution';
@@ -12,9 +12,9 @@ const MIN_STRAIGHT_COSINE = Math.cos(Math.PI / 6);
  * Erases what the swath covers and the remainders beside it that are too thin to count. The margin
  * also cuts into wider remainders, which are found again.
  */
-function eraseUnderSwath({batch, halfWidth, cellSize, changes}, strips) {
+function eraseUnderSwath({plan, cellSize, changes}, strips) {
     const erasedRings = [
-        ...buildSwath(batch, halfWidth + MIN_STRIP_WIDTH),
+        ...plan.buildRings({margin: MIN_STRIP_WIDTH}),
         ...strips.listUnresolvedRings()
     ];
     cutIntoSquares(erasedRings, cellSize).forEach((rings, key) =>
@@ -22,10 +22,12 @@ function eraseUnderSwath({batch, halfWidth, cellSize, changes}, strips) {
     );
 }
 
-function listEndBorders({leadIn, vertices, endsSegment}, halfWidth) {
+function listEndBorders({leadIn, vertices, endsSegment}, span) {
     return [
-        ...(leadIn ? [] : [getEndBorder(vertices[1], vertices[0], halfWidth)]),
-        ...(endsSegment ? [getEndBorder(...vertices.slice(-2), halfWidth)] : [])
+        ...(leadIn
+            ? []
+            : [getEndBorder(vertices[1], vertices[0], mirrorSpan(span))]),
+        ...(endsSegment ? [getEndBorder(...vertices.slice(-2), span)] : [])
     ];
 }
 
@@ -38,6 +40,7 @@ export function updateMissed(context) {
         batch,
         previousBatch,
         isContinuation,
+        plan,
         swath,
         swathParts,
         halfWidth,
@@ -50,6 +53,10 @@ export function updateMissed(context) {
         ? [batch.leadIn, ...batch.vertices]
         : batch.vertices;
     const direction = getEndDirection(line);
+    if (swath.length === 0) {
+        return {direction, mayBorderPocket: true};
+    }
+    const span = plan.outerSpan;
     const touchesMissed = [...swathParts].some(([key, rings]) =>
         changes.hasMissedNear(key, rings, MIN_STRIP_WIDTH)
     );
@@ -63,8 +70,8 @@ export function updateMissed(context) {
     const previousDirection = isContinuation ? previousBatch.direction : null;
     const strips = findStrips({
         borders: [
-            ...getSideBorders({line, swath, halfWidth, previousDirection}),
-            ...listEndBorders(batch, halfWidth)
+            ...getSideBorders({line, swath, span, previousDirection}),
+            ...listEndBorders(batch, span)
         ],
         halfWidth,
         cellSize,
@@ -90,7 +97,8 @@ export function updateMissed(context) {
     if (touchesMissed) {
         eraseUnderSwath(context, strips);
     }
-    cutIntoSquares([...strips.rings, ...pockets], cellSize).forEach(
+    const gaps = plan.buildGapRings(Math.max(MIN_STRIP_WIDTH, batch.accuracy));
+    cutIntoSquares([...strips.rings, ...pockets, ...gaps], cellSize).forEach(
         (rings, key) => changes.addMissed(key, rings)
     );
     return {direction, mayBorderPocket};

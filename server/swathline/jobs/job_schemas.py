@@ -24,6 +24,9 @@ ImplementType = Literal["spray", "spread", "tillage", "plant"]
 SprayVolumeUnit = Literal["gal/ac", "L/ha"]
 Width = Annotated[float, Field(ge=0.5, le=60)]
 WidthUnit = Literal["ft", "m"]
+SectionWidths = Annotated[
+    list[Annotated[float, Field(gt=0, le=60)]], Field(max_length=16, fail_fast=True)
+]
 ImplementOffset = Annotated[float, Field(ge=-60, le=60)]
 CapacityUnit = Literal["gal", "L", "lb", "kg", "ton", "t", "bu", "seeds"]
 AmountUnit = Literal[CapacityUnit, "qt", "pt", "fl oz", "mL", "oz", "g"]
@@ -73,9 +76,7 @@ class ImplementCopy(ApiModel):
     """The job's own copy of its implement. The type and the width are members of the job."""
 
     name: ShortText | None
-    section_widths_m: Annotated[
-        list[Annotated[float, Field(gt=0, le=60)]], Field(max_length=16, fail_fast=True)
-    ]
+    section_widths_m: SectionWidths
     rear_offset_m: ImplementOffset
     side_offset_m: ImplementOffset
     is_towed: bool

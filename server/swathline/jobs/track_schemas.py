@@ -6,7 +6,13 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from swathline.jobs.job_schemas import PointCount, Quantity, SignedQuantity, UtcOffsetMinutes
+from swathline.jobs.job_schemas import (
+    PointCount,
+    Quantity,
+    SectionWidths,
+    SignedQuantity,
+    UtcOffsetMinutes,
+)
 from swathline.jobs.limits import MAXIMUM_POINT_COUNT
 from swathline.schemas import ApiModel, Latitude, Longitude, Timestamp
 
@@ -21,8 +27,28 @@ Polygon = Annotated[list[Ring], Field(min_length=1, fail_fast=True)]
 MultiPolygon = Annotated[list[Polygon], Field(fail_fast=True)]
 
 
+class IndexRange(ApiModel):
+    """The points from `startIndex` up to, and not including, `endIndex`."""
+
+    start_index: PointCount
+    end_index: PointCount
+
+
+class SectionRun(IndexRange):
+    """Points recorded with a section off. `states` has a digit for each of `widthsM`, 1 for on."""
+
+    states: Annotated[str, Field(pattern=r"^[01]{1,16}$")]
+    widths_m: SectionWidths
+
+    @model_validator(mode="after")
+    def check_run(self) -> Self:
+        if len(self.states) != len(self.widths_m):
+            raise ValueError(f"states must have the length of widthsM, {len(self.widths_m)}")
+        return self
+
+
 class PointColumns(ApiModel):
-    """Columns of equal length, except `segmentStarts`, which holds indexes into them."""
+    """Columns of equal length, except `segmentStarts` and `sectionRuns`, which index them."""
 
     t: Column[float]
     lat: Column[Latitude]
@@ -31,6 +57,7 @@ class PointColumns(ApiModel):
     speed_mps: Column[float | None]
     heading_deg: Column[float | None]
     segment_starts: Column[PointCount]
+    section_runs: Column[SectionRun] = Field(default_factory=list)
 
     @model_validator(mode="after")
     def check_lengths(self) -> Self:
@@ -40,14 +67,12 @@ class PointColumns(ApiModel):
             raise ValueError(f"every point column must have the length of t, {point_count}")
         if max(self.segment_starts, default=-1) >= point_count:
             raise ValueError(f"segmentStarts must be below the length of t, {point_count}")
+        bounds = [index for run in self.section_runs for index in (run.start_index, run.end_index)]
+        if any(first > second for first, second in pairwise([*bounds, point_count])):
+            raise ValueError(
+                f"sectionRuns must be ascending and within the length of t, {point_count}"
+            )
         return self
-
-
-class IndexRange(ApiModel):
-    """The points from `startIndex` up to, and not including, `endIndex`."""
-
-    start_index: PointCount
-    end_index: PointCount
 
 
 class PassDetails(ApiModel):

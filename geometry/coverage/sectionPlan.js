@@ -1,0 +1,152 @@
+// A range is a part of the width as utils/sections.js has it. A span is the same part as
+// `{right, left}`: the offsets of its ends to the left of a batch's direction of travel.
+import {
+    getActiveRanges,
+    getSectionRanges,
+    mergeActiveRanges
+} from '../../utils/sections';
+import {uniteRings} from '../polygons/clipping';
+import {getArea} from '../polygons/rings';
+import {listSquareKeys} from '../polygons/squares';
+import {getDirection, interpolate} from '../polygons/vectors';
+import {decideShutoff} from './shutoff';
+import {buildSpanRings, buildSwath, listEdges} from './swath';
+import {toUnits} from './units';
+
+export const createBoom = ({widthM, implement, hasAutoShutoff}) => ({
+    halfWidth: toUnits(widthM / 2),
+    sectionWidthsM: implement.sectionWidthsM,
+    sectionRanges: getSectionRanges(implement.sectionWidthsM),
+    hasAutoShutoff
+});
+
+export const mirrorSpan = ({right, left}) => ({right: -left, left: -right});
+
+const intersectRanges = (ranges, otherRanges) =>
+    ranges
+        .flatMap(range =>
+            otherRanges.map(other => ({
+                start: Math.max(range.start, other.start),
+                end: Math.min(range.end, other.end)
+            }))
+        )
+        .filter(({start, end}) => start < end);
+
+function splitIntoSteps(edge, stepLength) {
+    const count = Math.max(1, Math.round(edge.length / stepLength));
+    return Array.from({length: count}, (_, index) => ({
+        start: interpolate(edge.start, edge.end, index / count),
+        end: interpolate(edge.start, edge.end, (index + 1) / count),
+        direction: edge.direction,
+        length: edge.length / count
+    }));
+}
+
+/** Groups consecutive steps with equal states into runs, `{states, edges}`. */
+function groupIntoRuns(steps, getStates) {
+    const runs = [];
+    for (const step of steps) {
+        const states = getStates(step);
+        if (states !== runs.at(-1)?.states) {
+            runs.push({states, edges: []});
+        }
+        const {edges} = runs.at(-1);
+        const lastEdge = edges.at(-1);
+        if (lastEdge?.direction === step.direction) {
+            lastEdge.end = step.end;
+            lastEdge.length += step.length;
+        } else {
+            edges.push({...step});
+        }
+    }
+    return runs;
+}
+
+/**
+ * Decides which sections are on along a batch, by hand and by automatic shut-off. The result has:
+ *
+ * - `swath`, the rings that they paint, and `fullArea`, the area that the full width would;
+ * - `buildRings({margin, hasJoint})`, the swath again, widened or without its joint to the batch before;
+ * - `outerSpan`, from the first to the last section that is on by hand, and `buildGapRings(minWidth)`
+ *   for the ground between them that is off;
+ * - `shutoffStates`, what automatic shut-off decided for the last step.
+ */
+export function planSections({batch, boom, grid, field}) {
+    const {halfWidth, sectionRanges} = boom;
+    const fullSwath = buildSwath(batch, halfWidth);
+    const edges = listEdges(batch.vertices);
+    const manualRanges = getActiveRanges(batch.sections, boom.sectionWidthsM);
+    const leadInDirection =
+        batch.leadIn && getDirection(batch.leadIn, batch.vertices[0]);
+
+    function toSpan({start, end}, margin = 0) {
+        const span = {
+            right: halfWidth * (1 - 2 * end) - margin,
+            left: halfWidth * (1 - 2 * start) + margin
+        };
+        return batch.isReversed ? mirrorSpan(span) : span;
+    }
+
+    function listShutoffRuns() {
+        const spans = sectionRanges.map(range => toSpan(range));
+        const rings = listSquareKeys(fullSwath, grid.cellSize).flatMap(key =>
+            grid.getCell(key).covered.concat(field.getExcludedRings(key))
+        );
+        return groupIntoRuns(
+            edges.flatMap(edge => splitIntoSteps(edge, batch.stepLength)),
+            step => decideShutoff(step, spans, rings)
+        );
+    }
+
+    const runs = boom.hasAutoShutoff
+        ? listShutoffRuns()
+        : [{states: '1'.repeat(sectionRanges.length), edges}];
+    const isFullWidth =
+        !batch.sections && runs.every(({states}) => !states.includes('0'));
+
+    function buildRings({margin = 0, hasJoint = true} = {}) {
+        if (isFullWidth) {
+            return buildSwath(
+                hasJoint ? batch : {...batch, leadIn: null},
+                halfWidth + margin
+            );
+        }
+        const firstDirection = hasJoint ? leadInDirection : null;
+        return runs.flatMap((run, index) =>
+            intersectRanges(
+                manualRanges,
+                mergeActiveRanges(sectionRanges, run.states)
+            ).flatMap(range =>
+                buildSpanRings(
+                    run.edges,
+                    toSpan(range, margin),
+                    runs[index - 1]?.edges.at(-1).direction ?? firstDirection
+                )
+            )
+        );
+    }
+
+    const buildGapRings = minWidth =>
+        manualRanges
+            .slice(1)
+            .map(({start}, index) =>
+                toSpan({start: manualRanges[index].end, end: start})
+            )
+            .filter(({right, left}) => left - right > minWidth)
+            .flatMap(span => buildSpanRings(edges, span, leadInDirection));
+
+    return {
+        swath: isFullWidth ? fullSwath : uniteRings(buildRings()),
+        fullArea: getArea(fullSwath),
+        buildRings,
+        outerSpan:
+            manualRanges.length > 0
+                ? toSpan({
+                      start: manualRanges[0].start,
+                      end: manualRanges.at(-1).end
+                  })
+                : null,
+        buildGapRings,
+        shutoffStates: runs.at(-1).states
+    };
+}

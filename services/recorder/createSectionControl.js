@@ -1,0 +1,100 @@
+import {
+    findJob,
+    readSectionStates,
+    requireJob,
+    saveSectionStates
+} from '../../database/jobs';
+import {ApplicationError} from '../../utils/ApplicationError';
+import {createSerialQueue} from '../../utils/createSerialQueue';
+import {logError} from '../../utils/logError';
+import {
+    areValidStates,
+    getSectionWidthsM,
+    toPointSections
+} from '../../utils/sections';
+
+/**
+ * Holds the section states that the operator has set for each job whose coverage
+ * is open, and publishes them as `sectionStatesByJobId`. Null means all on.
+ */
+export function createSectionControl({
+    database,
+    coverage,
+    jobEvents,
+    recorderState
+}) {
+    const queue = createSerialQueue();
+    // Null while the job is being read.
+    const jobsById = new Map();
+
+    const getStates = jobId =>
+        recorderState.getState().sectionStatesByJobId[jobId];
+
+    function publishStates(jobId, states) {
+        const {sectionStatesByJobId} = recorderState.getState();
+        recorderState.setState({
+            sectionStatesByJobId: {...sectionStatesByJobId, [jobId]: states}
+        });
+    }
+
+    async function readJob(jobId) {
+        jobsById.set(jobId, await findJob(database, jobId));
+        // Published states are newer than the stored ones after a failed write.
+        if (getStates(jobId) === undefined) {
+            publishStates(jobId, await readSectionStates(database, jobId));
+        }
+    }
+
+    const loadJob = jobId => queue.enqueue(() => readJob(jobId));
+
+    const refreshJob = jobId =>
+        loadJob(jobId).catch(error =>
+            logError(`The sections of job ${jobId} were not read`, error)
+        );
+
+    /** The states apply from the next fix, also if storing them fails. */
+    const setSections = (jobId, states) =>
+        queue.enqueue(async () => {
+            const job = await requireJob(database, jobId);
+            const sectionCount = getSectionWidthsM(job).length;
+            if (!areValidStates(states, sectionCount)) {
+                throw new ApplicationError(
+                    'invalidSections',
+                    `states must be ${sectionCount} digits 0 or 1, not "${states}"`
+                );
+            }
+            const storedStates = states.includes('0') ? states : null;
+            jobsById.set(jobId, job);
+            publishStates(jobId, storedStates);
+            await saveSectionStates(database, jobId, storedStates);
+        });
+
+    coverage.subscribe(({totalsByJobId}) => {
+        for (const jobId of Object.keys(totalsByJobId)) {
+            if (!jobsById.has(jobId)) {
+                jobsById.set(jobId, null);
+                refreshJob(jobId);
+            }
+        }
+    });
+    jobEvents.subscribe(({type, jobId}) => {
+        if (jobsById.has(jobId)) {
+            if (type === 'finished' || type === 'deleted') {
+                publishStates(jobId, null);
+            }
+            refreshJob(jobId);
+        }
+    });
+
+    return {
+        loadJob,
+        setSections,
+        waitUntilIdle: queue.waitUntilIdle,
+
+        /** The `sections` of a point recorded now. Call `loadJob` first. */
+        getPointSections(jobId) {
+            const job = jobsById.get(jobId);
+            return job ? toPointSections(job, getStates(jobId)) : undefined;
+        }
+    };
+}
