@@ -2,12 +2,14 @@ import {getBoundaryAreaM2} from '../geometry/boundary/measureBoundary';
 import {getIsoTime, getPosition, getSegmentName} from './exportSource';
 import {buildFieldProperties} from './fieldProperties';
 import {roundNumber} from './roundNumber';
+import {unwrapBoundary} from './unwrapBoundary';
 
 // Every other number is a total of the whole job, which would multiply in a sum if it were repeated.
 const REPEATED_NUMBER_PATTERN =
     /^(width_m|rate|spray_volume|reentry_hours|wind_mph|temp_f)(_\d+)?$/;
 // The totals of which each coverage polygon has its own share.
-const SHARED_NUMBER_PATTERN = /^(area_(m2|ac|ha)|calculated_total(_\d+)?)$/;
+const SHARED_NUMBER_PATTERN =
+    /^(area_(m2|ac|ha)|(calculated|used)_total(_\d+)?)$/;
 const SHARE_DECIMAL_COUNT = 3;
 
 /** Yields a JSON array whose content for each item comes from `streamItem`. */
@@ -89,7 +91,12 @@ function listAreaFeatures(source) {
             kind: layer.kind,
             type: 'MultiPolygon',
             ownProperties: {name: layer.name},
-            coordinateChunks: streamPolygons(source, layer.polygons)
+            coordinateChunks: streamPolygons(
+                source,
+                layer.kind === 'boundary'
+                    ? unwrapBoundary(layer.polygons)
+                    : layer.polygons
+            )
         }))
     ].map(({kind, ownProperties, ...geometry}, index) => ({
         ...geometry,
@@ -140,6 +147,9 @@ export const streamFieldsGeoJson = source =>
         source.fields.map(field => ({
             type: 'MultiPolygon',
             properties: buildFieldProperties(field),
-            coordinateChunks: streamPolygons(source, field.boundary)
+            coordinateChunks: streamPolygons(
+                source,
+                unwrapBoundary(field.boundary)
+            )
         }))
     );

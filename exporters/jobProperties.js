@@ -6,11 +6,13 @@ import {summarizeJob} from '../utils/record/summarizeJob';
 import {getAreaProperties} from './areaProperties';
 import {roundNumber} from './roundNumber';
 
-const getProductProperties = (product, total) => ({
+const getProductProperties = (product, total, usage) => ({
     product: product.name,
     rate: product.rate,
     rate_unit: product.rateUnit,
-    calculated_total: total && roundNumber(total.amount, 3),
+    calculated_total:
+        total && roundNumber((usage?.calculated ?? total).amount, 3),
+    used_total: total && usage && roundNumber(total.amount, 3),
     total_unit: total && total.unit,
     registration_number: product.registrationNumber,
     active_ingredient: product.activeIngredient,
@@ -56,7 +58,7 @@ const flattenList = items =>
 
 /** A job's details as one flat object, as GIS attribute tables need. Absent values are left out. */
 export function buildJobProperties({job, passes}) {
-    const {productTotals, reentryAt, days} = summarizeJob(job, passes);
+    const {productTotals, usage, reentryAt, days} = summarizeJob(job, passes);
     const period = mergePeriods(days);
     const properties = {
         name: job.name,
@@ -81,7 +83,11 @@ export function buildJobProperties({job, passes}) {
         spray_volume_unit: job.sprayVolumeUnit,
         ...flattenList(
             job.products.map((product, index) =>
-                getProductProperties(product, productTotals[index])
+                getProductProperties(
+                    product,
+                    productTotals[index],
+                    usage?.products[index]
+                )
             )
         ),
         reentry_at: reentryAt,
@@ -91,7 +97,7 @@ export function buildJobProperties({job, passes}) {
     };
     return Object.fromEntries(
         Object.entries(properties)
-            .filter(([, value]) => value !== null)
+            .filter(([, value]) => value !== null && value !== undefined)
             .map(([key, value]) => [key, cleanText(value)])
     );
 }

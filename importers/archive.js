@@ -1,4 +1,5 @@
 import {Unzip, UnzipInflate, unzipSync} from 'fflate';
+import {ApplicationError} from '../utils/ApplicationError';
 import {concatenateBytes} from '../utils/concatenateBytes';
 import {LIMITS} from '../utils/limits';
 import {createImportError} from './importError';
@@ -19,30 +20,7 @@ function checkLength(byteCount) {
     }
 }
 
-/**
- * Steps for runSteps that yield their progress and return the `{path, bytes}`
- * of the files that `selectPaths(paths)` returns.
- */
-export function* extractArchive(bytes, selectPaths) {
-    // The directory refuses most oversized archives at once; the count below, those whose directory is wrong.
-    const directory = [];
-    unzipSync(bytes, {
-        filter(entry) {
-            directory.push(entry);
-            return false;
-        }
-    });
-    const selectedPaths = new Set(
-        selectPaths(
-            directory.map(getPath).filter(path => !METADATA_PATTERN.test(path))
-        )
-    );
-    const isSelected = entry => selectedPaths.has(getPath(entry));
-    const selectedEntries = directory.filter(isSelected);
-    checkLength(
-        selectedEntries.reduce((sum, entry) => sum + entry.originalSize, 0)
-    );
-
+function* inflateEntries(bytes, isSelected, entryCount) {
     const files = [];
     let byteCount = 0;
     const unzip = new Unzip(entry => {
@@ -71,10 +49,46 @@ export function* extractArchive(bytes, selectPaths) {
         unzip.push(bytes.subarray(start, end), end >= bytes.length);
         yield start / bytes.length;
     }
-    if (files.length !== selectedEntries.length) {
-        throw new Error(
-            `Extracted ${files.length} of ${selectedEntries.length} files`
-        );
+    if (files.length !== entryCount) {
+        throw new Error(`Extracted ${files.length} of ${entryCount} files`);
     }
     return files;
+}
+
+/**
+ * Steps for runSteps that yield their progress and return the `{path, bytes}`
+ * of the files that `selectPaths(paths)` returns.
+ */
+export function* extractArchive(bytes, selectPaths) {
+    // The directory refuses most oversized archives at once; the count of inflated bytes, those whose directory is wrong.
+    const directory = [];
+    unzipSync(bytes, {
+        filter(entry) {
+            directory.push(entry);
+            return false;
+        }
+    });
+    const selectedPaths = new Set(
+        selectPaths(
+            directory.map(getPath).filter(path => !METADATA_PATTERN.test(path))
+        )
+    );
+    const isSelected = entry => selectedPaths.has(getPath(entry));
+    const selectedEntries = directory.filter(isSelected);
+    checkLength(
+        selectedEntries.reduce((sum, entry) => sum + entry.originalSize, 0)
+    );
+
+    try {
+        return yield* inflateEntries(bytes, isSelected, selectedEntries.length);
+    } catch (error) {
+        if (error instanceof ApplicationError) {
+            throw error;
+        }
+        // Where an entry's size follows its data, as in this app's exports, the streaming reader ends it at the
+        // next signature, which compressed data can hold by chance. This reader takes the sizes from the directory.
+        return Object.entries(unzipSync(bytes, {filter: isSelected})).map(
+            ([name, content]) => ({path: getPath({name}), bytes: content})
+        );
+    }
 }

@@ -19,13 +19,16 @@ const PROPERTY_READERS = {
         )
 };
 
-async function exportProperties(format, rectangle) {
+async function exportProperties(format, rectangle, usage) {
     const services = await launchTestServices();
     const field = await createStripField(services, {rectangle});
     const jobId = await recordFieldJob(services, field, {
-        products: FULL_DETAILS.products,
+        products: FULL_DETAILS.products.slice(0, 1),
         drives: DRIVES
     });
+    if (usage) {
+        await services.tank.setUsage(jobId, usage);
+    }
     const path = await services.exports.exportJob(jobId, format);
     return {
         job: await services.jobs.getJob(jobId),
@@ -75,5 +78,18 @@ test('each GeoJSON polygon has its own area and the rate', async () => {
     expect(rows.filter(({kind}) => kind === 'coverage')).toMatchObject([
         {area_m2: expect.closeTo(1500, -1), rate: 2.5},
         {area_m2: expect.closeTo(900, -1), rate: 2.5}
+    ]);
+});
+
+test('the amount used is shared among the polygons, apart from the calculated one', async () => {
+    const {rows} = await exportProperties(
+        'geojson',
+        {},
+        {kind: 'used', amount: 6}
+    );
+
+    expect(rows.filter(({kind}) => kind === 'coverage')).toMatchObject([
+        {used_total: expect.closeTo(3), calculated_total: expect.closeTo(0.56)},
+        {used_total: expect.closeTo(3), calculated_total: expect.closeTo(0.56)}
     ]);
 });

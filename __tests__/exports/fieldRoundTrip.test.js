@@ -160,3 +160,13 @@ test.each(['shapefile', 'isoxml'])(
         ]);
     }
 );
+
+test('a boundary across the antimeridian continues past 180 degrees in GeoJSON', async () => {
+    const {file} = await exportFarm('geojson', FIELD_VALUES.slice(-1));
+
+    const [{geometry}] = JSON.parse(strFromU8(file.bytes)).features;
+
+    expect(
+        Math.max(...geometry.coordinates[0][0].map(([lon]) => lon))
+    ).toBeCloseTo(180.00175, 4);
+});

@@ -13,7 +13,7 @@ const POINT_TYPES = {
     guidanceCenter: 8,
     guidancePoint: 9
 };
-const PATTERN_TYPES = {straight: 1, curve: 3, circle: 4, boundary: 5};
+const PATTERN_TYPES = {straight: 1, curve: 3, circle: 4};
 const FULL_CIRCLE_OPTION = 3;
 
 // Numbers need no escaping, and the XML builder would take most of the export's time.

@@ -1,4 +1,5 @@
 // A DDI is the number of a quantity in the data dictionary of ISO 11783-11, in hexadecimal.
+import {convertAmount, getDimension} from '../../utils/record/amountUnits';
 import {getAppliedAreaM2} from '../../utils/record/amounts';
 import {buildElement, streamElement} from '../xml';
 import {formatDesignator, formatValue} from './attributes';
@@ -45,32 +46,28 @@ const COUNT = {
     rateDdi: '000B',
     rateScale: 1000
 };
-const ML_PER_GALLON = 3785.411784;
-const G_PER_POUND = 453.59237;
-const MEASURE_BY_UNIT = {
-    gal: [VOLUME, ML_PER_GALLON],
-    qt: [VOLUME, ML_PER_GALLON / 4],
-    pt: [VOLUME, ML_PER_GALLON / 8],
-    'fl oz': [VOLUME, ML_PER_GALLON / 128],
-    bu: [VOLUME, 35239.07017],
-    L: [VOLUME, 1000],
-    mL: [VOLUME, 1],
-    lb: [MASS, G_PER_POUND],
-    oz: [MASS, G_PER_POUND / 16],
-    ton: [MASS, G_PER_POUND * 2000],
-    kg: [MASS, 1000],
-    g: [MASS, 1],
-    t: [MASS, 1e6],
-    seeds: [COUNT, 1]
-};
+const ML_PER_BUSHEL = 35239.07;
+
+/** The measure of a product's `total`, and its quantity. */
+function convertTotal(total) {
+    switch (getDimension(total.unit)) {
+        case 'volume':
+            return [VOLUME, convertAmount(total, 'mL')];
+        case 'bushels':
+            return [VOLUME, total.amount * ML_PER_BUSHEL];
+        case 'mass':
+            return [MASS, convertAmount(total, 'g')];
+        default:
+            return [COUNT, total.amount];
+    }
+}
 
 /** A product's DDIs with its quantity, total and rate in their units; none without a total. */
 function measureProduct(total, appliedAreaM2) {
     if (!total) {
         return {};
     }
-    const [measure, unitSize] = MEASURE_BY_UNIT[total.unit];
-    const quantity = total.amount * unitSize;
+    const [measure, quantity] = convertTotal(total);
     return {
         ...measure,
         quantity: formatValue(quantity),

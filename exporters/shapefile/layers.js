@@ -5,6 +5,7 @@ import {getIsoTime, getPosition, getSegmentName} from '../exportSource';
 import {buildFieldProperties} from '../fieldProperties';
 import {buildFileTitle} from '../fileName';
 import {roundNumber} from '../roundNumber';
+import {unwrapBoundary} from '../unwrapBoundary';
 import {encodeFeature, streamShapefileZip} from './writeShapefile';
 
 const FIELDS_PER_BLOCK = 100;
@@ -61,7 +62,7 @@ export function encodeCoverageFeature(
 
 const encodeFieldFeature = field =>
     encodeFeature(
-        {type: 'MultiPolygon', coordinates: field.boundary},
+        {type: 'MultiPolygon', coordinates: unwrapBoundary(field.boundary)},
         buildFieldProperties(field)
     );
 

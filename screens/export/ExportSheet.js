@@ -64,11 +64,30 @@ const OpenExportSheet = ({job, onClose}) => {
     const isEmpty =
         exportState.errorCode === 'nothingRecorded' ||
         (job.pointCount === 0 && job.status !== 'recording');
-    const sheetProps = {isVisible: true, title: t('Export'), onClose};
+
+    if (job.enteredWork) {
+        return (
+            <FormatSheet
+                title={t('Export')}
+                options={FORMAT_OPTIONS.filter(({format}) => format === 'pdf')}
+                exportState={exportState}
+                notice={
+                    <Banner
+                        icon="map-marker-off-outline"
+                        title={t('Nothing recorded')}
+                        message={t(
+                            'This job was entered by hand, so it has no track for the other formats.'
+                        )}
+                    />
+                }
+                onClose={onClose}
+            />
+        );
+    }
 
     if (isEmpty) {
         return (
-            <BottomSheet {...sheetProps}>
+            <BottomSheet isVisible title={t('Export')} onClose={onClose}>
                 <Banner
                     icon="map-marker-off-outline"
                     title={t('Nothing recorded')}

@@ -7,8 +7,9 @@ import ExportError from './ExportError';
 /**
  * A row for each of `options`, `{format, icon, title, description}` with translation
  * keys, and the progress or failure of `exportState`, which comes from `useExport`.
+ * `notice` shows while there is neither.
  */
-const FormatSheet = ({title, options, exportState, onClose}) => {
+const FormatSheet = ({title, options, exportState, notice, onClose}) => {
     const {t} = useTranslation();
     const {startExport, isPending, progress, errorCode} = exportState;
     const [formatTitle, setFormatTitle] = useState(null);
@@ -23,8 +24,10 @@ const FormatSheet = ({title, options, exportState, onClose}) => {
             label={t('Preparing {{format}}…', {format: t(formatTitle)})}
             progress={progress}
         />
+    ) : errorCode ? (
+        <ExportError errorCode={errorCode} />
     ) : (
-        errorCode && <ExportError errorCode={errorCode} />
+        notice
     );
 
     // The rows stay while the file is written: a shorter sheet would let a
