@@ -22,6 +22,8 @@ export function createImplementPath({
     const tracker = createImplementTracker(implement, state.tracker);
     const centerline = createCenterline(centerlineOptions, state.centerline);
     let lastPoint = state.lastPoint ?? null;
+    // The last that the tracker released. A trailer's are mostly released at once.
+    let lastSample = state.lastSample ?? null;
 
     /** The samples that the tracker holds, as they would be if the segment ended here. */
     const listHeldSamples = () =>
@@ -45,11 +47,12 @@ export function createImplementPath({
         store.scheduleWrite(ENTRY_KEY, () => ({
             tracker: tracker.getState(),
             centerline: centerline.getState(),
-            lastPoint
+            lastPoint,
+            lastSample
         }));
-        return tracker
-            .addSample(sample, headingDeg)
-            .flatMap(centerline.addSample);
+        const samples = tracker.addSample(sample, headingDeg);
+        lastSample = samples.at(-1) ?? lastSample;
+        return samples.flatMap(centerline.addSample);
     }
 
     /** The batches from the last closed one up to the last point, which later points may change. */
@@ -70,7 +73,8 @@ export function createImplementPath({
         const isReversing =
             getDotProduct(toHeadingVector(travelDeg), trackedHeading) < 0;
         const machineHeadingDeg = (travelDeg + (isReversing ? 180 : 0)) % 360;
-        const sample = hasOffset(implement) && listHeldSamples().at(-1);
+        const sample =
+            hasOffset(implement) && (listHeldSamples().at(-1) ?? lastSample);
         const {lat, lon} = sample ? plane.toPosition(sample) : lastPoint;
         return {
             lat,
