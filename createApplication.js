@@ -70,7 +70,8 @@ export function createApplication(adapters) {
             createServices({
                 database,
                 adapters,
-                autoBackupSetting: createAutoBackupSetting(store)
+                autoBackupSetting: createAutoBackupSetting(store),
+                isSoundOn: () => selectPreferences(store.getState()).isSoundOn
             })
         );
         mirrorServiceStates({services, store, appState: adapters.appState});

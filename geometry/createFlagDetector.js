@@ -34,9 +34,17 @@ function getSide(rightM) {
  * The phase of a flag is 'armed' (it may warn), 'warning', or 'disarmed' until
  * its approach ends.
  */
-function getNextPhase(phase, {aheadM, rightM}, {speedMps, widthM}) {
+function getNextPhase(
+    phase,
+    {aheadM, rightM},
+    {speedMps, widthM, sideOffsetM}
+) {
     const distanceM = Math.hypot(aheadM, rightM);
-    const pastBoomM = Math.abs(rightM) - widthM / 2;
+    // An offset boom leaves the machine's own path beside it.
+    const pastBoomM = Math.min(
+        Math.abs(rightM - sideOffsetM) - widthM / 2,
+        Math.abs(rightM)
+    );
     const isAheadWithin = marginM => aheadM > 0 && pastBoomM <= marginM;
 
     if (distanceM > FAR_DISTANCE_M) {
@@ -74,11 +82,11 @@ export function createFlagDetector() {
          * @param fix with a known `headingDeg`
          * @returns {{flag, distanceM, side, isNew}[]} the warnings, nearest first
          */
-        addFix(fix, {flags, widthM}) {
+        addFix(fix, {flags, widthM, sideOffsetM = 0}) {
             const {project} = createProjection(fix);
             const sine = Math.sin(toRadians(fix.headingDeg));
             const cosine = Math.cos(toRadians(fix.headingDeg));
-            const machine = {speedMps: fix.speedMps ?? 0, widthM};
+            const machine = {speedMps: fix.speedMps ?? 0, widthM, sideOffsetM};
             const warnings = [];
 
             for (const flag of flags) {

@@ -20,6 +20,8 @@ import {createOfflineMapService} from './offlineMaps/createOfflineMapService';
 import {createPassWriter} from './recorder/createPassWriter';
 import {createRecorder} from './recorder/createRecorder';
 import {createStatusWriter} from './recorder/createStatusWriter';
+import {createApproachMonitor} from './sound/createApproachMonitor';
+import {createSoundService} from './sound/createSoundService';
 import {createDocumentStore} from './sync/createDocumentStore';
 import {createTankService} from './tank/createTankService';
 import {createWeatherService} from './weather/createWeatherService';
@@ -34,6 +36,7 @@ import {createWeatherService} from './weather/createWeatherService';
 export function createLocalServices({
     database,
     adapters,
+    isSoundOn = () => true,
     createCoverage = createDefaultCoverage
 }) {
     const {appState, backgroundService, clock, createId, vibration} = adapters;
@@ -107,6 +110,19 @@ export function createLocalServices({
         recorder,
         vibration
     });
+    const approachMonitor = createApproachMonitor({
+        database,
+        recorder,
+        location,
+        coverage,
+        jobEvents
+    });
+    const sound = createSoundService({
+        sources: {recorder, boundaryDrive, location, tank, approachMonitor},
+        audio: adapters.audio,
+        clock,
+        isEnabled: isSoundOn
+    });
 
     return {
         jobs,
@@ -125,6 +141,7 @@ export function createLocalServices({
         }),
         mixes: createMixService({documents, clock, createId}),
         tank,
+        sound,
         fieldImport: createFieldImportService({documents, fields, adapters}),
         exports: createExportService({jobs, coverage, fields, flags, adapters})
     };
@@ -135,9 +152,14 @@ export function createLocalServices({
  *
  * @param autoBackupSetting `{getUserId, setUserId}`: the account for which auto backup is on, or null
  */
-export function createServices({database, adapters, autoBackupSetting}) {
+export function createServices({
+    database,
+    adapters,
+    autoBackupSetting,
+    isSoundOn
+}) {
     const {appState, clock, configuration, createId, httpAdapter} = adapters;
-    const localServices = createLocalServices({database, adapters});
+    const localServices = createLocalServices({database, adapters, isSoundOn});
     const connectivity = createConnectivityService(adapters);
     const offlineMaps = createOfflineMapService({
         database,

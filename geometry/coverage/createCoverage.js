@@ -7,6 +7,7 @@ import {
     NO_AREAS,
     previewBatches
 } from './batchUpdate';
+import {classifyGround} from './classifyGround';
 import {createFieldMask} from './fieldMask';
 import {createGrid, LAYERS} from './grid';
 import {createImplementPath} from './implementPath';
@@ -216,6 +217,8 @@ export function createCoverage({boundary = null, cacheEntries = [], ...job}) {
         getTotals,
         getPose: path.getPose,
         getBoom,
+        classifyGround: position =>
+            classifyGround({plane, grid, field}, position),
         buildPaint,
         getPaint: () => runStepsSync(buildPaint()),
         takeChangedEntries: store.takeChangedEntries,

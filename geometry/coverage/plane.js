@@ -23,11 +23,18 @@ export function createPlane(store) {
         return origins.length - 1;
     }
 
-    function toVertex(position) {
-        const foundIndex = origins.findIndex(
+    /** The vertex of `position`, or null if it is in no zone. */
+    function findVertex(position) {
+        const zoneIndex = origins.findIndex(
             origin => getDistanceM(origin, position) < ZONE_RADIUS_M
         );
-        const zoneIndex = foundIndex === -1 ? addZone(position) : foundIndex;
+        return zoneIndex === -1 ? null : projectInZone(position, zoneIndex);
+    }
+
+    const toVertex = position =>
+        findVertex(position) ?? projectInZone(position, addZone(position));
+
+    function projectInZone(position, zoneIndex) {
         const {x, y} = projections[zoneIndex].project(position);
         return {
             x: Math.round(toUnits(x)) + zoneIndex * ZONE_SPACING,
@@ -44,6 +51,7 @@ export function createPlane(store) {
     }
 
     return {
+        findVertex,
         toVertex,
         toPosition,
         unprojectRing: createRingUnprojector(toPosition)

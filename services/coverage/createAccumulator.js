@@ -163,6 +163,7 @@ export function createAccumulator(coverage, initialState = INITIAL_STATE) {
 
     return {
         getTotals,
+        classifyGround: coverage.classifyGround,
         getBoom: coverage.getBoom,
         buildPaint: coverage.buildPaint,
         buildOutline: coverage.buildOutline,

@@ -51,6 +51,8 @@ function guardCoverage(coverage, boundary) {
             return totals;
         },
         getPose: () => runGuarded(coverage.getPose, null),
+        classifyGround: position =>
+            runGuarded(() => coverage.classifyGround(position), 'open'),
         getBoom: () => runGuarded(coverage.getBoom, null),
         *buildPaint() {
             try {

@@ -247,6 +247,10 @@ export function createCoverageService({
         acquireLiveCoverage,
         prepareImport,
 
+        /** 'open', 'covered' or 'outside', for a job that is open. */
+        classifyGround: (jobId, position) =>
+            openJobs.getAccumulator(jobId)?.classifyGround(position) ?? 'open',
+
         /** Loads the job's totals and paint for a map. */
         openJob: (jobId, options) =>
             jobQueue.enqueue(jobId, () => loadJob(jobId, options)),

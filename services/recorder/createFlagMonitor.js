@@ -55,7 +55,11 @@ export function createFlagMonitor({
             jobId: job.id
         });
         if (job.id === jobId) {
-            scene = {flags: jobFlags, widthM: job.widthM};
+            scene = {
+                flags: jobFlags,
+                widthM: job.widthM,
+                sideOffsetM: job.implement?.sideOffsetM
+            };
             updateWarning();
         }
     }

@@ -9,6 +9,8 @@ import MapStyleSheet from '../../../map/MapStyleSheet';
 import ClearLineDialog from './ClearLineDialog';
 import FieldRows from './FieldRows';
 import LineRow from './LineRow';
+import SoundRows from './SoundRows';
+import TonesSheet from './TonesSheet';
 import ZoomRow from './ZoomRow';
 
 /** The Tools sheet, and the sheets and dialogs that its rows open in its place. */
@@ -58,8 +60,13 @@ const Tools = ({isVisible, onClose, camera, guidanceControls, fieldLayers}) => {
                     onChange={camera.toggleHeadingUp}
                 />
                 <Divider />
+                <SoundRows onShowTones={() => openOverlay('tones')} />
                 <ZoomRow camera={camera} />
             </BottomSheet>
+            <TonesSheet
+                isVisible={overlayName === 'tones'}
+                onClose={closeOverlay}
+            />
             <MapStyleSheet
                 isVisible={overlayName === 'mapStyle'}
                 onClose={closeOverlay}

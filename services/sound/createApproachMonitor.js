@@ -1,0 +1,81 @@
+import {findJob} from '../../database/jobs';
+import {createApproachDetector} from '../../geometry/createApproachDetector';
+import {createObservable} from '../../utils/createObservable';
+import {createSerialQueue} from '../../utils/createSerialQueue';
+import {logError} from '../../utils/logError';
+import {getSectionWidthsM, resolveStates} from '../../utils/sections';
+
+/** How far right of the boom's center the middle of the sections that are on lies. */
+function getCenterOffsetM(widthsM, states) {
+    const sumWidths = (start, end) =>
+        widthsM.slice(start, end).reduce((sum, widthM) => sum + widthM, 0);
+    const leftOffM = sumWidths(0, states.indexOf('1'));
+    const rightOffM = sumWidths(states.lastIndexOf('1') + 1);
+    return (leftOffM - rightOffM) / 2;
+}
+
+/**
+ * Publishes `approach`: the ground, 'covered' or 'outside', that the implement of
+ * the recording job is about to reach, or null.
+ */
+export function createApproachMonitor({
+    database,
+    recorder,
+    location,
+    coverage,
+    jobEvents
+}) {
+    const {getState, setState, subscribe} = createObservable({approach: null});
+    const queue = createSerialQueue();
+    let jobId = null;
+    let job = null;
+    let detector = null;
+    let lastBoom = null;
+
+    async function readJob() {
+        const storedJob = jobId && (await findJob(database, jobId));
+        if (storedJob && storedJob.id === jobId) {
+            if (storedJob.widthM !== job?.widthM) {
+                detector = createApproachDetector({
+                    widthM: storedJob.widthM,
+                    getGround: position =>
+                        coverage.classifyGround(jobId, position)
+                });
+            }
+            job = storedJob;
+        }
+    }
+
+    const refreshJob = () =>
+        queue
+            .enqueue(readJob)
+            .catch(error => logError(`Job ${jobId} was not read`, error));
+
+    function addBoom(boom, storedStates) {
+        const approach = detector.addPosition({
+            lat: boom.lat,
+            lon: boom.lon,
+            speedMps: location.getState().fix?.speedMps ?? 0,
+            centerOffsetM: getCenterOffsetM(
+                getSectionWidthsM(job),
+                resolveStates(job, storedStates)
+            )
+        });
+        setState({approach});
+    }
+
+    recorder.subscribe(({recordingJobId, boom, sectionStatesByJobId}) => {
+        if (recordingJobId !== jobId) {
+            jobId = recordingJobId;
+            job = null;
+            setState({approach: null});
+            refreshJob();
+        } else if (job && boom && boom !== lastBoom) {
+            lastBoom = boom;
+            addBoom(boom, sectionStatesByJobId[jobId]);
+        }
+    });
+    jobEvents.subscribe(event => event.jobId === jobId && refreshJob());
+
+    return {getState, subscribe};
+}

@@ -1,0 +1,85 @@
+import {createSerialQueue} from '../../utils/createSerialQueue';
+import {logError} from '../../utils/logError';
+import {TONES} from './tones';
+
+// Moving slowly is no fault of the GPS.
+const isGpsDropReason = dropReason => dropReason && dropReason !== 'slow';
+
+/**
+ * For each tone, a value that is falsy while there is nothing to announce. The
+ * tone plays when it changes to another truthy value.
+ */
+function getConditions({
+    recorder,
+    boundaryDrive,
+    location,
+    tank,
+    approachMonitor
+}) {
+    const recording = recorder.getState();
+    const drive = boundaryDrive.getState();
+    const isRecording = recording.recordingJobId !== null || drive.isRecording;
+    const {approach} = approachMonitor.getState();
+
+    return {
+        flagAhead: recording.flagWarning?.flag.id,
+        gpsLost:
+            isRecording &&
+            (['lost', 'disabled'].includes(location.getState().signal) ||
+                [recording.dropReason, drive.dropReason].some(isGpsDropReason)),
+        receiverLost: recording.notices.some(
+            ({code}) => code === 'receiverLost'
+        ),
+        storageFull: Boolean(recording.storageError || drive.storageError),
+        tankLow: tank.getState().warning?.kind,
+        coveredAhead: approach === 'covered',
+        edgeAhead: approach === 'outside'
+    };
+}
+
+/**
+ * Plays a tone as each condition begins. It follows the services of `sources`
+ * and no screen, so it also works while the phone is locked.
+ *
+ * @param {Function} options.isEnabled returns the user's setting
+ */
+export function createSoundService({sources, audio, clock, isEnabled}) {
+    const queue = createSerialQueue();
+    const playTimeByName = new Map();
+    let conditions = getConditions(sources);
+
+    /** Tones play one after the other. Never rejects. */
+    const playTone = name =>
+        queue
+            .enqueue(() => audio.playNotes(TONES[name].notes))
+            .catch(error => logError(`Tone ${name} did not play`, error));
+
+    function announceCondition(name) {
+        const timeMs = clock.getMonotonicTime();
+        const elapsedMs = timeMs - (playTimeByName.get(name) ?? -Infinity);
+        if (isEnabled() && elapsedMs >= TONES[name].repeatIntervalMs) {
+            playTimeByName.set(name, timeMs);
+            playTone(name);
+        }
+    }
+
+    function checkConditions() {
+        const previousConditions = conditions;
+        conditions = getConditions(sources);
+        for (const [name, value] of Object.entries(conditions)) {
+            if (value && value !== previousConditions[name]) {
+                announceCondition(name);
+            }
+        }
+    }
+
+    const unsubscribers = Object.values(sources).map(source =>
+        source.subscribe(checkConditions)
+    );
+
+    return {
+        playTone,
+        waitUntilIdle: queue.waitUntilIdle,
+        dispose: () => unsubscribers.forEach(unsubscribe => unsubscribe())
+    };
+}
