@@ -4,6 +4,7 @@ export {
     DEFAULT_START_TIME,
     generateDrive
 } from './generateDrive';
+export {generateOffsetDrive} from './offsetDrive';
 export {
     generateCircleDrive,
     generateFieldDrive,

@@ -6,19 +6,13 @@ import {Z_INDEXES} from '../map/MapShapes';
 
 // Symbols are polygons, since Apple Maps cannot rotate a marker. Their vertices
 // are [right, ahead] in pixels.
-const ARROW_VERTICES = [
-    [0, 38],
-    [14, 5],
-    [0, 13],
-    [-14, 5]
-];
 const DIAMOND_VERTICES = [
     [0, 13],
     [13, 0],
     [0, -13],
     [-13, 0]
 ];
-const DOT_VERTICES = Array.from({length: 16}, (_, index) => [
+export const DOT_VERTICES = Array.from({length: 16}, (_, index) => [
     10 * Math.sin((index * Math.PI) / 8),
     10 * Math.cos((index * Math.PI) / 8)
 ]);
@@ -28,7 +22,7 @@ const LINE_HALF_LENGTH_M = 1250;
 const toCoordinate = ({lat, lon}) => [lon, lat];
 
 /** The coordinate `rightM` to the right of and `aheadM` ahead of a position. */
-function getOffsetCoordinate(position, rightM, aheadM) {
+export function getOffsetCoordinate(position, rightM, aheadM) {
     const headingDeg = position.headingDeg ?? 0;
     const ahead = getDestination(position, aheadM, headingDeg);
     return toCoordinate(getDestination(ahead, rightM, headingDeg + 90));
@@ -64,40 +58,6 @@ export function getPaintShape(polygon) {
         });
     }
     return paintShapes.get(polygon);
-}
-
-/** The arrow and the boom at its true width, or a dot until the heading is known. */
-export function buildVehicleShapes({pose, widthM, zoom, isLive}) {
-    const color = isLive ? palette.card : palette.overlayDimmed;
-    const hasHeading = pose.headingDeg !== null;
-    const arrow = buildSymbol({
-        id: 'vehicle-arrow',
-        position: pose,
-        vertices: hasHeading ? ARROW_VERTICES : DOT_VERTICES,
-        zoom,
-        fillColor: color,
-        zIndex: Z_INDEXES.symbols
-    });
-    const coordinates = [-widthM / 2, widthM / 2].map(rightM =>
-        getOffsetCoordinate(pose, rightM, 0)
-    );
-    const boom = [
-        {
-            id: 'vehicle-casing',
-            coordinates,
-            color: palette.text,
-            width: 8,
-            zIndex: Z_INDEXES.lines
-        },
-        {
-            id: 'vehicle-boom',
-            coordinates,
-            color,
-            width: 5,
-            zIndex: Z_INDEXES.symbols
-        }
-    ];
-    return {polygons: [arrow], polylines: hasHeading ? boom : []};
 }
 
 /** The active line and its neighbors, centered `alongM` from A. */

@@ -1,11 +1,12 @@
 import {selectFix} from '../../reducers/location_reducer';
+import {selectPose} from './poseSelectors';
 
 // After a longer interval, the machine did not travel in a straight line.
 const MAXIMUM_GLIDE_MS = 2000;
 
 /**
  * Calls `listener(pose, durationMs)` for the current fix and each later one,
- * without rendering. A pose is `{lat, lon, headingDeg}`; it keeps the last known
+ * without rendering. A pose is that of `selectPose`, but keeps the last known
  * heading. `durationMs` is the interval since the previous fix, so that a glide
  * to this pose ends as the next one arrives, or 0 for a jump.
  */
@@ -23,9 +24,10 @@ export function subscribeToPose({store, clock}, listener) {
         const intervalMs = timeMs - arrivalTimeMs;
         latestFix = fix;
         arrivalTimeMs = timeMs;
-        headingDeg = fix.headingDeg ?? headingDeg;
+        const pose = selectPose(store.getState());
+        headingDeg = pose.headingDeg ?? headingDeg;
         listener(
-            {lat: fix.lat, lon: fix.lon, headingDeg},
+            {...pose, headingDeg},
             intervalMs <= MAXIMUM_GLIDE_MS ? intervalMs : 0
         );
     };

@@ -8,6 +8,7 @@ import {
     isFromWorseSource
 } from '../../geometry/filter/sourceSelector';
 import {getBearingDeg, getDistanceM} from '../../geometry/measure';
+import {createReversalDetector} from './createReversalDetector';
 import {createSpeedValidator} from './createSpeedValidator';
 
 // Shorter baselines would turn receiver jitter into speed and heading.
@@ -26,11 +27,12 @@ const canFollow = (previousFix, fix) =>
 
 /**
  * Turns normalized fixes into the position to display: `addFix` returns the fix with
- * speed and heading filled in, or null for a lone outlier, a late fix or
- * a fix from the worse of two sources.
+ * speed and heading filled in, and `isReversing` while the machine backs up; or null
+ * for a lone outlier, a late fix or a fix from the worse of two sources.
  */
 export function createFixTracker() {
     const speedValidator = createSpeedValidator();
+    const reversalDetector = createReversalDetector();
     const sourceSelector = createSourceSelector();
     let lastReportedFix = null;
     let hasTwoSources = false;
@@ -104,7 +106,9 @@ export function createFixTracker() {
         }
         wasOutlier = false;
         lastFix = completeFix(fix);
-        return lastFix;
+        return reversalDetector.addFix(lastFix)
+            ? {...lastFix, isReversing: true}
+            : lastFix;
     }
 
     return {addFix};

@@ -1,6 +1,10 @@
 import {preferencesChanged} from '../../../reducers/preferences_reducer';
 import {navigationRef} from '../../../routes/navigationRef';
-import {generateBoundaryDrive, generateStraightDrive} from '../../drives';
+import {
+    generateBoundaryDrive,
+    generateOffsetDrive,
+    generateStraightDrive
+} from '../../drives';
 import {DEFAULT_WIDTH_M, generateFarmDrive} from '../../sampleJobs/farmDrive';
 import {emitFixes, recordJob} from '../../sampleJobs/recordJob';
 import {loadSampleFields} from '../../sampleJobs/sampleFields';
@@ -25,9 +29,12 @@ export function createControls({application, settings, persistence}) {
         const job = jobId && (await services.jobs.getJob(jobId));
         const widthM = job?.widthM ?? DEFAULT_WIDTH_M;
         const boundary = job && (await services.jobs.getJobBoundary(jobId));
-        return boundary
-            ? generateBoundaryDrive({boundary, widthM, noiseM: 0.1})
-            : generateFarmDrive({widthM});
+        return generateOffsetDrive({
+            implementFixes: boundary
+                ? generateBoundaryDrive({boundary, widthM, noiseM: 0.1})
+                : generateFarmDrive({widthM}),
+            implement: job?.implement
+        });
     }
 
     /** Runs a task that emits fixes itself, and leaves the vehicle at the last of them. */

@@ -19,7 +19,10 @@ const LIVE_FIX_COUNT = 120;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Opens a job that is recording in the sample field with a pond, on a northbound pass beside a flag. */
-async function openFieldJob(page, {hasPreviousJob = false} = {}) {
+export async function openFieldJob(
+    page,
+    {hasPreviousJob = false, ...jobDetails} = {}
+) {
     const field = (await loadSampleFields(page))['West pond'];
     const allFixes = generateBoundaryDrive({
         boundary: field.boundary,
@@ -34,7 +37,7 @@ async function openFieldJob(page, {hasPreviousJob = false} = {}) {
                 .every(({headingDeg}) => headingDeg === 0)
     );
     const fixes = allFixes.slice(0, endIndex);
-    const details = {name: field.name, widthM: DEFAULT_WIDTH_M};
+    const details = {name: field.name, widthM: DEFAULT_WIDTH_M, ...jobDetails};
     if (hasPreviousJob) {
         await recordJob(page, {
             field,
@@ -58,7 +61,7 @@ async function openFieldJob(page, {hasPreviousJob = false} = {}) {
     return {job, fix};
 }
 
-const addFlag = (page, {id, fieldId}, position) =>
+export const addFlag = (page, {id, fieldId}, position) =>
     callPreview(page, 'services.flags.createFlag', {
         jobId: id,
         fieldId,
@@ -67,7 +70,7 @@ const addFlag = (page, {id, fieldId}, position) =>
         ...position
     });
 
-const addGuidanceLine = (page, job, fix) =>
+export const addGuidanceLine = (page, job, fix) =>
     callPreview(page, 'services.jobs.setGuidanceLine', job.id, {
         a: getDestination(fix, 0.6, 90),
         b: getDestination(getDestination(fix, 0.6, 90), 200, 0),

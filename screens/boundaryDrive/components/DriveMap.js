@@ -59,7 +59,7 @@ const DriveMap = ({camera, field, positions, boundary, edge}) => {
                 <MapShapes {...buildTrackShapes(positions, camera.zoom)} />
             )}
             <EdgePointer edge={edge} zoom={camera.zoom} />
-            <VehicleShapes widthM={0} zoom={camera.zoom} />
+            <VehicleShapes zoom={camera.zoom} />
         </FieldMap>
     );
 };

@@ -89,7 +89,8 @@ export default function useFollowCamera(job) {
             // On unmount, the ref is cleared before this effect's cleanup runs.
             mapRef.current?.moveCamera(
                 {
-                    ...pose,
+                    lat: pose.lat,
+                    lon: pose.lon,
                     zoom,
                     headingDeg: isHeadingUp ? pose.headingDeg ?? 0 : 0
                 },

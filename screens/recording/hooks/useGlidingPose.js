@@ -8,7 +8,13 @@ import {subscribeToPose} from '../subscribeToPose';
 // At field speed and the usual zoom, the machine moves under a point a frame.
 const FRAME_INTERVAL_MS = 66;
 
-/** The machine's `{lat, lon, headingDeg}` on its way to the latest fix, or null before the first. */
+const interpolateTowingPose = (start, end, ratio) => ({
+    ...interpolatePose(start, end, ratio),
+    hitchAngleDeg:
+        start.hitchAngleDeg + ratio * (end.hitchAngleDeg - start.hitchAngleDeg)
+});
+
+/** The machine's pose on its way to the latest fix, or null before the first. */
 export default function useGlidingPose() {
     const store = useStore();
     const {clock} = useAdapters();
@@ -28,7 +34,7 @@ export default function useGlidingPose() {
                     elapsedMs >= durationMs || shallowEqual(startPose, endPose);
                 const nextPose = hasEnded
                     ? endPose
-                    : interpolatePose(
+                    : interpolateTowingPose(
                           startPose,
                           endPose,
                           elapsedMs / durationMs

@@ -2,21 +2,22 @@ import {useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {getDistanceM} from '../../../geometry/measure';
-import {selectFix} from '../../../reducers/location_reducer';
 import {selectResumePoint} from '../../../reducers/coverage_reducer';
+import {locateImplementAtPose, selectPose} from '../poseSelectors';
 import {selectTotal} from '../selectors';
 
 export const ARRIVAL_RADIUS_M = 8;
 // After this much recording, the operator is working elsewhere.
 const MAXIMUM_APPROACH_M = 500;
 
-function hasApproachEnded(state, jobId, startDistanceM) {
-    const fix = selectFix(state);
+function hasApproachEnded(state, {id: jobId, implement}, startDistanceM) {
+    const pose = selectPose(state);
     const resumePoint = selectResumePoint(state, jobId);
     return (
-        (fix &&
+        (pose &&
             resumePoint &&
-            getDistanceM(fix, resumePoint) <= ARRIVAL_RADIUS_M) ||
+            getDistanceM(locateImplementAtPose(pose, implement), resumePoint) <=
+                ARRIVAL_RADIUS_M) ||
         selectTotal(state, jobId, 'distanceM') - startDistanceM >
             MAXIMUM_APPROACH_M
     );
@@ -24,7 +25,7 @@ function hasApproachEnded(state, jobId, startDistanceM) {
 
 /**
  * The resume point while it is of use: whenever the job is not recording, and
- * after Continue until the vehicle gets there.
+ * after Continue until the implement gets there.
  */
 export default function useResumePoint({job, isRecording, isContinuing}) {
     const resumePoint = useSelector(state => selectResumePoint(state, job.id));
@@ -34,7 +35,7 @@ export default function useResumePoint({job, isRecording, isContinuing}) {
         state =>
             isApproaching &&
             isRecording &&
-            hasApproachEnded(state, job.id, startDistanceM)
+            hasApproachEnded(state, job, startDistanceM)
     );
 
     useEffect(() => {

@@ -3,43 +3,53 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import useLayout from '../../../../hooks/useLayout';
+import {getSectionWidthsM} from '../../../../utils/sections';
 import {formatWidth} from '../../../../utils/width';
-import {Icon, JOB_STATUSES, palette, spacing} from '../../../components';
+import {JOB_STATUSES, palette, spacing} from '../../../components';
 import OverlayText from '../../../map/components/OverlayText';
+import useBoom from '../../hooks/useBoom';
+import BoomControl from '../boom/BoomControl';
 import OverlayPanel from '../OverlayPanel';
+import StatusIcon from './StatusIcon';
 
-const COLOR_BY_STATUS = {
-    draft: palette.overlaySecondaryText,
-    recording: palette.missed,
-    paused: palette.warning,
-    finished: palette.goodSignal
-};
-
-/** The row below the map: whether the implement is painting, and how wide. `children` follow it. */
-const ImplementRow = ({job, status, children}) => {
+const StatusPanel = ({job, status}) => {
     const {t} = useTranslation();
-    const {isTablet} = useLayout();
-    const {label, icon} = JOB_STATUSES[status];
-    const variant = isTablet ? 'heading' : 'medium';
+    const variant = useLayout().isTablet ? 'heading' : 'medium';
+    const isShutOff = !useBoom(job).appliedStates.includes('1');
 
     return (
-        <View style={styles.row}>
-            <OverlayPanel style={styles.status}>
-                <Icon name={icon} size={16} color={COLOR_BY_STATUS[status]} />
-                <OverlayText variant={variant} aria-live="polite">
-                    {t(label)}
+        <OverlayPanel style={styles.status}>
+            <StatusIcon status={status} size={16} />
+            <OverlayText variant={variant} aria-live="polite">
+                {t(JOB_STATUSES[status].label)}
+            </OverlayText>
+            <OverlayText aria-hidden color={palette.overlaySecondaryText}>
+                ·
+            </OverlayText>
+            {isShutOff ? (
+                <OverlayText variant={variant} color={palette.warning}>
+                    {t('Auto off')}
                 </OverlayText>
-                <OverlayText aria-hidden color={palette.overlaySecondaryText}>
-                    ·
-                </OverlayText>
+            ) : (
                 <OverlayText variant={variant}>
                     {formatWidth(job.widthM, job.widthUnit)}
                 </OverlayText>
-            </OverlayPanel>
-            {children}
-        </View>
+            )}
+        </OverlayPanel>
     );
 };
+
+/** The row below the map: whether the implement is painting, and how wide. `children` follow it. */
+const ImplementRow = ({job, status, children}) => (
+    <View style={styles.row}>
+        {getSectionWidthsM(job).length > 1 ? (
+            <BoomControl job={job} status={status} />
+        ) : (
+            <StatusPanel job={job} status={status} />
+        )}
+        {children}
+    </View>
+);
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none'},
@@ -48,6 +58,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
+        alignContent: 'center',
         columnGap: spacing.xs + 2,
         paddingHorizontal: spacing.md,
         paddingVertical: spacing.xs + 2

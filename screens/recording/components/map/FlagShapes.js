@@ -3,9 +3,9 @@ import {useSelector} from 'react-redux';
 
 import {wrapDegrees} from '../../../../geometry/ellipsoid';
 import useJobFlags from '../../../../hooks/useJobFlags';
-import {selectFix} from '../../../../reducers/location_reducer';
 import MapShapes from '../../../map/MapShapes';
 import {buildFlagMarker} from '../../fieldShapes';
+import {selectMachineHeadingDeg} from '../../poseSelectors';
 
 // The flags are rebuilt after a turn of this much, not at every fix.
 const MAXIMUM_TILT_DEG = 15;
@@ -16,7 +16,9 @@ const FlagShapes = ({job, zoom, mapHeadingDeg}) => {
     const [previousHeadingDeg, setPreviousHeadingDeg] = useState(0);
     const headingDeg = useSelector(state => {
         const currentDeg =
-            mapHeadingDeg ?? selectFix(state)?.headingDeg ?? previousHeadingDeg;
+            mapHeadingDeg ??
+            selectMachineHeadingDeg(state) ??
+            previousHeadingDeg;
         const tiltDeg = Math.abs(wrapDegrees(currentDeg - previousHeadingDeg));
         return tiltDeg > MAXIMUM_TILT_DEG ? currentDeg : previousHeadingDeg;
     });

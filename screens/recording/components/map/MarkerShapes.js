@@ -2,10 +2,11 @@ import React, {useMemo} from 'react';
 
 import MapShapes from '../../../map/MapShapes';
 import useGlidingPose from '../../hooks/useGlidingPose';
+import {locateImplementAtPose} from '../../poseSelectors';
 import {buildLeaderLine} from '../../shapes';
 
-/** A marker at `position`, joined to the vehicle by a dashed line. */
-const MarkerShapes = ({position, zoom, buildMarker}) => {
+/** A marker at `position`, joined by a dashed line to `implement` or, without one, to the vehicle. */
+const MarkerShapes = ({position, implement, zoom, buildMarker}) => {
     const pose = useGlidingPose();
     const marker = useMemo(
         () => buildMarker(position, zoom),
@@ -15,7 +16,17 @@ const MarkerShapes = ({position, zoom, buildMarker}) => {
     return (
         <MapShapes
             polygons={[marker]}
-            polylines={pose ? [buildLeaderLine(pose, position, marker)] : []}
+            polylines={
+                pose
+                    ? [
+                          buildLeaderLine(
+                              locateImplementAtPose(pose, implement),
+                              position,
+                              marker
+                          )
+                      ]
+                    : []
+            }
         />
     );
 };

@@ -6,9 +6,9 @@ import {buildPointAMarker, buildResumeMarker} from '../../shapes';
 import FieldShapes from './FieldShapes';
 import FlagShapes from './FlagShapes';
 import GuidanceShapes from './GuidanceShapes';
+import JobVehicleShapes from './JobVehicleShapes';
 import MarkerShapes from './MarkerShapes';
 import PaintShapes from './PaintShapes';
-import VehicleShapes from './VehicleShapes';
 
 /** Each group of shapes reads the fix itself, so a fix never renders the map. */
 const RecordingMap = ({
@@ -47,11 +47,12 @@ const RecordingMap = ({
         {resumePoint && (
             <MarkerShapes
                 position={resumePoint}
+                implement={job.implement}
                 zoom={camera.zoom}
                 buildMarker={buildResumeMarker}
             />
         )}
-        <VehicleShapes widthM={job.widthM} zoom={camera.zoom} />
+        <JobVehicleShapes job={job} zoom={camera.zoom} />
     </FieldMap>
 );
 

@@ -4,15 +4,23 @@ import {useSelector} from 'react-redux';
 import {selectLiveFix} from '../../../../reducers/location_reducer';
 import MapShapes from '../../../map/MapShapes';
 import useGlidingPose from '../../hooks/useGlidingPose';
-import {buildVehicleShapes} from '../../shapes';
+import {buildVehicleShapes} from '../../vehicleShapes';
 
-const VehicleShapes = ({widthM, zoom}) => {
+const VehicleShapes = ({implement, sections = [], zoom}) => {
     const pose = useGlidingPose();
     const isLive = useSelector(state => selectLiveFix(state) !== null);
 
     return (
         pose && (
-            <MapShapes {...buildVehicleShapes({pose, widthM, zoom, isLive})} />
+            <MapShapes
+                {...buildVehicleShapes({
+                    pose,
+                    implement,
+                    sections,
+                    zoom,
+                    isLive
+                })}
+            />
         )
     );
 };

@@ -66,6 +66,7 @@ const Notices = ({
                     {resumePoint && (
                         <ResumeChip
                             resumePoint={resumePoint}
+                            implement={job.implement}
                             isHeadingUp={isHeadingUp}
                         />
                     )}

@@ -1,7 +1,7 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 
 import {getBearingDeg, getDistanceM} from '../../../../geometry/measure';
 import useUnits from '../../../../hooks/useUnits';
@@ -10,23 +10,28 @@ import {formatDistance} from '../../../../utils/format';
 import {Icon, palette, spacing} from '../../../components';
 import OverlayText from '../../../map/components/OverlayText';
 import {ARRIVAL_RADIUS_M} from '../../hooks/useResumePoint';
+import {locateImplementAtPose, selectPose} from '../../poseSelectors';
 import OverlayPanel from '../OverlayPanel';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
-/** The direction and distance to the resume point. The arrow turns with the map. */
-const ResumeChip = ({resumePoint, isHeadingUp}) => {
+/** The direction and distance from the implement to the resume point. The arrow turns with the map. */
+const ResumeChip = ({resumePoint, implement, isHeadingUp}) => {
     const {t} = useTranslation();
     const units = useUnits();
-    const fix = useSelector(selectLiveFix);
+    const pose = useSelector(
+        state => selectLiveFix(state) && selectPose(state),
+        shallowEqual
+    );
 
-    if (!fix) {
+    if (!pose) {
         return null;
     }
-    const distanceM = getDistanceM(fix, resumePoint);
-    const bearingDeg = getBearingDeg(fix, resumePoint);
+    const position = locateImplementAtPose(pose, implement);
+    const distanceM = getDistanceM(position, resumePoint);
+    const bearingDeg = getBearingDeg(position, resumePoint);
     const hasArrived = distanceM <= ARRIVAL_RADIUS_M;
-    const arrowDeg = bearingDeg - (isHeadingUp ? fix.headingDeg ?? 0 : 0);
+    const arrowDeg = bearingDeg - (isHeadingUp ? pose.headingDeg ?? 0 : 0);
     const compassPoint = COMPASS_POINTS[Math.round(bearingDeg / 45) % 8];
 
     return (

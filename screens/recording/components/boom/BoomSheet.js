@@ -1,0 +1,111 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+
+import {
+    AppText,
+    BottomSheet,
+    Button,
+    palette,
+    spacing
+} from '../../../components';
+import OverlayText from '../../../map/components/OverlayText';
+import {getFullStates, listSections} from '../../boomSections';
+import OverlayPanel from '../OverlayPanel';
+import {describeSectionCount, formatActiveWidth} from './describeBoom';
+import EndStepper from './EndStepper';
+import SectionStrip from './SectionStrip';
+
+// Translation keys.
+const LABEL_BY_STATE = {
+    on: 'On',
+    manualOff: 'Off by hand',
+    autoOff: 'Off automatically'
+};
+
+const LegendItem = ({state}) => {
+    const {t} = useTranslation();
+
+    return (
+        <View style={styles.legendItem}>
+            <SectionStrip
+                sections={[{leftM: 0, rightM: 1, state}]}
+                height={12}
+                style={styles.swatch}
+            />
+            <OverlayText color={palette.overlaySecondaryText}>
+                {t(LABEL_BY_STATE[state])}
+            </OverlayText>
+        </View>
+    );
+};
+
+/** Narrows and widens the boom by one section at either end. */
+const BoomSheet = ({isVisible, job, boom, onChange, onClose}) => {
+    const {t} = useTranslation();
+    const {manualStates, appliedStates} = boom;
+
+    const handleFull = () => {
+        onChange(getFullStates(manualStates));
+        onClose();
+    };
+
+    return (
+        <BottomSheet
+            isVisible={isVisible}
+            title={t('Boom sections')}
+            onClose={onClose}>
+            <OverlayPanel style={styles.diagram}>
+                <OverlayText variant="strong" aria-live="polite">
+                    {`${formatActiveWidth(
+                        job,
+                        appliedStates
+                    )} · ${describeSectionCount(appliedStates)}`}
+                </OverlayText>
+                <SectionStrip sections={listSections(boom)} height={24} />
+                <View style={styles.legend}>
+                    <LegendItem state="on" />
+                    <LegendItem state="manualOff" />
+                    {job.hasAutoShutoff && <LegendItem state="autoOff" />}
+                </View>
+            </OverlayPanel>
+            <View style={styles.steppers}>
+                <EndStepper
+                    side="left"
+                    states={manualStates}
+                    onChange={onChange}
+                />
+                <EndStepper
+                    side="right"
+                    states={manualStates}
+                    onChange={onChange}
+                />
+            </View>
+            <AppText variant="small" color={palette.secondaryText}>
+                {t(
+                    'Swathline does not control your machine. This only sets what is painted and counted.'
+                )}
+            </AppText>
+            <Button
+                icon="arrow-expand-horizontal"
+                label={t('Full boom')}
+                isDisabled={!manualStates.includes('0')}
+                onPress={handleFull}
+            />
+        </BottomSheet>
+    );
+};
+
+const styles = StyleSheet.create({
+    diagram: {
+        padding: spacing.md,
+        gap: spacing.sm,
+        backgroundColor: palette.text
+    },
+    legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
+    legendItem: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+    swatch: {width: spacing.lg},
+    steppers: {flexDirection: 'row', gap: spacing.xl}
+});
+
+export default BoomSheet;
