@@ -3,7 +3,7 @@ import {strToU8, Zip, ZipDeflate} from 'fflate';
 import {concatenateBytes} from '../utils/concatenateBytes';
 
 // The input that is compressed between two writes, during which the thread is blocked.
-const BLOCK_LENGTH = 128 * 1024;
+const BLOCK_LENGTH = 64 * 1024;
 
 /** Regroups text and byte chunks into byte blocks of about BLOCK_LENGTH. */
 function* regroupChunks(chunks) {

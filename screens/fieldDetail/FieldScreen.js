@@ -1,5 +1,5 @@
 import React, {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -20,8 +20,12 @@ import FieldCard from './components/FieldCard';
 import FieldJobList from './components/FieldJobList';
 import FieldUnavailable from './components/FieldUnavailable';
 
+// With larger text, "Boundary" no longer fits a quarter of a phone's width.
+const MAXIMUM_ONE_ROW_FONT_SCALE = 1.05;
+
 const FieldScreen = ({navigation, route}) => {
     const {t} = useTranslation();
+    const {fontScale} = useWindowDimensions();
     const {fieldId} = route.params;
     const {value, status, retry} = useQuery(FIELD_QUERY, fieldId);
     const flags = useQuery(FIELD_FLAGS_QUERY, fieldId).value ?? [];
@@ -40,6 +44,8 @@ const FieldScreen = ({navigation, route}) => {
         return <FieldUnavailable status={status} onRetry={retry} />;
     }
 
+    const isOneRow = fontScale <= MAXIMUM_ONE_ROW_FONT_SCALE;
+    const pairStyle = [styles.tiles, styles.row, isOneRow && styles.fill];
     const openRoute = name => navigation.navigate(name, {fieldId});
 
     return (
@@ -74,31 +80,35 @@ const FieldScreen = ({navigation, route}) => {
                 />
             ) : null}
             <FieldCard field={field} />
-            <View style={styles.tiles}>
-                <ActionTile
-                    icon="pencil-outline"
-                    label={t('Edit')}
-                    onPress={() => openRoute('FieldForm')}
-                />
-                <ActionTile
-                    icon="vector-square-edit"
-                    label={t('Boundary')}
-                    onPress={() => setIsBoundarySheetVisible(true)}
-                />
-                <ActionTile
-                    icon="flag-outline"
-                    label={
-                        flags.length > 0
-                            ? t('{{count}} flags', {count: flags.length})
-                            : t('Flags')
-                    }
-                    onPress={() => openRoute('FieldFlags')}
-                />
-                <ActionTile
-                    icon="export-variant"
-                    label={t('Export')}
-                    onPress={() => setIsExportSheetVisible(true)}
-                />
+            <View style={[styles.tiles, isOneRow && styles.row]}>
+                <View style={pairStyle}>
+                    <ActionTile
+                        icon="pencil-outline"
+                        label={t('Edit')}
+                        onPress={() => openRoute('FieldForm')}
+                    />
+                    <ActionTile
+                        icon="vector-square-edit"
+                        label={t('Boundary')}
+                        onPress={() => setIsBoundarySheetVisible(true)}
+                    />
+                </View>
+                <View style={pairStyle}>
+                    <ActionTile
+                        icon="flag-outline"
+                        label={
+                            flags.length > 0
+                                ? t('{{count}} flags', {count: flags.length})
+                                : t('Flags')
+                        }
+                        onPress={() => openRoute('FieldFlags')}
+                    />
+                    <ActionTile
+                        icon="export-variant"
+                        label={t('Export')}
+                        onPress={() => setIsExportSheetVisible(true)}
+                    />
+                </View>
             </View>
             <EarlierJobsOffer field={field} />
             <FieldJobList fieldId={fieldId} />
@@ -124,7 +134,9 @@ const FieldScreen = ({navigation, route}) => {
 };
 
 const styles = StyleSheet.create({
-    tiles: {flexDirection: 'row', gap: spacing.sm}
+    tiles: {gap: spacing.sm},
+    row: {flexDirection: 'row'},
+    fill: {flex: 1}
 });
 
 export default FieldScreen;

@@ -37,6 +37,23 @@ export default [
         arrange: async page => openExportSheet(page, await createJob(page))
     },
     {
+        name: 'entered-by-hand',
+        async arrange(page) {
+            const job = await callPreview(page, 'services.jobs.createJob', {
+                name: 'North quarter',
+                widthM: 10,
+                enteredWork: {
+                    startedAt: '2026-05-05T15:00:00.000Z',
+                    endedAt: '2026-05-05T17:00:00.000Z',
+                    utcOffsetMinutes: -300,
+                    areaM2: 320000
+                }
+            });
+            await openExportSheet(page, job);
+            await page.getByText('no track for the other formats').waitFor();
+        }
+    },
+    {
         name: 'exporting',
         async arrange(page) {
             await openExportSheet(page, await recordJob(page));
