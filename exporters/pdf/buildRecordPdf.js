@@ -76,6 +76,9 @@ function* drawContent(flow, content, map) {
     if (content.reentryNote) {
         yield* drawParagraph(flow, content.reentryNote, TEXT_STYLES.value);
     }
+    for (const table of content.loadTables) {
+        yield* drawTable(flow, table);
+    }
     yield* drawTable(flow, content.weather);
     yield* drawNotes(flow, content.notes);
     flow.y -= MAP_GAP;
@@ -87,7 +90,7 @@ function drawFooters(pages, {layoutText, width}, jobId) {
     const y = MARGIN + FOOTER_HEIGHT - style.lineHeight;
     const [disclaimer] = layoutText(
         t(
-            'Areas come from GPS, which can be off by several meters; this is not a survey. Totals are rate times applied area, not measured.'
+            'Areas come from GPS, which can be off by several meters; this is not a survey. Calculated totals are rate times applied area, not measured.'
         ),
         style
     );

@@ -22,9 +22,11 @@ import {
     formatZonedTime,
     joinTexts
 } from '../../utils/record/formatRecord';
+import {formatActualRate} from '../../utils/record/formatTank';
 import {summarizeJob} from '../../utils/record/summarizeJob';
 import {formatDate, formatTime, formatUtcOffset} from '../../utils/time';
 import {getJobUnits} from '../../utils/units';
+import {describeLoads} from './describeLoads';
 
 const BLANK_PRODUCT_ROW_COUNT = 3;
 const COORDINATE_DECIMAL_COUNT = 5;
@@ -128,21 +130,44 @@ function describeTotal(total) {
     );
 }
 
-function describeProducts(products, totals) {
+/** The cells of the rate and the total: used beside calculated, with a `productUsage`. */
+function describeAmounts({rate, rateUnit}, total, productUsage) {
+    const rateText = formatRate(rate, rateUnit);
+    if (!productUsage) {
+        return [rateText, describeTotal(total)];
+    }
+    const actualRate = formatActualRate({
+        rate: productUsage.actualRate,
+        rateUnit
+    });
+    return [
+        `${rateText}\n${t('Actual {{rate}}', {rate: actualRate})}`,
+        `${t('Used {{total}}', {total: describeTotal(total)})}\n${t(
+            'Calculated {{total}}',
+            {total: formatTotal(productUsage.calculated)}
+        )}`
+    ];
+}
+
+function describeProducts(products, {productTotals, usage}) {
     const columns = createColumns({
         Product: 108,
         'Registration number': 80,
         'Active ingredient': 94,
-        Rate: 70,
-        'Total (calculated)': 74,
+        ...(usage
+            ? {Rate: 104, 'Total (calculated, unless used)': 128}
+            : {Rate: 70, 'Total (calculated)': 74}),
         'Restricted entry': 64
     });
     const rows = products.map((product, index) => [
         product.name,
         product.registrationNumber,
         product.activeIngredient,
-        formatRate(product.rate, product.rateUnit),
-        describeTotal(totals[index]),
+        ...describeAmounts(
+            product,
+            productTotals[index],
+            usage?.products[index]
+        ),
         formatHours(product.reentryHours)
     ]);
     const blankRows = Array(BLANK_PRODUCT_ROW_COUNT).fill(
@@ -208,7 +233,8 @@ export function describeRecord({job, passes}, {center, clock}) {
             createField(t('Target pest'), job.targetPest)
         ],
         days: describeDays(summary.days, units),
-        products: describeProducts(job.products, summary.productTotals),
+        products: describeProducts(job.products, summary),
+        loadTables: describeLoads(job, summary),
         applicationFields: [
             createField(
                 t('Re-entry allowed from'),

@@ -10,6 +10,7 @@ import {MapScreen, Screen} from '../components';
 import RecordingBanner from '../jobs/components/RecordingBanner';
 import EndWeatherPrompt from '../record/EndWeatherPrompt';
 import JobRecordDetails from '../record/JobRecordDetails';
+import UsagePrompt from '../tank/UsagePrompt';
 import EnteredWorkCard from './components/EnteredWorkCard';
 import EnterWorkRow from './components/EnterWorkRow';
 import JobActions from './components/JobActions';
@@ -61,6 +62,11 @@ const JobDetailScreen = ({navigation, route}) => {
             ) : (
                 <JobTotalsCard job={job} />
             )}
+            <UsagePrompt
+                job={job}
+                passes={passes}
+                hasJustFinished={hasJustFinished}
+            />
             <EndWeatherPrompt
                 job={job}
                 passes={passes ?? []}

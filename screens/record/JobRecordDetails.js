@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {formatEquipment, formatRate} from '../../utils/record/formatRecord';
 import {summarizeJob} from '../../utils/record/summarizeJob';
 import {AppText, Card, DetailList, SectionHeading} from '../components';
+import TankRecord from '../tank/TankRecord';
 import DaySection from './components/DaySection';
 import ProductSection from './components/ProductSection';
 import ReentryBanner from './components/ReentryBanner';
@@ -35,8 +36,9 @@ const JobRecordDetails = ({job, passes}) => {
                 <DetailList rows={rows} />
             </Card>
             {job.products.length > 0 && (
-                <ProductSection job={job} totals={summary.productTotals} />
+                <ProductSection job={job} summary={summary} />
             )}
+            <TankRecord job={job} passes={passes} summary={summary} />
             {summary.days.length > 0 && (
                 <DaySection job={job} days={summary.days} />
             )}

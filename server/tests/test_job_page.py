@@ -20,6 +20,40 @@ FIELD_CHANGES = {
 }
 
 
+def create_load(number, kind, amount):
+    return {
+        "id": f"5f0c1f0e-6d0b-4a53-9f0b-0c6a4f1d2e3{number}",
+        "kind": kind,
+        "loadedAt": f"2026-05-14T1{number}:00:00.000Z",
+        "utcOffsetMinutes": 0,
+        "amount": amount,
+        "unit": "gal",
+    }
+
+
+LOAD_CHANGES = {
+    "job.loads": [
+        create_load(0, "opening", None),
+        create_load(1, "load", 1000),
+        create_load(2, "adjustment", -12.5),
+        create_load(3, "load", 175.95),
+    ]
+}
+USAGE_CHANGES = {
+    "summary.productTotals": [{"amount": 2560, "unit": "fl oz"}],
+    "summary.usage": {
+        "used": {"amount": 1200, "unit": "gal"},
+        "calculated": {"amount": 1260, "unit": "gal"},
+        "actualRate": {"rate": 14.2857, "rateUnit": "gal/ac"},
+        "loaded": {"amount": 1250, "unit": "gal"},
+        "left": {"amount": 50, "unit": "gal"},
+        "products": [
+            {"calculated": {"amount": 2688, "unit": "fl oz"}, "actualRate": 30.476, "ratio": 0.952}
+        ],
+    },
+}
+
+
 @pytest.fixture
 def open_shared_page(client, owner, upload, share_path):
     def open_page(changes):
@@ -42,6 +76,10 @@ def open_shared_page(client, owner, upload, share_path):
         ({}, "Target pest Waterhemp Spray volume 15 gal/ac"),
         ({}, "Glufosinate 280 SL 32 fl oz/ac 2,688 fl oz (21.0 gal) 00000-123"),
         ({}, "Glufosinate-ammonium 12 h"),
+        (LOAD_CHANGES, "At the start May 14, 2026, 10:00 AM Not logged"),
+        (LOAD_CHANGES, "-12.5 gal Load 2 May 14, 2026, 1:00 PM 176 gal"),
+        (USAGE_CHANGES, "1,200 gal 1,260 gal 14.3 gal/ac 1,250 gal loaded, less 50 gal left"),
+        (USAGE_CHANGES, "32 fl oz/ac 30.5 fl oz/ac 2,560 fl oz (20.0 gal) 2,688 fl oz"),
         ({}, "applied area of 84.00 ac"),
         ({}, "Re-entry Allowed from May 14, 2026, 9:05 PM (UTC-05:00)"),
         ({"summary.reentryUtcOffsetMinutes": -360}, "from May 14, 2026, 8:05 PM (UTC-06:00)"),

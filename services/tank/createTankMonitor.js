@@ -17,7 +17,7 @@ const MAXIMUM_ASSUMED_RUN_M = 805;
 const RELEASE_FACTOR = 2;
 
 /**
- * Publishes `warning`, `{jobId, kind, isDismissed}` or null, and vibrates as one begins. `kind` is
+ * Publishes `warning`, `{jobId, kind, unit, isDismissed}` or null, and vibrates as one begins. `kind` is
  * 'low' when the tank will not finish another run of the usual length, and then 'empty'.
  */
 export function createTankMonitor({
@@ -117,7 +117,14 @@ export function createTankMonitor({
         const kind = findWarningKind();
         if (kind !== getWarningKind() && isRecording()) {
             vibration.vibrate();
-            setState({warning: {jobId, kind, isDismissed: false}});
+            setState({
+                warning: {
+                    jobId,
+                    kind,
+                    unit: getTank(job).unit,
+                    isDismissed: false
+                }
+            });
         }
     }
 

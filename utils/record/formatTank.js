@@ -8,6 +8,9 @@ import {getTank} from './tank';
 
 const SIGNIFICANT_DIGIT_COUNT = 3;
 const MAXIMUM_DECIMAL_COUNT = 6;
+const THOUSAND = 1e3;
+const MILLION = 1e6;
+const SHORT_NUMBER_LIMIT = 1e5;
 
 // Translation keys.
 const PROBLEM_MESSAGES = {
@@ -19,13 +22,22 @@ const PROBLEM_MESSAGES = {
 };
 
 /** Three significant digits, and every integer digit: "1,176", "29.3" or "0.125". */
-export function formatSignificant(value) {
+function formatSignificant(value) {
     const integerDigitCount = Math.floor(Math.log10(Math.abs(value) || 1)) + 1;
     const decimalCount = Math.max(
         0,
         SIGNIFICANT_DIGIT_COUNT - integerDigitCount
     );
     return formatNumber(value, Math.min(MAXIMUM_DECIMAL_COUNT, decimalCount));
+}
+
+/** "12,000", "850k" or "7.25M": at most six characters. */
+export function formatShortNumber(value) {
+    if (value < SHORT_NUMBER_LIMIT) {
+        return formatSignificant(value);
+    }
+    const [size, suffix] = value < MILLION ? [THOUSAND, 'k'] : [MILLION, 'M'];
+    return `${formatSignificant(value / size)}${suffix}`;
 }
 
 /** "176 gal" */
@@ -71,6 +83,18 @@ export function formatTankProblem(job) {
         job.sprayVolumeUnit;
     return t(PROBLEM_MESSAGES[problem], {unit, rateUnit});
 }
+
+/** "Spray mix, with its water", or the names of the products in `contents`. */
+export const formatContents = ({products}, {isSprayMix, productIndexes}) =>
+    isSprayMix
+        ? t('Spray mix, with its water')
+        : productIndexes
+              .map(
+                  index =>
+                      products[index].name ??
+                      t('Product {{number}}', {number: index + 1})
+              )
+              .join(' + ');
 
 /** The name of each of `loads`: "Load 2", or what else changed the amount in the tank. */
 export function listLoadTitles(loads) {

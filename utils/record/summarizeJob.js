@@ -30,20 +30,6 @@ function calculateRecordTotal(product, productUsage, appliedAreaM2) {
 }
 
 /**
- * The part of a product's total that falls on `appliedAreaM2` of the job, such
- * as one day's, as `{amount, unit, isUsed}`; null without a rate.
- */
-export function calculatePeriodTotal(job, passes, productIndex, appliedAreaM2) {
-    const productUsage = summarizeUsage(job, passes)?.products[productIndex];
-    const total = calculateRecordTotal(
-        job.products[productIndex],
-        productUsage,
-        appliedAreaM2
-    );
-    return total && {...total, isUsed: Boolean(productUsage)};
-}
-
-/**
  * The calculated part of a job's record. `productTotals` has one entry for
  * each product: `{amount, unit}`, or null when it has no rate or the job no area.
  * It is the amount used where `usage.products` has an entry, and otherwise the

@@ -1,7 +1,12 @@
 // The amount that a job really used, from what the user entered after it.
 import {calculateTotal, getAppliedAreaM2} from './amounts';
 import {convertAmount} from './amountUnits';
-import {getContents} from './tank';
+import {getContents, getJobContents} from './tank';
+
+export const canEnterUsage = job =>
+    job.status === 'finished' &&
+    getAppliedAreaM2(job) > 0 &&
+    getJobContents(job) !== null;
 
 export const countStoredPoints = passes =>
     passes.reduce((sum, pass) => sum + pass.pointCount, 0);

@@ -9,6 +9,7 @@ import {
 import {generateFarmDrive} from '../../sampleJobs/farmDrive';
 import {SPRAY_DETAILS} from '../../sampleJobs/sampleDetails';
 import {recordFieldJob} from './fieldJobs';
+import {recordLoadedJob} from './tank';
 
 const DESKTOP = {viewport: {width: 1280, height: 800}, isMobile: false};
 // The printable area of a Letter page with 12 mm margins.
@@ -113,6 +114,12 @@ const ARRANGERS_BY_STATE = {
     async 'field-job'(page, server) {
         const {shareUrl} = await uploadJobs(page, server, [
             await recordFieldJob(page)
+        ]);
+        await page.goto(shareUrl);
+    },
+    async 'job-with-loads'(page, server) {
+        const {shareUrl} = await uploadJobs(page, server, [
+            await recordLoadedJob(page, 20)
         ]);
         await page.goto(shareUrl);
     },

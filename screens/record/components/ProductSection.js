@@ -10,6 +10,7 @@ import {
     formatRate,
     formatTotal
 } from '../../../utils/record/formatRecord';
+import {formatActualRate} from '../../../utils/record/formatTank';
 import {
     AppText,
     Card,
@@ -19,15 +20,36 @@ import {
 } from '../../components';
 import FigureRow from './FigureRow';
 
-/** `totals` has one entry for each of the job's products. */
-const ProductSection = ({job, totals}) => {
+/** A translation key. */
+function getTotalsNote(job, usage) {
+    if (usage) {
+        return 'Calculated is the rate times {{area}}. Used is each product’s share of the amount below.';
+    }
+    return job.enteredWork
+        ? 'Totals are the rate times the {{area}} entered. They are not measured.'
+        : 'Totals are the rate times {{area}} applied (covered plus overlap). They are not measured.';
+}
+
+/** `summary` is the result of `summarizeJob`. */
+const ProductSection = ({job, summary: {productTotals: totals, usage}}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const appliedAreaM2 = getAppliedAreaM2(job);
     const hasTotals = appliedAreaM2 > 0 && totals.some(Boolean);
 
-    const listDetails = product => [
+    const listDetails = (product, productUsage) => [
         formatRate(product.rate, product.rateUnit),
+        productUsage &&
+            t('Actual rate {{rate}}', {
+                rate: formatActualRate({
+                    rate: productUsage.actualRate,
+                    rateUnit: product.rateUnit
+                })
+            }),
+        productUsage &&
+            t('Calculated {{total}}', {
+                total: formatTotal(productUsage.calculated)
+            }),
         product.registrationNumber &&
             t('Reg. no. {{number}}', {number: product.registrationNumber}),
         product.activeIngredient,
@@ -49,10 +71,17 @@ const ProductSection = ({job, totals}) => {
                                 product.name ??
                                 t('Product {{number}}', {number: index + 1})
                             }
-                            details={listDetails(product)}
+                            details={listDetails(
+                                product,
+                                usage?.products[index]
+                            )}
                             figure={hasTotals && formatTotal(totals[index])}
                             secondFigure={formatLargerTotal(totals[index])}
-                            caption={t('Calculated total')}
+                            caption={
+                                usage?.products[index]
+                                    ? t('Used')
+                                    : t('Calculated total')
+                            }
                         />
                     </Fragment>
                 ))}
@@ -60,14 +89,9 @@ const ProductSection = ({job, totals}) => {
                     <>
                         <Divider />
                         <AppText variant="small" color={palette.secondaryText}>
-                            {t(
-                                job.enteredWork
-                                    ? 'Totals are the rate times the {{area}} entered. They are not measured.'
-                                    : 'Totals are the rate times {{area}} applied (covered plus overlap). They are not measured.',
-                                {
-                                    area: formatArea(appliedAreaM2, units)
-                                }
-                            )}
+                            {t(getTotalsNote(job, usage), {
+                                area: formatArea(appliedAreaM2, units)
+                            })}
                         </AppText>
                     </>
                 )}

@@ -9,6 +9,7 @@ import {selectLocationProblem} from '../../../reducers/location_reducer';
 import {selectRecordingJobId} from '../../../reducers/recording_reducer';
 import {useToastMargins} from '../../components';
 import MapButton from '../../map/components/MapButton';
+import TankTile from '../../tank/TankTile';
 import useFieldLayers from '../hooks/useFieldLayers';
 import useFlagDrop from '../hooks/useFlagDrop';
 import useFollowCamera from '../hooks/useFollowCamera';
@@ -71,6 +72,7 @@ const RecordingView = ({job, shouldStart}) => {
     };
 
     const slots = {
+        tankTile: <TankTile job={job} />,
         toolsButton: !problem && (
             <MapButton
                 icon="dots-horizontal"

@@ -8,6 +8,7 @@ import {
     selectRecordingJobId,
     selectStorageError
 } from '../../../reducers/recording_reducer';
+import useTankAlert from '../../tank/useTankAlert';
 import useFlagAlert from './useFlagAlert';
 import useRoadAlert from './useRoadAlert';
 
@@ -64,6 +65,7 @@ export default function useAlerts(shownJobId) {
     const storageError = useSelector(selectStorageError);
     const flagAlert = useFlagAlert();
     const roadAlert = useRoadAlert(shownJobId);
+    const tankAlert = useTankAlert(shownJobId);
     const dropReason = useSelector(selectDropReason);
     const notices = useSelector(selectNotices);
     const hasCoverageFailed = useSelector(
@@ -97,6 +99,7 @@ export default function useAlerts(shownJobId) {
         dropAlert,
         hasCoverageFailed && COVERAGE_FAILED_ALERT,
         roadAlert,
+        tankAlert,
         ...noticeAlerts
     ].filter(Boolean);
 }

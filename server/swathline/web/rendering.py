@@ -7,6 +7,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from swathline.errors import ApiError
 from swathline.web import local_times, units
+from swathline.web.tank_amounts import format_tank_amount
 
 environment = Environment(
     loader=PackageLoader("swathline.web"),
@@ -22,6 +23,7 @@ environment.filters.update(
     utc_offset=local_times.format_utc_offset,
     duration=units.format_duration,
     rate=units.format_rate,
+    tank_amount=format_tank_amount,
     total=units.format_total,
     number=units.format_number,
 )

@@ -18,6 +18,7 @@
 {% if job.products %}
 {% include "job/products.html" %}
 {% endif %}
+{% include "job/loads.html" %}
 {% if job.weather_readings %}
 {% include "job/weather.html" %}
 {% endif %}

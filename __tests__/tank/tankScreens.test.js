@@ -1,0 +1,82 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {renderRecordingScreen} from '../support/recordingScreen';
+import {generateStrip} from '../support/recordingServices';
+import {renderApp} from '../support/renderApp';
+import {recordTankJob, SPRAYER_DETAILS} from '../support/tank';
+
+const preferences = {units: 'hectares'};
+
+async function openRefill() {
+    const app = await renderRecordingScreen({
+        job: SPRAYER_DETAILS,
+        preferences
+    });
+    await app.tap('Refill: Tank, Log a load');
+    return app;
+}
+
+const renderTankJobDetail = () =>
+    renderApp({
+        prepare: recordTankJob,
+        route: job => ({name: 'JobDetail', params: {jobId: job.id}})
+    });
+
+test('the tile follows a load as the machine drives', async () => {
+    const app = await openRefill();
+    await app.tap('Loaded');
+
+    await app.tap('Start');
+    await app.drive(generateStrip());
+
+    expect(
+        await screen.findByLabelText(/^Refill: 80 L, .*0\.8 ha/)
+    ).toBeOnTheScreen();
+});
+
+test('Refill lists the product for the part above a corrected level', async () => {
+    const app = await openRefill();
+
+    await app.tap('Correct level');
+    await app.tap('10 L more');
+    await app.tapAgain('10 L more');
+    await app.tap('Save level');
+
+    expect(await screen.findByText('1.6 L')).toBeOnTheScreen();
+});
+
+test('Refill stays open and says so when the disk is full', async () => {
+    const app = await openRefill();
+    app.adapters.sqlDriver.setDiskFull(true);
+
+    await app.tap('Loaded');
+
+    expect(
+        await screen.findByText(/^Not saved: this phone is out of storage/)
+    ).toBeOnTheScreen();
+});
+
+test('correcting a load on Job Detail corrects the amount used', async () => {
+    const app = await renderTankJobDetail();
+
+    await app.tap('Load 1: 90 L');
+    await fireEvent.changeText(screen.getByLabelText('Amount added'), '88,5');
+    await app.tap('Save');
+
+    expect(await screen.findByText('42.5 L')).toBeOnTheScreen();
+});
+
+test('more left than was loaded is refused', async () => {
+    const app = await renderTankJobDetail();
+
+    await app.tap('Correct the amount used');
+    await fireEvent.changeText(
+        screen.getByLabelText('Left in the tank'),
+        '120'
+    );
+    await app.tap('Save');
+
+    expect(
+        await screen.findByText('Enter less than the 100 L that was loaded')
+    ).toBeOnTheScreen();
+});

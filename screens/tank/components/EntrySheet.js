@@ -1,0 +1,83 @@
+import {FormikProvider} from 'formik';
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import useLayout from '../../../hooks/useLayout';
+import {Banner, BottomSheet, Button, FormRow} from '../../components';
+
+/**
+ * A sheet that saves the form `formik` through `action`, a `useTankAction`. With `onRemove`,
+ * it offers `removeLabel` and asks first.
+ */
+const EntrySheet = ({
+    title,
+    formik,
+    action,
+    removeLabel,
+    onRemove,
+    onClose,
+    children
+}) => {
+    const {t} = useTranslation();
+    const {isShort} = useLayout();
+    const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+
+    const footer = (
+        <>
+            {action.errorMessage && (
+                <Banner tone="error" message={action.errorMessage} />
+            )}
+            {isConfirmingRemoval ? (
+                <Banner
+                    tone="warning"
+                    icon="trash-can-outline"
+                    title={t('Remove this from the record?')}>
+                    <FormRow>
+                        <Button
+                            variant="outline"
+                            label={t('Keep')}
+                            onPress={() => setIsConfirmingRemoval(false)}
+                        />
+                        <Button
+                            variant="danger"
+                            label={t('Remove')}
+                            isPending={action.isPending}
+                            onPress={onRemove}
+                        />
+                    </FormRow>
+                </Banner>
+            ) : (
+                <Button
+                    label={t('Save')}
+                    isPending={action.isPending}
+                    onPress={formik.submitForm}
+                />
+            )}
+        </>
+    );
+
+    return (
+        <BottomSheet
+            isVisible
+            title={title}
+            hasChanges={formik.dirty}
+            footer={!isShort && footer}
+            onClose={onClose}>
+            <FormikProvider value={formik}>
+                {children}
+                {/* A fixed footer and the keyboard would leave no room for a field. */}
+                {isShort && footer}
+                {onRemove && !isConfirmingRemoval && (
+                    <Button
+                        variant="plain"
+                        icon="trash-can-outline"
+                        label={removeLabel}
+                        onPress={() => setIsConfirmingRemoval(true)}
+                    />
+                )}
+            </FormikProvider>
+        </BottomSheet>
+    );
+};
+
+export default EntrySheet;

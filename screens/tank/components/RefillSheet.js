@@ -1,0 +1,162 @@
+import React, {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import useAdapters from '../../../hooks/useAdapters';
+import useServices from '../../../hooks/useServices';
+import useUnits from '../../../hooks/useUnits';
+import {formatArea} from '../../../utils/format';
+import {getFieldTotals} from '../../../utils/record/fieldTotals';
+import {joinTexts} from '../../../utils/record/formatRecord';
+import {
+    formatAmount,
+    getContainerNames
+} from '../../../utils/record/formatTank';
+import {hasAppliedSince} from '../../../utils/record/tank';
+import {
+    AppText,
+    Banner,
+    BottomSheet,
+    Button,
+    FormRow,
+    palette
+} from '../../components';
+import useRefillChoice from '../hooks/useRefillChoice';
+import useTankAction from '../hooks/useTankAction';
+import {roundLevel} from '../levelSteps';
+import LevelEditor from './LevelEditor';
+import RefillChoice from './RefillChoice';
+
+/** Logs a load, or corrects the level. An unknown `level` counts as empty, and the sheet says so. */
+const RefillSheet = ({job, tank, level, totals, onClose}) => {
+    const {t} = useTranslation();
+    const units = useUnits();
+    const {tank: tankService} = useServices();
+    const [loadId] = useState(useAdapters().createId);
+    const [editedLevel, setEditedLevel] = useState(null);
+    const refill = useRefillChoice({job, tank, level: level ?? 0, totals});
+    const action = useTankAction(command => command());
+    const names = getContainerNames(tank.unit);
+    const shownLevel = roundLevel(level ?? 0, tank.capacity);
+    const isEditingLevel = editedLevel !== null;
+    const hasUnloggedStart =
+        job.loads.length === 0 && hasAppliedSince(tank, null, totals);
+
+    const handleLoaded = () =>
+        action.run(async () => {
+            await tankService.logLoad(job.id, {
+                id: loadId,
+                amount: refill.amount
+            });
+            onClose();
+        });
+
+    const handleSaveLevel = () =>
+        action.run(async () => {
+            await tankService.setLevel(job.id, editedLevel);
+            setEditedLevel(null);
+        });
+
+    const handleFullStart = () =>
+        action.run(async () => {
+            await tankService.logFullStart(job.id);
+            onClose();
+        });
+
+    const describeLevel = () => {
+        if (level === null) {
+            return t('counting from an empty {{tank}}', names);
+        }
+        return shownLevel === 0
+            ? t('the {{tank}} is empty', names)
+            : t('{{amount}} in the {{tank}}', {
+                  ...names,
+                  amount: formatAmount({amount: shownLevel, unit: tank.unit})
+              });
+    };
+
+    const summary = joinTexts(
+        [
+            t('Load {{number}}', {
+                number: job.loads.filter(({kind}) => kind === 'load').length + 1
+            }),
+            describeLevel(),
+            job.field &&
+                t('{{area}} left', {
+                    area: formatArea(
+                        getFieldTotals(job.field, totals).remainingM2,
+                        units
+                    )
+                })
+        ],
+        ' · '
+    );
+
+    const footer = (
+        <>
+            {action.errorMessage && (
+                <Banner tone="error" message={action.errorMessage} />
+            )}
+            <FormRow>
+                <Button
+                    variant="outline"
+                    label={isEditingLevel ? t('Back') : t('Correct level')}
+                    onPress={() =>
+                        setEditedLevel(isEditingLevel ? null : shownLevel)
+                    }
+                />
+                <Button
+                    icon="check"
+                    label={isEditingLevel ? t('Save level') : t('Loaded')}
+                    isPending={action.isPending}
+                    isDisabled={!isEditingLevel && refill.amount === 0}
+                    onPress={isEditingLevel ? handleSaveLevel : handleLoaded}
+                />
+            </FormRow>
+        </>
+    );
+
+    return (
+        <BottomSheet
+            isVisible
+            title={
+                isEditingLevel ? t('In the {{tank}} now', names) : t('Refill')
+            }
+            hasChanges={isEditingLevel}
+            footer={footer}
+            onClose={onClose}>
+            {isEditingLevel ? (
+                <LevelEditor
+                    tank={tank}
+                    amount={editedLevel}
+                    onChange={setEditedLevel}
+                />
+            ) : (
+                <>
+                    <AppText variant="small" color={palette.secondaryText}>
+                        {summary}
+                    </AppText>
+                    {hasUnloggedStart && (
+                        <Banner
+                            message={t(
+                                'This job began without a logged load.'
+                            )}>
+                            <Button
+                                variant="outline"
+                                label={t('It was full at the start')}
+                                onPress={handleFullStart}
+                            />
+                        </Banner>
+                    )}
+                    <RefillChoice
+                        job={job}
+                        tank={tank}
+                        level={level ?? 0}
+                        refill={refill}
+                    />
+                </>
+            )}
+        </BottomSheet>
+    );
+};
+
+export default RefillSheet;

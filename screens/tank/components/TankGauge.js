@@ -1,0 +1,122 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import useUnits from '../../../hooks/useUnits';
+import {formatFixed} from '../../../utils/format';
+import {isLiquidUnit} from '../../../utils/record/amountUnits';
+import {
+    formatShortNumber,
+    getContainerNames
+} from '../../../utils/record/formatTank';
+import {UNIT_SYSTEMS} from '../../../utils/units';
+import {
+    Icon,
+    palette,
+    radii,
+    sizes,
+    spacing,
+    Touchable
+} from '../../components';
+import OverlayText from '../../map/components/OverlayText';
+import {roundLevel} from '../levelSteps';
+
+// The window width, in units of the font scale, below which the icon does not fit.
+const MINIMUM_WIDTH_WITH_ICON = 385;
+
+/** The tile itself. `level` is null while it is unknown. */
+const TankGauge = ({tank, level, isLow, onPress}) => {
+    const {t} = useTranslation();
+    const {area} = UNIT_SYSTEMS[useUnits()];
+    const {width, fontScale} = useWindowDimensions();
+    const {capacity, unit, problem} = tank;
+    const names = getContainerNames(unit);
+    const isLiquid = isLiquidUnit(unit);
+    const hasIcon =
+        width / fontScale >= MINIMUM_WIDTH_WITH_ICON && unit !== 'seeds';
+    const color = isLow ? palette.text : palette.inverseText;
+
+    const getTexts = () => {
+        if (level === null) {
+            return [
+                names.Tank,
+                problem ? t('Check the rate') : t('Log a load')
+            ];
+        }
+        const coveredArea = area.fromBase(level / tank.amountPerM2);
+        const values = {
+            area: `${formatFixed(coveredArea, coveredArea < 100 ? 1 : 0)} ${
+                area.symbol
+            }`
+        };
+        const caption =
+            isLiquid && hasIcon
+                ? t('{{area}} in tank', values)
+                : t('for {{area}}', values);
+        return [
+            `${formatShortNumber(roundLevel(level, capacity))} ${unit}`,
+            isLow ? t('Low: {{area}}', values) : caption
+        ];
+    };
+    const [title, caption] = getTexts();
+
+    return (
+        <Touchable
+            label={t('Refill: {{title}}, {{caption}}', {title, caption})}
+            onPress={() => onPress()}
+            style={[styles.tile, isLow && styles.low]}>
+            {hasIcon && (
+                <Icon
+                    name={isLiquid ? 'barrel' : 'sack'}
+                    color={color}
+                    style={styles.icon}
+                />
+            )}
+            <View style={styles.text}>
+                <OverlayText variant="strong" color={color} numberOfLines={1}>
+                    {title}
+                </OverlayText>
+                <OverlayText
+                    color={isLow ? color : palette.overlaySecondaryText}
+                    numberOfLines={1}>
+                    {caption}
+                </OverlayText>
+            </View>
+            {level !== null && (
+                <View
+                    style={[
+                        styles.bar,
+                        isLow && styles.lowBar,
+                        {width: `${(100 * level) / capacity}%`}
+                    ]}
+                />
+            )}
+        </Touchable>
+    );
+};
+
+const styles = StyleSheet.create({
+    tile: {
+        flex: 2,
+        minWidth: 112,
+        height: sizes.touchTarget,
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderRadius: radii.md,
+        backgroundColor: palette.overlayPanel,
+        overflow: 'hidden'
+    },
+    low: {backgroundColor: palette.warning},
+    icon: {marginLeft: spacing.sm},
+    text: {flex: 1, marginLeft: spacing.sm},
+    bar: {
+        position: 'absolute',
+        left: 0,
+        bottom: 0,
+        height: spacing.xs,
+        backgroundColor: palette.overlayProgress
+    },
+    lowBar: {backgroundColor: palette.text}
+});
+
+export default TankGauge;
