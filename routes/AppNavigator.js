@@ -14,6 +14,8 @@ import FieldFlagsScreen from '../screens/fieldFlags/FieldFlagsScreen';
 import JobFlagsScreen from '../screens/fieldFlags/JobFlagsScreen';
 import FieldFormScreen from '../screens/fieldForm/FieldFormScreen';
 import ImportFieldsScreen from '../screens/fieldImport/ImportFieldsScreen';
+import ImplementFormScreen from '../screens/implements/ImplementFormScreen';
+import MixFormScreen from '../screens/implements/MixFormScreen';
 import JobDetailScreen from '../screens/jobDetail/JobDetailScreen';
 import JobFormScreen from '../screens/jobForm/JobFormScreen';
 import MoreScreen from '../screens/more/MoreScreen';
@@ -58,6 +60,16 @@ const AppNavigator = () => {
                 <Stack.Screen
                     name="FieldForm"
                     component={FieldFormScreen}
+                    options={WITHOUT_BACK_SWIPE}
+                />
+                <Stack.Screen
+                    name="ImplementForm"
+                    component={ImplementFormScreen}
+                    options={WITHOUT_BACK_SWIPE}
+                />
+                <Stack.Screen
+                    name="MixForm"
+                    component={MixFormScreen}
                     options={WITHOUT_BACK_SWIPE}
                 />
                 <Stack.Screen

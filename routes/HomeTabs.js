@@ -4,6 +4,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import useLayout from '../hooks/useLayout';
 import {TabBarPositionContext} from '../screens/components';
 import FieldsScreen from '../screens/fields/FieldsScreen';
+import ImplementsScreen from '../screens/implements/ImplementsScreen';
 import JobsScreen from '../screens/jobs/JobsScreen';
 import TabBar from './TabBar';
 
@@ -22,6 +23,7 @@ const HomeTabs = () => {
                 screenOptions={{headerShown: false, tabBarPosition}}>
                 <Tabs.Screen name="Jobs" component={JobsScreen} />
                 <Tabs.Screen name="Fields" component={FieldsScreen} />
+                <Tabs.Screen name="Implements" component={ImplementsScreen} />
             </Tabs.Navigator>
         </TabBarPositionContext>
     );

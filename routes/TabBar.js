@@ -14,7 +14,11 @@ import {
 } from '../screens/components';
 
 // A route's name is also its label's translation key.
-const ICON_BY_ROUTE = {Jobs: 'format-list-bulleted', Fields: 'vector-polygon'};
+const ICON_BY_ROUTE = {
+    Jobs: 'format-list-bulleted',
+    Fields: 'vector-polygon',
+    Implements: 'tractor'
+};
 
 const TabBar = ({state, navigation, insets}) => {
     const {t} = useTranslation();

@@ -73,6 +73,9 @@ function* drawContent(flow, content, map) {
     yield* drawTable(flow, content.days);
     yield* drawTable(flow, content.products);
     drawFields(flow, content.applicationFields);
+    if (content.shutoffFields) {
+        drawFields(flow, content.shutoffFields);
+    }
     if (content.reentryNote) {
         yield* drawParagraph(flow, content.reentryNote, TEXT_STYLES.value);
     }

@@ -5,6 +5,7 @@ import {wrapDegrees} from '../../geometry/ellipsoid';
 import {formatArea, formatDuration} from '../../utils/format';
 import {getAppliedAreaM2} from '../../utils/record/amounts';
 import {formatShare, getFieldTotals} from '../../utils/record/fieldTotals';
+import {formatShutoff} from '../../utils/record/formatImplement';
 import {
     WEATHER_PHASE_LABELS,
     WEATHER_SOURCE_LABELS,
@@ -245,7 +246,10 @@ export function describeRecord({job, passes}, {center, clock}) {
                 t('Spray volume'),
                 formatRate(job.sprayVolume, job.sprayVolumeUnit)
             ),
-            createField(t('Equipment'), formatEquipment(job))
+            createField(t('Equipment'), formatEquipment(job), 2)
+        ],
+        shutoffFields: formatShutoff(job) && [
+            createField(t('Automatic shut-off'), formatShutoff(job))
         ],
         reentryNote:
             summary.reentryAt &&

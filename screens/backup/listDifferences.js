@@ -7,6 +7,8 @@ import {
     pickMembers
 } from '../../utils/entities';
 import {formatArea, formatDistance} from '../../utils/format';
+import {getJobImplement} from '../../utils/implement';
+import {listImplementDetails} from '../../utils/record/formatImplement';
 import {
     formatEquipment,
     formatHours,
@@ -41,7 +43,7 @@ function createProductRows(deviceProducts, cloudProducts) {
     const createRows = (_, index) => {
         const createRow = (label, describeProduct) => ({
             label,
-            members: ['products'],
+            members: ['products', 'mixId'],
             describe: ({job}) =>
                 job.products[index] && describeProduct(job.products[index])
         });
@@ -119,6 +121,26 @@ const ROWS = [
         label: 'Implement',
         members: ['implementType', 'widthM', 'widthUnit'],
         describe: ({job}) => formatEquipment(job)
+    },
+    {
+        label: 'Implement’s measurements',
+        members: ['implement', 'implementId'],
+        describe: ({job}) =>
+            job.implement &&
+            listImplementDetails(getJobImplement(job))
+                .filter(({value}) => value)
+                .map(({label, value}) => `${label}: ${value}`)
+                .join('\n')
+    },
+    {
+        label: 'Off over covered ground',
+        members: ['hasAutoShutoff', 'isShutoffAnswered'],
+        describe: ({job}) => {
+            if (job.hasAutoShutoff) {
+                return t('Yes');
+            }
+            return job.isShutoffAnswered ? t('No') : t('Not answered');
+        }
     },
     createTextRow('Crop', 'crop'),
     createTextRow('Target pest', 'targetPest'),

@@ -15,7 +15,7 @@ import {
     spacing
 } from '../components';
 import FieldExportSheet from '../export/FieldExportSheet';
-import MainMenu from '../jobs/components/MainMenu';
+import MainMenu from '../jobs/MainMenu';
 import AddFieldSheet from './components/AddFieldSheet';
 import FieldList from './components/FieldList';
 import FieldsMap from './components/FieldsMap';

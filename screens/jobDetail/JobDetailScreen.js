@@ -17,11 +17,14 @@ import JobActions from './components/JobActions';
 import JobFieldCard from './components/JobFieldCard';
 import JobFlagsRow from './components/JobFlagsRow';
 import JobFooter from './components/JobFooter';
+import JobImplementCard from './components/JobImplementCard';
 import JobMap from './components/JobMap';
 import JobTotalsCard from './components/JobTotalsCard';
 import JobUnavailable from './components/JobUnavailable';
 import PassList from './components/PassList';
 import RepeatJobButton from './components/RepeatJobButton';
+import ShutoffOffer from './components/ShutoffOffer';
+import ShutoffSetting from './components/ShutoffSetting';
 
 const JobDetailScreen = ({navigation, route}) => {
     const {t} = useTranslation();
@@ -62,6 +65,7 @@ const JobDetailScreen = ({navigation, route}) => {
             ) : (
                 <JobTotalsCard job={job} />
             )}
+            <ShutoffOffer job={job} />
             <UsagePrompt
                 job={job}
                 passes={passes}
@@ -81,6 +85,8 @@ const JobDetailScreen = ({navigation, route}) => {
             )}
             {passes?.length === 0 && <EnterWorkRow job={job} />}
             <JobFlagsRow jobId={jobId} />
+            {job.implement && <JobImplementCard job={job} />}
+            {job.pointCount > 0 && <ShutoffSetting job={job} />}
             {passes && <JobRecordDetails job={job} passes={passes} />}
             {passes && <PassList jobId={jobId} passes={passes} />}
             {job.status !== 'finished' && (

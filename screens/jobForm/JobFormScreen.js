@@ -15,15 +15,25 @@ import {getEditValues, getNewValues, getRepeatValues} from './jobValues';
 /**
  * `sourceJob` is the job with `jobId` or, without one, the last job. `field` is the
  * present version of that job's field, or else the one with `fieldId`; it may be null.
+ * `implement` and `mix` are likewise that job's; without a `jobId`, the implement is the last one.
  */
 const FORM_SOURCES_QUERY = {
-    async read({jobs, fields}, {jobId, fieldId}) {
+    async read(services, {jobId, fieldId}) {
+        const {jobs, fields, mixes} = services;
         const sourceJob = jobId
             ? await jobs.getJob(jobId)
             : (await jobs.listJobs({limit: 1}))[0];
         const sourceFieldId = jobId ? sourceJob?.fieldId : fieldId;
+        const savedImplements = await services.implements.listImplements();
+        const savedMixes = await mixes.listMixes();
         return {
             sourceJob,
+            savedImplements,
+            savedMixes,
+            implement: jobId
+                ? savedImplements.find(({id}) => id === sourceJob?.implementId)
+                : await services.implements.findLastImplement(),
+            mix: savedMixes.find(({id}) => id === sourceJob?.mixId),
             field: sourceFieldId ? await fields.getField(sourceFieldId) : null,
             hasFields: (await fields.listFields()).length > 0,
             days: groupPassesByDay(jobId ? await jobs.listPasses(jobId) : []),
@@ -85,6 +95,8 @@ const JobFormScreen = ({navigation, route}) => {
                     ...getValues(sources, preferences),
                     enteredWork
                 }}
+                savedImplements={sources.savedImplements}
+                savedMixes={sources.savedMixes}
                 hasFields={sources.hasFields}
                 shouldProposeField={!jobId && !fieldId && !isEntered}
                 suggestions={sources.suggestions}

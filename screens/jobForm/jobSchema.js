@@ -2,11 +2,11 @@ import {getIn} from 'formik';
 import {t} from 'i18next';
 import * as yup from 'yup';
 
-import {cleanText} from '../../utils/cleanText';
 import {LIMITS} from '../../utils/limits';
 import {getWidthError} from '../../utils/width';
 import {
     createLengthRule,
+    createNameRule,
     createTextRule,
     getLengthError,
     getRangeError
@@ -29,7 +29,7 @@ const createLinkedNameRule = link =>
             getStaleDetailsError(siblingValues, link)
     );
 
-const productSchema = yup.object({
+export const productSchema = yup.object({
     name: createLinkedNameRule(PRODUCT_LINK),
     rate: createRateRule(getRateUnit),
     registrationNumber: shortTextRule,
@@ -43,12 +43,14 @@ const productSchema = yup.object({
     )
 });
 
+export const mixContentRules = {
+    sprayVolume: createRateRule(({sprayVolumeUnit}) => sprayVolumeUnit),
+    products: yup.array(productSchema)
+};
+
 export const jobSchema = yup.object({
-    name: createTextRule(text =>
-        cleanText(text).trim() === ''
-            ? t('Enter a name for this job')
-            : getLengthError(text, LIMITS.shortTextLength)
-    ),
+    ...mixContentRules,
+    name: createNameRule('Enter a name for this job'),
     width: createTextRule((text, {widthUnit, storedWidthM}) =>
         storedWidthM === null ? getWidthError(text, widthUnit) : undefined
     ),
@@ -57,9 +59,7 @@ export const jobSchema = yup.object({
     licenseNumber: shortTextRule,
     customer: createLengthRule(LIMITS.customerLength),
     targetPest: shortTextRule,
-    sprayVolume: createRateRule(({sprayVolumeUnit}) => sprayVolumeUnit),
     notes: createLengthRule(LIMITS.notesLength),
-    products: yup.array(productSchema),
     weather: weatherSchema
 });
 
@@ -94,13 +94,21 @@ const PRODUCT_FIELDS = [
     'reentryHours'
 ];
 
-/** The topmost field with an error, as `{name, isInRecordDetails}`, or null. */
-export function findFirstError(errors, values) {
-    const productFields = values.products.flatMap((_, index) =>
+export const listProductFieldNames = ({products}) =>
+    products.flatMap((_, index) =>
         PRODUCT_FIELDS.map(field => `products.${index}.${field}`)
     );
-    const name = [...MAIN_FIELDS, ...RECORD_FIELDS, ...productFields].find(
-        path => getIn(errors, path)
+
+/** The topmost field with an error, as `{name, isInRecordDetails}`, or null. */
+export function findFirstError(errors, values) {
+    // With a mix, all products are in the record details.
+    const mainFields = MAIN_FIELDS.filter(
+        path => !(values.mix && path.startsWith('products.'))
     );
-    return name ? {name, isInRecordDetails: !MAIN_FIELDS.includes(name)} : null;
+    const name = [
+        ...mainFields,
+        ...RECORD_FIELDS,
+        ...listProductFieldNames(values)
+    ].find(path => getIn(errors, path));
+    return name ? {name, isInRecordDetails: !mainFields.includes(name)} : null;
 }

@@ -1,13 +1,15 @@
 // Conversions between a job's details and the form's values, which are text.
 import {cleanText} from '../../utils/cleanText';
+import {getJobImplement, hasSameMixContents} from '../../utils/implement';
 import {parseNumber} from '../../utils/parseNumber';
 import {
     DEFAULT_RATE_UNITS,
     SPRAY_VOLUME_UNITS
 } from '../../utils/record/rateUnits';
-import {getWidthText, parseWidthM} from '../../utils/width';
+import {getWidthText} from '../../utils/width';
 import {getDatedWeather, toEnteredWork} from './enteredWorkValues';
 import {applyField, getEditFieldValues, getFieldValues} from './fieldChoice';
+import {applyImplement, toImplementDetails} from './implementChoice';
 import {OPERATOR_LINK, PRODUCT_LINK, keepDetails} from './linkedDetails';
 import {
     getDayObservationTime,
@@ -60,8 +62,26 @@ export const toProductValues = (product = {}, isRateCopied = false) =>
         PRODUCT_LINK
     );
 
-function toJobValues(details, {units, isRateCopied, startTime}) {
+export function toMixContentValues(details, {units, isRateCopied}) {
     const products = details.products?.length > 0 ? details.products : [{}];
+    return {
+        sprayVolume: toText(details.sprayVolume),
+        sprayVolumeUnit: details.sprayVolumeUnit ?? SPRAY_VOLUME_UNITS[units],
+        products: products.map(product =>
+            toProductValues(product, isRateCopied)
+        )
+    };
+}
+
+/** `values` with the products and spray volume of `mix`, or with none for null. */
+export const applyMix = (values, mix) => ({
+    ...values,
+    ...toMixContentValues(mix ?? {}, {units: values.units, isRateCopied: true}),
+    mix
+});
+
+/** `mix` is the present version of the job's mix, which the form names only while the job equals it. */
+function toJobValues(details, {units, mix, isRateCopied, startTime}) {
     const values = {
         ...mapTextFields(details, toText),
         units,
@@ -70,11 +90,14 @@ function toJobValues(details, {units, isRateCopied, startTime}) {
         widthUnit: details.widthUnit,
         // The exact width, until one is typed: its text is rounded.
         storedWidthM: details.widthM,
-        sprayVolume: toText(details.sprayVolume),
-        sprayVolumeUnit: details.sprayVolumeUnit ?? SPRAY_VOLUME_UNITS[units],
-        products: products.map(product =>
-            toProductValues(product, isRateCopied)
-        ),
+        implement: getJobImplement(details),
+        isImplementProposed: false,
+        // The user's own answer about automatic shut-off outranks the implement's setting.
+        shutoffAnswer: details.isShutoffAnswered
+            ? details.hasAutoShutoff
+            : null,
+        mix: mix && hasSameMixContents(mix, details) ? mix : null,
+        ...toMixContentValues(details, {units, isRateCopied}),
         weather: toWeatherValues(
             listStartReadings(details.weatherReadings),
             units,
@@ -86,21 +109,37 @@ function toJobValues(details, {units, isRateCopied, startTime}) {
 
 /** Start weather that a worked job lacks gets the time at which its first day began. */
 export const getEditValues = (
-    {sourceJob: job, field, days: [firstDay]},
+    {sourceJob: job, field, mix, days: [firstDay]},
     {units}
 ) => ({
     ...toJobValues(job, {
         units,
+        mix,
         startTime: firstDay && getDayObservationTime(firstDay, 'start')
     }),
     ...getEditFieldValues(job, field)
 });
 
-/** Weather and notes describe the earlier job's day, so they are not repeated. */
-export const getRepeatValues = ({sourceJob: job, field}, {units}) => ({
-    ...toJobValues(
-        {...job, weatherReadings: [], notes: null},
-        {units, isRateCopied: true}
+/**
+ * Weather, notes and the answer about shut-off describe the earlier job's day, so they
+ * are not repeated. `implement` is the present version of the job's own copy, or null.
+ */
+export const getRepeatValues = (
+    {sourceJob: job, field, implement, mix},
+    {units}
+) => ({
+    ...applyImplement(
+        toJobValues(
+            {
+                ...job,
+                weatherReadings: [],
+                notes: null,
+                isShutoffAnswered: false
+            },
+            {units, mix, isRateCopied: true}
+        ),
+        implement ?? getJobImplement(job),
+        {isProposed: true}
     ),
     ...getFieldValues({
         job,
@@ -113,8 +152,11 @@ export const getRepeatValues = ({sourceJob: job, field}, {units}) => ({
     })
 });
 
-/** `sourceJob` is the last job, which is undefined on a device without jobs. */
-export function getNewValues({sourceJob: lastJob, field}, preferences) {
+/** `sourceJob` is the last job, which is undefined on a device without jobs. `implement` is the one to propose. */
+export function getNewValues(
+    {sourceJob: lastJob, field, implement = null},
+    preferences
+) {
     const values = toJobValues(
         {
             implementType: lastJob?.implementType ?? 'spray',
@@ -125,7 +167,13 @@ export function getNewValues({sourceJob: lastJob, field}, preferences) {
         },
         {units: preferences.units}
     );
-    return applyField({...values, ...getFieldValues({})}, field);
+    return applyField(
+        {
+            ...applyImplement(values, implement, {isProposed: true}),
+            ...getFieldValues({})
+        },
+        field
+    );
 }
 
 export const getRateUnit = (product, {units, implementType}) =>
@@ -150,23 +198,41 @@ function toProduct(product, values) {
     };
 }
 
-/** `weatherReadings` are the job's stored ones. */
-export function toJobDetails(values, {weatherReadings, clock}) {
+export function toMixContents(values) {
     const sprayVolume = parseNumber(values.sprayVolume);
     return {
-        ...mapTextFields(values, fromText),
-        implementType: values.implementType,
-        widthM:
-            values.storedWidthM ?? parseWidthM(values.width, values.widthUnit),
-        widthUnit: values.widthUnit,
-        enteredWork: toEnteredWork(values, clock),
         sprayVolume,
         sprayVolumeUnit: sprayVolume === null ? null : values.sprayVolumeUnit,
         products: values.products
             .map(product => toProduct(product, values))
             .filter(product =>
                 Object.values(product).some(value => value !== null)
-            ),
+            )
+    };
+}
+
+/** Like `toMixContents`, or null while a number is still being typed. */
+export function toValidMixContents(values) {
+    const contents = toMixContents(values);
+    const {sprayVolume, products} = contents;
+    const isValid =
+        [sprayVolume, ...products.map(product => product.rate)].every(
+            rate => rate === null || rate > 0
+        ) && !products.some(product => Number.isNaN(product.reentryHours));
+    return isValid ? contents : null;
+}
+
+/** `weatherReadings` are the job's stored ones. */
+export function toJobDetails(values, {weatherReadings, clock}) {
+    const {mix} = values;
+    const contents = toMixContents(values);
+    return {
+        ...mapTextFields(values, fromText),
+        ...toImplementDetails(values),
+        ...contents,
+        enteredWork: toEnteredWork(values, clock),
+        // Changed products are the job's alone, and no longer follow the mix.
+        mixId: mix && hasSameMixContents(mix, contents) ? mix.id : null,
         weatherReadings: replaceObservation(
             weatherReadings,
             listStartReadings(weatherReadings),

@@ -6,7 +6,7 @@ import DriveBanner from '../boundaryDrive/DriveBanner';
 import {EmptyState, FailureState, LoadingState, Screen} from '../components';
 import JobList from './components/JobList';
 import JobListHeader from './components/JobListHeader';
-import MainMenu from './components/MainMenu';
+import MainMenu from './MainMenu';
 import useJobList from './hooks/useJobList';
 
 const JobsScreen = ({navigation}) => {

@@ -1,9 +1,11 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {formatShutoff} from '../../utils/record/formatImplement';
 import {formatEquipment, formatRate} from '../../utils/record/formatRecord';
 import {summarizeJob} from '../../utils/record/summarizeJob';
 import {AppText, Card, DetailList, SectionHeading} from '../components';
+import SaveMixButton from '../implements/SaveMixButton';
 import TankRecord from '../tank/TankRecord';
 import DaySection from './components/DaySection';
 import ProductSection from './components/ProductSection';
@@ -18,6 +20,7 @@ const JobRecordDetails = ({job, passes}) => {
         // The header has room for one line of the name.
         {label: t('Job'), value: job.name},
         {label: t('Implement'), value: formatEquipment(job)},
+        {label: t('Automatic shut-off'), value: formatShutoff(job)},
         {label: t('Crop'), value: job.crop},
         {label: t('Target pest'), value: job.targetPest},
         {
@@ -38,6 +41,7 @@ const JobRecordDetails = ({job, passes}) => {
             {job.products.length > 0 && (
                 <ProductSection job={job} summary={summary} />
             )}
+            <SaveMixButton details={job} />
             <TankRecord job={job} passes={passes} summary={summary} />
             {summary.days.length > 0 && (
                 <DaySection job={job} days={summary.days} />

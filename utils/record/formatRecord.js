@@ -19,12 +19,16 @@ export const WEATHER_SOURCE_LABELS = {typed: 'Typed in', forecast: 'Forecast'};
 export const joinTexts = (texts, separator) =>
     texts.filter(Boolean).join(separator) || null;
 
-/** "Spray · 90 ft" */
-export const formatEquipment = ({implementType, widthM, widthUnit}) =>
-    `${t(IMPLEMENT_TYPES[implementType].label)} · ${formatWidth(
-        widthM,
-        widthUnit
-    )}`;
+/** "Pull-type sprayer · Spray · 90 ft" */
+export const formatEquipment = job =>
+    joinTexts(
+        [
+            job.implement?.name,
+            t(IMPLEMENT_TYPES[job.implementType].label),
+            formatWidth(job.widthM, job.widthUnit)
+        ],
+        ' · '
+    );
 
 /** "Farm 1234 · Tract 5678 · Field 1" */
 export const formatFsaNumbers = field =>

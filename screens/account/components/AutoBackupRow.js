@@ -70,7 +70,9 @@ const AutoBackupRow = ({onSignInNeeded}) => {
                 title={t('Auto backup')}
                 description={
                     isOn
-                        ? t('Uploads finished jobs and fields')
+                        ? t(
+                              'Uploads finished jobs, fields, implements and mixes'
+                          )
                         : t('Only when you tap Upload')
                 }
                 value={isOn}

@@ -40,7 +40,7 @@ const RestoreCard = () => {
         <Card style={styles.card}>
             <AppText color={palette.secondaryText}>
                 {t(
-                    'Get the jobs and fields in your backup. Nothing you changed here is lost.'
+                    'Get the jobs, fields, implements and mixes in your backup. Nothing you changed here is lost.'
                 )}
             </AppText>
             <Button

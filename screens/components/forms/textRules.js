@@ -2,7 +2,9 @@
 import {t} from 'i18next';
 import * as yup from 'yup';
 
+import {cleanText} from '../../../utils/cleanText';
 import {formatNumber} from '../../../utils/format';
+import {LIMITS} from '../../../utils/limits';
 import {parseNumber} from '../../../utils/parseNumber';
 
 /** A rule for text whose message is `getError(text, siblingValues, formValues)`; undefined means valid. */
@@ -22,6 +24,14 @@ export const getLengthError = (text, maximumLength) =>
 
 export const createLengthRule = maximumLength =>
     createTextRule(text => getLengthError(text, maximumLength));
+
+/** A required name. `blankMessage` is a translation key. */
+export const createNameRule = blankMessage =>
+    createTextRule(text =>
+        cleanText(text).trim() === ''
+            ? t(blankMessage)
+            : getLengthError(text, LIMITS.shortTextLength)
+    );
 
 /** Blank text is valid. `rangeMessage` is for a number outside `minimum` to `maximum`. */
 export function getNumberError(text, {minimum, maximum, rangeMessage}) {

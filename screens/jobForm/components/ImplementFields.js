@@ -2,26 +2,20 @@ import {useFormikContext} from 'formik';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {IMPLEMENT_TYPES} from '../../../utils/implementTypes';
+import {joinTexts} from '../../../utils/record/formatRecord';
 import {getWidthText} from '../../../utils/width';
-import {
-    FormField,
-    FormTextField,
-    SegmentedControl,
-    WidthField
-} from '../../components';
+import {Button, FormField, FormTextField, WidthField} from '../../components';
+import ImplementTypeControl from '../../implements/ImplementTypeControl';
+import {getChosenImplement, hasOtherWidth} from '../implementChoice';
+import ImplementChoice from './ImplementChoice';
 
-const ImplementFields = ({job}) => {
+/** The job's implement and width. Without `savedImplements`, it is only a type and a width. */
+const ImplementFields = ({job, savedImplements}) => {
     const {t} = useTranslation();
     const {values, setValues, setFieldValue} = useFormikContext();
     const {storedWidthM} = values;
-    const options = Object.entries(IMPLEMENT_TYPES).map(
-        ([value, {label, icon}]) => ({
-            value,
-            label: t(label),
-            icon
-        })
-    );
+    const implement = getChosenImplement(values);
+    const hasChoice = savedImplements.length > 0 || values.implement !== null;
 
     const handleWidthChange = width =>
         setValues(current => ({...current, width, storedWidthM: null}));
@@ -37,30 +31,60 @@ const ImplementFields = ({job}) => {
                     : getWidthText(storedWidthM, widthUnit)
         }));
 
+    const renderTypeField = label => (
+        <FormField label={label}>
+            <ImplementTypeControl
+                label={label}
+                value={values.implementType}
+                onChange={value => setFieldValue('implementType', value)}
+            />
+        </FormField>
+    );
+
+    const widthHint = joinTexts(
+        [
+            (implement?.type ?? values.implementType) === 'spread' &&
+                t('For a spreader, this is the distance between passes.'),
+            implement &&
+                hasOtherWidth(values) &&
+                t('This width is for this job only.'),
+            job?.pointCount > 0 &&
+                (hasChoice
+                    ? t(
+                          'Another implement or width recalculates the whole job.'
+                      )
+                    : t('A new width recalculates the whole job.'))
+        ],
+        ' '
+    );
+
     return (
         <>
-            <FormField label={t('Implement')}>
-                <SegmentedControl
-                    label={t('Implement')}
-                    options={options}
-                    value={values.implementType}
-                    onChange={value => setFieldValue('implementType', value)}
-                />
-            </FormField>
+            {hasChoice ? (
+                <ImplementChoice options={savedImplements} />
+            ) : (
+                renderTypeField(t('Implement'))
+            )}
             <FormTextField
                 selectTextOnFocus
                 component={WidthField}
                 name="width"
                 label={t('Width')}
-                hint={
-                    job?.pointCount > 0
-                        ? t('A new width recalculates the whole job.')
-                        : undefined
-                }
+                hint={widthHint}
                 unit={values.widthUnit}
                 onChangeText={handleWidthChange}
                 onUnitChange={handleUnitChange}
             />
+            {values.implement && !implement && (
+                <Button
+                    variant="outline"
+                    label={t('Use {{name}} at this width', {
+                        name: values.implement.name
+                    })}
+                    onPress={() => setFieldValue('isImplementProposed', false)}
+                />
+            )}
+            {hasChoice && !implement && renderTypeField(t('Kind of work'))}
         </>
     );
 };

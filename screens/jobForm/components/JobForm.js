@@ -25,7 +25,9 @@ import {hasRecordDetails, listStartReadings} from '../jobValues';
 import {validateObservationTime} from '../weatherValues';
 import EnteredWorkFields from './EnteredWorkFields';
 import FieldChoice from './FieldChoice';
+import FieldPlan from './FieldPlan';
 import ImplementFields from './ImplementFields';
+import MixChoice from './MixChoice';
 import ObservationTimeField from './ObservationTimeField';
 import OperatorField from './OperatorField';
 import ProductRateFields from './ProductRateFields';
@@ -39,6 +41,8 @@ const JobForm = ({
     days,
     initialValues,
     suggestions,
+    savedImplements,
+    savedMixes,
     hasFields,
     shouldProposeField
 }) => {
@@ -81,6 +85,9 @@ const JobForm = ({
         }
     };
 
+    const {mix, enteredWork} = formik.values;
+    const isWorkDone = enteredWork || job?.status === 'finished';
+    const fieldPlan = !isWorkDone && <FieldPlan />;
     const saveAction = {
         label: t('Save'),
         isPending: save.isPending,
@@ -124,16 +131,28 @@ const JobForm = ({
                             label={t('Job name')}
                             placeholder={t('Field or job')}
                         />
-                        {formik.values.enteredWork && <EnteredWorkFields />}
-                        <ImplementFields job={job} />
+                        {enteredWork && <EnteredWorkFields />}
+                        <ImplementFields
+                            job={job}
+                            savedImplements={savedImplements}
+                        />
+                        {(savedMixes.length > 0 || mix) && (
+                            <MixChoice options={savedMixes} />
+                        )}
+                        {mix && fieldPlan}
                         <SectionHeading>
                             {t('Application (optional)')}
                         </SectionHeading>
                         <FormTextField name="crop" label={t('Crop')} />
-                        <ProductRateFields
-                            index={0}
-                            suggestions={suggestions.products}
-                        />
+                        {!mix && (
+                            <>
+                                <ProductRateFields
+                                    index={0}
+                                    suggestions={suggestions.products}
+                                />
+                                {fieldPlan}
+                            </>
+                        )}
                         <OperatorField suggestions={suggestions.operators} />
                         <SectionHeading>
                             {t('Weather at the start')}

@@ -14,16 +14,15 @@ import {
 import {PRODUCT_LINK, setDetails} from '../linkedDetails';
 import ProductRateFields from './ProductRateFields';
 
-/** The fields of `products[index]`. The first product's name and rate are in the main form. */
-const ProductCard = ({index, suggestions, onRemove}) => {
+/** The fields of `products[index]`. Without `hasRate`, its name and rate are in the main form. */
+const ProductCard = ({index, suggestions, hasRate, onRemove}) => {
     const {t} = useTranslation();
     const {values, setFieldValue} = useFormikContext();
     const path = `products.${index}`;
     const product = values.products[index];
-    const isFirst = index === 0;
     const number = index + 1;
     const title =
-        isFirst && product.name.trim()
+        !hasRate && product.name.trim()
             ? t('Product {{number}}: {{name}}', {
                   number,
                   name: product.name.trim()
@@ -45,7 +44,7 @@ const ProductCard = ({index, suggestions, onRemove}) => {
                 <AppText role="heading" variant="strong" style={styles.title}>
                     {title}
                 </AppText>
-                {!isFirst && (
+                {onRemove && (
                     <IconButton
                         icon="trash-can-outline"
                         label={t('Remove product {{number}}', {number})}
@@ -55,7 +54,7 @@ const ProductCard = ({index, suggestions, onRemove}) => {
                     />
                 )}
             </View>
-            {!isFirst && (
+            {hasRate && (
                 <ProductRateFields index={index} suggestions={suggestions} />
             )}
             <FormTextField

@@ -1,58 +1,30 @@
-import {FieldArray, useFormikContext} from 'formik';
+import {useFormikContext} from 'formik';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {LIMITS} from '../../../utils/limits';
-import {SPRAY_VOLUME_UNITS} from '../../../utils/record/rateUnits';
 import {
-    Button,
     Card,
     FormTextField,
     Icon,
     ListRow,
     palette,
-    SegmentedControl,
     SuggestionList
 } from '../../components';
 import {getCustomerName} from '../../fields/fieldRows';
-import {toProductValues} from '../jobValues';
+import SaveMixButton from '../../implements/SaveMixButton';
+import {toValidMixContents} from '../jobValues';
 import {OPERATOR_LINK, setDetails} from '../linkedDetails';
-import ProductCard from './ProductCard';
-
-const SPRAY_VOLUME_OPTIONS = Object.values(SPRAY_VOLUME_UNITS).map(unit => ({
-    value: unit,
-    label: unit
-}));
+import ProductFields from '../ProductFields';
 
 const RecordDetailsSection = ({suggestions, isExpanded, onToggle}) => {
     const {t} = useTranslation();
     const {values, setValues, setFieldValue} = useFormikContext();
+    const contents = toValidMixContents(values);
 
     const handleLicenseChange = licenseNumber =>
         setValues(current =>
             setDetails(current, OPERATOR_LINK, {licenseNumber})
         );
-
-    const renderProducts = ({push, remove}) => (
-        <>
-            {values.products.map((_, index) => (
-                <ProductCard
-                    key={index}
-                    index={index}
-                    suggestions={suggestions.products}
-                    onRemove={() => remove(index)}
-                />
-            ))}
-            {values.products.length < LIMITS.productCount && (
-                <Button
-                    variant="outline"
-                    icon="plus"
-                    label={t('Add a product')}
-                    onPress={() => push(toProductValues())}
-                />
-            )}
-        </>
-    );
 
     return (
         <>
@@ -101,23 +73,11 @@ const RecordDetailsSection = ({suggestions, isExpanded, onToggle}) => {
                         onChangeText={handleLicenseChange}
                     />
                     <FormTextField name="targetPest" label={t('Target pest')} />
-                    <FormTextField
-                        name="sprayVolume"
-                        label={t('Spray volume')}
-                        inputMode="decimal"
-                        accessory={
-                            <SegmentedControl
-                                isAttached
-                                label={t('Spray volume unit')}
-                                options={SPRAY_VOLUME_OPTIONS}
-                                value={values.sprayVolumeUnit}
-                                onChange={unit =>
-                                    setFieldValue('sprayVolumeUnit', unit)
-                                }
-                            />
-                        }
+                    <ProductFields
+                        suggestions={suggestions.products}
+                        includesFirstRate={values.mix !== null}
                     />
-                    <FieldArray name="products">{renderProducts}</FieldArray>
+                    {contents && <SaveMixButton details={contents} />}
                 </>
             )}
         </>

@@ -1,18 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import isEqual from 'fast-deep-equal';
 import {useEffect, useState} from 'react';
 
 import useAction from '../../../hooks/useAction';
 import useAdapters from '../../../hooks/useAdapters';
 import useServices from '../../../hooks/useServices';
+import {pickChangedMembers} from '../../../utils/pickChangedMembers';
 import {toJobDetails} from '../jobValues';
-
-const pickChangedMembers = (details, originalDetails) =>
-    Object.fromEntries(
-        Object.entries(details).filter(
-            ([name, value]) => !isEqual(value, originalDetails[name])
-        )
-    );
 
 /**
  * Updates `job`, or creates one when it is null, and then leaves the form. An update writes only

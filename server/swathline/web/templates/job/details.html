@@ -11,7 +11,8 @@
     {{ row("FSA tract", job.field.fsa_tract_number) }}
     {{ row("FSA field", job.field.fsa_field_number) }}
     {% endif %}
-    {{ row("Implement", job.implement_type|capitalize ~ " · " ~ units.length.format_value(job.width_m, 3)) }}
+    {{ row("Implement", (job.implement.name ~ " · " if job.implement and job.implement.name else "") ~ job.implement_type|capitalize ~ " · " ~ units.length.format_value(job.width_m, 3)) }}
+    {{ row("Automatic shut-off", job.has_auto_shutoff and not job.entered_work and "Used: counted as off over covered ground") }}
     {{ row("Crop", job.crop) }}
     {{ row("Target pest", job.target_pest) }}
     {{ row("Spray volume", job.spray_volume and job.spray_volume|rate(job.spray_volume_unit)) }}

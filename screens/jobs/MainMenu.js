@@ -2,8 +2,8 @@ import React, {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {BottomSheet, ListRow} from '../../components';
-import SeasonReportSheet from '../../export/SeasonReportSheet';
+import {BottomSheet, ListRow} from '../components';
+import SeasonReportSheet from '../export/SeasonReportSheet';
 
 /** The menu of the home tabs, and the sheet that it opens. `children` are the rows of one tab. */
 const MainMenu = ({isVisible, onClose, children}) => {

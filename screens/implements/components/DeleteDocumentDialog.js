@@ -1,0 +1,57 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import useInlineAction from '../../../hooks/useInlineAction';
+import {selectIsAutoBackupOn} from '../../../reducers/account_reducer';
+import {joinTexts} from '../../../utils/record/formatRecord';
+import {Banner, Dialog} from '../../components';
+
+const DeleteDocumentDialog = ({
+    name,
+    message,
+    isVisible,
+    onDelete,
+    onClose
+}) => {
+    const {t} = useTranslation();
+    const isAutoBackupOn = useSelector(selectIsAutoBackupOn);
+    const deletion = useInlineAction(onDelete, () =>
+        t('It was not deleted. Try again.')
+    );
+
+    const handleClose = () => {
+        deletion.clearError();
+        onClose();
+    };
+
+    return (
+        <Dialog
+            isVisible={isVisible}
+            title={t('Delete “{{name}}”?', {name})}
+            message={joinTexts(
+                [
+                    message,
+                    isAutoBackupOn &&
+                        t('Auto backup deletes it on your other devices too.')
+                ],
+                ' '
+            )}
+            actions={[
+                {
+                    label: t('Delete'),
+                    variant: 'danger',
+                    isPending: deletion.isPending,
+                    onPress: deletion.run
+                },
+                {label: t('Cancel'), variant: 'neutral', onPress: handleClose}
+            ]}
+            onClose={handleClose}>
+            {deletion.errorMessage ? (
+                <Banner tone="error" message={deletion.errorMessage} />
+            ) : null}
+        </Dialog>
+    );
+};
+
+export default DeleteDocumentDialog;

@@ -1,0 +1,132 @@
+import React, {useEffect, useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {FormikProvider, getIn, useFormik} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import useAction from '../../../hooks/useAction';
+import useLayout from '../../../hooks/useLayout';
+import useServices from '../../../hooks/useServices';
+import {selectPreferences} from '../../../reducers/preferences_reducer';
+import {pickChangedMembers} from '../../../utils/pickChangedMembers';
+import {Button, Screen, spacing, UnsavedChangesDialog} from '../../components';
+import useErrorScroll, {
+    ErrorScrollContext
+} from '../../components/forms/useErrorScroll';
+import DeleteDocumentDialog from './DeleteDocumentDialog';
+
+/** The frame of an editor, whose fields are `children`. `document` has no id when it is new. */
+const DocumentForm = ({definition, document, sidePane, children}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const {isShort} = useLayout();
+    const preferences = useSelector(selectPreferences);
+    const commands = definition.getCommands(useServices());
+    const errorScroll = useErrorScroll();
+    const [initialValues] = useState(() =>
+        definition.toValues(document, preferences)
+    );
+    const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
+    const [isClosing, setIsClosing] = useState(false);
+
+    /** Writes only what the user changed, since another device's version can arrive meanwhile. */
+    async function updateDocument(members) {
+        try {
+            await commands.updateDocument(
+                document.id,
+                pickChangedMembers(members, definition.toMembers(initialValues))
+            );
+        } catch (error) {
+            if (error.code !== 'documentNotFound') {
+                throw error;
+            }
+            // An edit wins over another device's deletion.
+            await commands.createDocument(members);
+        }
+    }
+
+    const save = useAction(async values => {
+        if (!isClosing) {
+            const members = definition.toMembers(values);
+            await (document.id
+                ? updateDocument(members)
+                : commands.createDocument(members));
+            setIsClosing(true);
+        }
+    });
+    const formik = useFormik({
+        initialValues,
+        validationSchema: definition.schema,
+        onSubmit: values => save.run(values)
+    });
+
+    // In an effect, so that the unsaved-changes guard has been lifted by then.
+    useEffect(() => {
+        if (isClosing) {
+            navigation.goBack();
+        }
+    }, [isClosing, navigation]);
+
+    const handleSave = async () => {
+        Keyboard.dismiss();
+        await formik.submitForm();
+        const errors = await formik.validateForm();
+        errorScroll.scrollToField(
+            definition
+                .listFieldNames(formik.values)
+                .find(name => getIn(errors, name)) ?? null
+        );
+    };
+
+    const handleDelete = async () => {
+        await commands.deleteDocument(document.id);
+        setIsDeleteDialogVisible(false);
+        setIsClosing(true);
+    };
+
+    const saveAction = {
+        label: t('Save'),
+        isPending: save.isPending,
+        onPress: handleSave
+    };
+    const deleteAction = document.id && {
+        icon: 'trash-can-outline',
+        label: t('Delete'),
+        onPress: () => setIsDeleteDialogVisible(true)
+    };
+
+    return (
+        <FormikProvider value={formik}>
+            <ErrorScrollContext value={errorScroll.context}>
+                <Screen
+                    title={document.name ?? t(definition.newTitle)}
+                    onBack={navigation.goBack}
+                    scrollRef={errorScroll.scrollRef}
+                    sidePane={sidePane}
+                    secondaryAction={deleteAction}
+                    action={isShort ? saveAction : null}
+                    footer={!isShort && <Button {...saveAction} />}>
+                    <View ref={errorScroll.contentRef} style={styles.fields}>
+                        {children}
+                    </View>
+                </Screen>
+            </ErrorScrollContext>
+            <DeleteDocumentDialog
+                name={document.name}
+                message={t(definition.deletionMessage)}
+                isVisible={isDeleteDialogVisible}
+                onDelete={handleDelete}
+                onClose={() => setIsDeleteDialogVisible(false)}
+            />
+            <UnsavedChangesDialog
+                hasChanges={formik.dirty && !isClosing}
+                isSaving={save.isPending}
+            />
+        </FormikProvider>
+    );
+};
+
+const styles = StyleSheet.create({fields: {gap: spacing.md}});
+
+export default DocumentForm;

@@ -1,0 +1,136 @@
+import {t} from 'i18next';
+import * as yup from 'yup';
+
+import {IMPLEMENT_QUERY} from '../../hooks/implementQueries';
+import {formatNumber} from '../../utils/format';
+import {getMaximumOverlapM} from '../../utils/implement';
+import {LIMITS} from '../../utils/limits';
+import {LENGTH_SCALES} from '../../utils/units';
+import {formatWidth, getWidthError, parseWidthM} from '../../utils/width';
+import {
+    createNameRule,
+    createTextRule,
+    getNumberError
+} from '../components/forms/textRules';
+import {getAmbiguityError} from '../jobForm/rateRule';
+import {
+    getCapacityUnit,
+    getLengthM,
+    getSectionTotalM,
+    getSectionWidthsM,
+    parseSectionCount,
+    toImplementMembers,
+    toImplementValues
+} from './implementValues';
+
+// Sixteen widths that are each rounded to a millimeter are off by at most 8 mm.
+const SECTION_TOLERANCE_M = 0.01;
+const MINIMUM_CAPACITY = 0.001;
+const METRIC_CAPACITY_UNITS = ['L', 'kg', 't'];
+
+function getDistanceError(values, field, maximumM) {
+    const lengthM = getLengthM(values, field);
+    if (Number.isNaN(lengthM)) {
+        return t('Enter a number, such as 12.5');
+    }
+    const {fromBase} = LENGTH_SCALES[values.widthUnit];
+    return lengthM < 0 || lengthM > maximumM
+        ? t('Enter {{minimum}} to {{maximum}} {{unit}}', {
+              minimum: 0,
+              // Rounded inward, so that the stated maximum is accepted.
+              maximum: Math.floor(fromBase(maximumM) * 100) / 100,
+              unit: values.widthUnit
+          })
+        : undefined;
+}
+
+const getTowingError = values =>
+    values.isTowed && values.rearSign * getLengthM(values, 'rearOffset') <= 0
+        ? t('A towed implement is behind the phone. Enter how far.')
+        : undefined;
+
+/** Whether the typed sections are valid lengths that do not add up to a valid width. */
+export const hasSectionMismatch = values =>
+    getSectionWidthsM(values).every(widthM => widthM > 0) &&
+    !values.hasEqualSections &&
+    Math.abs(getSectionTotalM(values) - getLengthM(values, 'width')) >
+        SECTION_TOLERANCE_M;
+
+function getSectionCountError(text, values) {
+    if (Number.isNaN(parseSectionCount(text))) {
+        return t('Enter a whole number from 1 to {{maximum}}', {
+            maximum: LIMITS.sectionCount
+        });
+    }
+    return hasSectionMismatch(values)
+        ? t('The sections add up to {{total}}, not to the width', {
+              total: formatWidth(getSectionTotalM(values), values.widthUnit)
+          })
+        : undefined;
+}
+
+const getCapacityError = (text, values) =>
+    (METRIC_CAPACITY_UNITS.includes(getCapacityUnit(values)) &&
+        getAmbiguityError(text)) ||
+    getNumberError(text, {
+        minimum: MINIMUM_CAPACITY,
+        maximum: LIMITS.capacity,
+        rangeMessage: t('Enter more than 0, up to {{maximum}}', {
+            maximum: formatNumber(LIMITS.capacity)
+        })
+    });
+
+const getOverlapError = values =>
+    getDistanceError(
+        values,
+        'plannedOverlap',
+        getMaximumOverlapM(getLengthM(values, 'width') || LIMITS.maximumWidthM)
+    );
+
+const schema = yup.object({
+    name: createNameRule('Enter a name for this implement'),
+    width: createTextRule((text, {widthUnit}) =>
+        getWidthError(text, widthUnit)
+    ),
+    sectionCount: createTextRule(getSectionCountError),
+    sectionWidths: yup.array(
+        createTextRule((text, siblingValues, {widthUnit}) =>
+            parseWidthM(text, widthUnit) > 0 ? undefined : t('Enter a width')
+        )
+    ),
+    rearOffset: createTextRule(
+        (text, values) =>
+            getDistanceError(values, 'rearOffset', LIMITS.implementOffsetM) ??
+            getTowingError(values)
+    ),
+    sideOffset: createTextRule((text, values) =>
+        getDistanceError(values, 'sideOffset', LIMITS.implementOffsetM)
+    ),
+    plannedOverlap: createTextRule((text, values) => getOverlapError(values)),
+    capacity: createTextRule(getCapacityError)
+});
+
+/** @type {import('./components/DocumentEditor').FormDefinition} */
+export const IMPLEMENT_FORM = {
+    query: IMPLEMENT_QUERY,
+    schema,
+    toValues: toImplementValues,
+    toMembers: toImplementMembers,
+    listFieldNames: values => [
+        'name',
+        'width',
+        'sectionCount',
+        'plannedOverlap',
+        ...values.sectionWidths.map((_, index) => `sectionWidths.${index}`),
+        'rearOffset',
+        'sideOffset',
+        'capacity'
+    ],
+    getCommands: services => ({
+        createDocument: services.implements.createImplement,
+        updateDocument: services.implements.updateImplement,
+        deleteDocument: services.implements.deleteImplement
+    }),
+    newTitle: 'New Implement',
+    deletionMessage: 'Jobs that used it keep their own copy, and their totals.'
+};
