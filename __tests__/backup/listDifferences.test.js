@@ -1,6 +1,10 @@
 import '../../i18n';
 import {listDifferences} from '../../screens/backup/listDifferences';
-import {JOB_DETAIL_MEMBERS, pickMembers} from '../../utils/entities';
+import {
+    IMPLEMENT_COPY_MEMBERS,
+    JOB_DETAIL_MEMBERS,
+    pickMembers
+} from '../../utils/entities';
 import {FULL_DETAILS} from '../support/jobRecord';
 
 const JOB = {
@@ -67,4 +71,18 @@ test('a difference that no row shows is not hidden', () => {
         rows: [],
         hasOtherDifferences: true
     });
+});
+
+test('another offset and automatic shut-off are rows', () => {
+    const implement = pickMembers({name: 'Boom'}, IMPLEMENT_COPY_MEMBERS);
+
+    const {rows} = compareChanges(
+        {implement: {...implement, rearOffsetM: 5}, hasAutoShutoff: true},
+        {implement, isShutoffAnswered: true}
+    );
+
+    expect(rows).toMatchObject([
+        {deviceText: expect.stringContaining('5 m behind')},
+        {label: 'Off over covered ground', deviceText: 'Yes', cloudText: 'No'}
+    ]);
 });

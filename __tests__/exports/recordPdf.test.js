@@ -51,6 +51,17 @@ describe('a complete record', () => {
     });
 });
 
+test('the record names the implement and says that automatic shut-off was used', async () => {
+    const [text] = await exportPages({
+        implement: {name: 'Red sprayer'},
+        hasAutoShutoff: true
+    });
+
+    expect(text).toContain(
+        'Red sprayer · Spray · 10 m Automatic shut-off Used'
+    );
+});
+
 test('a job in feet leads with acres', async () => {
     const [text] = await exportPages({widthUnit: 'ft'});
 

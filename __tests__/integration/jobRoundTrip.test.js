@@ -8,10 +8,20 @@ import {
     toJobDetails,
     toProductValues
 } from '../../screens/jobForm/jobValues';
+import {copyImplement, copyMix} from '../../utils/implement';
 import {LIMITS} from '../../utils/limits';
-import {readPortableSnapshot, recordEditedJob} from '../support/cloud';
+import {
+    readPortableSnapshot,
+    recordEditedJob,
+    waitForCloud
+} from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
 import {createStripField} from '../support/fieldJobs';
+import {
+    createMix,
+    createSprayer,
+    recordImplementJob
+} from '../support/implements';
 import {recordJob} from '../support/recordJob';
 import {recordTankJob} from '../support/tank';
 
@@ -107,6 +117,16 @@ test.each([
             })
     ],
     ['loads and what was left', recordTankJob],
+    [
+        'an implement and an answer about shut-off',
+        async application =>
+            (
+                await recordImplementJob(application, {
+                    hasAutoShutoff: true,
+                    isShutoffAnswered: true
+                })
+            ).job
+    ],
     ['no points', createDriveRecorder([])],
     ['its only pass excluded', recordExcludedJob],
     [
@@ -158,3 +178,27 @@ test.each([
         );
     }
 );
+
+test('an implement and a mix are the same on a second device', async () => {
+    const email = `${createId()}@example.com`;
+    const firstDevice = await createDevice(email);
+    const {services} = firstDevice;
+    const secondDevice = await createDevice(email);
+    const implement = await createSprayer(services, {
+        capacity: LIMITS.capacity
+    });
+    const mix = await createMix(services);
+    const job = await recordJob(firstDevice, {
+        ...copyImplement(implement),
+        ...copyMix(mix)
+    });
+
+    await services.backup.uploadJob(job.id);
+    await waitForCloud(firstDevice);
+    await secondDevice.services.backup.restoreJobs();
+
+    expect([
+        await secondDevice.services.implements.listImplements(),
+        await secondDevice.services.mixes.listMixes()
+    ]).toEqual([[implement], [mix]]);
+});

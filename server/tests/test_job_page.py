@@ -18,6 +18,16 @@ FIELD_CHANGES = {
     "outline.outside": BOUNDARY,
     "outline.boundary": BOUNDARY,
 }
+IMPLEMENT = {
+    "name": "Red <b> sprayer",
+    "sectionWidthsM": [],
+    "rearOffsetM": 0,
+    "sideOffsetM": 0,
+    "isTowed": False,
+    "plannedOverlapM": 0,
+    "capacity": None,
+    "capacityUnit": None,
+}
 
 
 def create_load(number, kind, amount):
@@ -70,6 +80,8 @@ def open_shared_page(client, owner, upload, share_path):
     ("changes", "expected_text"),
     [
         ({}, "80.00 acres 32.37 ha"),
+        ({"job.implement": IMPLEMENT}, "Implement Red <b> sprayer · Spray"),
+        ({"job.hasAutoShutoff": True}, "Automatic shut-off Used"),
         ({}, "Overlap 4.00 ac Missed 0.40 ac"),
         ({}, "Covered Overlap Missed A-B line"),
         ({}, "Implement Spray · 90 ft"),
