@@ -1,14 +1,12 @@
 import {t} from 'i18next';
 
+import {wrapDegrees} from '../geometry/ellipsoid';
 import {cleanText} from '../utils/cleanText';
+import {formatArea} from '../utils/format';
 import {IMPLEMENT_TYPES} from '../utils/implementTypes';
-import {calculateTotal, getAppliedAreaM2} from '../utils/record/amounts';
-import {
-    findNearestDay,
-    groupPassesByDay,
-    mergePeriods,
-    resolveUtcOffsetMinutes
-} from '../utils/record/days';
+import {getAppliedAreaM2} from '../utils/record/amounts';
+import {convertAmount} from '../utils/record/amountUnits';
+import {findNearestDay, resolveUtcOffsetMinutes} from '../utils/record/days';
 import {getFieldTotals} from '../utils/record/fieldTotals';
 import {
     WEATHER_PHASE_LABELS,
@@ -17,11 +15,15 @@ import {
     formatWeather,
     joinTexts
 } from '../utils/record/formatRecord';
+import {listSumUnits} from '../utils/record/productTotals';
 import {calculateReentryAt} from '../utils/record/summarizeJob';
 import {formatUtcOffset, getLocalTime} from '../utils/time';
 import {UNIT_SYSTEMS} from '../utils/units';
 import {BYTE_ORDER_MARK, buildCsvLine} from './csv';
 import {roundNumber} from './roundNumber';
+
+const COORDINATE_DECIMAL_COUNT = 5;
+const AMOUNT_DECIMAL_COUNT = 3;
 
 // Spreadsheets read this notation as a date and time in every locale.
 const formatCellTime = (time, {utcOffsetMinutes}) =>
@@ -60,6 +62,16 @@ const toShareCell = (job, period) =>
         ? t('Not calculated')
         : roundNumber(100 * getFieldTotals(job.field, period).coveredShare, 1);
 
+/** A job's figures are on its first row only, so that their columns sum to the truth. */
+const onFirstRow = getCell => row => row.rowNumber === 1 ? getCell(row) : null;
+
+const createSumColumn = sumUnit => [
+    t('Total in {{unit}}', {unit: sumUnit}),
+    ({total}) =>
+        total &&
+        roundNumber(convertAmount(total, sumUnit), AMOUNT_DECIMAL_COUNT)
+];
+
 /** Each column is `[heading, getCell(row)]`. */
 function createColumns(units) {
     const {area, length} = UNIT_SYSTEMS[units];
@@ -92,15 +104,23 @@ function createColumns(units) {
         ],
         [
             t('Covered ({{unit}})', {unit}),
-            ({job, period}) => toAreaCell(job, period.areaM2)
+            onFirstRow(({job, period}) => toAreaCell(job, period.areaM2))
         ],
         [
             t('Overlap ({{unit}})', {unit}),
-            ({job, period}) => toAreaCell(job, period.overlapM2)
+            onFirstRow(({job, period}) =>
+                job.enteredWork ? null : toAreaCell(job, period.overlapM2)
+            )
         ],
         [
             t('Applied ({{unit}})', {unit}),
-            ({job, period}) => toAreaCell(job, getAppliedAreaM2(period))
+            onFirstRow(({job, period}) =>
+                toAreaCell(job, getAppliedAreaM2(period))
+            )
+        ],
+        [
+            t('Area source'),
+            ({job}) => (job.enteredWork ? t('Entered') : t('Measured'))
         ],
         [t('Field'), ({job}) => job.field?.name],
         [t('FSA farm'), ({job}) => job.field?.fsaFarmNumber],
@@ -108,15 +128,38 @@ function createColumns(units) {
         [t('FSA field'), ({job}) => job.field?.fsaFieldNumber],
         [
             t('Field area ({{unit}})', {unit}),
-            ({job}) => job.field && roundNumber(area.fromBase(job.field.areaM2))
+            onFirstRow(({job, isLastOfField}) =>
+                isLastOfField
+                    ? roundNumber(area.fromBase(job.field.areaM2))
+                    : null
+            )
+        ],
+        [
+            t('Field size'),
+            ({job}) => job.field && formatArea(job.field.areaM2, units)
+        ],
+        [
+            t('Latitude'),
+            ({center}) =>
+                center && roundNumber(center.lat, COORDINATE_DECIMAL_COUNT)
+        ],
+        [
+            t('Longitude'),
+            ({center}) =>
+                center &&
+                roundNumber(wrapDegrees(center.lon), COORDINATE_DECIMAL_COUNT)
         ],
         [
             t('Share of the field covered (%)'),
-            ({job, period}) => job.field && toShareCell(job, period)
+            onFirstRow(({job, period}) => job.field && toShareCell(job, period))
         ],
         [
             t('Outside the field, whole job ({{unit}})', {unit}),
-            ({job}) => job.field && toAreaCell(job, job.outsideM2)
+            onFirstRow(({job, hasFirstDay}) =>
+                job.field && !job.enteredWork && hasFirstDay
+                    ? toAreaCell(job, job.outsideM2)
+                    : null
+            )
         ],
         [t('Row of job'), ({rowNumber}) => rowNumber],
         [t('Product'), ({product}) => product?.name],
@@ -125,14 +168,18 @@ function createColumns(units) {
         [t('Rate'), ({product}) => product?.rate],
         [t('Rate unit'), ({product}) => product?.rateUnit],
         [
-            t('Calculated total'),
-            ({job, total}) =>
-                total &&
-                (job.hasCoverageFailed
+            t('Total'),
+            ({job, product, total}) =>
+                job.hasCoverageFailed && product?.rate
                     ? t('Not calculated')
-                    : roundNumber(total.amount, 3))
+                    : total && roundNumber(total.amount, AMOUNT_DECIMAL_COUNT)
         ],
         [t('Total unit'), ({total}) => total?.unit],
+        [
+            t('Total source'),
+            ({total}) => total && (total.isUsed ? t('Used') : t('Calculated'))
+        ],
+        ...listSumUnits(units).map(createSumColumn),
         [
             t('Restricted-entry interval (h)'),
             ({product}) => product?.reentryHours
@@ -166,53 +213,49 @@ function createColumns(units) {
     ];
 }
 
-/**
- * A job's rows in the report: one for each product, or one when it has none.
- * Only the days from `from` to `to` (local dates, inclusive) count, so the
- * reports of adjacent ranges add up.
- */
-export function listSeasonRows({job, passes}, {from, to}, clock) {
-    const days = groupPassesByDay(passes);
-    const daysInRange = days.filter(({date}) => date >= from && date <= to);
-    if (daysInRange.length === 0) {
-        return [];
-    }
-    const period = mergePeriods(daysInRange);
-    const lastDay = daysInRange.at(-1);
+/** A SeasonJob's rows: one for each product, or one when it has none. */
+function listRows(seasonJob, clock) {
+    const {job, allDays, days, productTotals} = seasonJob;
+    const lastDay = days.at(-1);
     const readings = job.weatherReadings.filter(reading =>
-        daysInRange.includes(findNearestDay(days, reading))
+        days.includes(findNearestDay(allDays, reading))
     );
-    const reentryAt = calculateReentryAt(job.products, daysInRange);
+    const reentryAt = calculateReentryAt(job.products, days);
     const reentry = reentryAt && {
         time: reentryAt,
         utcOffsetMinutes: resolveUtcOffsetMinutes(reentryAt, lastDay, clock)
     };
     const products = job.products.length > 0 ? job.products : [null];
     return products.map((product, index) => ({
-        job,
-        period,
+        ...seasonJob,
         lastDay,
         readings,
         reentry,
-        hasLaterDays: lastDay !== days.at(-1),
+        hasFirstDay: days[0] === allDays[0],
+        hasLaterDays: lastDay !== allDays.at(-1),
         product,
         rowNumber: index + 1,
-        total: product && calculateTotal(product, getAppliedAreaM2(period)),
-        isWholeJob: daysInRange.length === days.length
+        total: productTotals[index]
     }));
 }
 
-const compareStartTimes = (a, b) =>
-    Date.parse(a.period.startedAt) - Date.parse(b.period.startedAt);
-
-/** Yields the CSV of rows from `listSeasonRows` in chunks, oldest job first. */
-export function* streamSeasonReport(rows, units) {
+/** Yields the CSV of `seasonJobs`, which are oldest first, in chunks. */
+export function* streamSeasonReport(seasonJobs, {units, clock}) {
     const columns = createColumns(units);
+    // A field's area counts once, and its latest job has the latest boundary.
+    const lastJobByFieldId = new Map(
+        seasonJobs.map(({job}) => [job.fieldId, job])
+    );
     yield BYTE_ORDER_MARK;
     yield buildCsvLine(columns.map(([heading]) => heading));
-    for (const row of [...rows].sort(compareStartTimes)) {
-        yield buildCsvLine(
-            columns.map(([, getCell]) => cleanText(getCell(row)))
-        );
+    for (const seasonJob of seasonJobs) {
+        const {job} = seasonJob;
+        const isLastOfField =
+            Boolean(job.field) && lastJobByFieldId.get(job.fieldId) === job;
+        for (const row of listRows({...seasonJob, isLastOfField}, clock)) {
+            yield buildCsvLine(
+                columns.map(([, getCell]) => cleanText(getCell(row)))
+            );
+        }
     }
 }

@@ -13,3 +13,17 @@ export const getOutlineBounds = (
         boundary,
         extraCoordinates
     ]);
+
+/** The map's `{bounds, center}`, or null when it has nothing to show. */
+export function locateCoverage(outline) {
+    const bounds = getOutlineBounds(outline);
+    return (
+        bounds && {
+            bounds,
+            center: {
+                lat: (bounds.south + bounds.north) / 2,
+                lon: (bounds.west + bounds.east) / 2
+            }
+        }
+    );
+}

@@ -13,3 +13,16 @@ export const foldText = text =>
 /** The folded words of `search`, which may be absent. */
 export const splitSearchTerms = search =>
     foldText(search ?? '').match(/\S+/g) ?? [];
+
+const NUMBER_KEY_LENGTH = 12;
+
+/** Orders "Field 2" before "Field 10". */
+export const createSortKey = foldedText =>
+    foldedText.replace(/\d+/g, digits =>
+        digits.padStart(NUMBER_KEY_LENGTH, '0')
+    );
+
+export const compareKeys = (a, b) => (a < b ? -1 : Number(a > b));
+
+export const compareNames = (a, b) =>
+    compareKeys(createSortKey(foldText(a)), createSortKey(foldText(b)));

@@ -45,7 +45,7 @@ test("a row holds the record in the job's local time", async () => {
         'Time zone': 'UTC-05:00',
         'Covered (ha)': '0.4',
         'Registration number': '00000-001',
-        'Calculated total': '1',
+        Total: '1',
         'Total unit': 'L',
         'Re-entry allowed': '2026-05-05 22:02',
         'Re-entry note': expect.stringContaining('check the labels'),
@@ -70,7 +70,7 @@ test('a job that straddles the range counts only its days inside it', async () =
 
     expect(row).toMatchObject({
         'Covered (ha)': '0.4',
-        'Calculated total': '1',
+        Total: '1',
         'Whole job in range': 'No'
     });
 });

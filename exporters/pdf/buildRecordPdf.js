@@ -1,6 +1,7 @@
-import {PDFDocument, PageSizes} from '@cantoo/pdf-lib';
+import {PDFDocument} from '@cantoo/pdf-lib';
 import {t} from 'i18next';
 
+import {locateCoverage} from '../../geometry/outlineBounds';
 import {cleanText} from '../../utils/cleanText';
 import {runSteps} from '../../utils/runSteps';
 import {getJobUnits} from '../../utils/units';
@@ -14,10 +15,9 @@ import {
     drawParagraph,
     drawTable
 } from './drawBlocks';
-import {drawCoverageMap, locateCoverage} from './drawCoverageMap';
-import {FOOTER_HEIGHT, MARGIN, TEXT_STYLES} from './pdfTheme';
+import {drawCoverageMap} from './drawCoverageMap';
+import {FOOTER_HEIGHT, MARGIN, PAGE_SIZES, TEXT_STYLES} from './pdfTheme';
 
-const PAGE_SIZES = {acres: PageSizes.Letter, hectares: PageSizes.A4};
 const MAP_HEIGHT = 205;
 const MAP_GAP = 6;
 const FIGURE_COLUMN_WIDTH = 180;
@@ -65,7 +65,11 @@ function* drawNotes(flow, notes) {
 function* drawContent(flow, content, map) {
     yield* drawParagraph(flow, content.heading, TEXT_STYLES.heading);
     yield* drawParagraph(flow, content.title, TEXT_STYLES.title);
-    yield* drawOverview(flow, content.figures, map);
+    if (content.hasMap) {
+        yield* drawOverview(flow, content.figures, map);
+    } else {
+        drawFields(flow, content.figures, {valueStyle: TEXT_STYLES.figure});
+    }
     if (content.farmField) {
         drawFields(flow, content.farmField);
     }
@@ -88,13 +92,17 @@ function* drawContent(flow, content, map) {
     drawFields(flow, content.signatureFields, {blankHeight: SIGNATURE_HEIGHT});
 }
 
-function drawFooters(pages, {layoutText, width}, jobId) {
+function drawFooters(pages, {layoutText, width}, {id: jobId, enteredWork}) {
     const style = TEXT_STYLES.label;
     const y = MARGIN + FOOTER_HEIGHT - style.lineHeight;
     const [disclaimer] = layoutText(
-        t(
-            'Areas come from GPS, which can be off by several meters; this is not a survey. Calculated totals are rate times applied area, not measured.'
-        ),
+        enteredWork
+            ? t(
+                  'No drive was recorded: the date, times and area were entered by hand. Calculated totals are rate times that area.'
+              )
+            : t(
+                  'Areas come from GPS, which can be off by several meters; this is not a survey. Calculated totals are rate times applied area, not measured.'
+              ),
         style
     );
     const [source] = layoutText(t('Swathline job {{jobId}}', {jobId}), style);
@@ -121,12 +129,15 @@ function drawFooters(pages, {layoutText, width}, jobId) {
  */
 export async function buildRecordPdf(
     record,
-    {clock, readFontFile, onProgress}
+    {clock, readFontFile, onProgress, units = getJobUnits(record.job)}
 ) {
     const {job, outline} = record;
-    const units = getJobUnits(job);
     const location = locateCoverage(outline);
-    const content = describeRecord(record, {center: location?.center, clock});
+    const content = describeRecord(record, {
+        center: location?.center,
+        clock,
+        units
+    });
 
     const pdf = await PDFDocument.create({updateMetadata: false});
     pdf.setTitle(cleanText(job.name));
@@ -135,11 +146,11 @@ export async function buildRecordPdf(
         readFontFile,
         userText: JSON.stringify(content)
     });
-    onProgress(1 / 3);
+    onProgress?.(1 / 3);
 
     const flow = createPageFlow(pdf, {pageSize: PAGE_SIZES[units], layoutText});
     await runSteps(drawContent(flow, content, {outline, location, units}));
-    drawFooters(pdf.getPages(), flow, job.id);
-    onProgress(2 / 3);
+    drawFooters(pdf.getPages(), flow, job);
+    onProgress?.(2 / 3);
     return pdf.save();
 }

@@ -26,31 +26,34 @@ import {
 import {formatActualRate} from '../../utils/record/formatTank';
 import {summarizeJob} from '../../utils/record/summarizeJob';
 import {formatDate, formatTime, formatUtcOffset} from '../../utils/time';
-import {getJobUnits} from '../../utils/units';
 import {describeLoads} from './describeLoads';
 
 const BLANK_PRODUCT_ROW_COUNT = 3;
 const COORDINATE_DECIMAL_COUNT = 5;
-const NO_VALUE = '–';
+export const NO_VALUE = '–';
 
-const createField = (label, value, weight = 1) => ({label, value, weight});
+export const createField = (label, value, weight = 1) => ({
+    label,
+    value,
+    weight
+});
 
 /** The keys are translation keys, and the values relative widths. */
-const createColumns = weightByLabel =>
+export const createColumns = weightByLabel =>
     Object.entries(weightByLabel).map(([label, weight]) => ({
         label: t(label),
         weight
     }));
 
 /** "80.00 ac (32.37 ha)" when `units` is 'acres'. */
-function formatInBothUnits(formatValue, value, units) {
+export function formatInBothUnits(formatValue, value, units) {
     const otherUnits = units === 'acres' ? 'hectares' : 'acres';
     return value === null
         ? null
         : `${formatValue(value, units)} (${formatValue(value, otherUnits)})`;
 }
 
-function formatCoordinates({lat, lon}) {
+export function formatCoordinates({lat, lon}) {
     return [lat, wrapDegrees(lon)]
         .map(degrees => degrees.toFixed(COORDINATE_DECIMAL_COUNT))
         .join(', ');
@@ -59,6 +62,15 @@ function formatCoordinates({lat, lon}) {
 function describeFigures(job, center, units) {
     const createAreaField = (label, areaM2) =>
         createField(label, formatInBothUnits(formatArea, areaM2, units));
+    if (job.enteredWork) {
+        return [
+            createAreaField(t('Area, entered by hand'), job.areaM2),
+            createField(
+                t('Location (latitude, longitude)'),
+                center ? formatCoordinates(center) : null
+            )
+        ];
+    }
     return [
         createAreaField(t('Area covered'), job.areaM2),
         createAreaField(t('Overlap'), job.overlapM2),
@@ -78,28 +90,34 @@ function describeFigures(job, center, units) {
 function describeFarmField(job, units) {
     const totals = getFieldTotals(job.field, job);
     const formatAreas = areaM2 => formatInBothUnits(formatArea, areaM2, units);
-    return (
-        totals && [
-            createField(
-                t('Field'),
-                joinTexts([job.field.name, formatFsaNumbers(job.field)], ' · '),
-                2
-            ),
-            createField(t('Field area'), formatAreas(totals.fieldM2)),
-            createField(
-                t('Share covered'),
-                formatShare(totals.coveredShare),
-                0.6
-            ),
-            createField(
-                t('Outside, not counted'),
-                formatAreas(totals.outsideM2)
-            )
-        ]
-    );
+    if (!totals) {
+        return null;
+    }
+    const fields = [
+        createField(
+            t('Field'),
+            joinTexts([job.field.name, formatFsaNumbers(job.field)], ' · '),
+            2
+        ),
+        createField(t('Field area'), formatAreas(totals.fieldM2))
+    ];
+    return job.enteredWork
+        ? fields
+        : [
+              ...fields,
+              createField(
+                  t('Share covered'),
+                  formatShare(totals.coveredShare),
+                  0.6
+              ),
+              createField(
+                  t('Outside, not counted'),
+                  formatAreas(totals.outsideM2)
+              )
+          ];
 }
 
-function describeDays(days, units) {
+function describeDays(days, units, isEntered) {
     return {
         title: t('Dates and times'),
         columns: createColumns({
@@ -107,9 +125,9 @@ function describeDays(days, units) {
             Start: 46,
             End: 58,
             'Time zone': 56,
-            Recorded: 42,
-            'Area covered': 104,
-            Overlap: 94
+            ...(isEntered
+                ? {Duration: 42, 'Area entered': 198}
+                : {Recorded: 42, 'Area covered': 104, Overlap: 94})
         }),
         rows: days.map(day => [
             formatDate(day.startedAt, day.utcOffsetMinutes),
@@ -118,7 +136,9 @@ function describeDays(days, units) {
             formatUtcOffset(day.utcOffsetMinutes),
             formatDuration(day.durationS),
             formatInBothUnits(formatArea, day.areaM2, units),
-            formatInBothUnits(formatArea, day.overlapM2, units)
+            ...(isEntered
+                ? []
+                : [formatInBothUnits(formatArea, day.overlapM2, units)])
         ])
     };
 }
@@ -209,18 +229,19 @@ function describeWeather(readings, units) {
 }
 
 /** `center` is the middle of the coverage, or null. */
-export function describeRecord({job, passes}, {center, clock}) {
-    const units = getJobUnits(job);
+export function describeRecord({job, passes}, {center, clock, units}) {
     const summary = summarizeJob(job, passes);
     return {
         heading: joinTexts(
             [
                 t('Application record'),
-                job.status !== 'finished' && t('job not finished')
+                job.status !== 'finished' && t('job not finished'),
+                job.enteredWork && t('entered by hand, not measured')
             ],
             ' · '
         ),
         title: job.name,
+        hasMap: !job.enteredWork,
         figures: describeFigures(job, center, units),
         farmField: describeFarmField(job, units),
         siteFields: [
@@ -233,7 +254,7 @@ export function describeRecord({job, passes}, {center, clock}) {
             createField(t('Crop or site'), job.crop),
             createField(t('Target pest'), job.targetPest)
         ],
-        days: describeDays(summary.days, units),
+        days: describeDays(summary.days, units, Boolean(job.enteredWork)),
         products: describeProducts(job.products, summary),
         loadTables: describeLoads(job, summary),
         applicationFields: [

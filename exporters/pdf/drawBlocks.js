@@ -35,11 +35,11 @@ function layoutRow(flow, {columns, texts, style, blankHeight = BLANK_HEIGHT}) {
 }
 
 function drawRow(flow, {cells, height}) {
-    for (const {x, width, lines} of cells) {
+    for (const {x, width, lines, isNumeric} of cells) {
         if (lines) {
             lines.forEach((line, index) =>
                 drawTextLine(flow.page, line, {
-                    x,
+                    x: isNumeric ? x + width - line.width : x,
                     y: flow.y - index * line.style.lineHeight
                 })
             );
@@ -88,7 +88,11 @@ export function* drawHeading(flow, text) {
 }
 
 /** One row of `{label, value, weight}`, each label over its value. */
-export function drawFields(flow, fields, {blankHeight} = {}) {
+export function drawFields(
+    flow,
+    fields,
+    {blankHeight, valueStyle = TEXT_STYLES.value} = {}
+) {
     const columns = divideColumns(
         flow,
         fields.map(field => field.weight)
@@ -101,7 +105,7 @@ export function drawFields(flow, fields, {blankHeight} = {}) {
     const valueRow = layoutRow(flow, {
         columns,
         texts: fields.map(field => field.value),
-        style: TEXT_STYLES.value,
+        style: valueStyle,
         blankHeight
     });
     flow.y -= 2 * ROW_PADDING;
@@ -110,20 +114,31 @@ export function drawFields(flow, fields, {blankHeight} = {}) {
     drawRow(flow, valueRow);
 }
 
-/** `columns` are `{label, weight}` and `rows` arrays of values. Each page repeats the labels. */
-export function* drawTable(flow, {title, columns: definitions, rows}) {
+/**
+ * `columns` are `{label, weight, isNumeric?}`; `rows` and the optional `totalRow`
+ * are arrays of values. Each page repeats the labels.
+ */
+export function* drawTable(
+    flow,
+    {title, columns: definitions, rows, totalRow}
+) {
     const columns = divideColumns(
         flow,
         definitions.map(column => column.weight)
-    );
+    ).map((column, index) => ({...definitions[index], ...column}));
     const labelRow = layoutRow(flow, {
         columns,
         texts: definitions.map(column => column.label),
         style: TEXT_STYLES.label
     });
     yield* drawHeading(flow, title);
-    for (const [index, texts] of rows.entries()) {
-        const row = layoutRow(flow, {columns, texts, style: TEXT_STYLES.value});
+    for (const [index, texts] of (totalRow
+        ? [...rows, totalRow]
+        : rows
+    ).entries()) {
+        const style =
+            texts === totalRow ? TEXT_STYLES.total : TEXT_STYLES.value;
+        const row = layoutRow(flow, {columns, texts, style});
         const labelHeight = index === 0 ? labelRow.height : 0;
         const isNewPage = flow.reserveHeight(
             labelHeight + row.height + 2 * ROW_PADDING

@@ -15,7 +15,6 @@ import {
 } from '@cantoo/pdf-lib';
 import {t} from 'i18next';
 
-import {getOutlineBounds} from '../../geometry/outlineBounds';
 import {createProjection} from '../../geometry/projection';
 import {simplifyVertices} from '../../geometry/simplify';
 import {LAYER_LABELS} from '../../utils/coverageLayers';
@@ -128,20 +127,6 @@ function drawScaleBar({page, layoutText}, box, {pointsPerMeter, units}) {
         y: box.y + KEY_HEIGHT - SCALE_BAR_HEIGHT,
         borderColor: COLORS.text
     });
-}
-
-/** The map's `{bounds, center}`, or null when it has nothing to show. */
-export function locateCoverage(outline) {
-    const bounds = getOutlineBounds(outline);
-    return (
-        bounds && {
-            bounds,
-            center: {
-                lat: (bounds.south + bounds.north) / 2,
-                lon: (bounds.west + bounds.east) / 2
-            }
-        }
-    );
 }
 
 /** Draws the map into `box` (`{x, y, width, height}`, from its bottom left corner). */

@@ -1,4 +1,4 @@
-import {rgb} from '@cantoo/pdf-lib';
+import {PageSizes, rgb} from '@cantoo/pdf-lib';
 
 const fromBytes = (red, green, blue) => rgb(red / 255, green / 255, blue / 255);
 
@@ -29,9 +29,11 @@ export const TEXT_STYLES = {
     heading: createStyle(9.5, 14, COLORS.primary, 'semiBold'),
     figure: createStyle(13, 18, COLORS.text, 'semiBold'),
     value: createStyle(9, 13, COLORS.text),
+    total: createStyle(9, 13, COLORS.text, 'semiBold'),
     label: createStyle(7.5, 11, COLORS.secondaryText)
 };
 
+export const PAGE_SIZES = {acres: PageSizes.Letter, hectares: PageSizes.A4};
 export const MARGIN = 36;
 export const FOOTER_HEIGHT = 20;
 export const COLUMN_GAP = 10;

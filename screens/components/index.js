@@ -3,6 +3,7 @@ export {default as AppText} from './AppText';
 export {default as Badge} from './Badge';
 export {default as Banner} from './Banner';
 export {default as Button} from './Button';
+export {default as CancellableProgress} from './CancellableProgress';
 export {default as Card} from './Card';
 export {default as DetailList} from './DetailList';
 export {default as Divider} from './Divider';

@@ -1,9 +1,7 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import useAdapters from '../../hooks/useAdapters';
-import useLayout from '../../hooks/useLayout';
 import useServices from '../../hooks/useServices';
 import useUnits from '../../hooks/useUnits';
 import {getDateError} from '../../utils/dates';
@@ -14,31 +12,59 @@ import {
     BottomSheet,
     Button,
     DateField,
-    ListRow,
-    ProgressBar,
-    palette,
-    spacing
+    CancellableProgress,
+    SegmentedControl,
+    SelectField,
+    palette
 } from '../components';
 import ExportError from './components/ExportError';
+import ReportFilterFields from './components/ReportFilterFields';
 import {QUICK_RANGES, formatDateText} from './dateRanges';
 import useExport from './hooks/useExport';
+
+// Labels and explanations are translation keys.
+const FORMATS = {
+    csv: {
+        icon: 'table',
+        label: 'Spreadsheet',
+        explanation: 'One CSV file with a row for each job and product.'
+    },
+    pdf: {
+        icon: 'file-document-outline',
+        label: 'Customer report',
+        explanation:
+            "One PDF: fields, areas and product totals, then each job's record."
+    },
+    shapefile: {
+        icon: 'layers-outline',
+        label: 'Shapefile',
+        explanation: 'One map layer with the ground that each job covered.'
+    }
+};
 
 const OpenSeasonReportSheet = ({onClose}) => {
     const {t} = useTranslation();
     const services = useServices();
     const {clock} = useAdapters();
     const units = useUnits();
-    const {isShort} = useLayout();
     const today = getLocalTime(clock.getTime(), clock.getUtcOffsetMinutes());
     // `quickRange` is null while the dates are the user's own.
-    const [{quickRange, from, to}, setSelection] = useState({
+    const [{quickRange, ...request}, setSelection] = useState({
+        format: 'csv',
+        customerKey: null,
+        fieldId: null,
         quickRange: QUICK_RANGES[0],
         ...QUICK_RANGES[0].getRange(today)
     });
-    const {startExport, isPending, progress, errorCode, clearError} = useExport(
-        services.exports.exportSeasonReport,
-        {onClose}
-    );
+    const {from, to, format, customerKey, fieldId} = request;
+    const {
+        startExport,
+        cancelExport,
+        isPending,
+        progress,
+        errorCode,
+        clearError
+    } = useExport(services.exports.exportSeasonReport, {onClose});
     const fromError = getDateError(from);
     const isReversed = !fromError && from > to;
     const toError =
@@ -49,6 +75,8 @@ const OpenSeasonReportSheet = ({onClose}) => {
             }));
 
     const handleChange = change => {
+        // The file would no longer be the one that the sheet describes.
+        cancelExport();
         clearError();
         setSelection(selection => ({...selection, ...change}));
     };
@@ -65,64 +93,73 @@ const OpenSeasonReportSheet = ({onClose}) => {
                 <Banner
                     tone="warning"
                     title={t('No jobs on these dates')}
-                    message={t('Choose other dates.')}
+                    message={
+                        customerKey || fieldId
+                            ? t(
+                                  'Choose other dates, or another customer or field.'
+                              )
+                            : t('Choose other dates.')
+                    }
                 />
             ) : (
                 errorCode && <ExportError errorCode={errorCode} />
             )}
-            {isPending && (
-                <ProgressBar
+            {isPending ? (
+                <CancellableProgress
                     label={t('Preparing the report…')}
                     progress={progress}
+                    onCancel={cancelExport}
+                />
+            ) : (
+                <Button
+                    icon="export-variant"
+                    label={t('Export report')}
+                    isDisabled={Boolean(fromError || toError)}
+                    onPress={() => startExport({...request, units})}
                 />
             )}
-            <Button
-                icon="export-variant"
-                label={t('Export report')}
-                isPending={isPending}
-                isDisabled={Boolean(fromError || toError)}
-                onPress={() => startExport({from, to, units})}
-            />
         </>
     );
+
+    const rangeOptions = [
+        ...QUICK_RANGES.map(option => ({
+            value: option,
+            label: t(option.label),
+            description: describeRange(option.getRange(today))
+        })),
+        {value: null, label: t('Choose dates')}
+    ];
 
     return (
         <BottomSheet
             isVisible
-            isFlush
             title={t('Season report')}
             footer={footer}
             onClose={onClose}>
-            {!isShort && (
-                <AppText color={palette.secondaryText} style={styles.section}>
-                    {t(
-                        'One spreadsheet (CSV) with a row for each job and product.'
-                    )}
-                </AppText>
-            )}
-            {quickRange ? (
+            <SegmentedControl
+                label={t('Kind of file')}
+                options={Object.entries(FORMATS).map(
+                    ([value, {icon, label}]) => ({value, icon, label: t(label)})
+                )}
+                value={format}
+                onChange={value => handleChange({format: value})}
+            />
+            <AppText variant="small" color={palette.secondaryText}>
+                {t(FORMATS[format].explanation)}
+            </AppText>
+            <SelectField
+                label={t('Dates')}
+                options={rangeOptions}
+                value={quickRange}
+                onChange={option =>
+                    handleChange({
+                        quickRange: option,
+                        ...option?.getRange(today)
+                    })
+                }
+            />
+            {!quickRange && (
                 <>
-                    {QUICK_RANGES.map(option => (
-                        <ListRow
-                            key={option.label}
-                            title={t(option.label)}
-                            description={describeRange(option.getRange(today))}
-                            isSelected={option === quickRange}
-                            onPress={() =>
-                                handleChange({
-                                    quickRange: option,
-                                    ...option.getRange(today)
-                                })
-                            }
-                        />
-                    ))}
-                    <ListRow
-                        title={t('Choose dates')}
-                        onPress={() => handleChange({quickRange: null})}
-                    />
-                </>
-            ) : (
-                <View style={styles.section}>
                     <DateField
                         label={t('From')}
                         value={from}
@@ -135,21 +172,18 @@ const OpenSeasonReportSheet = ({onClose}) => {
                         error={toError}
                         onChange={date => handleChange({to: date})}
                     />
-                </View>
+                </>
             )}
+            <ReportFilterFields
+                customerKey={customerKey}
+                fieldId={fieldId}
+                onChange={handleChange}
+            />
         </BottomSheet>
     );
 };
 
 const SeasonReportSheet = ({isVisible, onClose}) =>
     isVisible ? <OpenSeasonReportSheet onClose={onClose} /> : null;
-
-const styles = StyleSheet.create({
-    section: {
-        paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.sm,
-        gap: spacing.md
-    }
-});
 
 export default SeasonReportSheet;

@@ -2,8 +2,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {joinTexts} from '../../utils/record/formatRecord';
-import {Button, EmptyState, Screen} from '../components';
-import CancellableProgress from './components/CancellableProgress';
+import {CancellableProgress, Button, EmptyState, Screen} from '../components';
 import ImportPreview from './components/ImportPreview';
 import useBoundaryFile from './hooks/useBoundaryFile';
 

@@ -1,17 +1,10 @@
-import {foldText, splitSearchTerms} from '../../utils/search';
-
-const NUMBER_KEY_LENGTH = 12;
-
-/** Orders "Field 2" before "Field 10". */
-const createSortKey = foldedText =>
-    foldedText.replace(/\d+/g, digits =>
-        digits.padStart(NUMBER_KEY_LENGTH, '0')
-    );
-
-const compareKeys = (a, b) => (a < b ? -1 : Number(a > b));
-
-/** The first line of a customer's name and address. */
-export const getCustomerName = field => field.customer?.split('\n')[0].trim();
+import {getCustomerName} from '../../utils/getCustomerName';
+import {
+    compareKeys,
+    createSortKey,
+    foldText,
+    splitSearchTerms
+} from '../../utils/search';
 
 /** `{field, customerKey, searchText}` for each field, by customer and name. Those without a customer come last. */
 export function indexFields(fields) {

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import {t} from 'i18next';
 
 import {EXPORT_FORMATS} from '../../exporters/exportFormats';
@@ -7,19 +6,18 @@ import {
     createFieldSource
 } from '../../exporters/exportSource';
 import {buildFileName} from '../../exporters/fileName';
-import {listSeasonRows, streamSeasonReport} from '../../exporters/seasonReport';
 import {ApplicationError} from '../../utils/ApplicationError';
-import {getLocalDate, groupPassesByDay} from '../../utils/record/days';
 import {
-    createTimeSlicer,
-    scaleProgress,
-    yieldToEventLoop
-} from '../../utils/runSteps';
+    getLocalDate,
+    groupPassesByDay,
+    listWorkDays
+} from '../../utils/record/days';
+import {createTimeSlicer, scaleProgress} from '../../utils/runSteps';
 import {createExportWriter, joinChunks} from './createExportWriter';
+import {createSeasonExporter} from './createSeasonExporter';
 
 // The part of the progress bar that reading from the database takes.
 const READ_PROGRESS = 0.4;
-const JOBS_PER_TIME_SLICE = 25;
 
 const toBlocks = (format, chunks) =>
     EXPORT_FORMATS[format].isArchive ? chunks : joinChunks(chunks);
@@ -96,7 +94,10 @@ export function createExportService({jobs, coverage, fields, flags, adapters}) {
         const snapshot = await readSnapshot(jobId, {
             onProgress: scaleProgress(onProgress, 0, READ_PROGRESS)
         });
-        const [firstDay] = groupPassesByDay(snapshot.passes);
+        // An entered job has a record, but no track.
+        const [firstDay] = streamJob
+            ? groupPassesByDay(snapshot.passes)
+            : listWorkDays(snapshot.job, snapshot.passes);
         if (!firstDay) {
             throw new ApplicationError(
                 'nothingRecorded',
@@ -162,45 +163,12 @@ export function createExportService({jobs, coverage, fields, flags, adapters}) {
         );
     }
 
-    async function readSeasonRows(range, onProgress) {
-        // The margin covers every UTC offset; listSeasonRows compares local dates.
-        const candidateJobs = await jobs.listJobsInRange({
-            from: dayjs(range.from).subtract(2, 'day').toISOString(),
-            to: dayjs(range.to).add(3, 'day').toISOString()
-        });
-        const rows = [];
-        for (const [index, job] of candidateJobs.entries()) {
-            const jobPasses = await jobs.listPasses(job.id);
-            rows.push(
-                ...listSeasonRows({job, passes: jobPasses}, range, clock)
-            );
-            if (index % JOBS_PER_TIME_SLICE === 0) {
-                onProgress?.(index / candidateJobs.length);
-                await yieldToEventLoop();
-            }
-        }
-        return rows;
-    }
-
-    /** `from` and `to` are local dates, 'YYYY-MM-DD', both inclusive. */
-    async function exportSeasonReport(
-        {from, to, units},
-        {onProgress, signal} = {}
-    ) {
-        const rows = await readSeasonRows({from, to}, onProgress);
-        if (rows.length === 0) {
-            throw new ApplicationError(
-                'nothingRecorded',
-                `No job has counted points from ${from} to ${to}`
-            );
-        }
-        return shareBlocks(joinChunks(streamSeasonReport(rows, units)), {
-            title: t('Season report'),
-            dateLabel: `${from}_${to}`,
-            format: 'csv',
-            signal
-        });
-    }
+    const exportSeasonReport = createSeasonExporter({
+        jobs,
+        coverage,
+        adapters,
+        shareBlocks
+    });
 
     return {exportJob, exportFields, exportSeasonReport};
 }

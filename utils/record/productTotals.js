@@ -8,6 +8,10 @@ const SUM_UNITS = {
     mass: {acres: 'lb', hectares: 'kg'}
 };
 
+/** The volume unit and the mass unit in which sums are given. */
+export const listSumUnits = units =>
+    Object.values(SUM_UNITS).map(unitBySystem => unitBySystem[units]);
+
 /** Equal for names that differ only in case or spacing. */
 export const getProductKey = name =>
     (name ?? '').normalize('NFC').toLowerCase().replace(/\s/g, '');

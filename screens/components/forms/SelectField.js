@@ -57,9 +57,9 @@ const SelectField = ({
                 title={label}
                 isVisible={isSheetVisible}
                 onClose={() => setIsSheetVisible(false)}>
-                {options.map(option => (
+                {options.map((option, index) => (
                     <ListRow
-                        key={option.label}
+                        key={index}
                         title={option.label}
                         description={option.description}
                         isSelected={option === selectedOption}

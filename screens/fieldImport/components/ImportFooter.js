@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
 import {formatFixed} from '../../../utils/format';
-import {Button} from '../../components';
+import {CancellableProgress, Button} from '../../components';
 import useAbortController from '../hooks/useAbortController';
-import CancellableProgress from './CancellableProgress';
 
 /** The button that saves `items`, and then its progress. A failure or a cancel leaves the preview as it was. */
 const ImportFooter = ({items, customer, onSaved}) => {

@@ -15,6 +15,7 @@ import {
 } from '../../../utils/format';
 import {joinTexts} from '../../../utils/record/formatRecord';
 import {formatRecentDate} from '../../../utils/time';
+import {getCustomerName} from '../../../utils/getCustomerName';
 import {
     AppText,
     Badge,
@@ -25,7 +26,6 @@ import {
     spacing,
     Touchable
 } from '../../components';
-import {getCustomerName} from '../fieldRows';
 
 const THUMBNAIL_SIZE = 56;
 // Translation keys, by implement type.

@@ -5,8 +5,8 @@ import {buildThumbnailPath} from '../../../geometry/thumbnail';
 import useUnits from '../../../hooks/useUnits';
 import {formatArea} from '../../../utils/format';
 import {joinTexts} from '../../../utils/record/formatRecord';
+import {getCustomerName} from '../../../utils/getCustomerName';
 import {ListRow, ShapeThumbnail} from '../../components';
-import {getCustomerName} from '../../fields/fieldRows';
 
 const THUMBNAIL_SIZE = 52;
 

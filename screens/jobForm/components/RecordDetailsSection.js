@@ -2,6 +2,7 @@ import {useFormikContext} from 'formik';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {getCustomerName} from '../../../utils/getCustomerName';
 import {
     Card,
     FormTextField,
@@ -10,7 +11,6 @@ import {
     palette,
     SuggestionList
 } from '../../components';
-import {getCustomerName} from '../../fields/fieldRows';
 import SaveMixButton from '../../implements/SaveMixButton';
 import {toValidMixContents} from '../jobValues';
 import {OPERATOR_LINK, setDetails} from '../linkedDetails';

@@ -14,6 +14,7 @@ import {
     UNKNOWN_QUANTITY
 } from '../../../utils/format';
 import {IMPLEMENT_TYPES} from '../../../utils/implementTypes';
+import {getCustomerName} from '../../../utils/getCustomerName';
 import BackupIcon from '../../backup/BackupIcon';
 import {BACKUP_STATES} from '../../backup/backupStates';
 import {
@@ -27,7 +28,6 @@ import {
     StatusBadge,
     Touchable
 } from '../../components';
-import {getCustomerName} from '../../fields/fieldRows';
 import JobThumbnail from './JobThumbnail';
 
 const JobRow = ({job}) => {

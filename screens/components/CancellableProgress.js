@@ -2,7 +2,9 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import {Button, ProgressBar, spacing} from '../../components';
+import Button from './Button';
+import ProgressBar from './ProgressBar';
+import {spacing} from './theme';
 
 const CancellableProgress = ({label, progress, onCancel}) => {
     const {t} = useTranslation();

@@ -1,0 +1,274 @@
+// The text of the customer report's summary.
+import {t} from 'i18next';
+
+import {formatArea, formatNumber} from '../../utils/format';
+import {getCustomerName} from '../../utils/getCustomerName';
+import {getAppliedAreaM2} from '../../utils/record/amounts';
+import {
+    formatFsaNumbers,
+    formatLargerTotal,
+    formatTotal,
+    joinTexts
+} from '../../utils/record/formatRecord';
+import {
+    getProductKey,
+    sumProductAmounts
+} from '../../utils/record/productTotals';
+import {getCustomerKey} from '../../utils/record/reportFilters';
+import {compareNames} from '../../utils/search';
+import {formatDate} from '../../utils/time';
+import {createField, formatCoordinates, NO_VALUE} from './describeRecord';
+
+const createColumn = (label, weight) => ({label, weight});
+const createNumberColumn = (label, weight) => ({
+    label,
+    weight,
+    isNumeric: true
+});
+
+const listDistinct = values => [...new Set(values)];
+const sumValues = (items, getValue) =>
+    items.reduce((sum, item) => sum + getValue(item), 0);
+const sumCoveredM2 = seasonJobs =>
+    sumValues(seasonJobs, ({period}) => period.areaM2);
+const sumAppliedM2 = seasonJobs =>
+    sumValues(seasonJobs, ({period}) => getAppliedAreaM2(period));
+
+function formatDates(firstDate, lastDate) {
+    const [from, to] = [firstDate, lastDate].map(date => formatDate(date, 0));
+    return from === to ? from : t('{{from}} to {{to}}', {from, to});
+}
+
+/** The jobs of each field, by name. Jobs without a field are grouped by their own name, and come last. */
+function groupByField(seasonJobs) {
+    const jobsByKey = new Map();
+    for (const seasonJob of seasonJobs) {
+        const {job} = seasonJob;
+        const key =
+            job.fieldId ?? `${getCustomerKey(job)}\n${getProductKey(job.name)}`;
+        jobsByKey.set(key, [...(jobsByKey.get(key) ?? []), seasonJob]);
+    }
+    return [...jobsByKey.values()]
+        .map(fieldJobs => {
+            const {job, center} = fieldJobs.at(-1);
+            return {
+                job,
+                center,
+                field: job.field,
+                name: (job.field ?? job).name,
+                fieldJobs
+            };
+        })
+        .sort((a, b) => !a.field - !b.field || compareNames(a.name, b.name));
+}
+
+function describeFields(groups, {units, hasSeveralCustomers}) {
+    const seasonJobs = groups.flatMap(group => group.fieldJobs);
+    const fieldM2 = sumValues(groups, ({field}) => field?.areaM2 ?? 0);
+    return {
+        title: t('Fields'),
+        columns: [
+            createColumn(t('Field'), 140),
+            createColumn(t('FSA numbers'), 122),
+            createColumn(t('Latitude, longitude'), 96),
+            createNumberColumn(t('Field area'), 56),
+            createNumberColumn(t('Jobs'), 24),
+            createNumberColumn(t('Area covered'), 60)
+        ],
+        rows: groups.map(({job, center, field, name, fieldJobs}) => [
+            joinTexts(
+                [
+                    field ? name : t('{{name}} (no field)', {name}),
+                    hasSeveralCustomers && getCustomerName(job)
+                ],
+                '\n'
+            ),
+            (field && formatFsaNumbers(field)) ?? NO_VALUE,
+            center ? formatCoordinates(center) : NO_VALUE,
+            field ? formatArea(field.areaM2, units) : NO_VALUE,
+            String(fieldJobs.length),
+            formatArea(sumCoveredM2(fieldJobs), units)
+        ]),
+        totalRow: [
+            t('Total'),
+            '',
+            '',
+            fieldM2 > 0 ? formatArea(fieldM2, units) : NO_VALUE,
+            formatNumber(seasonJobs.length),
+            formatArea(sumCoveredM2(seasonJobs), units)
+        ]
+    };
+}
+
+function describeAmount(total) {
+    if (total.unit === null) {
+        return t('No rate entered');
+    }
+    const largerTotal = formatLargerTotal(total);
+    return joinTexts(
+        [formatTotal(total), largerTotal && `(${largerTotal})`],
+        ' '
+    );
+}
+
+function describeSource({unit, items}) {
+    const sources = listDistinct(items.map(item => item.isUsed));
+    if (unit === null) {
+        return NO_VALUE;
+    }
+    if (sources.length > 1) {
+        return t('Used and calculated');
+    }
+    return sources[0] ? t('Used') : t('Calculated');
+}
+
+/** Null when no job has a product. */
+function describeProducts(seasonJobs, units) {
+    const amounts = seasonJobs
+        .filter(({job}) => !job.hasCoverageFailed)
+        .flatMap(seasonJob =>
+            seasonJob.job.products.map((product, index) => ({
+                ...product,
+                ...(seasonJob.productTotals[index] ?? {amount: 0, unit: null}),
+                seasonJob
+            }))
+        );
+    const rows = sumProductAmounts(amounts, units).map(total => {
+        const {name, items} = total;
+        const productJobs = listDistinct(items.map(item => item.seasonJob));
+        return [
+            name ?? t('Unnamed product'),
+            joinTexts(
+                listDistinct(items.map(item => item.registrationNumber)),
+                ', '
+            ) ?? NO_VALUE,
+            String(productJobs.length),
+            formatArea(sumAppliedM2(productJobs), units),
+            describeAmount(total),
+            describeSource(total)
+        ];
+    });
+    const columns = [
+        createColumn(t('Product'), 140),
+        createColumn(t('Registration number'), 84),
+        createNumberColumn(t('Jobs'), 24),
+        createNumberColumn(t('Applied area'), 60),
+        createNumberColumn(t('Total'), 116),
+        createColumn(t('Source'), 58)
+    ];
+    return rows.length > 0 ? {title: t('Product totals'), columns, rows} : null;
+}
+
+const describeJobs = (seasonJobs, units) => ({
+    title: t('Jobs'),
+    columns: [
+        createColumn(t('Record'), 28),
+        createColumn(t('Date'), 72),
+        createColumn(t('Job'), 140),
+        createColumn(t('Products'), 130),
+        createNumberColumn(t('Area covered'), 60),
+        createColumn(t('Source'), 62)
+    ],
+    rows: seasonJobs.map(({job, days, period, isWholeJob, recordNumber}) => [
+        recordNumber ? String(recordNumber) : NO_VALUE,
+        formatDates(days[0].date, days.at(-1).date),
+        joinTexts(
+            [job.name, job.field?.name !== job.name && job.field?.name],
+            '\n'
+        ),
+        joinTexts(
+            job.products.map(product => product.name),
+            ', '
+        ) ?? NO_VALUE,
+        job.hasCoverageFailed
+            ? t('Not calculated')
+            : formatArea(period.areaM2, units),
+        joinTexts(
+            [
+                job.enteredWork ? t('Entered') : t('Measured'),
+                !isWholeJob && t('Part of a job'),
+                job.status !== 'finished' && t('Not finished')
+            ],
+            '\n'
+        )
+    ])
+});
+
+function listNotes(seasonJobs, units) {
+    const enteredJobs = seasonJobs.filter(({job}) => job.enteredWork);
+    return [
+        t(
+            'Area covered counts ground once for each job. Applied area adds the overlap. A calculated total is the rate times the applied area.'
+        ),
+        seasonJobs.some(({productTotals}) =>
+            productTotals.some(total => total?.isUsed)
+        ) && t('A used total comes from the amount that the operator entered.'),
+        enteredJobs.length > 0 &&
+            t(
+                'Of the area covered, {{area}} was entered by hand, not measured.',
+                {
+                    area: formatArea(sumCoveredM2(enteredJobs), units)
+                }
+            ),
+        seasonJobs.some(({isWholeJob}) => !isWholeJob) &&
+            t(
+                'For part of a job, the summary counts the days within these dates, and the record shows the whole job.'
+            ),
+        seasonJobs.some(({job}) => job.hasCoverageFailed) &&
+            t(
+                'A job whose area is not calculated has no record here, and is missing from the areas and product totals.'
+            )
+    ].filter(Boolean);
+}
+
+/** Each of `seasonJobs` also has its `recordNumber`, or null without a record. */
+export function describeCustomerReport(seasonJobs, {from, to, units, fieldId}) {
+    const {job: lastJob} = seasonJobs.at(-1);
+    const hasSeveralCustomers =
+        listDistinct(seasonJobs.map(({job}) => getCustomerKey(job))).length > 1;
+    const groups = groupByField(seasonJobs);
+    // The latest job may have the name without the address.
+    const address = hasSeveralCustomers
+        ? null
+        : seasonJobs
+              .findLast(({job}) => job.customer?.includes('\n'))
+              ?.job.customer.split('\n')
+              .slice(1)
+              .map(line => line.trim());
+    return {
+        heading: t('Customer report'),
+        title:
+            joinTexts(
+                [
+                    !hasSeveralCustomers && getCustomerName(lastJob),
+                    fieldId && lastJob.field.name
+                ],
+                ' · '
+            ) ?? t('All jobs'),
+        subtitle: joinTexts(
+            [address && joinTexts(address, ', '), formatDates(from, to)],
+            '\n'
+        ),
+        figures: [
+            createField(t('Jobs'), formatNumber(seasonJobs.length)),
+            createField(
+                t('Fields'),
+                formatNumber(groups.filter(group => group.field).length)
+            ),
+            createField(
+                t('Area covered'),
+                formatArea(sumCoveredM2(seasonJobs), units)
+            ),
+            createField(
+                t('Applied area'),
+                formatArea(sumAppliedM2(seasonJobs), units)
+            )
+        ],
+        notes: listNotes(seasonJobs, units).join(' '),
+        tables: [
+            describeProducts(seasonJobs, units),
+            describeFields(groups, {units, hasSeveralCustomers}),
+            describeJobs(seasonJobs, units)
+        ].filter(Boolean)
+    };
+}
