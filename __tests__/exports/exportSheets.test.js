@@ -2,6 +2,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {parseCsv, readSharedText} from '../support/exportFiles';
 import {chooseOption, getButton} from '../support/jobForm';
+import {enterJob} from '../support/jobRecord';
 import {recordJob} from '../support/recordJob';
 import {renderApp} from '../support/renderApp';
 import {renderJobDetail} from '../support/renderJobDetail';
@@ -85,10 +86,25 @@ describe('export sheet', () => {
     });
 });
 
+test('Send record says when storage is full, and Continue is beside it', async () => {
+    const {user, adapters} = await renderJobDetail();
+    adapters.files.setFreeBytes(0);
+
+    await user.press(getButton('Send record'));
+
+    expect(
+        await screen.findByText(/out of storage/, {}, {timeout: 50000})
+    ).toBeOnTheScreen();
+    expect(getButton('Continue')).toBeEnabled();
+});
+
 describe('season report sheet', () => {
     async function openSheet() {
         const app = await renderApp({
-            prepare: application => recordJob(application)
+            async prepare(application) {
+                await recordJob(application);
+                await enterJob(application.services, {customer: 'Pine Farms'});
+            }
         });
         await app.user.press(getButton('Menu'));
         await app.user.press(
@@ -105,14 +121,28 @@ describe('season report sheet', () => {
         await waitForShare(adapters);
 
         expect(parseCsv(readSharedText(adapters))).toMatchObject([
-            {Job: 'North quarter'}
+            {Job: 'North quarter'},
+            {Job: 'By hand'}
         ]);
+    });
+
+    test("a customer report is limited to the chosen customer's jobs", async () => {
+        const {user, adapters} = await openSheet();
+
+        await user.press(screen.getByRole('radio', {name: 'Customer report'}));
+        await chooseOption(user, 'Customer', 'Pine Farms');
+        await user.press(getButton('Export report'));
+        await waitForShare(adapters);
+
+        expect(adapters.share.sharedFiles[0].path).toMatch(
+            /Customer-report-Pine-Farms_2026-01-01_2026-12-31\.pdf$/
+        );
     });
 
     test('says when a range has no jobs', async () => {
         const {user} = await openSheet();
 
-        await user.press(screen.getByRole('radio', {name: 'Last year'}));
+        await chooseOption(user, 'Dates', 'Last year');
         await user.press(getButton('Export report'));
 
         expect(
@@ -123,7 +153,7 @@ describe('season report sheet', () => {
     test('a day that the chosen month lacks cannot be exported', async () => {
         const {user} = await openSheet();
 
-        await user.press(getButton('Choose dates'));
+        await chooseOption(user, 'Dates', 'Choose dates');
         await chooseOption(user, 'To: month', 'Jun');
 
         expect(screen.getByText(/June 2026 has 30 days/)).toBeOnTheScreen();
@@ -133,7 +163,7 @@ describe('season report sheet', () => {
     test('a shorter month on the way leaves the chosen day as it is', async () => {
         const {user, adapters} = await openSheet();
 
-        await user.press(getButton('Choose dates'));
+        await chooseOption(user, 'Dates', 'Choose dates');
         await chooseOption(user, 'To: month', 'Feb');
         await chooseOption(user, 'To: month', 'Jul');
         await user.press(getButton('Export report'));
@@ -147,7 +177,7 @@ describe('season report sheet', () => {
     test('an end before the start cannot be exported', async () => {
         const {user} = await openSheet();
 
-        await user.press(getButton('Choose dates'));
+        await chooseOption(user, 'Dates', 'Choose dates');
         await chooseOption(user, 'To: year', '2025');
 
         expect(

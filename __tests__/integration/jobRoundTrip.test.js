@@ -22,6 +22,7 @@ import {
     createSprayer,
     recordImplementJob
 } from '../support/implements';
+import {enterJob, FULL_DETAILS} from '../support/jobRecord';
 import {recordJob} from '../support/recordJob';
 import {recordTankJob} from '../support/tank';
 
@@ -126,6 +127,14 @@ test.each([
                     isShutoffAnswered: true
                 })
             ).job
+    ],
+    [
+        'entered work in a field',
+        async ({services}) =>
+            enterJob(services, {
+                ...FULL_DETAILS,
+                field: await createStripField(services)
+            })
     ],
     ['no points', createDriveRecorder([])],
     ['its only pass excluded', recordExcludedJob],

@@ -70,3 +70,18 @@ export const generateTwoDays = () => [
     generatePass(),
     generatePass({eastM: 100, delayMs: 24 * HOUR_MS})
 ];
+
+/** One hectare, from 22:00 on May 6, 2026 to 01:30 the next day (UTC-5). */
+export const ENTERED_WORK = {
+    startedAt: '2026-05-07T03:00:00.000Z',
+    endedAt: '2026-05-07T06:30:00.000Z',
+    utcOffsetMinutes: -300,
+    areaM2: 10000
+};
+
+/** Creates a job without a drive. */
+export const enterJob = ({jobs}, {field, ...details} = {}) =>
+    jobs.createJob(
+        {name: 'By hand', widthM: 10, enteredWork: ENTERED_WORK, ...details},
+        {field}
+    );

@@ -1,6 +1,7 @@
 import {DOUBLE_TAP_INTERVAL_MS} from '../../utils/doubleTap';
 import {generateFarmDrive} from '../sampleJobs/farmDrive';
 import {SPRAY_DETAILS} from '../sampleJobs/sampleDetails';
+import {generateFields} from '../sampleJobs/sampleFields';
 
 const SAMPLE_EMAIL = 'operator@example.com';
 
@@ -107,4 +108,33 @@ export async function signIn(page, {email = SAMPLE_EMAIL, server} = {}) {
         : page.evaluate(() => window.swathline.adapters.backend.outbox));
     const {code} = outbox.find(({to}) => to === email);
     await callPreview(page, 'services.account.signInWithCode', code);
+}
+
+/** Chooses an option of the SelectField with `label`. */
+export async function chooseOption(page, label, optionLabel) {
+    await pressButton(page, label);
+    await pressControl(
+        page.getByRole('radio', {name: optionLabel, exact: true})
+    );
+}
+
+/** Creates a sample field with a job that was entered without a drive, and resolves to the job. */
+export async function enterJob(page, details) {
+    const field = await callPreview(
+        page,
+        'services.fields.createField',
+        generateFields({count: 1})[0]
+    );
+    const enteredWork = {
+        startedAt: '2026-05-07T03:00:00.000Z',
+        endedAt: '2026-05-07T06:30:00.000Z',
+        utcOffsetMinutes: -300,
+        areaM2: field.areaM2
+    };
+    return callPreview(
+        page,
+        'services.jobs.createJob',
+        {...SPRAY_DETAILS, enteredWork, ...details},
+        {field}
+    );
 }

@@ -62,6 +62,16 @@ USAGE_CHANGES = {
         ],
     },
 }
+ENTERED_CHANGES = {
+    "formatVersion": 2,
+    "job.enteredWork": {
+        "startedAt": "2026-05-14T14:05:00.000Z",
+        "endedAt": "2026-05-14T16:05:00.000Z",
+        "utcOffsetMinutes": -300,
+        "areaM2": 323_748.48,
+    },
+    "passes": [],
+}
 
 
 @pytest.fixture
@@ -164,3 +174,22 @@ def test_absent_values_leave_no_trace(open_shared_page, upload):
     }
     words = get_page_text(open_shared_page(changes)).split()
     assert {"None", "False", "Operator", "Notes"}.isdisjoint(words)
+
+
+def test_entered_job_is_marked(open_shared_page):
+    page_text = get_page_text(open_shared_page(ENTERED_CHANGES))
+
+    assert "80.00 ac 32.37 ha Entered by hand, not measured." in page_text
+
+
+@pytest.mark.parametrize("label", ["Overlap", "Missed", "Distance", "Left", "GeoJSON"])
+def test_entered_job_shows_nothing_of_a_drive(open_shared_page, label):
+    page_text = get_page_text(open_shared_page(FIELD_CHANGES | ENTERED_CHANGES))
+
+    assert label not in page_text
+
+
+def test_entered_job_has_no_geojson_feature(client, open_shared_page, share_path):
+    open_shared_page(ENTERED_CHANGES)
+
+    assert client.get(f"{share_path}/coverage.geojson").json()["features"] == []

@@ -1,7 +1,9 @@
 import {
     callPreview,
+    chooseOption,
     createJob,
     loadSampleFields,
+    enterJob,
     navigate,
     pressButton,
     pressControl,
@@ -14,7 +16,7 @@ async function openExportSheet(page, job) {
 }
 
 async function openSeasonReport(page) {
-    await recordJob(page);
+    await enterJob(page);
     await pressButton(page, 'Menu');
     await pressButton(page, 'Season report');
 }
@@ -99,14 +101,28 @@ export default [
         isFullest: true,
         async arrange(page) {
             await openSeasonReport(page);
-            await pressButton(page, 'Choose dates');
+            await chooseOption(page, 'Dates', 'Choose dates');
+        }
+    },
+    {
+        name: 'season-report-preparing',
+        async arrange(page) {
+            await openSeasonReport(page);
+            await page.evaluate(() => {
+                window.swathline.adapters.files.readFontFile = () =>
+                    new Promise(() => {});
+            });
+            await pressControl(
+                page.getByRole('radio', {name: 'Customer report'})
+            );
+            await pressButton(page, 'Export report');
         }
     },
     {
         name: 'season-report-no-jobs',
         async arrange(page) {
             await openSeasonReport(page);
-            await pressControl(page.getByRole('radio', {name: 'Last year'}));
+            await chooseOption(page, 'Dates', 'Last year');
             await pressButton(page, 'Export report');
         }
     }

@@ -120,7 +120,7 @@ def serialize_geojson(job: Job, outline_json: bytes) -> bytes:
             "geometry": {"type": "MultiPolygon", "coordinates": polygons} if polygons else None,
         }
         for layer, polygons in Outline.model_validate_json(outline_json)
-        if layer in areas_m2 and not job.has_coverage_failed
+        if layer in areas_m2 and not job.has_coverage_failed and not job.entered_work
     ]
     return orjson.dumps({"type": "FeatureCollection", "features": features})
 

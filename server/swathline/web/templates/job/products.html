@@ -22,5 +22,5 @@
   ]) }}
   {% endfor %}
   {% endcall %}
-  <p class="secondary caption">{{ "Calculated totals come" if summary.usage else "Totals are calculated" }} from each rate and the applied area of {{ units.format_area(job.area_m2 + job.overlap_m2) }} (covered plus overlap).</p>
+  <p class="secondary caption">{{ "Calculated totals come" if summary.usage else "Totals are calculated" }} from each rate and the applied area of {{ units.format_area(job.area_m2 + job.overlap_m2) }} ({{ "entered by hand" if job.entered_work else "covered plus overlap" }}).</p>
 </section>

@@ -1,13 +1,19 @@
 {% from "graphics.html" import icon %}
-<div class="job-overview">
+<div class="{{ "stack" if job.entered_work else "job-overview" }}">
   <div class="job-title">
     <h1>{{ job.name }}</h1>
     <p class="secondary">{{ job.implement_type|capitalize }} · {{ format_work_dates(job, summary) }}{{ " · " ~ job.crop if job.crop }}</p>
   </div>
+  {% if job.entered_work %}
+  {% include "job/entered.html" %}
+  {% else %}
   {% include "job/map.html" %}
   {% include "job/totals.html" %}
+  {% endif %}
   <div class="actions screen-only">
+    {% if not job.entered_work %}
     <a class="button button-outline" href="{{ page_path }}/coverage.geojson" aria-label="Download GeoJSON">{{ icon("download") }}GeoJSON</a>
+    {% endif %}
     <button class="button" type="button" data-print>{{ icon("print") }}Print</button>
   </div>
   {% include "job/details.html" %}
@@ -34,4 +40,6 @@
   <p class="multiline">{{ job.notes }}</p>
 </section>
 {% endif %}
+{% if not job.entered_work %}
 <footer class="secondary caption">Coverage is a record of the drive, not a survey. Device GPS can be off by several meters.</footer>
+{% endif %}

@@ -5,7 +5,7 @@
   <h2>Re-entry</h2>
   <p><strong>Allowed from {{ summary.reentry_at|date_time(offset) }} ({{ offset|utc_offset }})</strong></p>
   <p>
-    The longest interval entered, counted from the last pass.
+    The longest interval entered, counted from the {{ "end of the work" if job.entered_work else "last pass" }}.
     {% if has_missing_interval %}
     <strong>Not every product has one: check the labels.</strong>
     {% endif %}

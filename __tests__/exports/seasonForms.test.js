@@ -1,0 +1,239 @@
+import {createTestApplication} from '../support/createTestApplication';
+import {
+    parseCsv,
+    readShapefileLayers,
+    readSharedText
+} from '../support/exportFiles';
+import {createStripField} from '../support/fieldJobs';
+import {
+    createProduct,
+    enterJob,
+    FULL_DETAILS,
+    generateTwoDays
+} from '../support/jobRecord';
+import {readPdfPages} from '../support/readPdfPages';
+import {recordJob} from '../support/recordJob';
+
+/**
+ * Three jobs. For Pine Farms, in a field of 1.5 ha: 0.15 ha recorded and 1 ha entered.
+ * For another customer, without a field: 0.4 ha on each of May 5 and 6.
+ */
+async function setUpSeason() {
+    const application = await createTestApplication();
+    const {services, adapters} = application;
+    const field = await createStripField(services, {fsaFarmNumber: '1234'});
+    await recordJob(application, {
+        ...FULL_DETAILS,
+        name: 'Côté nord',
+        customer: 'Pine Farms\n1 Main St',
+        field
+    });
+    await recordJob(application, {
+        ...FULL_DETAILS,
+        name: 'Two days',
+        drives: generateTwoDays()
+    });
+    const enteredJob = await enterJob(services, {
+        field,
+        customer: 'pine  farms',
+        products: [
+            createProduct({name: 'HERBICIDE  a', rate: 500, rateUnit: 'mL/ha'}),
+            createProduct({name: 'Dye'})
+        ]
+    });
+    const exportReport = (request, options) =>
+        services.exports.exportSeasonReport(
+            {
+                from: '2026-01-01',
+                to: '2026-12-31',
+                units: 'hectares',
+                ...request
+            },
+            options
+        );
+
+    return {
+        ...application,
+        field,
+        enteredJob,
+        exportReport,
+        exportBytes: async request =>
+            adapters.files.readFile(await exportReport(request)),
+        async exportRows(request) {
+            await exportReport(request);
+            return parseCsv(readSharedText(adapters));
+        }
+    };
+}
+
+const sumColumn = (rows, name) =>
+    rows.reduce((sum, row) => sum + Number(row[name]), 0);
+
+describe('the spreadsheet', () => {
+    test('each additive column sums to the truth', async () => {
+        const expectedSums = {
+            'Covered (ha)': 1.95,
+            'Overlap (ha)': 0,
+            'Applied (ha)': 1.95,
+            'Field area (ha)': 1.5,
+            'Outside the field, whole job (ha)': 0.25,
+            'Total in L': 0.95 * 2.5 + 0.5,
+            'Total in kg': 0.95 * 3
+        };
+
+        const rows = await (await setUpSeason()).exportRows();
+
+        expect(
+            Object.keys(expectedSums).map(name => sumColumn(rows, name))
+        ).toEqual(
+            Object.values(expectedSums).map(sum => expect.closeTo(sum, 2))
+        );
+    });
+
+    test('a customer matches whatever the case, spacing and address', async () => {
+        const rows = await (
+            await setUpSeason()
+        ).exportRows({customerKey: 'pinefarms'});
+
+        expect(new Set(rows.map(row => row.Job))).toEqual(
+            new Set(['Côté nord', 'By hand'])
+        );
+    });
+
+    test('each row of a field has its size and location', async () => {
+        const {exportRows, field} = await setUpSeason();
+
+        const rows = await exportRows({fieldId: field.id});
+
+        const {south, north} = field.bounds;
+        expect(
+            rows.map(row => [row['Field size'], Number(row.Latitude)])
+        ).toEqual(
+            Array(4).fill(['1.50 ha', expect.closeTo((south + north) / 2, 4)])
+        );
+    });
+
+    test('an entered job is marked, and has no overlap', async () => {
+        const rows = await (await setUpSeason()).exportRows();
+
+        expect(rows.find(row => row.Job === 'By hand')).toMatchObject({
+            Start: '2026-05-06 22:00',
+            End: '2026-05-07 01:30',
+            'Area source': 'Entered',
+            'Overlap (ha)': '',
+            'Outside the field, whole job (ha)': ''
+        });
+    });
+});
+
+describe('the shapefile', () => {
+    test('has one feature for each job, and no shape for an entered one', async () => {
+        const {coverage} = await readShapefileLayers(
+            await (await setUpSeason()).exportBytes({format: 'shapefile'})
+        );
+
+        expect(
+            coverage
+                .map(({properties, geometry}) => [
+                    properties.name,
+                    properties.source,
+                    properties.area_ha,
+                    geometry?.type
+                ])
+                .sort()
+        ).toEqual([
+            ['By hand', 'entered', 1, undefined],
+            ['Côté nord', 'measured', expect.closeTo(0.15), 'Polygon'],
+            ['Two days', 'measured', expect.closeTo(0.8), 'MultiPolygon']
+        ]);
+    });
+
+    test('counts only the days in the range', async () => {
+        const {coverage} = await readShapefileLayers(
+            await (
+                await setUpSeason()
+            ).exportBytes({format: 'shapefile', from: '2026-05-06'})
+        );
+
+        expect(coverage[0].properties).toMatchObject({
+            area_ha: expect.closeTo(0.4),
+            total_1: expect.closeTo(1),
+            whole_job: 'no'
+        });
+    });
+});
+
+describe('the customer report', () => {
+    let pages;
+
+    beforeAll(async () => {
+        pages = readPdfPages(
+            await (
+                await setUpSeason()
+            ).exportBytes({format: 'pdf', customerKey: 'pinefarms'})
+        );
+    });
+
+    test.each([
+        ['the address', '1 Main St'],
+        ['the totals', '2 1 1.15 ha 1.15 ha'],
+        [
+            'one total for two spellings and units',
+            'Herbicide A 00000-001 2 1.15 ha 0.875 L'
+        ],
+        ['a product without a rate', 'Dye – 1 1.00 ha No rate entered'],
+        ['the field', /Home 80 Farm 1234 [-\d., ]+ 1.50 ha 2 1.15 ha/],
+        ['the entered area', '1.00 ha was entered by hand']
+    ])('the summary has %s', (description, expected) => {
+        expect(pages[0]).toMatch(expected);
+    });
+
+    test("the customer's records follow, oldest first", () => {
+        expect(pages.slice(1)).toEqual([
+            expect.stringMatching(/Côté nord.*Record 1 of 2/),
+            expect.stringMatching(/By hand.*Record 2 of 2/)
+        ]);
+    });
+
+    test('cancelling shares nothing', async () => {
+        const {exportReport, adapters} = await setUpSeason();
+        const controller = new AbortController();
+
+        const report = exportReport(
+            {format: 'pdf'},
+            {signal: controller.signal, onProgress: () => controller.abort()}
+        );
+
+        await expect(report).rejects.toMatchObject({code: 'cancelled'});
+        expect(adapters.share.sharedFiles).toEqual([]);
+    });
+});
+
+describe('an entered job by itself', () => {
+    test('its record is marked, and shows nothing of a drive', async () => {
+        const {services, adapters, enteredJob} = await setUpSeason();
+
+        const [page] = readPdfPages(
+            await adapters.files.readFile(
+                await services.exports.exportJob(enteredJob.id, 'pdf')
+            )
+        );
+
+        expect(page).toMatch(
+            /entered by hand, not measured.*10:00 PM May 7, 2026, 1:30 AM/
+        );
+        expect(page).not.toMatch(/Overlap|Missed|Outside|GPS/);
+    });
+
+    test.each(['kml', 'gpx', 'geojson', 'csv', 'shapefile', 'isoxml'])(
+        'it has nothing recorded for %s',
+        async format => {
+            const {services} = await createTestApplication();
+            const {id} = await enterJob(services);
+
+            await expect(
+                services.exports.exportJob(id, format)
+            ).rejects.toMatchObject({code: 'nothingRecorded'});
+        }
+    );
+});

@@ -1,0 +1,43 @@
+import {enterJob, navigate, pressButton} from '../../browser';
+
+async function openJob(page, routeName) {
+    const {id} = await enterJob(page);
+    await navigate(page, routeName, {jobId: id});
+}
+
+async function openNewForm(page) {
+    await pressButton(page, 'Menu');
+    await pressButton(page, 'Enter a job by hand');
+}
+
+export default [
+    {name: 'form', arrange: openNewForm},
+    {
+        name: 'form-errors',
+        async arrange(page) {
+            await openNewForm(page);
+            await pressButton(page, 'Save');
+        }
+    },
+    {name: 'edit', isFullest: true, arrange: page => openJob(page, 'JobForm')},
+    {
+        name: 'detail',
+        isFullest: true,
+        arrange: page => openJob(page, 'JobDetail')
+    },
+    {
+        name: 'export',
+        async arrange(page) {
+            await openJob(page, 'JobDetail');
+            await pressButton(page, 'Export');
+        }
+    },
+    {name: 'list', arrange: page => enterJob(page)},
+    {
+        name: 'field',
+        async arrange(page) {
+            const {fieldId} = await enterJob(page);
+            await navigate(page, 'Field', {fieldId});
+        }
+    }
+];
