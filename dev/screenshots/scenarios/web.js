@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
     callPreview,
+    enterJob,
     loadSampleJobs,
     pressButton,
     recordJob,
@@ -120,6 +121,12 @@ const ARRANGERS_BY_STATE = {
     async 'job-with-loads'(page, server) {
         const {shareUrl} = await uploadJobs(page, server, [
             await recordLoadedJob(page, 20)
+        ]);
+        await page.goto(shareUrl);
+    },
+    async 'entered-job'(page, server) {
+        const {shareUrl} = await uploadJobs(page, server, [
+            await enterJob(page)
         ]);
         await page.goto(shareUrl);
     },
