@@ -182,7 +182,7 @@ describe('the customer report', () => {
             'Herbicide A 00000-001 2 1.15 ha 0.875 L'
         ],
         ['a product without a rate', 'Dye – 1 1.00 ha No rate entered'],
-        ['the field', /Home 80 Farm 1234 [-\d., ]+ 1.50 ha 2 1.15 ha/],
+        ['the field', /Home 80 1234 \/ – \/ – [-\d., ]+ 1.50 ha 2 1.15 ha/],
         ['the entered area', '1.00 ha was entered by hand']
     ])('the summary has %s', (description, expected) => {
         expect(pages[0]).toMatch(expected);

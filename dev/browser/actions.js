@@ -134,7 +134,7 @@ export async function enterJob(page, details) {
     return callPreview(
         page,
         'services.jobs.createJob',
-        {...SPRAY_DETAILS, enteredWork, ...details},
+        {...SPRAY_DETAILS, weatherReadings: [], enteredWork, ...details},
         {field}
     );
 }

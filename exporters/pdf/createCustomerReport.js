@@ -11,6 +11,7 @@ import {drawFields, drawParagraph, drawTable} from './drawBlocks';
 import {MARGIN, PAGE_SIZES, TEXT_STYLES} from './pdfTheme';
 
 const BLOCK_GAP = 6;
+const HEADER_TOP = 18;
 
 function* drawSummary(flow, content) {
     yield* drawParagraph(flow, content.heading, TEXT_STYLES.heading);
@@ -32,7 +33,7 @@ function* drawHeaders(pages, labels, layoutText) {
         const [line] = layoutText(labels[index], TEXT_STYLES.label);
         drawTextLine(page, line, {
             x: page.getWidth() - MARGIN - line.width,
-            y: page.getHeight() - MARGIN + line.style.lineHeight
+            y: page.getHeight() - HEADER_TOP
         });
         yield;
     }

@@ -5,7 +5,6 @@ import {formatArea, formatNumber} from '../../utils/format';
 import {getCustomerName} from '../../utils/getCustomerName';
 import {getAppliedAreaM2} from '../../utils/record/amounts';
 import {
-    formatFsaNumbers,
     formatLargerTotal,
     formatTotal,
     joinTexts
@@ -62,14 +61,22 @@ function groupByField(seasonJobs) {
         .sort((a, b) => !a.field - !b.field || compareNames(a.name, b.name));
 }
 
+/** "1234 / 5678 / 1" */
+function formatFsaCell({fsaFarmNumber, fsaTractNumber, fsaFieldNumber}) {
+    const numbers = [fsaFarmNumber, fsaTractNumber, fsaFieldNumber];
+    return numbers.some(Boolean)
+        ? numbers.map(number => number ?? NO_VALUE).join(' / ')
+        : NO_VALUE;
+}
+
 function describeFields(groups, {units, hasSeveralCustomers}) {
     const seasonJobs = groups.flatMap(group => group.fieldJobs);
     const fieldM2 = sumValues(groups, ({field}) => field?.areaM2 ?? 0);
     return {
         title: t('Fields'),
         columns: [
-            createColumn(t('Field'), 140),
-            createColumn(t('FSA numbers'), 122),
+            createColumn(t('Field'), 166),
+            createColumn(t('FSA farm / tract / field'), 96),
             createColumn(t('Latitude, longitude'), 96),
             createNumberColumn(t('Field area'), 56),
             createNumberColumn(t('Jobs'), 24),
@@ -83,7 +90,7 @@ function describeFields(groups, {units, hasSeveralCustomers}) {
                 ],
                 '\n'
             ),
-            (field && formatFsaNumbers(field)) ?? NO_VALUE,
+            formatFsaCell(field ?? {}),
             center ? formatCoordinates(center) : NO_VALUE,
             field ? formatArea(field.areaM2, units) : NO_VALUE,
             String(fieldJobs.length),
@@ -163,11 +170,11 @@ const describeJobs = (seasonJobs, units) => ({
     title: t('Jobs'),
     columns: [
         createColumn(t('Record'), 28),
-        createColumn(t('Date'), 72),
-        createColumn(t('Job'), 140),
-        createColumn(t('Products'), 130),
+        createColumn(t('Date'), 64),
+        createColumn(t('Job'), 124),
+        createColumn(t('Products'), 160),
         createNumberColumn(t('Area covered'), 60),
-        createColumn(t('Source'), 62)
+        createColumn(t('Source'), 56)
     ],
     rows: seasonJobs.map(({job, days, period, isWholeJob, recordNumber}) => [
         recordNumber ? String(recordNumber) : NO_VALUE,
@@ -178,7 +185,7 @@ const describeJobs = (seasonJobs, units) => ({
         ),
         joinTexts(
             job.products.map(product => product.name),
-            ', '
+            '; '
         ) ?? NO_VALUE,
         job.hasCoverageFailed
             ? t('Not calculated')

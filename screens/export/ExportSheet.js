@@ -85,25 +85,6 @@ const OpenExportSheet = ({job, onClose}) => {
         );
     }
 
-    if (job.enteredWork) {
-        return (
-            <FormatSheet
-                title={t('Export')}
-                options={FORMAT_OPTIONS.filter(({format}) => format === 'pdf')}
-                exportState={exportState}
-                notice={
-                    <Banner
-                        icon="map-marker-off-outline"
-                        title={t('Nothing recorded')}
-                        message={t(
-                            'This job was entered by hand, so it has no track or coverage for the other formats.'
-                        )}
-                    />
-                }
-                onClose={onClose}
-            />
-        );
-    }
     if (isEmpty) {
         return (
             <BottomSheet isVisible title={t('Export')} onClose={onClose}>
