@@ -38,6 +38,20 @@ describe('the level', () => {
         expect(await getLevel()).toBe(60);
     });
 
+    test('follows automatic shut-off only for the work since the refill', async () => {
+        const recordOverlap = index =>
+            recordPasses(services, jobId, [generateStrip(index, {x: 0})]);
+        await recordOverlap(0);
+        await recordOverlap(1);
+        await logLoad(100);
+        await recordOverlap(2);
+        await recordStrips(3);
+
+        await services.jobs.updateJob(jobId, {hasAutoShutoff: true});
+
+        expect(await getLevel()).toBe(80);
+    });
+
     test('includes what was in the tank at a refill', async () => {
         await logLoad(50);
         await recordStrips(0);

@@ -42,6 +42,7 @@ export {default as TextField} from './forms/TextField';
 export {default as WidthField} from './forms/WidthField';
 export {default as BottomSheet} from './overlays/BottomSheet';
 export {default as Dialog} from './overlays/Dialog';
+export {default as FormSheet} from './overlays/FormSheet';
 export {default as ToastHost} from './overlays/ToastHost';
 export {default as UnsavedChangesDialog} from './overlays/UnsavedChangesDialog';
 export {showToast} from './overlays/showToast';

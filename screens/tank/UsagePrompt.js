@@ -1,7 +1,6 @@
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getContainerNames} from '../../utils/record/formatTank';
 import {getTank} from '../../utils/record/tank';
 import {canEnterUsage, summarizeUsage} from '../../utils/record/usage';
 import {Banner, Button} from '../components';
@@ -13,12 +12,11 @@ const UsagePrompt = ({job, passes, hasJustFinished}) => {
     // Answering the weather's offer ends `hasJustFinished`, but not this one.
     const [isOffered, setIsOffered] = useState(hasJustFinished);
     const [isSheetVisible, setIsSheetVisible] = useState(false);
-    const tank = getTank(job);
 
     if (
         !isOffered ||
         !passes ||
-        tank?.problem !== null ||
+        getTank(job)?.problem !== null ||
         !canEnterUsage(job) ||
         summarizeUsage(job, passes)
     ) {
@@ -28,10 +26,7 @@ const UsagePrompt = ({job, passes, hasJustFinished}) => {
         <Banner
             icon="gauge"
             title={t('How much did it really take?')}
-            message={t(
-                'Enter what is left in the {{tank}}, or the amount used, to record the actual rate.',
-                getContainerNames(tank.unit)
-            )}
+            message={t('The record then shows the actual rate.')}
             onDismiss={() => setIsOffered(false)}>
             <Button
                 variant="outline"

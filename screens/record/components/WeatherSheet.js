@@ -1,22 +1,15 @@
-import {FormikProvider, useFormik} from 'formik';
+import {useFormik} from 'formik';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as yup from 'yup';
 
 import useAction from '../../../hooks/useAction';
 import useAdapters from '../../../hooks/useAdapters';
-import useLayout from '../../../hooks/useLayout';
 import useServices from '../../../hooks/useServices';
 import useUnits from '../../../hooks/useUnits';
 import {logError} from '../../../utils/logError';
 import {WEATHER_PHASE_LABELS} from '../../../utils/record/formatRecord';
-import {
-    Banner,
-    BottomSheet,
-    Button,
-    FormRow,
-    SegmentedControl
-} from '../../components';
+import {FormSheet, SegmentedControl} from '../../components';
 import ObservationTimeField from '../../jobForm/components/ObservationTimeField';
 import WeatherFields from '../../jobForm/components/WeatherFields';
 import {
@@ -37,9 +30,7 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
     const {jobs} = useServices();
     const {clock} = useAdapters();
     const units = useUnits();
-    const {isShort} = useLayout();
     const [hasFailed, setHasFailed] = useState(false);
-    const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
     const observation = listObservationReadings(job.weatherReadings, reading);
     const phaseOptions = Object.entries(WEATHER_PHASE_LABELS).map(
         ([value, label]) => ({value, label: t(label)})
@@ -100,80 +91,38 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
                       }
         }));
 
-    const footer = (
-        <>
-            {hasFailed && (
-                <Banner
-                    tone="error"
-                    message={t(
-                        'The weather was not saved. Check that this phone has free storage, then try again.'
-                    )}
-                />
-            )}
-            {isConfirmingRemoval ? (
-                <Banner
-                    tone="warning"
-                    icon="trash-can-outline"
-                    title={t('Remove this reading from the record?')}>
-                    <FormRow>
-                        <Button
-                            variant="outline"
-                            label={t('Keep')}
-                            onPress={() => setIsConfirmingRemoval(false)}
-                        />
-                        <Button
-                            variant="danger"
-                            label={t('Remove')}
-                            isPending={save.isPending}
-                            onPress={() => save.run([])}
-                        />
-                    </FormRow>
-                </Banner>
-            ) : (
-                <Button
-                    label={t('Save weather')}
-                    isPending={save.isPending}
-                    onPress={formik.submitForm}
-                />
-            )}
-        </>
-    );
+    const errorMessage =
+        hasFailed &&
+        t(
+            'The weather was not saved. Check that this phone has free storage, then try again.'
+        );
 
     return (
-        <BottomSheet
-            isVisible
+        <FormSheet
             title={t('Weather')}
-            hasChanges={formik.dirty}
-            footer={!isShort && footer}
+            formik={formik}
+            action={{isPending: save.isPending, errorMessage}}
+            saveLabel={t('Save weather')}
+            removeLabel={t('Remove this reading')}
+            removeQuestion={t('Remove this reading from the record?')}
+            onRemove={reading && (() => save.run([]))}
             onClose={onClose}>
-            <FormikProvider value={formik}>
-                <SegmentedControl
-                    label={t('Start or end')}
-                    options={phaseOptions}
-                    value={formik.values.phase}
-                    onChange={handlePhaseChange}
-                />
-                <ObservationTimeField
-                    suggestedTimes={listUnobservedTimes(
-                        job,
-                        days,
-                        formik.values.phase
-                    )}
-                    days={days}
-                />
-                <WeatherFields />
-                {/* A fixed footer and the keyboard would leave no room for a field. */}
-                {isShort && footer}
-                {reading && !isConfirmingRemoval && (
-                    <Button
-                        variant="plain"
-                        icon="trash-can-outline"
-                        label={t('Remove this reading')}
-                        onPress={() => setIsConfirmingRemoval(true)}
-                    />
+            <SegmentedControl
+                label={t('Start or end')}
+                options={phaseOptions}
+                value={formik.values.phase}
+                onChange={handlePhaseChange}
+            />
+            <ObservationTimeField
+                suggestedTimes={listUnobservedTimes(
+                    job,
+                    days,
+                    formik.values.phase
                 )}
-            </FormikProvider>
-        </BottomSheet>
+                days={days}
+            />
+            <WeatherFields />
+        </FormSheet>
     );
 };
 

@@ -9,12 +9,17 @@ import useServices from '../../../hooks/useServices';
 import {getDateError} from '../../../utils/dates';
 import {parseNumber} from '../../../utils/parseNumber';
 import {parseLocalTime, splitLocalTime} from '../../../utils/time';
-import {DateField, FormRow, FormTextField, SelectField} from '../../components';
+import {
+    DateField,
+    FormRow,
+    FormSheet,
+    FormTextField,
+    SelectField
+} from '../../components';
 import {createTextRule} from '../../components/forms/textRules';
 import {HOUR_OPTIONS, MINUTE_OPTIONS} from '../../components/forms/timeOptions';
 import {getAmountError, toAmountText} from '../amountRule';
 import useTankAction from '../hooks/useTankAction';
-import EntrySheet from './EntrySheet';
 
 const schema = yup.object({
     amount: createTextRule((text, {kind, unit}) =>
@@ -79,11 +84,12 @@ const LoadSheet = ({job, load, title, onClose}) => {
     const isStored = job.loads.some(({id}) => id === load.id);
 
     return (
-        <EntrySheet
+        <FormSheet
             title={title}
             formik={formik}
             action={action}
             removeLabel={t('Remove this load')}
+            removeQuestion={t('Remove this load from the record?')}
             onRemove={
                 isStored &&
                 (() => action.run(() => tank.deleteLoad(job.id, load.id)))
@@ -120,7 +126,7 @@ const LoadSheet = ({job, load, title, onClose}) => {
                     </FormRow>
                 </>
             )}
-        </EntrySheet>
+        </FormSheet>
     );
 };
 

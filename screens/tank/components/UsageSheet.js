@@ -13,18 +13,22 @@ import {
     formatContents,
     getContainerNames
 } from '../../../utils/record/formatTank';
-import {getJobContents} from '../../../utils/record/tank';
+import {getJobContents, getTank} from '../../../utils/record/tank';
 import {
     calculateActualRate,
     calculateUsedAmount,
     findUsageProblem,
     sumLoads
 } from '../../../utils/record/usage';
-import {DetailList, FormTextField, SegmentedControl} from '../../components';
+import {
+    DetailList,
+    FormSheet,
+    FormTextField,
+    SegmentedControl
+} from '../../components';
 import {createTextRule} from '../../components/forms/textRules';
 import {getAmountError, toAmountText} from '../amountRule';
 import useTankAction from '../hooks/useTankAction';
-import EntrySheet from './EntrySheet';
 
 function getUsageError(text, {kind, unit, loadedAmount}) {
     const isLeft = kind === 'left';
@@ -51,7 +55,8 @@ const UsageSheet = ({job, passes, onClose}) => {
     const names = getContainerNames(unit);
     const appliedM2 = getAppliedAreaM2(job);
     const loadedAmount = sumLoads(job.loads, unit);
-    const canEnterLeft = loadedAmount > 0;
+    // Without a usable tank, the loads may be of other contents than the rate.
+    const canEnterLeft = loadedAmount > 0 && getTank(job)?.problem === null;
     const usage =
         job.usage?.unit === unit && !findUsageProblem(job, passes)
             ? job.usage
@@ -87,11 +92,12 @@ const UsageSheet = ({job, passes, onClose}) => {
         formik.resetForm({values: {...values, kind, amount: ''}});
 
     return (
-        <EntrySheet
+        <FormSheet
             title={t('Amount used')}
             formik={formik}
             action={action}
             removeLabel={t('Go back to the calculated amount')}
+            removeQuestion={t('Remove the amount used from the record?')}
             onRemove={
                 job.usage && (() => action.run(() => tank.clearUsage(job.id)))
             }
@@ -113,7 +119,7 @@ const UsageSheet = ({job, passes, onClose}) => {
                     isLeft ? t('Left in the {{tank}}', names) : t('Really used')
                 }
                 hint={
-                    job.loads.length > 0 && !canEnterLeft
+                    job.loads.some(load => load.amount === null)
                         ? t(
                               '{{contents}}. To enter what is left instead, first give every load its amount.',
                               {
@@ -127,7 +133,10 @@ const UsageSheet = ({job, passes, onClose}) => {
             />
             <DetailList
                 rows={[
-                    {label: t('Loaded'), value: formatPresent(loadedAmount)},
+                    {
+                        label: t('Loaded'),
+                        value: canEnterLeft && formatPresent(loadedAmount)
+                    },
                     {
                         label: t('Calculated'),
                         value: formatPresent(contents.amountPerM2 * appliedM2)
@@ -150,7 +159,7 @@ const UsageSheet = ({job, passes, onClose}) => {
                     }
                 ]}
             />
-        </EntrySheet>
+        </FormSheet>
     );
 };
 

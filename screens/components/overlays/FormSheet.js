@@ -3,17 +3,22 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import useLayout from '../../../hooks/useLayout';
-import {Banner, BottomSheet, Button, FormRow} from '../../components';
+import Banner from '../Banner';
+import Button from '../Button';
+import FormRow from '../forms/FormRow';
+import BottomSheet from './BottomSheet';
 
 /**
- * A sheet that saves the form `formik` through `action`, a `useTankAction`. With `onRemove`,
- * it offers `removeLabel` and asks first.
+ * A sheet that submits the form `formik`. `action` is the `{isPending, errorMessage}` of saving
+ * or removing. With `onRemove`, it offers `removeLabel`, and then asks `removeQuestion`.
  */
-const EntrySheet = ({
+const FormSheet = ({
     title,
     formik,
     action,
+    saveLabel,
     removeLabel,
+    removeQuestion,
     onRemove,
     onClose,
     children
@@ -31,7 +36,7 @@ const EntrySheet = ({
                 <Banner
                     tone="warning"
                     icon="trash-can-outline"
-                    title={t('Remove this from the record?')}>
+                    title={removeQuestion}>
                     <FormRow>
                         <Button
                             variant="outline"
@@ -48,7 +53,7 @@ const EntrySheet = ({
                 </Banner>
             ) : (
                 <Button
-                    label={t('Save')}
+                    label={saveLabel ?? t('Save')}
                     isPending={action.isPending}
                     onPress={formik.submitForm}
                 />
@@ -80,4 +85,4 @@ const EntrySheet = ({
     );
 };
 
-export default EntrySheet;
+export default FormSheet;
