@@ -33,6 +33,8 @@ seeded_settings = settings(
 def make_consistent(upload):
     """Satisfy the rules between members, which JSON Schema cannot express."""
     upload["summary"]["productTotals"] = [None] * len(upload["job"]["products"])
+    if usage := upload["summary"].get("usage"):
+        usage["products"] = [None] * len(upload["job"]["products"])
     for job_pass in upload["passes"]:
         job_pass["id"] = str(uuid4())
         job_pass.pop("trimIndex", None)
