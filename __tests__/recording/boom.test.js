@@ -52,7 +52,7 @@ const listSpans = ({MapView}, idPrefix) =>
 test('one tap switches off a half, on the map too, and one restores it', async () => {
     const app = await renderSprayer();
 
-    await app.tap('Left half off');
+    await app.tap('Stop left half');
 
     expect(await screen.findByText('6 m')).toBeOnTheScreen();
     expect(listSpans(app, 'vehicle-boom')).toEqual([
@@ -70,7 +70,7 @@ test('one tap switches off a half, on the map too, and one restores it', async (
 test('a double tap on a half does not switch it on again', async () => {
     const app = await renderSprayer();
 
-    await app.tap('Right half off');
+    await app.tap('Stop right half');
     await screen.findByText('6 m');
     await app.tapAgain('Full boom');
 

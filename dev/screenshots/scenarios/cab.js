@@ -69,22 +69,29 @@ async function openShutoffJob(page) {
     await driveFixes(page, fixes.slice(-5));
 }
 
+/** A field, sections, a tank, guidance, flags and an alert. */
+async function openEverything(page) {
+    const {job, fix} = await openFieldJob(page, {
+        implement: createSprayer(FIVE_SECTIONS)
+    });
+    await callPreview(page, 'services.tank.logFullStart', job.id);
+    await addGuidanceLine(page, job, fix);
+    await addFlag(page, job, getDestination(fix, 40, fix.headingDeg + 12));
+    await page.getByText(/^Rock ahead/).waitFor();
+}
+
 export default [
     {
         name: 'everything-on',
         isFullest: true,
+        arrange: openEverything
+    },
+    {
+        name: 'flag-dropped-with-alert',
+        options: {viewport: {width: 360, height: 640}, textScale: 1.3},
         async arrange(page) {
-            const {job, fix} = await openFieldJob(page, {
-                implement: createSprayer(FIVE_SECTIONS)
-            });
-            await callPreview(page, 'services.tank.logFullStart', job.id);
-            await addGuidanceLine(page, job, fix);
-            await addFlag(
-                page,
-                job,
-                getDestination(fix, 40, fix.headingDeg + 12)
-            );
-            await page.getByText(/^Rock ahead/).waitFor();
+            await openEverything(page);
+            await pressButton(page, 'Drop a flag');
         }
     },
     {
@@ -102,7 +109,7 @@ export default [
                     capacity: null
                 })
             });
-            await pressButton(page, 'Left half off');
+            await pressButton(page, 'Stop left half');
             await driveFixes(
                 page,
                 generateStraightDrive({lengthM: 40, origin: SHORT_PASS.at(-1)})

@@ -2,18 +2,23 @@ import React, {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import useLayout from '../../../hooks/useLayout';
 import {sizes, spacing} from '../../components';
 import ImplementRow from './hud/ImplementRow';
 import SideHud from './hud/SideHud';
 import MapWindow from './MapWindow';
 
 const CONTROLS_WIDTH = 2 * sizes.touchTarget + spacing.sm;
+// On a phone, wider panels would leave the map under 40% of the screen.
+const SHORT_PANELS_WIDTH = 392;
 
 /** The controls beside the map. `onWindowChange` reports the part of the map between them. */
 const LandscapeOverlay = ({job, status, slots, onWindowChange}) => {
     const insets = useSafeAreaInsets();
+    const {isShort} = useLayout();
     const [columnX, setColumnX] = useState(0);
     const [windowLayout, setWindowLayout] = useState(null);
+    const panelsStyle = [styles.panels, isShort && styles.shortPanels];
     const padding = {
         paddingTop: insets.top + spacing.sm,
         paddingBottom: Math.max(insets.bottom, spacing.sm)
@@ -32,14 +37,15 @@ const LandscapeOverlay = ({job, status, slots, onWindowChange}) => {
             <View
                 style={[styles.center, padding]}
                 onLayout={event => setColumnX(event.nativeEvent.layout.x)}>
-                <View style={styles.panels}>{slots.guidanceBar}</View>
+                <View style={panelsStyle}>{slots.guidanceBar}</View>
                 <MapWindow
+                    noticesStyle={isShort && styles.shortPanels}
                     onLayout={event =>
                         setWindowLayout(event.nativeEvent.layout)
                     }>
                     {slots.notices}
                 </MapWindow>
-                <View style={styles.panels}>
+                <View style={panelsStyle}>
                     <ImplementRow job={job} status={status}>
                         {slots.tankTile}
                     </ImplementRow>
@@ -73,6 +79,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.sm,
         pointerEvents: 'box-none'
     },
+    shortPanels: {maxWidth: SHORT_PANELS_WIDTH},
     controls: {
         width: CONTROLS_WIDTH,
         justifyContent: 'space-between',

@@ -12,11 +12,12 @@ const MapWindow = ({
     leftButtons,
     rightButtons,
     hasButtonRow = false,
+    noticesStyle,
     onLayout,
     children
 }) => (
     <View testID="map-window" style={styles.window} onLayout={onLayout}>
-        <View style={styles.notices}>{children}</View>
+        <View style={[styles.notices, noticesStyle]}>{children}</View>
         <View style={styles.bottomRow}>
             <View style={styles.buttons}>{leftButtons}</View>
             <View style={[styles.buttons, hasButtonRow && styles.buttonRow]}>

@@ -22,15 +22,18 @@ const MINIMUM_CENTERED_ZOOM = 11;
 const MAXIMUM_ZOOM = 20;
 const MAXIMUM_INITIAL_ZOOM = 18.5;
 const INITIAL_BOOM_WIDTH_PX = 40;
+// Wide enough to see which sections are on.
+const SECTIONED_BOOM_WIDTH_PX = 60;
 const FITTED_WINDOW_SHARE = 0.85;
 const ZOOM_ANIMATION = {durationMs: 300};
 // Shown only until the first fix of a job with no paint.
 const OVERVIEW_CAMERA = {lat: 40, lon: -96, zoom: 4, headingDeg: 0};
 
-function getInitialZoom(widthM) {
+function getInitialZoom({widthM, implement}) {
+    const hasSections = implement?.sectionWidthsM.length > 1;
     const zoom = getZoomForScale(
         OVERVIEW_CAMERA.lat,
-        widthM / INITIAL_BOOM_WIDTH_PX
+        widthM / (hasSections ? SECTIONED_BOOM_WIDTH_PX : INITIAL_BOOM_WIDTH_PX)
     );
     return Math.min(zoom, MAXIMUM_INITIAL_ZOOM);
 }
@@ -68,9 +71,9 @@ export default function useFollowCamera(job) {
     const {clock} = useAdapters();
     const mapRef = useRef(null);
     const [initialCamera] = useState(() =>
-        getCenteredCamera(store.getState(), job, getInitialZoom(job.widthM))
+        getCenteredCamera(store.getState(), job, getInitialZoom(job))
     );
-    const [zoom, setZoom] = useState(() => getInitialZoom(job.widthM));
+    const [zoom, setZoom] = useState(() => getInitialZoom(job));
     const [isFollowing, setIsFollowing] = useState(true);
     const [restingHeadingDeg, setRestingHeadingDeg] = useState(0);
     const zoomBeforeFitRef = useRef(null);
@@ -138,7 +141,7 @@ export default function useFollowCamera(job) {
             const userZoom = zoomBeforeFitRef.current ?? zoom;
             const nextZoom =
                 userZoom < MINIMUM_CENTERED_ZOOM
-                    ? getInitialZoom(job.widthM)
+                    ? getInitialZoom(job)
                     : userZoom;
             zoomBeforeFitRef.current = null;
             setZoom(nextZoom);

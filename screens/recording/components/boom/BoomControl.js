@@ -31,8 +31,8 @@ const MINIMUM_WIDTH = 216;
 const STRIP_HEIGHT = 12;
 // Translation keys.
 const TEXTS_BY_SIDE = {
-    left: {caption: 'Left', label: 'Left half off'},
-    right: {caption: 'Right', label: 'Right half off'}
+    left: {caption: 'left', label: 'Stop left half'},
+    right: {caption: 'right', label: 'Stop right half'}
 };
 
 const CellText = textProps => (
@@ -66,8 +66,8 @@ const SideButton = ({side, boom: {widthsM, manualStates}, onChange}) => {
             style={styles.cell}
             onPress={() => onChange(getHalfOffStates(widthsM, side))}>
             <View style={styles.key}>
+                <CellText>{t('Stop')}</CellText>
                 <CellText>{t(caption)}</CellText>
-                <CellText>{t('off')}</CellText>
             </View>
         </Touchable>
     );

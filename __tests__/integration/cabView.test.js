@@ -1,0 +1,72 @@
+import {assertNoPageError, loadPreview, openPage} from '../../dev/browser';
+import scenarios from '../../dev/screenshots/scenarios/cab';
+import {setUpBrowser} from '../support/setUpBrowser';
+
+const environment = setUpBrowser();
+let page;
+
+/** Runs in the page: the share of the screen on which no panel or button lies. */
+function measureMapShare() {
+    const {document, getComputedStyle, innerWidth, innerHeight} = globalThis;
+    const overlay = document.querySelector(
+        '[data-testid=recording-view]'
+    ).lastElementChild;
+    const boxes = [...overlay.querySelectorAll('*')]
+        .filter(
+            element =>
+                getComputedStyle(element).backgroundColor !== 'rgba(0, 0, 0, 0)'
+        )
+        .map(element => element.getBoundingClientRect());
+    const isCovered = (x, y) =>
+        boxes.some(
+            ({left, right, top, bottom}) =>
+                x >= left && x < right && y >= top && y < bottom
+        );
+    let bareCount = 0;
+    for (let x = 1; x < innerWidth; x += 2) {
+        for (let y = 1; y < innerHeight; y += 2) {
+            bareCount += isCovered(x, y) ? 0 : 1;
+        }
+    }
+    return (4 * bareCount) / (innerWidth * innerHeight);
+}
+
+/** Runs in the page: draws one frame at the new size, and waits for the next. */
+function applyTextScale(textScale) {
+    const {document, requestAnimationFrame} = globalThis;
+    document.documentElement.style.setProperty(
+        '--text-scale',
+        `${100 * textScale}%`
+    );
+    return new Promise(resolve =>
+        requestAnimationFrame(() => requestAnimationFrame(resolve))
+    );
+}
+
+beforeAll(async () => {
+    page = await openPage(environment.browser);
+    await loadPreview(page, {preview: environment.preview});
+    await scenarios.find(({name}) => name === 'everything-on').arrange(page);
+});
+
+afterEach(() => assertNoPageError(page));
+
+test.each([
+    [390, 844, 1],
+    [390, 844, 1.3],
+    [360, 640, 1],
+    [844, 390, 1],
+    [820, 1180, 1]
+])(
+    'with everything on at %d x %d and text scale %d, the map keeps 40%% of the screen',
+    async (width, height, textScale) => {
+        await page.setViewportSize({width, height});
+        await page.evaluate(applyTextScale, textScale);
+        await page.getByText(/^Rock ahead/).waitFor();
+
+        const share = await page.evaluate(measureMapShare);
+
+        expect(share).toBeGreaterThanOrEqual(0.4);
+        expect(share).toBeLessThan(0.8);
+    }
+);
