@@ -1,17 +1,11 @@
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {startPreviewServer} from '../browser';
-import {listScenarios, startScenarioRunner} from './scenarioRunner';
+import {waitForImagery} from '../browser/waitUntilRendered';
+import {listScenarios, startScenarioRunner, VARIANTS} from './scenarioRunner';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const DEVICE_SCALE_FACTOR = 2;
-const VARIANTS = {
-    phone: {viewport: {width: 390, height: 844}},
-    small: {viewport: {width: 360, height: 640}},
-    landscape: {viewport: {width: 844, height: 390}},
-    tablet: {viewport: {width: 820, height: 1180}},
-    'large-text': {viewport: {width: 390, height: 844}, textScale: 1.3}
-};
 
 function listCaptures({only = '', variant}) {
     if (variant && !VARIANTS[variant]) {
@@ -51,7 +45,10 @@ async function captureScenario(runner, {scenario, variantName}) {
         await runner.runScenario(scenario, {
             ...VARIANTS[variantName],
             deviceScaleFactor: DEVICE_SCALE_FACTOR,
-            inspect: page => saveScreenshot(page, `${name}.png`),
+            async inspect(page) {
+                await waitForImagery(page);
+                await saveScreenshot(page, `${name}.png`);
+            },
             onFailure: page => saveScreenshot(page, `failed/${name}.png`)
         });
         console.log(`screenshots/${name}.png`);

@@ -6,11 +6,19 @@ import {
     loadPreview,
     openPage
 } from '../browser';
+import {waitUntilRendered} from '../browser/waitUntilRendered';
 import {startServer} from '../server/startServer';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
-// Sheets and dialogs have finished sliding in after this time.
-const TRANSITION_DURATION_MS = 500;
+
+/** The device options of each screenshot variant. */
+export const VARIANTS = {
+    phone: {viewport: {width: 390, height: 844}},
+    small: {viewport: {width: 360, height: 640}},
+    landscape: {viewport: {width: 844, height: 390}},
+    tablet: {viewport: {width: 820, height: 1180}},
+    'large-text': {viewport: {width: 390, height: 844}, textScale: 1.3}
+};
 
 /** The scenarios of the files whose name passes `isIncluded`, each with `id` '<file>/<name>'. */
 export function listScenarios(isIncluded = () => true) {
@@ -28,70 +36,72 @@ export function listScenarios(isIncluded = () => true) {
         );
 }
 
-/** Returns a set that holds the page's unfinished requests for map imagery. */
-function trackTileRequests(page, tileServerUrl) {
-    const requests = new Set();
-    page.on('request', request => {
-        const isImagery =
-            request.url().startsWith(tileServerUrl) &&
-            request.resourceType() === 'image';
-        if (isImagery) {
-            requests.add(request);
-        }
-    });
-    page.on('requestfinished', request => requests.delete(request));
-    page.on('requestfailed', request => requests.delete(request));
-    return requests;
-}
-
-async function waitUntilSettled(page, tileRequests) {
-    do {
-        await page.waitForTimeout(TRANSITION_DURATION_MS);
-    } while (tileRequests.size > 0);
-    await page
-        .locator('.maplibregl-map[aria-busy=true]:visible')
-        .first()
-        .waitFor({state: 'hidden'});
-}
-
 /** Starts Chromium, and the dev server when a scenario first needs it. */
 export async function startScenarioRunner(preview) {
     const browser = await launchBrowser();
-    let server = null;
+    // A page that has run the app before keeps its compiled code, and loads it in half the time.
+    const idlePages = [];
+    let serverStart = null;
+
+    async function acquireReusablePage(options) {
+        const page = idlePages.pop();
+        if (page) {
+            await page.setViewportSize(options.viewport);
+            return page;
+        }
+        const newPage = await openPage(browser, options);
+        await newPage.addInitScript(() => {
+            localStorage.clear();
+            sessionStorage.clear();
+        });
+        return newPage;
+    }
+
+    async function releaseReusablePage(page) {
+        await page.mouse.up();
+        await page.unrouteAll({behavior: 'ignoreErrors'});
+        idlePages.push(page);
+    }
 
     async function arrangeScenario(page, scenario, options) {
         if (scenario.needsServer) {
-            server ??= await startServer(['--tile-url', preview.aerialTileUrl]);
+            serverStart ??= startServer(['--tile-url', preview.aerialTileUrl]);
         }
-        const serverUrl = scenario.needsServer ? server.url : undefined;
-        const tileRequests = trackTileRequests(page, preview.tileServerUrl);
-        await loadPreview(page, {...options, preview, serverUrl});
+        const server = scenario.needsServer ? await serverStart : null;
+        await loadPreview(page, {...options, preview, serverUrl: server?.url});
         await scenario.arrange(page, {server, preview});
-        await waitUntilSettled(page, tileRequests);
+        await waitUntilRendered(page);
+        await assertNoPageError(page);
     }
 
     return {
-        /** Arranges `scenario` on a new device and resolves to the result of `inspect(page)`. */
+        /**
+         * Arranges `scenario` on a new device and resolves to the result of `inspect(page)`.
+         * `deviceScaleFactor` must be the same in each call.
+         */
         async runScenario(scenario, {inspect, onFailure, ...deviceOptions}) {
             const options = {...deviceOptions, ...scenario.options};
-            const page = await openPage(browser, options);
+            const isReusable = !scenario.needsServer && !options.isPersistent;
+            const page = await (isReusable
+                ? acquireReusablePage(options)
+                : openPage(browser, options));
             try {
                 await arrangeScenario(page, scenario, options);
-                await assertNoPageError(page);
-                return await inspect(page);
+                const result = await inspect(page);
+                await (isReusable ? releaseReusablePage(page) : page.close());
+                return result;
             } catch (error) {
                 await onFailure?.(page);
                 // An uncaught error explains a timeout better than the timeout does.
-                await assertNoPageError(page);
-                throw error;
-            } finally {
+                const [pageError] = await page.pageErrors();
                 await page.close();
+                throw pageError ?? error;
             }
         },
 
         async stop() {
             await browser.close();
-            await server?.stop();
+            await (await serverStart)?.stop();
         }
     };
 }
