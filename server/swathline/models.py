@@ -3,6 +3,7 @@
 import swathline.auth.models
 import swathline.documents.models
 import swathline.jobs.models
+import swathline.listings.models
 import swathline.rate_limits.models
 import swathline.sync.models  # noqa: F401
 from swathline.database import Base

@@ -1,7 +1,7 @@
 """The base model and value types that all API schemas share."""
 
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, PlainSerializer
 from pydantic.alias_generators import to_camel
@@ -48,5 +48,6 @@ UploadId = Annotated[
         "can recognize its own upload."
     ),
 ]
+UnitSystemName = Literal["acres", "hectares"]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

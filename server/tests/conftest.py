@@ -14,6 +14,7 @@ from swathline.settings import Settings
 from tests.support.accounts import sign_in_account
 from tests.support.clock import ManualClock
 from tests.support.constants import OWNER_EMAIL, PUBLIC_URL, SECRET_KEY, TILE_URL
+from tests.support.pages import sign_in_browser
 
 
 @pytest.fixture(scope="session")
@@ -87,6 +88,19 @@ def owner(client, mailer):
 @pytest.fixture
 def other_user(client, mailer):
     return sign_in_account(client, mailer, "other@example.com")
+
+
+@pytest.fixture
+def browser(client, mailer):
+    sign_in_browser(client, mailer, OWNER_EMAIL)
+    return client
+
+
+@pytest.fixture
+def other_browser(create_client, mailer):
+    client = create_client()
+    sign_in_browser(client, mailer, "other@example.com")
+    return client
 
 
 @pytest.fixture

@@ -1,10 +1,11 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy import BigInteger, ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from swathline.database import Base
+from swathline.schemas import UnitSystemName
 
 
 class User(Base):
@@ -17,6 +18,8 @@ class User(Base):
     # pages compare it with their own.
     last_revision: Mapped[int] = mapped_column(default=0)
     used_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
+    # Null until an app sends its setting, or the owner chooses one on the web.
+    unit_system: Mapped[UnitSystemName | None] = mapped_column(String)
 
 
 class SignInToken(Base):

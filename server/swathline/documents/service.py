@@ -19,6 +19,8 @@ from swathline.documents.schemas import (
     WriteResult,
 )
 from swathline.errors import format_validation_errors
+from swathline.listings.builders import build_field_columns
+from swathline.listings.models import FieldListing
 from swathline.schemas import FORMAT_VERSION
 from swathline.sync.writes import (
     AccountWriter,
@@ -60,6 +62,8 @@ def write_document(writer: AccountWriter, write: DocumentWrite) -> WriteResult:
             content_json=content_json,
         )
         status = writer.save_item(write.kind, document, current, write.base_revision)
+        if status == "saved" and write.kind == "field":
+            writer.session.merge(FieldListing(**primary_key, **build_field_columns(content_json)))
 
     result = WriteResult(kind=write.kind, id=write.id, status=status)
     if stored := writer.session.get(StoredDocument, primary_key):

@@ -13,7 +13,6 @@ class StoredJob(StoredItem):
     __tablename__ = "jobs"
     __table_args__ = (
         Index("ix_jobs_list_order", "user_id", "created_at", "id"),
-        Index("ix_jobs_work_order", "user_id", "worked_at", "id"),
         Index("ix_jobs_feed_order", "user_id", "change_revision"),
     )
 
@@ -25,8 +24,6 @@ class StoredJob(StoredItem):
     updated_at: Mapped[datetime]
     finished_at: Mapped[datetime]
 
-    # The start of the last day of work or, without one, `created_at`.
-    worked_at: Mapped[datetime]
     share_token: Mapped[str | None] = mapped_column(unique=True)
     details: Mapped[dict[str, Any]] = mapped_column(JSON)
     thumbnail_path: Mapped[str]

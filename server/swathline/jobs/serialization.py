@@ -16,6 +16,8 @@ from swathline.jobs.limits import GZIP_LEVEL
 from swathline.jobs.models import StoredJob
 from swathline.jobs.schemas import JobSummary, JobUpload
 from swathline.jobs.track_schemas import Pass
+from swathline.listings.builders import build_job_columns
+from swathline.listings.models import JobListing
 from swathline.maps.thumbnail import build_thumbnail_path
 from swathline.schemas import FORMAT_VERSION
 from swathline.settings import Settings
@@ -26,10 +28,14 @@ DOWNLOAD_CHUNK_BYTES = 256 * 1024
 passes_adapter = TypeAdapter(list[Pass])
 
 
-def prepare_upload(user_id: UUID, job_id: UUID, content: bytes) -> tuple[StoredJob, int | None]:
-    """Return the row to store and the upload's base revision."""
+def prepare_upload(
+    user_id: UUID, job_id: UUID, content: bytes
+) -> tuple[StoredJob, JobListing, int | None]:
+    """Return the rows to store and the upload's base revision."""
     upload = parse_upload(job_id, content)
-    return build_stored_job(user_id, upload), upload.base_revision
+    polygons = upload.outline.boundary or upload.outline.covered
+    listing = JobListing(user_id=user_id, **build_job_columns(upload.job, upload.summary, polygons))
+    return build_stored_job(user_id, upload), listing, upload.base_revision
 
 
 def parse_upload(job_id: UUID, content: bytes) -> JobUpload:
@@ -77,7 +83,6 @@ def build_stored_job(user_id: UUID, upload: JobUpload) -> StoredJob:
         area_m2=job.area_m2,
         point_count=job.point_count,
         created_at=job.created_at,
-        worked_at=upload.summary.days[-1].started_at if upload.summary.days else job.created_at,
         updated_at=job.updated_at,
         finished_at=job.finished_at,
         details=job.model_dump(mode="json", exclude_unset=True),

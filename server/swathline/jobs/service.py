@@ -52,11 +52,15 @@ def get_stored_job(session: Session, user_id: UUID, job_id: UUID, *options: ORMO
 
 def save_job(context: Context, user_id: UUID, job_id: UUID, body: EncodedBody) -> JobSummary:
     content = read_within_limits(body, UPLOAD_LIMITS)
-    new_job, base_revision = run_isolated(partial(prepare_upload, user_id, job_id), content)
+    new_job, listing, base_revision = run_isolated(
+        partial(prepare_upload, user_id, job_id), content
+    )
     with lock_account(context, user_id) as writer:
         current_job = writer.session.get(StoredJob, (user_id, new_job.id))
         new_job.share_token = current_job.share_token if current_job else None
         status = writer.save_item(JOB_KIND, new_job, current_job, base_revision)
+        if status == "saved":
+            writer.session.merge(listing)
         if status == "quotaExceeded":
             raise QuotaExceededError(writer.user.used_bytes, context.settings.account_quota_bytes)
         if status == "deleted":

@@ -13,6 +13,8 @@ EQUATOR_LENGTH_M = 40_075_016.686
 MINIMUM_EXTENT = 3e-6
 
 Vertex = tuple[float, float]
+# The left, top, right and bottom in a world of side 1.
+WorldBox = tuple[float, float, float, float]
 
 
 def project_to_world(lon: float, lat: float, reference_lon: float) -> tuple[float, float]:
@@ -21,6 +23,11 @@ def project_to_world(lon: float, lat: float, reference_lon: float) -> tuple[floa
     bounded_lat = min(max(lat, -MAXIMUM_MERCATOR_LATITUDE), MAXIMUM_MERCATOR_LATITUDE)
     mercator_y = math.asinh(math.tan(math.radians(bounded_lat)))
     return unwrapped_lon / 360 + 0.5, 0.5 - mercator_y / math.tau
+
+
+def unproject_from_world(x: float, y: float) -> tuple[float, float]:
+    lat = math.degrees(math.atan(math.sinh((0.5 - y) * math.tau)))
+    return math.remainder((x - 0.5) * 360, 360), lat
 
 
 @dataclass(frozen=True)
@@ -44,21 +51,28 @@ class Viewport:
         return EQUATOR_LENGTH_M * math.cos(math.radians(self.center_lat)) / self.world_size
 
 
-def fit_viewport(polygons: MultiPolygon, width: float, height: float) -> Viewport:
-    """Return the viewport in which `polygons`, which is not empty, fills `width` or `height`."""
+def get_world_box(polygons: MultiPolygon) -> WorldBox:
     reference_lon = polygons[0][0][0][0]
     lons = [math.remainder(lon - reference_lon, 360) for rings in polygons for lon, _ in rings[0]]
     lats = [lat for rings in polygons for _, lat in rings[0]]
-    west, east = reference_lon + min(lons), reference_lon + max(lons)
-    left, top = project_to_world(west, max(lats), reference_lon)
-    right, bottom = project_to_world(east, min(lats), reference_lon)
+    left, top = project_to_world(reference_lon + min(lons), max(lats), reference_lon)
+    right, bottom = project_to_world(reference_lon + max(lons), min(lats), reference_lon)
+    return left, top, right, bottom
+
+
+def fit_world_box(box: WorldBox, width: float, height: float) -> Viewport:
+    left, top, right, bottom = box
     return Viewport(
-        center_lon=math.remainder((west + east) / 2, 360),
-        center_lat=math.degrees(math.atan(math.sinh((0.5 - (top + bottom) / 2) * math.tau))),
+        *unproject_from_world((left + right) / 2, (top + bottom) / 2),
         world_size=min(
             width / max(right - left, MINIMUM_EXTENT), height / max(bottom - top, MINIMUM_EXTENT)
         ),
     )
+
+
+def fit_viewport(polygons: MultiPolygon, width: float, height: float) -> Viewport:
+    """Return the viewport in which `polygons`, which is not empty, fills `width` or `height`."""
+    return fit_world_box(get_world_box(polygons), width, height)
 
 
 def build_ring_path(viewport: Viewport, ring: Ring) -> str:

@@ -11,17 +11,22 @@ from anyio import Lock
 from fastapi import Depends, Request, Response
 from sqlalchemy.orm import undefer
 
-from swathline.context import AppContext
+from swathline.auth.unit_system import read_unit_system
+from swathline.context import AppContext, Context
 from swathline.jobs.job_schemas import Job, Summary
 from swathline.jobs.limits import UPLOAD_LIMITS
 from swathline.jobs.models import StoredJob
 from swathline.jobs.track_schemas import Outline, PassDetails
-from swathline.settings import Settings
 from swathline.transfers.isolation import run_isolated
 from swathline.transfers.json_body import EncodedBody, read_within_limits
 from swathline.web.cookies import ACCESS_COOKIE, read_cookie
 from swathline.web.coverage_map import CoverageMap, build_coverage_map
-from swathline.web.units import SQUARE_METERS_PER_ACRE, SQUARE_METERS_PER_HECTARE, UNIT_SYSTEMS
+from swathline.web.units import (
+    SQUARE_METERS_PER_ACRE,
+    SQUARE_METERS_PER_HECTARE,
+    UNIT_SYSTEMS,
+    UnitSystem,
+)
 
 # Every deferred column but the points.
 JOB_VIEW_COLUMNS = (
@@ -68,28 +73,31 @@ def get_covered_percent(job: Job) -> int | None:
 
 
 def build_page_values(
-    settings: Settings, stored_job: StoredJob, *, is_public: bool
+    context: Context, stored_job: StoredJob, *, is_public: bool
 ) -> dict[str, object]:
     job = Job.model_validate(stored_job.details)
     if is_public:
         job = omit_private_members(job)
-    units = UNIT_SYSTEMS[job.width_unit]
+    units = UNIT_SYSTEMS[read_unit_system(context, stored_job.user_id)]
     return {
         "job": job,
         "covered_percent": get_covered_percent(job),
         "summary": Summary.model_validate(stored_job.summary),
         "passes": [PassDetails.model_validate(details) for details in stored_job.pass_details],
         "units": units,
-        "other_units": UNIT_SYSTEMS["m" if job.width_unit == "ft" else "ft"],
+        "other_units": UNIT_SYSTEMS["hectares" if units.name == "acres" else "acres"],
         "map": run_isolated(
-            partial(draw_outline, job, settings.tile_url), read_outline_json(stored_job)
+            partial(draw_outline, job, units, context.settings.tile_url),
+            read_outline_json(stored_job),
         ),
     }
 
 
-def draw_outline(job: Job, tile_url: str, outline_json: bytes) -> CoverageMap | None:
+def draw_outline(
+    job: Job, units: UnitSystem, tile_url: str, outline_json: bytes
+) -> CoverageMap | None:
     outline = Outline.model_validate_json(outline_json)
-    return build_coverage_map(outline, job.guidance_line, UNIT_SYSTEMS[job.width_unit], tile_url)
+    return build_coverage_map(outline, job.guidance_line, units, tile_url)
 
 
 def build_geojson_response(stored_job: StoredJob) -> Response:

@@ -1,6 +1,6 @@
 """Wall-clock times at a stored UTC offset, matching the app's `utils/time.js`."""
 
-from datetime import datetime, timedelta, timezone
+from datetime import date, datetime, timedelta, timezone
 
 from swathline.jobs.job_schemas import Job, Summary
 
@@ -10,8 +10,7 @@ def get_time_zone(utc_offset_minutes: int) -> timezone:
 
 
 def format_date(time: datetime, utc_offset_minutes: int) -> str:
-    local_time = time.astimezone(get_time_zone(utc_offset_minutes))
-    return f"{local_time:%b} {local_time.day}, {local_time.year}"
+    return format_calendar_date(time.astimezone(get_time_zone(utc_offset_minutes)))
 
 
 def format_time(time: datetime, utc_offset_minutes: int) -> str:
@@ -24,7 +23,39 @@ def format_date_time(time: datetime, utc_offset_minutes: int) -> str:
 
 
 def format_utc_offset(utc_offset_minutes: int) -> str:
-    return get_time_zone(utc_offset_minutes).tzname(None)
+    hours, minutes = divmod(abs(utc_offset_minutes), 60)
+    return f"UTC{'-' if utc_offset_minutes < 0 else '+'}{hours:02}:{minutes:02}"
+
+
+def format_calendar_date(day: date) -> str:
+    return f"{day:%b} {day.day}, {day.year}"
+
+
+def format_date_range(first_date: date | None, last_date: date | None) -> str:
+    if first_date is None or last_date is None:
+        if first_date:
+            return f"From {format_calendar_date(first_date)}"
+        return f"Until {format_calendar_date(last_date)}" if last_date else "All dates"
+    if (first_date, last_date) == (date(first_date.year, 1, 1), date(first_date.year, 12, 31)):
+        return str(first_date.year)
+    if first_date == last_date:
+        return format_calendar_date(first_date)
+    return f"{format_calendar_date(first_date)} to {format_calendar_date(last_date)}"
+
+
+def get_reentry_time(job: Job, summary: Summary) -> datetime | None:
+    """Return the time on the field's clock, rounded up to the minute, which 1.0.0 did not do."""
+    if summary.reentry_at is None:
+        return None
+    offset = summary.reentry_utc_offset_minutes
+    if offset is None:
+        offset = summary.days[-1].utc_offset_minutes if summary.days else job.utc_offset_minutes
+    time = summary.reentry_at + timedelta(minutes=1) - timedelta.resolution
+    return time.astimezone(get_time_zone(offset)).replace(second=0, microsecond=0)
+
+
+def get_utc_offset_minutes(time: datetime) -> int:
+    return (time.utcoffset() or timedelta()) // timedelta(minutes=1)
 
 
 def format_work_dates(job: Job, summary: Summary) -> str:

@@ -22,7 +22,7 @@ def show_shared_job(token: str, request: Request, context: AppContext) -> Respon
     if stored_job is None:
         return render_revoked_link(request)
     values = {
-        **build_page_values(context.settings, stored_job, is_public=True),
+        **build_page_values(context, stored_job, is_public=True),
         "page_path": f"/s/{token}",
         "version": stored_job.revision,
     }

@@ -37,11 +37,14 @@ def build_step_url(step_path: str, return_path: str, error_code: str | None = No
     return f"{step_path}?{urlencode(query)}" if query else step_path
 
 
+def get_requested_path(request: Request) -> str:
+    query = urlencode(request.query_params.multi_items())
+    return check_return_path(f"{request.url.path}?{query}" if query else request.url.path)
+
+
 def build_sign_in_url(request: Request) -> str:
     """Return the URL of a sign-in that ends at the page of `request`."""
-    query = urlencode(request.query_params.multi_items())
-    requested_path = f"{request.url.path}?{query}" if query else request.url.path
-    return build_step_url("/", check_return_path(requested_path))
+    return build_step_url("/", get_requested_path(request))
 
 
 def read_typed_email(context: Context, request: Request) -> str:

@@ -1,8 +1,10 @@
 """Unit conversion and number formatting, matching the app's `utils/format.js`."""
 
 from dataclasses import dataclass
+from decimal import ROUND_HALF_UP, Decimal, localcontext
 
-from swathline.jobs.job_schemas import ProductTotal, WidthUnit
+from swathline.jobs.job_schemas import ProductTotal
+from swathline.schemas import UnitSystemName
 
 METERS_PER_FOOT = 0.3048
 METERS_PER_MILE = 1609.344
@@ -52,6 +54,7 @@ class Unit:
 class UnitSystem:
     """Base units are those that a job stores: m², m, mph and °F."""
 
+    name: UnitSystemName
     area: Unit
     length: Unit
     distance: Unit
@@ -61,24 +64,26 @@ class UnitSystem:
     def format_area(self, area_m2: float) -> Quantity:
         area = self.area.convert_from_base(area_m2)
         decimal_count = 2 if area < AREA_TWO_DECIMAL_LIMIT else 1
-        return Quantity(f"{area:z,.{decimal_count}f}", self.area.symbol)
+        return Quantity(format_fixed(area, decimal_count), self.area.symbol)
 
     def format_distance(self, distance_m: float) -> Quantity:
         distance = self.distance.convert_from_base(distance_m)
         if distance < MINIMUM_LONG_DISTANCE:
             return self.length.format_value(distance_m)
-        return Quantity(f"{distance:,.1f}", self.distance.symbol)
+        return Quantity(format_fixed(distance, 1), self.distance.symbol)
 
 
-UNIT_SYSTEMS: dict[WidthUnit, UnitSystem] = {
-    "ft": UnitSystem(
+UNIT_SYSTEMS: dict[UnitSystemName, UnitSystem] = {
+    "acres": UnitSystem(
+        name="acres",
         area=Unit("ac", SQUARE_METERS_PER_ACRE),
         length=Unit("ft", METERS_PER_FOOT),
         distance=Unit("mi", METERS_PER_MILE),
         wind=Unit("mph"),
         temperature=Unit("°F"),
     ),
-    "m": UnitSystem(
+    "hectares": UnitSystem(
+        name="hectares",
         area=Unit("ha", SQUARE_METERS_PER_HECTARE),
         length=Unit("m"),
         distance=Unit("km", 1000),
@@ -88,8 +93,14 @@ UNIT_SYSTEMS: dict[WidthUnit, UnitSystem] = {
 }
 
 
+def format_fixed(value: float, decimal_count: int) -> str:
+    """Halves round up as in the app; a float's own format would round them to even."""
+    with localcontext(rounding=ROUND_HALF_UP):
+        return f"{Decimal(value):z,.{decimal_count}f}"
+
+
 def format_number(value: float, maximum_decimal_count: int = 2) -> str:
-    text = f"{value:z,.{maximum_decimal_count}f}"
+    text = format_fixed(value, maximum_decimal_count)
     return text.rstrip("0").rstrip(".") if "." in text else text
 
 
@@ -97,20 +108,28 @@ def format_rate(rate: float, unit: str | None) -> str:
     return f"{format_number(rate, RATE_DECIMAL_COUNT)} {unit or ''}".strip()
 
 
-def format_total(total: ProductTotal) -> str:
+def format_amount(total: ProductTotal) -> str:
     decimal_count = max(0, TOTAL_DIGIT_COUNT - len(str(int(total.amount))))
-    text = f"{format_number(total.amount, decimal_count)} {total.unit}"
+    return f"{format_number(total.amount, decimal_count)} {total.unit}"
+
+
+def format_larger_amount(total: ProductTotal) -> Quantity | None:
+    """Return `total` in the largest unit that it fills, or None when that is its own."""
     for unit, size in LARGER_UNITS.get(total.unit, {}).items():
         amount = total.amount / size
         if amount >= 1:
-            larger_total = Quantity(f"{amount:,.{2 if amount < 10 else 1}f}", unit)
-            return f"{text} ({larger_total})"
-    return text
+            return Quantity(format_fixed(amount, 2 if amount < 10 else 1), unit)
+    return None
+
+
+def format_total(total: ProductTotal) -> str:
+    larger_amount = format_larger_amount(total)
+    return f"{format_amount(total)} ({larger_amount})" if larger_amount else format_amount(total)
 
 
 def format_duration(duration_s: float) -> Quantity:
-    if round(duration_s) < 60:
-        return Quantity(str(round(duration_s)), "s")
     # Halves round up as in the app; `round` would round them to even.
+    if (seconds := int(duration_s + 0.5)) < 60:
+        return Quantity(str(seconds), "s")
     hours, minutes = divmod(int(duration_s / 60 + 0.5), 60)
     return Quantity(f"{hours}:{minutes:02}", "h") if hours else Quantity(str(minutes), "min")

@@ -1,5 +1,7 @@
 from urllib.parse import parse_qs, urlsplit
 
+from dev.sample_farm import build_field_write
+
 
 class Account:
     """Sends API requests with one access token."""
@@ -14,6 +16,20 @@ class Account:
 
     def upload_job(self, upload):
         return self.request("PUT", f"/jobs/{upload['job']['id']}", json=upload)
+
+    def upload_jobs(self, *uploads):
+        for upload in uploads:
+            self.upload_job(upload).raise_for_status()
+
+    def write_field(self, field, base_revision=None, is_deleted=False):
+        """Return the revision of the stored field or its tombstone."""
+        write = build_field_write(field) | {"baseRevision": base_revision}
+        writes = [write | {"content": None} if is_deleted else write]
+        [result] = self.request("POST", "/documents/write", json={"writes": writes}).json()[
+            "results"
+        ]
+        assert result["status"] == "saved"
+        return result["revision"]
 
     def list_job_names(self):
         return [item["name"] for item in self.request("GET", "/jobs").json()["items"]]

@@ -28,6 +28,7 @@
     --hairline: #e5e7eb;
     --input-border: #8a93a8;
     --warning-tint: #fff1d6;
+    --warning-text: #6b4300;
     --error: #c0392b;
     --overlay: rgb(5 9 22 / 88%);
     --covered: #35c2ff;
@@ -38,7 +39,8 @@
     --map-ground: #3d4a35;
     --radius: 12px;
     --target: 64px;
-    --page-width: 1120px;
+    --control-height: 48px;
+    --page-width: 1240px;
     --gutter: clamp(16px, 3vw, 24px);
 }
 
@@ -109,6 +111,28 @@ a {
     font-size: 0.8125rem;
     font-weight: 500;
     text-align: right;
+}
+.site-navigation {
+    display: flex;
+    flex: none;
+    gap: 8px;
+    margin-right: auto;
+}
+.site-navigation a {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    min-width: var(--target);
+    min-height: var(--target);
+    padding-inline: 8px;
+    color: inherit;
+}
+.site-navigation a:is(:hover, :active) {
+    background: var(--primary-pressed);
+}
+.site-navigation [aria-current] {
+    box-shadow: inset 0 -3px;
+    font-weight: 600;
 }
 .account {
     display: flex;
@@ -226,6 +250,18 @@ a {
 @media screen and (width < 640px) {
     .account-email {
         display: none;
+    }
+    .site-header-content:has(.site-navigation) {
+        flex-wrap: wrap;
+        row-gap: 0;
+    }
+    .site-navigation {
+        flex-basis: 100%;
+        order: 1;
+    }
+    .site-navigation a {
+        flex: 1;
+        min-height: var(--control-height);
     }
 }
 @media print {

@@ -49,6 +49,35 @@ input {
 .header-button:is(:hover, :active) {
     background: var(--primary-pressed);
 }
+.unit-switch {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    justify-content: center;
+    gap: 8px 16px;
+    margin-top: 16px;
+}
+.unit-switch div {
+    display: flex;
+    border: 1px solid var(--input-border);
+    border-radius: var(--radius);
+    background: var(--card);
+}
+.unit-switch button {
+    min-height: var(--control-height);
+    padding: 0 16px;
+    border: 0;
+    border-radius: var(--radius);
+    background: none;
+    color: var(--secondary-text);
+    font-size: 0.875rem;
+    cursor: pointer;
+}
+.unit-switch button[aria-pressed='true'] {
+    background: var(--primary-tint);
+    color: var(--primary);
+    font-weight: 600;
+}
 .actions {
     display: grid;
     grid-auto-columns: 1fr;

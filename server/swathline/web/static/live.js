@@ -10,6 +10,30 @@ let pendingUpdate = Promise.resolve();
 
 const getContent = () => document.querySelector('main');
 
+/** A toolbar that is in use stays in the document, with its focus, typed text and open menu. */
+function replaceContent(newContent) {
+    const content = getContent();
+    const toolbar = content.querySelector(
+        '[data-toolbar]:is(:focus-within, :has([open]))'
+    );
+    const newChildren = [...newContent.children];
+    const toolbarIndex = newChildren.findIndex(child =>
+        child.matches('[data-toolbar]')
+    );
+    if (!toolbar || toolbarIndex < 0) {
+        content.replaceWith(newContent);
+        return;
+    }
+    for (const child of [...content.children]) {
+        if (child !== toolbar) {
+            child.remove();
+        }
+    }
+    toolbar.before(...newChildren.slice(0, toolbarIndex));
+    toolbar.after(...newChildren.slice(toolbarIndex + 1));
+    content.dataset.version = newContent.dataset.version;
+}
+
 async function updateContent(version) {
     if (String(version) === getContent().dataset.version) {
         return;
@@ -27,7 +51,7 @@ async function updateContent(version) {
         'text/html'
     );
     document.title = page.title;
-    getContent().replaceWith(page.querySelector('main'));
+    replaceContent(page.querySelector('main'));
 }
 
 function connectSocket() {

@@ -12,7 +12,7 @@
   {% elif status == 403 %}
   Start again, and check that this browser allows cookies.
   {% else %}
-  The address may be mistyped, or the job’s backup was deleted.
+  The address may be mistyped, or the backup was deleted.
   {% endif %}
 </p>
 {% if status < 500 %}

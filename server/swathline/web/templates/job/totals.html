@@ -10,7 +10,7 @@
   <p><strong>The area could not be calculated.</strong> The drive is saved. Open this job in the app and tap Calculate again.</p>
   {% else %}
   <p class="total-area">
-    <span class="figure">{{ area.value }}<small>{{ "acres" if job.width_unit == "ft" else "hectares" }}</small></span>
+    <span class="figure">{{ area.value }}<small>{{ units.name }}</small></span>
     <span class="badge">{{ other_units.format_area(job.area_m2) }}</span>
   </p>
   {% if job.field %}

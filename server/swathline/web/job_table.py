@@ -1,0 +1,53 @@
+"""The table and totals of a selection, which the job list and a field's history both show."""
+
+import math
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from swathline.listings.amounts import ProductSum, sum_products
+from swathline.listings.jobs import (
+    JobRow,
+    JobTotals,
+    read_job_rows,
+    read_product_amounts,
+    select_job_ids,
+    sum_jobs,
+)
+from swathline.listings.selection import JobSelection
+from swathline.web.units import UnitSystem
+
+JOBS_PER_PAGE = 25
+
+
+@dataclass(frozen=True)
+class JobTable:
+    rows: list[JobRow]
+    totals: JobTotals
+    products: list[ProductSum]
+    page: int
+    page_count: int
+    # The number of jobs on earlier pages.
+    offset: int
+
+
+def read_job_table(
+    session: Session, user_id: UUID, selection: JobSelection, units: UnitSystem
+) -> JobTable:
+    """A page past the end, as after a deletion, gives the last one."""
+    totals = sum_jobs(session, user_id, selection)
+    page_count = max(1, math.ceil(totals.job_count / JOBS_PER_PAGE))
+    page = min(selection.page, page_count)
+    offset = (page - 1) * JOBS_PER_PAGE
+    job_ids = session.scalars(
+        select_job_ids(user_id, selection).offset(offset).limit(JOBS_PER_PAGE)
+    )
+    return JobTable(
+        rows=read_job_rows(session, user_id, selection, list(job_ids)),
+        totals=totals,
+        products=sum_products(read_product_amounts(session, user_id, selection), units.name),
+        page=page,
+        page_count=page_count,
+        offset=offset,
+    )
