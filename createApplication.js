@@ -71,6 +71,7 @@ export function createApplication(adapters) {
                 database,
                 adapters,
                 autoBackupSetting: createAutoBackupSetting(store),
+                getUnits: () => selectPreferences(store.getState()).units,
                 isSoundOn: () => selectPreferences(store.getState()).isSoundOn
             })
         );

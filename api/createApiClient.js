@@ -43,8 +43,11 @@ function* splitWrites(writes) {
     }
 }
 
-/** One function for each route of the server. All reject with an ApplicationError. */
-export function createApiClient(dependencies) {
+/**
+ * One function for each route of the server. All reject with an ApplicationError.
+ * Uploads carry the result of `getUnits`, which an account without a unit system adopts.
+ */
+export function createApiClient({getUnits, ...dependencies}) {
     const {assertCanSend, sendRequest} = createHttpClient(dependencies);
 
     async function writeBatch(session, writes, signal) {
@@ -52,6 +55,7 @@ export function createApiClient(dependencies) {
             const {results} = await sendRequest('POST', '/documents/write', {
                 session,
                 signal,
+                params: {units: getUnits?.()},
                 data: await runSteps(compressJson({writes})),
                 headers: GZIP_HEADERS,
                 isTransfer: true,
@@ -118,6 +122,7 @@ export function createApiClient(dependencies) {
             return sendRequest('PUT', getJobPath(upload.job.id), {
                 session,
                 signal,
+                params: {units: getUnits?.()},
                 data: bytes,
                 headers: GZIP_HEADERS,
                 isTransfer: true,

@@ -151,11 +151,13 @@ export function createLocalServices({
  * Wires every service, in the order of their initialization.
  *
  * @param autoBackupSetting `{getUserId, setUserId}`: the account for which auto backup is on, or null
+ * @param getUnits returns the `units` preference
  */
 export function createServices({
     database,
     adapters,
     autoBackupSetting,
+    getUnits,
     isSoundOn
 }) {
     const {appState, clock, configuration, createId, httpAdapter} = adapters;
@@ -169,7 +171,8 @@ export function createServices({
     const api = createApiClient({
         serverUrl: configuration.serverUrl,
         httpAdapter,
-        connectivity
+        connectivity,
+        getUnits
     });
     const account = createAccountService({
         api,

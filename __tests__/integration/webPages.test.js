@@ -71,6 +71,20 @@ test('an open job list shows a new upload', async () => {
     expect(await link.getAttribute('href')).toBe(`/backups/${job.id}`);
 });
 
+test('an upload keeps the search that is being typed', async () => {
+    await uploadJob('Early job');
+    await signInBrowser();
+    const searchField = page.getByRole('searchbox');
+    await searchField.fill('Late');
+
+    await uploadJob('Late job');
+    await page.getByRole('link', {name: 'Late job'}).waitFor();
+    await page.keyboard.press('Enter');
+
+    await page.waitForURL('**/backups?q=Late');
+    expect(await page.getByRole('link', {name: 'Early job'}).count()).toBe(0);
+});
+
 test('sign-in survives Back and Reload, and ends at the requested job', async () => {
     const job = await uploadJob('Requested field');
     const jobUrl = `${environment.server.url}/backups/${job.id}`;

@@ -15,7 +15,7 @@ def build_rectangle(west, south, east, north):
 
 def build_map(*polygons):
     outline = Outline(covered=polygons, overlap=[], missed=[])
-    return build_coverage_map(outline, None, UNIT_SYSTEMS["m"], "{z}/{y}/{x}")
+    return build_coverage_map(outline, None, UNIT_SYSTEMS["hectares"], "{z}/{y}/{x}")
 
 
 def test_center_tile_has_the_standard_web_mercator_index():

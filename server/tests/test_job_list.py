@@ -22,7 +22,7 @@ def season(owner):
     owner.upload_jobs(
         generate_job("Burndown", 10, field=HOME, products=[create_product("Round up")]),
         generate_job(
-            "Peña’s 100%",
+            "Peña's 100%",
             20,
             field=CREEK,
             start_times=[MAY_31, JUNE_3],
@@ -52,25 +52,25 @@ def find_link(response, label):
 @pytest.mark.parametrize(
     ("query", "expected_names"),
     [
-        ({}, ["Peña’s 100%", "Burndown", "ditch"]),
-        ({"q": "PENAS urea"}, ["Peña’s 100%"]),
-        ({"q": "%"}, ["Peña’s 100%"]),
+        ({}, ["Peña's 100%", "Burndown", "ditch"]),
+        ({"q": "PENAS urea"}, ["Peña's 100%"]),
+        ({"q": "%"}, ["Peña's 100%"]),
         ({"q": "_"}, []),
         ({"q": "' OR 1=1 --"}, []),
         ({"customer": "Pine Farms"}, ["Burndown", "ditch"]),
-        ({"field": CREEK["id"]}, ["Peña’s 100%"]),
-        ({"operator": "ann  lee"}, ["Peña’s 100%"]),
+        ({"field": CREEK["id"]}, ["Peña's 100%"]),
+        ({"operator": "ann  lee"}, ["Peña's 100%"]),
         ({"product": "Roundup", "from": "2026-01-01"}, ["Burndown"]),
-        ({"from": "2026-05-31", "to": "2026-05-31"}, ["Peña’s 100%"]),
+        ({"from": "2026-05-31", "to": "2026-05-31"}, ["Peña's 100%"]),
         ({"from": "2026-06-01", "to": "2026-06-02"}, []),
         ({"from": "2026-05-14", "to": "2025-01-01"}, ["Burndown", "ditch"]),
         (
             {"from": "", "field": "", "sort": "job", "order": "asc"},
-            ["Burndown", "ditch", "Peña’s 100%"],
+            ["Burndown", "ditch", "Peña's 100%"],
         ),
-        ({"sort": "area"}, ["ditch", "Peña’s 100%", "Burndown"]),
-        ({"sort": "field"}, ["Burndown", "Peña’s 100%", "ditch"]),
-        ({"sort": "product"}, ["Peña’s 100%", "Burndown", "ditch"]),
+        ({"sort": "area"}, ["ditch", "Peña's 100%", "Burndown"]),
+        ({"sort": "field"}, ["Burndown", "Peña's 100%", "ditch"]),
+        ({"sort": "product"}, ["Peña's 100%", "Burndown", "ditch"]),
     ],
 )
 def test_query_selects_and_orders_the_jobs(browser, query, expected_names):
@@ -103,7 +103,7 @@ def test_job_without_an_area_is_not_counted_as_zero(browser, owner):
         generate_job("A", 0, products=[create_product("Urea")], hasCoverageFailed=True)
     )
     text = get_page_text(browser.get("/backups"))
-    assert "acres covered – job 1 fields 0 Not included: 1 job whose area" in text
+    assert "acres covered \N{EN DASH} job 1 fields 0 Not included: 1 job whose area" in text
     assert "Urea 1 job without an amount" in text
 
 

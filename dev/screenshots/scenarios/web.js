@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {json} from 'node:stream/consumers';
 import {
     callPreview,
     enterJob,
@@ -9,6 +10,7 @@ import {
 } from '../../browser';
 import {generateFarmDrive} from '../../sampleJobs/farmDrive';
 import {SPRAY_DETAILS} from '../../sampleJobs/sampleDetails';
+import {spawnPython} from '../../server/python';
 import {recordFieldJob} from './fieldJobs';
 import {recordLoadedJob} from './tank';
 
@@ -80,7 +82,93 @@ async function openOwnedJob(page, server) {
     await page.waitForURL('**/backups/*');
 }
 
+const farmTokensByServer = new WeakMap();
+
+/** Stores the season of server/dev/sample_farm.py in a new account, and resolves to its access token. */
+async function uploadFarm(server) {
+    const email = createEmail();
+    const headers = {'Content-Type': 'application/json'};
+    async function sendRequest(method, path, body) {
+        const response = await fetch(server.url + path, {
+            method,
+            headers,
+            body: JSON.stringify(body)
+        });
+        if (!response.ok) {
+            throw new Error(
+                `${method} ${path} failed: ${await response.text()}`
+            );
+        }
+        return response;
+    }
+
+    const {writes, uploads} = await json(
+        spawnPython(['-m', 'dev.sample_farm']).stdout
+    );
+    await sendRequest('POST', '/auth/request', {email});
+    const {code} = (await server.readOutbox()).find(({to}) => to === email);
+    const response = await sendRequest('POST', '/auth/verify', {email, code});
+    const {accessToken} = await response.json();
+    headers.Authorization = `Bearer ${accessToken}`;
+    await sendRequest('POST', '/documents/write', {writes});
+    for (const upload of uploads) {
+        await sendRequest('PUT', `/jobs/${upload.job.id}`, upload);
+    }
+    return accessToken;
+}
+
+/** The scenarios only read the farm, so they share one. */
+async function openFarmPage(page, server, path) {
+    if (!farmTokensByServer.has(server)) {
+        farmTokensByServer.set(server, uploadFarm(server));
+    }
+    const value = await farmTokensByServer.get(server);
+    await page
+        .context()
+        .addCookies([{name: 'swathline_access', value, url: server.url}]);
+    await page.goto(server.url + path);
+}
+
+async function openField(page, server, name) {
+    await openFarmPage(page, server, '/fields');
+    await page.getByRole('table').getByRole('link', {name}).click();
+    await page.waitForURL('**/fields/*');
+}
+
+async function openEmptyPage(page, server, path) {
+    await openJobList(page, server, createEmail());
+    await page.goto(server.url + path);
+}
+
+const PRINTED_ARRANGERS_BY_STATE = {
+    season: (page, server) => openFarmPage(page, server, '/backups'),
+    filtered: (page, server) =>
+        openFarmPage(
+            page,
+            server,
+            '/backups?customer=Pine+Farms&product=AMS&sort=area'
+        ),
+    fields: (page, server) => openFarmPage(page, server, '/fields'),
+    field: (page, server) => openField(page, server, 'Home 80'),
+    'no-entry': (page, server) => openFarmPage(page, server, '/no-entry')
+};
+
 const ARRANGERS_BY_STATE = {
+    ...PRINTED_ARRANGERS_BY_STATE,
+    async 'no-match'(page, server) {
+        await openFarmPage(page, server, '/backups?q=atrazine');
+        await page.locator('summary', {hasText: 'All dates'}).click();
+    },
+    async download(page, server) {
+        await openFarmPage(page, server, '/backups?q=north+half');
+        await page.locator('summary', {hasText: 'Download'}).click();
+    },
+    'no-field-match': (page, server) =>
+        openFarmPage(page, server, '/fields?q=meadow'),
+    'field-without-jobs': (page, server) => openField(page, server, 'Peña'),
+    'empty-fields': (page, server) => openEmptyPage(page, server, '/fields'),
+    'empty-no-entry': (page, server) =>
+        openEmptyPage(page, server, '/no-entry'),
     'sign-in': (page, server) => page.goto(server.url),
     'invalid-email': (page, server) =>
         submitEmail(page, server, 'farm@example'),
@@ -153,5 +241,15 @@ export default [
         createScenario(name, arrangePage),
         createScenario(`${name}-desktop`, arrangePage, DESKTOP)
     ]),
-    createScenario('print', openPrintLayout, PAPER)
+    createScenario('print', openPrintLayout, PAPER),
+    ...Object.entries(PRINTED_ARRANGERS_BY_STATE).map(([name, arrangePage]) =>
+        createScenario(
+            `${name}-print`,
+            async (page, server) => {
+                await arrangePage(page, server);
+                await page.emulateMedia({media: 'print'});
+            },
+            PAPER
+        )
+    )
 ];

@@ -80,8 +80,7 @@
     margin-top: 0;
     overflow-y: auto;
     /* A shadow at the bottom, which the end of the list covers, shows that there is more. */
-    background:
-        linear-gradient(transparent, var(--card) 40%) bottom / 100% 40px
+    background: linear-gradient(transparent, var(--card) 40%) bottom / 100% 40px
             no-repeat local,
         linear-gradient(transparent, rgb(5 9 22 / 14%)) bottom / 100% 14px
             no-repeat;
