@@ -8,6 +8,7 @@ import {
     formatTotal,
     formatWindSpeed
 } from '../../utils/record/formatRecord';
+import {formatAmount} from '../../utils/record/formatTank';
 import {getProductKey} from '../../utils/record/productTotals';
 import {foldText} from '../../utils/search';
 import {formatDateTime, formatUtcOffset} from '../../utils/time';
@@ -22,6 +23,7 @@ const FORMATTERS = {
     rate: formatRate,
     amount: (amount, unit) => formatTotal({amount, unit}),
     largerAmount: (amount, unit) => formatLargerTotal({amount, unit}),
+    tankAmount: (amount, unit) => formatAmount({amount, unit}),
     coveredPercent: (areaM2, fieldM2) =>
         getSharePercent(
             getFieldTotals({areaM2: fieldM2}, {areaM2}).coveredShare

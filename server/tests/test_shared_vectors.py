@@ -12,6 +12,7 @@ from swathline.listings.amounts import ProductAmount, sum_products
 from swathline.listings.text import build_name_key, fold_text
 from swathline.web import local_times, units
 from swathline.web.job_view import get_covered_percent
+from swathline.web.tank_amounts import format_tank_amount
 from swathline.web.units import UNIT_SYSTEMS
 
 FIXTURE_DIRECTORY = Path(__file__).parents[2] / "__tests__" / "fixtures"
@@ -26,6 +27,7 @@ FORMATTERS = {
     "largerAmount": lambda amount, unit: units.format_larger_amount(
         ProductTotal(amount=amount, unit=unit)
     ),
+    "tankAmount": format_tank_amount,
     "coveredPercent": lambda area_m2, field_m2: get_covered_percent(
         SimpleNamespace(area_m2=area_m2, field=SimpleNamespace(area_m2=field_m2))
     ),

@@ -1,6 +1,7 @@
 """The rows and totals of a selection of jobs. No query here reads a track or an outline."""
 
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Double, Select, String, cast, distinct, func, select, true

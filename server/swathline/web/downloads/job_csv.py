@@ -50,6 +50,7 @@ HEADINGS = {
     "rate_unit": "Rate unit",
     "total": "Product total",
     "total_unit": "Total unit",
+    "total_source": "Total source",
     "reentry_hours": "Restricted-entry interval (h)",
     "reentry": "Re-entry allowed",
     "reentry_time_zone": "Re-entry time zone",
@@ -173,5 +174,12 @@ def describe_product(source: DownloadSource, row: JobRow, index: int, product: P
         "reentry_hours": product.reentry_hours,
     }
     if total := source.get_product_total(row, index):
-        return {**cells, "total": round(total.amount, DECIMAL_COUNT), "total_unit": total.unit}
+        usage = row.summary.usage
+        is_used = usage is not None and any(usage.products[index : index + 1])
+        return {
+            **cells,
+            "total": round(total.amount, DECIMAL_COUNT),
+            "total_unit": total.unit,
+            "total_source": "Used" if is_used else "Calculated",
+        }
     return {**cells, "total": NOT_CALCULATED if row.area_m2 is None else None}

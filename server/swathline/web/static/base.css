@@ -80,6 +80,9 @@ a {
 .caption {
     font-size: 0.8125rem;
 }
+.unbroken {
+    white-space: nowrap;
+}
 .multiline {
     white-space: pre-line;
 }

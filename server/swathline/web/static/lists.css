@@ -33,6 +33,12 @@
     stroke-linejoin: round;
 }
 
+.thumbnail-absent {
+    fill: none;
+    stroke-width: 5;
+    stroke-dasharray: 14 12;
+}
+
 .list-card {
     padding: 4px 16px;
     scroll-margin-top: 16px;
@@ -135,7 +141,7 @@
         padding-block: 8px;
     }
     .job-table thead .column-job {
-        width: 22%;
+        width: 21%;
     }
     .field-table thead .column-job {
         width: 50%;
@@ -143,15 +149,18 @@
     .column-date {
         width: 10%;
     }
+    .column-operator {
+        width: 9.5%;
+    }
     .column-work {
-        width: 6.5%;
+        width: 7%;
     }
     .column-product {
-        width: 14%;
+        width: 13.5%;
     }
     .list-table tr > :is(.column-area, .column-field_area, .column-count) {
         width: 8.5%;
-        padding-right: 0;
+        padding-inline: 8px 0;
         text-align: right;
     }
     .cell-unit {
@@ -218,6 +227,10 @@
     .list-table tbody .column-job {
         grid-area: 1 / 1 / auto / 5;
         font-size: 1rem;
+    }
+    .list-table .badge-warning {
+        width: max-content;
+        max-width: 150%;
     }
     .list-table tbody .column-job > a {
         min-height: var(--control-height);

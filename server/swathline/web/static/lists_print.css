@@ -1,3 +1,9 @@
+@page {
+    @bottom-right {
+        content: 'Page ' counter(page) ' of ' counter(pages);
+        font: 9px Poppins, sans-serif;
+    }
+}
 .overview {
     break-inside: avoid;
 }
@@ -16,6 +22,22 @@
     min-height: 0;
     padding-block: 2px;
     break-inside: avoid;
+}
+/* Paper is too narrow for the screen's fixed columns. */
+.job-table {
+    table-layout: auto;
+    overflow-wrap: break-word;
+}
+.job-table thead tr > th:nth-child(n),
+.job-table tbody tr > :nth-child(n) {
+    width: auto;
+}
+.job-table .clamped {
+    display: inline-block;
+    max-width: 130px;
+}
+.job-table td.column-date {
+    min-width: 82px;
 }
 .list-table thead a {
     min-height: 24px;

@@ -163,7 +163,7 @@
         font-size: 10px;
     }
     .map + .selection-totals .product-totals {
-        flex: 1 1 200px;
-        height: 200px;
+        flex: auto;
+        max-height: 310px;
     }
 }

@@ -14,9 +14,9 @@
   <p class="secondary">{{ [
     units.format_area(field.area_m2),
     field.customer,
-    content and content.fsa_farm_number and "FSA farm " ~ content.fsa_farm_number,
-    content and content.fsa_tract_number and "FSA tract " ~ content.fsa_tract_number,
-    content and content.fsa_field_number and "FSA field " ~ content.fsa_field_number,
+    content and content.fsa_farm_number and "FSA\u00a0farm\u00a0" ~ content.fsa_farm_number,
+    content and content.fsa_tract_number and "FSA\u00a0tract\u00a0" ~ content.fsa_tract_number,
+    content and content.fsa_field_number and "FSA\u00a0field\u00a0" ~ content.fsa_field_number,
     field.shape and "%.5f,\u00a0%.5f"|format(*get_shape_center(field.shape)|reverse),
   ]|select|join(" · ") }}</p>
   {% if field.status != "backed_up" %}
@@ -24,11 +24,12 @@
   {% endif %}
 </div>
 {% if restriction %}
+{% set reentry_time = get_reentry_time(restriction.job, restriction.summary) %}
 <a class="banner" href="/no-entry">
   {{ icon("alert") }}
   <span>
-    <strong>No entry until {{ zoned_time(get_reentry_time(restriction.job, restriction.summary)) }}.</strong>
-    The longest interval entered, counted from the last pass.
+    <strong>No entry until {{ zoned_time(reentry_time, reentry_time|offset_minutes) }}.</strong>
+    The longest interval entered, counted from the end of the work.
     {{ "Not every product has one: check the labels." if restriction.has_missing_interval }}
   </span>
 </a>

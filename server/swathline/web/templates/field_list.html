@@ -1,12 +1,12 @@
 {% extends "lists/layout.html" %}
 {% from "graphics.html" import icon, illustration %}
-{% from "lists/parts.html" import count, entered_badge, field_status_badge, no_entry_badge, restriction_banner, search_input %}
+{% from "lists/parts.html" import count, entered_badge, field_status_badge, no_entry_badge, restriction_banner, search_input, thumbnail %}
 {% block title %}Fields{% endblock %}
 {% block content %}
 {% if has_fields %}
 <h1 class="print-heading">Fields</h1>
 <form class="toolbar toolbar-short screen-only" action="/fields" role="search" data-toolbar>
-  {{ search_input(search, "Search fields and customers") }}
+  {{ search_input(search, "Search fields") }}
   <button class="button" type="button" data-print>{{ icon("print") }}Print</button>
 </form>
 {% endif %}
@@ -36,7 +36,7 @@
       <tr>
         <th scope="row" class="column-job">
           <a href="/fields/{{ field.id }}">
-            <svg class="thumbnail" viewBox="-66 -66 132 132" aria-hidden="true"><path d="{{ field.shape.path if field.shape }}"/></svg>
+            {{ thumbnail(field.shape and field.shape.path) }}
             <span class="clamped">{{ field.name }}</span>
           </a>
           {{ no_entry_badge(restriction.job, restriction.summary) if restriction }}

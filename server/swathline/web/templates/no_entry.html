@@ -7,10 +7,10 @@
 <link rel="stylesheet" href="/static/notice.css">
 {% endblock %}
 
-{% macro notice_table(items, time_label) %}
+{% macro notice_table(items) %}
 <table class="notice-table">
   <thead>
-    <tr><th scope="col">Field</th><th scope="col">Product</th><th scope="col">{{ time_label }}</th></tr>
+    <tr><th scope="col">Field</th><th scope="col">Product</th><th scope="col">No entry until</th></tr>
   </thead>
   <tbody>
     {% for item in items %}
@@ -27,7 +27,7 @@
         ]|select %}
         <span class="notice-detail">{{ detail }}</span>
         {% endfor %}
-        {{ entered_badge() if job.entered_work }}
+        {{ entered_badge("Entered by hand") if job.entered_work }}
       </th>
       <td data-label="Product">
         {% for product in job.products %}
@@ -43,10 +43,10 @@
         <p>No product recorded</p>
         {% endfor %}
       </td>
-      <td data-label="{{ time_label }}">
+      <td data-label="No entry until">
         {{ caller(item) }}
         {% if days %}
-        <span class="notice-detail">Application ended {{ days[-1].ended_at|date_time(days[-1].utc_offset_minutes) }} ({{ days[-1].utc_offset_minutes|utc_offset }})</span>
+        <span class="notice-detail">Application ended {{ zoned_time(days[-1].ended_at, days[-1].utc_offset_minutes) }}</span>
         {% endif %}
       </td>
     </tr>
@@ -70,7 +70,7 @@
 {% endif %}
 {% if restrictions %}
 <section class="card" aria-label="Under restricted entry">
-  {% call(item) notice_table(restrictions, "No entry until") %}
+  {% call(item) notice_table(restrictions) %}
   {% set time = get_reentry_time(item.job, item.summary) %}
   {% set offset = time|offset_minutes %}
   <strong class="notice-time">{{ time.strftime("%A") }}, {{ time|date(offset) }}</strong>
@@ -90,14 +90,14 @@
 {% if unknown_restrictions %}
 <section class="card">
   <h2>Interval not recorded, last 30 days</h2>
-  {% call(item) notice_table(unknown_restrictions, "No entry until") %}
+  {% call(item) notice_table(unknown_restrictions) %}
   <strong class="notice-time">Check the label</strong>
   {% endcall %}
 </section>
 {% endif %}
 <footer class="secondary caption notice-footer">
-  {{ count(restrictions|length, "job") }} under restricted entry as of {{ now|date_time(offset) }} ({{ offset|utc_offset }}).
-  Times are local to each field: the longest interval entered, counted from the last pass.
+  {{ count(restrictions|length, "job") }} under restricted entry as of {{ zoned_time(now, offset) }}.
+  Times are local to each field: the longest interval entered, counted from the end of the work.
   <strong>A job that is unfinished or not backed up is not on this list.</strong>
   The product label governs.
 </footer>

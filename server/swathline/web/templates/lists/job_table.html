@@ -1,5 +1,5 @@
 {% from "graphics.html" import icon %}
-{% from "lists/parts.html" import entered_badge, no_entry_badge %}
+{% from "lists/parts.html" import entered_badge, no_entry_badge, thumbnail %}
 {% set path = request.url.path %}
 {% set has_field_column = field is undefined %}
 {# The sort key, the heading and the order that a first click gives. #}
@@ -37,7 +37,7 @@
       <tr>
         <th scope="row" class="column-job">
           <a href="/backups/{{ job.id }}">
-            <svg class="thumbnail" viewBox="-66 -66 132 132" aria-hidden="true"><path d="{{ row.thumbnail_path }}"/></svg>
+            {{ thumbnail(row.thumbnail_path) }}
             <span class="clamped">{{ job.name }}</span>
           </a>
           {% if row.summary.reentry_at and row.summary.reentry_at > now %}

@@ -53,6 +53,7 @@
       {% endfor %}
     </dl>
   </div>
+  <p class="secondary caption">Calculated from the rate, unless the amount used was entered.</p>
   {% else %}
   <p class="secondary">No product is recorded.</p>
   {% endif %}
