@@ -9,6 +9,8 @@ import {unwrapBoundary} from '../unwrapBoundary';
 import {encodeFeature, streamShapefileZip} from './writeShapefile';
 
 const FIELDS_PER_BLOCK = 100;
+// Lets the writer yield to the event loop before the first bytes are known.
+const EMPTY_BLOCK = new Uint8Array(0);
 
 const formatRate = ({rate, rateUnit}) =>
     rate === null ? '-' : `${rate} ${rateUnit ?? ''}`.trim();
@@ -89,14 +91,17 @@ const encodeFlagFeature = flag =>
     );
 
 /** Yields a job's shapefile ZIP in byte blocks. `source` comes from `createExportSource`. */
-export function streamJobShapefile(source) {
+export function* streamJobShapefile(source) {
     const {job, field, polygons, summary, lines, flags} = source;
     const createLayer = (kind, type, features) => ({
         name: `${buildFileTitle(job.name)}_${kind}`,
         type,
         features
     });
-    return streamShapefileZip(
+    yield EMPTY_BLOCK;
+    const lineFeatures = lines.map(encodeLineFeature);
+    yield EMPTY_BLOCK;
+    yield* streamShapefileZip(
         [
             createLayer('coverage', 'MultiPolygon', [
                 encodeCoverageFeature(
@@ -104,7 +109,7 @@ export function streamJobShapefile(source) {
                     summary
                 )
             ]),
-            createLayer('track', 'LineString', lines.map(encodeLineFeature)),
+            createLayer('track', 'LineString', lineFeatures),
             createLayer(
                 'boundary',
                 'MultiPolygon',
@@ -122,8 +127,7 @@ export function* streamFieldsShapefile({title, fields, onProgress}) {
     for (const [index, field] of fields.entries()) {
         features.push(encodeFieldFeature(field));
         if (index % FIELDS_PER_BLOCK === FIELDS_PER_BLOCK - 1) {
-            // An empty block lets the writer yield to the event loop.
-            yield new Uint8Array(0);
+            yield EMPTY_BLOCK;
         }
     }
     const name = `${buildFileTitle(title)}_boundary`;
