@@ -1,0 +1,155 @@
+import {getBoundsCenter} from '../boundary/boundaryPlane';
+import {getRingArea} from '../polygons/rings';
+import {
+    getCrossProduct,
+    getDirection,
+    getLength,
+    getLineLength,
+    getPositionAlongLine,
+    moveAlong,
+    subtract
+} from '../polygons/vectors';
+import {createProjection} from '../projection';
+import {simplifyOpenRing} from '../simplify';
+import {clipPath} from './clipPath';
+import {createPolylineReference} from './polylineReference';
+import {linkSegments} from './segmentIndex';
+
+/**
+ * @typedef {object} Reference The shape from which a line's parallels are measured, in meters on a plane.
+ * @property {Function} locatePoint `(point, {previous, marginM}) => Location`. The part of the shape
+ *     that gave the `previous` Location is retained until another is nearer by `marginM`.
+ * @property {Function} buildParallel `(offsetM, {circle, isVisible, location})`: steps that return its pieces
+ * @property {number} maximumOffsetM no parallel lies farther to the right
+ */
+
+/**
+ * @typedef {object} Location
+ * @property {number} acrossM positive to the right of the shape
+ * @property {{x: number, y: number}} tangent the direction of the parallel through the point
+ * @property {boolean} isBeyondEnd
+ * @property {boolean} [isRetained] another part of the shape is nearer
+ */
+
+const EXTENSION_M = 20000;
+// A curve is extended along the chord of this much of its end.
+const END_CHORD_M = 15;
+const BOUNDARY_TOLERANCE_M = 0.05;
+const CIRCLE_TOLERANCE_M = 0.03;
+
+/** The plane around `origin`, for `[lon, lat]` positions. */
+export function createPlane(origin) {
+    const {project, unproject} = createProjection(origin);
+    return {
+        project,
+        unproject,
+        toVertex: ([lon, lat]) => project({lat, lon}),
+        toPosition(vertex) {
+            const {lat, lon} = unproject(vertex);
+            return [lon, lat];
+        }
+    };
+}
+
+/** The distance along the ray to the first edge of `vertices` that it crosses. */
+export function findCrossingDistance(origin, direction, vertices) {
+    let nearestM = Infinity;
+    for (let index = 1; index < vertices.length; index += 1) {
+        const offset = subtract(vertices[index - 1], origin);
+        const edge = subtract(vertices[index], vertices[index - 1]);
+        const determinant = getCrossProduct(direction, edge);
+        const distanceM = getCrossProduct(offset, edge) / determinant;
+        const edgeRatio = getCrossProduct(offset, direction) / determinant;
+        if (distanceM > 0 && edgeRatio >= 0 && edgeRatio <= 1) {
+            nearestM = Math.min(nearestM, distanceM);
+        }
+    }
+    return nearestM;
+}
+
+/** Extends the start of a path. An extension that would cross the path ends halfway there. */
+function extendStart(vertices) {
+    const chordM = Math.min(END_CHORD_M, getLineLength(vertices.slice(0, 50)));
+    const [start] = vertices;
+    const direction = getDirection(
+        getPositionAlongLine(vertices, chordM),
+        start
+    );
+    // The last edge of a straight path lies on the ray's line, where the test is ill-conditioned.
+    const crossingM =
+        vertices.length > 3
+            ? findCrossingDistance(start, direction, vertices.slice(1))
+            : Infinity;
+    const lengthM = Math.min(EXTENSION_M, crossingM / 2);
+    return [moveAlong(start, direction, lengthM), ...vertices];
+}
+
+function createPathReference(vertices) {
+    const extendedVertices = extendStart(
+        extendStart(vertices).reverse()
+    ).reverse();
+    return createPolylineReference([linkSegments(extendedVertices)]);
+}
+
+/** A clockwise circle around the plane's origin. */
+function createCircleReference(radiusM) {
+    function locatePoint(point) {
+        const angleRad = Math.atan2(point.y, point.x);
+        return {
+            acrossM: radiusM - getLength(point),
+            tangent: {x: Math.sin(angleRad), y: -Math.cos(angleRad)},
+            isBeyondEnd: false
+        };
+    }
+
+    function buildParallel(offsetM, {circle, isVisible}) {
+        const passRadiusM = radiusM - offsetM;
+        const stepCount = Math.ceil(
+            Math.PI * Math.sqrt(passRadiusM / (2 * CIRCLE_TOLERANCE_M))
+        );
+        const vertices = Array.from({length: stepCount + 1}, (_, index) => ({
+            x: passRadiusM * Math.sin((2 * Math.PI * index) / stepCount),
+            y: passRadiusM * Math.cos((2 * Math.PI * index) / stepCount)
+        }));
+        return clipPath(vertices, circle, isVisible);
+    }
+
+    return {locatePoint, buildParallel, maximumOffsetM: radiusM};
+}
+
+/** An open ring on `plane` that has the field to its right. */
+export function projectRing(positions, plane, {isHole}) {
+    const ring = positions.slice(0, -1).map(plane.toVertex);
+    const isClockwise = getRingArea(ring) < 0;
+    return isClockwise === isHole ? ring.reverse() : ring;
+}
+
+function createBoundaryReference(boundary, plane) {
+    const rings = boundary.flatMap(polygon =>
+        polygon.map((positions, index) =>
+            simplifyOpenRing(
+                projectRing(positions, plane, {isHole: index > 0}),
+                BOUNDARY_TOLERANCE_M
+            )
+        )
+    );
+    return createPolylineReference(
+        rings
+            .filter(ring => ring.length >= 3)
+            .map(ring => linkSegments(ring, {isClosed: true}))
+    );
+}
+
+/** The Reference of a GuidanceLine, with its `plane`. Boundary laps need the `boundary`. */
+export function createReference({kind, positions}, boundary) {
+    if (kind === 'boundary') {
+        const plane = createPlane(getBoundsCenter(boundary));
+        return {...createBoundaryReference(boundary, plane), plane};
+    }
+    const [lon, lat] = positions[0];
+    const plane = createPlane({lat, lon});
+    const vertices = positions.map(plane.toVertex);
+    return kind === 'circle'
+        ? {...createCircleReference(getLength(vertices[1])), plane}
+        : {...createPathReference(vertices), plane};
+}
