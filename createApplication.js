@@ -5,6 +5,7 @@ import {backupStateChanged} from './reducers/backup_reducer';
 import {boundaryDriveStateChanged} from './reducers/boundary_drive_reducer';
 import {connectivityStateChanged} from './reducers/connectivity_reducer';
 import {coverageStateChanged} from './reducers/coverage_reducer';
+import {lineDraftStateChanged} from './reducers/line_draft_reducer';
 import {locationStateChanged} from './reducers/location_reducer';
 import {offlineMapsStateChanged} from './reducers/offline_maps_reducer';
 import {
@@ -24,6 +25,7 @@ const STATE_ACTION_BY_SERVICE = {
     boundaryDrive: boundaryDriveStateChanged,
     connectivity: connectivityStateChanged,
     coverage: coverageStateChanged,
+    lineDraft: lineDraftStateChanged,
     location: locationStateChanged,
     offlineMaps: offlineMapsStateChanged,
     recorder: recordingStateChanged,

@@ -4,7 +4,6 @@ const MAXIMUM_WORK_SAMPLE_COUNT = 20;
 const NO_WORK_SAMPLES = [];
 
 const initialState = {
-    pointAByJobId: {},
     overlapWarningByJobId: {},
     isPreviousJobVisibleByJobId: {},
     workSamplesByJobId: {}
@@ -15,9 +14,6 @@ const recordingViewSlice = createSlice({
     name: 'recordingView',
     initialState,
     reducers: {
-        pointAChanged(state, {payload: {jobId, pointA}}) {
-            state.pointAByJobId[jobId] = pointA;
-        },
         overlapWarningChanged(state, {payload: warning}) {
             state.overlapWarningByJobId[warning.jobId] = warning;
         },
@@ -41,13 +37,9 @@ const recordingViewSlice = createSlice({
 
 export const {
     overlapWarningChanged,
-    pointAChanged,
     previousJobToggled,
     workSampleAdded
 } = recordingViewSlice.actions;
-
-export const selectPointA = (state, jobId) =>
-    state.recordingView.pointAByJobId[jobId] ?? null;
 
 /** `{jobId, widthM, isDismissed}` once GPS has been too coarse for the job's current width, or null. */
 export function selectOverlapWarning(state, {id, widthM}) {

@@ -12,6 +12,7 @@ import BoundaryFromJobScreen from '../screens/boundaryFromJob/BoundaryFromJobScr
 import FieldScreen from '../screens/fieldDetail/FieldScreen';
 import FieldFlagsScreen from '../screens/fieldFlags/FieldFlagsScreen';
 import JobFlagsScreen from '../screens/fieldFlags/JobFlagsScreen';
+import GuidanceLinesScreen from '../screens/guidanceLines/GuidanceLinesScreen';
 import FieldFormScreen from '../screens/fieldForm/FieldFormScreen';
 import ImportFieldsScreen from '../screens/fieldImport/ImportFieldsScreen';
 import ImplementFormScreen from '../screens/implements/ImplementFormScreen';
@@ -57,6 +58,7 @@ const AppNavigator = () => {
                 />
                 <Stack.Screen name="FieldFlags" component={FieldFlagsScreen} />
                 <Stack.Screen name="JobFlags" component={JobFlagsScreen} />
+<Stack.Screen name="GuidanceLines" component={GuidanceLinesScreen} />
                 <Stack.Screen
                     name="FieldForm"
                     component={FieldFormScreen}

@@ -13,6 +13,8 @@ import {createFieldImportService} from './fieldImport/createFieldImportService';
 import {createFieldService} from './fields/createFieldService';
 import {createFlagService} from './fields/createFlagService';
 import {createImplementService} from './implements/createImplementService';
+import {createGuidanceLineService} from './guidance/createGuidanceLineService';
+import {createLineDraftService} from './guidance/createLineDraftService';
 import {createJobService} from './jobs/createJobService';
 import {createLocationService} from './location/createLocationService';
 import {createMixService} from './mixes/createMixService';
@@ -46,6 +48,8 @@ export function createLocalServices({
     const documents = createDocumentStore({database});
     const fields = createFieldService({database, documents, clock, createId});
     const flags = createFlagService({documents, fields, clock, createId});
+    const guidanceLines = createGuidanceLineService({database, documents, fields, clock, createId});
+    const lineDraft = createLineDraftService({database, location, guidanceLines, jobEvents});
     const coverage = createCoverageService({
         database,
         clock,
@@ -141,6 +145,8 @@ export function createLocalServices({
         }),
         mixes: createMixService({documents, clock, createId}),
         tank,
+        guidanceLines,
+        lineDraft,
         sound,
         fieldImport: createFieldImportService({documents, fields, adapters}),
         exports: createExportService({jobs, coverage, fields, flags, adapters})

@@ -152,6 +152,20 @@
  * @property {number} pointCount the job's stored points then; with more, it is out of date
  */
 
+/**
+ * @typedef {object} GuidanceLine exactly one of `fieldId` and `jobId` is set
+ * @property {string} id
+ * @property {string|null} fieldId
+ * @property {string|null} jobId
+ * @property {string} name
+ * @property {'straight'|'curve'|'circle'|'boundary'} kind
+ * @property {number[][]} positions `[lon, lat]`: A and B, a curve's vertices, or a circle's
+ *     center and a point on it. None for boundary laps, which follow the job's boundary.
+ * @property {boolean} isEdge it lies on the field's edge, with the field to its right
+ * @property {string} createdAt
+ * @property {boolean} [isMigrated] derived from a job's `guidanceLine`, and not renamed since
+ */
+
 const PLAIN = {type: 'plain', defaultValue: null};
 const BOOLEAN = {type: 'boolean', defaultValue: false};
 const JSON_OBJECT = {type: 'json', defaultValue: null};
@@ -202,6 +216,7 @@ export const JOB_STATE_MEMBERS = {
     hasCoverageFailed: BOOLEAN,
     fieldId: PLAIN,
     field: JSON_OBJECT,
+    // Written only by earlier releases; see migrateLegacyLines.
     guidanceLine: JSON_OBJECT,
     loads: JSON_ARRAY,
     tankLevel: JSON_OBJECT,

@@ -12,6 +12,8 @@ export const LIMITS = {
     documentBytes: 1000000,
     boundaryPositionCount: 25000,
     fieldExtentM: 50000,
+    curveLengthM: 10000,
+    curvePositionCount: 10000,
     importFieldCount: 5000,
     importFileBytes: 30000000,
     importUnzippedBytes: 60000000,

@@ -8,11 +8,11 @@ export const yieldToEventLoop = () =>
  * Runs a generator to its return value without blocking the thread for much
  * longer than one time slice. The generator may yield its progress, 0 to 1.
  */
-export async function runSteps(steps, {onProgress} = {}) {
+export async function runSteps(steps, {onProgress, sliceMs = TIME_SLICE_MS} = {}) {
     let sliceStartMs = performance.now();
     let step = steps.next();
     while (!step.done) {
-        if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+        if (performance.now() - sliceStartMs >= sliceMs) {
             if (step.value !== undefined) {
                 onProgress?.(step.value);
             }

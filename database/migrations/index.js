@@ -13,6 +13,7 @@ import enteredWork from './012_entered_work';
 import shutoffAnswer from './013_shutoff_answer';
 import jobLoads from './014_job_loads';
 import sections from './015_sections';
+import guidance from './016_guidance';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
@@ -31,5 +32,6 @@ export const MIGRATIONS = [
     enteredWork,
     shutoffAnswer,
     jobLoads,
-    sections
+    sections,
+    guidance
 ];

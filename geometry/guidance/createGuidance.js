@@ -13,6 +13,9 @@ const LAP_MARGIN_SPACINGS = 0.25;
 const MINIMUM_ALIGNMENT = Math.cos(toRadians(45));
 const MAXIMUM_ACCURACY_M = 5;
 const MAXIMUM_ACCURACY_WIDTHS = 0.5;
+// The map's initial scale follows the width, and so does the reach of the lines.
+const DRAWING_RADIUS_WIDTHS = 25;
+const MINIMUM_DRAWING_RADIUS_M = 300;
 const DRAWING_TOLERANCE_M = 0.03;
 
 // The offset at which each light comes on. Narrow implements scale them down.
@@ -69,6 +72,7 @@ export function createGuidance({course, job, shiftM = 0}) {
         Math.ceil((reference.maximumOffsetM - firstOffsetM) / spacingM) - 1;
     const marginM =
         spacingM * (hasLaps ? LAP_MARGIN_SPACINGS : CURVE_MARGIN_SPACINGS);
+    const drawingRadiusM = Math.max(MINIMUM_DRAWING_RADIUS_M, DRAWING_RADIUS_WIDTHS * widthM);
     let facing = null;
     let latest = null;
 
@@ -80,6 +84,7 @@ export function createGuidance({course, job, shiftM = 0}) {
     function selectLineIndex(acrossM, previousIndex) {
         const exactIndex = (acrossM - firstOffsetM) / spacingM;
         if (
+            previousIndex !== undefined &&
             Math.abs(exactIndex - previousIndex) <
             0.5 + LINE_HYSTERESIS_SPACINGS
         ) {
@@ -116,10 +121,7 @@ export function createGuidance({course, job, shiftM = 0}) {
             previous: isFollowing ? previous.location : null,
             marginM
         });
-        const lineIndex = selectLineIndex(
-            location.acrossM,
-            isFollowing ? previous.lineIndex : NaN
-        );
+        const lineIndex = selectLineIndex(location.acrossM, previous?.lineIndex);
         const errorM = location.acrossM - getOffsetM(lineIndex);
         const distanceM = Math.abs(errorM);
         const isRightOfLine =
@@ -154,15 +156,15 @@ export function createGuidance({course, job, shiftM = 0}) {
 
     /**
      * Steps that return the `[lon, lat]` pieces of the line `indexOffset` from the
-     * active one of a Steering, within `radiusM` of the implement and in the field.
+     * active one of a Steering, within `drawingRadiusM` of the implement and in the field.
      */
-    function* buildLine({lineIndex, point, location}, indexOffset, radiusM) {
+    function* buildLine({lineIndex, point, location}, indexOffset) {
         const index = lineIndex + indexOffset;
         if (index < minimumIndex || index > maximumIndex) {
             return [];
         }
         const pieces = yield* reference.buildParallel(getOffsetM(index), {
-            circle: {center: point, radiusM},
+            circle: {center: point, radiusM: drawingRadiusM},
             isVisible: course.isInField,
             location: indexOffset === 0 ? location : null
         });
@@ -179,5 +181,5 @@ export function createGuidance({course, job, shiftM = 0}) {
         return shiftM + (exactIndex - Math.round(exactIndex)) * spacingM;
     }
 
-    return {line, getSteering, buildLine, getShiftM};
+    return {line, drawingRadiusM, getSteering, buildLine, getShiftM};
 }

@@ -8,6 +8,7 @@ import {
     FIELD_QUERY
 } from '../../hooks/fieldQueries';
 import useCurrentMinute from '../../hooks/useCurrentMinute';
+import useGuidanceLines from '../../hooks/useGuidanceLines';
 import useQuery from '../../hooks/useQuery';
 import BoundarySheet from '../boundary/components/BoundarySheet';
 import {ActionTile, Banner, Button, MapScreen, spacing} from '../components';
@@ -29,6 +30,7 @@ const FieldScreen = ({navigation, route}) => {
     const {fieldId} = route.params;
     const {value, status, retry} = useQuery(FIELD_QUERY, fieldId);
     const flags = useQuery(FIELD_FLAGS_QUERY, fieldId).value ?? [];
+    const lineCount = useGuidanceLines({fieldId}).value?.length ?? 0;
     const activityByField = useQuery(
         FIELD_ACTIVITY_QUERY,
         useCurrentMinute()
@@ -124,7 +126,7 @@ const FieldScreen = ({navigation, route}) => {
             />
             <DeleteFieldDialog
                 field={field}
-                flagCount={flags.length}
+                flagCount={flags.length} lineCount={lineCount}
                 isVisible={fieldToDelete !== null}
                 onClose={() => setFieldToDelete(null)}
                 onDeleted={navigation.goBack}

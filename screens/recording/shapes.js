@@ -1,4 +1,3 @@
-import {buildParallelLine} from '../../geometry/guidanceLine';
 import {getDestination} from '../../geometry/measure';
 import {getMetersPerPixel} from '../../geometry/mercator';
 import {palette} from '../components';
@@ -16,8 +15,6 @@ export const DOT_VERTICES = Array.from({length: 16}, (_, index) => [
     10 * Math.sin((index * Math.PI) / 8),
     10 * Math.cos((index * Math.PI) / 8)
 ]);
-const NEIGHBOR_LINE_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
-const LINE_HALF_LENGTH_M = 1250;
 
 const toCoordinate = ({lat, lon}) => [lon, lat];
 
@@ -60,21 +57,6 @@ export function getPaintShape(polygon) {
     return paintShapes.get(polygon);
 }
 
-/** The active line and its neighbors, centered `alongM` from A. */
-export const buildGuidanceLines = ({line, widthM, lineIndex, alongM}) =>
-    NEIGHBOR_LINE_OFFSETS.map(offset => ({
-        id: offset === 0 ? 'guidance-active' : `guidance-neighbor${offset}`,
-        coordinates: buildParallelLine(line, {
-            widthM,
-            lineIndex: lineIndex + offset,
-            startM: alongM - LINE_HALF_LENGTH_M,
-            endM: alongM + LINE_HALF_LENGTH_M
-        }),
-        color: offset === 0 ? palette.guidance : palette.guidanceInactive,
-        width: offset === 0 ? 3 : 1.5,
-        isDashed: offset !== 0,
-        zIndex: Z_INDEXES.lines
-    }));
 
 export const buildPointAMarker = (position, zoom) =>
     buildSymbol({

@@ -97,6 +97,14 @@ export function createFieldService({database, documents, clock, createId}) {
         return null;
     }
 
+    /** The owner of a new flag or line. A `fieldId` that names no field counts as absent. */
+    async function resolveParent({fieldId = null, jobId = null}) {
+        const summaries = fieldId ? await listFields() : [];
+        return summaries.some(summary => summary.id === fieldId)
+            ? {fieldId, jobId: null}
+            : {fieldId: null, jobId};
+    }
+
     return {
         createField: async values => (await createFields([values]))[0],
         createFields,
@@ -106,6 +114,7 @@ export function createFieldService({database, documents, clock, createId}) {
         getField: collection.getDocument,
         listFields,
         findFieldAt,
+        resolveParent,
         getActivityByField: () => readFieldActivity(database, clock.getTime()),
         subscribe: collection.subscribe,
         dispose: unsubscribe

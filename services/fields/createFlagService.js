@@ -18,17 +18,9 @@ function normalizeFlagDetails({type, note}) {
 export function createFlagService({documents, fields, clock, createId}) {
     const collection = documents.getCollection('flag');
 
-    /** A `fieldId` that names no field counts as absent, so pass the `jobId` too. */
-    async function resolveParent({fieldId = null, jobId = null}) {
-        const summaries = fieldId ? await fields.listFields() : [];
-        return summaries.some(summary => summary.id === fieldId)
-            ? {fieldId, jobId: null}
-            : {fieldId: null, jobId};
-    }
-
     async function createFlag(values) {
         const {lat, lon} = values;
-        const parent = await resolveParent(values);
+        const parent = await fields.resolveParent(values);
         if (!parent.fieldId && !parent.jobId) {
             throw new ApplicationError(
                 'invalidFlag',
@@ -53,18 +45,6 @@ export function createFlagService({documents, fields, clock, createId}) {
         return flag;
     }
 
-    /** Resolves to the flags of the field and those of the job, the oldest first. */
-    async function listFlags({fieldId, jobId}) {
-        const flagLists = await Promise.all(
-            [fieldId, jobId]
-                .filter(Boolean)
-                .map(parentId => collection.listDocuments({parentId}))
-        );
-        return flagLists
-            .flat()
-            .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-    }
-
     return {
         createFlag,
         /** Changes the `type` or the `note` that `changes` names. */
@@ -74,7 +54,8 @@ export function createFlagService({documents, fields, clock, createId}) {
                 ...normalizeFlagDetails({...flag, ...changes})
             })),
         deleteFlag: id => collection.deleteDocuments([id]),
-        listFlags,
+        /** Resolves to the flags of the field and those of the job, the oldest first. */
+        listFlags: ({fieldId, jobId}) => collection.listChildren([fieldId, jobId]),
         subscribe: collection.subscribe
     };
 }

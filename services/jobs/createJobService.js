@@ -176,19 +176,6 @@ export function createJobService({
 
     subscribeDrafts({database, documents, jobQueue, editJob});
 
-    async function setGuidanceLine(jobId, guidanceLine) {
-        await database.runTransaction(async connection => {
-            const job = await requireJob(connection, jobId);
-            if (!isEqual(guidanceLine, job.guidanceLine)) {
-                await reviseJob(connection, jobId, {
-                    guidanceLine,
-                    updatedAt: getTimestamp()
-                });
-            }
-        });
-        jobEvents.emit({type: 'saved', jobId});
-    }
-
     const deleteJob = (jobId, {inTransaction} = {}) =>
         jobQueue.enqueue(jobId, () =>
             passWriter.runBetweenWrites(async () => {
@@ -213,7 +200,6 @@ export function createJobService({
         updateJob,
         setJobField: (jobId, field, options) =>
             updateJob(jobId, {}, {...options, field}),
-        setGuidanceLine,
         deleteJob,
         getJob: jobId => findJob(database, jobId),
         listJobs: ({search, limit, offset} = {}) =>

@@ -9,6 +9,10 @@ import {isDeletedElsewhere} from './documentRules';
 
 const indexById = items => new Map(items.map(item => [item.id, item]));
 
+// Each device derives a migrated line for itself, which is no edit to keep.
+const hasOwnEdit = (localContent, cloudContent) =>
+    !localContent.isMigrated && !isEqual(localContent, cloudContent);
+
 /** Reads `{local, backup}` by id again, since either may have changed during a request. */
 async function readCurrentStates(connection, userId, items) {
     const ids = items.map(item => item.id);
@@ -59,7 +63,7 @@ export function createDocumentDownloader({api, createId, documents}) {
             const isConflict =
                 local &&
                 hasLocalChanges(backup, local) &&
-                !isEqual(JSON.parse(local.content), content);
+                hasOwnEdit(JSON.parse(local.content), content);
             return isConflict ? [createCopy(local, backup)] : [];
         });
 

@@ -145,6 +145,19 @@ export function createDocumentStore({database}) {
             await inTransaction?.(writer.connection);
         });
 
+    async function listDocuments(kind, {parentId, omittedMember} = {}) {
+        const rows = await listDocumentContents(database, {kind, parentId, omittedMember});
+        return runSteps(decodeDocuments(rows));
+    }
+
+    /** The children of those `parentIds` that are present, the oldest first. */
+    async function listChildren(kind, parentIds) {
+        const lists = await Promise.all(
+            parentIds.filter(Boolean).map(parentId => listDocuments(kind, {parentId}))
+        );
+        return lists.flat().sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+    }
+
     const subscribeToKind = (kind, listener) =>
         emitter.subscribe(allChanges => {
             const changes = allChanges.filter(change => change.kind === kind);
@@ -157,17 +170,11 @@ export function createDocumentStore({database}) {
             }
         });
 
-    /** The documents of one `kind` of database/documents.js. Lists are in no defined order. */
+    /** The documents of one `kind` of database/documents.js. `listDocuments` has no defined order. */
     const getCollection = kind => ({
         getDocument: id => readDocument(database, kind, id),
-        async listDocuments({parentId, omittedMember} = {}) {
-            const rows = await listDocumentContents(database, {
-                kind,
-                parentId,
-                omittedMember
-            });
-            return runSteps(decodeDocuments(rows));
-        },
+        listDocuments: options => listDocuments(kind, options),
+        listChildren: parentIds => listChildren(kind, parentIds),
         saveDocument: (document, options) =>
             saveDocuments(kind, [document], options),
         saveDocuments: (documents, options) =>

@@ -11,6 +11,7 @@ import {Banner, Dialog} from '../../components';
 const DeleteFieldDialog = ({
     field,
     flagCount,
+    lineCount,
     isVisible,
     onClose,
     onDeleted
@@ -42,6 +43,7 @@ const DeleteFieldDialog = ({
                               count: flagCount
                           })
                         : t('Its boundary goes with it.'),
+lineCount > 0 && t('So do its {{count}} guidance lines.', {count: lineCount}),
                     t('Its jobs stay, with their totals.'),
                     isAutoBackupOn &&
                         t('Auto backup deletes it on your other devices too.')

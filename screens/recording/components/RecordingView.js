@@ -59,7 +59,7 @@ const RecordingView = ({job, shouldStart}) => {
         isRecording,
         isContinuing: shouldStart || job.status === 'finished'
     });
-    const {guidance, pointA} = guidanceControls;
+    const {guidance, draft} = guidanceControls;
     const status = getStatus(job, isRecording);
     const Overlay = isLandscape ? LandscapeOverlay : PortraitOverlay;
 
@@ -99,14 +99,14 @@ const RecordingView = ({job, shouldStart}) => {
         guidanceBar: !problem && (
             <>
                 {guidance && <Lightbar guidance={guidance} status={status} />}
-                {pointA && <BaselineBar pointA={pointA} />}
+                {draft && <BaselineBar draft={draft} />}
             </>
         ),
         notices: (
             <Notices
                 job={job}
                 isRecording={isRecording}
-                guidance={guidance}
+                guidanceControls={guidanceControls}
                 resumePoint={resumePoint}
                 isHeadingUp={camera.isHeadingUp}
                 boundary={fieldLayers.boundary}
@@ -128,7 +128,7 @@ const RecordingView = ({job, shouldStart}) => {
                 camera={camera}
                 guidance={guidance}
                 fieldLayers={fieldLayers}
-                pointA={pointA}
+                pointA={draft?.pointA}
                 resumePoint={resumePoint}
                 padding={padding}
             />

@@ -1,80 +1,94 @@
 import {useMemo, useState} from 'react';
-import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector, useStore} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 
-import {createGuidance} from '../../../geometry/guidance';
-import {
-    createGuidanceLine,
-    shiftGuidanceLine
-} from '../../../geometry/guidanceLine';
+import {createCourse} from '../../../geometry/guidance/createCourse';
+import {createGuidance} from '../../../geometry/guidance/createGuidance';
 import useAction from '../../../hooks/useAction';
+import useQuery from '../../../hooks/useQuery';
 import useServices from '../../../hooks/useServices';
-import {selectFix} from '../../../reducers/location_reducer';
-import {
-    pointAChanged,
-    selectPointA
-} from '../../../reducers/recording_view_reducer';
+import {selectLineDraft} from '../../../reducers/line_draft_reducer';
+import {selectSteering} from '../selectors';
 
-/** Returns the earlier object for as long as `value` is deeply equal to it. */
-function useStableValue(value) {
-    const [stableValue, setStableValue] = useState(value);
-    const sharedValue = copyWithStructuralSharing(stableValue, value);
-    if (sharedValue !== stableValue) {
-        setStableValue(sharedValue);
+const JOB_GUIDANCE_QUERY = {
+    read: ({guidanceLines}, jobId) => guidanceLines.readJobGuidance(jobId),
+    subscribe: ({guidanceLines}, jobId, listener) => guidanceLines.subscribe(listener)
+};
+const NO_GUIDANCE = {lines: [], line: null, shiftM: 0, offeredLine: null};
+
+// Translation keys.
+const ERROR_MESSAGES = {
+    weakSignal: 'GPS is too weak for a line. Wait for a better signal.',
+    baselineTooShort: 'B is too close to A. Drive farther, then tap B again.',
+    curveTooNoisy:
+        'GPS jumped too much to give a smooth curve. Under Tools, cancel point A and try again in the open.',
+    curveCrossesItself:
+        'This curve crosses itself. Under Tools, cancel point A and drive one pass without a loop.',
+    arcTooShort:
+        'That is too little of the circle to find its center. Keep driving, then tap B again.',
+    arcNotRound:
+        'That drive is not a circle. Under Tools, cancel point A and follow one wheel track, or set a curve.'
+};
+
+/** Each read gives a new line object, but a line's shape never changes: only another id needs another Course. */
+function useCourse(line, boundary) {
+    const [shownLine, setShownLine] = useState(line);
+    if (shownLine?.id !== line?.id) {
+        setShownLine(line);
     }
-    return sharedValue;
+    return useMemo(
+        () =>
+            shownLine && (boundary || shownLine.kind !== 'boundary')
+                ? createCourse(shownLine, boundary)
+                : null,
+        [shownLine, boundary]
+    );
 }
 
-/** The job's A-B guidance, or the point A that waits for its B, and their commands. */
-export default function useGuidance(
-    {id: jobId, guidanceLine, widthM},
-    boundary
-) {
+/** The job's guidance, or the `draft` that waits for its B; the saved lines; and their commands. */
+export default function useGuidance({id: jobId, widthM, implement}, boundary) {
     const {t} = useTranslation();
-    const {jobs} = useServices();
+    const {guidanceLines, lineDraft} = useServices();
     const store = useStore();
-    const dispatch = useDispatch();
-    const pointA = useSelector(state => selectPointA(state, jobId));
-    const setPointA = position =>
-        dispatch(pointAChanged({jobId, pointA: position}));
-    const getFix = () => selectFix(store.getState());
-
-    // Each read of the job gives a new line object; an equal one must not
-    // reset the active line and the direction of travel.
-    const line = useStableValue(guidanceLine);
+    const draft = useSelector(state => selectLineDraft(state, jobId));
+    const {lines, line, shiftM, offeredLine} =
+        useQuery(JOB_GUIDANCE_QUERY, jobId).value ?? NO_GUIDANCE;
+    const course = useCourse(line, boundary);
+    const {sideOffsetM, plannedOverlapM} = implement ?? {};
     const guidance = useMemo(
-        () => line && createGuidance({line, widthM, boundary}),
-        [line, widthM, boundary]
+        () =>
+            course &&
+            createGuidance({
+                course,
+                job: {widthM, implement: {sideOffsetM, plannedOverlapM}},
+                shiftM
+            }),
+        [course, widthM, sideOffsetM, plannedOverlapM, shiftM]
     );
-
-    const markB = useAction(
-        () => jobs.setGuidanceLine(jobId, createGuidanceLine(pointA, getFix())),
-        {
-            getErrorMessage: error =>
-                error.code === 'baselineTooShort'
-                    ? t('B is too close to A. Drive farther, then tap B again.')
-                    : undefined
-        }
-    );
-    const shiftLine = useAction(() =>
-        jobs.setGuidanceLine(
-            jobId,
-            shiftGuidanceLine(guidance.line, widthM, getFix())
-        )
-    );
-    const clearLine = useAction(async () => {
-        setPointA(null);
-        await jobs.setGuidanceLine(jobId, null);
+    const {run} = useAction(command => command(), {
+        getErrorMessage: ({code}) => ERROR_MESSAGES[code] && t(ERROR_MESSAGES[code])
     });
 
+    async function shiftLine() {
+        const steering = selectSteering(store.getState(), guidance);
+        if (steering) {
+            await guidanceLines.setShift(jobId, guidance.getShiftM(steering));
+        }
+    }
+
     return {
-        guidance,
-        pointA: guidance ? null : pointA,
-        markA: () => setPointA(getFix()),
-        cancelA: () => setPointA(null),
-        markB: markB.run,
-        shiftLine: shiftLine.run,
-        clearLine: clearLine.run
+        guidance: draft ? null : guidance,
+        draft,
+        lines,
+        line,
+        isShifted: shiftM !== 0,
+        offeredLine: draft ? null : offeredLine,
+        markA: kind => run(() => lineDraft.startDraft(jobId, kind)),
+        cancelA: () => run(lineDraft.cancelDraft),
+        markB: () => run(lineDraft.finishDraft),
+        createLine: shape => run(() => guidanceLines.createLine(jobId, shape)),
+        selectLine: nextLine => run(() => guidanceLines.selectLine(jobId, nextLine)),
+        shiftLine: () => run(shiftLine),
+        resetShift: () => run(() => guidanceLines.setShift(jobId, 0))
     };
 }

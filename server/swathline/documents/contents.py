@@ -4,6 +4,7 @@ import json
 from typing import Any
 
 from swathline.documents.field_schemas import FieldContent, FlagContent
+from swathline.documents.guidance_schemas import GuidanceLineContent
 from swathline.documents.implement_schemas import ImplementContent, MixContent
 from swathline.documents.schemas import MAXIMUM_CONTENT_BYTES, DocumentKind
 from swathline.schemas import ApiModel
@@ -12,6 +13,7 @@ from swathline.schemas import ApiModel
 CONTENT_MODELS: dict[DocumentKind, type[ApiModel]] = {
     "field": FieldContent,
     "flag": FlagContent,
+    "guidanceLine": GuidanceLineContent,
     "implement": ImplementContent,
     "mix": MixContent,
 }

@@ -50,20 +50,25 @@ class FieldContent(ApiModel):
     boundary: Boundary
 
 
-class FlagContent(ApiModel):
-    """A marked spot. It belongs to a field, or to its job when that has none."""
+class ChildContent(ApiModel):
+    """A document that belongs to a field, or to its job when that has none."""
 
     id: UUID
     field_id: UUID | None
     job_id: UUID | None
-    type: Literal["rock", "wetSpot", "weeds", "other"]
-    note: Notes | None
-    lat: Latitude
-    lon: Longitude
-    created_at: Timestamp
 
     @model_validator(mode="after")
     def check_parent(self) -> Self:
         if (self.field_id is None) == (self.job_id is None):
             raise ValueError("exactly one of fieldId and jobId must be set")
         return self
+
+
+class FlagContent(ChildContent):
+    """A marked spot."""
+
+    type: Literal["rock", "wetSpot", "weeds", "other"]
+    note: Notes | None
+    lat: Latitude
+    lon: Longitude
+    created_at: Timestamp

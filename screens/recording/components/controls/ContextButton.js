@@ -3,14 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {selectHasGoodSignal} from '../../../../reducers/location_reducer';
+import {hasDraftFailed} from '../../../../utils/lineKinds';
 import {palette} from '../../../components';
 import MapButton from '../../../map/components/MapButton';
 
-/** Center while the map is moved away, otherwise B or Shift while there is a use for it. */
+/** Center while the map is moved away, otherwise A, B or Shift while there is a use for it. */
 const ContextButton = ({camera, guidanceControls}) => {
     const {t} = useTranslation();
     const hasGoodSignal = useSelector(selectHasGoodSignal);
-    const {guidance, pointA, markB, shiftLine} = guidanceControls;
+    const {guidance, draft, markA, markB, shiftLine} = guidanceControls;
 
     if (!camera.isFollowing) {
         return (
@@ -24,7 +25,18 @@ const ContextButton = ({camera, guidanceControls}) => {
             />
         );
     }
-    if (pointA) {
+    if (draft && hasDraftFailed(draft)) {
+        return (
+            <MapButton
+                icon="alpha-a-circle"
+                caption={t('Set A')}
+                color={palette.guidance}
+                isDisabled={!hasGoodSignal}
+                onPress={() => markA(draft.kind)}
+            />
+        );
+    }
+    if (draft) {
         return (
             <MapButton
                 icon="alpha-b-circle"

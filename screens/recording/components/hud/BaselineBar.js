@@ -1,24 +1,27 @@
 import React from 'react';
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
-import {MINIMUM_BASELINE_M} from '../../../../geometry/guidanceLine';
-import {getDistanceM} from '../../../../geometry/measure';
-import {selectFix} from '../../../../reducers/location_reducer';
 import {palette, radii, spacing} from '../../../components';
 import OverlayText from '../../../map/components/OverlayText';
 import OverlayPanel from '../OverlayPanel';
 import {LIGHTBAR_HEIGHT} from './Lightbar';
 
+// Translation keys, by the draft's status or else its kind.
+const MESSAGES = {
+    ready: 'Tap B at the end of the pass',
+    curveHasGap: 'GPS missed part of the curve. Set A again.',
+    curveTooLong: 'This curve is too long. Set A again.',
+    straight: 'A is set. Drive a straight pass.',
+    curve: 'A is set. Drive the curve.',
+    circle: 'Drive a quarter circle or more, then tap B'
+};
+
 /** Takes the lightbar's position between the taps on A and B. */
-const BaselineBar = ({pointA}) => {
+const BaselineBar = ({draft: {kind, status}}) => {
     const {t} = useTranslation();
-    const isFarEnough = useSelector(
-        state =>
-            getDistanceM(pointA, selectFix(state) ?? pointA) >=
-            MINIMUM_BASELINE_M
-    );
+    // Whether an arc is long enough shows only when a circle is fitted to it.
+    const message = (kind !== 'circle' && MESSAGES[status]) || MESSAGES[kind];
 
     return (
         <OverlayPanel style={styles.panel}>
@@ -27,9 +30,7 @@ const BaselineBar = ({pointA}) => {
                 aria-live="polite"
                 color={palette.guidance}
                 style={styles.text}>
-                {isFarEnough
-                    ? t('Tap B at the end of the pass')
-                    : t('A is set. Drive a straight pass.')}
+{t(message)}
             </OverlayText>
         </OverlayPanel>
     );

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {LIGHTS_PER_SIDE} from '../../../../geometry/guidance';
+import {LIGHTS_PER_SIDE} from '../../../../geometry/guidance/createGuidance';
 import useLayout from '../../../../hooks/useLayout';
 import useUnits from '../../../../hooks/useUnits';
 import {joinQuantity} from '../../../../utils/format';
@@ -23,6 +23,13 @@ const LIGHT_SIZE = 20;
 const ARROW_SIZE = 24;
 const TABLET_SCALE = 1.5;
 
+// Translation keys.
+const BLANK_REASONS = {
+    far: 'Far from the lines',
+    crossing: 'Crossing the lines',
+    headingUnknown: 'Drive ahead to start steering'
+};
+
 /** Why the lightbar shows no steering, as a translation key, or null. */
 function getBlankReason(steering, status) {
     if (status === 'paused' || status === 'finished') {
@@ -31,10 +38,7 @@ function getBlankReason(steering, status) {
     if (steering === null) {
         return 'No steering without GPS';
     }
-    if (steering.isFar) {
-        return 'Far from the A-B line';
-    }
-    return steering.isCrossing ? 'Crossing the lines' : null;
+    return BLANK_REASONS[steering.blankReason] ?? null;
 }
 
 function describeSteering(steering, distance, t) {
@@ -125,8 +129,9 @@ const Lightbar = ({guidance, status}) => {
     const isOnLine = steering?.lightCount === 0;
     const activeColor = isOnLine ? palette.goodSignal : palette.guidance;
     const color = steering?.isAccurate ? activeColor : palette.overlayDimmed;
+    const passLabel = guidance.line.kind === 'boundary' ? 'Lap {{number}}' : 'Pass {{number}}';
     const caption = steering
-        ? t('Pass {{number}}', {number: steering.passNumber})
+        ? t(passLabel, {number: steering.passNumber})
         : t(blankReason);
 
     return (

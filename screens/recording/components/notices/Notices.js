@@ -6,6 +6,7 @@ import {selectLocationProblem} from '../../../../reducers/location_reducer';
 import {spacing} from '../../../components';
 import useAlerts from '../../hooks/useAlerts';
 import useBackgroundAlert from '../../hooks/useBackgroundAlert';
+import useLineOfferAlert from '../../hooks/useLineOfferAlert';
 import useOtherJobAlert from '../../hooks/useOtherJobAlert';
 import useOverlapAlert from '../../hooks/useOverlapAlert';
 import Alert from './Alert';
@@ -23,7 +24,7 @@ import SignalChip from './SignalChip';
 const Notices = ({
     job,
     isRecording,
-    guidance,
+    guidanceControls,
     resumePoint,
     isHeadingUp,
     boundary,
@@ -35,9 +36,10 @@ const Notices = ({
     const otherJobAlert = useOtherJobAlert(job.id);
     const backgroundAlert = useBackgroundAlert();
     const overlapAlert = useOverlapAlert(job, isRecording);
+    const lineOfferAlert = useLineOfferAlert(job, guidanceControls);
     const jobAlerts = problem
         ? []
-        : [otherJobAlert, backgroundAlert, overlapAlert];
+        : [otherJobAlert, backgroundAlert, overlapAlert, lineOfferAlert];
     const {droppedFlag} = flagDrop;
     // The dropped flag's panel is brief, so only an error's title shares the room with it.
     const alert = [...recorderAlerts, ...jobAlerts].find(
@@ -61,7 +63,7 @@ const Notices = ({
                 <PermissionCard problem={problem} isRecording={isRecording} />
             ) : (
                 <View style={styles.chips}>
-                    <SignalChip guidance={guidance} isRecording={isRecording} />
+                    <SignalChip guidance={guidanceControls.guidance} isRecording={isRecording} />
                     {boundary && <OutsideChip boundary={boundary} />}
                     {resumePoint && (
                         <ResumeChip

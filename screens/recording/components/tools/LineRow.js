@@ -1,53 +1,30 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
-import {selectHasGoodSignal} from '../../../../reducers/location_reducer';
-import {ListRow, palette} from '../../../components';
+import {ListRow} from '../../../components';
 
-/** Begins, cancels or clears the A-B line. `onDone` follows a command that needs no confirmation. */
-const LineRow = ({controls, onClear, onDone}) => {
+/** Opens the guidance lines with `onOpen` or, between A and B, cancels A and calls `onDone`. */
+const LineRow = ({controls, onOpen, onDone}) => {
     const {t} = useTranslation();
-    const hasGoodSignal = useSelector(selectHasGoodSignal);
 
-    const runCommand = command => {
-        command();
+    const handleCancel = () => {
+        controls.cancelA();
         onDone();
     };
 
-    if (controls.guidance) {
-        return (
-            <ListRow
-                icon="close-circle-outline"
-                title={t('Clear the A-B line')}
-                description={t('Then you can set another')}
-                color={palette.error}
-                onPress={onClear}
-            />
-        );
-    }
-    if (controls.pointA) {
-        return (
-            <ListRow
-                icon="close-circle-outline"
-                title={t('Cancel point A')}
-                trailing={null}
-                onPress={() => runCommand(controls.cancelA)}
-            />
-        );
-    }
-    return (
+    return controls.draft ? (
         <ListRow
-            icon="alpha-a-circle"
-            title={t('Set point A')}
-            description={
-                hasGoodSignal
-                    ? t('Starts an A-B line to steer by')
-                    : t('An A-B line needs good GPS')
-            }
-            isDisabled={!hasGoodSignal}
+            icon="close-circle-outline"
+            title={t('Cancel point A')}
             trailing={null}
-            onPress={() => runCommand(controls.markA)}
+            onPress={handleCancel}
+        />
+    ) : (
+        <ListRow
+            icon="steering"
+            title={t('Guidance line')}
+            description={controls.line?.name ?? t('Set a line to steer by')}
+            onPress={onOpen}
         />
     );
 };

@@ -6,14 +6,15 @@ import {selectPreferences} from '../../../../reducers/preferences_reducer';
 import {BottomSheet, Divider, ListRow, SwitchRow} from '../../../components';
 import {MAP_STYLES} from '../../../map/mapStyles';
 import MapStyleSheet from '../../../map/MapStyleSheet';
-import ClearLineDialog from './ClearLineDialog';
+import EdgeSheet from './EdgeSheet';
 import FieldRows from './FieldRows';
 import LineRow from './LineRow';
+import LinesSheet from './LinesSheet';
 import SoundRows from './SoundRows';
 import TonesSheet from './TonesSheet';
 import ZoomRow from './ZoomRow';
 
-/** The Tools sheet, and the sheets and dialogs that its rows open in its place. */
+/** The Tools sheet, and the sheets that its rows open in its place. */
 const Tools = ({isVisible, onClose, camera, guidanceControls, fieldLayers}) => {
     const {t} = useTranslation();
     const mapStyle = useSelector(state => selectPreferences(state).mapStyle);
@@ -34,7 +35,7 @@ const Tools = ({isVisible, onClose, camera, guidanceControls, fieldLayers}) => {
                 onClose={onClose}>
                 <LineRow
                     controls={guidanceControls}
-                    onClear={() => openOverlay('clearLine')}
+                    onOpen={() => openOverlay('lines')}
                     onDone={onClose}
                 />
                 <Divider />
@@ -71,11 +72,12 @@ const Tools = ({isVisible, onClose, camera, guidanceControls, fieldLayers}) => {
                 isVisible={overlayName === 'mapStyle'}
                 onClose={closeOverlay}
             />
-            <ClearLineDialog
-                isVisible={overlayName === 'clearLine'}
-                onConfirm={guidanceControls.clearLine}
-                onClose={closeOverlay}
-            />
+            {overlayName === 'lines' && (
+                <LinesSheet controls={guidanceControls} boundary={fieldLayers.boundary} onPickEdge={() => setOverlayName('edges')} onClose={closeOverlay} />
+            )}
+            {overlayName === 'edges' && fieldLayers.boundary && (
+                <EdgeSheet boundary={fieldLayers.boundary} onSelect={guidanceControls.createLine} onClose={closeOverlay} />
+            )}
         </>
     );
 };
