@@ -6,6 +6,7 @@ import backup from './backup_reducer';
 import boundaryDrive from './boundary_drive_reducer';
 import connectivity from './connectivity_reducer';
 import coverage from './coverage_reducer';
+import lineDraft from './line_draft_reducer';
 import location from './location_reducer';
 import offlineMaps from './offline_maps_reducer';
 import preferences, {PREFERENCE_MIGRATIONS} from './preferences_reducer';
@@ -29,6 +30,7 @@ export function createRootReducer(preferenceStorage) {
         boundaryDrive,
         connectivity,
         coverage,
+        lineDraft,
         location,
         offlineMaps,
         preferences: persistReducer(persistence, preferences),

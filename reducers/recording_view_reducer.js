@@ -35,11 +35,8 @@ const recordingViewSlice = createSlice({
     }
 });
 
-export const {
-    overlapWarningChanged,
-    previousJobToggled,
-    workSampleAdded
-} = recordingViewSlice.actions;
+export const {overlapWarningChanged, previousJobToggled, workSampleAdded} =
+    recordingViewSlice.actions;
 
 /** `{jobId, widthM, isDismissed}` once GPS has been too coarse for the job's current width, or null. */
 export function selectOverlapWarning(state, {id, widthM}) {

@@ -58,7 +58,10 @@ const AppNavigator = () => {
                 />
                 <Stack.Screen name="FieldFlags" component={FieldFlagsScreen} />
                 <Stack.Screen name="JobFlags" component={JobFlagsScreen} />
-<Stack.Screen name="GuidanceLines" component={GuidanceLinesScreen} />
+                <Stack.Screen
+                    name="GuidanceLines"
+                    component={GuidanceLinesScreen}
+                />
                 <Stack.Screen
                     name="FieldForm"
                     component={FieldFormScreen}

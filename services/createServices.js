@@ -48,8 +48,19 @@ export function createLocalServices({
     const documents = createDocumentStore({database});
     const fields = createFieldService({database, documents, clock, createId});
     const flags = createFlagService({documents, fields, clock, createId});
-    const guidanceLines = createGuidanceLineService({database, documents, fields, clock, createId});
-    const lineDraft = createLineDraftService({database, location, guidanceLines, jobEvents});
+    const guidanceLines = createGuidanceLineService({
+        database,
+        documents,
+        fields,
+        clock,
+        createId
+    });
+    const lineDraft = createLineDraftService({
+        database,
+        location,
+        guidanceLines,
+        jobEvents
+    });
     const coverage = createCoverageService({
         database,
         clock,

@@ -32,4 +32,5 @@ export const getEdgeName = outwardDeg =>
     EDGE_NAMES[Math.round((outwardDeg + 360) / 45) % EDGE_NAMES.length];
 
 /** Whether a line that is being driven can no longer be completed. */
-export const hasDraftFailed = ({status}) => !['short', 'ready'].includes(status);
+export const hasDraftFailed = ({status}) =>
+    !['short', 'ready'].includes(status);

@@ -8,7 +8,10 @@ export const yieldToEventLoop = () =>
  * Runs a generator to its return value without blocking the thread for much
  * longer than one time slice. The generator may yield its progress, 0 to 1.
  */
-export async function runSteps(steps, {onProgress, sliceMs = TIME_SLICE_MS} = {}) {
+export async function runSteps(
+    steps,
+    {onProgress, sliceMs = TIME_SLICE_MS} = {}
+) {
     let sliceStartMs = performance.now();
     let step = steps.next();
     while (!step.done) {

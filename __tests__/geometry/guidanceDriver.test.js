@@ -1,122 +1,181 @@
-import {DEFAULT_ORIGIN, DEFAULT_START_TIME} from '../../dev/drives';
+import {generateDrive} from '../../dev/drives';
 import {createCoverage} from '../../geometry/coverage/createCoverage';
-import {createFixFilter} from '../../geometry/fixFilter';
-import {createGuidance} from '../../geometry/guidance';
-import {createGuidanceLine} from '../../geometry/guidanceLine';
-import {getGeodesicDestination} from '../support/geodesic';
+import {fitLine} from '../../geometry/guidance/fitLine';
+import {offsetRings} from '../../geometry/polygons/clipping';
+import {getArea} from '../../geometry/polygons/rings';
+import {getDistance} from '../../geometry/polygons/vectors';
+import {runStepsSync} from '../../utils/runSteps';
+import {
+    createArc,
+    createBoundary,
+    createContour,
+    createTestGuidance,
+    NORTH_LINE
+} from '../support/guidance';
+import {driveByLightbar} from '../support/lightbarDriver';
 
-const PASS_COUNT = 8;
-const PASS_STEP_COUNT = 100;
-const STEP_M = 4;
-const TURN_DEG_PER_METER = 3;
-const DAMPING_DEG_PER_METER = 10;
-// Each pass starts off its line and, uncorrected, drifts 14 m from it.
-const ENTRY_ERROR_WIDTHS = 0.15;
-const ENTRY_HEADING_ERROR_DEG = 2;
+const WIDTH_M = 12;
+const PASS_INDEXES = [0, 1, 2, 3, 4, 5];
+const FIELD_LENGTH_M = 600;
+// Each pass begins off its line and at an angle to it, as after a turn.
+const ENTRY_ERROR_M = 1;
+const ENTRY_ERROR_DEG = 3;
+const IRREGULAR_FIELD = [
+    [0, 0],
+    [0, 300],
+    [-40, 420],
+    [30, 560],
+    [220, 640],
+    [400, 610],
+    [560, 660],
+    [700, 540],
+    [730, 330],
+    [640, 190],
+    [620, 20],
+    [380, -90],
+    [90, -80]
+];
 
-/** The distance as the lightbar displays it, positive to the right. */
-function readLightbar({side, lightCount, distanceM}) {
-    const displayedM = lightCount === 0 ? 0 : Math.round(distanceM * 10) / 10;
-    return side === 'left' ? -displayedM : displayedM;
-}
+const getEntryErrorM = index => (index % 3 === 0 ? 1 : -1) * ENTRY_ERROR_M;
 
-/** A driver who turns by what the lightbar shows and by how it changes. */
-function* drivePass({start, bearingDeg, getSteering}) {
-    let fix = {
-        ...start,
-        accuracyM: 1,
-        speedMps: STEP_M,
-        headingDeg: bearingDeg + ENTRY_HEADING_ERROR_DEG
+/** The line that the app makes of a first pass, driven with a phone's jitter. */
+const recordLine = (kind, waypoints) => ({
+    kind,
+    positions: runStepsSync(
+        fitLine(kind, generateDrive(waypoints, {jitterM: 0.3}))
+    )
+});
+
+/** Passes back and forth. The turns lie outside the boundary, so they do not count. */
+function createPassScenario(line, westEdge) {
+    const getEdge = offsetM => westEdge.map(({x, y}) => [x + offsetM, y]);
+    const ring = [
+        ...getEdge(0),
+        ...getEdge(WIDTH_M * (PASS_INDEXES.length - 1)).reverse()
+    ];
+    const toRing = ring.map(([x, y]) => ({x, y})).reverse();
+    return {
+        line,
+        boundary: createBoundary(ring),
+        expectedM2: getArea([toRing]),
+        passes: PASS_INDEXES.map(index => {
+            const isNorthbound = index % 2 === 0;
+            const {x, y} = westEdge.at(isNorthbound ? 0 : -1);
+            return {
+                start: {
+                    x: x + index * WIDTH_M + getEntryErrorM(index),
+                    y: y + (isNorthbound ? -10 : 10)
+                },
+                headingDeg: isNorthbound ? 0 : 180,
+                isDone: position =>
+                    Math.abs(position.y - FIELD_LENGTH_M / 2) >
+                    FIELD_LENGTH_M / 2 + 12
+            };
+        })
     };
-    let previousM = readLightbar(getSteering(fix));
-    for (let step = 0; step <= PASS_STEP_COUNT; step += 1) {
-        yield fix;
-        const readingM = readLightbar(getSteering(fix));
-        const turnDeg =
-            readingM * TURN_DEG_PER_METER +
-            (readingM - previousM) * DAMPING_DEG_PER_METER;
-        const headingDeg = (fix.headingDeg + turnDeg + 360) % 360;
-        previousM = readingM;
-        fix = {
-            ...fix,
-            ...getGeodesicDestination(fix, STEP_M, headingDeg),
-            t: fix.t + 1000,
-            headingDeg
-        };
-    }
 }
 
-/** Each pass starts near one width from where the last ended, in the opposite direction. */
-function coverField({widthM, bearingDeg, getSteering}) {
-    const coverage = createCoverage({widthM});
-    let start = {...DEFAULT_ORIGIN, t: DEFAULT_START_TIME};
+const createLap = start => ({
+    start,
+    headingDeg: 0,
+    isDone: (position, stepCount) =>
+        stepCount > 50 &&
+        position.y >= start.y &&
+        getDistance(position, start) < WIDTH_M
+});
 
-    for (let passIndex = 0; passIndex < PASS_COUNT; passIndex += 1) {
-        const fixFilter = createFixFilter();
-        const fixes = [
-            ...drivePass({
-                start,
-                bearingDeg: (bearingDeg + passIndex * 180) % 360,
-                getSteering
+function createContourScenario() {
+    // Its ends point north, where the passes begin.
+    const contour = createContour({amplitudeM: 20, lengthM: 900})
+        .filter(({y}) => y >= 75 && y <= 675)
+        .map(({x, y}) => ({x, y: y - 75}));
+    return createPassScenario(recordLine('curve', contour), contour);
+}
+
+function createPivotScenario() {
+    const outerRadiusM = 150 + WIDTH_M / 2;
+    const innerRadiusM = outerRadiusM - PASS_INDEXES.length * WIDTH_M;
+    const createRing = radiusM =>
+        createArc({radiusM, sweptDeg: 357}).map(({x, y}) => [x, y]);
+    return {
+        line: recordLine('circle', createArc({radiusM: 150, sweptDeg: 120})),
+        boundary: createBoundary(
+            createRing(outerRadiusM).reverse(),
+            createRing(innerRadiusM)
+        ),
+        expectedM2: Math.PI * (outerRadiusM ** 2 - innerRadiusM ** 2),
+        passes: PASS_INDEXES.map(index =>
+            createLap({x: index * WIDTH_M - 150 + getEntryErrorM(index), y: 0})
+        )
+    };
+}
+
+function createLapsScenario() {
+    const ring = [...IRREGULAR_FIELD].reverse();
+    const ringMm = ring.map(([x, y]) => ({x: 1000 * x, y: 1000 * y}));
+    const innerRingsMm = offsetRings([ringMm], -2000 * WIDTH_M, 2);
+    return {
+        line: {kind: 'boundary', positions: []},
+        boundary: createBoundary(ring),
+        expectedM2: (getArea([ringMm]) - getArea(innerRingsMm)) / 1e6,
+        passes: [0, 1].map(index =>
+            createLap({
+                x: (index + 0.5) * WIDTH_M + getEntryErrorM(index),
+                y: 100
             })
-        ];
-        fixes.flatMap(fixFilter.addFix).forEach(coverage.addPoint);
-        const end = fixes.at(-1);
-        const errorWidths = ENTRY_ERROR_WIDTHS * (passIndex % 3 === 0 ? 1 : -1);
-        start = {
-            ...getGeodesicDestination(
-                end,
-                widthM * (1 + errorWidths),
-                bearingDeg + 90
-            ),
-            t: end.t + 30000
-        };
-    }
-    return coverage.getTotals();
+        )
+    };
 }
 
-function createLightbar(widthM, bearingDeg) {
-    const b = getGeodesicDestination(DEFAULT_ORIGIN, 400, bearingDeg);
-    const line = createGuidanceLine(DEFAULT_ORIGIN, b);
-    return createGuidance({line, widthM}).getSteering;
+/** The shares of the ground to cover that are missed and overlapped. */
+function coverField({line, boundary, expectedM2, passes}, createLightbar) {
+    const coverage = createCoverage({widthM: WIDTH_M, boundary});
+    const getSteering = createLightbar(line, boundary);
+    passes.forEach((pass, seed) =>
+        driveByLightbar({
+            ...pass,
+            headingDeg: pass.headingDeg + ENTRY_ERROR_DEG,
+            getSteering,
+            seed
+        }).forEach(point => coverage.addPoint(point))
+    );
+    const {areaM2, overlapM2, missedM2} = coverage.getTotals();
+    return {
+        missedShare: Math.max(missedM2, expectedM2 - areaM2) / expectedM2,
+        overlapShare: overlapM2 / expectedM2
+    };
 }
+
+const createLightbar = (line, boundary) =>
+    createTestGuidance(line, {widthM: WIDTH_M, boundary}).getSteering;
+const createStraightScenario = () =>
+    createPassScenario(NORTH_LINE, createContour({amplitudeM: 0}));
 
 describe.each([
-    [9.144, 0],
-    [18, 115],
-    [27.432, 250]
-])(
-    'steering a %d m implement by the lightbar at %d degrees',
-    (widthM, bearingDeg) => {
-        let totals;
+    ['a straight field', createStraightScenario],
+    ['a contour field', createContourScenario],
+    ['a pivot', createPivotScenario],
+    ['two boundary laps of an irregular field', createLapsScenario]
+])('a driver who sees only the lightbar, in %s,', (_, createScenario) => {
+    let shares;
 
-        beforeAll(() => {
-            const getSteering = createLightbar(widthM, bearingDeg);
-            totals = coverField({widthM, bearingDeg, getSteering});
-        });
-
-        test('covers the field', () => {
-            const fieldM2 = PASS_COUNT * PASS_STEP_COUNT * STEP_M * widthM;
-
-            expect(totals.areaM2 / fieldM2).toBeGreaterThan(0.97);
-        });
-
-        test('overlaps under 2%', () => {
-            expect(totals.overlapM2 / totals.areaM2).toBeLessThan(0.02);
-        });
-
-        test('misses under 1%', () => {
-            expect(totals.missedM2 / totals.areaM2).toBeLessThan(0.01);
-        });
-    }
-);
-
-test('the same driver without the lightbar fails those limits', () => {
-    const {areaM2, overlapM2, missedM2} = coverField({
-        widthM: 18,
-        bearingDeg: 0,
-        getSteering: () => ({side: null, lightCount: 0})
+    beforeAll(() => {
+        shares = coverField(createScenario(), createLightbar);
     });
 
-    expect((overlapM2 + missedM2) / areaM2).toBeGreaterThan(0.03);
+    test('misses under 1%', () => {
+        expect(shares.missedShare).toBeLessThan(0.01);
+    });
+
+    test('overlaps under 2%', () => {
+        expect(shares.overlapShare).toBeLessThan(0.02);
+    });
+});
+
+test('the same driver fails those limits with a lightbar that always reads 0', () => {
+    const {missedShare} = coverField(createStraightScenario(), () => () => ({
+        lightCount: 0
+    }));
+
+    expect(missedShare).toBeGreaterThan(0.05);
 });

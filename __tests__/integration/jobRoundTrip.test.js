@@ -17,6 +17,8 @@ import {
 } from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
 import {createStripField} from '../support/fieldJobs';
+import {createTestField} from '../support/fields';
+import {createContour, NORTH_LINE, toPositions} from '../support/guidance';
 import {
     createMix,
     createSprayer,
@@ -107,7 +109,7 @@ test.each([
             }))
         )
     ],
-    ['record details, pass edits and a guidance line', recordEditedJob],
+    ['record details and pass edits', recordEditedJob],
     [
         'a field that it leaves',
         async application =>
@@ -210,4 +212,32 @@ test('an implement and a mix are the same on a second device', async () => {
         await secondDevice.services.implements.listImplements(),
         await secondDevice.services.mixes.listMixes()
     ]).toEqual([[implement], [mix]]);
+});
+
+test('a guidance line of each kind reaches a second device with its field', async () => {
+    const email = `${createId()}@example.com`;
+    const application = await createDevice(email);
+    const {services} = application;
+    const job = await recordJob(application);
+    const field = await createTestField(services);
+    await services.jobs.setJobField(job.id, field);
+    for (const shape of [
+        {...NORTH_LINE, isEdge: true},
+        {...NORTH_LINE, kind: 'circle'},
+        {kind: 'curve', positions: toPositions(createContour())},
+        {kind: 'boundary'}
+    ]) {
+        await services.guidanceLines.createLine(job.id, shape);
+    }
+    await services.backup.uploadJob(job.id);
+    await services.backup.waitUntilIdle();
+    const secondDevice = await createDevice(email);
+
+    await secondDevice.services.backup.restoreJobs();
+
+    const listLines = ({guidanceLines}) =>
+        guidanceLines.listLines({fieldId: field.id});
+    expect(new Set(await listLines(secondDevice.services))).toEqual(
+        new Set(await listLines(services))
+    );
 });

@@ -1,8 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 
-import {generateStraightDrive} from '../../dev/drives';
-import {createGuidanceLine} from '../../geometry/guidanceLine';
+import {NORTH_LINE} from '../support/guidance';
 import {renderRecordingScreen, tapTool} from '../support/recordingScreen';
 
 const setWindowSize = (width, height) =>
@@ -20,7 +19,9 @@ beforeEach(() => setWindowSize(360, 640));
 
 test('turning the phone keeps every control, reading and a pending point A', async () => {
     const app = await renderRecordingScreen({job: {status: 'recording'}});
-    await tapTool(app, 'Set point A');
+    await tapTool(app, 'Guidance line');
+    await app.tap('New A-B line');
+    await screen.findByRole('button', {name: 'Set B'});
     const portraitLabels = ['button', 'status'].map(listLabels);
 
     await setWindowSize(844, 390);
@@ -30,14 +31,9 @@ test('turning the phone keeps every control, reading and a pending point A', asy
 });
 
 test('with a line, only Tools, Flag and Shift lie on the map', async () => {
-    const fixes = generateStraightDrive({lengthM: 40});
-
     await renderRecordingScreen({
         prepare: ({services}, {id}) =>
-            services.jobs.setGuidanceLine(
-                id,
-                createGuidanceLine(fixes[0], fixes.at(-1))
-            )
+            services.guidanceLines.createLine(id, NORTH_LINE)
     });
 
     expect(listLabels('button')).toEqual([

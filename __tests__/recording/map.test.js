@@ -3,7 +3,6 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {generateFieldDrive, generateStraightDrive} from '../../dev/drives';
 import {createFakeAdapters} from '../../dev/fakes/createFakeAdapters';
 import {getBearingDeg, getDistanceM} from '../../geometry/measure';
-import {createGuidanceLine} from '../../geometry/guidanceLine';
 import {palette} from '../../screens/components';
 import {renderRecordingScreen, tapTool} from '../support/recordingScreen';
 
@@ -238,13 +237,19 @@ test('a fix in a 30,000-fix job renders only the newest of at most 400 polygons'
 }, 240000);
 
 test('a fix renders neither the map, the guidance lines nor the buttons', async () => {
-    const guidanceLine = createGuidanceLine(EAST_DRIVE[0], LAST_FIX);
+    const positions = [EAST_DRIVE[0], LAST_FIX].map(toPosition);
     const {MapView, drive} = await driveEast(
         {
             prepare: ({services}, {id}) =>
-                services.jobs.setGuidanceLine(id, guidanceLine)
+                services.guidanceLines.createLine(id, {
+                    kind: 'straight',
+                    positions
+                })
         },
         EAST_DRIVE.slice(0, 5)
+    );
+    await waitFor(() =>
+        expect(MapView.getPolylines('guidance')).toHaveLength(7)
     );
     // A button builds a new style array whenever it renders.
     const getButtonStyles = () =>

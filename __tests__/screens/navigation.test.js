@@ -81,7 +81,9 @@ describe('Job Detail beneath the Recording screen', () => {
         const app = await continueJob();
         const getOutline = jest.spyOn(app.services.coverage, 'getOutline');
 
-        await act(() => app.services.jobs.setGuidanceLine(app.job.id, null));
+        await act(() =>
+            app.services.jobs.updateJob(app.job.id, {notes: 'Wet'})
+        );
 
         expect(getOutline).not.toHaveBeenCalled();
     });

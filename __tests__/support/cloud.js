@@ -64,7 +64,7 @@ export const recordSprayJob = (
         ageMs
     });
 
-/** A job with every kind of content: a gap, an excluded pass, a trimmed pass and a guidance line. */
+/** A job with every kind of content: a gap, an excluded pass and a trimmed pass. */
 export async function recordEditedJob(application) {
     const {jobs} = application.services;
     const drive = generateStraightDrive({lengthM: 200, noiseM: 1});
@@ -76,11 +76,6 @@ export async function recordEditedJob(application) {
     const [, secondPass, thirdPass] = await jobs.listPasses(id);
     await jobs.excludePass(id, secondPass.id, true);
     await removeRange(jobs, id, thirdPass.id, 20);
-    await jobs.setGuidanceLine(id, {
-        a: {lat: 42.03, lon: -93.62},
-        b: {lat: 42.04, lon: -93.62},
-        shiftM: 0.4
-    });
     return jobs.getJob(id);
 }
 

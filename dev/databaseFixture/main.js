@@ -32,9 +32,11 @@ const FINISHED_JOB = {
     ]
 };
 const GUIDANCE_LINE = {
-    a: {lat: 42.03, lon: -93.62},
-    b: {lat: 42.031, lon: -93.62},
-    shiftM: 0
+    kind: 'straight',
+    positions: [
+        [-93.62, 42.03],
+        [-93.62, 42.031]
+    ]
 };
 
 /** Starts a pass and drives 100 m in 26 fixes, 50 m east of the pass before. */
@@ -62,7 +64,7 @@ async function addFinishedJob(application) {
             range: {startIndex: 11, endIndex: thirdPass.pointCount}
         }
     ]);
-    await jobs.setGuidanceLine(id, GUIDANCE_LINE);
+    await application.services.guidanceLines.createLine(id, GUIDANCE_LINE);
 
     await account.requestSignIn('operator@example.com');
     await account.signInWithCode(application.adapters.backend.outbox[0].code);

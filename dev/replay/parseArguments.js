@@ -11,7 +11,7 @@ import {
 
 const FORMATS = Object.keys(EXPORT_FORMATS);
 
-export const USAGE = `Usage: npm run --silent replay -- TRACK.csv --width-m METERS [--name TEXT] [--remove-road] [--rear-offset-m METERS [--towed]] [--side-offset-m METERS] [--section-widths-m A,B,C] [--auto-shutoff] [--boundary FILE [--field NAME]] [--export ${FORMATS.join(
+export const USAGE = `Usage: npm run --silent replay -- TRACK.csv --width-m METERS [--name TEXT] [--remove-road] [--rear-offset-m METERS [--towed]] [--side-offset-m METERS] [--section-widths-m A,B,C] [--auto-shutoff] [--guidance-line FILE] [--boundary FILE [--field NAME]] [--export ${FORMATS.join(
     '|'
 )} --output FILE]`;
 
@@ -22,6 +22,7 @@ const OPTIONS = {
     export: {type: 'string'},
     output: {type: 'string'},
     'remove-road': {type: 'boolean'},
+    'guidance-line': {type: 'string'},
     boundary: {type: 'string'},
     field: {type: 'string'},
     help: {type: 'boolean'}
@@ -108,6 +109,7 @@ export function parseArguments(args) {
         hasAutoShutoff: values['auto-shutoff'] ?? false,
         name: parseName(values.name, trackPath),
         shouldRemoveRoad: values['remove-road'] ?? false,
+        guidanceLinePath: values['guidance-line'],
         boundaryRequest: parseBoundary(values),
         exportRequest: parseExport(values, trackPath)
     };

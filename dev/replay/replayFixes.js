@@ -25,11 +25,13 @@ export async function replayFixes(
     services,
     fixes,
     details,
-    {field, shouldRemoveRoad} = {}
+    {field, shouldRemoveRoad, onJobCreated} = {}
 ) {
     const {jobs, recorder, adapters} = services;
     adapters.clock.setTime(fixes[0].t);
-    const {id} = await jobs.createJob(details, {field});
+    const job = await jobs.createJob(details, {field});
+    const {id} = job;
+    await onJobCreated?.(job);
     await recorder.start(id);
     for (const batch of splitIntoBatches(fixes)) {
         if (recorder.getState().recordingJobId === null) {

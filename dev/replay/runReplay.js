@@ -7,6 +7,7 @@ import {readFieldsFromPath} from '../inspectBoundaries/readFieldsFromPath';
 import {launchServices} from './launchServices';
 import {parseTrack} from './parseTrack';
 import {replayFixes} from './replayFixes';
+import {readLineShape, watchLightbar} from './replayGuidance';
 
 async function readTrack(trackPath, sectionCount) {
     try {
@@ -53,6 +54,7 @@ export async function runReplay({
     hasAutoShutoff,
     name,
     shouldRemoveRoad,
+    guidanceLinePath,
     boundaryRequest,
     exportRequest
 }) {
@@ -60,7 +62,15 @@ export async function runReplay({
         trackPath,
         getSectionWidthsM({widthM, implement}).length
     );
+    const lineShape =
+        guidanceLinePath !== undefined &&
+        (await readLineShape(guidanceLinePath));
     const services = await launchServices();
+    let getCrossTrackM = null;
+    async function onJobCreated(job) {
+        getCrossTrackM =
+            lineShape && (await watchLightbar(services, job, lineShape));
+    }
     try {
         const field =
             boundaryRequest && (await importField(services, boundaryRequest));
@@ -68,7 +78,7 @@ export async function runReplay({
             services,
             fixes,
             {name, widthM, implement, hasAutoShutoff},
-            {field, shouldRemoveRoad}
+            {field, shouldRemoveRoad, onJobCreated}
         );
         if (job.hasCoverageFailed) {
             throw new Error(`${trackPath}: the coverage geometry failed`);
@@ -86,7 +96,8 @@ export async function runReplay({
             distanceM,
             durationS,
             pointCount,
-            ...pickFieldTotals(job)
+            ...pickFieldTotals(job),
+            ...(getCrossTrackM && {crossTrackM: getCrossTrackM()})
         };
     } finally {
         services.dispose();

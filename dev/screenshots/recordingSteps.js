@@ -1,3 +1,4 @@
+import {toPosition} from '../../geometry/guidance/firstPass';
 import {getDestination} from '../../geometry/measure';
 import {
     callPreview,
@@ -37,6 +38,15 @@ export async function openRecordedJob(
     return job;
 }
 
+/** Selects a northbound line 2 ft to the east of `fix`. */
+export function addGuidanceLine(page, job, fix) {
+    const a = getDestination(fix, 0.6, 90);
+    return callPreview(page, 'services.guidanceLines.createLine', job.id, {
+        kind: 'straight',
+        positions: [a, getDestination(a, 200, 0)].map(toPosition)
+    });
+}
+
 /** A job with more drift than its reported accuracy, and so missed strips, and a guidance line 2 ft from the vehicle. */
 export async function openGuidedJob(page, status) {
     const fixes = generateFarmDrive({
@@ -46,11 +56,13 @@ export async function openGuidedJob(page, status) {
         accuracyM: 1
     });
     const job = await openRecordedJob(page, {status, fixes});
-    const a = getDestination(fixes.at(-1), 0.6, 90);
-    await callPreview(page, 'services.jobs.setGuidanceLine', job.id, {
-        a,
-        b: getDestination(a, 200, 0),
-        shiftM: 0
-    });
+    await addGuidanceLine(page, job, fixes.at(-1));
     return fixes.at(-1);
+}
+
+/** Begins the kind of line that the row `rowTitle` of the lines sheet offers. */
+export async function setPointA(page, rowTitle) {
+    await pressTool(page, 'Guidance line');
+    await pressButton(page, rowTitle);
+    await page.getByRole('button', {name: 'Set B'}).waitFor();
 }

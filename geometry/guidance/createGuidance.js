@@ -29,7 +29,7 @@ export const LIGHTS_PER_SIDE = LIGHT_THRESHOLDS_M.length;
  * @property {number} passNumber counts outward from 1
  * @property {number} errorM how far the implement is to the right of the active line, as the line runs
  * @property {number} distanceM
- * @property {'left'|'right'|null} side the way to steer; null until the heading is known
+ * @property {'left'|'right'|null} side the way to steer, as the machine travels; null until the heading is known
  * @property {number} lightCount 0 on the line
  * @property {boolean} isAccurate
  * @property {'far'|'crossing'|'headingUnknown'|null} blankReason why the distance would mislead
@@ -48,8 +48,8 @@ const isAccurateEnough = ({accuracyM}, widthM) =>
     accuracyM === null ||
     accuracyM <= Math.min(MAXIMUM_ACCURACY_M, widthM * MAXIMUM_ACCURACY_WIDTHS);
 
-function getFacingVector(headingDeg, isReversing) {
-    const headingRad = toRadians(headingDeg + (isReversing ? 180 : 0));
+function getHeadingVector(headingDeg) {
+    const headingRad = toRadians(headingDeg);
     return {x: Math.sin(headingRad), y: Math.cos(headingRad)};
 }
 
@@ -72,21 +72,24 @@ export function createGuidance({course, job, shiftM = 0}) {
         Math.ceil((reference.maximumOffsetM - firstOffsetM) / spacingM) - 1;
     const marginM =
         spacingM * (hasLaps ? LAP_MARGIN_SPACINGS : CURVE_MARGIN_SPACINGS);
-    const drawingRadiusM = Math.max(MINIMUM_DRAWING_RADIUS_M, DRAWING_RADIUS_WIDTHS * widthM);
-    let facing = null;
+    const drawingRadiusM = Math.max(
+        MINIMUM_DRAWING_RADIUS_M,
+        DRAWING_RADIUS_WIDTHS * widthM
+    );
+    let travelDirection = null;
     let latest = null;
 
     const getOffsetM = lineIndex => firstOffsetM + lineIndex * spacingM;
     const isAligned = ({tangent}) =>
-        facing === null ||
-        Math.abs(getDotProduct(facing, tangent)) >= MINIMUM_ALIGNMENT;
+        travelDirection === null ||
+        Math.abs(getDotProduct(travelDirection, tangent)) >= MINIMUM_ALIGNMENT;
 
     function selectLineIndex(acrossM, previousIndex) {
         const exactIndex = (acrossM - firstOffsetM) / spacingM;
         if (
             previousIndex !== undefined &&
             Math.abs(exactIndex - previousIndex) <
-            0.5 + LINE_HYSTERESIS_SPACINGS
+                0.5 + LINE_HYSTERESIS_SPACINGS
         ) {
             return previousIndex;
         }
@@ -99,7 +102,7 @@ export function createGuidance({course, job, shiftM = 0}) {
         if (location.isBeyondEnd || course.isFar(fix)) {
             return 'far';
         }
-        if (facing === null && sideOffsetM !== 0) {
+        if (travelDirection === null && sideOffsetM !== 0) {
             return 'headingUnknown';
         }
         if (distanceM > Math.max(widthM, spacingM * 2)) {
@@ -110,29 +113,37 @@ export function createGuidance({course, job, shiftM = 0}) {
 
     function computeSteering(fix, isReversing, previous) {
         if (fix.headingDeg !== null) {
-            facing = getFacingVector(fix.headingDeg, isReversing);
+            travelDirection = getHeadingVector(fix.headingDeg);
         }
         const antenna = reference.plane.project(fix);
-        const point = facing
-            ? moveAlong(antenna, getLeftNormal(facing), -sideOffsetM)
+        const point = travelDirection
+            ? moveAlong(
+                  antenna,
+                  getLeftNormal(travelDirection),
+                  isReversing ? sideOffsetM : -sideOffsetM
+              )
             : antenna;
         const isFollowing = previous && isAligned(previous.location);
         const location = reference.locatePoint(point, {
             previous: isFollowing ? previous.location : null,
             marginM
         });
-        const lineIndex = selectLineIndex(location.acrossM, previous?.lineIndex);
+        const lineIndex = selectLineIndex(
+            location.acrossM,
+            previous?.lineIndex
+        );
         const errorM = location.acrossM - getOffsetM(lineIndex);
         const distanceM = Math.abs(errorM);
         const isRightOfLine =
-            facing && errorM * getDotProduct(facing, location.tangent) >= 0;
+            travelDirection &&
+            errorM * getDotProduct(travelDirection, location.tangent) >= 0;
 
         return {
             lineIndex,
             passNumber: Math.abs(lineIndex) + 1,
             errorM,
             distanceM,
-            side: facing && (isRightOfLine ? 'left' : 'right'),
+            side: travelDirection && (isRightOfLine ? 'left' : 'right'),
             lightCount: countLights(distanceM, widthM),
             isAccurate: isAccurateEnough(fix, widthM),
             blankReason: getBlankReason(fix, location, distanceM),

@@ -126,7 +126,8 @@ const FieldScreen = ({navigation, route}) => {
             />
             <DeleteFieldDialog
                 field={field}
-                flagCount={flags.length} lineCount={lineCount}
+                flagCount={flags.length}
+                lineCount={lineCount}
                 isVisible={fieldToDelete !== null}
                 onClose={() => setFieldToDelete(null)}
                 onDeleted={navigation.goBack}

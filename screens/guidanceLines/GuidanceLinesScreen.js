@@ -4,7 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {FIELD_QUERY} from '../../hooks/fieldQueries';
 import useGuidanceLines from '../../hooks/useGuidanceLines';
 import useQuery from '../../hooks/useQuery';
-import {Card, EmptyState, FailureState, LoadingState, Screen} from '../components';
+import {
+    Card,
+    EmptyState,
+    FailureState,
+    LoadingState,
+    Screen
+} from '../components';
 import LineSheet from './components/LineSheet';
 import LineListRow from './LineListRow';
 
@@ -17,25 +23,42 @@ const GuidanceLinesScreen = ({navigation, route}) => {
 
     return (
         <Screen
-            title={field ? t('Lines in {{name}}', {name: field.name}) : t('Guidance lines')}
+            title={
+                field
+                    ? t('Lines in {{name}}', {name: field.name})
+                    : t('Guidance lines')
+            }
             onBack={navigation.goBack}>
-            {status === 'loading' && <LoadingState />}
+            {status === 'loading' && (
+                <LoadingState label={t('Loading lines…')} />
+            )}
             {status === 'failed' && (
-                <FailureState title={t('The lines did not load')} onRetry={retry} />
+                <FailureState
+                    title={t('The lines did not load')}
+                    onRetry={retry}
+                />
             )}
             {lines?.length === 0 && (
                 <EmptyState
                     icon="steering"
                     title={t('No guidance lines yet')}
-                    hint={t('Set one under Tools while you record. It is saved here for the next visit.')}
+                    hint={t(
+                        'Set one under Tools while you record. It is saved here for the next visit.'
+                    )}
                 />
             )}
             {lines?.map(line => (
                 <Card key={line.id} isFlush>
-                    <LineListRow line={line} outline={field?.outline} onPress={() => setOpenLine(line)} />
+                    <LineListRow
+                        line={line}
+                        outline={field?.outline}
+                        onPress={() => setOpenLine(line)}
+                    />
                 </Card>
             ))}
-            {openLine && <LineSheet line={openLine} onClose={() => setOpenLine(null)} />}
+            {openLine && (
+                <LineSheet line={openLine} onClose={() => setOpenLine(null)} />
+            )}
         </Screen>
     );
 };

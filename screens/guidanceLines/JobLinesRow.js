@@ -18,7 +18,9 @@ const JobLinesRow = ({jobId}) => {
                     icon="steering"
                     title={t('{{count}} guidance lines', {count})}
                     description={t('Rename or delete')}
-                    onPress={() => navigation.navigate('GuidanceLines', {jobId})}
+                    onPress={() =>
+                        navigation.navigate('GuidanceLines', {jobId})
+                    }
                 />
             </Card>
         )

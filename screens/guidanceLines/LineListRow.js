@@ -25,7 +25,9 @@ const LineListRow = ({line, outline, ...rowProps}) => {
             leading={<LineThumbnail line={line} outline={outline} />}
             title={line.name}
             description={
-                line.name.startsWith(kindLabel) ? date : `${kindLabel} · ${date}`
+                line.name.startsWith(kindLabel)
+                    ? date
+                    : `${kindLabel} · ${date}`
             }
             {...rowProps}
         />

@@ -1,5 +1,6 @@
 import {selectLiveFix} from '../../reducers/location_reducer';
 import {selectLiveTotals} from '../../reducers/coverage_reducer';
+import {selectBoom} from '../../reducers/recording_reducer';
 import {getFieldTotals} from '../../utils/record/fieldTotals';
 
 export const selectTotal = (state, jobId, name) =>
@@ -11,5 +12,8 @@ export const selectFieldTotal = (state, job, name) =>
 
 export function selectSteering(state, guidance) {
     const fix = selectLiveFix(state);
-    return fix && guidance.getSteering(fix);
+    return (
+        fix &&
+        guidance.getSteering(fix, {isReversing: selectBoom(state)?.isReversing})
+    );
 }

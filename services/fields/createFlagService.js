@@ -55,7 +55,8 @@ export function createFlagService({documents, fields, clock, createId}) {
             })),
         deleteFlag: id => collection.deleteDocuments([id]),
         /** Resolves to the flags of the field and those of the job, the oldest first. */
-        listFlags: ({fieldId, jobId}) => collection.listChildren([fieldId, jobId]),
+        listFlags: ({fieldId, jobId}) =>
+            collection.listChildren([fieldId, jobId]),
         subscribe: collection.subscribe
     };
 }

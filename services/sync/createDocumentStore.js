@@ -146,16 +146,24 @@ export function createDocumentStore({database}) {
         });
 
     async function listDocuments(kind, {parentId, omittedMember} = {}) {
-        const rows = await listDocumentContents(database, {kind, parentId, omittedMember});
+        const rows = await listDocumentContents(database, {
+            kind,
+            parentId,
+            omittedMember
+        });
         return runSteps(decodeDocuments(rows));
     }
 
     /** The children of those `parentIds` that are present, the oldest first. */
     async function listChildren(kind, parentIds) {
         const lists = await Promise.all(
-            parentIds.filter(Boolean).map(parentId => listDocuments(kind, {parentId}))
+            parentIds
+                .filter(Boolean)
+                .map(parentId => listDocuments(kind, {parentId}))
         );
-        return lists.flat().sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+        return lists
+            .flat()
+            .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
     }
 
     const subscribeToKind = (kind, listener) =>

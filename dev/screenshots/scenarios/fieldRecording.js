@@ -10,7 +10,7 @@ import {
 } from '../../browser';
 import {generateBoundaryDrive, generateStraightDrive} from '../../drives';
 import {DEFAULT_WIDTH_M} from '../../sampleJobs/farmDrive';
-import {openRecordedJob, waitForFix} from '../recordingSteps';
+import {addGuidanceLine, openRecordedJob, waitForFix} from '../recordingSteps';
 
 const COMPLETED_RATIO = 0.5;
 const STRAIGHT_FIX_COUNT = 50;
@@ -68,13 +68,6 @@ export const addFlag = (page, {id, fieldId}, position) =>
         type: 'rock',
         note: 'Just under the surface',
         ...position
-    });
-
-export const addGuidanceLine = (page, job, fix) =>
-    callPreview(page, 'services.jobs.setGuidanceLine', job.id, {
-        a: getDestination(fix, 0.6, 90),
-        b: getDestination(getDestination(fix, 0.6, 90), 200, 0),
-        shiftM: 0
     });
 
 async function openFinishDialog(page) {

@@ -4,7 +4,7 @@ import {
     LAST_FIX,
     openGuidedJob,
     openRecordedJob,
-    pressTool
+    setPointA
 } from '../recordingSteps';
 
 export default [
@@ -17,7 +17,7 @@ export default [
         name: 'point-a',
         async arrange(page) {
             await openRecordedJob(page);
-            await pressTool(page, 'Set point A');
+            await setPointA(page, 'New A-B line');
             await driveFixes(
                 page,
                 generateStraightDrive({
@@ -26,13 +26,6 @@ export default [
                     headingDeg: LAST_FIX.headingDeg
                 })
             );
-        }
-    },
-    {
-        name: 'clear',
-        async arrange(page) {
-            await openGuidedJob(page, 'recording');
-            await pressTool(page, 'Clear the A-B line');
         }
     },
     {
@@ -77,7 +70,7 @@ export default [
         isFullest: true,
         async arrange(page) {
             await openRecordedJob(page);
-            await pressTool(page, 'Set point A');
+            await setPointA(page, 'New A-B line');
             await pressButton(page, 'Set B');
         }
     },

@@ -66,12 +66,6 @@ async function uploadSprayJob(page, server) {
     const job = await recordJob(page, {
         passes: [fixes.slice(0, middleIndex + 1), fixes.slice(middleIndex)]
     });
-    const [a, b] = [fixes[5], fixes[45]].map(({lat, lon}) => ({lat, lon}));
-    await callPreview(page, 'services.jobs.setGuidanceLine', job.id, {
-        a,
-        b,
-        shiftM: 0
-    });
     return uploadJobs(page, server, [job]);
 }
 

@@ -43,7 +43,10 @@ const DeleteFieldDialog = ({
                               count: flagCount
                           })
                         : t('Its boundary goes with it.'),
-lineCount > 0 && t('So do its {{count}} guidance lines.', {count: lineCount}),
+                    lineCount > 0 &&
+                        t('So do its {{count}} guidance lines.', {
+                            count: lineCount
+                        }),
                     t('Its jobs stay, with their totals.'),
                     isAutoBackupOn &&
                         t('Auto backup deletes it on your other devices too.')

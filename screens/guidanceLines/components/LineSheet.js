@@ -9,7 +9,14 @@ import useInlineAction from '../../../hooks/useInlineAction';
 import useServices from '../../../hooks/useServices';
 import {cleanText} from '../../../utils/cleanText';
 import {LIMITS} from '../../../utils/limits';
-import {Banner, BottomSheet, Button, Dialog, FormTextField, spacing} from '../../components';
+import {
+    Banner,
+    BottomSheet,
+    Button,
+    Dialog,
+    FormTextField,
+    spacing
+} from '../../components';
 import {createTextRule, getLengthError} from '../../components/forms/textRules';
 
 const lineSchema = yup.object({
@@ -22,7 +29,8 @@ const lineSchema = yup.object({
 
 // Translation keys.
 const ERROR_MESSAGES = {
-    storageFull: 'This phone is out of storage. Free some space, then try again.',
+    storageFull:
+        'This phone is out of storage. Free some space, then try again.',
     documentNotFound: 'This line was deleted on another device.'
 };
 
@@ -42,12 +50,15 @@ const LineSheet = ({line, onClose}) => {
     const formik = useFormik({
         initialValues: {name: line.name},
         validationSchema: lineSchema,
-        onSubmit: ({name}) => write.run(() => guidanceLines.renameLine(line.id, name))
+        onSubmit: ({name}) =>
+            write.run(() => guidanceLines.renameLine(line.id, name))
     });
 
     const footer = (
         <>
-            {write.errorMessage ? <Banner tone="error" message={write.errorMessage} /> : null}
+            {write.errorMessage ? (
+                <Banner tone="error" message={write.errorMessage} />
+            ) : null}
             <View style={styles.buttons}>
                 <Button
                     variant="neutral"
@@ -84,12 +95,15 @@ const LineSheet = ({line, onClose}) => {
             <Dialog
                 isVisible={isConfirmingDeletion}
                 title={t('Delete “{{name}}”?', {name: line.name})}
-                message={t('It is no longer offered. A job that is steering by it keeps it.')}
+                message={t(
+                    'It is no longer offered. A job that is steering by it keeps it.'
+                )}
                 actions={[
                     {
                         label: t('Delete line'),
                         variant: 'danger',
-                        onPress: () => write.run(() => guidanceLines.deleteLine(line.id))
+                        onPress: () =>
+                            write.run(() => guidanceLines.deleteLine(line.id))
                     },
                     {
                         label: t('Cancel'),

@@ -25,7 +25,11 @@ function listPaths({kind, positions}, rings) {
         const radiusM = getDistanceM(center, point);
         const getVertex = (_, index) =>
             toPosition(
-                getDestination(center, radiusM, (360 * index) / CIRCLE_EDGE_COUNT)
+                getDestination(
+                    center,
+                    radiusM,
+                    (360 * index) / CIRCLE_EDGE_COUNT
+                )
             );
         return [Array.from({length: CIRCLE_EDGE_COUNT + 1}, getVertex)];
     }
@@ -54,7 +58,9 @@ const LineThumbnail = ({line, outline}) => {
                             fillRule="evenodd"
                         />
                         <Path
-                            d={paths.map(path => buildLinePath(path, project)).join('')}
+                            d={paths
+                                .map(path => buildLinePath(path, project))
+                                .join('')}
                             fill="none"
                             stroke={palette.guidance}
                             strokeWidth={2.5}

@@ -12,7 +12,8 @@ import {selectSteering} from '../selectors';
 
 const JOB_GUIDANCE_QUERY = {
     read: ({guidanceLines}, jobId) => guidanceLines.readJobGuidance(jobId),
-    subscribe: ({guidanceLines}, jobId, listener) => guidanceLines.subscribe(listener)
+    subscribe: ({guidanceLines}, jobId, listener) =>
+        guidanceLines.subscribe(listener)
 };
 const NO_GUIDANCE = {lines: [], line: null, shiftM: 0, offeredLine: null};
 
@@ -66,7 +67,8 @@ export default function useGuidance({id: jobId, widthM, implement}, boundary) {
         [course, widthM, sideOffsetM, plannedOverlapM, shiftM]
     );
     const {run} = useAction(command => command(), {
-        getErrorMessage: ({code}) => ERROR_MESSAGES[code] && t(ERROR_MESSAGES[code])
+        getErrorMessage: ({code}) =>
+            ERROR_MESSAGES[code] && t(ERROR_MESSAGES[code])
     });
 
     async function shiftLine() {
@@ -87,7 +89,8 @@ export default function useGuidance({id: jobId, widthM, implement}, boundary) {
         cancelA: () => run(lineDraft.cancelDraft),
         markB: () => run(lineDraft.finishDraft),
         createLine: shape => run(() => guidanceLines.createLine(jobId, shape)),
-        selectLine: nextLine => run(() => guidanceLines.selectLine(jobId, nextLine)),
+        selectLine: nextLine =>
+            run(() => guidanceLines.selectLine(jobId, nextLine)),
         shiftLine: () => run(shiftLine),
         resetShift: () => run(() => guidanceLines.setShift(jobId, 0))
     };

@@ -7,7 +7,10 @@ import {selectTotal} from '../selectors';
 const OFFER_DURATION_S = 60;
 
 /** The offer of the line that was used last in the job's field, as Alert props. */
-export default function useLineOfferAlert(job, {offeredLine, lines, selectLine}) {
+export default function useLineOfferAlert(
+    job,
+    {offeredLine, lines, selectLine}
+) {
     const {t} = useTranslation();
     const hasJustBegun = useSelector(
         state =>
@@ -20,11 +23,19 @@ export default function useLineOfferAlert(job, {offeredLine, lines, selectLine})
               id: 'lineOffer',
               icon: 'steering',
               title: 'Steer by “{{name}}”?',
-              message: lines.length > 1 ? 'Your other lines are under Tools.' : null,
+              message:
+                  lines.length > 1 ? 'Your other lines are under Tools.' : null,
               values: {name: offeredLine.name},
               actions: [
-                  {label: t('Use this line'), onPress: () => selectLine(offeredLine)},
-                  {label: t('Not now'), variant: 'light', onPress: () => selectLine(null)}
+                  {
+                      label: t('Use this line'),
+                      onPress: () => selectLine(offeredLine)
+                  },
+                  {
+                      label: t('Not now'),
+                      variant: 'light',
+                      onPress: () => selectLine(null)
+                  }
               ]
           }
         : null;

@@ -30,7 +30,7 @@ const BaselineBar = ({draft: {kind, status}}) => {
                 aria-live="polite"
                 color={palette.guidance}
                 style={styles.text}>
-{t(message)}
+                {t(message)}
             </OverlayText>
         </OverlayPanel>
     );

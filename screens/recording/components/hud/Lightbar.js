@@ -129,7 +129,10 @@ const Lightbar = ({guidance, status}) => {
     const isOnLine = steering?.lightCount === 0;
     const activeColor = isOnLine ? palette.goodSignal : palette.guidance;
     const color = steering?.isAccurate ? activeColor : palette.overlayDimmed;
-    const passLabel = guidance.line.kind === 'boundary' ? 'Lap {{number}}' : 'Pass {{number}}';
+    const passLabel =
+        guidance.line.kind === 'boundary'
+            ? 'Lap {{number}}'
+            : 'Pass {{number}}';
     const caption = steering
         ? t(passLabel, {number: steering.passNumber})
         : t(blankReason);

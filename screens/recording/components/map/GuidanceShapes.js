@@ -61,9 +61,12 @@ const GuidanceShapes = ({guidance}) => {
             }
             isBuilding = true;
             drawnSteering = steering;
-            const builtPolylines = await runSteps(buildPolylines(guidance, steering), {
-                sliceMs: SLICE_MS
-            }).catch(error => {
+            const builtPolylines = await runSteps(
+                buildPolylines(guidance, steering),
+                {
+                    sliceMs: SLICE_MS
+                }
+            ).catch(error => {
                 logError('The guidance lines were not built', error);
                 return [];
             });

@@ -63,7 +63,10 @@ const Notices = ({
                 <PermissionCard problem={problem} isRecording={isRecording} />
             ) : (
                 <View style={styles.chips}>
-                    <SignalChip guidance={guidanceControls.guidance} isRecording={isRecording} />
+                    <SignalChip
+                        guidance={guidanceControls.guidance}
+                        isRecording={isRecording}
+                    />
                     {boundary && <OutsideChip boundary={boundary} />}
                     {resumePoint && (
                         <ResumeChip

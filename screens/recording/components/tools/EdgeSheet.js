@@ -15,8 +15,21 @@ import useViewSize from '../../../../hooks/useViewSize';
 import {selectFix} from '../../../../reducers/location_reducer';
 import {getLengthQuantity, joinQuantity} from '../../../../utils/format';
 import {getEdgeName} from '../../../../utils/lineKinds';
-import {AppText, BottomSheet, ListRow, palette, radii, sizes, spacing, Touchable} from '../../../components';
-import {buildLinePath, buildRingsPath, createPixelProjection} from '../../../map/svgPaths';
+import {
+    AppText,
+    BottomSheet,
+    ListRow,
+    palette,
+    radii,
+    sizes,
+    spacing,
+    Touchable
+} from '../../../components';
+import {
+    buildLinePath,
+    buildRingsPath,
+    createPixelProjection
+} from '../../../map/svgPaths';
 
 const MAP_HEIGHT = 300;
 const LANDSCAPE_MAP_HEIGHT = 210;
@@ -29,7 +42,11 @@ const areOverlapping = (a, b) =>
 /** An edge whose target would overlap that of a longer one gets none, and is only in the list. */
 function layOutMap(boundary, edges, {width, height}) {
     const project = createPixelProjection(
-        fitCamera(getBounds(boundary), {width: width - MARGIN, height: height - MARGIN, maximumZoom: 20})
+        fitCamera(getBounds(boundary), {
+            width: width - MARGIN,
+            height: height - MARGIN,
+            maximumZoom: 20
+        })
     );
     const targets = [];
     edges.forEach((edge, index) => {
@@ -42,7 +59,9 @@ function layOutMap(boundary, edges, {width, height}) {
         project,
         targets,
         fieldPath: buildRingsPath(boundary.flat(), project),
-        edgePath: edges.map(({positions}) => buildLinePath(positions, project)).join('')
+        edgePath: edges
+            .map(({positions}) => buildLinePath(positions, project))
+            .join('')
     };
 }
 
@@ -62,7 +81,10 @@ const EdgeSheet = ({boundary, onSelect, onClose}) => {
     const fix = selectFix(useStore().getState());
     const [size, handleLayout] = useViewSize();
     const edges = useMemo(() => listEdges(boundary), [boundary]);
-    const map = useMemo(() => size && layOutMap(boundary, edges, size), [boundary, edges, size]);
+    const map = useMemo(
+        () => size && layOutMap(boundary, edges, size),
+        [boundary, edges, size]
+    );
     const machine = map && fix && map.project(toPosition(fix));
     const height = isLandscape && !isTablet ? LANDSCAPE_MAP_HEIGHT : MAP_HEIGHT;
 
@@ -88,32 +110,64 @@ const EdgeSheet = ({boundary, onSelect, onClose}) => {
     );
 
     return (
-        <BottomSheet isFlush isVisible title={t('Tap an edge')} onClose={onClose}>
+        <BottomSheet
+            isFlush
+            isVisible
+            title={t('Tap an edge')}
+            onClose={onClose}>
             <View style={[styles.map, {height}]} onLayout={handleLayout}>
                 {map && (
                     <Svg aria-hidden {...size}>
-                        <G transform={`translate(${size.width / 2} ${size.height / 2})`}>
-                            <Path d={map.fieldPath} fill={palette.primary} fillRule="evenodd" />
-                            <Path d={map.edgePath} stroke={palette.guidance} strokeWidth={4} strokeLinecap="round" />
+                        <G
+                            transform={`translate(${size.width / 2} ${
+                                size.height / 2
+                            })`}>
+                            <Path
+                                d={map.fieldPath}
+                                fill={palette.primary}
+                                fillRule="evenodd"
+                            />
+                            <Path
+                                d={map.edgePath}
+                                stroke={palette.guidance}
+                                strokeWidth={4}
+                                strokeLinecap="round"
+                            />
                             {machine && (
-                                <Circle cx={machine.x} cy={machine.y} r={7} fill={palette.card} stroke={palette.text} strokeWidth={2} />
+                                <Circle
+                                    cx={machine.x}
+                                    cy={machine.y}
+                                    r={7}
+                                    fill={palette.card}
+                                    stroke={palette.text}
+                                    strokeWidth={2}
+                                />
                             )}
                         </G>
                     </Svg>
                 )}
                 {map?.targets.map(renderTarget)}
             </View>
-            <AppText variant="small" color={palette.secondaryText} style={styles.hint}>
+            <AppText
+                variant="small"
+                color={palette.secondaryText}
+                style={styles.hint}>
                 {edges.length === 0
-                    ? t('This field has no long, straight edge. Use laps of the boundary instead.')
-                    : t('North is at the top. The first pass runs half a width inside the edge.')}
+                    ? t(
+                          'This field has no long, straight edge. Use laps of the boundary instead.'
+                      )
+                    : t(
+                          'North is at the top. The first pass runs half a width inside the edge.'
+                      )}
             </AppText>
             {edges.map((edge, index) => (
                 <ListRow
                     key={index}
                     leading={<EdgeNumber index={index} />}
                     title={t(getEdgeName(edge.outwardDeg))}
-                    description={joinQuantity(getLengthQuantity(edge.lengthM, units))}
+                    description={joinQuantity(
+                        getLengthQuantity(edge.lengthM, units)
+                    )}
                     trailing={null}
                     onPress={() => handleSelect(edge)}
                 />

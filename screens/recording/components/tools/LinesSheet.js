@@ -6,26 +6,42 @@ import {useSelector} from 'react-redux';
 import {simplifyBoundary} from '../../../../geometry/boundary/simplifyBoundary';
 import {selectHasGoodSignal} from '../../../../reducers/location_reducer';
 import {LINE_KINDS} from '../../../../utils/lineKinds';
-import {BottomSheet, ListRow, SectionHeading, spacing} from '../../../components';
+import {
+    BottomSheet,
+    ListRow,
+    SectionHeading,
+    spacing
+} from '../../../components';
 import LineListRow from '../../../guidanceLines/LineListRow';
 
 // Translation keys, for the kinds that are driven from A to B.
 const DRIVEN_KINDS = {
-    straight: {title: 'New A-B line', hint: 'Sets A here. Drive straight to B.'},
+    straight: {
+        title: 'New A-B line',
+        hint: 'Sets A here. Drive straight to B.'
+    },
     curve: {title: 'New curve', hint: 'Sets A here. Drive the curve to B.'},
-    circle: {title: 'New pivot circle', hint: 'Sets A here. Follow a wheel track.'}
+    circle: {
+        title: 'New pivot circle',
+        hint: 'Sets A here. Follow a wheel track.'
+    }
 };
 
 /** Chooses a saved line or begins a new one. It is open while it is mounted. */
 const LinesSheet = ({controls, boundary, onPickEdge, onClose}) => {
     const {t} = useTranslation();
     const hasGoodSignal = useSelector(selectHasGoodSignal);
-    const outline = useMemo(() => boundary && simplifyBoundary(boundary), [boundary]);
+    const outline = useMemo(
+        () => boundary && simplifyBoundary(boundary),
+        [boundary]
+    );
     const {line: selectedLine, lines} = controls;
     const isSelected = line => line.id === selectedLine?.id;
     // The job keeps its line when the saved one is deleted.
     const listedLines =
-        !selectedLine || lines.some(isSelected) ? lines : [...lines, selectedLine];
+        !selectedLine || lines.some(isSelected)
+            ? lines
+            : [...lines, selectedLine];
 
     const runCommand = (command, argument) => {
         command(argument);
@@ -33,7 +49,11 @@ const LinesSheet = ({controls, boundary, onPickEdge, onClose}) => {
     };
 
     return (
-        <BottomSheet isFlush isVisible title={t('Guidance line')} onClose={onClose}>
+        <BottomSheet
+            isFlush
+            isVisible
+            title={t('Guidance line')}
+            onClose={onClose}>
             {listedLines.map(line => (
                 <LineListRow
                     key={line.id}
@@ -41,7 +61,9 @@ const LinesSheet = ({controls, boundary, onPickEdge, onClose}) => {
                     outline={outline}
                     isSelected={isSelected(line)}
                     onPress={() =>
-                        isSelected(line) ? onClose() : runCommand(controls.selectLine, line)
+                        isSelected(line)
+                            ? onClose()
+                            : runCommand(controls.selectLine, line)
                     }
                 />
             ))}
@@ -63,7 +85,9 @@ const LinesSheet = ({controls, boundary, onPickEdge, onClose}) => {
                 />
             )}
             {listedLines.length > 0 && (
-                <SectionHeading style={styles.heading}>{t('Add a line')}</SectionHeading>
+                <SectionHeading style={styles.heading}>
+                    {t('Add a line')}
+                </SectionHeading>
             )}
             {Object.entries(DRIVEN_KINDS).map(([kind, {title, hint}]) => (
                 <ListRow
@@ -80,7 +104,9 @@ const LinesSheet = ({controls, boundary, onPickEdge, onClose}) => {
                 <ListRow
                     icon="border-left-variant"
                     title={t('Along an edge')}
-                    description={t('Straight passes beside a side of the field')}
+                    description={t(
+                        'Straight passes beside a side of the field'
+                    )}
                     onPress={onPickEdge}
                 />
             )}
@@ -90,7 +116,9 @@ const LinesSheet = ({controls, boundary, onPickEdge, onClose}) => {
                     title={t('Laps of the boundary')}
                     description={t('Round the headland and any cut-outs')}
                     trailing={null}
-                    onPress={() => runCommand(controls.createLine, {kind: 'boundary'})}
+                    onPress={() =>
+                        runCommand(controls.createLine, {kind: 'boundary'})
+                    }
                 />
             )}
         </BottomSheet>

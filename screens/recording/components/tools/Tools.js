@@ -73,10 +73,19 @@ const Tools = ({isVisible, onClose, camera, guidanceControls, fieldLayers}) => {
                 onClose={closeOverlay}
             />
             {overlayName === 'lines' && (
-                <LinesSheet controls={guidanceControls} boundary={fieldLayers.boundary} onPickEdge={() => setOverlayName('edges')} onClose={closeOverlay} />
+                <LinesSheet
+                    controls={guidanceControls}
+                    boundary={fieldLayers.boundary}
+                    onPickEdge={() => setOverlayName('edges')}
+                    onClose={closeOverlay}
+                />
             )}
             {overlayName === 'edges' && fieldLayers.boundary && (
-                <EdgeSheet boundary={fieldLayers.boundary} onSelect={guidanceControls.createLine} onClose={closeOverlay} />
+                <EdgeSheet
+                    boundary={fieldLayers.boundary}
+                    onSelect={guidanceControls.createLine}
+                    onClose={closeOverlay}
+                />
             )}
         </>
     );
