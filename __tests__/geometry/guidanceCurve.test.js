@@ -1,7 +1,17 @@
 import {createUniformGenerator} from '../../dev/drives/random';
-import {createSegmentIndex, getSegmentDistance, linkSegments} from '../../geometry/guidance/segmentIndex';
+import {
+    createSegmentIndex,
+    getSegmentDistance,
+    linkSegments
+} from '../../geometry/guidance/segmentIndex';
 import {getDotProduct} from '../../geometry/polygons/vectors';
-import {createArc, createContour, createTestGuidance, samplePoints, toPositions} from '../support/guidance';
+import {
+    createArc,
+    createContour,
+    createTestGuidance,
+    samplePoints,
+    toPositions
+} from '../support/guidance';
 
 const createCurve = points => ({kind: 'curve', positions: toPositions(points)});
 const getDistanceToPath = (points, point) =>
@@ -154,4 +164,3 @@ describe('a curve', () => {
         }
     );
 });
-

@@ -1,7 +1,14 @@
 import {getFirstPass} from '../../geometry/guidance/firstPass';
 import {listEdges} from '../../geometry/guidance/listEdges';
 import {getLength} from '../../geometry/polygons/vectors';
-import {createBoundary, createTestGuidance, NORTH_LINE, PLANE, samplePoints, toPositions} from '../support/guidance';
+import {
+    createBoundary,
+    createTestGuidance,
+    NORTH_LINE,
+    PLANE,
+    samplePoints,
+    toPositions
+} from '../support/guidance';
 
 const SQUARE = [
     [0, 0],
@@ -124,7 +131,9 @@ describe('a straight line in a field', () => {
 
         const pieces = drawLine(steerAt(100, 20, 0));
 
-        expect(pieces.map(piece => piece.map(({y}) => Math.round(y) + 0))).toEqual([
+        expect(
+            pieces.map(piece => piece.map(({y}) => Math.round(y) + 0))
+        ).toEqual([
             [0, 80],
             [120, 200]
         ]);

@@ -268,7 +268,7 @@ describe('in a field', () => {
             app.services.guidanceLines.createLine(app.job.id, NORTH_LINE)
         );
         await app.navigate('Field', {fieldId});
-        await app.tap('1 line');
+        await app.tap('1 guidance line');
         await app.tap('A-B line 0°');
 
         await fireEvent.changeText(screen.getByLabelText('Name'), ' Fence ');

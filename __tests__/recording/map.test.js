@@ -237,7 +237,7 @@ test('a fix in a 30,000-fix job renders only the newest of at most 400 polygons'
 }, 240000);
 
 test('a fix renders neither the map, the guidance lines nor the buttons', async () => {
-    const positions = [EAST_DRIVE[0], LAST_FIX].map(toPosition);
+    const positions = [EAST_DRIVE[0], LAST_FIX].map(({lat, lon}) => [lon, lat]);
     const {MapView, drive} = await driveEast(
         {
             prepare: ({services}, {id}) =>

@@ -57,7 +57,7 @@ const isSameBend = (a, b) =>
     getDotProduct(a.tangent, b.tangent) > MINIMUM_BEND_COSINE;
 
 /** The vertices of the untrimmed parallel at the end of `segment`. */
-function buildJoint({end, direction, next}, offsetM) {
+function buildJoint({end, direction, length, next}, offsetM) {
     const nextDirection = next?.direction ?? direction;
     const turnRad = Math.atan2(
         getCrossProduct(direction, nextDirection),
@@ -71,10 +71,14 @@ function buildJoint({end, direction, next}, offsetM) {
     };
     const maximumStepRad = Math.sqrt((4 * TOLERANCE_M) / Math.abs(offsetM));
     const stepCount = Math.ceil(Math.abs(turnRad) / maximumStepRad);
-    if (stepCount <= 1) {
+    const isOutside = turnRad * offsetM > 0;
+    const setbackM = Math.abs(offsetM * Math.tan(turnRad / 2));
+    if (
+        stepCount <= 1 ||
+        (!isOutside && setbackM < Math.min(length, next.length))
+    ) {
         return [buildVertex(0.5, offsetM / Math.cos(turnRad / 2))];
     }
-    const isOutside = turnRad * offsetM > 0;
     return isOutside
         ? Array.from({length: stepCount + 1}, (_, index) =>
               buildVertex(index / stepCount)

@@ -14,6 +14,7 @@ import BoundarySheet from '../boundary/components/BoundarySheet';
 import {ActionTile, Banner, Button, MapScreen, spacing} from '../components';
 import FieldExportSheet from '../export/FieldExportSheet';
 import useRestrictions from '../fields/hooks/useRestrictions';
+import SavedLinesRow from '../guidanceLines/SavedLinesRow';
 import BoundaryMap from './components/BoundaryMap';
 import DeleteFieldDialog from './components/DeleteFieldDialog';
 import EarlierJobsOffer from './components/EarlierJobsOffer';
@@ -112,6 +113,7 @@ const FieldScreen = ({navigation, route}) => {
                     />
                 </View>
             </View>
+            <SavedLinesRow fieldId={fieldId} />
             <EarlierJobsOffer field={field} />
             <FieldJobList fieldId={fieldId} />
             <BoundarySheet

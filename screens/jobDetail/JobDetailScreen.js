@@ -7,10 +7,10 @@ import useQuery from '../../hooks/useQuery';
 import BackupStatus from '../backup/BackupStatus';
 import DeleteJobDialog from '../backup/DeleteJobDialog';
 import {MapScreen, Screen} from '../components';
+import SavedLinesRow from '../guidanceLines/SavedLinesRow';
 import RecordingBanner from '../jobs/components/RecordingBanner';
 import EndWeatherPrompt from '../record/EndWeatherPrompt';
 import JobRecordDetails from '../record/JobRecordDetails';
-import JobLinesRow from '../guidanceLines/JobLinesRow';
 import UsagePrompt from '../tank/UsagePrompt';
 import EnteredWorkCard from './components/EnteredWorkCard';
 import EnterWorkRow from './components/EnterWorkRow';
@@ -86,7 +86,7 @@ const JobDetailScreen = ({navigation, route}) => {
             )}
             {passes?.length === 0 && <EnterWorkRow job={job} />}
             <JobFlagsRow jobId={jobId} />
-<JobLinesRow jobId={jobId} />
+            <SavedLinesRow jobId={jobId} />
             {job.implement && <JobImplementCard job={job} />}
             {job.pointCount > 0 && <ShutoffSetting job={job} />}
             {passes && <JobRecordDetails job={job} passes={passes} />}

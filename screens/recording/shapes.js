@@ -57,7 +57,6 @@ export function getPaintShape(polygon) {
     return paintShapes.get(polygon);
 }
 
-
 export const buildPointAMarker = (position, zoom) =>
     buildSymbol({
         id: 'point-a',

@@ -8,8 +8,8 @@ import {
 } from '../../browser';
 import {generateDrive, generateStraightDrive} from '../../drives';
 import {DEFAULT_WIDTH_M} from '../../sampleJobs/farmDrive';
-import {FIXES, pressTool, waitForFix} from '../recordingSteps';
-import {addFlag, addGuidanceLine, openFieldJob} from './fieldRecording';
+import {addGuidanceLine, FIXES, pressTool, waitForFix} from '../recordingSteps';
+import {addFlag, openFieldJob} from './fieldRecording';
 
 const [ORIGIN] = FIXES;
 const SHORT_PASS = generateStraightDrive({lengthM: 120, origin: ORIGIN});

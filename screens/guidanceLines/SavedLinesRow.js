@@ -5,11 +5,11 @@ import {useTranslation} from 'react-i18next';
 import useGuidanceLines from '../../hooks/useGuidanceLines';
 import {Card, ListRow} from '../components';
 
-/** Opens the job's own lines. Those of a field are on the field's screen. */
-const JobLinesRow = ({jobId}) => {
+/** Opens the lines of a field, or a job's own. It is absent while there are none. */
+const SavedLinesRow = ({fieldId, jobId}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const count = useGuidanceLines({jobId}).value?.length ?? 0;
+    const count = useGuidanceLines({fieldId, jobId}).value?.length ?? 0;
 
     return (
         count > 0 && (
@@ -19,7 +19,7 @@ const JobLinesRow = ({jobId}) => {
                     title={t('{{count}} guidance lines', {count})}
                     description={t('Rename or delete')}
                     onPress={() =>
-                        navigation.navigate('GuidanceLines', {jobId})
+                        navigation.navigate('GuidanceLines', {fieldId, jobId})
                     }
                 />
             </Card>
@@ -27,4 +27,4 @@ const JobLinesRow = ({jobId}) => {
     );
 };
 
-export default JobLinesRow;
+export default SavedLinesRow;
