@@ -71,6 +71,7 @@ describe('the editor', () => {
         const app = await renderEditor();
         await screen.findByLabelText('Implement name');
         await fillFields({Width: '60'});
+        jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
         app.adapters.sqlDriver.setDiskFull(true);
 
         await app.tap('Save');

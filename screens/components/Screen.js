@@ -13,7 +13,7 @@ import useScreenInsets from './useScreenInsets';
  * The body is a padded, centered, scrolling column, unless `isScrollable` is
  * false. `footer` holds the screen's main action; above a tab bar that is
  * `floatingAction`, as Button props. `sidePane` takes the left side at full
- * height, for landscape.
+ * height, for landscape; `topPane` stays above the body as it scrolls.
  */
 const Screen = ({
     title,
@@ -23,6 +23,7 @@ const Screen = ({
     floatingAction,
     footer,
     sidePane,
+    topPane,
     isScrollable = true,
     scrollRef,
     children
@@ -79,7 +80,14 @@ const Screen = ({
                     </View>
                 ) : null}
                 <View style={styles.fill}>
-                    <View style={[styles.fill, sideInsets]}>{body}</View>
+                    <View style={[styles.fill, sideInsets]}>
+                        {topPane ? (
+                            <View style={[styles.column, styles.topPane]}>
+                                {topPane}
+                            </View>
+                        ) : null}
+                        {body}
+                    </View>
                     {floatingAction && !isShortWithKeyboard ? (
                         <Button
                             {...floatingAction}
@@ -106,6 +114,8 @@ const styles = StyleSheet.create({
     screen: {flex: 1, backgroundColor: palette.page},
     panes: {flex: 1, flexDirection: 'row'},
     sidePane: {flex: 0.85},
+    // It yields to the keyboard.
+    topPane: {maxHeight: '40%', paddingVertical: spacing.sm},
     fill: {flex: 1},
     column: {
         width: '100%',

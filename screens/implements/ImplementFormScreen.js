@@ -11,12 +11,18 @@ import ImplementDiagram from './components/ImplementDiagram';
 import ImplementFormFields from './components/ImplementFormFields';
 import {IMPLEMENT_FORM} from './implementForm';
 
-const DIAGRAM_HEIGHT = 210;
+const DIAGRAM_HEIGHT = 200;
+// In a lower window, a pinned diagram and the keyboard leave no room for a field.
+const MINIMUM_PINNING_HEIGHT = 700;
 
 /** Edits the implement `id`, or creates one. */
 const ImplementFormScreen = ({route: {params}}) => {
-    const {isLandscape} = useLayout();
+    const {isLandscape, height} = useLayout();
+    const isPinned = height >= MINIMUM_PINNING_HEIGHT;
     const {defaultWidthM, defaultWidthUnit} = useSelector(selectPreferences);
+    const diagram = !isLandscape && (
+        <ImplementDiagram style={styles.portrait} />
+    );
 
     return (
         <DocumentEditor
@@ -26,19 +32,16 @@ const ImplementFormScreen = ({route: {params}}) => {
                 {widthM: defaultWidthM, widthUnit: defaultWidthUnit},
                 IMPLEMENT_MEMBERS
             )}
-            sidePane={isLandscape && <ImplementDiagram style={styles.pane} />}>
-            <ImplementFormFields
-                diagram={
-                    !isLandscape && <ImplementDiagram style={styles.inline} />
-                }
-            />
+            sidePane={isLandscape && <ImplementDiagram style={styles.pane} />}
+            topPane={isPinned && diagram}>
+            <ImplementFormFields diagram={!isPinned && diagram} />
         </DocumentEditor>
     );
 };
 
 const styles = StyleSheet.create({
     pane: {flex: 1, margin: spacing.lg, marginRight: 0},
-    inline: {height: DIAGRAM_HEIGHT}
+    portrait: {height: DIAGRAM_HEIGHT, flexShrink: 1}
 });
 
 export default ImplementFormScreen;

@@ -33,12 +33,10 @@ const ImplementsScreen = ({navigation}) => {
         mixList.retry();
     };
 
-    const addMixButton = (
+    const renderAddMix = buttonProps => (
         <Button
-            variant="outline"
-            icon="plus"
-            label={t('Add mix')}
             onPress={() => navigation.navigate('MixForm')}
+            {...buttonProps}
         />
     );
 
@@ -86,7 +84,10 @@ const ImplementsScreen = ({navigation}) => {
                     icon="tractor"
                     title={t('No implements yet')}
                     hint={implementHint}>
-                    {addMixButton}
+                    {renderAddMix({
+                        variant: 'plain',
+                        label: t('Or start with a mix')
+                    })}
                 </EmptyState>
             );
         }
@@ -103,7 +104,11 @@ const ImplementsScreen = ({navigation}) => {
                               'Save products and rates that you use again, and pick them in New Job.'
                           )
                       )}
-                {addMixButton}
+                {renderAddMix({
+                    variant: 'outline',
+                    icon: 'plus',
+                    label: t('Add mix')
+                })}
             </>
         );
     };

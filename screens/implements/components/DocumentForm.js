@@ -17,7 +17,7 @@ import useErrorScroll, {
 import DeleteDocumentDialog from './DeleteDocumentDialog';
 
 /** The frame of an editor, whose fields are `children`. `document` has no id when it is new. */
-const DocumentForm = ({definition, document, sidePane, children}) => {
+const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {isShort} = useLayout();
@@ -104,6 +104,7 @@ const DocumentForm = ({definition, document, sidePane, children}) => {
                     onBack={navigation.goBack}
                     scrollRef={errorScroll.scrollRef}
                     sidePane={sidePane}
+                    topPane={topPane}
                     secondaryAction={deleteAction}
                     action={isShort ? saveAction : null}
                     footer={!isShort && <Button {...saveAction} />}>

@@ -1,15 +1,18 @@
 import {useFormikContext} from 'formik';
 import React from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {
     formatFieldPlan,
     formatTankProblem
 } from '../../../utils/record/formatTank';
 import {planField} from '../../../utils/record/tank';
-import {Banner} from '../../components';
+import {AppText, Banner, Icon, palette, radii, spacing} from '../../components';
 import {toImplementDetails} from '../implementChoice';
 import {toValidMixContents} from '../jobValues';
+
+const ICON = 'calculator-variant-outline';
 
 /** How much the chosen field takes, and in how many loads. It needs a field and a rate. */
 const FieldPlan = () => {
@@ -28,16 +31,32 @@ const FieldPlan = () => {
     const planText =
         plan && t('This field takes {{plan}}', {plan: formatFieldPlan(plan)});
 
+    if (problem) {
+        return <Banner icon={ICON} title={planText} message={problem} />;
+    }
     return (
-        (planText || problem) && (
-            <Banner
-                tone={problem ? 'neutral' : 'success'}
-                icon="calculator-variant-outline"
-                title={problem && planText}
-                message={problem ?? planText}
-            />
+        planText && (
+            <View accessible aria-live="polite" style={styles.plan}>
+                <Icon name={ICON} color={palette.primary} />
+                <AppText variant="smallStrong" style={styles.text}>
+                    {planText}
+                </AppText>
+            </View>
         )
     );
 };
+
+const styles = StyleSheet.create({
+    plan: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.lg,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.sm,
+        borderRadius: radii.md,
+        backgroundColor: palette.primaryTint
+    },
+    text: {flex: 1}
+});
 
 export default FieldPlan;

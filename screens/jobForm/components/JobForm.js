@@ -147,6 +147,7 @@ const JobForm = ({
                         {!mix && (
                             <>
                                 <ProductRateFields
+                                    showsRegistration
                                     index={0}
                                     suggestions={suggestions.products}
                                 />

@@ -29,7 +29,7 @@ function listRateUnits(units) {
 }
 
 /** The name, rate and rate unit of `products[index]`. */
-const ProductRateFields = ({index, suggestions}) => {
+const ProductRateFields = ({index, suggestions, showsRegistration = false}) => {
     const {t} = useTranslation();
     const {values, setFieldValue} = useFormikContext();
     const path = `products.${index}`;
@@ -68,7 +68,7 @@ const ProductRateFields = ({index, suggestions}) => {
                 name={`${path}.name`}
                 label={t('Product')}
                 hint={
-                    index === 0 && !hasStaleDetails
+                    showsRegistration && !hasStaleDetails
                         ? describeRegistration(product.registrationNumber)
                         : undefined
                 }
