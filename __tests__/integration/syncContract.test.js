@@ -5,7 +5,7 @@ import {BACKENDS, createSampleDocument} from '../support/backends';
 
 const createMix = name => ({
     ...BURNDOWN_MIX,
-    id: createId(),
+    id: '5f0c1f0e-6d0b-4a53-9f0b-0c6a4f1d2e3b',
     name,
     createdAt: '2027-05-14T15:00:00.000Z'
 });
