@@ -3,6 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {
     DEFAULT_ORIGIN,
     generateDrive,
+    generateFieldDrive,
     generateStraightDrive
 } from '../../dev/drives';
 import {createProjection} from '../../geometry/projection';
@@ -110,6 +111,19 @@ test.each(['recording', 'paused'])(
         expect(app.MapView.getCamera().headingDeg).toBeCloseTo(0);
     }
 );
+
+test('a turn whose fixes arrive in one batch is no reversal', async () => {
+    const app = await renderSprayer();
+    const fixes = generateFieldDrive({
+        widthM: 20,
+        passLengthM: 60,
+        passCount: 2
+    });
+
+    await app.drive(fixes.slice(NORTH_DRIVE.length, NORTH_DRIVE.length + 12));
+
+    expect(app.MapView.getCamera().headingDeg).toBeCloseTo(180);
+});
 
 test('the resume point is measured from the implement', async () => {
     const app = await renderSprayer();

@@ -4,8 +4,6 @@ import {getDistanceM} from '../../geometry/measure';
 import {selectFix} from '../../reducers/location_reducer';
 import {selectBoom} from '../../reducers/recording_reducer';
 
-// The recorded boom is a fix behind, so a sharp turn must not pass for a reversal.
-const MIN_REVERSAL_ANGLE_DEG = 120;
 // Farther from the phone than any implement, it was left behind by fixes that do not paint.
 const MAX_BOOM_DISTANCE_M = 60;
 
@@ -23,9 +21,10 @@ export function selectMachineHeadingDeg(state) {
         return null;
     }
     const boom = selectCurrentBoom(state);
+    // The fix knows first that the gear has changed; the boom knows for longer.
     const isFacingBack = boom
-        ? Math.abs(wrapDegrees(headingDeg - boom.machineHeadingDeg)) >
-          MIN_REVERSAL_ANGLE_DEG
+        ? (isReversing || boom.isReversing) &&
+          Math.abs(wrapDegrees(headingDeg - boom.machineHeadingDeg)) > 90
         : isReversing;
     return isFacingBack ? (headingDeg + 180) % 360 : headingDeg;
 }

@@ -152,7 +152,7 @@ const styles = StyleSheet.create({
     fullKey: {backgroundColor: palette.warning},
     width: {flexDirection: 'row', alignItems: 'center', gap: 2},
     // The two lines of a cell share its 64 pt with the strip.
-    text: {marginVertical: -2}
+    text: {marginVertical: -2, letterSpacing: -0.4}
 });
 
 export default BoomControl;

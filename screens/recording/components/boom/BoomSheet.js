@@ -2,6 +2,7 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
+import useLayout from '../../../../hooks/useLayout';
 import {
     AppText,
     BottomSheet,
@@ -43,12 +44,22 @@ const LegendItem = ({state}) => {
 /** Narrows and widens the boom by one section at either end. */
 const BoomSheet = ({isVisible, job, boom, onChange, onClose}) => {
     const {t} = useTranslation();
+    const {isShort} = useLayout();
     const {manualStates, appliedStates} = boom;
 
     const handleFull = () => {
         onChange(getFullStates(manualStates));
         onClose();
     };
+
+    const fullButton = (
+        <Button
+            icon="arrow-expand-horizontal"
+            label={t('Full boom')}
+            isDisabled={!manualStates.includes('0')}
+            onPress={handleFull}
+        />
+    );
 
     return (
         <BottomSheet
@@ -75,6 +86,7 @@ const BoomSheet = ({isVisible, job, boom, onChange, onClose}) => {
                     states={manualStates}
                     onChange={onChange}
                 />
+                {isShort && fullButton}
                 <EndStepper
                     side="right"
                     states={manualStates}
@@ -86,12 +98,7 @@ const BoomSheet = ({isVisible, job, boom, onChange, onClose}) => {
                     'Swathline does not control your machine. This only sets what is painted and counted.'
                 )}
             </AppText>
-            <Button
-                icon="arrow-expand-horizontal"
-                label={t('Full boom')}
-                isDisabled={!manualStates.includes('0')}
-                onPress={handleFull}
-            />
+            {!isShort && fullButton}
         </BottomSheet>
     );
 };
@@ -105,7 +112,7 @@ const styles = StyleSheet.create({
     legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
     legendItem: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
     swatch: {width: spacing.lg},
-    steppers: {flexDirection: 'row', gap: spacing.xl}
+    steppers: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xl}
 });
 
 export default BoomSheet;

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {FLAG_TYPES} from '../../../../utils/flagTypes';
-import {palette, spacing} from '../../../components';
+import {palette, sizes, spacing} from '../../../components';
 import MapButton from '../../../map/components/MapButton';
 import OverlayText from '../../../map/components/OverlayText';
 import OverlayPanel from '../OverlayPanel';
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     },
     title: {textAlign: 'center'},
     buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
-    button: {flexGrow: 1}
+    button: {flexGrow: 1, flexBasis: sizes.touchTarget}
 });
 
 export default DroppedFlagPanel;
