@@ -111,7 +111,7 @@ export const listJobsWithWorkInRange = (connection, {from, to}) =>
     });
 
 /**
- * Sums `rowsQuery`, which selects a job's `id` and `status` with areas.
+ * Sums `rowsQuery`, which selects a job's `id`, `status` and `entered_work` with areas.
  * `recordingJob` has the stored totals of the recording job, to which a screen
  * compares its live ones; its `id` is null if no row belongs to that job.
  */
@@ -120,6 +120,7 @@ async function sumAreas(connection, rowsQuery, parameters) {
         `SELECT count(DISTINCT id) AS jobCount,
             total(area_m2) AS areaM2,
             total(overlap_m2) AS overlapM2,
+            total(area_m2) FILTER (WHERE entered_work IS NOT NULL) AS enteredM2,
             max(id) FILTER (WHERE status = 'recording') AS recordingJobId
         FROM (${rowsQuery})`,
         parameters
@@ -136,7 +137,7 @@ async function sumAreas(connection, rowsQuery, parameters) {
 export const sumSearchedJobs = (connection, searchTerms) =>
     sumAreas(
         connection,
-        `SELECT id, status, area_m2, overlap_m2
+        `SELECT id, status, entered_work, area_m2, overlap_m2
         FROM jobs WHERE ${createSearchCondition(searchTerms)}`,
         searchTerms
     );
@@ -149,15 +150,15 @@ export const sumJobsOfYear = (connection, year) =>
     sumAreas(
         connection,
         `WITH recent_jobs AS (
-            SELECT id, status, area_m2, overlap_m2,
+            SELECT id, status, entered_work, area_m2, overlap_m2,
                 substr(${FIRST_DATE}, 1, 4) AS first_year,
                 substr(${LAST_DATE}, 1, 4) AS last_year
             FROM jobs WHERE ${SORT_TIME} >= ?
         )
-        SELECT id, status, area_m2, overlap_m2 FROM recent_jobs
+        SELECT id, status, entered_work, area_m2, overlap_m2 FROM recent_jobs
         WHERE first_year = last_year AND last_year = ?
         UNION ALL
-        SELECT id, status, work.area_m2, work.overlap_m2
+        SELECT id, status, entered_work, work.area_m2, work.overlap_m2
         FROM recent_jobs CROSS JOIN ${WORK} ON job_id = id
         WHERE first_year < last_year AND substr(work.date, 1, 4) = ?`,
         // The local year begins at most a day before that of UTC.

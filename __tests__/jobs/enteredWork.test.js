@@ -53,7 +53,7 @@ test('a corrected date moves it to the totals of that year', async () => {
     expect([
         await jobs.getYearTotals(2025),
         await jobs.getYearTotals(2026)
-    ]).toMatchObject([{areaM2: 10000}, {areaM2: 0}]);
+    ]).toMatchObject([{areaM2: 10000, enteredM2: 10000}, {areaM2: 0}]);
 });
 
 test('a reading typed for its start follows a corrected date', async () => {

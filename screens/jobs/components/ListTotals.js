@@ -4,7 +4,11 @@ import {useTranslation} from 'react-i18next';
 
 import useJobTotals from '../../../hooks/useJobTotals';
 import useUnits from '../../../hooks/useUnits';
-import {formatFixed, getAreaQuantity} from '../../../utils/format';
+import {
+    formatFixed,
+    getAreaQuantity,
+    UNKNOWN_QUANTITY
+} from '../../../utils/format';
 import {Card, Metric, palette} from '../../components';
 
 /** The totals of `totals.year` or, when that is null, of the jobs that match the search. */
@@ -16,7 +20,13 @@ const ListTotals = ({totals}) => {
     const areaM2 = totals.areaM2 - recordingJob.areaM2 + liveTotals.areaM2;
     const overlapM2 =
         totals.overlapM2 - recordingJob.overlapM2 + liveTotals.overlapM2;
-    const overlapPercent = areaM2 > 0 ? (100 * overlapM2) / areaM2 : 0;
+    // The overlap of an entered area is unknown, not 0.
+    const measuredM2 = areaM2 - totals.enteredM2;
+    const overlapPercent = measuredM2 > 0 ? (100 * overlapM2) / measuredM2 : 0;
+    const overlap =
+        measuredM2 <= 0 && totals.enteredM2 > 0
+            ? UNKNOWN_QUANTITY
+            : {value: formatFixed(overlapPercent, 1), unit: '%'};
 
     return (
         <Card style={styles.card}>
@@ -28,10 +38,7 @@ const ListTotals = ({totals}) => {
                 quantity={{value: formatFixed(jobCount, 0)}}
                 label={t(year ? 'Jobs' : 'Matching jobs', {count: jobCount})}
             />
-            <Metric
-                quantity={{value: formatFixed(overlapPercent, 1), unit: '%'}}
-                label={t('Overlap')}
-            />
+            <Metric quantity={overlap} label={t('Overlap')} />
         </Card>
     );
 };
