@@ -182,7 +182,7 @@ def test_entered_job_is_marked(open_shared_page):
     assert "80.00 ac 32.37 ha Entered by hand, not measured." in page_text
 
 
-@pytest.mark.parametrize("label", ["Overlap", "Missed", "Distance", "Left", "GeoJSON"])
+@pytest.mark.parametrize("label", ["Overlap", "Missed", "Distance", "Outside", "GeoJSON"])
 def test_entered_job_shows_nothing_of_a_drive(open_shared_page, label):
     page_text = get_page_text(open_shared_page(FIELD_CHANGES | ENTERED_CHANGES))
 
