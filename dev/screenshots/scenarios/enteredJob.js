@@ -25,13 +25,6 @@ export default [
         isFullest: true,
         arrange: page => openJob(page, 'JobDetail')
     },
-    {
-        name: 'export',
-        async arrange(page) {
-            await openJob(page, 'JobDetail');
-            await pressButton(page, 'Export');
-        }
-    },
     {name: 'list', arrange: page => enterJob(page)},
     {
         name: 'field',
