@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
         padding: spacing.xs
     },
     status: {
-        flex: 4,
+        flex: 5,
         alignItems: 'center',
         justifyContent: 'center',
         paddingHorizontal: 0
