@@ -26,8 +26,8 @@ import useExport from './hooks/useExport';
 const FORMATS = {
     csv: {
         icon: 'table',
-        label: 'Spreadsheet',
-        explanation: 'One CSV file with a row for each job and product.'
+        label: 'CSV',
+        explanation: 'One spreadsheet with a row for each job and product.'
     },
     pdf: {
         icon: 'file-document-outline',
