@@ -152,6 +152,9 @@ table + p {
             )
             minmax(0, 2fr);
     }
+    .job-entered {
+        grid-template-areas: 'title actions' 'totals details' 'totals details';
+    }
     .job-overview .actions {
         grid-area: actions;
         align-self: end;

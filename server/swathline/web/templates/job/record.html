@@ -1,5 +1,5 @@
 {% from "graphics.html" import icon %}
-<div class="{{ "stack" if job.entered_work else "job-overview" }}">
+<div class="job-overview{{ " job-entered" if job.entered_work }}">
   <div class="job-title">
     <h1>{{ job.name }}</h1>
     <p class="secondary">{{ job.implement_type|capitalize }} · {{ format_work_dates(job, summary) }}{{ " · " ~ job.crop if job.crop }}</p>
