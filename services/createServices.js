@@ -160,7 +160,14 @@ export function createLocalServices({
         lineDraft,
         sound,
         fieldImport: createFieldImportService({documents, fields, adapters}),
-        exports: createExportService({jobs, coverage, fields, flags, adapters})
+        exports: createExportService({
+            jobs,
+            coverage,
+            fields,
+            flags,
+            guidanceLines,
+            adapters
+        })
     };
 }
 

@@ -154,3 +154,66 @@ test("one customer's fields share a farm for each FSA farm number", async () => 
         PFD: [{F: 'FRM1'}, {F: 'FRM2'}, {F: 'FRM1'}]
     });
 });
+
+describe('guidance lines', () => {
+    const POSITIONS = [
+        [-93.62, 42.03],
+        [-93.62, 42.031],
+        [-93.6201, 42.032]
+    ];
+
+    async function exportLine(line) {
+        const {services, job, exportBytes} = await setUpExport();
+        await services.guidanceLines.createLine(job.id, line);
+        return readTaskData(await exportBytes('isoxml')).PFD[0].GGP[0].GPN[0];
+    }
+
+    test.each([
+        ['straight', 2, {C: '1'}, ['6', '7']],
+        ['curve', 3, {C: '3'}, ['6', '9', '7']],
+        ['circle', 2, {C: '4', H: expect.stringMatching(/^111\d{3}$/)}, ['8']]
+    ])(
+        'a %s line is a pattern of its type',
+        async (kind, positionCount, expectedAttributes, expectedPointTypes) => {
+            const pattern = await exportLine({
+                kind,
+                positions: POSITIONS.slice(0, positionCount)
+            });
+
+            expect(pattern).toMatchObject({
+                ...expectedAttributes,
+                LSG: [
+                    {
+                        A: '5',
+                        C: '10000',
+                        PNT: expectedPointTypes.map(type => ({A: type}))
+                    }
+                ]
+            });
+        }
+    );
+
+    test("a field's export has its flags and lines, but not the laps of its boundary", async () => {
+        const services = await launchFieldJob();
+        const {field, jobId, flags, guidanceLines} = services;
+        await flags.createFlag({
+            fieldId: field.id,
+            type: 'rock',
+            note: 'Large',
+            lat: 42,
+            lon: -93
+        });
+        await guidanceLines.createLine(jobId, {kind: 'boundary'});
+        await guidanceLines.createLine(jobId, {
+            kind: 'curve',
+            positions: POSITIONS
+        });
+
+        const {PFD} = await exportFields(services, [field]);
+
+        expect(PFD[0]).toMatchObject({
+            PNT: [{A: '1', B: 'Rock: Large'}],
+            GGP: [{GPN: [{C: '3'}]}]
+        });
+    });
+});

@@ -1,3 +1,4 @@
+import {getFirstPass, getSpacingM} from '../../geometry/guidance/firstPass';
 import {FLAG_TYPES} from '../../utils/flagTypes';
 import {streamItems} from '../exportSource';
 import {buildElement, formatDegrees, streamElement} from '../xml';
@@ -39,22 +40,38 @@ export function* streamPolygons(source, type, polygons) {
     }
 }
 
-function getGuidancePointType({kind, positions}, index) {
+function listGuidancePoints({kind, center, positions}) {
     if (kind === 'circle') {
-        return POINT_TYPES.guidanceCenter;
+        return [formatPoint(POINT_TYPES.guidanceCenter, center)];
     }
-    if (index === 0) {
-        return POINT_TYPES.guidanceA;
-    }
-    return index === positions.length - 1
-        ? POINT_TYPES.guidanceB
-        : POINT_TYPES.guidancePoint;
+    return [
+        formatPoint(POINT_TYPES.guidanceA, positions[0]),
+        ...positions
+            .slice(1, -1)
+            .map(position => formatPoint(POINT_TYPES.guidancePoint, position)),
+        formatPoint(POINT_TYPES.guidanceB, positions.at(-1))
+    ];
 }
 
-// A terminal steers by all patterns of a group together, so each line is a group of its own.
-function streamGuidanceGroup(line, createId) {
+const toMillimeters = meters => Math.round(1000 * meters);
+
+/** Yields nothing for laps of the boundary, which have no positions. A field alone has no `job`, and so no width. */
+function* streamGuidanceGroup(line, job, createId) {
+    const pass = getFirstPass(line, job?.widthM ?? 0);
+    if (!pass) {
+        return;
+    }
     const name = formatDesignator(line.name);
-    return streamElement(
+    const lineChunks = streamElement(
+        'LSG',
+        {
+            '@A': LINE_TYPES.guidance,
+            '@C': job && toMillimeters(getSpacingM(job))
+        },
+        listGuidancePoints(pass)
+    );
+    // A display steers by all patterns of a group together, so each line is a group of its own.
+    yield* streamElement(
         'GGP',
         {'@A': createId('GGP'), '@B': name},
         streamElement(
@@ -62,19 +79,13 @@ function streamGuidanceGroup(line, createId) {
             {
                 '@A': createId('GPN'),
                 '@B': name,
-                '@C': PATTERN_TYPES[line.kind],
-                ...(line.kind === 'circle' && {
+                '@C': PATTERN_TYPES[pass.kind],
+                ...(pass.kind === 'circle' && {
                     '@D': FULL_CIRCLE_OPTION,
-                    '@H': Math.round(1000 * line.radiusM)
+                    '@H': toMillimeters(pass.radiusM)
                 })
             },
-            streamElement(
-                'LSG',
-                {'@A': LINE_TYPES.guidance},
-                line.positions.map((position, index) =>
-                    formatPoint(getGuidancePointType(line, index), position)
-                )
-            )
+            lineChunks
         )
     );
 }
@@ -93,7 +104,7 @@ function* streamContent(source, {boundary, flags, guidanceLines}, createId) {
     yield* streamPolygons(source, POLYGON_TYPES.boundary, boundary);
     yield* flags.map(buildFlag);
     for (const line of guidanceLines) {
-        yield* streamGuidanceGroup(line, createId);
+        yield* streamGuidanceGroup(line, source.job, createId);
     }
 }
 

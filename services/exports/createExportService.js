@@ -27,7 +27,14 @@ const toBlocks = (format, chunks) =>
  * `{onProgress, signal}`, resolve to the file's path, and reject with the code
  * 'nothingRecorded', 'coverageFailed', 'storageFull' or 'cancelled'.
  */
-export function createExportService({jobs, coverage, fields, flags, adapters}) {
+export function createExportService({
+    jobs,
+    coverage,
+    fields,
+    flags,
+    guidanceLines,
+    adapters
+}) {
     const {clock, configuration, files, share} = adapters;
     const writer = createExportWriter(files);
 
@@ -66,7 +73,10 @@ export function createExportService({jobs, coverage, fields, flags, adapters}) {
 
     /** The flags and guidance lines of a field and a job. */
     async function readMarkers(parentIds) {
-        return {flags: await flags.listFlags(parentIds), guidanceLines: []};
+        return {
+            flags: await flags.listFlags(parentIds),
+            guidanceLines: await guidanceLines.listLines(parentIds)
+        };
     }
 
     async function buildTrackBlocks(snapshot, format, onProgress) {
