@@ -80,7 +80,11 @@ export async function startScenarioRunner(preview) {
          * `deviceScaleFactor` must be the same in each call.
          */
         async runScenario(scenario, {inspect, onFailure, ...deviceOptions}) {
-            const options = {...deviceOptions, ...scenario.options};
+            const options = {
+                ...VARIANTS.phone,
+                ...deviceOptions,
+                ...scenario.options
+            };
             const isReusable = !scenario.needsServer && !options.isPersistent;
             const page = await (isReusable
                 ? acquireReusablePage(options)
