@@ -30,22 +30,29 @@ function getSide(rightM) {
     return rightM > 0 ? 'right' : 'left';
 }
 
+/** The boom's center, and the box that holds the boom and the antenna, along the direction of travel. */
+function measureMachine({widthM, implement, isReversing}) {
+    const sign = isReversing ? -1 : 1;
+    const boomAheadM = -sign * (implement?.rearOffsetM ?? 0);
+    const boomRightM = sign * (implement?.sideOffsetM ?? 0);
+    return {
+        boomAheadM,
+        frontM: Math.max(0, boomAheadM),
+        rearM: Math.min(0, boomAheadM),
+        leftM: Math.min(0, boomRightM - widthM / 2),
+        rightM: Math.max(0, boomRightM + widthM / 2)
+    };
+}
+
 /**
  * The phase of a flag is 'armed' (it may warn), 'warning', or 'disarmed' until
  * its approach ends.
  */
-function getNextPhase(
-    phase,
-    {aheadM, rightM},
-    {speedMps, widthM, sideOffsetM}
-) {
+function getNextPhase(phase, {aheadM, rightM}, {speedMps, ...machine}) {
     const distanceM = Math.hypot(aheadM, rightM);
-    // An offset boom leaves the machine's own path beside it.
-    const pastBoomM = Math.min(
-        Math.abs(rightM - sideOffsetM) - widthM / 2,
-        Math.abs(rightM)
-    );
-    const isAheadWithin = marginM => aheadM > 0 && pastBoomM <= marginM;
+    const pastBoomM = Math.max(machine.leftM - rightM, rightM - machine.rightM);
+    const isAheadWithin = marginM =>
+        aheadM > machine.rearM && pastBoomM <= marginM;
 
     if (distanceM > FAR_DISTANCE_M) {
         return 'armed';
@@ -65,7 +72,7 @@ function getNextPhase(
     }
     return isAheadWithin(SIDE_MARGIN_M) &&
         speedMps >= MIN_SPEED_MPS &&
-        aheadM <= getWarningDistanceM(speedMps)
+        aheadM - machine.frontM <= getWarningDistanceM(speedMps)
         ? 'warning'
         : 'armed';
 }
@@ -80,13 +87,17 @@ export function createFlagDetector() {
     return {
         /**
          * @param fix with a known `headingDeg`
+         * @param scene `flags`, the job's `widthM` and `implement`, and `isReversing`
          * @returns {{flag, distanceM, side, isNew}[]} the warnings, nearest first
          */
-        addFix(fix, {flags, widthM, sideOffsetM = 0}) {
+        addFix(fix, {flags, ...scene}) {
             const {project} = createProjection(fix);
             const sine = Math.sin(toRadians(fix.headingDeg));
             const cosine = Math.cos(toRadians(fix.headingDeg));
-            const machine = {speedMps: fix.speedMps ?? 0, widthM, sideOffsetM};
+            const machine = {
+                speedMps: fix.speedMps ?? 0,
+                ...measureMachine(scene)
+            };
             const warnings = [];
 
             for (const flag of flags) {
@@ -99,10 +110,13 @@ export function createFlagDetector() {
                 const phase = getNextPhase(previousPhase, offset, machine);
                 phaseByFlagId.set(flag.id, phase);
                 if (phase === 'warning') {
+                    const side = getSide(offset.rightM);
+                    const contactM =
+                        side === 'center' ? machine.frontM : machine.boomAheadM;
                     warnings.push({
                         flag,
-                        distanceM: offset.aheadM,
-                        side: getSide(offset.rightM),
+                        distanceM: Math.max(0, offset.aheadM - contactM),
+                        side,
                         isNew: previousPhase !== 'warning'
                     });
                 }

@@ -1,6 +1,7 @@
 import {v4 as createId} from 'uuid';
 
 import {generateStraightDrive} from '../../dev/drives';
+import {SPRAYER} from '../../dev/sampleJobs/sampleImplements';
 import {startServer} from '../../dev/server/startServer';
 import {jobSchema} from '../../screens/jobForm/jobSchema';
 import {
@@ -55,6 +56,28 @@ async function recordExcludedJob(application) {
     const job = await recordJob(application);
     const [pass] = await application.services.jobs.listPasses(job.id);
     await application.services.jobs.excludePass(job.id, pass.id, true);
+    return job;
+}
+
+async function recordSectionJob({services, adapters}) {
+    const {jobs, recorder} = services;
+    const job = await jobs.createJob({
+        name: 'Point rows',
+        ...copyImplement(SPRAYER)
+    });
+    await recorder.start(job.id);
+    for (const [index, states] of [
+        '11111',
+        '00111',
+        '00001',
+        '11111'
+    ].entries()) {
+        await recorder.setSections(job.id, states);
+        DRIVE.slice(12 * index, 12 * (index + 1)).forEach(
+            adapters.geolocation.emitFix
+        );
+    }
+    await recorder.finish(job.id);
     return job;
 }
 
@@ -138,6 +161,7 @@ test.each([
                 field: await createStripField(services)
             })
     ],
+    ['sections switched off', recordSectionJob],
     ['no points', createDriveRecorder([])],
     ['its only pass excluded', recordExcludedJob],
     [

@@ -131,3 +131,35 @@ test("a field's flag warns a later job, with the screen locked", async () => {
 
     expect(getVibrationCount(services)).toBe(1);
 });
+
+describe('with an offset implement', () => {
+    async function launchWithImplement(implement, x) {
+        const services = await launchWithFlag(x);
+        await services.jobs.updateJob(services.jobId, {implement});
+        await services.recorder.waitUntilIdle();
+        return services;
+    }
+
+    test.each([
+        [14, 1],
+        [0, 1],
+        [-7, 0]
+    ])(
+        '10 m to the right, a flag %d m to the right gives %d warnings',
+        async (x, expectedCount) => {
+            const services = await launchWithImplement({sideOffsetM: 10}, x);
+
+            await services.drive(FIXES);
+
+            expect(getVibrationCount(services)).toBe(expectedCount);
+        }
+    );
+
+    test('the warning lasts until the boom has passed', async () => {
+        const services = await launchWithImplement({rearOffsetM: 10}, 5);
+
+        await services.drive(FIXES.slice(0, 28));
+
+        expect(getWarning(services).distanceM).toBeCloseTo(4);
+    });
+});

@@ -45,3 +45,20 @@ test.each([
 ])('refuses %j', (text, message) => {
     expect(() => parseTrack(text)).toThrow(message);
 });
+
+describe('the sections column', () => {
+    const parseStates = text =>
+        parseTrack(`${HEADER},sections\n${ROW},${text}`, {sectionCount: 3})[0]
+            .sectionStates;
+
+    test.each([
+        ['001', '001'],
+        ['', '111']
+    ])('reads "%s" as %s', (text, expectedStates) => {
+        expect(parseStates(text)).toBe(expectedStates);
+    });
+
+    test('refuses another number of digits', () => {
+        expect(() => parseStates('01')).toThrow('Line 2: sections is "01"');
+    });
+});

@@ -47,7 +47,7 @@ const COLUMN_NAMES = COLUMNS.map(({name}) => name);
 const createSectionsColumn = sectionCount => ({
     name: 'sections',
     member: 'sectionStates',
-    parse: text => text || '1'.repeat(sectionCount),
+    parse: text => (/^1*$/.test(text) ? '1'.repeat(sectionCount) : text),
     isValid: states => areValidStates(states, sectionCount),
     expected: `a blank, or a 0 or 1 for each of the ${sectionCount} sections of --section-widths-m`
 });
@@ -106,16 +106,17 @@ function parseRow(cells, {names, columns}, lineNumber) {
 
 /**
  * Parses a track CSV into fixes. A blank accuracy, speed or heading is unknown.
- * With a `sections` column, each fix has `sectionStates`; a blank is all on.
+ * With `sectionCount` and a `sections` column, each fix has `sectionStates`; a blank is all on.
  *
  * @throws {Error} naming the line, the column and the value of the first fault
  */
-export function parseTrack(text, {sectionCount = 1} = {}) {
+export function parseTrack(text, {sectionCount} = {}) {
     const lines = text.split(/\r\n|\r|\n/);
     const {lineIndex, names, delimiter} = findHeader(lines);
-    const columns = names.includes('sections')
-        ? [...COLUMNS, createSectionsColumn(sectionCount)]
-        : COLUMNS;
+    const columns =
+        sectionCount && names.includes('sections')
+            ? [...COLUMNS, createSectionsColumn(sectionCount)]
+            : COLUMNS;
     const fixes = [];
     let lineNumber = lineIndex + 1;
     Papa.parse(lines.slice(lineNumber).join('\n'), {

@@ -22,17 +22,16 @@ export function createImplementPath({
     const tracker = createImplementTracker(implement, state.tracker);
     const centerline = createCenterline(centerlineOptions, state.centerline);
     let lastPoint = state.lastPoint ?? null;
-    // The last that the tracker released. A trailer's are mostly released at once.
-    let lastSample = state.lastSample ?? null;
+    let preview = null;
 
-    /** The samples that the tracker holds, as they would be if the segment ended here. */
-    const listHeldSamples = () =>
-        tracker.hasHeldSamples()
-            ? createImplementTracker(
-                  implement,
-                  tracker.getState()
-              ).flushSamples()
-            : [];
+    /** A copy of the tracker whose segment ends at the last point, and the samples that it still held. */
+    function getPreview() {
+        if (!preview) {
+            const copy = createImplementTracker(implement, tracker.getState());
+            preview = {tracker: copy, samples: copy.flushSamples()};
+        }
+        return preview;
+    }
 
     /** Returns the batches that `point` closes. */
     function addPoint(point) {
@@ -43,22 +42,22 @@ export function createImplementPath({
             startsSegment: Boolean(point.startsSegment) || !lastPoint,
             sections: sections?.states.includes('0') ? sections : null
         };
+        preview = null;
         lastPoint = {lat, lon, headingDeg: headingDeg ?? null};
         store.scheduleWrite(ENTRY_KEY, () => ({
             tracker: tracker.getState(),
             centerline: centerline.getState(),
-            lastPoint,
-            lastSample
+            lastPoint
         }));
-        const samples = tracker.addSample(sample, headingDeg);
-        lastSample = samples.at(-1) ?? lastSample;
-        return samples.flatMap(centerline.addSample);
+        return tracker
+            .addSample(sample, headingDeg)
+            .flatMap(centerline.addSample);
     }
 
     /** The batches from the last closed one up to the last point, which later points may change. */
     function listOpenBatches() {
         const copy = createCenterline(centerlineOptions, centerline.getState());
-        const batches = listHeldSamples().flatMap(copy.addSample);
+        const batches = getPreview().samples.flatMap(copy.addSample);
         return [...batches, copy.getOpenBatch()].filter(Boolean);
     }
 
@@ -73,15 +72,13 @@ export function createImplementPath({
         const isReversing =
             getDotProduct(toHeadingVector(travelDeg), trackedHeading) < 0;
         const machineHeadingDeg = (travelDeg + (isReversing ? 180 : 0)) % 360;
-        const sample =
-            hasOffset(implement) && (listHeldSamples().at(-1) ?? lastSample);
-        const {lat, lon} = sample ? plane.toPosition(sample) : lastPoint;
+        const pose =
+            hasOffset(implement) && getPreview().tracker.getImplementPose();
+        const {lat, lon} = pose ? plane.toPosition(pose) : lastPoint;
         return {
             lat,
             lon,
-            headingDeg: sample
-                ? toHeadingDeg(sample.heading)
-                : machineHeadingDeg,
+            headingDeg: pose ? toHeadingDeg(pose.heading) : machineHeadingDeg,
             machineHeadingDeg,
             isReversing
         };

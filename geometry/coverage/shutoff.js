@@ -4,20 +4,24 @@ const MAX_UNCOVERED_SHARE = 0.1;
 /** The outermost of five lines lie a tenth of a step from its ends, exactly at the threshold. */
 const LINES_PER_STEP = 5;
 
+const isOn = uncoveredShare => uncoveredShare > MAX_UNCOVERED_SHARE;
+
+/** Positive to the left of the line through `origin` along `direction`. */
+const getSide = ({x, y}, origin, direction) =>
+    (y - origin.y) * direction.x - (x - origin.x) * direction.y;
+
 /**
  * Where the line through `origin` along `direction` crosses `rings`: a `distance`, and a `sign` that
  * is -1 on entering and 1 on leaving.
  */
 function findSignedCrossings(rings, origin, direction) {
     const crossings = [];
-    const getSide = ({x, y}) =>
-        (y - origin.y) * direction.x - (x - origin.x) * direction.y;
     for (const ring of rings) {
         let a = ring[ring.length - 1];
-        let sideA = getSide(a);
+        let sideA = getSide(a, origin, direction);
         for (let index = 0; index < ring.length; index += 1) {
             const b = ring[index];
-            const sideB = getSide(b);
+            const sideB = getSide(b, origin, direction);
             if (sideA > 0 !== sideB > 0) {
                 const {x, y} = interpolate(a, b, sideA / (sideA - sideB));
                 crossings.push({
@@ -51,7 +55,6 @@ function getCoveredShare(crossings, {right, left}) {
 export function decideShutoff({start, end, direction}, spans, rings) {
     const normal = getLeftNormal(direction);
     const uncoveredShares = spans.map(() => 0);
-    const isOn = share => share > MAX_UNCOVERED_SHARE;
     for (
         let line = 0;
         line < LINES_PER_STEP && !uncoveredShares.every(isOn);

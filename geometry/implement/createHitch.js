@@ -5,8 +5,7 @@ import {
     getDotProduct,
     getLeftNormal,
     moveAlong,
-    rotate,
-    roundVertex
+    rotate
 } from '../polygons/vectors';
 
 /** A trailer keeps its angle across a pause or a gap in which the antenna moved less than this. */
@@ -44,6 +43,13 @@ export function createHitch(implement, state = INITIAL_STATE) {
         );
     }
 
+    /** The implement's center and `heading` at the last sample. */
+    function getPose() {
+        const rear = moveAlong(antenna, heading, -rearOffset);
+        const center = moveAlong(rear, getLeftNormal(heading), -sideOffset);
+        return {x: Math.round(center.x), y: Math.round(center.y), heading};
+    }
+
     /**
      * Returns `sample` at the implement's center, with its `heading`.
      *
@@ -55,13 +61,8 @@ export function createHitch(implement, state = INITIAL_STATE) {
             ? getTrailerHeading(sample, stepHeading)
             : machineHeading;
         antenna = {x: sample.x, y: sample.y};
-        const center = moveAlong(
-            moveAlong(antenna, heading, -rearOffset),
-            getLeftNormal(heading),
-            -sideOffset
-        );
-        return {...sample, ...roundVertex(center), heading};
+        return {...sample, ...getPose()};
     }
 
-    return {placeSample, getState: () => ({antenna, heading})};
+    return {placeSample, getPose, getState: () => ({antenna, heading})};
 }

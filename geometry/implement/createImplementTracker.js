@@ -163,8 +163,8 @@ export function createImplementTracker(implement, state = INITIAL_STATE) {
     return {
         addSample,
         flushSamples,
-        hasHeldSamples,
         getMachineHeading,
+        getImplementPose: hitch.getPose,
         getState: () => ({
             chord,
             startHeading,

@@ -1,6 +1,6 @@
 import {addRanges, subtractRanges} from '../../utils/indexRanges';
-import {createBoundaryIndex} from '../boundary/createBoundaryIndex';
 import {createProjection} from '../projection';
+import {createBoomMeter} from './createBoomMeter';
 import {createSampleGrid} from './createSampleGrid';
 import {createSampler, isFast, ROAD_SPEED_MPS} from './createSampler';
 import {
@@ -29,8 +29,6 @@ const MAX_WORK_SPEED_DISTANCE_M = 250;
 const MAX_SLOW_DISTANCE_M = 1500;
 /** An edit by hand may leave this much of a road, which is not worth an offer. */
 const MIN_OFFERED_DISTANCE_M = 100;
-/** Where the boom is tested against a boundary, in widths from its center. */
-const BOOM_OFFSETS = [-0.4, -0.2, 0, 0.2, 0.4];
 
 /** The index of the first of `samples` that ends at or after `pointIndex`. */
 function findSampleIndex(samples, pointIndex) {
@@ -70,8 +68,9 @@ const convertToSampleRange = (samples, {startIndex, endIndex}) => ({
  * other slow spots. It is road travel except where it lies beside other paint
  * of the job, whether that was driven before it or after.
  */
-export function createRoadDetector({widthM, boundary = null}) {
-    const boundaryIndex = boundary && createBoundaryIndex(boundary);
+export function createRoadDetector({boundary = null, ...job}) {
+    const {widthM} = job;
+    const measureBoom = createBoomMeter(job, boundary);
     const minSpacingM = Math.max(
         MIN_PASS_SPACING_M,
         MIN_PASS_SPACING_WIDTHS * widthM
@@ -173,28 +172,7 @@ export function createRoadDetector({widthM, boundary = null}) {
         }
     }
 
-    /** The share of the boom that is inside the boundary, halfway along the sample's step. */
-    function getInsideShare({x, y, direction, lengthM}) {
-        if (!boundaryIndex) {
-            return 1;
-        }
-        const isInside = offset =>
-            boundaryIndex.containsPosition(
-                projection.unproject({
-                    x:
-                        x -
-                        (direction.x * lengthM) / 2 +
-                        direction.y * offset * widthM,
-                    y:
-                        y -
-                        (direction.y * lengthM) / 2 -
-                        direction.x * offset * widthM
-                })
-            );
-        return BOOM_OFFSETS.filter(isInside).length / BOOM_OFFSETS.length;
-    }
-
-    function addSample(sample) {
+    function addSample(sample, sections) {
         const parallelSamples = grid.findParallelSamples(sample);
         // On the way back along a road, only the strip beside the way out is new.
         const newWidthM = Math.min(
@@ -203,9 +181,13 @@ export function createRoadDetector({widthM, boundary = null}) {
         );
         const {areaM2 = 0, outsideM2 = 0} = pass.samples.at(-1) ?? {};
         const newAreaM2 = newWidthM * sample.lengthM;
-        const insideShare = getInsideShare(sample);
+        const {insideShare, outsideShare} = measureBoom(
+            sample,
+            sections,
+            projection
+        );
         sample.areaM2 = areaM2 + insideShare * newAreaM2;
-        sample.outsideM2 = outsideM2 + (1 - insideShare) * newAreaM2;
+        sample.outsideM2 = outsideM2 + outsideShare * newAreaM2;
         pass.samples.push(sample);
         grid.addSample(sample);
         extendRun(sample);
@@ -263,7 +245,7 @@ export function createRoadDetector({widthM, boundary = null}) {
             }
             const sample = pass.sampler.addPoint(point);
             if (sample) {
-                addSample(sample);
+                addSample(sample, point.sections);
             }
         },
 

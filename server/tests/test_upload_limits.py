@@ -19,6 +19,7 @@ from swathline.transfers.json_body import parse_json
 from tests.support.uploads import replace_member
 
 GZIP_HEADERS = {"Content-Encoding": "gzip"}
+SECTION_RUN = {"startIndex": 0, "endIndex": 2, "states": "01", "widthsM": [5, 5]}
 
 
 def resize_passes(upload, point_counts):
@@ -73,6 +74,9 @@ def test_invalid_member_is_refused_by_name(owner, upload, job_path, path, value)
     [
         ("passes.0.points.lat", [1], "length of t"),
         ("passes.0.points.segmentStarts", [10], "segmentStarts"),
+        ("passes.0.points.sectionRuns", [SECTION_RUN | {"endIndex": 11}], "sectionRuns"),
+        ("passes.0.points.sectionRuns", [SECTION_RUN, SECTION_RUN], "sectionRuns"),
+        ("passes.0.points.sectionRuns", [SECTION_RUN | {"states": "011"}], "widthsM"),
         ("summary.productTotals", [], "productTotals"),
     ],
 )

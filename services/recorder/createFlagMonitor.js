@@ -37,7 +37,10 @@ export function createFlagMonitor({
         const locationState = location.getState();
         const warnings =
             scene?.flags.length > 0 && isUsable(locationState)
-                ? detector.addFix(locationState.fix, scene)
+                ? detector.addFix(locationState.fix, {
+                      ...scene,
+                      isReversing: recorderState.getState().boom?.isReversing
+                  })
                 : [];
         if (warnings.some(({isNew}) => isNew)) {
             vibration.vibrate();
@@ -58,7 +61,7 @@ export function createFlagMonitor({
             scene = {
                 flags: jobFlags,
                 widthM: job.widthM,
-                sideOffsetM: job.implement?.sideOffsetM
+                implement: job.implement
             };
             updateWarning();
         }
