@@ -140,3 +140,19 @@ test("a phone's jitter does not swing a long implement into overlap", () => {
 
     expectWithin(areaM2 + overlapM2, 400 * WIDTH_M, 32);
 });
+
+test.each([0.7, 1.9])(
+    'backing up 30 m at %d m/s overlaps 60 m, to the tip of each reversal',
+    speedMps => {
+        const tipY = 99 * speedMps;
+        const rearY = tipY - speedMps * Math.round(30 / speedMps);
+        const points = generatePoints(
+            [0, tipY, rearY, 300].map(y => [0, y]),
+            {speedMps}
+        );
+
+        const {overlapM2} = coverPoints({widthM: 10}, points).getTotals();
+
+        expectWithin(overlapM2, 2 * (tipY - rearY) * 10, 1);
+    }
+);

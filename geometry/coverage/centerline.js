@@ -21,6 +21,7 @@ const MAX_EDGE_LENGTH = toUnits(25);
 const MAX_STEP_LENGTH = toUnits(2000);
 const MAX_BATCH_EDGE_COUNT = 16;
 const MIN_BATCH_TURN_COSINE = Math.cos(Math.PI / 4);
+const MAX_REVERSAL_COSINE = Math.cos((2 * Math.PI) / 3);
 const MAX_LEAD_IN_LENGTH = toUnits(2);
 /** A bend that is this small a part of the reported accuracy is noise, and costs time to clip. */
 const TOLERANCE_ACCURACY_RATIO = 0.1;
@@ -31,6 +32,8 @@ const INITIAL_STATE = {
     leadIn: null,
     vertices: [],
     lastPosition: null,
+    // How far the positions after the last vertex have reached beyond it.
+    overshoot: 0,
     sections: null,
     // The batch's travel along the implement's heading, negative in reverse.
     advance: 0
@@ -51,26 +54,32 @@ function canExtendBatch(vertices, vertex, maxBatchLength) {
     return !isFull && turnCosine >= MIN_BATCH_TURN_COSINE;
 }
 
+/** How far `position` is beyond the last of two or more `vertices`, along the last edge. */
+function getDistanceAhead(vertices, position) {
+    const [start, end] = vertices.slice(-2);
+    return getDotProduct(getDirection(start, end), subtract(position, end));
+}
+
+function lengthenLastEdge(vertices, distance, accuracy) {
+    const [start, end] = vertices.slice(-2);
+    const newEnd = moveAlong(end, getDirection(start, end), distance);
+    return [...vertices.slice(0, -1), {...roundVertex(newEnd), accuracy}];
+}
+
 /**
  * Extends `vertices` to a position too close for an edge. The direction of so short an edge
  * is mostly noise, so unless the implement is narrower than the edge is long, the last edge is
  * lengthened instead.
  */
 function extendToPosition(vertices, position, halfWidth) {
-    const lastVertex = vertices[vertices.length - 1];
-    if (getDistance(lastVertex, position) >= halfWidth) {
+    if (getDistance(vertices.at(-1), position) >= halfWidth) {
         return [...vertices, position];
     }
     if (vertices.length < 2) {
         return vertices;
     }
-    const direction = getDirection(vertices[vertices.length - 2], lastVertex);
-    const advance = getDotProduct(direction, {
-        x: position.x - lastVertex.x,
-        y: position.y - lastVertex.y
-    });
-    const end = moveAlong(lastVertex, direction, Math.max(0, advance));
-    return [...vertices.slice(0, -1), {...position, ...roundVertex(end)}];
+    const distance = Math.max(0, getDistanceAhead(vertices, position));
+    return lengthenLastEdge(vertices, distance, position.accuracy);
 }
 
 function createBatch({leadIn, vertices, sections, advance}) {
@@ -117,7 +126,7 @@ export function createCenterline(
     {halfWidth, maxBatchLength},
     state = INITIAL_STATE
 ) {
-    let {leadIn, vertices, lastPosition, sections, advance} = state;
+    let {leadIn, vertices, lastPosition, overshoot, sections, advance} = state;
     const closedBatches = [];
     const minEdgeLength = Math.min(
         toUnits(COARSE_STEP_M),
@@ -139,9 +148,28 @@ export function createCenterline(
         leadIn = getNextLeadIn(batch);
         vertices = [{...vertices.at(-1), ...batch.vertices.at(-1)}];
         advance = 0;
+        overshoot = 0;
+    }
+
+    /** At a reversal, the last edge reaches the farthest position, which thinning would drop. */
+    function keepReversalTip(vertex) {
+        const lastVertex = vertices.at(-1);
+        if (
+            overshoot > 0 &&
+            getTurnCosine(vertices.slice(-2), [lastVertex, vertex]) <
+                MAX_REVERSAL_COSINE
+        ) {
+            vertices = lengthenLastEdge(
+                vertices,
+                overshoot,
+                lastVertex.accuracy
+            );
+        }
+        overshoot = 0;
     }
 
     function addVertex(vertex, heading) {
+        keepReversalTip(vertex);
         if (!canExtendBatch(vertices, vertex, maxBatchLength)) {
             closeBatch(createBatch({leadIn, vertices, sections, advance}));
         }
@@ -157,6 +185,7 @@ export function createCenterline(
         leadIn = null;
         vertices = [position];
         advance = 0;
+        overshoot = 0;
     }
 
     function extendSegment(position, sample) {
@@ -173,6 +202,12 @@ export function createCenterline(
                 ? 0
                 : Math.ceil(distance / MAX_EDGE_LENGTH);
         sections = sample.sections;
+        if (edgeCount === 0 && vertices.length >= 2) {
+            overshoot = Math.max(
+                overshoot,
+                getDistanceAhead(vertices, position)
+            );
+        }
         for (let index = 1; index <= edgeCount; index += 1) {
             const {x, y} = roundVertex(
                 interpolate(lastVertex, position, index / edgeCount)
@@ -201,6 +236,13 @@ export function createCenterline(
     return {
         addSample,
         getOpenBatch,
-        getState: () => ({leadIn, vertices, lastPosition, sections, advance})
+        getState: () => ({
+            leadIn,
+            vertices,
+            lastPosition,
+            overshoot,
+            sections,
+            advance
+        })
     };
 }

@@ -126,6 +126,16 @@ export function planSections({batch, boom, grid, field}) {
         );
     }
 
+    /** In a tight turn `fullSwath` includes the lead-in, which the swath of a span does not. */
+    function getFullArea() {
+        const span = toSpan({start: 0, end: 1});
+        return getArea(
+            batch.sections
+                ? uniteRings(buildSpanRings(edges, span, leadInDirection))
+                : fullSwath
+        );
+    }
+
     const buildGapRings = minWidth =>
         manualRanges
             .slice(1)
@@ -137,7 +147,7 @@ export function planSections({batch, boom, grid, field}) {
 
     return {
         swath: isFullWidth ? fullSwath : uniteRings(buildRings()),
-        fullArea: getArea(fullSwath),
+        fullArea: getFullArea(),
         buildRings,
         outerSpan:
             manualRanges.length > 0
