@@ -1,3 +1,4 @@
+import {createTestApplication} from '../support/createTestApplication';
 import {parseCsv, readSharedText, setUpExport} from '../support/exportFiles';
 import {
     FULL_DETAILS,
@@ -9,6 +10,7 @@ import {
     generateTwoDays
 } from '../support/jobRecord';
 import {emitFixes, recordJob} from '../support/recordJob';
+import {recordTankJob} from '../support/tank';
 
 async function exportRows({services, adapters}, request) {
     await services.exports.exportSeasonReport({
@@ -52,6 +54,18 @@ test("a row holds the record in the job's local time", async () => {
         Weather: 'Start 2026-05-05 09:55: 9.7 km/h NW, 20 °C (Typed in)',
         'Whole job in range': 'Yes'
     });
+});
+
+test('a total follows the amount used, and says so', async () => {
+    const application = await createTestApplication();
+    const {products} = await recordTankJob(application);
+
+    const [row] = await exportRows(application);
+
+    expect([Number(row.Total), row['Total source']]).toEqual([
+        expect.closeTo(products[0].rate * 0.4 * (44 / 40)),
+        'Used'
+    ]);
 });
 
 test('areas follow the units', async () => {
