@@ -160,12 +160,11 @@ describe('between A and B', () => {
         );
     });
 
-    test('a curve with a long gap is refused', async () => {
+    test('a curve with a long gap is refused, also when parked after it', async () => {
         const services = await driveFromA('curve', CONTOUR_DRIVE.slice(0, 15));
-        const {lineDraft} = await resumeAfterDeath(
-            services,
-            CONTOUR_DRIVE.slice(35)
-        );
+        const {lineDraft} = await resumeAfterDeath(services, [
+            {...CONTOUR_DRIVE[35], speedMps: 0}
+        ]);
 
         await expect(lineDraft.finishDraft()).rejects.toMatchObject({
             code: 'curveHasGap'

@@ -4,6 +4,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {generateStraightDrive} from '../../dev/drives';
 import {createStripBoundary} from '../support/fieldJobs';
+import {toPositions} from '../support/guidance';
 
 const HEADER = 't_ms,lat,lon,accuracy_m,speed_mps,heading_deg';
 const ROWS = generateStraightDrive({lengthM: 400}).map(
@@ -47,6 +48,16 @@ test('prints the totals of the track', () => {
         durationS: 100,
         pointCount: 101
     });
+});
+
+test('--guidance-line adds the median distance on the lightbar', () => {
+    const filePath = path.join(directory, 'line.geojson');
+    const coordinates = toPositions([0, 100].map(y => ({x: 21.5, y})));
+    writeFileSync(filePath, JSON.stringify({type: 'LineString', coordinates}));
+
+    const {stdout} = replayRows(ROWS, ['--guidance-line', filePath]);
+
+    expect(JSON.parse(stdout).crossTrackM).toBeCloseTo(1.5, 2);
 });
 
 describe('--boundary', () => {

@@ -42,10 +42,15 @@ async function setPointA(job) {
 
 /** A line north through the origin, for a 10 m implement. */
 async function setLine(job) {
-    const app = await setPointA(job);
-    await app.driveAlong(0, 0, 100);
-    await app.tap('Set B');
-    await screen.findByRole('button', {name: 'Shift lines here'});
+    const app = addDriver(
+        await renderRecordingScreen({
+            job,
+            preferences: {units: 'hectares'},
+            prepare: ({services}, {id}) =>
+                services.guidanceLines.createLine(id, NORTH_LINE)
+        })
+    );
+    await app.driveAlong(0, 92, 100);
     await waitFor(() =>
         expect(app.MapView.getPolylines('guidance')).toHaveLength(7)
     );
@@ -64,12 +69,14 @@ test('A cannot be set before there is a good fix', async () => {
 });
 
 test('A, a drive and B draw parallel lines with the nearest highlighted', async () => {
-    const {MapView} = await setLine();
+    const app = await setPointA();
+    await app.driveAlong(0, 0, 40);
 
-    const lines = MapView.getPolylines('guidance');
+    await app.tap('Set B');
 
-    expect(lines).toHaveLength(7);
-    expect(lines.filter(({isDashed}) => !isDashed)).toHaveLength(1);
+    const getLines = () => app.MapView.getPolylines('guidance');
+    await waitFor(() => expect(getLines()).toHaveLength(7));
+    expect(getLines().filter(({isDashed}) => !isDashed)).toHaveLength(1);
     expect(screen.getByLabelText('On line')).toBeVisible();
 });
 
@@ -183,11 +190,10 @@ test.each([
     expect(screen.queryByText(/^Pass \d/)).toBeNull();
 });
 
-test('point A survives leaving the map', async () => {
+test('point A survives a restart', async () => {
     const app = await setPointA();
-    await app.tap('Back');
 
-    await app.navigate('Recording', {jobId: app.job.id});
+    await relaunchRecordingScreen(app);
 
     expect(await screen.findByRole('button', {name: 'Set B'})).toBeVisible();
 });

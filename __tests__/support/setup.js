@@ -7,10 +7,13 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default
 );
 
-// The tab navigator sets its own state from a timer after it mounts, which no test can wrap in `act`.
+// These set their own state from a timer, which no test can wrap in `act`.
+const TIMER_COMPONENTS = ['BottomTabView', 'GuidanceShapes'];
 const logConsoleError = console.error;
 console.error = (message, ...values) => {
-    if (!(values[0] === 'BottomTabView' && message.includes('act(...)'))) {
+    if (
+        !(TIMER_COMPONENTS.includes(values[0]) && message.includes('act(...)'))
+    ) {
         logConsoleError(message, ...values);
     }
 };

@@ -72,6 +72,18 @@ export function createLineDraftService({
         }
     }
 
+    /** A parked receiver wanders, so it gives a sample only after a gap. */
+    function isSampleDue(fix) {
+        const minimumStepM =
+            fix.speedMps >= MIN_SPEED_MPS
+                ? SAMPLE_SPACING_M
+                : MAXIMUM_CURVE_GAP_M;
+        return (
+            lengthM <= LIMITS.curveLengthM &&
+            getDistanceM(samples.at(-1), fix) >= minimumStepM
+        );
+    }
+
     function handleLocationChange({fix, signal}) {
         const draft = getDraft();
         if (!draft || hasDraftFailed(draft) || signal !== 'good') {
@@ -80,11 +92,7 @@ export function createLineDraftService({
         if (draft.kind === 'straight') {
             const baselineM = getDistanceM(draft.pointA, fix);
             setStatus(baselineM >= MINIMUM_BASELINE_M ? 'ready' : 'short');
-        } else if (
-            lengthM <= LIMITS.curveLengthM &&
-            (fix.speedMps ?? 0) >= MIN_SPEED_MPS &&
-            getDistanceM(samples.at(-1), fix) >= SAMPLE_SPACING_M
-        ) {
+        } else if (isSampleDue(fix)) {
             addSample(toSample(fix));
             storeSample(draft.pointA, toSample(fix));
         }
