@@ -12,7 +12,7 @@ import {
 import {generateDrive} from '../../drives';
 import {pressTool, setPointA, waitForFix} from '../recordingSteps';
 
-const WIDTH_M = 12;
+const WIDTH_M = 12.192;
 
 const samplePoints = (count, getPoint) =>
     Array.from({length: count + 1}, (_, index) => getPoint(index / count));
@@ -34,7 +34,7 @@ async function createFieldJob(page, {waypoints, status = 'recording'} = {}) {
     const field = (await loadSampleFields(page))['West pond'];
     const origin = getBoundsCenter(field.boundary);
     const plane = createPlane(origin);
-    const details = {name: field.name, widthM: WIDTH_M};
+    const details = {name: field.name, widthM: WIDTH_M, widthUnit: 'ft'};
     const createDrive = points => generateDrive(points, {origin, accuracyM: 1});
     const job = await recordJob(page, {
         field,
@@ -98,8 +98,8 @@ function createEdgeDrive({boundary}, plane) {
     const lengthM = Math.hypot(b.x - a.x, b.y - a.y);
     const [east, north] = [(b.x - a.x) / lengthM, (b.y - a.y) / lengthM];
     return [160, 70].map(backM => ({
-        x: b.x - backM * east + 6.6 * north,
-        y: b.y - backM * north - 6.6 * east
+        x: b.x - backM * east + 6.7 * north,
+        y: b.y - backM * north - 6.7 * east
     }));
 }
 
@@ -123,7 +123,7 @@ export default [
         ...createContour(-200, 250).reverse(),
         ...createContour(-187, 170)
     ]),
-    createSteeringScenario('circle', () => createArc(167.4, -1.4)),
+    createSteeringScenario('circle', () => createArc(167.2, -1.4)),
     createSteeringScenario('boundary', createEdgeDrive),
     createSteeringScenario('edge', createEdgeDrive),
     {

@@ -10,7 +10,7 @@ import {selectSteering} from '../../selectors';
 
 const INDEX_OFFSETS = [0, -1, 1, -2, 2, -3, 3];
 // The lines are built again after this share of their radius has been driven.
-const TRAVEL_RADII = 0.25;
+const TRAVEL_RADII = 1 / 3;
 // Leaves most of a frame to the lightbar and the camera.
 const SLICE_MS = 6;
 
