@@ -116,6 +116,30 @@ test('an open shared page shows an uploaded change', async () => {
     expect(await page.title()).toBe('Renamed field · Swathline');
 });
 
+test("a shared page follows the app's units, not the job's width unit", async () => {
+    const metricDevice = await openPreview(environment.browser, {
+        preview: environment.preview,
+        serverUrl: environment.server.url,
+        preferences: {units: 'hectares'}
+    });
+    await signIn(metricDevice, {
+        email: 'metric@example.com',
+        server: environment.server
+    });
+    const job = await recordJob(metricDevice, {
+        details: {widthUnit: 'ft'},
+        drive: {completedRatio: 0.1}
+    });
+    await callPreview(metricDevice, 'services.backup.uploadJob', job.id);
+
+    await page.goto(
+        await callPreview(metricDevice, 'services.backup.shareJob', job.id)
+    );
+
+    expect(await page.getByLabel('Totals').innerText()).toContain('hectares');
+    await metricDevice.close();
+});
+
 test('an open shared page closes when its link is revoked', async () => {
     const job = await openSharedJob();
 

@@ -70,6 +70,7 @@ ENTERED_CHANGES = {
         "utcOffsetMinutes": -300,
         "areaM2": 323_748.48,
     },
+    "job.notes": None,
     "passes": [],
 }
 

@@ -50,12 +50,6 @@ def read_activity_by_field(session: Session, user_id: UUID) -> dict[UUID, FieldA
     return {row.field_id: FieldActivity(*row[1:]) for row in session.execute(statement) if row[0]}
 
 
-def list_field_ids(session: Session, user_id: UUID, selection: JobSelection) -> set[UUID | None]:
-    """The set holds None if a job has no field."""
-    statement = select(JobListing.field_id).where(selection.build_condition(user_id)).distinct()
-    return set(session.scalars(statement))
-
-
 def list_unassigned_shapes(
     session: Session, user_id: UUID, selection: JobSelection
 ) -> list[JobShape]:

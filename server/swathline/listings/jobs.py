@@ -1,10 +1,9 @@
 """The rows and totals of a selection of jobs. No query here reads a track or an outline."""
 
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Double, Select, String, cast, distinct, func, select, true
+from sqlalchemy import Double, Select, String, cast, func, select, true
 from sqlalchemy.orm import Session
 
 from swathline.jobs.job_schemas import Job, Summary
@@ -30,11 +29,16 @@ class JobRow:
 @dataclass(frozen=True)
 class JobTotals:
     job_count: int
-    field_count: int
+    # Holds None if a job has no field.
+    field_ids: set[UUID | None]
     area_m2: float
     entered_count: int
     uncalculated_count: int
     partial_count: int
+
+    @property
+    def field_count(self) -> int:
+        return len(self.field_ids) - (None in self.field_ids)
 
 
 def select_job_ids(user_id: UUID, selection: JobSelection) -> Select[UUID]:
@@ -82,13 +86,14 @@ def read_job_rows(
 def sum_jobs(session: Session, user_id: UUID, selection: JobSelection) -> JobTotals:
     statement = select(
         func.count(),
-        func.count(distinct(JobListing.field_id)),
+        func.array_agg(JobListing.field_id.distinct()),
         func.coalesce(func.sum(selection.build_area_column()), 0),
         func.count().filter(JobListing.is_entered),
         func.count().filter(JobListing.area_m2.is_(None)),
         func.count().filter(~selection.contains_whole_job()),
     ).where(selection.build_condition(user_id))
-    return JobTotals(*session.execute(statement).one())
+    job_count, field_ids, *totals = session.execute(statement).one()
+    return JobTotals(job_count, set(field_ids or ()), *totals)
 
 
 def read_product_amounts(

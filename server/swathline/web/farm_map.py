@@ -122,6 +122,9 @@ def position_feature(viewport: Viewport, feature: MapFeature) -> PositionedFeatu
 def select_labels(features: list[PositionedFeature]) -> list[MapLabel]:
     """Label restricted ground first, then the largest shapes, skipping labels that would touch."""
     by_priority = sorted(features, key=lambda item: (item.feature.kind != "restricted", -item.size))
+    if len(features) > MAXIMUM_LABEL_COUNT:
+        # Among many shapes, a label above a small one would seem to name its neighbor.
+        by_priority = [item for item in by_priority if item.size >= LABEL_HEIGHT]
     labels: list[MapLabel] = []
     for item in by_priority[:MAXIMUM_LABEL_COUNT]:
         label = build_label(item)

@@ -11,7 +11,6 @@ from swathline.database import begin_snapshot
 from swathline.listings.catalog import get_catalog
 from swathline.listings.fields import (
     MAXIMUM_UNASSIGNED_JOB_COUNT,
-    list_field_ids,
     list_unassigned_shapes,
 )
 from swathline.listings.restrictions import index_by_field, list_restrictions
@@ -38,7 +37,7 @@ def show_job_list(
     with begin_snapshot(context.database) as session:
         table = read_job_table(session, owner.id, selection, units)
         restrictions = list_restrictions(session, owner.id, now)
-        field_ids = list_field_ids(session, owner.id, selection)
+        field_ids = table.totals.field_ids
         jobs = list_unassigned_shapes(session, owner.id, selection) if None in field_ids else []
     features = list_map_features(
         (field for field in catalog.fields_by_id.values() if field.id in field_ids),

@@ -96,8 +96,10 @@
 </section>
 {% endif %}
 <footer class="secondary caption notice-footer">
+  {% if first_item %}
   {{ count(restrictions|length, "job") }} under restricted entry as of {{ zoned_time(now, offset) }}.
   Times are local to each field: the longest interval entered, counted from the end of the work.
+  {% endif %}
   <strong>A job that is unfinished or not backed up is not on this list.</strong>
   The product label governs.
 </footer>
