@@ -1,6 +1,7 @@
 """The rows and totals of a selection of jobs. No query here reads a track or an outline."""
 
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Double, Select, String, cast, func, select, true
@@ -53,7 +54,7 @@ def read_job_rows(
     session: Session, user_id: UUID, selection: JobSelection, job_ids: list[UUID]
 ) -> list[JobRow]:
     """Return the rows in the order of `job_ids`, without the jobs that have left `selection`."""
-    statement = (
+    statement: Select[*tuple[Any, ...]] = (
         select(
             JobListing.id,
             cast(StoredJob.details, String).label("details_json"),
@@ -92,8 +93,8 @@ def sum_jobs(session: Session, user_id: UUID, selection: JobSelection) -> JobTot
         func.count().filter(JobListing.area_m2.is_(None)),
         func.count().filter(~selection.contains_whole_job()),
     ).where(selection.build_condition(user_id))
-    job_count, field_ids, *totals = session.execute(statement).one()
-    return JobTotals(job_count, set(field_ids or ()), *totals)
+    job_count, field_ids, area_m2, *counts = session.execute(statement).one()
+    return JobTotals(job_count, set(field_ids or ()), area_m2, *counts)
 
 
 def read_product_amounts(
