@@ -15,16 +15,61 @@ const TRANSFORMED_PACKAGES = [
     'uuid'
 ];
 
-module.exports = {
-    preset: '@react-native/jest-preset',
-    resolver: 'react-native-reanimated/jest/resolver',
-    testMatch: ['<rootDir>/__tests__/**/*.test.js'],
-    testPathIgnorePatterns: ['<rootDir>/__tests__/integration/'],
+const COMMON_OPTIONS = {
     modulePathIgnorePatterns: ['<rootDir>/server/'],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
     transformIgnorePatterns: [
         `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`
     ],
-    testTimeout: 60000
+    // Reading a global in Jest's sandbox is slow; geometry runs four times faster with these injected.
+    sandboxInjectedGlobals: [
+        'Array',
+        'Boolean',
+        'Error',
+        'Infinity',
+        'JSON',
+        'Math',
+        'Number',
+        'Object',
+        'String',
+        'Uint8Array'
+    ]
+};
+
+const createBrowserProject = directory => ({
+    ...COMMON_OPTIONS,
+    displayName: directory,
+    testMatch: [`<rootDir>/__tests__/${directory}/**/*.test.js`],
+    globalSetup: '<rootDir>/__tests__/support/startSharedPreview.js',
+    globalTeardown: '<rootDir>/__tests__/support/stopSharedPreview.js'
+});
+
+module.exports = {
+    projects: [
+        {
+            ...COMMON_OPTIONS,
+            displayName: 'logic',
+            testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+            testPathIgnorePatterns: [
+                '<rootDir>/__tests__/(integration|native|sweeps)/',
+                '\\.ui\\.test\\.js$'
+            ],
+            setupFiles: ['<rootDir>/i18n.js']
+        },
+        {
+            ...COMMON_OPTIONS,
+            displayName: 'ui',
+            preset: '@react-native/jest-preset',
+            resolver: 'react-native-reanimated/jest/resolver',
+            testMatch: [
+                '<rootDir>/__tests__/**/*.ui.test.js',
+                '<rootDir>/__tests__/native/*.test.js'
+            ],
+            setupFiles: ['react-native-gesture-handler/jestSetup'],
+            setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js']
+        },
+        createBrowserProject('integration'),
+        createBrowserProject('sweeps')
+    ],
+    maxConcurrency: 4,
+    testTimeout: 180000
 };

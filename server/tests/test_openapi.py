@@ -54,6 +54,7 @@ def test_committed_document_is_current():
     )
 
 
+@pytest.mark.sweep
 @pytest.mark.parametrize(
     ("operation", "mode"),
     [
@@ -72,6 +73,7 @@ def test_generated_request_gets_a_documented_response(owner, operation, mode, da
     case.call_and_validate(app=owner.client.app, headers=headers, checks=CHECKS)
 
 
+@pytest.mark.sweep
 @seeded_settings
 @given(case=SCHEMA["/jobs/{id}"]["PUT"].as_strategy())
 def test_generated_job_is_stored_and_rendered(client, owner, case):

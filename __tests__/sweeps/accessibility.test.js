@@ -1,6 +1,8 @@
+import {waitUntilRendered} from '../../dev/browser/waitUntilRendered';
 import {
     listScenarios,
-    startScenarioRunner
+    startScenarioRunner,
+    VARIANTS
 } from '../../dev/screenshots/scenarioRunner';
 import {findControlViolations} from '../support/findControlViolations';
 import {getSharedPreview} from '../support/setUpBrowser';
@@ -17,16 +19,35 @@ beforeAll(async () => {
 
 afterAll(() => runner?.stop());
 
+/** The violations of the arranged state, on the phone and then resized to each other variant. */
+async function findViolationsByVariant(page) {
+    const violationsByVariant = {};
+    for (const variant of ['phone', 'small', 'landscape']) {
+        await page.setViewportSize(VARIANTS[variant].viewport);
+        await waitUntilRendered(page);
+        violationsByVariant[variant] = await page.evaluate(
+            findControlViolations,
+            MINIMUM_TARGET_SIZE
+        );
+    }
+    return violationsByVariant;
+}
+
 const listViolations = scenario =>
     runner.runScenario(scenario, {
-        inspect: page =>
-            page.evaluate(findControlViolations, MINIMUM_TARGET_SIZE)
+        // Layout is the same at any scale, and a low one saves drawing the map without a GPU.
+        deviceScaleFactor: 0.25,
+        inspect: findViolationsByVariant
     });
 
 test.concurrent.each(APP_SCENARIOS)(
     '$id: every control has a role, a label and a 64 pt target',
     async scenario => {
-        expect(await listViolations(scenario)).toEqual([]);
+        expect(await listViolations(scenario)).toEqual({
+            phone: [],
+            small: [],
+            landscape: []
+        });
     }
 );
 
@@ -39,7 +60,9 @@ test('the check reports a missing role, a missing label and a small target', asy
                 <button style="width: 64px; height: 44px">Small</button>`)
     };
 
-    expect(await listViolations(scenario)).toEqual([
+    const {phone} = await listViolations(scenario);
+
+    expect(phone).toEqual([
         '"Roleless" has no role',
         expect.stringContaining('has no label'),
         '"Small" is 64 x 44'
