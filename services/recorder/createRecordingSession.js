@@ -5,7 +5,7 @@ import {createFixFilter} from '../../geometry/fixFilter';
  * `stop()`, and holds the location watch for that time.
  *
  * @param {number} options.pointCapacity how many more points the job can take
- * @param {Function} options.getSections returns the `sections` of a point recorded now
+ * @param {Function} [options.getSections] returns the `sections` of a point recorded now
  * @param {Function} options.onFix called after each fix with
  *     `{dropReason, isAtPointLimit}`
  */
@@ -13,7 +13,7 @@ export function createRecordingSession({
     location,
     passWriter,
     pointCapacity,
-    getSections,
+    getSections = () => null,
     onFix
 }) {
     const fixFilter = createFixFilter();
