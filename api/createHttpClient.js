@@ -21,7 +21,7 @@ const getDrainTimeoutMs = byteCount =>
  * @property {string} userId
  * @property {string} accessToken
  * @property {AbortSignal} signal Aborts the session's requests when the session ends.
- * @property {(cause: {isAccountDeleted: boolean}) => Promise<void>} expire Called when the server
+ * @property {(cause: {isAccountDeleted: boolean}) => Promise<void>} expireSession Called when the server
  *     answers 401 to this token.
  */
 
@@ -147,7 +147,7 @@ export function createHttpClient({serverUrl, httpAdapter, connectivity}) {
                   )
                 : convertHttpError(httpError, requestLine);
             if (error.code === 'sessionExpired') {
-                await session?.expire?.({
+                await session?.expireSession?.({
                     isAccountDeleted: error.body.code === 'account_deleted'
                 });
             }

@@ -15,7 +15,7 @@ const SERVICE_OPTIONS = {
  * Resolves once the service runs its task. Android ends the process of an app
  * that stops a service before the service has entered the foreground.
  */
-async function startService(notification) {
+async function startForegroundTask(notification) {
     let timer;
     try {
         await new Promise((resolve, reject) => {
@@ -47,18 +47,18 @@ function createAndroidService() {
     let isRunning = false;
 
     return {
-        start: ({title, description}) =>
+        startService: ({title, description}) =>
             queue.enqueue(async () => {
                 const notification = {taskTitle: title, taskDesc: description};
                 if (isRunning) {
                     await BackgroundActions.updateNotification(notification);
                 } else {
-                    await startService(notification);
+                    await startForegroundTask(notification);
                     isRunning = true;
                 }
             }),
 
-        stop: () =>
+        stopService: () =>
             queue.enqueue(async () => {
                 isRunning = false;
                 await BackgroundActions.stop();
@@ -70,5 +70,5 @@ function createAndroidService() {
 export function createBackgroundService() {
     return Platform.OS === 'android'
         ? createAndroidService()
-        : {start: async () => {}, stop: async () => {}};
+        : {startService: async () => {}, stopService: async () => {}};
 }

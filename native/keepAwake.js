@@ -17,12 +17,12 @@ export function createKeepAwake({appState}) {
     });
 
     return {
-        activate() {
+        acquireWakeLock() {
             isRequested = true;
             applyRequest();
         },
 
-        deactivate() {
+        releaseWakeLock() {
             isRequested = false;
             applyRequest();
         }

@@ -117,7 +117,7 @@ describe('a 401', () => {
         const earlierSession = application.services.account.getSession();
         await signIn(application, OTHER_EMAIL);
 
-        await earlierSession.expire();
+        await earlierSession.expireSession();
 
         expect(getAccount(application)).toMatchObject({
             email: OTHER_EMAIL,

@@ -60,7 +60,7 @@ describe('with auto backup off', () => {
     test('Continue marks an uploaded job as changed', async () => {
         const job = await recordUploadedJob(application);
 
-        await application.services.recorder.start(job.id);
+        await application.services.recorder.startRecording(job.id);
 
         expect(await getBackupState(application, job.id)).toBe('changed');
     });
@@ -72,7 +72,7 @@ test('an unfinished job is not uploaded, not even after it is finished', async (
     await expect(backup.uploadJob(job.id)).rejects.toMatchObject({
         code: 'notFinished'
     });
-    await application.services.recorder.finish(job.id);
+    await application.services.recorder.finishJob(job.id);
     await relaunch(application);
 
     expect(listCloudJobs(application)).toEqual([]);

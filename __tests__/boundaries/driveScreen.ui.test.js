@@ -14,7 +14,7 @@ const renderDrive = options =>
 
 async function startFieldDrive({services}) {
     const field = await createTestField(services);
-    await services.boundaryDrive.start({fieldId: field.id});
+    await services.boundaryDrive.startDrive({fieldId: field.id});
 }
 
 const createJob = ({services}) =>
@@ -129,7 +129,7 @@ test('a new drive does not silently replace an unfinished one', async () => {
 test('Start names the job that is recording, and can pause it', async () => {
     const app = await renderDrive({
         prepare: async application =>
-            application.services.recorder.start(
+            application.services.recorder.startRecording(
                 (
                     await createJob(application)
                 ).id

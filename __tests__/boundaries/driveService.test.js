@@ -16,7 +16,7 @@ const HALF_COUNT = 150;
 
 async function launchDrive(getTarget) {
     const services = await launchTestServices();
-    await services.boundaryDrive.start(await getTarget?.(services));
+    await services.boundaryDrive.startDrive(await getTarget?.(services));
     await services.drive([]);
     return services;
 }
@@ -28,7 +28,7 @@ const launchFieldDrive = purpose =>
     }));
 
 async function finishDrive({boundaryDrive}) {
-    await boundaryDrive.pause();
+    await boundaryDrive.pauseDrive();
     const result = await boundaryDrive.buildBoundary(EDGE);
     return {...result, areaM2: getBoundaryAreaM2(result.boundary)};
 }
@@ -49,7 +49,7 @@ test('a lap goes on with the screen locked, under the background service', async
 test('Pause releases the location and the background service', async () => {
     const {boundaryDrive, adapters, drive} = await launchDrive();
 
-    await boundaryDrive.pause();
+    await boundaryDrive.pauseDrive();
     await drive([]);
 
     expect(adapters.geolocation.getWatchCount()).toBe(0);
@@ -59,9 +59,9 @@ test('Pause releases the location and the background service', async () => {
 test('a second Start records nothing twice', async () => {
     const services = await launchDrive();
 
-    await services.boundaryDrive.start();
+    await services.boundaryDrive.startDrive();
     await services.drive(LAP);
-    await services.boundaryDrive.pause();
+    await services.boundaryDrive.pauseDrive();
 
     expect(
         await countRows(services, 'boundary_drive_points')
@@ -78,7 +78,7 @@ test('after process death the drive is paused, and can be completed', async () =
         drive: {fieldName: 'Home 80'},
         isRecording: false
     });
-    await services.boundaryDrive.start();
+    await services.boundaryDrive.startDrive();
     await services.drive(LAP.slice(HALF_COUNT));
     expectArea((await finishDrive(services)).areaM2, FIELD_M2);
 });
@@ -86,12 +86,12 @@ test('after process death the drive is paused, and can be completed', async () =
 test('a discarded drive does not return at launch, nor in the next drive', async () => {
     const firstServices = await launchDrive();
     await firstServices.drive(LAP);
-    await firstServices.boundaryDrive.discard();
+    await firstServices.boundaryDrive.discardDrive();
 
     const services = await relaunchTestServices(firstServices);
 
     expect(services.boundaryDrive.getState().drive).toBeNull();
-    await services.boundaryDrive.start();
+    await services.boundaryDrive.startDrive();
     expect((await finishDrive(services)).boundary).toEqual([]);
 });
 
@@ -103,7 +103,7 @@ describe('on a full disk', () => {
         await services.drive(LAP.slice(0, HALF_COUNT));
         services.adapters.sqlDriver.setDiskFull(true);
         await services.drive(LAP.slice(HALF_COUNT));
-        await services.boundaryDrive.pause();
+        await services.boundaryDrive.pauseDrive();
         await services.drive([]);
         return services;
     }
@@ -139,8 +139,8 @@ test.each([
         const services = await launchTestServices();
         const jobId = await createJobId(services);
         const starts = [
-            () => services.recorder.start(jobId),
-            services.boundaryDrive.start
+            () => services.recorder.startRecording(jobId),
+            services.boundaryDrive.startDrive
         ];
 
         const results = await Promise.allSettled(

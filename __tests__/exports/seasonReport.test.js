@@ -121,9 +121,9 @@ test("times after a daylight-saving change are in their own day's offset", async
     const {jobs, recorder} = context.services;
     const [job] = await jobs.listJobs();
     context.adapters.clock.setUtcOffsetMinutes(-360);
-    await recorder.start(job.id);
+    await recorder.startRecording(job.id);
     await emitFixes(context, generateTwoDays()[1]);
-    await recorder.finish(job.id);
+    await recorder.finishJob(job.id);
 
     expect((await exportRows(context))[0]).toMatchObject({
         Start: '2026-05-05 10:00',

@@ -67,7 +67,7 @@ test('a recording marks its field on an open screen by the next minute', async (
                 {name: 'Burndown', widthM: 20, products: [HERBICIDE]},
                 {field}
             );
-            await recorder.start(job.id);
+            await recorder.startRecording(job.id);
         }
     );
     await drive(

@@ -141,7 +141,7 @@ describe('between A and B', () => {
 
     async function resumeAfterDeath(services, fixes) {
         const relaunched = await relaunchTestServices(services);
-        await relaunched.recorder.start(services.jobId);
+        await relaunched.recorder.startRecording(services.jobId);
         await relaunched.drive(fixes);
         return relaunched;
     }
@@ -205,7 +205,7 @@ describe('between A and B', () => {
             'curve',
             CONTOUR_DRIVE
         );
-        await recorder.finish(jobId);
+        await recorder.finishJob(jobId);
 
         await jobs.deleteJob(jobId);
 

@@ -65,7 +65,7 @@ async function recordSectionJob({services, adapters}) {
         name: 'Point rows',
         ...copyImplement(SPRAYER)
     });
-    await recorder.start(job.id);
+    await recorder.startRecording(job.id);
     for (const [index, states] of [
         '11111',
         '00111',
@@ -77,7 +77,7 @@ async function recordSectionJob({services, adapters}) {
             adapters.geolocation.emitFix
         );
     }
-    await recorder.finish(job.id);
+    await recorder.finishJob(job.id);
     return job;
 }
 

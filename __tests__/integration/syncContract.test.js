@@ -231,13 +231,15 @@ describe.each(BACKENDS)('%s', (backendName, startBackend) => {
 
     describe('a deleted account', () => {
         test('is reported to its other devices', async () => {
-            const expire = jest.fn();
+            const expireSession = jest.fn();
             await api.deleteAccount(await backend.signIn(session.email));
 
             await expect(
-                api.listChanges({...session, expire}, 0)
+                api.listChanges({...session, expireSession}, 0)
             ).rejects.toMatchObject({code: 'sessionExpired'});
-            expect(expire).toHaveBeenCalledWith({isAccountDeleted: true});
+            expect(expireSession).toHaveBeenCalledWith({
+                isAccountDeleted: true
+            });
         });
 
         test('returns under another user id', async () => {

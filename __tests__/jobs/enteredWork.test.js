@@ -122,7 +122,7 @@ test.each([
 test('it cannot be continued', async () => {
     const {recorder, job} = await launchEntered();
 
-    await expect(recorder.start(job.id)).rejects.toMatchObject({
+    await expect(recorder.startRecording(job.id)).rejects.toMatchObject({
         code: 'jobIsEntered'
     });
 });

@@ -92,7 +92,7 @@ test('a field that is set during a pass applies to the whole pass', async () => 
         await createStripField(services)
     );
     await services.drive(fixes.slice(20));
-    await services.recorder.pause();
+    await services.recorder.pauseRecording();
 
     expectStrips(getLiveTotals(services, services.jobId), 1);
 });

@@ -155,7 +155,7 @@ test("a long import does not hold up another job's points", async () => {
     const snapshot = await createSnapshot([LONG_STRIP]);
     const services = await launchTestServices();
     const jobId = await createJobId(services);
-    await services.recorder.start(jobId);
+    await services.recorder.startRecording(jobId);
     const fixes = generateStrip();
     let recordedPointCount;
 

@@ -161,7 +161,7 @@ test('the live totals follow an edit while the job records', async () => {
     const services = await launchWithTwoPasses();
     const {jobs, recorder, jobId, first} = services;
     const fixes = generateStrip(2);
-    await recorder.start(jobId);
+    await recorder.startRecording(jobId);
     await services.drive(fixes.splice(0, 20));
 
     await jobs.excludePass(jobId, first.id, true);
@@ -187,7 +187,7 @@ test('the resume point moves to the last counted point and survives a relaunch',
 
 test('the pass being recorded cannot be edited', async () => {
     const {jobs, recorder, jobId} = await launchWithTwoPasses();
-    await recorder.start(jobId);
+    await recorder.startRecording(jobId);
     const [, , openPass] = await jobs.listPasses(jobId);
 
     await expect(

@@ -9,7 +9,7 @@ beforeEach(() => {
 
 async function launchWatching() {
     const {location, adapters} = await launchTestServices();
-    const release = location.acquire();
+    const release = location.acquireWatch();
     await jest.advanceTimersByTimeAsync(0);
     return {location, release, ...adapters};
 }
@@ -29,7 +29,7 @@ describe('the watch', () => {
 
     test('is shared, and outlasts a holder that releases twice', async () => {
         const {location, geolocation, release} = await launchWatching();
-        location.acquire();
+        location.acquireWatch();
 
         release();
         release();
@@ -53,7 +53,7 @@ describe('the watch', () => {
         'with runsInBackground %p leaves %i watches while the app is hidden',
         async (runsInBackground, watchCount) => {
             const {location, adapters} = await launchTestServices();
-            location.acquire({runsInBackground});
+            location.acquireWatch({runsInBackground});
 
             adapters.appState.setActive(false);
             expect(adapters.geolocation.getWatchCount()).toBe(watchCount);
@@ -66,7 +66,7 @@ describe('the watch', () => {
         const {location, adapters} = await launchTestServices();
         adapters.permissions.setPermission({access: 'undetermined'});
         await location.refreshPermission();
-        location.acquire();
+        location.acquireWatch();
         expect(adapters.geolocation.getWatchCount()).toBe(0);
 
         await location.requestForegroundPermission();

@@ -24,7 +24,7 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 test('starts a location service whose notification names the job', async () => {
-    await service.start(NOTIFICATION);
+    await service.startService(NOTIFICATION);
 
     expect(BackgroundActions.start.mock.lastCall[1]).toMatchObject({
         taskTitle: 'Recording',
@@ -35,9 +35,9 @@ test('starts a location service whose notification names the job', async () => {
 });
 
 test('a second start only updates the notification', async () => {
-    await service.start(NOTIFICATION);
+    await service.startService(NOTIFICATION);
 
-    await service.start({...NOTIFICATION, description: 'Home 80'});
+    await service.startService({...NOTIFICATION, description: 'Home 80'});
 
     expect(BackgroundActions.start).toHaveBeenCalledTimes(1);
     expect(BackgroundActions.updateNotification).toHaveBeenCalledWith({
@@ -47,18 +47,18 @@ test('a second start only updates the notification', async () => {
 });
 
 test('starts again after a stop', async () => {
-    await service.start(NOTIFICATION);
-    await service.stop();
+    await service.startService(NOTIFICATION);
+    await service.stopService();
 
-    await service.start(NOTIFICATION);
+    await service.startService(NOTIFICATION);
 
     expect(BackgroundActions.start).toHaveBeenCalledTimes(2);
 });
 
 test('delays a stop until the service has entered the foreground', async () => {
     BackgroundActions.start.mockResolvedValue();
-    service.start(NOTIFICATION);
-    const stopping = service.stop();
+    service.startService(NOTIFICATION);
+    const stopping = service.stopService();
     await jest.advanceTimersByTimeAsync(100);
     expect(BackgroundActions.stop).not.toHaveBeenCalled();
 
@@ -72,13 +72,15 @@ test('delays a stop until the service has entered the foreground', async () => {
 test('rejects when Android refuses the service', async () => {
     BackgroundActions.start.mockRejectedValue(new Error('not allowed'));
 
-    await expect(service.start(NOTIFICATION)).rejects.toThrow('not allowed');
+    await expect(service.startService(NOTIFICATION)).rejects.toThrow(
+        'not allowed'
+    );
 });
 
 test('rejects when the service never runs its task', async () => {
     BackgroundActions.start.mockResolvedValue();
 
-    const outcome = service.start(NOTIFICATION).catch(error => error);
+    const outcome = service.startService(NOTIFICATION).catch(error => error);
     await jest.runAllTimersAsync();
 
     expect((await outcome).message).toMatch('did not start');
@@ -87,7 +89,7 @@ test('rejects when the service never runs its task', async () => {
 test('starts nothing on iOS', async () => {
     setPlatform('ios');
 
-    await createBackgroundService().start(NOTIFICATION);
+    await createBackgroundService().startService(NOTIFICATION);
 
     expect(BackgroundActions.start).not.toHaveBeenCalled();
 });

@@ -17,7 +17,7 @@ beforeEach(() => {
     jest.clearAllMocks();
     appState = createFakeAppState();
     keepAwake = createKeepAwake({appState});
-    keepAwake.activate();
+    keepAwake.acquireWakeLock();
     appState.setActive(false);
 });
 
@@ -28,7 +28,7 @@ test('reapplies the flag on return to the foreground', () => {
 });
 
 test('does not reapply a flag that was cleared in the background', () => {
-    keepAwake.deactivate();
+    keepAwake.releaseWakeLock();
 
     appState.setActive(true);
 

@@ -15,7 +15,7 @@ async function recordAcrossClockChange(shiftMs) {
         adapters.clock.setTime(t);
         await drive([{...fix, t}]);
     }
-    await recorder.finish(jobId);
+    await recorder.finishJob(jobId);
     return jobs.readJobSnapshot(jobId);
 }
 
@@ -56,7 +56,7 @@ test.each([
         adapters.clock.setTime(fixes[0].t);
 
         await drive(fixes.map(fix => ({...fix, t: fix.t + shiftMs})));
-        await recorder.finish(jobId);
+        await recorder.finishJob(jobId);
 
         const {passes} = await jobs.readJobSnapshot(jobId);
         expect(passes[0].points.map(({t}) => t)).toEqual(fixes.map(({t}) => t));

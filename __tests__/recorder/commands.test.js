@@ -61,12 +61,12 @@ describe('recording', () => {
     });
 });
 
-describe('start', () => {
+describe('startRecording', () => {
     test('is refused while another job records', async () => {
         const services = await launchRecording();
 
         await expect(
-            services.recorder.start(await createJobId(services))
+            services.recorder.startRecording(await createJobId(services))
         ).rejects.toMatchObject({code: 'anotherJobRecording'});
     });
 
@@ -75,7 +75,7 @@ describe('start', () => {
         services.adapters.permissions.setPermission({access: 'denied'});
 
         await expect(
-            services.recorder.start(await createJobId(services))
+            services.recorder.startRecording(await createJobId(services))
         ).rejects.toMatchObject({code: 'locationPermissionDenied'});
     });
 
@@ -96,17 +96,17 @@ describe('start', () => {
         const original = await launchFinished();
         const {coverage, recorder} = await relaunchTestServices(original);
 
-        await recorder.start(original.jobId);
+        await recorder.startRecording(original.jobId);
 
         expect(coverage.getPaint(original.jobId)).not.toHaveLength(0);
     });
 });
 
-describe('pause', () => {
+describe('pauseRecording', () => {
     test('stops painting', async () => {
         const services = await launchRecording();
 
-        await services.recorder.pause();
+        await services.recorder.pauseRecording();
         await services.drive(generateStrip());
 
         expect(await countRows(services, 'points')).toBe(0);
@@ -116,7 +116,7 @@ describe('pause', () => {
         const {jobs, recorder, adapters, jobId} = await launchRecording();
 
         generateStrip().forEach(adapters.geolocation.emitFix);
-        await recorder.pause();
+        await recorder.pauseRecording();
 
         expect((await jobs.getJob(jobId)).pointCount).toBe(STRIP_FIX_COUNT);
     });
@@ -125,7 +125,10 @@ describe('pause', () => {
         const services = await launchFinished();
         const {recorder, jobId} = services;
 
-        await Promise.all([recorder.start(jobId), recorder.pause()]);
+        await Promise.all([
+            recorder.startRecording(jobId),
+            recorder.pauseRecording()
+        ]);
 
         expect(await readStatus(services)).toBe('paused');
     });
@@ -133,7 +136,7 @@ describe('pause', () => {
     test('drops a pass without points', async () => {
         const {jobs, recorder, jobId} = await launchRecording();
 
-        await recorder.pause();
+        await recorder.pauseRecording();
 
         expect(await jobs.listPasses(jobId)).toEqual([]);
     });
@@ -152,7 +155,7 @@ describe('pause', () => {
         const fixes = generateStrip().map(fix => ({...fix, headingDeg: null}));
         await drive(fixes);
 
-        await recorder.pause();
+        await recorder.pauseRecording();
 
         const resumePoint = coverage.getState().resumePointByJobId[jobId];
         expect(resumePoint.lat).toBeCloseTo(fixes[fixes.length - 1].lat, 7);
@@ -172,12 +175,12 @@ describe('pause', () => {
     });
 });
 
-describe('finish', () => {
+describe('finishJob', () => {
     test('ends a recording with its totals and thumbnail', async () => {
         const {jobs, recorder, drive, jobId} = await launchRecording();
         await drive(generateStrip());
 
-        await recorder.finish(jobId);
+        await recorder.finishJob(jobId);
 
         expect(await jobs.getJob(jobId)).toMatchObject({
             status: 'finished',
@@ -193,9 +196,9 @@ describe('finish', () => {
         const pausedJobId = await createJobId(services);
         await recordPasses(services, pausedJobId, [generateStrip()]);
         const recordingJobId = await createJobId(services);
-        await recorder.start(recordingJobId);
+        await recorder.startRecording(recordingJobId);
 
-        await recorder.finish(pausedJobId);
+        await recorder.finishJob(pausedJobId);
 
         expect(recorder.getState().recordingJobId).toBe(recordingJobId);
     });
@@ -204,7 +207,7 @@ describe('finish', () => {
         const services = await launchTestServices();
 
         await expect(
-            services.recorder.finish(await createJobId(services))
+            services.recorder.finishJob(await createJobId(services))
         ).rejects.toMatchObject({code: 'jobNotStarted'});
     });
 });
@@ -215,28 +218,37 @@ describe('a double tap', () => {
         const jobId = await createJobId(services);
 
         await Promise.all([
-            services.recorder.start(jobId),
-            services.recorder.start(jobId)
+            services.recorder.startRecording(jobId),
+            services.recorder.startRecording(jobId)
         ]);
 
         expect(await countRows(services, 'passes')).toBe(1);
     });
 
-    test.each(['pause', 'finish'])('on %s is one revision', async command => {
-        const {jobs, recorder, jobId} = await launchRecording();
-        const {revision} = await jobs.getJob(jobId);
+    test.each(['pauseRecording', 'finishJob'])(
+        'on %s is one revision',
+        async command => {
+            const {jobs, recorder, jobId} = await launchRecording();
+            const {revision} = await jobs.getJob(jobId);
 
-        await Promise.all([recorder[command](jobId), recorder[command](jobId)]);
+            await Promise.all([
+                recorder[command](jobId),
+                recorder[command](jobId)
+            ]);
 
-        expect((await jobs.getJob(jobId)).revision).toBe(revision + 1);
-    });
+            expect((await jobs.getJob(jobId)).revision).toBe(revision + 1);
+        }
+    );
 
     test("on Finish emits one 'finished' event", async () => {
         const {jobs, recorder, jobId} = await launchRecording();
         const types = [];
         jobs.subscribe(({type}) => types.push(type));
 
-        await Promise.all([recorder.finish(jobId), recorder.finish(jobId)]);
+        await Promise.all([
+            recorder.finishJob(jobId),
+            recorder.finishJob(jobId)
+        ]);
 
         expect(types.filter(type => type === 'finished')).toHaveLength(1);
     });
@@ -255,7 +267,7 @@ describe('limits', () => {
         jest.replaceProperty(LIMITS, 'pointCount', 60);
         const services = await launchFinished();
         const {jobs, recorder, jobId} = services;
-        await recorder.start(jobId);
+        await recorder.startRecording(jobId);
 
         await services.drive(generateStrip(1));
 
@@ -275,6 +287,8 @@ describe('limits', () => {
         const {recorder, jobId} = await launchFinished();
         jest.replaceProperty(LIMITS, name, limit);
 
-        await expect(recorder.start(jobId)).rejects.toMatchObject({code});
+        await expect(recorder.startRecording(jobId)).rejects.toMatchObject({
+            code
+        });
     });
 });

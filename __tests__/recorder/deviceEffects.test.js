@@ -29,7 +29,7 @@ describe('the background service', () => {
         );
     });
 
-    test.each(['pause', 'finish'])(
+    test.each(['pauseRecording', 'finishJob'])(
         'and the watch stop on %s',
         async command => {
             const {recorder, adapters, jobId} = await launchRecording();
@@ -55,7 +55,7 @@ describe('the background service', () => {
         const services = await launchTestServices();
         const {recorder, adapters} = services;
         adapters.appState.setActive(false);
-        await recorder.start(await createJobId(services));
+        await recorder.startRecording(await createJobId(services));
         expect(adapters.backgroundService.notification).toBeNull();
 
         adapters.appState.setActive(true);
@@ -77,7 +77,7 @@ describe('the background service', () => {
     test('failing to start raises a notice, and recording goes on', async () => {
         silenceErrorLog();
         const backgroundService = {
-            start: () => Promise.reject(new Error('not allowed'))
+            startService: () => Promise.reject(new Error('not allowed'))
         };
 
         const services = await launchRecording({backgroundService});
@@ -117,9 +117,9 @@ describe('the receiver notice', () => {
 
     test('is raised for a loss during a Pause', async () => {
         const services = await recordAccuracies(() => 0.5);
-        await services.recorder.pause();
+        await services.recorder.pauseRecording();
 
-        await services.recorder.start(services.jobId);
+        await services.recorder.startRecording(services.jobId);
         await services.drive(generateStrip(1, {accuracyM: 4}));
 
         expect(listNoticeCodes(services)).toEqual(['receiverLost']);
@@ -167,7 +167,7 @@ test('losing GPS while recording vibrates once', async () => {
 test('losing GPS while only viewing the map does not vibrate', async () => {
     jest.useFakeTimers();
     const {location, adapters} = await launchTestServices();
-    location.acquire();
+    location.acquireWatch();
 
     await jest.advanceTimersByTimeAsync(30000);
 

@@ -111,7 +111,7 @@ test('Pause ends the warning', async () => {
     const services = await launchWithFlag();
     await services.drive(FIXES.slice(0, 16));
 
-    await services.recorder.pause();
+    await services.recorder.pauseRecording();
 
     expect(getWarning(services)).toBeNull();
 });
@@ -124,7 +124,7 @@ test("a field's flag warns a later job, with the screen locked", async () => {
         {name: 'Second pass', widthM: WIDTH_M},
         {field}
     );
-    await services.recorder.start(job.id);
+    await services.recorder.startRecording(job.id);
     services.adapters.appState.setActive(false);
 
     await services.drive(FIXES);

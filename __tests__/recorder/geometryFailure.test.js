@@ -41,7 +41,7 @@ describe('a geometry exception', () => {
             });
 
             await services.drive(generateStrip());
-            await services.recorder.finish(services.jobId);
+            await services.recorder.finishJob(services.jobId);
 
             expect(await countRows(services, 'points')).toBe(STRIP_FIX_COUNT);
             expect((await services.jobs.getJob(services.jobId)).status).toBe(
@@ -95,7 +95,7 @@ describe('a geometry exception', () => {
                 createCoverage: createFaultyCoverage('addPoint', fault)
             });
             await services.drive(generateStrip());
-            await services.recorder.finish(services.jobId);
+            await services.recorder.finishJob(services.jobId);
             return {...services, fault};
         }
 

@@ -4,7 +4,7 @@ import {
     STRIP_FIX_COUNT
 } from '../support/recordingServices';
 
-test.each(['pause', 'finish'])(
+test.each(['pauseRecording', 'finishJob'])(
     '%s stores the fixes that the filter still holds',
     async command => {
         const {jobs, recorder, drive, jobId} = await launchRecording();
@@ -43,7 +43,7 @@ describe('dropped fixes', () => {
         const {recorder} = await launchDropping();
         expect(recorder.getState().dropReason).toBe('jump');
 
-        await recorder.pause();
+        await recorder.pauseRecording();
 
         expect(recorder.getState().dropReason).toBeNull();
     });

@@ -33,7 +33,7 @@ async function recordPass(
 ) {
     const startTime = DEFAULT_START_TIME + index * 3600000;
     const fixes = generateDrive(waypoints, {...options, startTime});
-    await services.recorder.start(jobId);
+    await services.recorder.startRecording(jobId);
     while (fixes.length > 0) {
         await services.drive(fixes.splice(0, batchSize));
         services.coverage.getPaint(jobId);
@@ -42,8 +42,8 @@ async function recordPass(
         return relaunchTestServices(services);
     }
     await (ending === 'finish'
-        ? services.recorder.finish(jobId)
-        : services.recorder.pause());
+        ? services.recorder.finishJob(jobId)
+        : services.recorder.pauseRecording());
     const [firstPass] = await services.jobs.listPasses(jobId);
     if (ending === 'trim' && firstPass) {
         await removeRange(services.jobs, jobId, firstPass.id, batchSize);

@@ -49,8 +49,8 @@ async function expectTotalsOfStoredPoints(services, jobId) {
 async function recordPauseAndFinish(services, jobId, progress) {
     Object.assign(progress, {pointCount: 0, statuses: ['draft', 'paused']});
     for (const fixes of SHORT_STRIPS) {
-        await services.recorder.pause();
-        await services.recorder.start(jobId);
+        await services.recorder.pauseRecording();
+        await services.recorder.startRecording(jobId);
         progress.statuses = ['paused'];
         for (const fix of fixes) {
             await services.drive([fix]);
@@ -58,7 +58,7 @@ async function recordPauseAndFinish(services, jobId, progress) {
         }
     }
     progress.statuses = ['paused', 'finished'];
-    await services.recorder.finish(jobId);
+    await services.recorder.finishJob(jobId);
     progress.statuses = ['finished'];
 }
 

@@ -85,7 +85,7 @@ test('accepting back at work removes the road and goes on recording', async () =
 
     await recorder.removeRoad(jobId);
     await drive(fixes);
-    await recorder.finish(jobId);
+    await recorder.finishJob(jobId);
 
     expectLength((await jobs.getJob(jobId)).areaM2, WORK_LENGTH_M);
     expect(await jobs.listPasses(jobId)).toHaveLength(1);
@@ -112,7 +112,7 @@ test('the offer ends with the removal', async () => {
 test('the offer survives Pause', async () => {
     const services = await recordRoute(WORK_THEN_ROAD);
 
-    await services.recorder.pause();
+    await services.recorder.pauseRecording();
     await services.recorder.waitUntilIdle();
 
     expect(getOffer(services, services.jobId)).toMatchObject({
@@ -122,7 +122,7 @@ test('the offer survives Pause', async () => {
 
 test('the offer survives a restart', async () => {
     const original = await recordRoute(WORK_THEN_ROAD);
-    await original.recorder.pause();
+    await original.recorder.pauseRecording();
 
     const services = await relaunchTestServices(original);
     await services.coverage.openJob(original.jobId);
@@ -134,7 +134,7 @@ test('the offer survives a restart', async () => {
 test('Finish removes the roads of every pass', async () => {
     const services = await recordRoute(WORK_THEN_ROAD);
     const {jobs, recorder, jobId} = services;
-    await recorder.pause();
+    await recorder.pauseRecording();
     await recordPasses(services, jobId, [
         generateRoute(
             [
@@ -145,7 +145,7 @@ test('Finish removes the roads of every pass', async () => {
         )
     ]);
 
-    await recorder.finish(jobId, {shouldRemoveRoad: true});
+    await recorder.finishJob(jobId, {shouldRemoveRoad: true});
 
     const job = await jobs.getJob(jobId);
     expect(job.status).toBe('finished');
@@ -154,7 +154,7 @@ test('Finish removes the roads of every pass', async () => {
 
 test('Undo restores the totals, and leaves an earlier edit as it was', async () => {
     const {jobs, recorder, jobId} = await recordRoute(WORK_THEN_ROAD);
-    await recorder.pause();
+    await recorder.pauseRecording();
     const [{id: passId}] = await jobs.listPasses(jobId);
     await jobs.removeRanges(jobId, [
         {passId, range: {startIndex: 70, endIndex: 100}}
@@ -182,7 +182,7 @@ test('declining is remembered after a relaunch', async () => {
 test('the offer follows a change of the width', async () => {
     const services = await recordRoute(WORK_THEN_ROAD);
     const {jobs, recorder, jobId} = services;
-    await recorder.pause();
+    await recorder.pauseRecording();
 
     await jobs.updateJob(jobId, {widthM: 2 * WIDTH_M});
     await recorder.waitUntilIdle();

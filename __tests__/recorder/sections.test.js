@@ -35,7 +35,7 @@ async function launchJob(details) {
 /** A job that is recording, and narrowed its boom halfway along a strip. */
 async function launchNarrowed() {
     const services = await launchJob();
-    await services.recorder.start(services.jobId);
+    await services.recorder.startRecording(services.jobId);
     await services.drive(FIXES.slice(0, 26));
     await services.recorder.setSections(services.jobId, '10');
     await services.drive(FIXES.slice(26));
@@ -46,14 +46,14 @@ describe('section states', () => {
     test('apply from the next fix', async () => {
         const {recorder, jobs, jobId} = await launchNarrowed();
 
-        await recorder.finish(jobId);
+        await recorder.finishJob(jobId);
 
         expectArea((await jobs.getJob(jobId)).areaM2, NARROWED_AREA_M2);
     });
 
     test('give the same totals when rebuilt from the points', async () => {
         const services = await launchNarrowed();
-        await services.recorder.finish(services.jobId);
+        await services.recorder.finishJob(services.jobId);
 
         const {job} = await rebuildFromPoints(services, services.jobId);
 
@@ -76,10 +76,10 @@ describe('section states', () => {
 
     test('return to full at Finish', async () => {
         const {jobId, ...services} = await launchNarrowed();
-        await services.recorder.finish(jobId);
+        await services.recorder.finishJob(jobId);
 
         const relaunched = await relaunchTestServices(services);
-        await relaunched.recorder.start(jobId);
+        await relaunched.recorder.startRecording(jobId);
 
         expect([
             getStates(services, jobId),
@@ -89,7 +89,7 @@ describe('section states', () => {
 
     test('keep their area when another implement is applied', async () => {
         const {recorder, jobs, jobId} = await launchNarrowed();
-        await recorder.finish(jobId);
+        await recorder.finishJob(jobId);
 
         const job = await jobs.updateJob(jobId, {
             implement: {sectionWidthsM: [3, 4, 3]}
@@ -100,7 +100,7 @@ describe('section states', () => {
 
     test('are in the CSV export, which replay reads', async () => {
         const {recorder, exports, adapters, jobId} = await launchNarrowed();
-        await recorder.finish(jobId);
+        await recorder.finishJob(jobId);
 
         const path = await exports.exportJob(jobId, 'csv');
 
@@ -122,7 +122,7 @@ describe('section states', () => {
 test("the resume point is the implement's position", async () => {
     const {recorder, coverage, jobId} = await launchNarrowed();
 
-    await recorder.pause();
+    await recorder.pauseRecording();
 
     const resumePoint = coverage.getState().resumePointByJobId[jobId];
     expect(getDistanceM(resumePoint, toPosition(0, 194))).toBeLessThan(0.1);
@@ -135,14 +135,14 @@ describe('automatic shut-off', () => {
             FIXES,
             generateStrip(1, {x: 0})
         ]);
-        await services.recorder.finish(services.jobId);
+        await services.recorder.finishJob(services.jobId);
         return services;
     }
 
     test('shows on the boom', async () => {
         const {jobId, ...services} = await launchJob({hasAutoShutoff: true});
         await recordPasses(services, jobId, [FIXES]);
-        await services.recorder.start(jobId);
+        await services.recorder.startRecording(jobId);
 
         await services.drive(
             generateDrive(

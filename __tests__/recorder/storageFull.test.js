@@ -59,8 +59,8 @@ test('the held points are written when space returns', async () => {
 });
 
 test.each([
-    ['pause', 'paused'],
-    ['finish', 'finished']
+    ['pauseRecording', 'paused'],
+    ['finishJob', 'finished']
 ])(
     '%s stops painting at once and is written later',
     async (command, status) => {
@@ -78,11 +78,11 @@ test.each([
     }
 );
 
-test.each(['start', 'finish'])(
+test.each(['startRecording', 'finishJob'])(
     '%s is refused until the paused pass is written',
     async command => {
         const {recorder, jobId} = await recordUntilFull();
-        await recorder.pause();
+        await recorder.pauseRecording();
 
         await expect(recorder[command](jobId)).rejects.toMatchObject({
             code: 'storageFull'
@@ -94,7 +94,7 @@ test('the background service runs until the paused pass is written', async () =>
     const services = await recordUntilFull();
     const {backgroundService} = services.adapters;
 
-    await services.recorder.pause();
+    await services.recorder.pauseRecording();
     expect(backgroundService.notification).not.toBeNull();
     await freeSpace(services);
     expect(backgroundService.notification).toBeNull();
@@ -142,7 +142,7 @@ test('another write failure is shown as writeFailed', async () => {
 
 test('a pause that is written later gives the job a thumbnail', async () => {
     const services = await recordUntilFull();
-    await services.recorder.pause();
+    await services.recorder.pauseRecording();
     await services.recorder.waitUntilIdle();
 
     await freeSpace(services);

@@ -97,7 +97,7 @@ test.each(['recording', 'paused'])(
     async status => {
         const app = await renderSprayer();
         if (status === 'paused') {
-            await act(() => app.services.recorder.pause());
+            await act(() => app.services.recorder.pauseRecording());
         }
 
         await app.drive(BACK_DRIVE);

@@ -101,7 +101,7 @@ test('finishing opens one Job Detail, with Jobs beneath it', async () => {
 test('a slow finish shows its progress and ignores a second tap', async () => {
     const app = await renderRecordingScreen({job: {status: 'paused'}});
     const finish = jest
-        .spyOn(app.services.recorder, 'finish')
+        .spyOn(app.services.recorder, 'finishJob')
         .mockImplementation((jobId, {onProgress}) => {
             onProgress(0.4);
             return new Promise(() => {});

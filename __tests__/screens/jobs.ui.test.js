@@ -93,7 +93,7 @@ describe('a job created in December', () => {
         const {recorder} = application.services;
         const startTime = Date.parse(isoTime);
         application.adapters.clock.setTime(startTime);
-        await recorder.start(jobId);
+        await recorder.startRecording(jobId);
         await emitFixes(
             application,
             generateStraightDrive({
@@ -102,7 +102,7 @@ describe('a job created in December', () => {
                 origin: {lat: 42, lon}
             })
         );
-        await recorder.finish(jobId);
+        await recorder.finishJob(jobId);
     }
 
     const renderWorkedOn = isoTimes =>

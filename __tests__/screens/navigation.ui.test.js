@@ -144,7 +144,7 @@ test('the recovery banner goes away when its job is finished', async () => {
     });
     await screen.findByText('North quarter is paused');
 
-    await act(() => services.recorder.finish(job.id));
+    await act(() => services.recorder.finishJob(job.id));
 
     await findButton(/Finished$/);
     expect(screen.queryByText('North quarter is paused')).toBeNull();

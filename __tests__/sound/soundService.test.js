@@ -56,7 +56,7 @@ test('covered ground sounds once, with the screen locked', async () => {
     const services = await launchTestServices();
     const jobId = await createJobId(services);
     await recordPasses(services, jobId, [HEADLAND]);
-    await services.recorder.start(jobId);
+    await services.recorder.startRecording(jobId);
     services.adapters.appState.setActive(false);
 
     await driveEachFix(services, generateStrip(1, {x: 0}));
@@ -76,7 +76,7 @@ test('the edge sounds for the implement, not for the phone', async () => {
         }
     });
     await services.jobs.setJobField(jobId, await createStripField(services));
-    await services.recorder.start(jobId);
+    await services.recorder.startRecording(jobId);
     // 4 m a fix toward the edge at 150 m, which is announced from 24 m.
     const fixes = generateStrip(0, {x: 30});
 
@@ -149,7 +149,7 @@ test('a tank that runs low and then empty sounds once within a minute', async ()
         }
     });
     await services.tank.logLoad(jobId, {amount: 15});
-    await services.recorder.start(jobId);
+    await services.recorder.startRecording(jobId);
 
     await driveEachFix(services, generateStrip());
     await services.tank.waitUntilIdle();
@@ -172,7 +172,7 @@ test.each([
 
 test('GPS lost while nothing records is silent', async () => {
     const services = await launchTestServices();
-    services.location.acquire();
+    services.location.acquireWatch();
 
     await loseAndRegainGps(services, 0);
 
@@ -198,7 +198,7 @@ test.each([
 ])('with the preferences %j the app plays %j', async (patch, expected) => {
     const {services, adapters, store} = await createTestApplication();
     store.dispatch(preferencesChanged(patch));
-    await services.recorder.start(await createJobId(services));
+    await services.recorder.startRecording(await createJobId(services));
 
     adapters.geolocation.emitError('locationDisabled');
 

@@ -44,7 +44,7 @@ export async function recordFieldJob(
         {field}
     );
     await recordPasses(services, id, drives);
-    await services.recorder.finish(id);
+    await services.recorder.finishJob(id);
     return id;
 }
 

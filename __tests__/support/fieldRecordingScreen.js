@@ -16,7 +16,7 @@ export async function renderFieldRecording({fieldValues, prepare} = {}) {
             field = await createStripField(services, fieldValues);
             await services.jobs.setJobField(job.id, field);
             await prepare?.(application, field);
-            await services.recorder.start(job.id);
+            await services.recorder.startRecording(job.id);
         }
     });
     await screen.findByRole('progressbar');

@@ -33,14 +33,14 @@ export async function recordJob(
     );
 
     for (const fixes of status === 'draft' ? [] : drives) {
-        await recorder.start(id);
+        await recorder.startRecording(id);
         await emitFixes(application, fixes);
         if (status !== 'recording') {
-            await recorder.pause();
+            await recorder.pauseRecording();
         }
     }
     if (status === 'finished') {
-        await recorder.finish(id);
+        await recorder.finishJob(id);
     }
     return jobs.getJob(id);
 }

@@ -61,16 +61,16 @@ export async function createJobId({jobs}, details) {
 export async function launchRecording(options) {
     const services = await launchTestServices(options);
     const jobId = await createJobId(services);
-    await services.recorder.start(jobId);
+    await services.recorder.startRecording(jobId);
     return {...services, jobId};
 }
 
 /** Records one pass for each array of fixes and leaves the job paused. */
 export async function recordPasses(services, jobId, drives) {
     for (const fixes of drives) {
-        await services.recorder.start(jobId);
+        await services.recorder.startRecording(jobId);
         await services.drive(fixes);
-        await services.recorder.pause();
+        await services.recorder.pauseRecording();
     }
     await services.recorder.waitUntilIdle();
 }
@@ -80,7 +80,7 @@ export async function launchFinished(drives = [generateStrip()]) {
     const services = await launchTestServices();
     const jobId = await createJobId(services);
     await recordPasses(services, jobId, drives);
-    await services.recorder.finish(jobId);
+    await services.recorder.finishJob(jobId);
     return {...services, jobId};
 }
 

@@ -29,9 +29,9 @@ export async function recordTankJob(application) {
     });
     await tank.setLevel(id, 10);
     await tank.logLoad(id, {amount: 90});
-    await recorder.start(id);
+    await recorder.startRecording(id);
     await emitFixes(application, generateStraightDrive({lengthM: 400}));
-    await recorder.finish(id);
+    await recorder.finishJob(id);
     await tank.setUsage(id, {kind: 'left', amount: 56});
     return jobs.getJob(id);
 }

@@ -29,7 +29,7 @@ async function startJob({amount = 100, field} = {}) {
     if (amount) {
         await services.tank.logLoad(jobId, {amount});
     }
-    await services.recorder.start(jobId);
+    await services.recorder.startRecording(jobId);
     await services.tank.waitUntilIdle();
 }
 
@@ -59,8 +59,8 @@ test.each([
 test('a low tank vibrates once, also across a Pause', async () => {
     await startJob();
     await driveFixes(0, FIX_COUNT_WITH_15_L);
-    await services.recorder.pause();
-    await services.recorder.start(jobId);
+    await services.recorder.pauseRecording();
+    await services.recorder.startRecording(jobId);
 
     await driveFixes(FIX_COUNT_WITH_15_L, FIX_COUNT_WITH_15_L + 10);
 
@@ -82,7 +82,7 @@ test('the usual length is known again after process death', async () => {
     await driveFixes(0, FIX_COUNT_WITH_15_L);
     services = await relaunchTestServices(services);
 
-    await services.recorder.start(jobId);
+    await services.recorder.startRecording(jobId);
     await services.tank.waitUntilIdle();
 
     expect(getWarningKind()).toBe('low');

@@ -10,7 +10,7 @@ beforeEach(async () => {
 });
 
 async function finishWith(kind, amount) {
-    await services.recorder.finish(jobId);
+    await services.recorder.finishJob(jobId);
     await tank.setUsage(jobId, {kind, amount});
 }
 

@@ -5,7 +5,7 @@ import {generateFields} from '../sampleJobs/sampleFields';
 
 const SAMPLE_EMAIL = 'operator@example.com';
 
-/** Calls a method of `window.swathline` by its dotted path, such as 'services.recorder.pause'. */
+/** Calls a method of `window.swathline` by its dotted path, such as 'services.recorder.pauseRecording'. */
 export function callPreview(page, methodPath, ...parameters) {
     return page.evaluate(
         ([names, values]) => {

@@ -43,7 +43,7 @@ const GUIDANCE_LINE = {
 async function drivePass({services, adapters}, jobId, index) {
     const waypoints = [0, 100].map(y => ({x: index * 50, y}));
     const startTime = DEFAULT_START_TIME + index * PASS_INTERVAL_MS;
-    await services.recorder.start(jobId);
+    await services.recorder.startRecording(jobId);
     generateDrive(waypoints, {startTime}).forEach(adapters.geolocation.emitFix);
     await services.recorder.waitUntilIdle();
 }
@@ -53,9 +53,9 @@ async function addFinishedJob(application) {
     const {id} = await jobs.createJob(FINISHED_JOB);
     for (const index of [0, 1, 2]) {
         await drivePass(application, id, index);
-        await recorder.pause();
+        await recorder.pauseRecording();
     }
-    await recorder.finish(id);
+    await recorder.finishJob(id);
     const [, secondPass, thirdPass] = await jobs.listPasses(id);
     await jobs.excludePass(id, secondPass.id, true);
     await jobs.removeRanges(id, [

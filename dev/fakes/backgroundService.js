@@ -2,10 +2,10 @@
 export function createFakeBackgroundService() {
     const service = {
         notification: null,
-        async start(notification) {
+        async startService(notification) {
             service.notification = notification;
         },
-        async stop() {
+        async stopService() {
             service.notification = null;
         }
     };

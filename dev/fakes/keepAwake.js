@@ -1,10 +1,10 @@
 export function createFakeKeepAwake() {
     const keepAwake = {
         isActive: false,
-        activate() {
+        acquireWakeLock() {
             keepAwake.isActive = true;
         },
-        deactivate() {
+        releaseWakeLock() {
             keepAwake.isActive = false;
         }
     };

@@ -32,7 +32,7 @@ export async function replayFixes(
     const job = await jobs.createJob(details, {field});
     const {id} = job;
     await onJobCreated?.(job);
-    await recorder.start(id);
+    await recorder.startRecording(id);
     for (const batch of splitIntoBatches(fixes)) {
         if (recorder.getState().recordingJobId === null) {
             throw new Error(
@@ -45,6 +45,6 @@ export async function replayFixes(
         await services.drive(batch.fixes);
     }
     adapters.clock.setTime(fixes[fixes.length - 1].t);
-    await recorder.finish(id, {shouldRemoveRoad});
+    await recorder.finishJob(id, {shouldRemoveRoad});
     return jobs.getJob(id);
 }

@@ -29,10 +29,10 @@ async function recordPasses(application, jobId, passes) {
 
     for (const [index, fixes] of passes.entries()) {
         if (index > 0) {
-            await recorder.pause();
+            await recorder.pauseRecording();
             clock.setTime(clock.getTime() + REFILL_DURATION_MS);
         }
-        await recorder.start(jobId);
+        await recorder.startRecording(jobId);
         await emitFixes(application, fixes);
     }
 }
@@ -79,8 +79,8 @@ export async function recordJob(
         await recordPasses(application, id, passes);
         if (passes.length > 0 && status !== 'recording') {
             await (status === 'paused'
-                ? recorder.pause()
-                : recorder.finish(id));
+                ? recorder.pauseRecording()
+                : recorder.finishJob(id));
         }
         return await jobs.getJob(id);
     } finally {

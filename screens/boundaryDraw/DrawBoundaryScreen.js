@@ -26,7 +26,7 @@ const DrawBoundaryScreen = ({route: {params = {}}}) => {
         setFields(value);
     }
 
-    useFocusEffect(useCallback(() => location.acquire(), [location]));
+    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
 
     return fields ? (
         <BoundaryEditor

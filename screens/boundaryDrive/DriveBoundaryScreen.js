@@ -24,7 +24,7 @@ const DriveBoundaryScreen = ({navigation, route}) => {
         drive !== null && !route.params?.isContinuing
     );
 
-    useFocusEffect(useCallback(() => location.acquire(), [location]));
+    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
 
     if (status !== 'ready') {
         return (

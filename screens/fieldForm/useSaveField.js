@@ -39,7 +39,7 @@ export default function useSaveField(field, initialValues) {
             ? await fields.createField({...values, boundary: field.boundary})
             : await fields.updateField(field.id, changes);
         if (field.isDriven) {
-            await boundaryDrive.discard();
+            await boundaryDrive.discardDrive();
         }
         setSavedFieldId(savedField.id);
     };

@@ -23,8 +23,8 @@ const KeepAwake = () => {
         if (!isNeeded) {
             return undefined;
         }
-        keepAwake.activate();
-        return () => keepAwake.deactivate();
+        keepAwake.acquireWakeLock();
+        return () => keepAwake.releaseWakeLock();
     }, [keepAwake, isNeeded]);
 
     return null;

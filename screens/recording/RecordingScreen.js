@@ -22,7 +22,7 @@ const RecordingScreen = ({navigation, route}) => {
     const {job, status, retry} = useJob(jobId);
     const paint = useQuery(OPEN_COVERAGE_QUERY, jobId);
 
-    useFocusEffect(useCallback(() => location.acquire(), [location]));
+    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
 
     if (job && paint.status === 'ready') {
         return (

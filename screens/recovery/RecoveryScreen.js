@@ -11,7 +11,7 @@ const RecoveryScreen = ({onReset}) => {
     const {t} = useTranslation();
     const {recorder} = useServices();
     const isRecording = useSelector(selectRecordingJobId) !== null;
-    const pause = useAction(() => recorder.pause());
+    const pause = useAction(() => recorder.pauseRecording());
 
     return (
         <Screen

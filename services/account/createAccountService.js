@@ -61,7 +61,7 @@ export function createAccountService({
         session = account && {
             ...account,
             signal: sessionController.signal,
-            expire: cause => expireSession(account, cause)
+            expireSession: cause => expireSession(account, cause)
         };
     }
 

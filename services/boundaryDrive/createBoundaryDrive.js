@@ -83,7 +83,7 @@ export function createBoundaryDrive({
     async function stopSession() {
         if (session) {
             session.flushPoints();
-            session.stop();
+            session.stopSession();
             session = null;
             await lapStore.waitUntilIdle();
             await publishPreview();
@@ -96,7 +96,7 @@ export function createBoundaryDrive({
      *
      * @throws {ApplicationError} 'jobRecording', 'locationPermissionDenied' or 'storageFull'
      */
-    const start = ({fieldId = null, purpose = 'whole'} = {}) =>
+    const startDrive = ({fieldId = null, purpose = 'whole'} = {}) =>
         commandQueue.enqueue(async () => {
             if (session) {
                 return;
@@ -145,8 +145,8 @@ export function createBoundaryDrive({
     return {
         getState,
         subscribe,
-        start,
-        pause: () => commandQueue.enqueue(stopSession),
+        startDrive,
+        pauseDrive: () => commandQueue.enqueue(stopSession),
         buildBoundary,
 
         /** A drive that the last process left unfinished becomes paused. */
@@ -165,7 +165,7 @@ export function createBoundaryDrive({
                 }
             }),
 
-        discard: () =>
+        discardDrive: () =>
             commandQueue.enqueue(async () => {
                 await stopSession();
                 await lapStore.deleteLap();
@@ -175,7 +175,7 @@ export function createBoundaryDrive({
         waitUntilIdle: lapStore.waitUntilIdle,
 
         dispose() {
-            session?.stop();
+            session?.stopSession();
             lapStore.dispose();
         }
     };

@@ -157,7 +157,7 @@ export function createCoverageService({
 
     /**
      * Keeps the job's coverage in memory, and returns the commands with which
-     * the pass writer extends it until `release()`.
+     * the pass writer extends it until `releaseCoverage()`.
      */
     async function acquireLiveCoverage(jobId) {
         await loadJob(jobId);
@@ -188,7 +188,7 @@ export function createCoverageService({
             hasUnsavedPoints: () => getAccumulator().hasUnsavedPoints(),
             saveCheckpoint: inTransaction =>
                 saveAccumulator(getAccumulator(), jobId, inTransaction),
-            release: () => openJobs.pinJob(null)
+            releaseCoverage: () => openJobs.pinJob(null)
         };
     }
 

@@ -116,7 +116,7 @@ export function createLocationService({
      *
      * @returns {Function} releases it; further calls do nothing
      */
-    function acquire({runsInBackground = false} = {}) {
+    function acquireWatch({runsInBackground = false} = {}) {
         const holder = {runsInBackground};
         holders.add(holder);
         updateWatch();
@@ -140,7 +140,7 @@ export function createLocationService({
     }
 
     async function getCurrentFix({timeoutMs = DEFAULT_FIX_TIMEOUT_MS} = {}) {
-        const release = acquire();
+        const releaseWatch = acquireWatch();
         try {
             const {isLocationEnabled, hasGpsProvider} = await requireAccess();
             if (!isLocationEnabled) {
@@ -157,7 +157,7 @@ export function createLocationService({
             }
             return await waitForFix(observable, timeoutMs);
         } finally {
-            release();
+            releaseWatch();
         }
     }
 
@@ -174,7 +174,7 @@ export function createLocationService({
         /** Every valid fix, on the device's date and with impossible measurements as null. */
         subscribeToFixes: fixEmitter.subscribe,
         initialize: pollPermission,
-        acquire,
+        acquireWatch,
         refreshPermission,
         requireAccess,
         getCurrentFix,

@@ -86,20 +86,20 @@ export function createAreaDownloader({
     }
 
     return {
-        start(area) {
+        startAreaDownload(area) {
             completion = runDownload(area).catch(error =>
                 logError(`Finishing offline area ${area.id} failed`, error)
             );
         },
         /** Resolves once the last request has ended and the area is saved. */
-        cancel() {
-            download?.cancel();
+        cancelDownload() {
+            download?.cancelDownload();
             return completion;
         },
         waitUntilIdle: () => completion,
         dispose() {
             isDisposed = true;
-            download?.cancel();
+            download?.cancelDownload();
         }
     };
 }

@@ -60,7 +60,7 @@ export function createOfflineMapService({database, connectivity, adapters}) {
         if (area && canRetry(area)) {
             await assertCanDownload(area, {isRetry: true});
             await areaStore.saveArea(id, DOWNLOADING);
-            downloader.start(area);
+            downloader.startAreaDownload(area);
         }
     }
 
@@ -78,7 +78,7 @@ export function createOfflineMapService({database, connectivity, adapters}) {
         }
         await assertCanDownload(area);
         await areaStore.addArea(area);
-        downloader.start(area);
+        downloader.startAreaDownload(area);
     }
 
     /** A failure leaves the row, so that the next launch tries again. */
@@ -100,7 +100,7 @@ export function createOfflineMapService({database, connectivity, adapters}) {
             return;
         }
         if (area.state === 'downloading') {
-            await downloader.cancel();
+            await downloader.cancelDownload();
         }
         await areaStore.markDeleting(id);
         scheduleDeletion(area);
@@ -115,7 +115,7 @@ export function createOfflineMapService({database, connectivity, adapters}) {
         refreshFreeBytes: areaStore.refreshFreeBytes,
         findTileUri: tileStore.findTileUri,
         /** Keeps `isServiceReachable` current until the returned function is called. */
-        watchReachability: reachability.acquire,
+        watchReachability: reachability.acquireWatch,
 
         dispose() {
             downloader.dispose();
@@ -139,7 +139,7 @@ export function createOfflineMapService({database, connectivity, adapters}) {
          */
         downloadArea: serializeCommand(downloadArea),
         retryDownload: serializeCommand(retryDownload),
-        cancelDownload: serializeCommand(downloader.cancel),
+        cancelDownload: serializeCommand(downloader.cancelDownload),
         /** The area leaves the state at once; its files are deleted in the background. */
         deleteArea: serializeCommand(deleteArea),
 

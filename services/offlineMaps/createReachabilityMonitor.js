@@ -56,7 +56,7 @@ export function createReachabilityMonitor({adapters, connectivity, onChange}) {
 
     return {
         /** @returns {Function} releases the monitor; call it once */
-        acquire() {
+        acquireWatch() {
             if (holderCount++ === 0) {
                 startProbing();
             }

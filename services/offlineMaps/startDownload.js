@@ -46,9 +46,9 @@ function createColumnCache(tileStore) {
  * @param options.onProgress receives `{completedTileCount, bytes}`, counted from 0, after each tile; a tile that the service lacks is not counted
  * @param options.onCheckpoint awaited after the first fetched tile and then regularly
  * @param options.onFailure awaited after each failed request; like `onCheckpoint`, it can throw to end the download
- * @returns `{completion, cancel}`. `completion` settles once all requests have
+ * @returns `{completion, cancelDownload}`. `completion` settles once all requests have
  *     ended. It resolves to the final progress, and rejects with the first error:
- *     'cancelled' after `cancel`.
+ *     'cancelled' after `cancelDownload`.
  */
 export function startDownload(
     area,
@@ -138,6 +138,6 @@ export function startDownload(
 
     return {
         completion: downloadTiles(),
-        cancel: () => stopWorkers(new ApplicationError('cancelled'))
+        cancelDownload: () => stopWorkers(new ApplicationError('cancelled'))
     };
 }

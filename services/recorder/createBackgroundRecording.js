@@ -57,11 +57,11 @@ export function createBackgroundRecording({
             // Also after Pause: the process must outlive its unwritten points.
             if (notifiedName !== null && !hasUnwrittenPoints()) {
                 notifiedName = null;
-                await backgroundService.stop();
+                await backgroundService.stopService();
             }
         } else if (subject.name !== notifiedName && appState.isActive()) {
             // If the service is running, this updates its notification.
-            await backgroundService.start({
+            await backgroundService.startService({
                 title: t('Recording {{name}}', {name: subject.name}),
                 description: subject.description
             });

@@ -71,7 +71,7 @@ export function createPassWriter({database, coverage, statusWriter}) {
     }
 
     function clearOpenPass() {
-        openPass.liveCoverage.release();
+        openPass.liveCoverage.releaseCoverage();
         openPass = null;
     }
 
@@ -194,7 +194,7 @@ export function createPassWriter({database, coverage, statusWriter}) {
                     setOpenPass(result.passRow, liveCoverage);
                     return result;
                 } catch (error) {
-                    liveCoverage.release();
+                    liveCoverage.releaseCoverage();
                     throw error;
                 }
             }),

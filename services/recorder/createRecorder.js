@@ -80,12 +80,12 @@ export function createRecorder({
         recorderState.setDropReason(dropReason);
         if (isAtPointLimit) {
             recorderState.addNotice('pointLimitReached');
-            pauseRecording();
+            pauseCurrentJob();
         }
     }
 
     function stopSession() {
-        recording.session.stop();
+        recording.session.stopSession();
         recording = null;
         recorderState.setState({
             recordingJobId: null,
@@ -101,14 +101,14 @@ export function createRecorder({
         await backgroundRecording.updateService();
     }
 
-    async function pauseRecording() {
+    async function pauseCurrentJob() {
         const {jobId} = recording;
         await endRecording('paused');
         // Not awaited: the thumbnail of a long job takes seconds.
         coverage.refreshCaches(jobId);
     }
 
-    async function beginRecording(jobId, onProgress) {
+    async function startSession(jobId, onProgress) {
         await coverage.loadJob(jobId, {onProgress});
         await sectionControl.loadJob(jobId);
         const {pointCapacity} = await passWriter.beginPass(jobId);
@@ -127,7 +127,7 @@ export function createRecorder({
         });
     }
 
-    const start = (jobId, {onProgress} = {}) =>
+    const startRecording = (jobId, {onProgress} = {}) =>
         commandQueue.enqueue(async () => {
             if (recording?.jobId === jobId) {
                 return;
@@ -146,29 +146,29 @@ export function createRecorder({
             }
             await location.requireAccess();
             await jobQueue.enqueue(jobId, () =>
-                beginRecording(jobId, onProgress)
+                startSession(jobId, onProgress)
             );
             await flagMonitor.waitUntilIdle();
             await backgroundRecording.updateService();
         });
 
-    const pause = () =>
+    const pauseRecording = () =>
         commandQueue.enqueue(async () => {
             if (recording) {
-                await pauseRecording();
+                await pauseCurrentJob();
             }
         });
 
     function pauseJob(jobId) {
         return commandQueue.enqueue(async () => {
             if (recording?.jobId === jobId) {
-                await pauseRecording();
+                await pauseCurrentJob();
             }
         });
     }
 
     /** With `shouldRemoveRoad`, the job is never finished, and so backed up, with its road. */
-    async function finish(jobId, {shouldRemoveRoad, ...options} = {}) {
+    async function finishJob(jobId, {shouldRemoveRoad, ...options} = {}) {
         roadCommands.dismissRoadRemoval();
         if (shouldRemoveRoad) {
             await pauseJob(jobId);
@@ -228,9 +228,9 @@ export function createRecorder({
         subscribe: recorderState.subscribe,
         dismissNotice: recorderState.dismissNotice,
         initialize: () => commandQueue.enqueue(recoverInterruptedJob),
-        start,
-        pause,
-        finish,
+        startRecording,
+        pauseRecording,
+        finishJob,
         setSections: sectionControl.setSections,
         ...roadCommands,
         dismissFlagWarning: flagMonitor.dismissFlagWarning,
@@ -249,7 +249,7 @@ export function createRecorder({
         },
 
         dispose() {
-            recording?.session.stop();
+            recording?.session.stopSession();
             passWriter.dispose();
             backgroundRecording.dispose();
         }

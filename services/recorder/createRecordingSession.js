@@ -2,7 +2,7 @@ import {createFixFilter} from '../../geometry/fixFilter';
 
 /**
  * Feeds the fixes of one pass to the pass writer, from its creation until
- * `stop()`, and holds the location watch for that time.
+ * `stopSession()`, and holds the location watch for that time.
  *
  * @param {number} options.pointCapacity how many more points the job can take
  * @param {Function} [options.getSections] returns the `sections` of a point recorded now
@@ -33,10 +33,10 @@ export function createRecordingSession({
             isAtPointLimit: remainingCapacity === 0
         });
     });
-    const releaseLocation = location.acquire({runsInBackground: true});
+    const releaseLocation = location.acquireWatch({runsInBackground: true});
 
     return {
-        /** Writes the points that the filter still holds. Call it before `stop()`. */
+        /** Writes the points that the filter still holds. Call it before `stopSession()`. */
         flushPoints() {
             const points = fixFilter.flushPoints();
             if (points.length > 0) {
@@ -44,7 +44,7 @@ export function createRecordingSession({
             }
         },
 
-        stop() {
+        stopSession() {
             unsubscribe();
             releaseLocation();
         }

@@ -108,9 +108,9 @@ export const ACTIONS = {
         async run(context) {
             const {application, job} = context;
             await editJob(context);
-            await application.services.recorder.start(job.id);
+            await application.services.recorder.startRecording(job.id);
             await emitFixes(application, generateStraightDrive({lengthM: 12}));
-            await application.services.recorder.pause();
+            await application.services.recorder.pauseRecording();
         }
     },
     finishJob: {
@@ -118,7 +118,7 @@ export const ACTIONS = {
         needs: 'job',
         run: ({application, job}) =>
             job.status !== 'finished' &&
-            application.services.recorder.finish(job.id)
+            application.services.recorder.finishJob(job.id)
     },
     uploadJob: {weight: 7, needs: 'job', run: uploadJob},
     resolveConflict: {

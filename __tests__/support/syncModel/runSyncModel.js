@@ -181,7 +181,7 @@ async function saveEverything({model}, device) {
     await waitForCloud(application);
     for (const job of (await readDevice(device)).jobs) {
         if (job.status !== 'finished') {
-            await application.services.recorder.finish(job.id);
+            await application.services.recorder.finishJob(job.id);
             await waitForCloud(application);
         }
         await keepBothVersions({...context, job});

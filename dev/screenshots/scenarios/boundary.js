@@ -175,7 +175,7 @@ export default [
         async page =>
             callPreview(
                 page,
-                'services.recorder.start',
+                'services.recorder.startRecording',
                 (await createJob(page)).id
             ),
         openDrive,

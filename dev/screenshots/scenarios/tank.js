@@ -40,7 +40,7 @@ async function openRecording(
     if (amount) {
         await logLoad(page, job, amount);
     }
-    await callPreview(page, 'services.recorder.start', job.id);
+    await callPreview(page, 'services.recorder.startRecording', job.id);
     await driveFixes(page, FIXES);
     await navigate(page, 'Recording', {jobId: job.id});
     await page.getByRole('button', {name: /^Refill:/}).waitFor();
@@ -62,10 +62,10 @@ async function openFieldRefill(page, capacity) {
 export async function recordLoadedJob(page, leftAmount) {
     const job = await createJob(page, SPRAYER_DETAILS);
     await logLoad(page, job, 120);
-    await callPreview(page, 'services.recorder.start', job.id);
+    await callPreview(page, 'services.recorder.startRecording', job.id);
     await driveFixes(page, FIXES);
     await logLoad(page, job, 75);
-    await callPreview(page, 'services.recorder.finish', job.id);
+    await callPreview(page, 'services.recorder.finishJob', job.id);
     if (leftAmount) {
         await callPreview(page, 'services.tank.setUsage', job.id, {
             kind: 'left',

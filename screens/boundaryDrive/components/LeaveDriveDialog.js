@@ -35,7 +35,7 @@ const LeaveDriveDialog = () => {
         navigation.dispatch(blockedAction);
     };
     const discard = useAction(async () => {
-        await boundaryDrive.discard();
+        await boundaryDrive.discardDrive();
         handleLeave();
     });
 

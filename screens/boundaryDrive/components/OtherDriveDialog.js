@@ -11,7 +11,7 @@ const OtherDriveDialog = ({drive, onClose}) => {
     const {t} = useTranslation();
     const {boundaryDrive} = useServices();
     const discard = useAction(async () => {
-        await boundaryDrive.discard();
+        await boundaryDrive.discardDrive();
         onClose();
     });
 

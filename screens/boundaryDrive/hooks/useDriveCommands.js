@@ -28,7 +28,7 @@ export default function useDriveCommands(target) {
     );
     const save = useSaveBoundary({
         formParams: {isDriven: true},
-        onSaved: boundaryDrive.discard
+        onSaved: boundaryDrive.discardDrive
     });
     const startOptions = {
         getErrorMessage: ({code}) =>
@@ -41,7 +41,7 @@ export default function useDriveCommands(target) {
         // Stored, so that a later change of the default width leaves this lap alone.
         setEdge(edge);
         try {
-            await boundaryDrive.start(target);
+            await boundaryDrive.startDrive(target);
         } catch (error) {
             if (error.code !== 'jobRecording') {
                 throw error;
@@ -51,7 +51,7 @@ export default function useDriveCommands(target) {
     }
 
     const finish = useAction(async () => {
-        await boundaryDrive.pause();
+        await boundaryDrive.pauseDrive();
         setResult(await boundaryDrive.buildBoundary(edge));
     });
 
@@ -60,10 +60,10 @@ export default function useDriveCommands(target) {
         start: useAction(startDrive, startOptions),
         switchJob: useAction(async () => {
             setIsJobRecording(false);
-            await recorder.pause();
+            await recorder.pauseRecording();
             await startDrive();
         }, startOptions),
-        pause: useAction(boundaryDrive.pause),
+        pause: useAction(boundaryDrive.pauseDrive),
         confirmFinish: finish.run,
         isJobRecording,
         result,

@@ -23,7 +23,7 @@ const isSamePosition = (first, second) =>
 export default function useAccuratePosition() {
     const {location} = useServices();
     const isFocused = useIsFocused();
-    useFocusEffect(useCallback(() => location.acquire(), [location]));
+    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
 
     // A screen beneath Recording must not render for each fix.
     return useSelector(

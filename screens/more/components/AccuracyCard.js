@@ -64,7 +64,7 @@ const AccuracyCard = () => {
     const formatLength = lengthM =>
         joinQuantity(getSmallLengthQuantity(lengthM, units));
 
-    useFocusEffect(useCallback(() => location.acquire(), [location]));
+    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
 
     return (
         <Card>

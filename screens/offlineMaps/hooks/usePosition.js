@@ -19,7 +19,7 @@ const isSamePosition = (first, second) =>
  */
 export default function usePosition() {
     const {location} = useServices();
-    useFocusEffect(useCallback(() => location.acquire(), [location]));
+    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
 
     const lastPosition = useSelector(selectFix, isSamePosition);
     const isLost = useSelector(state => selectSignal(state) === 'lost');

@@ -51,7 +51,7 @@ export default function useRecordingCommands({jobId, shouldStart}) {
 
     const start = useAction(async () => {
         try {
-            await recorder.start(jobId);
+            await recorder.startRecording(jobId);
         } catch (error) {
             if (
                 !['anotherJobRecording', 'boundaryRecording'].includes(
@@ -66,16 +66,16 @@ export default function useRecordingCommands({jobId, shouldStart}) {
 
     const switchJob = useAction(async () => {
         setDialog(null);
-        await boundaryDrive.pause();
-        await recorder.pause();
-        await recorder.start(jobId);
+        await boundaryDrive.pauseDrive();
+        await recorder.pauseRecording();
+        await recorder.startRecording(jobId);
     }, startOptions);
 
-    const pause = useAction(() => recorder.pause());
+    const pause = useAction(() => recorder.pauseRecording());
 
     const finish = useAction(async options => {
         try {
-            await recorder.finish(jobId, {
+            await recorder.finishJob(jobId, {
                 ...options,
                 onProgress: finish.onProgress
             });
