@@ -1,3 +1,6 @@
+const {readdirSync} = require('node:fs');
+const path = require('node:path');
+
 const UI_PACKAGES = [
     'react',
     'react-native',
@@ -39,8 +42,8 @@ const ALLOWED_LAYERS = {
     ],
     reducers: ['utils'],
     store: ['reducers'],
-    hooks: ['reducers', 'screens', 'utils'],
-    screens: ['geometry', 'hooks', 'reducers', 'routes', 'utils'],
+    hooks: ['reducers', 'utils'],
+    screens: ['geometry', 'hooks', 'reducers', 'utils'],
     routes: ['hooks', 'reducers', 'screens'],
     native: ['geometry', 'utils']
 };
@@ -59,6 +62,24 @@ const createLayerZone = layer => ({
     ).map(other => `./${other}`)
 });
 
+// The directories of screens/, except the shared components.
+const FEATURES = readdirSync(path.join(__dirname, 'screens'), {
+    withFileTypes: true
+})
+    .filter(entry => entry.isDirectory() && entry.name !== 'components')
+    .map(entry => entry.name);
+
+const createFeatureZone = feature => ({
+    target: [
+        './routes',
+        ...FEATURES.filter(other => other !== feature).map(
+            other => `./screens/${other}`
+        )
+    ],
+    from: [`./screens/${feature}/components`, `./screens/${feature}/hooks`],
+    message: `Move what other features use to the top level of screens/${feature}.`
+});
+
 module.exports = {
     root: true,
     extends: '@react-native',
@@ -74,12 +95,23 @@ module.exports = {
         '!.eslintrc.js',
         '!.prettierrc.js'
     ],
+    // The import rules read the exports of this project's files only.
+    settings: {'import/ignore': ['node_modules']},
     rules: {
+        'import/default': 'error',
+        'import/named': 'error',
+        'import/no-cycle': ['error', {ignoreExternal: true}],
+        'import/no-unresolved': ['error', {ignore: ['^[^.]']}],
         'import/no-restricted-paths': [
             'error',
             {
                 zones: [
                     ...Object.keys(ALLOWED_LAYERS).map(createLayerZone),
+                    ...FEATURES.map(createFeatureZone),
+                    {
+                        target: './screens/components',
+                        from: FEATURES.map(feature => `./screens/${feature}`)
+                    },
                     {target: './dev', from: './native'},
                     {target: './index.js', from: './dev'},
                     {

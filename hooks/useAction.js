@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showToast} from '../screens/components/overlays/showToast';
+import {showToast} from './showToast';
 import {logError} from '../utils/logError';
 
 /**

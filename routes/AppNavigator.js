@@ -28,7 +28,7 @@ import RecordingScreen from '../screens/recording/RecordingScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import WelcomeScreen from '../screens/welcome/WelcomeScreen';
 import HomeTabs from './HomeTabs';
-import {navigationRef} from './navigationRef';
+import {navigationRef} from '../screens/navigationRef';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {navigationRef} from '../../routes/navigationRef';
+import {navigationRef} from '../../screens/navigationRef';
 import {createRectangleRing} from '../support/fields';
 import {renderFieldRoute} from '../support/fieldScreens';
 import {renderApp} from '../support/renderApp';

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {navigationRef} from '../../routes/navigationRef';
+import {navigationRef} from '../../screens/navigationRef';
 import {getFarmPosition} from '../support/fields';
 import {recordFieldJob, renderFieldRoute} from '../support/fieldScreens';
 

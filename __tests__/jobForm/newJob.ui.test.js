@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {navigationRef} from '../../routes/navigationRef';
+import {navigationRef} from '../../screens/navigationRef';
 import {
     chooseOption,
     fillFields,

@@ -2,7 +2,7 @@ import React from 'react';
 import {render, screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 
-import FixedDigits from '../../screens/map/components/FixedDigits';
+import FixedDigits from '../../screens/map/FixedDigits';
 
 async function measureCells(text) {
     await render(<FixedDigits text={text} fontSize={46} />);

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {generateStraightDrive} from '../../dev/drives';
-import {navigationRef} from '../../routes/navigationRef';
+import {navigationRef} from '../../screens/navigationRef';
 import {recordJob} from '../support/recordJob';
 import {
     readFigure,

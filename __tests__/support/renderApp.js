@@ -9,7 +9,7 @@ import {
 
 import App from '../../App';
 import {preferencesChanged} from '../../reducers/preferences_reducer';
-import {navigationRef} from '../../routes/navigationRef';
+import {navigationRef} from '../../screens/navigationRef';
 import {DOUBLE_TAP_INTERVAL_MS} from '../../utils/doubleTap';
 import {createTestApplication} from './createTestApplication';
 import {createFakeMapView} from './FakeMapView';

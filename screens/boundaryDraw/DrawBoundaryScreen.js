@@ -3,7 +3,7 @@ import {useFocusEffect} from '@react-navigation/native';
 
 import useQuery from '../../hooks/useQuery';
 import useServices from '../../hooks/useServices';
-import FieldUnavailable from '../fieldDetail/components/FieldUnavailable';
+import FieldUnavailable from '../fields/FieldUnavailable';
 import BoundaryEditor from './components/BoundaryEditor';
 
 /** The field to edit, if any, and the summaries of the others, the last changed first. */

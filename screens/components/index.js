@@ -45,6 +45,6 @@ export {default as Dialog} from './overlays/Dialog';
 export {default as FormSheet} from './overlays/FormSheet';
 export {default as ToastHost} from './overlays/ToastHost';
 export {default as UnsavedChangesDialog} from './overlays/UnsavedChangesDialog';
-export {showToast} from './overlays/showToast';
+export {showToast} from '../../hooks/showToast';
 export {useToastMargins} from './overlays/toastMargins';
 export * from './theme';

@@ -10,17 +10,17 @@ import {
 import useCurrentMinute from '../../hooks/useCurrentMinute';
 import useGuidanceLines from '../../hooks/useGuidanceLines';
 import useQuery from '../../hooks/useQuery';
-import BoundarySheet from '../boundary/components/BoundarySheet';
+import BoundarySheet from '../boundary/BoundarySheet';
 import {ActionTile, Banner, Button, MapScreen, spacing} from '../components';
 import FieldExportSheet from '../export/FieldExportSheet';
-import useRestrictions from '../fields/hooks/useRestrictions';
+import useRestrictions from '../fields/useRestrictions';
 import SavedLinesRow from '../guidanceLines/SavedLinesRow';
-import BoundaryMap from './components/BoundaryMap';
+import BoundaryMap from '../fields/BoundaryMap';
 import DeleteFieldDialog from './components/DeleteFieldDialog';
 import EarlierJobsOffer from './components/EarlierJobsOffer';
 import FieldCard from './components/FieldCard';
 import FieldJobList from './components/FieldJobList';
-import FieldUnavailable from './components/FieldUnavailable';
+import FieldUnavailable from '../fields/FieldUnavailable';
 
 // With larger text, "Boundary" no longer fits a quarter of a phone's width.
 const MAXIMUM_ONE_ROW_FONT_SCALE = 1.05;

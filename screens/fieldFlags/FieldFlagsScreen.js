@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {FIELD_FLAGS_QUERY, FIELD_QUERY} from '../../hooks/fieldQueries';
 import useQuery from '../../hooks/useQuery';
 import {EmptyState, MapScreen, Screen} from '../components';
-import BoundaryMap from '../fieldDetail/components/BoundaryMap';
-import FieldUnavailable from '../fieldDetail/components/FieldUnavailable';
+import BoundaryMap from '../fields/BoundaryMap';
+import FieldUnavailable from '../fields/FieldUnavailable';
 import FlagList from './components/FlagList';
 
 const FieldFlagsScreen = ({navigation, route}) => {

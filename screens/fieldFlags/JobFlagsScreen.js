@@ -6,8 +6,8 @@ import useJob from '../../hooks/useJob';
 import useJobFlags from '../../hooks/useJobFlags';
 import useQuery from '../../hooks/useQuery';
 import {EmptyState, MapScreen, Screen} from '../components';
-import BoundaryMap from '../fieldDetail/components/BoundaryMap';
-import JobUnavailable from '../jobDetail/components/JobUnavailable';
+import BoundaryMap from '../fields/BoundaryMap';
+import JobUnavailable from '../jobs/JobUnavailable';
 import FlagList from './components/FlagList';
 
 const NO_COVERAGE = [];

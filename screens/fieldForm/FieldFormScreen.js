@@ -2,7 +2,7 @@ import React, {useState} from 'react';
 
 import {FIELD_QUERY} from '../../hooks/fieldQueries';
 import useQuery from '../../hooks/useQuery';
-import FieldUnavailable from '../fieldDetail/components/FieldUnavailable';
+import FieldUnavailable from '../fields/FieldUnavailable';
 import FieldForm from './components/FieldForm';
 
 /**

@@ -18,7 +18,7 @@ import FieldExportSheet from '../export/FieldExportSheet';
 import MainMenu from '../jobs/MainMenu';
 import AddFieldSheet from './components/AddFieldSheet';
 import FieldList from './components/FieldList';
-import FieldsMap from './components/FieldsMap';
+import FieldsMap from './FieldsMap';
 import useFieldList from './hooks/useFieldList';
 
 const MAP_HEIGHT_RATIO = 0.3;

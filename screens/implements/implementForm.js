@@ -12,7 +12,7 @@ import {
     createTextRule,
     getNumberError
 } from '../components/forms/textRules';
-import {getAmbiguityError} from '../jobForm/rateRule';
+import {getAmbiguityError} from '../components/forms/rateRule';
 import {
     getCapacityUnit,
     getLengthM,

@@ -14,7 +14,7 @@ import {
 } from '../../utils/time';
 import {UNIT_SYSTEMS} from '../../utils/units';
 import {getNumberError} from '../components/forms/textRules';
-import {getAmbiguityError} from './rateRule';
+import {getAmbiguityError} from '../components/forms/rateRule';
 
 const MINIMUM_AREA = 0.01;
 // Official acres can exceed a drawn boundary somewhat; more than this is a typing error.

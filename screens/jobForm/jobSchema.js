@@ -17,7 +17,7 @@ import {
     PRODUCT_LINK,
     getStaleDetailsError
 } from './linkedDetails';
-import {createRateRule} from './rateRule';
+import {createRateRule} from '../components/forms/rateRule';
 import {weatherSchema} from './weatherValues';
 
 const shortTextRule = createLengthRule(LIMITS.shortTextLength);

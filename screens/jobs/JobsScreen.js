@@ -7,7 +7,7 @@ import {EmptyState, FailureState, LoadingState, Screen} from '../components';
 import JobList from './components/JobList';
 import JobListHeader from './components/JobListHeader';
 import MainMenu from './MainMenu';
-import useJobList from './hooks/useJobList';
+import useJobList from './useJobList';
 
 const JobsScreen = ({navigation}) => {
     const {t} = useTranslation();

@@ -7,10 +7,10 @@ import {fitCamera, getMetersPerPixel} from '../../geometry/mercator';
 import {getOutlineBounds} from '../../geometry/outlineBounds';
 import useViewSize from '../../hooks/useViewSize';
 import {palette, spacing} from '../components';
-import AerialBackdrop from './components/AerialBackdrop';
+import AerialBackdrop from './AerialBackdrop';
 import CoverageLegend from './components/CoverageLegend';
 import NorthArrow from './components/NorthArrow';
-import ScaleBar from './components/ScaleBar';
+import ScaleBar from './ScaleBar';
 import {buildLinePath, buildRingsPath, createPixelProjection} from './svgPaths';
 
 // A strip under a pixel wide must stay visible.

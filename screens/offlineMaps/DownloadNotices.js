@@ -6,7 +6,7 @@ import {
     selectDownloadingAreaId,
     selectOfflineAreas
 } from '../../reducers/offline_maps_reducer';
-import {isRouteInFront} from '../../routes/navigationRef';
+import {isRouteInFront} from '../navigationRef';
 import {showToast} from '../components';
 import {getAreaStatus} from './describeArea';
 

@@ -2,7 +2,7 @@ import React from 'react';
 
 import {PASSES_QUERY} from '../../hooks/jobQueries';
 import useQuery from '../../hooks/useQuery';
-import JobUnavailable from '../jobDetail/components/JobUnavailable';
+import JobUnavailable from '../jobs/JobUnavailable';
 import PassEditor from './components/PassEditor';
 
 // No edit changes the points.

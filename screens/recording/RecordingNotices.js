@@ -10,12 +10,12 @@ import {
     selectSignal
 } from '../../reducers/location_reducer';
 import {selectRecordingJobId} from '../../reducers/recording_reducer';
-import {isRouteInFront, navigationRef} from '../../routes/navigationRef';
+import {isRouteInFront, navigationRef} from '../navigationRef';
 import {LOCATION_PROBLEMS} from '../../utils/locationProblems';
-import useDriveAlert from '../boundaryDrive/hooks/useDriveAlert';
+import useDriveAlert from '../boundaryDrive/useDriveAlert';
 import {palette, radii, sizes, spacing} from '../components';
-import Alert from './components/notices/Alert';
-import useAlerts from './hooks/useAlerts';
+import Alert from '../driving/Alert';
+import useAlerts from '../driving/useAlerts';
 
 const SIGNAL_LOST_ALERT = {
     id: 'signalLost',

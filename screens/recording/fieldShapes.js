@@ -1,6 +1,6 @@
 import {palette} from '../components';
 import {Z_INDEXES} from '../map/MapShapes';
-import {buildSymbol} from './shapes';
+import {buildSymbol} from '../driving/shapes';
 
 // A pennant on a pole whose foot is the flag's position, as [right, up] in pixels.
 const FLAG_VERTICES = [

@@ -3,7 +3,7 @@ import {t} from 'i18next';
 import {LIMITS} from '../../utils/limits';
 import {parseNumber} from '../../utils/parseNumber';
 import {getNumberError} from '../components/forms/textRules';
-import {getAmbiguityError} from '../jobForm/rateRule';
+import {getAmbiguityError} from '../components/forms/rateRule';
 
 const METRIC_UNITS = ['L', 'mL', 'kg', 'g', 't'];
 const TEXT_DECIMAL_COUNT = 3;

@@ -1,5 +1,5 @@
 import {preferencesChanged} from '../../../reducers/preferences_reducer';
-import {navigationRef} from '../../../routes/navigationRef';
+import {navigationRef} from '../../../screens/navigationRef';
 import {
     generateBoundaryDrive,
     generateOffsetDrive,

@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 
 import useServices from '../../../hooks/useServices';
 import {selectAccount} from '../../../reducers/account_reducer';
-import {navigationRef} from '../../../routes/navigationRef';
+import {navigationRef} from '../../navigationRef';
 import {getCloudErrorMessage} from '../../../utils/cloudErrorMessages';
 import {Banner, Dialog} from '../../components';
 

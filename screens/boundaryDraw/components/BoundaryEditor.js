@@ -4,13 +4,13 @@ import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import useAction from '../../../hooks/useAction';
-import AreaSummary from '../../boundary/components/AreaSummary';
-import BoundaryLayout from '../../boundary/components/BoundaryLayout';
-import ZoomButtons from '../../boundary/components/ZoomButtons';
-import useSaveBoundary from '../../boundary/hooks/useSaveBoundary';
+import AreaSummary from '../../boundary/AreaSummary';
+import BoundaryLayout from '../../boundary/BoundaryLayout';
+import ZoomButtons from '../../boundary/ZoomButtons';
+import useSaveBoundary from '../../boundary/useSaveBoundary';
 import {UnsavedChangesDialog} from '../../components';
 import FieldMap from '../../map/FieldMap';
-import OfflineChip from '../../recording/components/notices/OfflineChip';
+import OfflineChip from '../../driving/OfflineChip';
 import {MINIMUM_VERTEX_COUNT} from '../drawing';
 import useCrosshairCamera from '../hooks/useCrosshairCamera';
 import useDrawing from '../hooks/useDrawing';

@@ -6,8 +6,8 @@ import {getDistanceM} from '../../../geometry/measure';
 import useUnits from '../../../hooks/useUnits';
 import {joinQuantity} from '../../../utils/format';
 import {palette, spacing} from '../../components';
-import MapChip, {MapChipText} from '../../map/components/MapChip';
-import {getSmallLengthQuantity} from '../../recording/quantities';
+import MapChip, {MapChipText} from '../../map/MapChip';
+import {getSmallLengthQuantity} from '../../../utils/getSmallLengthQuantity';
 
 const SIZE = 56;
 const PATH = 'M28 3V21M28 35V53M3 28H21M35 28H53M28 28h0.01';

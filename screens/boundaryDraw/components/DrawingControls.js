@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {Button, palette, radii, spacing} from '../../components';
-import MapButton from '../../map/components/MapButton';
+import MapButton from '../../map/MapButton';
 import {MINIMUM_VERTEX_COUNT} from '../drawing';
 import ShapesSheet from './ShapesSheet';
 

@@ -9,7 +9,7 @@ import {
 import {palette} from '../../components';
 import FieldMap from '../../map/FieldMap';
 import MapShapes, {Z_INDEXES} from '../../map/MapShapes';
-import VehicleShapes from '../../recording/components/map/VehicleShapes';
+import VehicleShapes from '../../driving/VehicleShapes';
 import EdgePointer from './EdgePointer';
 
 function buildTrackShapes(positions, zoom) {

@@ -2,13 +2,13 @@ import React from 'react';
 import {useSelector} from 'react-redux';
 
 import {selectLocationProblem} from '../../../reducers/location_reducer';
-import Alert from '../../recording/components/notices/Alert';
-import OfflineChip from '../../recording/components/notices/OfflineChip';
-import PermissionCard from '../../recording/components/notices/PermissionCard';
-import SignalChip from '../../recording/components/notices/SignalChip';
-import useAlerts from '../../recording/hooks/useAlerts';
-import useBackgroundAlert from '../../recording/hooks/useBackgroundAlert';
-import useDriveAlert from '../hooks/useDriveAlert';
+import Alert from '../../driving/Alert';
+import OfflineChip from '../../driving/OfflineChip';
+import PermissionCard from '../../driving/PermissionCard';
+import SignalChip from '../../driving/SignalChip';
+import useAlerts from '../../driving/useAlerts';
+import useBackgroundAlert from '../../driving/useBackgroundAlert';
+import useDriveAlert from '../useDriveAlert';
 
 /** The most urgent alert, or else the chips. */
 const DriveNotices = () => {

@@ -4,7 +4,7 @@ import {getDestination} from '../../../geometry/measure';
 import {buildDot} from '../../boundary/mapShapes';
 import {palette} from '../../components';
 import MapShapes, {Z_INDEXES} from '../../map/MapShapes';
-import useGlidingPose from '../../recording/hooks/useGlidingPose';
+import useGlidingPose from '../../driving/useGlidingPose';
 
 /** A line from the machine to where the edge is taken to be. */
 const EdgePointer = ({edge: {side, offsetM}, zoom}) => {

@@ -6,7 +6,7 @@ import {getDistanceM} from '../../../geometry/measure';
 import useUnits from '../../../hooks/useUnits';
 import {formatArea, joinQuantity} from '../../../utils/format';
 import {Banner, Dialog} from '../../components';
-import {getSmallLengthQuantity} from '../../recording/quantities';
+import {getSmallLengthQuantity} from '../../../utils/getSmallLengthQuantity';
 
 const NOTABLE_GAP_M = 30;
 

@@ -8,7 +8,7 @@ import {
     selectLocationPermission,
     selectLocationProblem
 } from '../../../reducers/location_reducer';
-import useSaveBoundary from '../../boundary/hooks/useSaveBoundary';
+import useSaveBoundary from '../../boundary/useSaveBoundary';
 import useEdge from './useEdge';
 
 /**

@@ -28,7 +28,7 @@ import {
 } from '../../components';
 import CoverageSvg from '../../map/CoverageSvg';
 import {buildRingsPath} from '../../map/svgPaths';
-import {getSmallLengthQuantity} from '../../recording/quantities';
+import {getSmallLengthQuantity} from '../../../utils/getSmallLengthQuantity';
 
 const OUTLINE_PROGRESS = 0.3;
 const MINIMUM_GAP_M = 2;

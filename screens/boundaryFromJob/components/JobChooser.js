@@ -19,8 +19,8 @@ import {
     SearchField,
     spacing
 } from '../../components';
-import JobThumbnail from '../../jobs/components/JobThumbnail';
-import useJobList from '../../jobs/hooks/useJobList';
+import JobThumbnail from '../../jobs/JobThumbnail';
+import useJobList from '../../jobs/useJobList';
 
 const JobChooser = ({onSelect}) => {
     const {t} = useTranslation();

@@ -20,7 +20,7 @@ import {
     TextField,
     UnsavedChangesDialog
 } from '../../components';
-import FieldsMap from '../../fields/components/FieldsMap';
+import FieldsMap from '../../fields/FieldsMap';
 import useImportSelection, {isSelectable} from '../hooks/useImportSelection';
 import ImportFooter from './ImportFooter';
 import ImportItemRow from './ImportItemRow';

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
 
 import {palette} from '../../components';
-import AerialBackdrop from '../../map/components/AerialBackdrop';
+import AerialBackdrop from '../../map/AerialBackdrop';
 
 /** Imagery with boundaries on it. The paths are in pixels from the center; `restrictedPath` is amber. */
 const BoundaryCanvas = ({camera, size, path, dimmedPath, restrictedPath}) => (

@@ -16,7 +16,7 @@ import {
     spacing
 } from '../../components';
 import FieldListRow from './FieldListRow';
-import NoLocationRow from './NoLocationRow';
+import NoLocationRow from '../NoLocationRow';
 
 // The field that you are in arrives at the top, and must come into view.
 const UNANCHORED = {disabled: true};

@@ -4,8 +4,8 @@ import {FIELD_ACTIVITY_QUERY, FIELDS_QUERY} from '../../../hooks/fieldQueries';
 import useCurrentMinute from '../../../hooks/useCurrentMinute';
 import useQuery from '../../../hooks/useQuery';
 import {groupFields, indexFields, searchFields} from '../fieldRows';
-import useCurrentFieldId from './useCurrentFieldId';
-import useRestrictions from './useRestrictions';
+import useCurrentFieldId from '../useCurrentFieldId';
+import useRestrictions from '../useRestrictions';
 
 /** The fields that match `search`, as `fields` for the map and as `rows` for the list. */
 export default function useFieldList(search) {

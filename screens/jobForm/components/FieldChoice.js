@@ -8,11 +8,11 @@ import {FIELDS_QUERY} from '../../../hooks/fieldQueries';
 import useQuery from '../../../hooks/useQuery';
 import {selectLocationProblem} from '../../../reducers/location_reducer';
 import {Card, FormField} from '../../components';
-import NoLocationRow from '../../fields/components/NoLocationRow';
-import useCurrentFieldId from '../../fields/hooks/useCurrentFieldId';
+import NoLocationRow from '../../fields/NoLocationRow';
+import useCurrentFieldId from '../../fields/useCurrentFieldId';
 import {applyField} from '../fieldChoice';
 import FieldOption from './FieldOption';
-import FieldSheet from './FieldSheet';
+import FieldSheet from '../FieldSheet';
 
 /** The job's field. With `shouldPropose`, it follows the user's position until they choose one. */
 const FieldChoice = ({job, shouldPropose}) => {

@@ -28,11 +28,11 @@ import FieldChoice from './FieldChoice';
 import FieldPlan from './FieldPlan';
 import ImplementFields from './ImplementFields';
 import MixChoice from './MixChoice';
-import ObservationTimeField from './ObservationTimeField';
+import ObservationTimeField from '../ObservationTimeField';
 import OperatorField from './OperatorField';
 import ProductRateFields from './ProductRateFields';
 import RecordDetailsSection from './RecordDetailsSection';
-import WeatherFields from './WeatherFields';
+import WeatherFields from '../WeatherFields';
 
 /** `job` is the job to update, or null for a new one; `days` are those of its work. */
 const JobForm = ({

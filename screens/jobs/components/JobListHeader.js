@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import DriveBanner from '../../boundaryDrive/DriveBanner';
 import {SearchField, spacing} from '../../components';
-import RecordingBanner from './RecordingBanner';
+import RecordingBanner from '../RecordingBanner';
 import RecoveryBanner from './RecoveryBanner';
 import ListTotals from './ListTotals';
 

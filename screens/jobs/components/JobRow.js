@@ -28,7 +28,7 @@ import {
     StatusBadge,
     Touchable
 } from '../../components';
-import JobThumbnail from './JobThumbnail';
+import JobThumbnail from '../JobThumbnail';
 
 const JobRow = ({job}) => {
     const {t} = useTranslation();

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 
 import {LAYER_LABELS} from '../../../utils/coverageLayers';
 import {spacing} from '../../components';
-import LayerSwatch from './LayerSwatch';
-import MapChip, {MapChipText} from './MapChip';
+import LayerSwatch from '../LayerSwatch';
+import MapChip, {MapChipText} from '../MapChip';
 
 /** Names the colors of the `layers` that a map shows. */
 const CoverageLegend = ({layers, isStacked, style}) => {

@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 
 import MapboxAttribution from './MapboxAttribution';
-import MapCaption from './MapCaption';
+import MapCaption from '../MapCaption';
 
 /** The credit that the `provider` of a map source requires. */
 const MapAttribution = ({provider, padding}) => {

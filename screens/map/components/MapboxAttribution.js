@@ -6,7 +6,7 @@ import useAction from '../../../hooks/useAction';
 import useAdapters from '../../../hooks/useAdapters';
 import {BottomSheet, Icon, ListRow, palette, Touchable} from '../../components';
 import MapboxLogo from './MapboxLogo';
-import MapCaption from './MapCaption';
+import MapCaption from '../MapCaption';
 
 const MAP_CREDITS = [
     {label: '© Mapbox', url: 'https://www.mapbox.com/about/maps/'},

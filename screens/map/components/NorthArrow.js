@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {Icon, palette, spacing} from '../../components';
-import MapChip, {MapChipText} from './MapChip';
+import MapChip, {MapChipText} from '../MapChip';
 
 const NorthArrow = ({style}) => {
     const {t} = useTranslation();

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import useViewSize from '../../../hooks/useViewSize';
 import {palette} from '../../components';
 import {createPixelProjection} from '../svgPaths';
-import MapCaption from './MapCaption';
+import MapCaption from '../MapCaption';
 import {ProjectionContext} from './SvgShapes';
 
 // Paths are built once at this zoom; a camera move changes only a transform.

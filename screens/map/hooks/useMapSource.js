@@ -11,7 +11,7 @@ import {
 import {selectPreferences} from '../../../reducers/preferences_reducer';
 import {createMapSource, getSavedTopZooms} from '../mapSource';
 import {selectHasSavedTiles} from '../selectors';
-import useSavedZoom from './useSavedZoom';
+import useSavedZoom from '../useSavedZoom';
 
 /** The base map for the preferred style, the connection and the saved areas. */
 export default function useMapSource() {

@@ -15,7 +15,7 @@ import {RECEIVER_ACCURACY_M} from '../../../utils/accuracy';
 import {joinQuantity} from '../../../utils/format';
 import {LOCATION_PROBLEMS} from '../../../utils/locationProblems';
 import {AppText, Badge, Button, Card, palette, spacing} from '../../components';
-import {getSmallLengthQuantity} from '../../recording/quantities';
+import {getSmallLengthQuantity} from '../../../utils/getSmallLengthQuantity';
 
 const TYPICAL_PHONE_ACCURACY_M = 3;
 

@@ -6,7 +6,7 @@ import {getBounds} from '../../../geometry/measure';
 import {fitCamera} from '../../../geometry/mercator';
 import useViewSize from '../../../hooks/useViewSize';
 import {FieldIllustration, palette, radii, spacing} from '../../components';
-import MapChip, {MapChipText} from '../../map/components/MapChip';
+import MapChip, {MapChipText} from '../../map/MapChip';
 import FieldMap from '../../map/FieldMap';
 import {AERIAL_MAXIMUM_ZOOM} from '../../map/mapSource';
 import {buildAreaRing, PARTIAL_COLORS, SAVED_COLORS} from '../areaShapes';

@@ -6,7 +6,7 @@ import useAction from '../../../hooks/useAction';
 import useLayout from '../../../hooks/useLayout';
 import useServices from '../../../hooks/useServices';
 import {AppText, MapScreen, palette, ProgressBar} from '../../components';
-import JobMap from '../../jobDetail/components/JobMap';
+import JobMap from '../../jobs/JobMap';
 import {
     buildLines,
     convertToRange,

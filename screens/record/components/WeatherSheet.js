@@ -10,8 +10,8 @@ import useUnits from '../../../hooks/useUnits';
 import {logError} from '../../../utils/logError';
 import {WEATHER_PHASE_LABELS} from '../../../utils/record/formatRecord';
 import {FormSheet, SegmentedControl} from '../../components';
-import ObservationTimeField from '../../jobForm/components/ObservationTimeField';
-import WeatherFields from '../../jobForm/components/WeatherFields';
+import ObservationTimeField from '../../jobForm/ObservationTimeField';
+import WeatherFields from '../../jobForm/WeatherFields';
 import {
     listObservationReadings,
     replaceObservation,

@@ -2,7 +2,7 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {sizes, spacing} from '../../components';
-import {MAP_CAPTION_HEIGHT} from '../../map/components/MapCaption';
+import {MAP_CAPTION_HEIGHT} from '../../map/MapCaption';
 
 /**
  * The part of the map between the panels: `children` at its top and, above the

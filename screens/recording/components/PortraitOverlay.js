@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {palette, sizes, spacing} from '../../components';
-import useIsCompact from '../hooks/useIsCompact';
+import useIsCompact from '../../driving/useIsCompact';
 import ImplementRow from './hud/ImplementRow';
 import TopHud from './hud/TopHud';
 import MapWindow from './MapWindow';

@@ -8,7 +8,7 @@ import useAction from '../../../hooks/useAction';
 import useQuery from '../../../hooks/useQuery';
 import useServices from '../../../hooks/useServices';
 import {selectLineDraft} from '../../../reducers/line_draft_reducer';
-import {selectSteering} from '../selectors';
+import {selectSteering} from '../../driving/selectors';
 
 const JOB_GUIDANCE_QUERY = {
     read: ({guidanceLines}, jobId) => guidanceLines.readJobGuidance(jobId),

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {selectTotal} from '../selectors';
+import {selectTotal} from '../../driving/selectors';
 
 // An offer that is left unanswered stops covering the map after this much work.
 const OFFER_DURATION_S = 60;

@@ -3,8 +3,8 @@ import {useSelector} from 'react-redux';
 
 import {getDistanceM} from '../../../geometry/measure';
 import {selectResumePoint} from '../../../reducers/coverage_reducer';
-import {locateImplementAtPose, selectPose} from '../poseSelectors';
-import {selectTotal} from '../selectors';
+import {locateImplementAtPose, selectPose} from '../../driving/poseSelectors';
+import {selectTotal} from '../../driving/selectors';
 
 export const ARRIVAL_RADIUS_M = 8;
 // After this much recording, the operator is working elsewhere.

@@ -18,7 +18,7 @@ import {
     spacing,
     Touchable
 } from '../../components';
-import OverlayText from '../../map/components/OverlayText';
+import OverlayText from '../../map/OverlayText';
 import {roundLevel} from '../levelSteps';
 
 // The window width, in units of the font scale, below which the icon does not fit.

@@ -13,7 +13,7 @@ import {
     spacing,
     Touchable
 } from '../../../components';
-import OverlayText from '../../../map/components/OverlayText';
+import OverlayText from '../../../map/OverlayText';
 import {
     getFullStates,
     getHalfOffStates,
@@ -22,7 +22,7 @@ import {
 } from '../../boomSections';
 import useBoom from '../../hooks/useBoom';
 import StatusIcon from '../hud/StatusIcon';
-import OverlayPanel from '../OverlayPanel';
+import OverlayPanel from '../../../driving/OverlayPanel';
 import BoomSheet from './BoomSheet';
 import {describeSectionCount, formatActiveWidth} from './describeBoom';
 import SectionStrip from './SectionStrip';

@@ -10,9 +10,9 @@ import {
     palette,
     spacing
 } from '../../../components';
-import OverlayText from '../../../map/components/OverlayText';
+import OverlayText from '../../../map/OverlayText';
 import {getFullStates, listSections} from '../../boomSections';
-import OverlayPanel from '../OverlayPanel';
+import OverlayPanel from '../../../driving/OverlayPanel';
 import {describeSectionCount, formatActiveWidth} from './describeBoom';
 import EndStepper from './EndStepper';
 import SectionStrip from './SectionStrip';

@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import {selectHasGoodSignal} from '../../../../reducers/location_reducer';
 import {hasDraftFailed} from '../../../../utils/lineKinds';
 import {palette} from '../../../components';
-import MapButton from '../../../map/components/MapButton';
+import MapButton from '../../../map/MapButton';
 
 /** Center while the map is moved away, otherwise A, B or Shift while there is a use for it. */
 const ContextButton = ({camera, guidanceControls}) => {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {selectLiveFix} from '../../../../reducers/location_reducer';
-import MapButton from '../../../map/components/MapButton';
+import MapButton from '../../../map/MapButton';
 
 const FlagButton = ({onPress}) => {
     const {t} = useTranslation();

@@ -12,7 +12,7 @@ import {
     palette,
     ProgressBar
 } from '../../../components';
-import {selectFieldTotal, selectTotal} from '../../selectors';
+import {selectFieldTotal, selectTotal} from '../../../driving/selectors';
 
 const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
     const {t} = useTranslation();

@@ -8,9 +8,9 @@ import useUnits from '../../../../hooks/useUnits';
 import {selectRoadOffer} from '../../../../reducers/recording_reducer';
 import {formatArea} from '../../../../utils/format';
 import {Dialog, ProgressBar} from '../../../components';
-import FieldSheet from '../../../jobForm/components/FieldSheet';
+import FieldSheet from '../../../jobForm/FieldSheet';
 import {getTextsInField} from '../../../jobForm/fieldChoice';
-import {selectTotal} from '../../selectors';
+import {selectTotal} from '../../../driving/selectors';
 import FinishDialog from './FinishDialog';
 
 // Less is a boom over the fence, or a turn beyond the headland.

@@ -4,9 +4,9 @@ import {useSelector} from 'react-redux';
 
 import useUnits from '../../../../hooks/useUnits';
 import {getAreaQuantity} from '../../../../utils/format';
-import FixedDigits, {measureDigits} from '../../../map/components/FixedDigits';
-import Reading from '../../../map/components/Reading';
-import {selectTotal} from '../../selectors';
+import FixedDigits, {measureDigits} from '../../../map/FixedDigits';
+import Reading from '../../../map/Reading';
+import {selectTotal} from '../../../driving/selectors';
 
 const LONGEST_FULL_SIZE_TEXT = '000.0';
 

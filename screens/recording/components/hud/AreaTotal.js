@@ -7,10 +7,10 @@ import useUnits from '../../../../hooks/useUnits';
 import {getAreaQuantity} from '../../../../utils/format';
 import {getAppliedAreaM2} from '../../../../utils/record/amounts';
 import {palette, spacing} from '../../../components';
-import FixedDigits from '../../../map/components/FixedDigits';
-import LayerSwatch from '../../../map/components/LayerSwatch';
-import OverlayText from '../../../map/components/OverlayText';
-import {selectTotal} from '../../selectors';
+import FixedDigits from '../../../map/FixedDigits';
+import LayerSwatch from '../../../map/LayerSwatch';
+import OverlayText from '../../../map/OverlayText';
+import {selectTotal} from '../../../driving/selectors';
 
 export const FONT_SIZE = 16;
 export const SHORT_FONT_SIZE = 14;

@@ -3,8 +3,8 @@ import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {palette, radii, spacing} from '../../../components';
-import OverlayText from '../../../map/components/OverlayText';
-import OverlayPanel from '../OverlayPanel';
+import OverlayText from '../../../map/OverlayText';
+import OverlayPanel from '../../../driving/OverlayPanel';
 import {LIGHTBAR_HEIGHT} from './Lightbar';
 
 // Translation keys, by the draft's status or else its kind.

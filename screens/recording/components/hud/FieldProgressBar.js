@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {palette, radii, spacing} from '../../../components';
-import {selectFieldTotal} from '../../selectors';
+import {selectFieldTotal} from '../../../driving/selectors';
 
 /** The share of the job's field that is covered. */
 const FieldProgressBar = ({job, style}) => {

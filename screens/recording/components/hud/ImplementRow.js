@@ -6,10 +6,10 @@ import useLayout from '../../../../hooks/useLayout';
 import {getSectionWidthsM} from '../../../../utils/sections';
 import {formatWidth} from '../../../../utils/width';
 import {JOB_STATUSES, palette, spacing} from '../../../components';
-import OverlayText from '../../../map/components/OverlayText';
+import OverlayText from '../../../map/OverlayText';
 import useBoom from '../../hooks/useBoom';
 import BoomControl from '../boom/BoomControl';
-import OverlayPanel from '../OverlayPanel';
+import OverlayPanel from '../../../driving/OverlayPanel';
 import StatusIcon from './StatusIcon';
 
 const StatusPanel = ({job, status}) => {

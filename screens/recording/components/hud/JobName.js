@@ -2,7 +2,7 @@ import React from 'react';
 import {StyleSheet} from 'react-native';
 
 import {palette} from '../../../components';
-import OverlayText from '../../../map/components/OverlayText';
+import OverlayText from '../../../map/OverlayText';
 
 const JobName = ({name, lineCount = 1}) => (
     <OverlayText

@@ -8,11 +8,11 @@ import useLayout from '../../../../hooks/useLayout';
 import useUnits from '../../../../hooks/useUnits';
 import {joinQuantity} from '../../../../utils/format';
 import {Icon, palette, radii, spacing} from '../../../components';
-import FixedDigits from '../../../map/components/FixedDigits';
-import OverlayText from '../../../map/components/OverlayText';
-import {getSmallLengthQuantity} from '../../quantities';
-import {selectSteering} from '../../selectors';
-import OverlayPanel from '../OverlayPanel';
+import FixedDigits from '../../../map/FixedDigits';
+import OverlayText from '../../../map/OverlayText';
+import {getSmallLengthQuantity} from '../../../../utils/getSmallLengthQuantity';
+import {selectSteering} from '../../../driving/selectors';
+import OverlayPanel from '../../../driving/OverlayPanel';
 
 const LIGHT_INDEXES = [...Array(LIGHTS_PER_SIDE).keys()];
 export const LIGHTBAR_HEIGHT = 62;

@@ -6,10 +6,10 @@ import {useSelector} from 'react-redux';
 import useUnits from '../../../../hooks/useUnits';
 import {formatDuration, getAreaQuantity} from '../../../../utils/format';
 import {palette, spacing} from '../../../components';
-import FixedDigits from '../../../map/components/FixedDigits';
-import OverlayText from '../../../map/components/OverlayText';
+import FixedDigits from '../../../map/FixedDigits';
+import OverlayText from '../../../map/OverlayText';
 import useTimeLeft from '../../hooks/useTimeLeft';
-import {selectFieldTotal} from '../../selectors';
+import {selectFieldTotal} from '../../../driving/selectors';
 import {FONT_SIZE, SHORT_FONT_SIZE} from './AreaTotal';
 
 /** The area of the field that is left and, once known, its time. `isShort` omits the unit. */

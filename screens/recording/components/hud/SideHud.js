@@ -7,7 +7,7 @@ import useLayout from '../../../../hooks/useLayout';
 import {selectOverlapWarning} from '../../../../reducers/recording_view_reducer';
 import {palette, spacing, typography} from '../../../components';
 import BackButton from '../controls/BackButton';
-import AccuracyReading from './AccuracyReading';
+import AccuracyReading from '../../../driving/AccuracyReading';
 import AreaReading from './AreaReading';
 import AreaTotal from './AreaTotal';
 import FieldProgressBar from './FieldProgressBar';

@@ -6,8 +6,8 @@ import {useSelector} from 'react-redux';
 import useUnits from '../../../../hooks/useUnits';
 import {selectLiveFix} from '../../../../reducers/location_reducer';
 import {getSpeedQuantity, joinQuantity} from '../../../../utils/format';
-import FixedDigits, {measureDigits} from '../../../map/components/FixedDigits';
-import Reading from '../../../map/components/Reading';
+import FixedDigits, {measureDigits} from '../../../map/FixedDigits';
+import Reading from '../../../map/Reading';
 
 /** Aligned to the right, so that the decimal point stays put from 9.9 to 10.0. */
 const SpeedReading = ({fontSize}) => {

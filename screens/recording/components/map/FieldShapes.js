@@ -5,7 +5,7 @@ import {OUTLINE_QUERY} from '../../../../hooks/jobQueries';
 import useQuery from '../../../../hooks/useQuery';
 import MapShapes from '../../../map/MapShapes';
 import {buildBoundaryLines, buildUnderlayPolygons} from '../../fieldShapes';
-import {selectTotal} from '../../selectors';
+import {selectTotal} from '../../../driving/selectors';
 
 // What is left costs as much as the job's outline, so it is not read at each fix.
 const REMAINING_REFRESH_INTERVAL_S = 30;

@@ -5,7 +5,7 @@ import {wrapDegrees} from '../../../../geometry/ellipsoid';
 import useJobFlags from '../../../../hooks/useJobFlags';
 import MapShapes from '../../../map/MapShapes';
 import {buildFlagMarker} from '../../fieldShapes';
-import {selectMachineHeadingDeg} from '../../poseSelectors';
+import {selectMachineHeadingDeg} from '../../../driving/poseSelectors';
 
 // The flags are rebuilt after a turn of this much, not at every fix.
 const MAXIMUM_TILT_DEG = 15;

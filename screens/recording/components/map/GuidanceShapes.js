@@ -6,7 +6,7 @@ import {logError} from '../../../../utils/logError';
 import {runSteps} from '../../../../utils/runSteps';
 import {palette} from '../../../components';
 import MapShapes, {Z_INDEXES} from '../../../map/MapShapes';
-import {selectSteering} from '../../selectors';
+import {selectSteering} from '../../../driving/selectors';
 
 const INDEX_OFFSETS = [0, -1, 1, -2, 2, -3, 3];
 // The lines are built again after this share of their radius has been driven.

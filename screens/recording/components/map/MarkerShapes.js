@@ -1,9 +1,9 @@
 import React, {useMemo} from 'react';
 
 import MapShapes from '../../../map/MapShapes';
-import useGlidingPose from '../../hooks/useGlidingPose';
-import {locateImplementAtPose} from '../../poseSelectors';
-import {buildLeaderLine} from '../../shapes';
+import useGlidingPose from '../../../driving/useGlidingPose';
+import {locateImplementAtPose} from '../../../driving/poseSelectors';
+import {buildLeaderLine} from '../../../driving/shapes';
 
 /** A marker at `position`, joined by a dashed line to `implement` or, without one, to the vehicle. */
 const MarkerShapes = ({position, implement, zoom, buildMarker}) => {

@@ -4,7 +4,7 @@ import useAdapters from '../../../../hooks/useAdapters';
 import useServices from '../../../../hooks/useServices';
 import {subscribeWhileActive} from '../../../../utils/subscribeWhileActive';
 import MapShapes from '../../../map/MapShapes';
-import {getPaintShape} from '../../shapes';
+import {getPaintShape} from '../../../driving/shapes';
 
 const PaintShapes = ({jobId}) => {
     const {coverage} = useServices();

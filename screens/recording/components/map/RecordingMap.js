@@ -2,7 +2,7 @@ import React from 'react';
 import {StyleSheet} from 'react-native';
 
 import FieldMap from '../../../map/FieldMap';
-import {buildPointAMarker, buildResumeMarker} from '../../shapes';
+import {buildPointAMarker, buildResumeMarker} from '../../../driving/shapes';
 import FieldShapes from './FieldShapes';
 import FlagShapes from './FlagShapes';
 import GuidanceShapes from './GuidanceShapes';

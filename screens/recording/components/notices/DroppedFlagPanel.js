@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 
 import {FLAG_TYPES} from '../../../../utils/flagTypes';
 import {palette, sizes, spacing} from '../../../components';
-import MapButton from '../../../map/components/MapButton';
-import OverlayText from '../../../map/components/OverlayText';
-import OverlayPanel from '../OverlayPanel';
+import MapButton from '../../../map/MapButton';
+import OverlayText from '../../../map/OverlayText';
+import OverlayPanel from '../../../driving/OverlayPanel';
 
 /** The types and the Undo of the flag that was just dropped. It is saved whether or not one is tapped. */
 const DroppedFlagPanel = ({flagDrop: {droppedFlag, setType, undo}}) => {

@@ -4,18 +4,18 @@ import {useSelector} from 'react-redux';
 
 import {selectLocationProblem} from '../../../../reducers/location_reducer';
 import {spacing} from '../../../components';
-import useAlerts from '../../hooks/useAlerts';
-import useBackgroundAlert from '../../hooks/useBackgroundAlert';
+import useAlerts from '../../../driving/useAlerts';
+import useBackgroundAlert from '../../../driving/useBackgroundAlert';
 import useLineOfferAlert from '../../hooks/useLineOfferAlert';
 import useOtherJobAlert from '../../hooks/useOtherJobAlert';
 import useOverlapAlert from '../../hooks/useOverlapAlert';
-import Alert from './Alert';
+import Alert from '../../../driving/Alert';
 import DroppedFlagPanel from './DroppedFlagPanel';
-import OfflineChip from './OfflineChip';
+import OfflineChip from '../../../driving/OfflineChip';
 import OutsideChip from './OutsideChip';
-import PermissionCard from './PermissionCard';
+import PermissionCard from '../../../driving/PermissionCard';
 import ResumeChip from './ResumeChip';
-import SignalChip from './SignalChip';
+import SignalChip from '../../../driving/SignalChip';
 
 /**
  * The most urgent alert, since one leaves room for the map, and the chips below

@@ -6,7 +6,7 @@ import {createBoundaryIndex} from '../../../../geometry/boundary/createBoundaryI
 import {getDestination} from '../../../../geometry/measure';
 import {selectLiveFix} from '../../../../reducers/location_reducer';
 import {palette} from '../../../components';
-import Chip from './Chip';
+import Chip from '../../../driving/Chip';
 
 // GPS error must not raise the chip on a lap along the edge.
 const TOLERANCE_M = 3;

@@ -8,10 +8,13 @@ import useUnits from '../../../../hooks/useUnits';
 import {selectLiveFix} from '../../../../reducers/location_reducer';
 import {formatDistance} from '../../../../utils/format';
 import {Icon, palette, spacing} from '../../../components';
-import OverlayText from '../../../map/components/OverlayText';
+import OverlayText from '../../../map/OverlayText';
 import {ARRIVAL_RADIUS_M} from '../../hooks/useResumePoint';
-import {locateImplementAtPose, selectPose} from '../../poseSelectors';
-import OverlayPanel from '../OverlayPanel';
+import {
+    locateImplementAtPose,
+    selectPose
+} from '../../../driving/poseSelectors';
+import OverlayPanel from '../../../driving/OverlayPanel';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
