@@ -4,7 +4,8 @@ import {
     fillFields,
     getButton,
     getField,
-    renderJobForm
+    renderJobForm,
+    toggleRecordDetails
 } from '../support/jobForm';
 import {FULL_DETAILS, createReading} from '../support/jobRecord';
 import {recordJob} from '../support/recordJob';
@@ -230,6 +231,7 @@ describe('suggestions', () => {
     test('an operator brings the license number', async () => {
         const {user, saveJob} = await renderNewJob();
 
+        await toggleRecordDetails(user);
         await fillFields({Operator: 'lead'});
         await user.press(getButton('Use Lead applicator'));
 
@@ -242,7 +244,7 @@ describe('suggestions', () => {
     test('a customer brings the address', async () => {
         const {user, saveJob} = await renderNewJob();
 
-        await user.press(getButton('Record details'));
+        await toggleRecordDetails(user);
         await user.press(getButton(/Use Example Farms/));
 
         expect((await saveJob()).customer).toBe(FULL_DETAILS.customer);

@@ -6,7 +6,8 @@ import {
     fillFields,
     getButton,
     getField,
-    renderJobForm
+    renderJobForm,
+    toggleRecordDetails
 } from '../support/jobForm';
 import {createProduct} from '../support/jobRecord';
 import {recordJob} from '../support/recordJob';
@@ -19,6 +20,17 @@ async function renderNamedJob(options) {
     await fillFields({'Job name': 'Creek bottom'});
     return form;
 }
+
+test('a first job asks only for a name, a width and a product', async () => {
+    await renderJobForm();
+
+    expect(
+        screen
+            .getAllByLabelText(/./)
+            .filter(({type}) => type === 'TextInput')
+            .map(({props}) => props['aria-label'] ?? props.accessibilityLabel)
+    ).toEqual(['Job name', 'Width', 'Product', 'Rate']);
+});
 
 test('a name is enough, and Save replaces the form with Recording', async () => {
     const {saveJob} = await renderNamedJob();
@@ -57,15 +69,12 @@ test('every field is saved', async () => {
     const {user, saveJob} = await renderNamedJob();
 
     await user.press(screen.getByRole('radio', {name: 'Spread'}));
+    await fillFields({Product: 'Urea', Rate: '180'});
+    await toggleRecordDetails(user);
     await fillFields({
         Crop: ' Corn ',
-        Product: 'Urea',
-        Rate: '180',
         Operator: 'Farm manager',
-        Notes: 'Wet corner'
-    });
-    await user.press(getButton('Record details'));
-    await fillFields({
+        Notes: 'Wet corner',
         Customer: 'Example Farms',
         'License number': 'CA-123',
         'Target pest': 'Foxtail',
@@ -105,9 +114,9 @@ test('every field is saved', async () => {
 test('pasted control characters, which the server refuses, are dropped', async () => {
     const {saveJob} = await renderNamedJob();
 
-    await fillFields({Crop: 'Co\u0000rn'});
+    await fillFields({Product: 'Ur\u0000ea'});
 
-    expect((await saveJob()).crop).toBe('Corn');
+    expect((await saveJob()).products[0].name).toBe('Urea');
 });
 
 test('numbers are read as typed', async () => {
@@ -149,6 +158,7 @@ test.each([
     ['Crop', 'x'.repeat(121), 'Shorten this to 120 characters. It has 121.']
 ])('%s %j blocks Save', async (label, text, expectedMessage) => {
     const {user, services} = await renderNamedJob();
+    await toggleRecordDetails(user);
 
     await fillFields({[label]: text});
     await user.press(getButton('Save'));
@@ -159,9 +169,9 @@ test.each([
 
 test('an error in the collapsed section opens it', async () => {
     const {user} = await renderNamedJob();
-    await user.press(getButton('Record details'));
+    await toggleRecordDetails(user);
     await fillFields({'Restricted-entry interval': '9000'});
-    await user.press(getButton('Record details'));
+    await toggleRecordDetails(user);
 
     await user.press(getButton('Save'));
 

@@ -5,7 +5,8 @@ import {
     fillFields,
     getButton,
     getField,
-    renderJobForm
+    renderJobForm,
+    toggleRecordDetails
 } from '../support/jobForm';
 import {createReading, generatePass} from '../support/jobRecord';
 import {recordJob} from '../support/recordJob';
@@ -15,6 +16,7 @@ const NOW = {observedAt: '2026-05-12T14:00:00.000Z', utcOffsetMinutes: -300};
 async function renderWeatherForm(options) {
     const form = await renderJobForm(options);
     await fillFields({'Job name': 'Creek bottom'});
+    await toggleRecordDetails(form.user);
     const emitFix = () =>
         act(async () => form.adapters.geolocation.emitFix(generatePass()[0]));
 

@@ -16,6 +16,9 @@ export async function fillFields(textByLabel) {
     }
 }
 
+export const toggleRecordDetails = user =>
+    user.press(getButton('Weather and record details'));
+
 export async function chooseOption(user, fieldLabel, optionLabel) {
     await user.press(getButton(fieldLabel));
     await user.press(

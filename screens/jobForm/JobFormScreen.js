@@ -99,6 +99,7 @@ const JobFormScreen = ({navigation, route}) => {
                 savedMixes={sources.savedMixes}
                 hasFields={sources.hasFields}
                 shouldProposeField={!jobId && !fieldId && !isEntered}
+                isRecordInitiallyExpanded={Boolean(sourceJobId || isEntered)}
                 suggestions={sources.suggestions}
             />
         );

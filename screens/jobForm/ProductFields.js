@@ -3,23 +3,22 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {LIMITS} from '../../utils/limits';
-import {SPRAY_VOLUME_UNITS} from '../../utils/record/rateUnits';
-import {Button, FormTextField, SegmentedControl} from '../components';
+import {Button} from '../components';
 import ProductCard from './components/ProductCard';
+import SprayVolumeField from './components/SprayVolumeField';
 import {toProductValues} from './jobValues';
 
-const SPRAY_VOLUME_OPTIONS = Object.values(SPRAY_VOLUME_UNITS).map(unit => ({
-    value: unit,
-    label: unit
-}));
-
 /**
- * The spray volume and products of a job or a mix. Without `includesFirstRate`,
- * the form shows the first product's name and rate elsewhere.
+ * The spray volume and products of a job or a mix. Without `includesFirstRate`, the form shows
+ * the first product's name and rate elsewhere; likewise for `includesSprayVolume`.
  */
-const ProductFields = ({suggestions, includesFirstRate}) => {
+const ProductFields = ({
+    suggestions,
+    includesFirstRate,
+    includesSprayVolume = true
+}) => {
     const {t} = useTranslation();
-    const {values, setFieldValue} = useFormikContext();
+    const {values} = useFormikContext();
     const productCount = values.products.length;
 
     const renderProducts = ({push, remove}) => (
@@ -51,22 +50,7 @@ const ProductFields = ({suggestions, includesFirstRate}) => {
 
     return (
         <>
-            <FormTextField
-                name="sprayVolume"
-                label={t('Spray volume')}
-                inputMode="decimal"
-                accessory={
-                    <SegmentedControl
-                        isAttached
-                        label={t('Spray volume unit')}
-                        options={SPRAY_VOLUME_OPTIONS}
-                        value={values.sprayVolumeUnit}
-                        onChange={unit =>
-                            setFieldValue('sprayVolumeUnit', unit)
-                        }
-                    />
-                }
-            />
+            {includesSprayVolume && <SprayVolumeField />}
             <FieldArray name="products">{renderProducts}</FieldArray>
         </>
     );

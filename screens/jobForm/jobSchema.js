@@ -11,7 +11,7 @@ import {
     getLengthError,
     getRangeError
 } from '../components/forms/textRules';
-import {getRateUnit} from './jobValues';
+import {getRateUnit, isSprayVolumeProminent} from './jobValues';
 import {
     OPERATOR_LINK,
     PRODUCT_LINK,
@@ -70,20 +70,18 @@ const MAIN_FIELDS = [
     'enteredWork.start',
     'enteredWork.end',
     'enteredWork.area',
-    'width',
-    'crop',
-    'products.0.name',
-    'products.0.rate',
-    'operator',
+    'width'
+];
+const RECORD_FIELDS = [
     'weather.time',
     'weather.windMph',
     'weather.tempF',
-    'notes'
-];
-const RECORD_FIELDS = [
-    'customer',
-    'licenseNumber',
+    'crop',
     'targetPest',
+    'customer',
+    'operator',
+    'licenseNumber',
+    'notes',
     'sprayVolume'
 ];
 const PRODUCT_FIELDS = [
@@ -101,10 +99,12 @@ export const listProductFieldNames = ({products}) =>
 
 /** The topmost field with an error, as `{name, isInRecordDetails}`, or null. */
 export function findFirstError(errors, values) {
-    // With a mix, all products are in the record details.
-    const mainFields = MAIN_FIELDS.filter(
-        path => !(values.mix && path.startsWith('products.'))
-    );
+    const mainFields = [
+        ...MAIN_FIELDS,
+        // With a mix, all products are in the record details.
+        ...(values.mix ? [] : ['products.0.name', 'products.0.rate']),
+        ...(isSprayVolumeProminent(values) ? ['sprayVolume'] : [])
+    ];
     const name = [
         ...mainFields,
         ...RECORD_FIELDS,

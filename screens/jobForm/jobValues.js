@@ -2,6 +2,7 @@
 import {cleanText} from '../../utils/cleanText';
 import {getJobImplement, hasSameMixContents} from '../../utils/implement';
 import {parseNumber} from '../../utils/parseNumber';
+import {isLiquidUnit} from '../../utils/record/amountUnits';
 import {
     DEFAULT_RATE_UNITS,
     SPRAY_VOLUME_UNITS
@@ -179,12 +180,9 @@ export function getNewValues(
 export const getRateUnit = (product, {units, implementType}) =>
     product.rateUnit ?? DEFAULT_RATE_UNITS[units][implementType];
 
-export const hasRecordDetails = ({
-    customer,
-    targetPest,
-    sprayVolume,
-    products
-}) => Boolean(customer || targetPest || sprayVolume) || products.length > 1;
+/** A liquid tank's level needs the spray volume, which is otherwise one of the record details. */
+export const isSprayVolumeProminent = ({mix, implement}) =>
+    !mix && isLiquidUnit(implement?.capacityUnit);
 
 function toProduct(product, values) {
     const rate = parseNumber(product.rate);

@@ -25,6 +25,9 @@ async function openNewJob(page, textByField = {}) {
     }
 }
 
+const toggleRecordDetails = page =>
+    pressButton(page, 'Weather and record details');
+
 async function openRecordedJob(page, parameterName) {
     const job = await recordJob(page);
     await navigate(page, 'JobForm', {[parameterName]: job.id});
@@ -33,6 +36,7 @@ async function openRecordedJob(page, parameterName) {
 
 async function fillWeather(page, expectedText) {
     await openNewJob(page);
+    await toggleRecordDetails(page);
     await pressButton(page, 'Fill weather');
     await page.getByText(expectedText).waitFor();
     await scrollToText(page, 'Weather at the start');
@@ -47,14 +51,14 @@ export default [
         async arrange(page) {
             await loadSampleJobs(page);
             await openNewJob(page);
-            await scrollToText(page, 'Crop');
+            await scrollToText(page, 'Product');
         }
     },
     {
         name: 'record-details',
         async arrange(page) {
             await openRecordedJob(page, 'jobId');
-            await scrollToText(page, 'Notes');
+            await scrollToText(page, 'Crop');
         }
     },
     {
@@ -88,7 +92,9 @@ export default [
     {
         name: 'name-and-width-errors',
         async arrange(page) {
-            await openNewJob(page, {Width: '0', Notes: 'Scrolled to the end'});
+            await openNewJob(page, {Width: '0'});
+            await toggleRecordDetails(page);
+            await getField(page, 'Notes').fill('Scrolled to the end');
             await pressButton(page, 'Save');
         }
     },
@@ -98,10 +104,11 @@ export default [
         async arrange(page) {
             await openNewJob(page, {
                 Rate: '1.2.3',
-                'Wind speed': '900',
-                Temperature: '99',
                 'Job name': 'North quarter'
             });
+            await toggleRecordDetails(page);
+            await getField(page, 'Wind speed').fill('900');
+            await getField(page, 'Temperature').fill('99');
             await pressButton(page, 'Save');
         }
     },
@@ -109,11 +116,11 @@ export default [
         name: 'error-in-collapsed-section',
         async arrange(page) {
             await openNewJob(page, {'Job name': 'North quarter'});
-            await pressButton(page, 'Record details');
+            await toggleRecordDetails(page);
             await getField(page, 'Target pest').fill('Waterhemp, '.repeat(12));
             await getField(page, 'Spray volume').fill('0');
             await getField(page, 'Restricted-entry interval').fill('9000');
-            await pressButton(page, 'Record details');
+            await toggleRecordDetails(page);
             await pressButton(page, 'Save');
         }
     },

@@ -11,7 +11,6 @@ import {
     FormTextField,
     ProgressBar,
     Screen,
-    SectionHeading,
     spacing,
     UnsavedChangesDialog
 } from '../../components';
@@ -19,20 +18,15 @@ import useErrorScroll, {
     ErrorScrollContext
 } from '../../components/forms/useErrorScroll';
 import useSaveJob from '../hooks/useSaveJob';
-import {isWeatherDatedByWork, validateEnteredWork} from '../enteredWorkValues';
+import {validateEnteredWork} from '../enteredWorkValues';
 import {findFirstError, jobSchema} from '../jobSchema';
-import {hasRecordDetails, listStartReadings} from '../jobValues';
+import {listStartReadings} from '../jobValues';
 import {validateObservationTime} from '../weatherValues';
+import ApplicationFields from './ApplicationFields';
 import EnteredWorkFields from './EnteredWorkFields';
 import FieldChoice from './FieldChoice';
-import FieldPlan from './FieldPlan';
 import ImplementFields from './ImplementFields';
-import MixChoice from './MixChoice';
-import ObservationTimeField from '../ObservationTimeField';
-import OperatorField from './OperatorField';
-import ProductRateFields from './ProductRateFields';
 import RecordDetailsSection from './RecordDetailsSection';
-import WeatherFields from '../WeatherFields';
 
 /** `job` is the job to update, or null for a new one; `days` are those of its work. */
 const JobForm = ({
@@ -44,7 +38,8 @@ const JobForm = ({
     savedImplements,
     savedMixes,
     hasFields,
-    shouldProposeField
+    shouldProposeField,
+    isRecordInitiallyExpanded
 }) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
@@ -53,7 +48,7 @@ const JobForm = ({
     const save = useSaveJob(job, initialValues);
     const errorScroll = useErrorScroll();
     const [isRecordExpanded, setIsRecordExpanded] = useState(
-        hasRecordDetails(initialValues)
+        isRecordInitiallyExpanded
     );
     const formik = useFormik({
         initialValues,
@@ -85,9 +80,6 @@ const JobForm = ({
         }
     };
 
-    const {mix, enteredWork} = formik.values;
-    const isWorkDone = enteredWork || job?.status === 'finished';
-    const fieldPlan = !isWorkDone && <FieldPlan />;
     const saveAction = {
         label: t('Save'),
         isPending: save.isPending,
@@ -131,43 +123,19 @@ const JobForm = ({
                             label={t('Job name')}
                             placeholder={t('Field or job')}
                         />
-                        {enteredWork && <EnteredWorkFields />}
+                        {formik.values.enteredWork && <EnteredWorkFields />}
                         <ImplementFields
                             job={job}
                             savedImplements={savedImplements}
                         />
-                        {(savedMixes.length > 0 || mix) && (
-                            <MixChoice options={savedMixes} />
-                        )}
-                        {mix && fieldPlan}
-                        <SectionHeading>
-                            {t('Application (optional)')}
-                        </SectionHeading>
-                        <FormTextField name="crop" label={t('Crop')} />
-                        {!mix && (
-                            <>
-                                <ProductRateFields
-                                    showsRegistration
-                                    index={0}
-                                    suggestions={suggestions.products}
-                                />
-                                {fieldPlan}
-                            </>
-                        )}
-                        <OperatorField suggestions={suggestions.operators} />
-                        <SectionHeading>
-                            {t('Weather at the start')}
-                        </SectionHeading>
-                        {job && !isWeatherDatedByWork(formik.values) && (
-                            <ObservationTimeField days={days} />
-                        )}
-                        <WeatherFields />
-                        <FormTextField
-                            multiline
-                            name="notes"
-                            label={t('Notes')}
+                        <ApplicationFields
+                            job={job}
+                            savedMixes={savedMixes}
+                            suggestions={suggestions.products}
                         />
                         <RecordDetailsSection
+                            job={job}
+                            days={days}
                             suggestions={suggestions}
                             isExpanded={isRecordExpanded}
                             onToggle={() =>

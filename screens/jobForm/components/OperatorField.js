@@ -22,7 +22,6 @@ const OperatorField = ({suggestions}) => {
             <FormTextField
                 name="operator"
                 label={t('Operator')}
-                hint={!isLicenseStale && describeLicense(values.licenseNumber)}
                 autoCapitalize="words"
             />
             <SuggestionList

@@ -3,23 +3,46 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getCustomerName} from '../../../utils/getCustomerName';
+import {joinTexts} from '../../../utils/record/formatRecord';
 import {
     Card,
     FormTextField,
     Icon,
     ListRow,
     palette,
+    SectionHeading,
     SuggestionList
 } from '../../components';
 import SaveMixButton from '../../implements/SaveMixButton';
-import {toValidMixContents} from '../jobValues';
+import {isWeatherDatedByWork} from '../enteredWorkValues';
+import {isSprayVolumeProminent, toValidMixContents} from '../jobValues';
 import {OPERATOR_LINK, setDetails} from '../linkedDetails';
+import ObservationTimeField from '../ObservationTimeField';
 import ProductFields from '../ProductFields';
+import WeatherFields from '../WeatherFields';
+import OperatorField from './OperatorField';
 
-const RecordDetailsSection = ({suggestions, isExpanded, onToggle}) => {
+/** Everything that a job does not need in order to start. `job` is null for a new one. */
+const RecordDetailsSection = ({
+    job,
+    days,
+    suggestions,
+    isExpanded,
+    onToggle
+}) => {
     const {t} = useTranslation();
     const {values, setValues, setFieldValue} = useFormikContext();
     const contents = toValidMixContents(values);
+    // The form fills these in by itself, so they stay visible while it is collapsed.
+    const summary = joinTexts(
+        [
+            values.customer.trim() &&
+                t('For {{customer}}', {customer: getCustomerName(values)}),
+            values.operator.trim() &&
+                t('By {{operator}}', {operator: values.operator.trim()})
+        ],
+        ' · '
+    );
 
     const handleLicenseChange = licenseNumber =>
         setValues(current =>
@@ -31,14 +54,8 @@ const RecordDetailsSection = ({suggestions, isExpanded, onToggle}) => {
             <Card isFlush>
                 <ListRow
                     icon="clipboard-text-outline"
-                    title={t('Record details')}
-                    description={
-                        values.customer.trim()
-                            ? t('For {{customer}}', {
-                                  customer: getCustomerName(values)
-                              })
-                            : t('Customer, license, more products')
-                    }
+                    title={t('Weather and record details')}
+                    description={summary || t('Optional')}
                     aria-expanded={isExpanded}
                     trailing={
                         <Icon
@@ -51,6 +68,14 @@ const RecordDetailsSection = ({suggestions, isExpanded, onToggle}) => {
             </Card>
             {isExpanded && (
                 <>
+                    <SectionHeading>{t('Weather at the start')}</SectionHeading>
+                    {job && !isWeatherDatedByWork(values) && (
+                        <ObservationTimeField days={days} />
+                    )}
+                    <WeatherFields />
+                    <SectionHeading>{t('Record')}</SectionHeading>
+                    <FormTextField name="crop" label={t('Crop')} />
+                    <FormTextField name="targetPest" label={t('Target pest')} />
                     <FormTextField
                         multiline
                         name="customer"
@@ -66,16 +91,18 @@ const RecordDetailsSection = ({suggestions, isExpanded, onToggle}) => {
                             setFieldValue('customer', customer)
                         }
                     />
+                    <OperatorField suggestions={suggestions.operators} />
                     <FormTextField
                         name="licenseNumber"
                         label={t('License number')}
                         autoCapitalize="characters"
                         onChangeText={handleLicenseChange}
                     />
-                    <FormTextField name="targetPest" label={t('Target pest')} />
+                    <FormTextField multiline name="notes" label={t('Notes')} />
                     <ProductFields
                         suggestions={suggestions.products}
                         includesFirstRate={values.mix !== null}
+                        includesSprayVolume={!isSprayVolumeProminent(values)}
                     />
                     {contents && <SaveMixButton details={contents} />}
                 </>
