@@ -21,6 +21,7 @@ import {
 } from '../../screens/jobForm/jobValues';
 import {createFakeClock} from '../../dev/fakes/clock';
 import {copyImplement} from '../../utils/implement';
+import {listImplementDetails} from '../../utils/record/formatImplement';
 
 const PREFERENCES = {units: 'acres', defaultWidthM: 10, defaultWidthUnit: 'm'};
 const IMPLEMENT = {...SPRAYER, id: 'sprayer'};
@@ -88,6 +89,8 @@ describe('the implement editor', () => {
         ],
         [{hasEqualSections: false, sectionWidths: ['90', '']}, 'Enter a width'],
         [{rearOffset: '200'}, 'Enter 0 to 196.85 ft'],
+        [{rearOffset: '-22'}, 'minus sign, and choose Behind or Ahead'],
+        [{sideOffset: '- 1,5'}, 'minus sign, and choose Left or Right'],
         [{rearSign: -1}, 'A towed implement is behind the phone'],
         [{sideOffset: 'left'}, 'Enter a number'],
         [{plannedOverlap: '46'}, 'Enter 0 to 45 ft'],
@@ -187,5 +190,18 @@ describe('the job form', () => {
                 clock: createFakeClock()
             }).mixId
         ).toBe(mixId);
+    });
+});
+
+test('adjacent equal sections are listed once, with their count', () => {
+    const details = listImplementDetails({
+        ...SPRAYER,
+        widthUnit: 'm',
+        sectionWidthsM: [4, 3, 3, 3, 4]
+    });
+
+    expect(details).toContainEqual({
+        label: 'Sections',
+        value: '4 + 3 × 3 + 4 m'
     });
 });

@@ -44,6 +44,12 @@ function getDistanceError(values, field, maximumM) {
         : undefined;
 }
 
+/** Which direction a minus sign means differs between makers, so none is guessed. */
+const getOffsetError = (values, field, directions) =>
+    getLengthM(values, field) < 0
+        ? t('Leave out the minus sign, and choose {{directions}}', {directions})
+        : getDistanceError(values, field, LIMITS.implementOffsetM);
+
 const getTowingError = values =>
     values.isTowed && values.rearSign * getLengthM(values, 'rearOffset') <= 0
         ? t('A towed implement is behind the phone. Enter how far.')
@@ -100,11 +106,11 @@ const schema = yup.object({
     ),
     rearOffset: createTextRule(
         (text, values) =>
-            getDistanceError(values, 'rearOffset', LIMITS.implementOffsetM) ??
+            getOffsetError(values, 'rearOffset', t('Behind or Ahead')) ??
             getTowingError(values)
     ),
     sideOffset: createTextRule((text, values) =>
-        getDistanceError(values, 'sideOffset', LIMITS.implementOffsetM)
+        getOffsetError(values, 'sideOffset', t('Left or Right'))
     ),
     plannedOverlap: createTextRule((text, values) => getOverlapError(values)),
     capacity: createTextRule(getCapacityError)

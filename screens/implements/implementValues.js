@@ -136,7 +136,8 @@ export function toImplementValues(implement) {
 export function toImplementMembers(values) {
     const capacity = parseNumber(values.capacity);
     // Adding 0 turns -0 into 0.
-    const getOffsetM = (field, sign) => sign * getLengthM(values, field) + 0;
+    const getOffsetM = (field, sign) =>
+        sign * Math.abs(getLengthM(values, field)) + 0;
     return {
         name: values.name,
         type: values.type,

@@ -9,15 +9,21 @@ import {formatRate, joinTexts} from './formatRecord';
 const formatCapacity = ({capacity, capacityUnit}) =>
     capacity === null ? null : `${formatNumber(capacity, 3)} ${capacityUnit}`;
 
-/** "5 × 18 ft" or "20 + 50 + 20 ft" */
+/** "5 × 18 ft" or "20 + 3 × 10 + 20 ft" */
 function formatSections({sectionWidthsM, widthUnit}) {
-    const texts = sectionWidthsM.map(widthM => getWidthText(widthM, widthUnit));
-    if (texts.length === 0) {
-        return null;
+    const runs = [];
+    for (const widthM of sectionWidthsM) {
+        const text = getWidthText(widthM, widthUnit);
+        if (text === runs.at(-1)?.text) {
+            runs.at(-1).count += 1;
+        } else {
+            runs.push({text, count: 1});
+        }
     }
-    return new Set(texts).size === 1
-        ? `${texts.length} × ${texts[0]} ${widthUnit}`
-        : `${texts.join(' + ')} ${widthUnit}`;
+    const terms = runs.map(({text, count}) =>
+        count > 1 ? `${count} × ${text}` : text
+    );
+    return terms.length > 0 ? `${terms.join(' + ')} ${widthUnit}` : null;
 }
 
 /** `positiveKey` and `negativeKey` are translation keys. */
