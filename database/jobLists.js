@@ -93,6 +93,17 @@ export async function findLastUsedImplementId(connection) {
     return job?.implementId ?? null;
 }
 
+/** The latest other job that was driven or loaded with the implement of `job`, or null. */
+export async function findPreviousImplementJob(connection, {id, implementId}) {
+    const [job] = await selectDatedJobs(connection, {
+        condition: `implement_id = ? AND id != ?
+            AND (status != 'draft' OR tank_level IS NOT NULL)`,
+        parameters: [implementId, id],
+        limit: 1
+    });
+    return job ?? null;
+}
+
 export const listJobsByFieldId = (connection, fieldIds) =>
     selectDatedJobs(connection, {
         condition: 'field_id IN (SELECT value FROM json_each(?))',

@@ -141,6 +141,7 @@
  * @property {number} passIndex with `rowIndex`, the first point after the reading
  * @property {number} rowIndex
  * @property {number} appliedM2 the applied area before that point; derived again by each rebuild
+ * @property {number} [outsideM2] likewise, the area outside the boundary
  */
 
 /**

@@ -238,3 +238,18 @@ describe('the last implement', () => {
         expect(await services.implements.findLastImplement()).toEqual(other);
     });
 });
+
+test('a job without points keeps the rates at which its tank was loaded', async () => {
+    const application = await createTestApplication();
+    const {services} = application;
+    const mix = await createMix(services);
+    const {job} = await recordImplementJob(application, {
+        ...copyMix(mix),
+        status: 'draft'
+    });
+    await services.tank.logLoad(job.id, {amount: 1000});
+
+    await services.mixes.updateMix(mix.id, {sprayVolume: 20});
+
+    expect((await readSettledJob(services, job.id)).sprayVolume).toBe(15);
+});

@@ -45,6 +45,14 @@ describe('the plan for a field', () => {
         expect(formatFieldPlan(planField(job, 10 * ACRE_M2))).toBe('2,000 lb');
     });
 
+    test('a total without a tank is in a measuring unit', () => {
+        const job = createJob(null, null, [[32, 'fl oz/ac']]);
+
+        expect(formatFieldPlan(planField(job, 78.4 * ACRE_M2))).toBe(
+            '19.6 gal'
+        );
+    });
+
     // The amounts for 10 ha (24.710538 ac), from 1 gal = 231 in³ and 1 lb = 453.59237 g.
     const UNIT_CASES = [
         [15, 'gal/ac', 'gal', 370.658],

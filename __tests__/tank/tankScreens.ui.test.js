@@ -80,3 +80,59 @@ test('more left than was loaded is refused', async () => {
         await screen.findByText('Enter less than the 100 L that was loaded')
     ).toBeOnTheScreen();
 });
+
+test('more left than the tank holds is refused', async () => {
+    const app = await renderApp({
+        async prepare(application) {
+            const job = await recordTankJob(application);
+            await application.services.tank.logLoad(job.id, {amount: 40});
+            return job;
+        },
+        route: job => ({name: 'JobDetail', params: {jobId: job.id}})
+    });
+
+    await app.tap('Enter the amount used');
+    await fireEvent.changeText(
+        screen.getByLabelText('Left in the tank'),
+        '120'
+    );
+    await app.tap('Save');
+
+    expect(await screen.findByText('The tank holds 100 L')).toBeOnTheScreen();
+});
+
+test('Finish asks what is left when loads were logged', async () => {
+    const app = await openRefill();
+    await app.tap('Loaded');
+    await app.tap('Start');
+    await app.drive(generateStrip());
+
+    await app.tap('Finish');
+    await app.tap('Finish job');
+
+    expect(await screen.findByLabelText('Left in the tank')).toBeOnTheScreen();
+});
+
+test("Refill lists the product for the part above the previous job's leftover", async () => {
+    const implementId = '00000000-0000-4000-8000-000000000001';
+    const app = await renderApp({
+        async prepare(application) {
+            const {jobs} = application.services;
+            const {id, widthM} = await recordTankJob(application);
+            await jobs.updateJob(id, {implementId});
+            return jobs.createJob({
+                ...SPRAYER_DETAILS,
+                name: 'Next',
+                widthM,
+                implementId
+            });
+        },
+        route: job => ({name: 'Recording', params: {jobId: job.id}})
+    });
+
+    await app.tap('Refill: Tank, Log a load');
+    await app.tap('It is still in the tank');
+
+    // 2% of the 44 L above the 56 L that were left.
+    expect(await screen.findByText('880 mL')).toBeOnTheScreen();
+});

@@ -6,14 +6,13 @@ import {PASSES_QUERY} from '../../hooks/jobQueries';
 import useQuery from '../../hooks/useQuery';
 import BackupStatus from '../backup/BackupStatus';
 import DeleteJobDialog from '../backup/DeleteJobDialog';
-import {MapScreen, Screen} from '../components';
+import {MapScreen, Screen, SectionHeading} from '../components';
 import SavedLinesRow from '../guidanceLines/SavedLinesRow';
 import RecordingBanner from '../jobs/RecordingBanner';
-import EndWeatherPrompt from '../record/EndWeatherPrompt';
 import JobRecordDetails from '../record/JobRecordDetails';
-import UsagePrompt from '../tank/UsagePrompt';
 import EnteredWorkCard from './components/EnteredWorkCard';
 import EnterWorkRow from './components/EnterWorkRow';
+import FinishOffers from './components/FinishOffers';
 import JobActions from './components/JobActions';
 import JobFieldCard from './components/JobFieldCard';
 import JobFlagsRow from './components/JobFlagsRow';
@@ -67,17 +66,15 @@ const JobDetailScreen = ({navigation, route}) => {
                 <JobTotalsCard job={job} />
             )}
             <ShutoffOffer job={job} />
-            <UsagePrompt
-                job={job}
-                passes={passes}
-                hasJustFinished={hasJustFinished}
-            />
-            <EndWeatherPrompt
-                job={job}
-                passes={passes ?? []}
-                isVisible={hasJustFinished}
-                onClose={() => navigation.setParams({hasJustFinished: false})}
-            />
+            {hasJustFinished && passes && (
+                <FinishOffers
+                    job={job}
+                    passes={passes}
+                    onDismiss={() =>
+                        navigation.setParams({hasJustFinished: false})
+                    }
+                />
+            )}
             {job.field && <JobFieldCard job={job} />}
             <JobActions job={job} />
             <BackupStatus job={job} />
@@ -87,9 +84,12 @@ const JobDetailScreen = ({navigation, route}) => {
             {passes?.length === 0 && <EnterWorkRow job={job} />}
             <JobFlagsRow jobId={jobId} />
             <SavedLinesRow jobId={jobId} />
+            {passes && <JobRecordDetails job={job} passes={passes} />}
+            {(job.implement || job.pointCount > 0) && (
+                <SectionHeading>{t('Implement')}</SectionHeading>
+            )}
             {job.implement && <JobImplementCard job={job} />}
             {job.pointCount > 0 && <ShutoffSetting job={job} />}
-            {passes && <JobRecordDetails job={job} passes={passes} />}
             {passes && <PassList jobId={jobId} passes={passes} />}
             {job.status !== 'finished' && (
                 <RepeatJobButton job={job} variant="plain" />

@@ -2,7 +2,7 @@ import {deleteCheckpoint} from '../../database/coverage';
 import {readJobBoundary} from '../../database/jobBoundaries';
 import {requireJob, reviseJob, updateJobRow} from '../../database/jobs';
 import {logError} from '../../utils/logError';
-import {getAppliedAreaM2} from '../../utils/record/amounts';
+import {getReadingAreas} from '../../utils/record/tank';
 import {runPointSteps, runSteps, scaleProgress} from '../../utils/runSteps';
 import {formatIsoTime} from '../../utils/time';
 import {createAccumulatorStorage} from './createAccumulatorStorage';
@@ -65,7 +65,7 @@ export function createCoverageService({
         openJobs.setAccumulator(jobId, accumulator);
     }
 
-    /** Adds the stored points, and returns the job's `tankLevel` with the applied area at its reading. */
+    /** Adds the stored points, and returns the job's `tankLevel` with the areas at its reading. */
     async function addPointsAndMeasureLevel(accumulator, job, options) {
         if (!job.tankLevel) {
             await addStoredPoints(accumulator, job.id, options);
@@ -76,12 +76,12 @@ export function createCoverageService({
             endPosition: job.tankLevel,
             onProgress: scaleProgress(options.onProgress, 0, 0.5)
         });
-        const appliedM2 = getAppliedAreaM2(accumulator.getTotals());
+        const areas = getReadingAreas(accumulator.getTotals());
         await addStoredPoints(accumulator, job.id, {
             ...options,
             onProgress: scaleProgress(options.onProgress, 0.5, 1)
         });
-        return {...job.tankLevel, appliedM2};
+        return {...job.tankLevel, ...areas};
     }
 
     /**

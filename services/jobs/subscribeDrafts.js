@@ -3,7 +3,7 @@ import {findJob} from '../../database/jobs';
 import {copyImplement, copyMix} from '../../utils/implement';
 import {logError} from '../../utils/logError';
 
-// `createEdit` returns the arguments of `editJob` for the document, which is null after its deletion.
+// `createEdit` returns the arguments of `editJob` for `(document, job)`; the document is null after its deletion.
 const SOURCES = [
     {kind: 'field', idMember: 'fieldId', createEdit: field => [{}, {field}]},
     {
@@ -14,7 +14,10 @@ const SOURCES = [
     {
         kind: 'mix',
         idMember: 'mixId',
-        createEdit: mix => [mix ? copyMix(mix) : {}]
+        // A logged load was mixed at the job's present rates.
+        createEdit: (mix, job) => [
+            mix && job.loads.length === 0 ? copyMix(mix) : {}
+        ]
     }
 ];
 
@@ -29,7 +32,7 @@ export function subscribeDrafts({database, documents, jobQueue, editJob}) {
             const document = await documents
                 .getCollection(kind)
                 .getDocument(job[idMember]);
-            await editJob(jobId, ...createEdit(document));
+            await editJob(jobId, ...createEdit(document, job));
         }
     }
 

@@ -1,10 +1,12 @@
+import {findPreviousImplementJob} from '../../database/jobLists';
 import {requireJob, reviseJob} from '../../database/jobs';
 import {listPassRows} from '../../database/passes';
 import {readNextRowIndex} from '../../database/points';
 import {ApplicationError} from '../../utils/ApplicationError';
+import {hasSameMixContents} from '../../utils/implement';
 import {LIMITS} from '../../utils/limits';
 import {getJobContents, getTank} from '../../utils/record/tank';
-import {countStoredPoints} from '../../utils/record/usage';
+import {calculateLeftover, countStoredPoints} from '../../utils/record/usage';
 import {formatIsoTime} from '../../utils/time';
 import {createTankMonitor} from './createTankMonitor';
 import {
@@ -112,6 +114,25 @@ export function createTankService({
 
     return {
         ...monitor,
+
+        /** What the implement's previous job left in the tank, as `{amount, unit, jobName, isSameMix}`; or null. */
+        async findLeftover(jobId) {
+            const job = await requireJob(database, jobId);
+            const previousJob = await findPreviousImplementJob(database, job);
+            const leftover =
+                previousJob &&
+                calculateLeftover(
+                    previousJob,
+                    await listPassRows(database, previousJob.id)
+                );
+            return (
+                leftover && {
+                    ...leftover,
+                    jobName: previousJob.name,
+                    isSameMix: hasSameMixContents(previousJob, job)
+                }
+            );
+        },
 
         /** Logs `amount`, in the tank's unit, as added now. A repeated `id` is logged once. */
         async logLoad(jobId, {id = createId(), amount}) {

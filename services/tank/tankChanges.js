@@ -1,7 +1,10 @@
 // Each function returns the changes of a job's `loads`, `tankLevel` and `usage`.
-import {getAppliedAreaM2} from '../../utils/record/amounts';
 import {convertAmount} from '../../utils/record/amountUnits';
-import {calculateLevel, hasAppliedSince} from '../../utils/record/tank';
+import {
+    calculateLevel,
+    getReadingAreas,
+    hasAppliedSince
+} from '../../utils/record/tank';
 
 /**
  * @typedef {object} Moment the time of a reading, and the job's progress then
@@ -28,7 +31,7 @@ export const createTankLevel = (moment, {amount, unit, loadId = null}) => ({
     readAt: moment.time,
     passIndex: moment.passIndex,
     rowIndex: moment.rowIndex,
-    appliedM2: getAppliedAreaM2(moment.totals)
+    ...getReadingAreas(moment.totals)
 });
 
 /** What was left at Finish no longer gives the amount used once the level changes. */

@@ -142,7 +142,11 @@ export function planField(job, areaM2) {
     const {capacity, unit, amountPerM2} = contents;
     const total = {amount: amountPerM2 * areaM2, unit};
     if (!capacity) {
-        return {total, fullLoadCount: null, remainder: null};
+        return {
+            total: convertToMeasuringUnit(total),
+            fullLoadCount: null,
+            remainder: null
+        };
     }
     const fullLoadCount = Math.floor(
         total.amount / capacity + ROUNDING_TOLERANCE
@@ -156,6 +160,23 @@ export function planField(job, areaM2) {
     };
 }
 
+/** The areas of `totals` that empty the tank, as members of a TankLevel. */
+export const getReadingAreas = totals => ({
+    appliedM2: getAppliedAreaM2(totals),
+    outsideM2: totals.outsideM2 ?? 0
+});
+
+/** Ground outside the boundary counts toward no total of the record, but it does empty the tank. */
+function calculateAmountSince(tank, tankLevel, totals) {
+    const sumAreas = ({appliedM2 = 0, outsideM2 = 0}) => appliedM2 + outsideM2;
+    const areaM2 =
+        sumAreas(getReadingAreas(totals)) - sumAreas(tankLevel ?? {});
+    return tank.amountPerM2 * Math.max(0, areaM2);
+}
+
+export const isNoticeableAmount = (tank, amount) =>
+    amount > tank.capacity * NEGLIGIBLE_SHARE;
+
 /**
  * What is in `tank` after the job's `totals`, in its unit. Null until the user
  * has confirmed a level, and while the applied area is unknown.
@@ -165,16 +186,20 @@ export function calculateLevel(tank, tankLevel, totals) {
     if (amount === null || totals.hasCoverageFailed) {
         return null;
     }
-    const appliedM2 = getAppliedAreaM2(totals) - tankLevel.appliedM2;
-    const level = amount - tank.amountPerM2 * Math.max(0, appliedM2);
+    const level = amount - calculateAmountSince(tank, tankLevel, totals);
     return Math.min(tank.capacity, Math.max(0, level));
 }
 
+/** The level if nothing was applied outside the boundary since `tankLevel`. */
+export const calculateLevelWithoutOutside = (tank, tankLevel, totals) =>
+    calculateLevel(tank, tankLevel, {
+        ...totals,
+        outsideM2: tankLevel?.outsideM2
+    });
+
 /** Whether the job has applied a noticeable amount since `tankLevel` or, if that is null, at all. */
 export const hasAppliedSince = (tank, tankLevel, totals) =>
-    (getAppliedAreaM2(totals) - (tankLevel?.appliedM2 ?? 0)) *
-        tank.amountPerM2 >
-    tank.capacity * NEGLIGIBLE_SHARE;
+    isNoticeableAmount(tank, calculateAmountSince(tank, tankLevel, totals));
 
 /**
  * The amounts to add to a tank that holds `level`.

@@ -1,7 +1,13 @@
 // The amount that a job really used, from what the user entered after it.
 import {calculateTotal, getAppliedAreaM2} from './amounts';
 import {convertAmount} from './amountUnits';
-import {getContents, getJobContents} from './tank';
+import {
+    calculateLevel,
+    getContents,
+    getJobContents,
+    getTank,
+    isNoticeableAmount
+} from './tank';
 
 export const canEnterUsage = job =>
     job.status === 'finished' &&
@@ -47,6 +53,26 @@ export function findUsageProblem(job, passes) {
     }
     return calculateUsedAmount(usage, job.loads) === null
         ? 'loadsChanged'
+        : null;
+}
+
+/** What the job left in its tank, as `{amount, unit}`; null if that is unknown or negligible. */
+export function calculateLeftover(job, passes) {
+    const tank = getTank(job);
+    if (!tank || tank.problem) {
+        return null;
+    }
+    const {usage, loads, tankLevel} = job;
+    const loadedAmount = sumLoads(loads, tank.unit);
+    const isMeasured =
+        usage?.kind === 'used' &&
+        loadedAmount !== null &&
+        !findUsageProblem(job, passes);
+    const amount = isMeasured
+        ? loadedAmount - convertAmount(usage, tank.unit)
+        : calculateLevel(tank, tankLevel, job);
+    return isNoticeableAmount(tank, amount)
+        ? {amount: Math.min(tank.capacity, amount), unit: tank.unit}
         : null;
 }
 

@@ -160,14 +160,16 @@ export default [
     },
     {
         name: 'finish-offer',
-        arrange: page => openJobDetail(page, {hasJustFinished: true})
+        async arrange(page) {
+            await openJobDetail(page, {hasJustFinished: true});
+            await pressButton(page, 'Close');
+        }
     },
     {
         name: 'amount-used-sheet',
         isFullest: true,
         async arrange(page) {
             await openJobDetail(page, {hasJustFinished: true});
-            await pressButton(page, 'Enter left or used');
             await page.getByLabel('Left in the tank').fill('20');
         }
     },

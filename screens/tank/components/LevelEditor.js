@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {formatAmount} from '../../../utils/record/formatTank';
-import {AppText, SegmentedControl} from '../../components';
+import {AppText, palette, SegmentedControl} from '../../components';
 import AmountStepper from './AmountStepper';
 
 const LevelEditor = ({tank, amount, onChange}) => {
@@ -31,6 +31,11 @@ const LevelEditor = ({tank, amount, onChange}) => {
                 value={amount}
                 onChange={onChange}
             />
+            {tank.isSprayMix && (
+                <AppText variant="small" color={palette.secondaryText}>
+                    {t('Count only finished mix. Plain water counts as empty.')}
+                </AppText>
+            )}
         </>
     );
 };

@@ -73,9 +73,12 @@ const LoadAmounts = ({job, tank, level, addedAmount}) => {
             <AppText variant="small" color={palette.secondaryText}>
                 {level > 0
                     ? t(
-                          'For the added part only, from your rates. Follow the labels.'
+                          'For the added part only, from your rates. Check the level first, and follow the labels.'
                       )
-                    : t('Calculated from your rates. Follow the labels.')}
+                    : t(
+                          'For an empty {{tank}}, from your rates. Check the level first, and follow the labels.',
+                          names
+                      )}
             </AppText>
         </View>
     );

@@ -11,19 +11,12 @@ import {
     formatAmount,
     getContainerNames
 } from '../../../utils/record/formatTank';
-import {hasAppliedSince} from '../../../utils/record/tank';
-import {
-    AppText,
-    Banner,
-    BottomSheet,
-    Button,
-    FormRow,
-    palette
-} from '../../components';
+import {AppText, Banner, BottomSheet, Button, FormRow} from '../../components';
 import useRefillChoice from '../hooks/useRefillChoice';
 import useTankAction from '../hooks/useTankAction';
 import {roundLevel} from '../levelSteps';
 import LevelEditor from './LevelEditor';
+import LevelNotice from './LevelNotice';
 import RefillChoice from './RefillChoice';
 
 /** Logs a load, or corrects the level. An unknown `level` counts as empty, and the sheet says so. */
@@ -38,8 +31,6 @@ const RefillSheet = ({job, tank, level, totals, onClose}) => {
     const names = getContainerNames(tank.unit);
     const shownLevel = roundLevel(level ?? 0, tank.capacity);
     const isEditingLevel = editedLevel !== null;
-    const hasUnloggedStart =
-        job.loads.length === 0 && hasAppliedSince(tank, null, totals);
 
     const handleLoaded = () =>
         action.run(async () => {
@@ -50,25 +41,22 @@ const RefillSheet = ({job, tank, level, totals, onClose}) => {
             onClose();
         });
 
-    const handleSaveLevel = () =>
+    const handleSetLevel = amount =>
         action.run(async () => {
-            await tankService.setLevel(job.id, editedLevel);
+            await tankService.setLevel(job.id, amount);
             setEditedLevel(null);
         });
 
     const handleFullStart = () =>
-        action.run(async () => {
-            await tankService.logFullStart(job.id);
-            onClose();
-        });
+        action.run(() => tankService.logFullStart(job.id));
 
     const describeLevel = () => {
         if (level === null) {
             return t('counting from an empty {{tank}}', names);
         }
         return shownLevel === 0
-            ? t('the {{tank}} is empty', names)
-            : t('{{amount}} in the {{tank}}', {
+            ? t('the {{tank}} should be empty', names)
+            : t('about {{amount}} in the {{tank}}', {
                   ...names,
                   amount: formatAmount({amount: shownLevel, unit: tank.unit})
               });
@@ -109,7 +97,11 @@ const RefillSheet = ({job, tank, level, totals, onClose}) => {
                     label={isEditingLevel ? t('Save level') : t('Loaded')}
                     isPending={action.isPending}
                     isDisabled={!isEditingLevel && refill.amount === 0}
-                    onPress={isEditingLevel ? handleSaveLevel : handleLoaded}
+                    onPress={
+                        isEditingLevel
+                            ? () => handleSetLevel(editedLevel)
+                            : handleLoaded
+                    }
                 />
             </FormRow>
         </>
@@ -132,21 +124,15 @@ const RefillSheet = ({job, tank, level, totals, onClose}) => {
                 />
             ) : (
                 <>
-                    <AppText variant="small" color={palette.secondaryText}>
-                        {summary}
-                    </AppText>
-                    {hasUnloggedStart && (
-                        <Banner
-                            message={t(
-                                'This job began without a logged load.'
-                            )}>
-                            <Button
-                                variant="outline"
-                                label={t('It was full at the start')}
-                                onPress={handleFullStart}
-                            />
-                        </Banner>
-                    )}
+                    <AppText variant="smallStrong">{summary}</AppText>
+                    <LevelNotice
+                        job={job}
+                        tank={tank}
+                        level={level}
+                        totals={totals}
+                        onSetLevel={handleSetLevel}
+                        onFullStart={handleFullStart}
+                    />
                     <RefillChoice
                         job={job}
                         tank={tank}

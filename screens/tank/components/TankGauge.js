@@ -31,7 +31,6 @@ const TankGauge = ({tank, level, isLow, onPress}) => {
     const {width, fontScale} = useWindowDimensions();
     const {capacity, unit, problem} = tank;
     const names = getContainerNames(unit);
-    const isLiquid = isLiquidUnit(unit);
     const hasIcon =
         width / fontScale >= MINIMUM_WIDTH_WITH_ICON && unit !== 'seeds';
     const color = isLow ? palette.text : palette.inverseText;
@@ -49,13 +48,9 @@ const TankGauge = ({tank, level, isLow, onPress}) => {
                 area.symbol
             }`
         };
-        const caption =
-            isLiquid && hasIcon
-                ? t('{{area}} in tank', values)
-                : t('for {{area}}', values);
         return [
             `${formatShortNumber(roundLevel(level, capacity))} ${unit}`,
-            isLow ? t('Low: {{area}}', values) : caption
+            isLow ? t('Low: {{area}}', values) : t('for {{area}}', values)
         ];
     };
     const [title, caption] = getTexts();
@@ -67,7 +62,7 @@ const TankGauge = ({tank, level, isLow, onPress}) => {
             style={[styles.tile, isLow && styles.low]}>
             {hasIcon && (
                 <Icon
-                    name={isLiquid ? 'barrel' : 'sack'}
+                    name={isLiquidUnit(unit) ? 'barrel' : 'sack'}
                     color={color}
                     style={styles.icon}
                 />

@@ -1,4 +1,4 @@
-import React, {useState} from 'react';
+import React from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -12,13 +12,12 @@ import {canEnterUsage, findUsageProblem} from '../../../utils/record/usage';
 import {
     AppText,
     Banner,
-    Button,
     Card,
     DetailList,
     Divider,
     palette
 } from '../../components';
-import UsageSheet from './UsageSheet';
+import UsageButton from '../UsageButton';
 
 // Translation keys.
 const PROBLEM_MESSAGES = {
@@ -32,7 +31,6 @@ const PROBLEM_MESSAGES = {
 /** Used beside calculated, from the summary's `usage`, or the offer to enter it. */
 const UsageCard = ({job, passes, usage}) => {
     const {t} = useTranslation();
-    const [isSheetVisible, setIsSheetVisible] = useState(false);
     const problem = findUsageProblem(job, passes);
 
     return (
@@ -69,22 +67,14 @@ const UsageCard = ({job, passes, usage}) => {
                 />
             )}
             {canEnterUsage(job) && (
-                <Button
-                    variant="outline"
-                    icon="scale-balance"
+                <UsageButton
+                    job={job}
+                    passes={passes}
                     label={
                         usage
                             ? t('Correct the amount used')
                             : t('Enter the amount used')
                     }
-                    onPress={() => setIsSheetVisible(true)}
-                />
-            )}
-            {isSheetVisible && (
-                <UsageSheet
-                    job={job}
-                    passes={passes}
-                    onClose={() => setIsSheetVisible(false)}
                 />
             )}
         </>

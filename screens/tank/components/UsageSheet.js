@@ -30,14 +30,23 @@ import {createTextRule} from '../../components/forms/textRules';
 import {getAmountError, toAmountText} from '../amountRule';
 import useTankAction from '../hooks/useTankAction';
 
-function getUsageError(text, {kind, unit, loadedAmount}) {
+function getUsageError(text, {kind, unit, loadedAmount, capacity}) {
     const isLeft = kind === 'left';
     const error = getAmountError(text, {unit, canBeZero: isLeft});
-    return !error && isLeft && parseNumber(text) >= loadedAmount
-        ? translate('Enter less than the {{amount}} that was loaded', {
-              amount: formatAmount({amount: loadedAmount, unit})
+    if (error || !isLeft) {
+        return error;
+    }
+    if (parseNumber(text) >= loadedAmount) {
+        return translate('Enter less than the {{amount}} that was loaded', {
+            amount: formatAmount({amount: loadedAmount, unit})
+        });
+    }
+    return parseNumber(text) > capacity
+        ? translate('The {{tank}} holds {{amount}}', {
+              ...getContainerNames(unit),
+              amount: formatAmount({amount: capacity, unit})
           })
-        : error;
+        : undefined;
 }
 
 const schema = yup.object({amount: createTextRule(getUsageError)});
@@ -51,7 +60,7 @@ const UsageSheet = ({job, passes, onClose}) => {
         onClose();
     });
     const contents = getJobContents(job);
-    const {unit} = contents;
+    const {unit, capacity} = contents;
     const names = getContainerNames(unit);
     const appliedM2 = getAppliedAreaM2(job);
     const loadedAmount = sumLoads(job.loads, unit);
@@ -67,6 +76,7 @@ const UsageSheet = ({job, passes, onClose}) => {
             kind: usage?.kind ?? (canEnterLeft ? 'left' : 'used'),
             amount: toAmountText(usage?.amount ?? null),
             unit,
+            capacity,
             loadedAmount
         },
         validationSchema: schema,

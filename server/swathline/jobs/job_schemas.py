@@ -115,6 +115,7 @@ class TankLevel(ApiModel):
     pass_index: Annotated[int, Field(ge=0)]
     row_index: PointCount
     applied_m2: SignedQuantity
+    outside_m2: SignedQuantity = 0
 
 
 class Usage(ApiModel):
