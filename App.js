@@ -25,7 +25,8 @@ const App = ({application}) => {
                     <SafeAreaProvider>
                         <TapGuardContext value={tapGuard}>
                             <StatusBar barStyle="light-content" />
-                            <LaunchGate launch={application.launch}>
+                            <LaunchGate
+                                launchServices={application.launchServices}>
                                 <KeepAwake />
                                 <RenderErrorBoundary>
                                     <AppNavigator />

@@ -51,7 +51,7 @@ function mirrorServiceStates({services, store, appState}) {
 
 /**
  * Builds everything that lives outside React from the device's adapters.
- * `services` is empty until `launch` has resolved.
+ * `services` is empty until `launchServices` has resolved.
  */
 export function createApplication(adapters) {
     const services = {};
@@ -79,12 +79,12 @@ export function createApplication(adapters) {
         );
         mirrorServiceStates({services, store, appState: adapters.appState});
         for (const service of Object.values(services)) {
-            await service.initialize?.();
+            await service.initializeService?.();
         }
     }
 
     /** Runs once, however often the UI mounts; after a failure it can run again. */
-    function launch() {
+    function launchServices() {
         launchPromise ??= startServices().catch(error => {
             dispose();
             launchPromise = null;
@@ -93,5 +93,5 @@ export function createApplication(adapters) {
         return launchPromise;
     }
 
-    return {adapters, services, store, persistor, launch, dispose};
+    return {adapters, services, store, persistor, launchServices, dispose};
 }

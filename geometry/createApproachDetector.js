@@ -65,10 +65,13 @@ export function createApproachDetector({widthM, getGround}) {
         if (!middle || middle === trail.at(-1)) {
             return null;
         }
-        const {project, unproject} = createProjection(current);
-        const middleVertex = project(middle);
+        const {projectPosition, unprojectPoint} = createProjection(current);
+        const middleVertex = projectPosition(middle);
         const directionDeg = getDirectionDeg(middleVertex, {x: 0, y: 0});
-        const earlierDeg = getDirectionDeg(project(trail.at(-1)), middleVertex);
+        const earlierDeg = getDirectionDeg(
+            projectPosition(trail.at(-1)),
+            middleVertex
+        );
         if (
             Math.abs(wrapDegrees(directionDeg - earlierDeg)) >
             MAX_STRAIGHT_ANGLE_DEG
@@ -78,7 +81,7 @@ export function createApproachDetector({widthM, getGround}) {
         const sine = Math.sin(toRadians(directionDeg));
         const cosine = Math.cos(toRadians(directionDeg));
         return (aheadM, rightM) =>
-            unproject({
+            unprojectPoint({
                 x: aheadM * sine + rightM * cosine,
                 y: aheadM * cosine - rightM * sine
             });

@@ -91,7 +91,7 @@ export function createFlagDetector() {
          * @returns {{flag, distanceM, side, isNew}[]} the warnings, nearest first
          */
         addFix(fix, {flags, ...scene}) {
-            const {project} = createProjection(fix);
+            const {projectPosition} = createProjection(fix);
             const sine = Math.sin(toRadians(fix.headingDeg));
             const cosine = Math.cos(toRadians(fix.headingDeg));
             const machine = {
@@ -101,7 +101,7 @@ export function createFlagDetector() {
             const warnings = [];
 
             for (const flag of flags) {
-                const {x, y} = project(flag);
+                const {x, y} = projectPosition(flag);
                 const offset = {
                     aheadM: x * sine + y * cosine,
                     rightM: x * cosine - y * sine

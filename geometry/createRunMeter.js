@@ -57,10 +57,10 @@ export function createRunMeter() {
     }
 
     /** The median of the recent runs; null until one has ended. */
-    function getUsualLengthM() {
+    function getMedianLengthM() {
         const sortedLengthsM = [...runLengthsM].sort((a, b) => a - b);
         return sortedLengthsM[Math.floor(sortedLengthsM.length / 2)] ?? null;
     }
 
-    return {addPosition, getUsualLengthM, getCurrentLengthM: () => lengthM};
+    return {addPosition, getMedianLengthM, getCurrentLengthM: () => lengthM};
 }

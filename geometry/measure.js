@@ -27,14 +27,14 @@ export function getDistanceM(a, b) {
 
 /** The initial bearing from `a` to `b`, clockwise from north, from 0 to under 360 degrees. */
 export function getBearingDeg(a, b) {
-    const {x, y} = createProjection(a).project(b);
+    const {x, y} = createProjection(a).projectPosition(b);
     return (toDegrees(Math.atan2(x, y)) + 360) % 360;
 }
 
 /** The position `distanceM` from `origin` along `bearingDeg`, within 0.01% up to 100 km. */
 export function getDestination(origin, distanceM, bearingDeg) {
     const bearing = toRadians(bearingDeg);
-    return createProjection(origin).unproject({
+    return createProjection(origin).unprojectPoint({
         x: distanceM * Math.sin(bearing),
         y: distanceM * Math.cos(bearing)
     });

@@ -95,9 +95,9 @@ export const findEqualArea = (areas, area) =>
 /**
  * What downloading `area` takes, given the stored `areas`.
  *
- * @returns `{downloadTileCount, downloadBytes, isLarge, missingBytes, refusal}`. The first
+ * @returns `{downloadTileCount, downloadBytes, isLarge, missingBytes, errorCode}`. The first
  *     two leave out the tiles that are already saved, and `missingBytes` is the storage to
- *     free first. `refusal` is 'noImagery', 'alreadySaved', 'offline', 'storageLow' or null.
+ *     free first. `errorCode` is 'noImagery', 'alreadySaved', 'offline', 'storageLow' or null.
  */
 export function planDownload(area, {areas, freeBytes, isOnline}) {
     const isSaved = areas.some(
@@ -117,13 +117,15 @@ export function planDownload(area, {areas, freeBytes, isOnline}) {
             ? 0
             : Math.max(downloadBytes + STORAGE_RESERVE_BYTES - freeBytes, 0);
 
-    const refusals = {
+    const errorConditions = {
         noImagery: !isInImageryCoverage(getAreaCenter(area)),
         alreadySaved: isSaved,
         offline: !isOnline,
         storageLow: missingBytes > 0
     };
-    const refusal = Object.keys(refusals).find(code => refusals[code]) ?? null;
+    const errorCode =
+        Object.keys(errorConditions).find(code => errorConditions[code]) ??
+        null;
     const isLarge = downloadBytes > LARGE_DOWNLOAD_BYTES;
-    return {downloadTileCount, downloadBytes, isLarge, missingBytes, refusal};
+    return {downloadTileCount, downloadBytes, isLarge, missingBytes, errorCode};
 }

@@ -30,7 +30,7 @@ export function createProjection(origin) {
     const center = toEarthCentered(originLatitude, 0);
     const {primeVerticalM} = getCurvatureRadii(originLatitude);
 
-    function project({lat, lon}) {
+    function projectPosition({lat, lon}) {
         const {u, v, w} = toEarthCentered(
             toRadians(lat),
             toRadians(lon - origin.lon)
@@ -47,7 +47,7 @@ export function createProjection(origin) {
         return c / (halfB + Math.sqrt(halfB * halfB - a * c));
     }
 
-    function unproject({x, y}) {
+    function unprojectPoint({x, y}) {
         const depthM = getDepthM(x, y);
         const u = center.u - y * sine - depthM * cosine;
         const w = center.w + y * cosine - depthM * sine;
@@ -59,5 +59,5 @@ export function createProjection(origin) {
         };
     }
 
-    return {project, unproject};
+    return {projectPosition, unprojectPoint};
 }

@@ -19,7 +19,7 @@ export const selectSignal = state => state.location.signal;
 export const selectLiveFix = state =>
     ['good', 'weak'].includes(selectSignal(state)) ? selectFix(state) : null;
 
-export const selectHasGoodSignal = state => selectSignal(state) === 'good';
+export const selectHasUsableSignal = state => selectSignal(state) === 'good';
 
 /** Why recording cannot work: a key of LOCATION_PROBLEMS, or null. */
 export function selectLocationProblem(state) {

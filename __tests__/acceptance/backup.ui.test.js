@@ -18,10 +18,10 @@ const ONE_ACRE_DRIVE = {widthM: 9.144, lengthM: 442.57};
 test('10. with backup off, a finished job stays local until Upload is tapped', async () => {
     const {
         application,
-        drive,
+        deliverFixes,
         prepared: job,
         pressButton,
-        tap
+        tapButton
     } = await renderRoute('Recording', {
         async prepare(preparedApplication) {
             await signIn(preparedApplication);
@@ -34,10 +34,10 @@ test('10. with backup off, a finished job stays local until Upload is tapped', a
         },
         route: ({id}) => ({name: 'Recording', params: {jobId: id}})
     });
-    await tap('Start');
+    await tapButton('Start');
     await screen.findByRole('button', {name: 'Pause'});
-    await drive(generateStraightDrive({lengthM: 100}));
-    await tap('Finish');
+    await deliverFixes(generateStraightDrive({lengthM: 100}));
+    await tapButton('Finish');
     await pressButton('Finish job');
 
     await screen.findByText('Only on this device');

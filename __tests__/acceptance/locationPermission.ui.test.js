@@ -8,7 +8,7 @@ test('with location denied, Start is disabled and a link opens the settings', as
             adapters.permissions.setPermission({access: 'denied'})
     });
 
-    await app.tap('Open settings');
+    await app.tapButton('Open settings');
 
     expect(screen.getByRole('button', {name: 'Start'})).toBeDisabled();
     expect(app.adapters.permissions.openedSettings).toEqual(['app']);

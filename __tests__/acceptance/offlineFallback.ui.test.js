@@ -13,12 +13,14 @@ test('acceptance check 8: offline in a downloaded 10 mi area, the map shows its 
         prepare: application => recordJob(application, {status: 'draft'})
     });
     const {files, MapView, network} = app.adapters;
-    await app.tap('Download');
+    await app.tapButton('Download');
     await app.waitForDownload();
 
     await app.navigate('Recording', {jobId: app.prepared.id});
     await screen.findByRole('button', {name: 'Start'});
-    await app.drive(generateStraightDrive({lengthM: 20, origin: CENTER}));
+    await app.deliverFixes(
+        generateStraightDrive({lengthM: 20, origin: CENTER})
+    );
     await act(async () => network.setOnline(false));
 
     expect(await screen.findByText('Offline map')).toBeOnTheScreen();

@@ -24,8 +24,8 @@ const generatePass = (fromM, toM, hourCount) =>
 
 async function recordOneAcre() {
     const app = await renderRecordingScreen({job: JOB});
-    await app.tap('Start');
-    await app.drive(generateStraightDrive({lengthM: ACRE_LENGTH_M}));
+    await app.tapButton('Start');
+    await app.deliverFixes(generateStraightDrive({lengthM: ACRE_LENGTH_M}));
     return app;
 }
 
@@ -43,7 +43,7 @@ test('a straight 1,452 ft pass at 30 ft covers one acre with no overlap', async 
 test('a second pass over the same line adds overlap and no acres', async () => {
     const app = await recordOneAcre();
 
-    await app.drive(generatePass(ACRE_LENGTH_M, 0, 1));
+    await app.deliverFixes(generatePass(ACRE_LENGTH_M, 0, 1));
 
     expectAcres('acres', 1);
     expectAcres('ac overlap', 1);
@@ -51,10 +51,10 @@ test('a second pass over the same line adds overlap and no acres', async () => {
 
 test('moving 200 m while paused paints nothing', async () => {
     const app = await recordOneAcre();
-    await app.tap('Pause');
+    await app.tapButton('Pause');
     const paint = app.MapView.getPolygons('paint');
 
-    await app.drive(generatePass(ACRE_LENGTH_M, ACRE_LENGTH_M + 200, 1));
+    await app.deliverFixes(generatePass(ACRE_LENGTH_M, ACRE_LENGTH_M + 200, 1));
 
     expect(paint).not.toHaveLength(0);
     expect(app.MapView.getPolygons('paint')).toEqual(paint);
@@ -63,10 +63,10 @@ test('moving 200 m while paused paints nothing', async () => {
 
 test('Resume begins a new pass and paints nothing across the pause', async () => {
     const app = await recordOneAcre();
-    await app.tap('Pause');
+    await app.tapButton('Pause');
 
-    await app.tap('Resume');
-    await app.drive(
+    await app.tapButton('Resume');
+    await app.deliverFixes(
         generatePass(ACRE_LENGTH_M + 200, 2 * ACRE_LENGTH_M + 200, 1)
     );
 
@@ -82,15 +82,15 @@ test('Continue adds acres to a finished job, and Finish finishes it again', asyn
             drives: [generatePass(0, ACRE_LENGTH_M, 0)]
         }
     });
-    await app.tap('Back');
-    await app.tap(/^North quarter/);
+    await app.tapButton('Back');
+    await app.tapButton(/^North quarter/);
 
-    await app.tap('Continue');
+    await app.tapButton('Continue');
     await screen.findByRole('button', {name: 'Pause'});
-    await app.drive(generatePass(ACRE_LENGTH_M, 2 * ACRE_LENGTH_M, 1));
+    await app.deliverFixes(generatePass(ACRE_LENGTH_M, 2 * ACRE_LENGTH_M, 1));
     expectAcres('acres', 2);
-    await app.tap('Finish');
-    await app.tap('Finish job');
+    await app.tapButton('Finish');
+    await app.tapButton('Finish job');
 
     expect(await screen.findByText('Finished')).toBeVisible();
     expect((await app.services.jobs.getJob(app.job.id)).status).toBe(

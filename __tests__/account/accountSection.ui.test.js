@@ -32,14 +32,16 @@ describe('Auto backup', () => {
     });
 
     test('asks before it uploads the existing jobs', async () => {
-        const {application, tap, user} = await renderSettings(recordSprayJob);
+        const {application, tapButton, user} = await renderSettings(
+            recordSprayJob
+        );
 
         await user.press(getAutoBackupSwitch());
         await screen.findByText(
             /^1 job will be uploaded to operator@example.com/
         );
         expect(countRequests(application, 'PUT')).toBe(0);
-        await tap('Turn on');
+        await tapButton('Turn on');
 
         await waitFor(() => expect(listCloudJobs(application)).toHaveLength(1));
         expect(getAutoBackupSwitch()).toBeChecked();
@@ -56,10 +58,12 @@ describe('Auto backup', () => {
     });
 
     test('includes another account’s jobs only when that is chosen', async () => {
-        const {application, tap, user} = await renderSettings(async device => {
-            await recordUploadedJob(device);
-            await signIn(device, OTHER_EMAIL);
-        });
+        const {application, tapButton, user} = await renderSettings(
+            async device => {
+                await recordUploadedJob(device);
+                await signIn(device, OTHER_EMAIL);
+            }
+        );
 
         await user.press(getAutoBackupSwitch());
         await screen.findByText(/^New jobs will be uploaded/);
@@ -68,7 +72,7 @@ describe('Auto backup', () => {
                 name: 'Include another account’s work'
             })
         );
-        await tap('Turn on');
+        await tapButton('Turn on');
 
         await waitFor(() =>
             expect(listCloudJobs(application, OTHER_EMAIL)).toHaveLength(1)

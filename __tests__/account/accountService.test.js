@@ -8,7 +8,7 @@ import {
     listCloudJobs,
     OTHER_EMAIL,
     recordUploadedJob,
-    relaunch,
+    relaunchApplication,
     signIn,
     waitForCloud
 } from '../support/cloud';
@@ -33,7 +33,9 @@ describe('sign-in', () => {
         const application = await createSignedInDevice();
         application.adapters.network.setOnline(false);
 
-        expect(getAccount(await relaunch(application)).email).toBe(EMAIL);
+        expect(getAccount(await relaunchApplication(application)).email).toBe(
+            EMAIL
+        );
     });
 
     test('stores the token in the keychain and not in the Redux state', async () => {
@@ -60,7 +62,7 @@ describe('sign-out', () => {
         const application = await createSignedInDevice();
         application.adapters.network.setOnline(false);
         await application.services.account.signOut();
-        const relaunched = await relaunch(application);
+        const relaunched = await relaunchApplication(application);
         expect(getAccount(relaunched).email).toBeNull();
 
         relaunched.adapters.network.setOnline(true);
@@ -159,7 +161,7 @@ describe('a keychain failure', () => {
             application.adapters.keychain,
             'readSecret'
         ).mockImplementationOnce(rejectKeychainCall);
-        const relaunched = await relaunch(application);
+        const relaunched = await relaunchApplication(application);
         expect(getAccount(relaunched)).toMatchObject({
             email: null,
             isKeychainUnreadable: true

@@ -4,7 +4,7 @@ import {
     countRequests,
     EMAIL,
     OTHER_EMAIL,
-    relaunch,
+    relaunchApplication,
     signIn
 } from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
@@ -48,7 +48,7 @@ describe('a link that this device requested', () => {
         await screen.unmount();
         app.adapters.links.setInitialUrl(app.backend.outbox[0].link);
 
-        const relaunched = await relaunch(app.application);
+        const relaunched = await relaunchApplication(app.application);
 
         expect(countRequests(relaunched, 'POST /auth/inspect')).toBe(1);
     });

@@ -8,7 +8,7 @@ import {
     OTHER_EMAIL,
     recordSprayJob,
     recordUploadedJob,
-    relaunch,
+    relaunchApplication,
     signIn,
     waitForCloud,
     waitForRequest
@@ -46,7 +46,7 @@ test('turning it off stops the running and the waiting uploads for good', async 
     await backup.setAutoBackup(false);
     release();
     await waitForCloud(application);
-    const relaunched = await relaunch(application);
+    const relaunched = await relaunchApplication(application);
 
     expect(listCloudJobs(relaunched)).toEqual([]);
     expect(await getBackupState(relaunched, firstJob.id)).toBe('local');
@@ -93,9 +93,9 @@ describe('while it is on', () => {
         expect(await getBackupState(application, job.id)).toBe('failed');
         removeFault();
 
-        expect(await getBackupState(await relaunch(application), job.id)).toBe(
-            'synced'
-        );
+        expect(
+            await getBackupState(await relaunchApplication(application), job.id)
+        ).toBe('synced');
     });
 
     test('a restored job is not uploaded again', async () => {

@@ -6,7 +6,7 @@ import {
     getBackupState,
     listCloudJobs,
     readPortableSnapshot,
-    relaunch,
+    relaunchApplication,
     waitForCloud,
     waitForRequest
 } from '../support/cloud';
@@ -41,7 +41,7 @@ test('neither a relaunch nor auto backup overwrites either version', async () =>
     await backup.setAutoBackup(true);
     await waitForCloud(application);
 
-    const relaunched = await relaunch(application);
+    const relaunched = await relaunchApplication(application);
 
     expect(await getBackupState(relaunched, job.id)).toBe('conflict');
     expect(await listAllNotes()).toEqual({

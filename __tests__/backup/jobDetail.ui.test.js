@@ -179,12 +179,13 @@ describe('a conflict', () => {
 
 describe('Share link', () => {
     test('on a local job asks first, then uploads and opens the share sheet', async () => {
-        const {adapters, application, tap} = await renderSignedInJobDetail();
+        const {adapters, application, tapButton} =
+            await renderSignedInJobDetail();
 
-        await tap('Share link');
+        await tapButton('Share link');
         await screen.findByText('Upload this job to share it?');
         expect(countRequests(application, 'PUT')).toBe(0);
-        await tap('Upload and share');
+        await tapButton('Upload and share');
 
         await screen.findByText('Shared by link');
         const [{shareToken}] = listCloudJobs(application);
@@ -205,14 +206,13 @@ describe('Share link', () => {
     });
 
     test('on a changed job can share the older version without an upload', async () => {
-        const {application, job, services, tap} = await renderSignedInJobDetail(
-            recordUploadedJob
-        );
+        const {application, job, services, tapButton} =
+            await renderSignedInJobDetail(recordUploadedJob);
         await act(() => services.jobs.updateJob(job.id, {notes: 'Edited'}));
         await screen.findByText('Changed since backup');
 
-        await tap('Share link');
-        await tap('Share older version');
+        await tapButton('Share link');
+        await tapButton('Share older version');
 
         await screen.findByText('Shared by link');
         expect(countRequests(application, 'PUT')).toBe(1);

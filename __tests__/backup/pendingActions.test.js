@@ -6,7 +6,7 @@ import {
     listPendingActions,
     OTHER_EMAIL,
     recordUploadedJob,
-    relaunch,
+    relaunchApplication,
     signIn,
     waitForCloud
 } from '../support/cloud';
@@ -30,7 +30,7 @@ async function revokeLink() {
     await waitForCloud(application);
 }
 
-async function reconnect() {
+async function reconnectNetwork() {
     network.setOnline(true);
     await waitForCloud(application);
 }
@@ -69,7 +69,7 @@ describe('a cloud deletion', () => {
             {pendingAction: 'deletion', name: job.name}
         ]);
 
-        await reconnect();
+        await reconnectNetwork();
 
         expect(listCloudJobs(application)).toEqual([]);
         expect(listPendingActions(application)).toEqual([]);
@@ -81,7 +81,7 @@ describe('a cloud deletion', () => {
             backend.addFault({...fault, count: 1});
             await deleteJob({shouldDeleteCloudCopy: true});
 
-            const relaunched = await relaunch(application);
+            const relaunched = await relaunchApplication(application);
 
             expect(listCloudJobs(relaunched)).toEqual([]);
             expect(listPendingActions(relaunched)).toEqual([]);
@@ -118,7 +118,7 @@ describe('a link', () => {
         network.setOnline(false);
         await revokeLink();
 
-        await reconnect();
+        await reconnectNetwork();
 
         expect(listCloudJobs(application)).toMatchObject([{shareToken: null}]);
     });

@@ -7,7 +7,7 @@ import {
     OTHER_EMAIL,
     recordSprayJob,
     recordUploadedJob,
-    relaunch,
+    relaunchApplication,
     signIn,
     waitForCloud,
     waitForRequest
@@ -40,7 +40,7 @@ describe('with auto backup off', () => {
         await jobs.updateJob(job.id, {notes: 'Edited'});
         application.adapters.network.setOnline(false);
         application.adapters.network.setOnline(true);
-        await relaunch(application);
+        await relaunchApplication(application);
 
         expect(
             backend.requests.filter(request => request.includes('/jobs'))
@@ -52,9 +52,9 @@ describe('with auto backup off', () => {
 
         await jobs.updateJob(job.id, {notes: 'Edited'});
 
-        expect(await getBackupState(await relaunch(application), job.id)).toBe(
-            'changed'
-        );
+        expect(
+            await getBackupState(await relaunchApplication(application), job.id)
+        ).toBe('changed');
     });
 
     test('Continue marks an uploaded job as changed', async () => {
@@ -73,7 +73,7 @@ test('an unfinished job is not uploaded, not even after it is finished', async (
         code: 'notFinished'
     });
     await application.services.recorder.finishJob(job.id);
-    await relaunch(application);
+    await relaunchApplication(application);
 
     expect(listCloudJobs(application)).toEqual([]);
 });
@@ -136,9 +136,9 @@ describe('a failed upload', () => {
         await failUpload(job.id, fault);
         expect(await getBackupState(application, job.id)).toBe('failed');
 
-        expect(await getBackupState(await relaunch(application), job.id)).toBe(
-            'synced'
-        );
+        expect(
+            await getBackupState(await relaunchApplication(application), job.id)
+        ).toBe('synced');
     });
 
     test('is retried when the connection returns', async () => {
@@ -187,9 +187,9 @@ describe.each([413, 422])('a job rejected with status %d', status => {
         application.adapters.network.setOnline(true);
         await waitForCloud(application);
 
-        expect(await getBackupState(await relaunch(application), job.id)).toBe(
-            'failed'
-        );
+        expect(
+            await getBackupState(await relaunchApplication(application), job.id)
+        ).toBe('failed');
         expect(countRequests(application, 'PUT')).toBe(1);
     });
 
@@ -222,7 +222,7 @@ describe('a different account', () => {
         await failUpload((await recordSprayJob(application)).id);
 
         await signIn(application, OTHER_EMAIL);
-        await relaunch(application);
+        await relaunchApplication(application);
 
         expect(listCloudJobs(application, OTHER_EMAIL)).toEqual([]);
     });

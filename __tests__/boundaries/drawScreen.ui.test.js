@@ -15,20 +15,20 @@ async function panTo({adapters}, x, y) {
 async function addPoints(app, ...corners) {
     for (const [x, y] of corners) {
         await panTo(app, x, y);
-        await app.tap('Add point');
+        await app.tapButton('Add point');
     }
 }
 
 test('a field is drawn, named and saved without a fix', async () => {
     const app = await renderFieldsTab();
-    await app.tap('Add field');
-    await app.tap('Draw it on the map');
+    await app.tapButton('Add field');
+    await app.tapButton('Draw it on the map');
 
     await addPoints(app, [0, 0], [400, 0], [400, 200], [0, 200]);
     expect(screen.getByLabelText('19.77 acres')).toBeVisible();
-    await app.tap('Save');
+    await app.tapButton('Save');
     await app.user.paste(await screen.findByLabelText('Field name'), 'Creek');
-    await app.tap('Save');
+    await app.tapButton('Save');
 
     expect(await screen.findByRole('button', {name: 'Boundary'})).toBeVisible();
     expect(await app.services.fields.listFields()).toMatchObject([
@@ -40,7 +40,7 @@ test('a point that Undo takes back leaves no area to save', async () => {
     const app = await renderApp({route: {name: 'DrawBoundary'}});
     await addPoints(app, [0, 0], [400, 0], [400, 200]);
 
-    await app.tap('Undo');
+    await app.tapButton('Undo');
 
     expect(getButton('Save')).toBeDisabled();
 });
@@ -54,14 +54,14 @@ test('no point is added from the view of the whole country', async () => {
 
 test('a moved corner is saved to the field', async () => {
     const app = await renderFieldRoute('Field');
-    await app.tap('Boundary');
-    await app.tap('Edit on the map');
+    await app.tapButton('Boundary');
+    await app.tapButton('Edit on the map');
 
     await panTo(app, 395, 195);
-    await app.tap('Move');
+    await app.tapButton('Move');
     await panTo(app, 400, 300);
-    await app.tap('Put it here');
-    await app.tap('Save');
+    await app.tapButton('Put it here');
+    await app.tapButton('Save');
 
     expect(await screen.findByRole('button', {name: 'Boundary'})).toBeVisible();
     expect(
@@ -72,9 +72,9 @@ test('a moved corner is saved to the field', async () => {
 test('leaving with a change asks first', async () => {
     const app = await renderFieldRoute('DrawBoundary');
     await panTo(app, 400, 200);
-    await app.tap('Remove');
+    await app.tapButton('Remove');
 
-    await app.tap('Back');
+    await app.tapButton('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
 });

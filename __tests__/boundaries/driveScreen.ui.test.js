@@ -22,15 +22,15 @@ const createJob = ({services}) =>
 
 test('a driven lap shows its area, and becomes a field', async () => {
     const app = await renderDrive();
-    await app.tap('Start');
-    await app.drive(LAP);
+    await app.tapButton('Start');
+    await app.deliverFixes(LAP);
     expect(screen.getByLabelText(/^19\.7\d acres$/)).toBeVisible();
     expect(app.adapters.keepAwake.isActive).toBe(true);
 
-    await app.tap('Finish');
-    await app.tap('Name the field');
+    await app.tapButton('Finish');
+    await app.tapButton('Name the field');
     await app.user.paste(await screen.findByLabelText('Field name'), 'Creek');
-    await app.tap('Save');
+    await app.tapButton('Save');
 
     expect(await screen.findByRole('button', {name: 'Boundary'})).toBeVisible();
     expect(app.services.boundaryDrive.getState().drive).toBeNull();
@@ -44,13 +44,13 @@ test('a driven pond is cut out of its field', async () => {
             params: {fieldId: field.id, purpose: 'hole'}
         })
     });
-    await app.tap('Start');
-    await app.drive(
+    await app.tapButton('Start');
+    await app.deliverFixes(
         generatePath('100,40 100,160 220,160 220,40 100,40', {speedMps: 10})
     );
 
-    await app.tap('Finish');
-    await app.tap('Save the boundary');
+    await app.tapButton('Finish');
+    await app.tapButton('Save the boundary');
 
     expect(await screen.findByRole('button', {name: 'Boundary'})).toBeVisible();
     expect(
@@ -60,25 +60,25 @@ test('a driven pond is cut out of its field', async () => {
 
 test('a lap without an area cannot be saved', async () => {
     const app = await renderDrive();
-    await app.tap('Start');
-    await app.drive(LAP.slice(0, 10));
+    await app.tapButton('Start');
+    await app.deliverFixes(LAP.slice(0, 10));
 
-    await app.tap('Finish');
+    await app.tapButton('Finish');
 
     expect(await screen.findByText('There is no area to save')).toBeVisible();
 });
 
 test('the distance to the edge takes a decimal comma, and refuses text', async () => {
     const app = await renderDrive();
-    await app.tap(/^Edge/);
+    await app.tapButton(/^Edge/);
     const input = await screen.findByLabelText(/^Distance/);
 
     await app.user.paste(input, 'far');
-    await app.tap('Done');
+    await app.tapButton('Done');
     expect(screen.getByText('Enter a number, such as 12.5')).toBeOnTheScreen();
     await app.user.paste(input, '22,5');
     await app.user.press(screen.getByRole('radio', {name: 'On my left'}));
-    await app.tap('Done');
+    await app.tapButton('Done');
 
     expect(
         screen.getByRole('button', {name: 'Edge 22.5 ft to my left'})
@@ -98,7 +98,7 @@ test('after process death, both tabs offer the drive with its area', async () =>
     expect(screen.getByRole('button', {name})).toBeVisible();
 
     await app.user.press(screen.getByRole('tab', {name: 'Fields'}));
-    await app.tap(name);
+    await app.tapButton(name);
 
     expect(await screen.findByLabelText(/^19\.\d\d acres$/)).toBeVisible();
     expect(screen.getByRole('button', {name: 'Resume'})).toBeEnabled();
@@ -106,10 +106,10 @@ test('after process death, both tabs offer the drive with its area', async () =>
 
 test('leaving asks first, and can erase the drive', async () => {
     const app = await renderDrive();
-    await app.tap('Start');
+    await app.tapButton('Start');
 
-    await app.tap('Back');
-    await app.tap('Erase this drive');
+    await app.tapButton('Back');
+    await app.tapButton('Erase this drive');
 
     expect(await screen.findByText('No jobs yet')).toBeVisible();
     expect(app.services.boundaryDrive.getState()).toMatchObject({
@@ -136,13 +136,13 @@ test('Start names the job that is recording, and can pause it', async () => {
             )
     });
 
-    await app.tap('Start');
+    await app.tapButton('Start');
     expect(
         await screen.findByText(
             'Pause Burndown and record this boundary instead?'
         )
     ).toBeVisible();
-    await app.tap('Pause it and start');
+    await app.tapButton('Pause it and start');
 
     expect(await screen.findByRole('button', {name: 'Pause'})).toBeVisible();
     expect(app.services.recorder.getState().recordingJobId).toBeNull();
@@ -155,13 +155,13 @@ test('a job’s Start names the boundary that is recording, and can pause it', a
         route: job => ({name: 'Recording', params: {jobId: job.id}})
     });
 
-    await app.tap('Start');
+    await app.tapButton('Start');
     expect(
         await screen.findByText(
             'Pause the boundary of Home 80 and record Burndown instead?'
         )
     ).toBeVisible();
-    await app.tap('Pause it and start');
+    await app.tapButton('Pause it and start');
 
     expect(await screen.findByRole('button', {name: 'Pause'})).toBeVisible();
     expect(app.adapters.backgroundService.notification.title).toBe(

@@ -7,7 +7,7 @@ import {
     expectArea,
     launchTestServices,
     relaunchTestServices,
-    silenceErrorLog
+    suppressErrorLog
 } from '../support/recordingServices';
 
 const RETRY_DELAY_MS = 2000;
@@ -17,7 +17,7 @@ const HALF_COUNT = 150;
 async function launchDrive(getTarget) {
     const services = await launchTestServices();
     await services.boundaryDrive.startDrive(await getTarget?.(services));
-    await services.drive([]);
+    await services.deliverFixes([]);
     return services;
 }
 
@@ -38,7 +38,7 @@ test('a lap goes on with the screen locked, under the background service', async
     const {appState, backgroundService} = services.adapters;
 
     appState.setActive(false);
-    await services.drive(LAP);
+    await services.deliverFixes(LAP);
 
     expect(backgroundService.notification.title).toBe(
         'Recording a new field’s boundary'
@@ -47,10 +47,10 @@ test('a lap goes on with the screen locked, under the background service', async
 });
 
 test('Pause releases the location and the background service', async () => {
-    const {boundaryDrive, adapters, drive} = await launchDrive();
+    const {boundaryDrive, adapters, deliverFixes} = await launchDrive();
 
     await boundaryDrive.pauseDrive();
-    await drive([]);
+    await deliverFixes([]);
 
     expect(adapters.geolocation.getWatchCount()).toBe(0);
     expect(adapters.backgroundService.notification).toBeNull();
@@ -60,7 +60,7 @@ test('a second Start records nothing twice', async () => {
     const services = await launchDrive();
 
     await services.boundaryDrive.startDrive();
-    await services.drive(LAP);
+    await services.deliverFixes(LAP);
     await services.boundaryDrive.pauseDrive();
 
     expect(
@@ -70,7 +70,7 @@ test('a second Start records nothing twice', async () => {
 
 test('after process death the drive is paused, and can be completed', async () => {
     const firstServices = await launchFieldDrive('whole');
-    await firstServices.drive(LAP.slice(0, HALF_COUNT));
+    await firstServices.deliverFixes(LAP.slice(0, HALF_COUNT));
 
     const services = await relaunchTestServices(firstServices);
 
@@ -79,13 +79,13 @@ test('after process death the drive is paused, and can be completed', async () =
         isRecording: false
     });
     await services.boundaryDrive.startDrive();
-    await services.drive(LAP.slice(HALF_COUNT));
+    await services.deliverFixes(LAP.slice(HALF_COUNT));
     expectArea((await finishDrive(services)).areaM2, FIELD_M2);
 });
 
 test('a discarded drive does not return at launch, nor in the next drive', async () => {
     const firstServices = await launchDrive();
-    await firstServices.drive(LAP);
+    await firstServices.deliverFixes(LAP);
     await firstServices.boundaryDrive.discardDrive();
 
     const services = await relaunchTestServices(firstServices);
@@ -97,14 +97,14 @@ test('a discarded drive does not return at launch, nor in the next drive', async
 
 describe('on a full disk', () => {
     async function pauseOnFullDisk() {
-        silenceErrorLog();
+        suppressErrorLog();
         jest.useFakeTimers({advanceTimers: true, doNotFake: ['performance']});
         const services = await launchDrive();
-        await services.drive(LAP.slice(0, HALF_COUNT));
+        await services.deliverFixes(LAP.slice(0, HALF_COUNT));
         services.adapters.sqlDriver.setDiskFull(true);
-        await services.drive(LAP.slice(HALF_COUNT));
+        await services.deliverFixes(LAP.slice(HALF_COUNT));
         await services.boundaryDrive.pauseDrive();
-        await services.drive([]);
+        await services.deliverFixes([]);
         return services;
     }
 
@@ -120,7 +120,7 @@ describe('on a full disk', () => {
 
         services.adapters.sqlDriver.setDiskFull(false);
         jest.advanceTimersByTime(RETRY_DELAY_MS);
-        await services.drive([]);
+        await services.deliverFixes([]);
 
         expect(services.adapters.backgroundService.notification).toBeNull();
         expectArea(
@@ -157,7 +157,9 @@ test.each([
 test('a lap around a pond cuts it out of the field', async () => {
     const services = await launchFieldDrive('hole');
 
-    await services.drive(generatePath('100,50 100,130 200,130 200,50 100,50'));
+    await services.deliverFixes(
+        generatePath('100,50 100,130 200,130 200,50 100,50')
+    );
 
     const {boundary, areaM2} = await finishDrive(services);
     expect(boundary.map(polygon => polygon.length)).toEqual([2]);
@@ -167,7 +169,9 @@ test('a lap around a pond cuts it out of the field', async () => {
 test('a lap beside the field adds a part', async () => {
     const services = await launchFieldDrive('part');
 
-    await services.drive(generatePath('510,10 590,10 590,90 510,90 510,10'));
+    await services.deliverFixes(
+        generatePath('510,10 590,10 590,90 510,90 510,10')
+    );
 
     const {boundary, areaM2} = await finishDrive(services);
     expect(boundary).toHaveLength(2);
@@ -176,7 +180,7 @@ test('a lap beside the field adds a part', async () => {
 
 test('the lap of a deleted field is kept, for a new field', async () => {
     const services = await launchFieldDrive('whole');
-    await services.drive(LAP);
+    await services.deliverFixes(LAP);
 
     await services.fields.deleteField(
         services.boundaryDrive.getState().drive.fieldId

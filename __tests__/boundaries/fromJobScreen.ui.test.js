@@ -19,12 +19,12 @@ test('a job’s coverage becomes a field with its name and customer', async () =
         route: {name: 'BoundaryFromJob'}
     });
 
-    await app.tap('Creek');
+    await app.tapButton('Creek');
     expect(await screen.findByText('2 parts · 0 cut-outs')).toBeVisible();
     await app.user.press(screen.getByRole('radio', {name: 'Skipped passes'}));
     await screen.findByText('1 part · 0 cut-outs');
-    await app.tap('Name the field');
-    await app.tap('Save');
+    await app.tapButton('Name the field');
+    await app.tapButton('Save');
 
     await screen.findByRole('button', {name: 'Boundary'});
     expect(await app.services.fields.listFields()).toMatchObject([

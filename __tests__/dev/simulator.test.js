@@ -53,8 +53,8 @@ test('stopping and resuming skips no fix of a track', () => {
     simulator.playTrack('Track', TRACK);
     jest.advanceTimersByTime(10500);
 
-    simulator.stop();
-    simulator.resume();
+    simulator.stopVehicle();
+    simulator.resumeDrive();
     jest.advanceTimersByTime(100000);
 
     expect(fixes.filter(fix => fix.speedMps > 0).map(fix => fix.lat)).toEqual(
@@ -73,7 +73,7 @@ test('the vehicle parks at the end of a track', () => {
 
 test('steering turns the vehicle clockwise', () => {
     const {simulator, fixes} = startSimulator();
-    simulator.steer(90);
+    simulator.steerVehicle(90);
 
     jest.advanceTimersByTime(2000);
 

@@ -37,9 +37,9 @@ describe('a new field', () => {
     });
 
     test('needs a name', async () => {
-        const {tap} = await renderNewField();
+        const {tapButton} = await renderNewField();
 
-        await tap('Save');
+        await tapButton('Save');
 
         expect(
             await screen.findByText('Enter a name for the field')
@@ -47,13 +47,15 @@ describe('a new field', () => {
     });
 
     test('can be saved again after a full disk', async () => {
-        const {adapters, services, tap} = await renderNewField({name: 'Creek'});
+        const {adapters, services, tapButton} = await renderNewField({
+            name: 'Creek'
+        });
         adapters.sqlDriver.setDiskFull(true);
-        await tap('Save');
+        await tapButton('Save');
         await screen.findByText(/out of storage/);
         adapters.sqlDriver.setDiskFull(false);
 
-        await tap('Save');
+        await tapButton('Save');
 
         await waitFor(() =>
             expect(listRouteNames()).toEqual(['Home', 'Field'])
@@ -62,9 +64,9 @@ describe('a new field', () => {
     });
 
     test('is not dropped without a question when no earlier screen holds its boundary', async () => {
-        const {tap} = await renderNewField();
+        const {tapButton} = await renderNewField();
 
-        await tap('Back');
+        await tapButton('Back');
 
         expect(
             await screen.findByText('Discard your changes?')
@@ -74,13 +76,15 @@ describe('a new field', () => {
 
 describe('an edit', () => {
     test('keeps what another device changed meanwhile', async () => {
-        const {services, field, tap} = await renderFieldRoute('FieldForm');
+        const {services, field, tapButton} = await renderFieldRoute(
+            'FieldForm'
+        );
         await typeName('Home');
         await act(() =>
             services.fields.updateField(field.id, {notes: 'Tablet'})
         );
 
-        await tap('Save');
+        await tapButton('Save');
 
         await waitFor(() => expect(listRouteNames()).toEqual(['Home']));
         expect(await services.fields.getField(field.id)).toMatchObject({
@@ -90,11 +94,13 @@ describe('an edit', () => {
     });
 
     test('of a field that was deleted meanwhile says so and keeps the text', async () => {
-        const {services, field, tap} = await renderFieldRoute('FieldForm');
+        const {services, field, tapButton} = await renderFieldRoute(
+            'FieldForm'
+        );
         await typeName('Home');
         await act(() => services.fields.deleteField(field.id));
 
-        await tap('Save');
+        await tapButton('Save');
 
         await screen.findByText('This field was deleted on another device.');
         expect(screen.getByLabelText('Field name')).toHaveDisplayValue('Home');

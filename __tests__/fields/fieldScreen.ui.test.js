@@ -13,8 +13,8 @@ const createRock = ({services}, field) =>
         ...getFarmPosition(50, 50)
     });
 
-async function confirmDeletion({tap, user}) {
-    await tap('Delete');
+async function confirmDeletion({tapButton, user}) {
+    await tapButton('Delete');
     await screen.findByRole('button', {name: 'Cancel'});
     await user.press(screen.getAllByRole('button', {name: 'Delete'}).at(-1));
 }
@@ -31,9 +31,9 @@ test('a job shows its products and its share of the field', async () => {
 });
 
 test('New job here opens the form with the field', async () => {
-    const {tap, field} = await renderFieldRoute('Field');
+    const {tapButton, field} = await renderFieldRoute('Field');
 
-    await tap('New job here');
+    await tapButton('New job here');
 
     expect(getRoute()).toMatchObject({
         name: 'JobForm',
@@ -43,7 +43,7 @@ test('New job here opens the form with the field', async () => {
 
 test('deleting a job that was opened from its field returns to the field', async () => {
     const app = await renderFieldRoute('Field', recordFieldJob);
-    await app.tap('Burndown');
+    await app.tapButton('Burndown');
     await screen.findByText('Overlap');
 
     await confirmDeletion(app);
@@ -59,17 +59,17 @@ describe('earlier jobs', () => {
             await recordFieldJob(application, null, {name: 'Burndown'});
             await recordFieldJob(application, null, {name: 'Post spray'});
         });
-        await app.tap('2 earlier jobs lie inside');
+        await app.tapButton('2 earlier jobs lie inside');
         return app;
     }
 
     test('only the chosen ones are attached', async () => {
-        const {services, field, tap, user} = await openOffer();
+        const {services, field, tapButton, user} = await openOffer();
         await user.press(
             await screen.findByRole('checkbox', {name: 'Burndown'})
         );
 
-        await tap('Attach 1 job');
+        await tapButton('Attach 1 job');
 
         await screen.findByText(/of the field/);
         expect(await services.jobs.listJobsOfField(field.id)).toMatchObject([
@@ -78,10 +78,10 @@ describe('earlier jobs', () => {
     });
 
     test('a full disk attaches none and says why', async () => {
-        const {adapters, services, field, tap} = await openOffer();
+        const {adapters, services, field, tapButton} = await openOffer();
         adapters.sqlDriver.setDiskFull(true);
 
-        await tap('Attach 2 jobs');
+        await tapButton('Attach 2 jobs');
 
         await screen.findByText(/out of storage/);
         expect(await services.jobs.listJobsOfField(field.id)).toEqual([]);
@@ -118,10 +118,10 @@ describe('deletion', () => {
     });
 
     test('on another device replaces the screen', async () => {
-        const {services, field, tap} = await renderFieldRoute('Field');
+        const {services, field, tapButton} = await renderFieldRoute('Field');
 
         await act(() => services.fields.deleteField(field.id));
-        await tap('Back to your fields');
+        await tapButton('Back to your fields');
 
         expect(getRoute().name).toBe('Fields');
     });
@@ -130,43 +130,43 @@ describe('deletion', () => {
 describe('a flag', () => {
     async function openRock() {
         const app = await renderFieldRoute('FieldFlags', createRock);
-        await app.tap('1. Rock');
+        await app.tapButton('1. Rock');
         return app;
     }
 
     test('gets a note and another type later', async () => {
-        const {tap, user} = await openRock();
+        const {tapButton, user} = await openRock();
         await user.press(await screen.findByRole('radio', {name: 'Wet spot'}));
         await fireEvent.changeText(
             screen.getByLabelText('Note'),
             'Tile blowout'
         );
 
-        await tap('Save');
+        await tapButton('Save');
 
         expect(await screen.findByText('1. Wet spot')).toBeOnTheScreen();
         expect(screen.getByText(/· Tile blowout/)).toBeOnTheScreen();
     });
 
     test('keeps its typed note when the disk is full', async () => {
-        const {adapters, tap} = await openRock();
+        const {adapters, tapButton} = await openRock();
         await fireEvent.changeText(
             await screen.findByLabelText('Note'),
             'Large'
         );
         adapters.sqlDriver.setDiskFull(true);
 
-        await tap('Save');
+        await tapButton('Save');
 
         await screen.findByText(/out of storage/);
         expect(screen.getByLabelText('Note')).toHaveDisplayValue('Large');
     });
 
     test('is deleted after a prompt', async () => {
-        const {tap} = await openRock();
+        const {tapButton} = await openRock();
 
-        await tap('Delete');
-        await tap('Delete flag');
+        await tapButton('Delete');
+        await tapButton('Delete flag');
 
         expect(await screen.findByText('No flags yet')).toBeOnTheScreen();
     });

@@ -20,8 +20,8 @@ async function createGroupAndFarField(application) {
     });
 }
 
-const reportPosition = ({adapters, drive}, accuracyM) =>
-    drive([
+const reportPosition = ({adapters, deliverFixes}, accuracyM) =>
+    deliverFixes([
         {...getFarmPosition(600, 50), t: adapters.clock.getTime(), accuracyM}
     ]);
 
@@ -64,27 +64,27 @@ test('a position that can be a field off names no field', async () => {
 });
 
 test('without location access, a row leads to the settings', async () => {
-    const {adapters, tap} = await renderFieldsTab({
+    const {adapters, tapButton} = await renderFieldsTab({
         prepare(application) {
             application.adapters.permissions.setPermission({access: 'denied'});
             return createTwoFields(application);
         }
     });
 
-    await tap('Location is not allowed');
+    await tapButton('Location is not allowed');
 
     expect(adapters.permissions.openedSettings).toEqual(['app']);
 });
 
 test('a search without a match leads back to all fields', async () => {
-    const {tap} = await renderFieldsTab({prepare: createTwoFields});
-    await tap('Search');
+    const {tapButton} = await renderFieldsTab({prepare: createTwoFields});
+    await tapButton('Search');
     await fireEvent.changeText(
         screen.getByLabelText('Search fields'),
         'barley'
     );
 
-    await tap('Show all fields');
+    await tapButton('Show all fields');
 
     expect(listRowNames()).toEqual(['Home 80', 'Creek']);
 });
@@ -122,27 +122,31 @@ test('restricted entry is marked in the list and on the map until its time', asy
 });
 
 test('on the map, a group of fields zooms in and a name opens its field', async () => {
-    const {tap} = await renderFieldsTab({prepare: createGroupAndFarField});
+    const {tapButton} = await renderFieldsTab({
+        prepare: createGroupAndFarField
+    });
     await layOutMap();
 
-    await tap('On the map: 2 fields');
-    await tap('On the map: Creek');
+    await tapButton('On the map: 2 fields');
+    await tapButton('On the map: Creek');
 
     expect(await screen.findByLabelText('Map of Creek')).toBeOnTheScreen();
 });
 
 test('Zoom out returns to the map before the tap', async () => {
-    const {tap} = await renderFieldsTab({prepare: createGroupAndFarField});
+    const {tapButton} = await renderFieldsTab({
+        prepare: createGroupAndFarField
+    });
     await layOutMap();
-    await tap('On the map: 2 fields');
+    await tapButton('On the map: 2 fields');
 
-    await tap('Zoom out');
+    await tapButton('Zoom out');
 
     expect(screen.getByLabelText('On the map: Far')).toBeOnTheScreen();
 });
 
 test('a restore of fields alone counts them and leads to the tab', async () => {
-    const {tap} = await renderApp({
+    const {tapButton} = await renderApp({
         route: {name: 'SignIn'},
         async prepare(application) {
             const otherDevice = await createSecondDevice(application);
@@ -152,9 +156,9 @@ test('a restore of fields alone counts them and leads to the tab', async () => {
         }
     });
 
-    await tap('Restore jobs');
+    await tapButton('Restore jobs');
     await screen.findByText('2 fields restored');
-    await tap('View fields');
+    await tapButton('View fields');
 
     expect(await screen.findByText('Creek')).toBeOnTheScreen();
 });

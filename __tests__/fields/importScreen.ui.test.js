@@ -13,7 +13,7 @@ const FARM_FILE = createFarmFile([
 async function openFile(file, prepare) {
     const app = await renderApp({prepare, route: {name: 'ImportFields'}});
     app.adapters.filePicker.setNextFile(file);
-    await app.tap('Choose a file');
+    await app.tapButton('Choose a file');
     return app;
 }
 
@@ -24,9 +24,9 @@ test('only the selected fields are imported, with the typed customer', async () 
     await app.user.press(await findRow(/^Creek/));
     await fireEvent.changeText(screen.getByLabelText('Customer'), 'Olson');
 
-    await app.tap('Import 1 field');
+    await app.tapButton('Import 1 field');
     await screen.findByText('1 field added');
-    await app.tap('View fields');
+    await app.tapButton('View fields');
 
     await screen.findByRole('button', {name: /^Home 80/});
     expect(await app.services.fields.listFields()).toMatchObject([
@@ -37,14 +37,14 @@ test('only the selected fields are imported, with the typed customer', async () 
 test('Select all takes only the fields that match the search', async () => {
     const app = await openFile(FARM_FILE);
     await findRow(/^Creek/);
-    await app.tap('Select none');
-    await app.tap('Search');
+    await app.tapButton('Select none');
+    await app.tapButton('Search');
     await fireEvent.changeText(
         screen.getByLabelText('Search this file'),
         'cree'
     );
 
-    await app.tap('Select all');
+    await app.tapButton('Select all');
 
     expect(screen.getByText('1 of 2 selected')).toBeOnTheScreen();
     expect(await findRow(/^Creek/)).toBeChecked();
@@ -56,8 +56,8 @@ test('Select all leaves a boundary that the user made', async () => {
     );
     await findRow(/^Creek/);
 
-    await app.tap('Select none');
-    await app.tap('Select all');
+    await app.tapButton('Select none');
+    await app.tapButton('Select all');
 
     expect(
         await findRow(/Replaces your own boundary of Home 80/)
@@ -78,11 +78,11 @@ test('a full disk keeps the selection for another try', async () => {
     await app.user.press(await findRow(/^Creek/));
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     app.adapters.sqlDriver.setDiskFull(true);
-    await app.tap('Import 1 field');
+    await app.tapButton('Import 1 field');
     await screen.findByText(/out of storage/);
     app.adapters.sqlDriver.setDiskFull(false);
 
-    await app.tap('Import 1 field');
+    await app.tapButton('Import 1 field');
 
     await screen.findByText('1 field added');
     expect(await listNames(app)).toEqual(['Home 80']);
@@ -97,9 +97,9 @@ test('Cancel leaves a stalled download at once, and its late result is dropped',
         })
     );
     app.adapters.filePicker.setNextFile(FARM_FILE);
-    await app.tap('Choose a file');
+    await app.tapButton('Choose a file');
 
-    await app.tap('Cancel');
+    await app.tapButton('Cancel');
     await act(async () => finishPreview([]));
 
     expect(screen.getByText('Bring in your boundaries')).toBeOnTheScreen();

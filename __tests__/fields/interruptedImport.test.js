@@ -1,4 +1,4 @@
-import {relaunch} from '../support/cloud';
+import {relaunchApplication} from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
 import {listNames, previewFile} from '../support/fieldImport';
 import {createFarmFile} from '../support/fields';
@@ -66,8 +66,8 @@ test.each([
         saveItems();
         await processDeath;
 
-        expect(await listNames(await relaunch(application))).toHaveLength(
-            fieldCount
-        );
+        expect(
+            await listNames(await relaunchApplication(application))
+        ).toHaveLength(fieldCount);
     }
 );

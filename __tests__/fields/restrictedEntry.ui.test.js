@@ -60,7 +60,7 @@ test('a device in another time zone shows the time at the field, with its offset
 });
 
 test('a recording marks its field on an open screen by the next minute', async () => {
-    const {adapters, services, drive} = await renderFieldRoute(
+    const {adapters, services, deliverFixes} = await renderFieldRoute(
         'Field',
         async ({services: {jobs, recorder}}, field) => {
             const job = await jobs.createJob(
@@ -70,7 +70,7 @@ test('a recording marks its field on an open screen by the next minute', async (
             await recorder.startRecording(job.id);
         }
     );
-    await drive(
+    await deliverFixes(
         generateStraightDrive({
             origin: getFarmPosition(0, 100),
             headingDeg: 90,

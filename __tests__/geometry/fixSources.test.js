@@ -6,7 +6,7 @@ import {
     countSegments,
     DRIVE,
     getAreaM2,
-    stampInBursts,
+    applyBurstTimestamps,
     withMembers
 } from '../support/faultyDrives';
 
@@ -83,7 +83,7 @@ describe('bursts stamped on arrival', () => {
                 rateHz
             });
             expectWithin(
-                getAreaM2(stampInBursts(fixes, burstSize, stepMs)),
+                getAreaM2(applyBurstTimestamps(fixes, burstSize, stepMs)),
                 speedMps * 600,
                 speedMps
             );
@@ -92,7 +92,7 @@ describe('bursts stamped on arrival', () => {
 
     test('lose nothing without a reported speed', () => {
         const fixes = withMembers(DRIVE, {speedMps: null, headingDeg: null});
-        expectWithin(getAreaM2(stampInBursts(fixes, 3)), 4000, 2);
+        expectWithin(getAreaM2(applyBurstTimestamps(fixes, 3)), 4000, 2);
     });
 
     test("lose no fix when a phone's accuracy varies", () => {
@@ -100,7 +100,9 @@ describe('bursts stamped on arrival', () => {
             ...fix,
             accuracyM: index % 2 ? 6 : 3
         }));
-        expect(filterFixes(stampInBursts(fixes, 3))).toHaveLength(DRIVE.length);
+        expect(filterFixes(applyBurstTimestamps(fixes, 3))).toHaveLength(
+            DRIVE.length
+        );
     });
 
     test('lose nothing when there is only one', () => {
@@ -112,7 +114,9 @@ describe('bursts stamped on arrival', () => {
     });
 
     test('become points with rising times', () => {
-        const times = filterFixes(stampInBursts(DRIVE, 3, 0)).map(({t}) => t);
+        const times = filterFixes(applyBurstTimestamps(DRIVE, 3, 0)).map(
+            ({t}) => t
+        );
         expect(times.slice(1).every((t, index) => t > times[index])).toBe(true);
     });
 });

@@ -14,14 +14,14 @@ const MOUNTED = {rearOffsetM: 10, sideOffsetM: 5};
 const TOWED = {rearOffsetM: 12, isTowed: true};
 const EAST_SIDE = [[createBox(0, -100, 100, 500)]];
 
-const cover = (implement, points, boundary) =>
+const coverWithImplement = (implement, points, boundary) =>
     coverPoints({widthM: WIDTH_M, implement, boundary}, points);
 
 const expectPosition = (position, x, y) =>
     expect(getDistanceM(position, toPosition(x, y))).toBeLessThan(0.1);
 
 test('a mounted implement paints behind and to the right of the antenna', () => {
-    const coverage = cover(MOUNTED, generateShuttle(0, 100), [
+    const coverage = coverWithImplement(MOUNTED, generateShuttle(0, 100), [
         [createBox(3, -10, 7, 90)]
     ]);
 
@@ -35,7 +35,7 @@ test('locateImplement agrees with the paint', () => {
     const points = generateShuttle(0, 100);
 
     expectPosition(locateImplement(points.at(-1), MOUNTED), 5, 90);
-    expectPosition(cover(MOUNTED, points).getBoom(), 5, 90);
+    expectPosition(coverWithImplement(MOUNTED, points).getBoom(), 5, 90);
 });
 
 test.each([0.5, 10])('a trailer tracks inside a circle at %d Hz', rateHz => {
@@ -48,7 +48,7 @@ test.each([0.5, 10])('a trailer tracks inside a circle at %d Hz', rateHz => {
         })
     );
 
-    const boom = cover(TOWED, points).getBoom();
+    const boom = coverWithImplement(TOWED, points).getBoom();
 
     expectWithin(
         getDistanceM(boom, toPosition(0, 0)),
@@ -71,7 +71,7 @@ test('a trailer keeps its angle across a pause in a turn', () => {
     );
 
     const booms = [points, pausedPoints].map(list =>
-        cover(TOWED, list).getBoom()
+        coverWithImplement(TOWED, list).getBoom()
     );
 
     expect(getDistanceM(...booms)).toBeLessThan(0.3);
@@ -86,7 +86,7 @@ test('a trailer starts straight behind after a long gap', () => {
         ])
     ];
 
-    expectPosition(cover(TOWED, points).getBoom(), 22, 80);
+    expectPosition(coverWithImplement(TOWED, points).getBoom(), 22, 80);
 });
 
 describe.each([
@@ -94,7 +94,10 @@ describe.each([
     ['towed', {...MOUNTED, isTowed: true}]
 ])('a %s implement', (description, implement) => {
     test('stays behind while the machine backs up', () => {
-        const boom = cover(implement, generateShuttle(0, 100, 70)).getBoom();
+        const boom = coverWithImplement(
+            implement,
+            generateShuttle(0, 100, 70)
+        ).getBoom();
 
         expectPosition(boom, 5, 60);
         expect(boom.isReversing).toBe(true);
@@ -104,7 +107,7 @@ describe.each([
         ['backing up', [0, 100, 40, 200], 200],
         ['a start in reverse', [20, 0, 200], 200]
     ])('stays on its side through %s', (drive, ys, lengthM) => {
-        const totals = cover(
+        const totals = coverWithImplement(
             implement,
             generateShuttle(...ys),
             EAST_SIDE
@@ -115,7 +118,7 @@ describe.each([
     });
 
     test('changes side for the whole way back after a turn on the spot', () => {
-        const totals = cover(
+        const totals = coverWithImplement(
             implement,
             generateShuttle(0, 200, 0),
             EAST_SIDE
@@ -136,7 +139,7 @@ test("a phone's jitter does not swing a long implement into overlap", () => {
         ).map(fix => ({...fix, headingDeg: null}))
     );
 
-    const {areaM2, overlapM2} = cover(MOUNTED, points).getTotals();
+    const {areaM2, overlapM2} = coverWithImplement(MOUNTED, points).getTotals();
 
     expectWithin(areaM2 + overlapM2, 400 * WIDTH_M, 32);
 });

@@ -34,8 +34,11 @@ describe.each([
 });
 
 test('unproject inverts project far from the origin', () => {
-    const {project, unproject} = createProjection({lat: 55, lon: 10});
-    const {x, y} = project(unproject({x: 120000, y: -90000}));
+    const {projectPosition, unprojectPoint} = createProjection({
+        lat: 55,
+        lon: 10
+    });
+    const {x, y} = projectPosition(unprojectPoint({x: 120000, y: -90000}));
     expect(x).toBeCloseTo(120000, 4);
     expect(y).toBeCloseTo(-90000, 4);
 });

@@ -28,10 +28,10 @@ function generateStop(fix, seed) {
         rateHz: 1,
         seed
     });
-    const {unproject} = createProjection(fix);
+    const {unprojectPoint} = createProjection(fix);
     return Array.from({length: 600}, () => ({
         ...fix,
-        ...unproject(getError()),
+        ...unprojectPoint(getError()),
         speedMps: 0
     }));
 }
@@ -177,14 +177,16 @@ test.each([
 ])(
     'a stop of 20 minutes with jitter and no reported speed adds under 1.5%% (accuracy %p, seed %d)',
     (accuracyM, seed) => {
-        const {unproject} = createProjection(DRIVE[49]);
+        const {unprojectPoint} = createProjection(DRIVE[49]);
         const getError = createPositionNoise({
             noiseM: 1.5,
             jitterM: 0.5,
             rateHz: 1,
             seed
         });
-        const stop = Array.from({length: 1200}, () => unproject(getError()));
+        const stop = Array.from({length: 1200}, () =>
+            unprojectPoint(getError())
+        );
         const fixes = withMembers(
             joinDrives(DRIVE.slice(0, 50), stop, DRIVE.slice(50)),
             {accuracyM, speedMps: null, headingDeg: null}
@@ -217,7 +219,7 @@ test.each([
 ])(
     'a jump %s during a stop with unknown speed keeps no point',
     (_, offsets) => {
-        const {unproject} = createProjection(DRIVE[49]);
+        const {unprojectPoint} = createProjection(DRIVE[49]);
         const stop = Array(30).fill(DRIVE[49]);
         const countPoints = jump =>
             filterFixes(
@@ -234,7 +236,7 @@ test.each([
             ).length;
         const jump = toWaypoints(offsets).map(offset => ({
             ...DRIVE[49],
-            ...unproject(offset)
+            ...unprojectPoint(offset)
         }));
         expect(countPoints(jump)).toBe(countPoints([]));
     }

@@ -182,7 +182,7 @@ test.each([
 
 test('a search finds no more samples on lap 200 than on lap 50', () => {
     const points = generateCircleDrive({radiusM: 100, speedMps: 11});
-    const sampler = createSampler(createProjection(points[0]).project);
+    const sampler = createSampler(createProjection(points[0]).projectPosition);
     const grid = createSampleGrid(40);
     const matchCounts = Array.from({length: 200}, () =>
         points.map(sampler.addPoint).reduce((count, sample) => {

@@ -132,9 +132,9 @@ describe('between A and B', () => {
 
     async function driveFromA(kind, fixes) {
         const services = await launchRecording();
-        await services.drive(fixes.slice(0, 1));
+        await services.deliverFixes(fixes.slice(0, 1));
         await services.lineDraft.startDraft(services.jobId, kind);
-        await services.drive(fixes.slice(1));
+        await services.deliverFixes(fixes.slice(1));
         await services.lineDraft.waitUntilIdle();
         return services;
     }
@@ -142,7 +142,7 @@ describe('between A and B', () => {
     async function resumeAfterDeath(services, fixes) {
         const relaunched = await relaunchTestServices(services);
         await relaunched.recorder.startRecording(services.jobId);
-        await relaunched.drive(fixes);
+        await relaunched.deliverFixes(fixes);
         return relaunched;
     }
 
@@ -173,7 +173,7 @@ describe('between A and B', () => {
 
     test('an arc that is too short can be driven on', async () => {
         const fixes = generateDrive(createArc({radiusM: 100, sweptDeg: 120}));
-        const {lineDraft, drive} = await driveFromA(
+        const {lineDraft, deliverFixes} = await driveFromA(
             'circle',
             fixes.slice(0, 12)
         );
@@ -181,7 +181,7 @@ describe('between A and B', () => {
             code: 'arcTooShort'
         });
 
-        await drive(fixes.slice(12));
+        await deliverFixes(fixes.slice(12));
 
         expect(await lineDraft.finishDraft()).toMatchObject({
             name: 'Pivot circle'

@@ -6,7 +6,7 @@ import RELEASED_DOCUMENT from '../fixtures/backups/1.0.0.json';
 import {
     createSecondDevice,
     createSignedInDevice,
-    relaunch,
+    relaunchApplication,
     waitForCloud
 } from '../support/cloud';
 import {launchTestServices} from '../support/recordingServices';
@@ -70,7 +70,7 @@ test('a migrated line that is deleted stays deleted', async () => {
 
     await device.services.guidanceLines.deleteLine(line.id);
 
-    expect(await listLines(await relaunch(device))).toEqual([]);
+    expect(await listLines(await relaunchApplication(device))).toEqual([]);
 });
 
 test('two devices that each migrate the line end with one, under the name that either gave it', async () => {

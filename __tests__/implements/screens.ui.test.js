@@ -74,7 +74,7 @@ describe('the editor', () => {
         jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
         app.adapters.sqlDriver.setDiskFull(true);
 
-        await app.tap('Save');
+        await app.tapButton('Save');
 
         await screen.findByText(/out of storage/);
         expect(getField('Width')).toHaveDisplayValue('60');
@@ -88,7 +88,7 @@ describe('the editor', () => {
             app.services.implements.deleteImplement(app.prepared.id)
         );
 
-        await app.tap('Save');
+        await app.tapButton('Save');
         await waitUntilClosed('Implement name');
 
         expect(await app.services.implements.listImplements()).toMatchObject([
@@ -99,7 +99,7 @@ describe('the editor', () => {
     test('Delete asks first, and then closes the editor', async () => {
         const app = await renderEditor();
 
-        await app.tap('Delete');
+        await app.tapButton('Delete');
         await app.user.press(getButton('Delete'));
         await waitUntilClosed('Implement name');
 
@@ -123,12 +123,12 @@ describe('New Job', () => {
     test('takes a returning user in a known field to recording in three taps', async () => {
         const app = await renderApp({prepare});
 
-        await app.tap('New Job');
+        await app.tapButton('New Job');
         await screen.findByLabelText('Job name');
-        await app.drive(generateStraightDrive({lengthM: 40}).slice(-1));
+        await app.deliverFixes(generateStraightDrive({lengthM: 40}).slice(-1));
         await screen.findByText(/You are in this field/);
-        await app.tap('Save');
-        await app.tap('Start');
+        await app.tapButton('Save');
+        await app.tapButton('Start');
 
         expect(await app.services.jobs.listJobs()).toMatchObject([
             {status: 'recording', implementId: app.prepared.implement.id}
@@ -160,9 +160,9 @@ describe('Job Detail', () => {
             route: job => ({name: 'JobDetail', params: {jobId: job.id}})
         });
 
-        await app.tap('Save as a mix');
+        await app.tapButton('Save as a mix');
         await fillFields({'Mix name': 'Topdress'});
-        await app.tap('Save');
+        await app.tapButton('Save');
 
         await screen.findByText('Saved as the mix “Topdress”');
         expect(await app.services.mixes.listMixes()).toMatchObject([
@@ -176,8 +176,8 @@ describe('Job Detail', () => {
             /ac were turns over covered ground. Was the boom off there\?/
         );
 
-        await app.tap('Yes');
-        await app.tap('Remember for Pull-type sprayer');
+        await app.tapButton('Yes');
+        await app.tapButton('Remember for Pull-type sprayer');
 
         await screen.findByText('Used: counted as off over covered ground');
         expect(await app.services.implements.listImplements()).toMatchObject([
@@ -187,9 +187,9 @@ describe('Job Detail', () => {
 
     test('Undo restores the totals, and the offer does not return', async () => {
         const app = await renderImplementJob({drives: REPEATED_DRIVES});
-        await app.tap('Yes');
+        await app.tapButton('Yes');
 
-        await app.tap('Undo');
+        await app.tapButton('Undo');
 
         await waitFor(async () =>
             expect((await readJob(app)).overlapM2).toBe(
@@ -208,8 +208,8 @@ describe('Job Detail', () => {
             })
         );
 
-        await app.tap('Use the new measurements');
-        await app.tap('Recalculate');
+        await app.tapButton('Use the new measurements');
+        await app.tapButton('Recalculate');
 
         await waitFor(async () =>
             expect((await readJob(app)).areaM2).toBeCloseTo(job.areaM2 / 2, -1)

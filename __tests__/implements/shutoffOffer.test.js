@@ -3,7 +3,7 @@ import {SHUTOFF_OFFER_QUERY} from '../../screens/jobDetail/shutoffOffer';
 import {
     createSecondDevice,
     createSignedInDevice,
-    relaunch,
+    relaunchApplication,
     turnOnAutoBackup
 } from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
@@ -45,7 +45,9 @@ describe('the offer of automatic shut-off', () => {
             (await tablet.services.jobs.getJob(job.id)).overlapM2
         ).toBeGreaterThan(0);
         expect(await readOffer(tablet, job)).toBeNull();
-        expect(await readOffer(await relaunch(phone), job)).toBeNull();
+        expect(
+            await readOffer(await relaunchApplication(phone), job)
+        ).toBeNull();
     });
 
     test('process death leaves the answer, the setting and the totals in agreement', () =>

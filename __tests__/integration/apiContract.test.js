@@ -188,7 +188,7 @@ describe.each(BACKENDS)('%s', (backendName, startBackend) => {
 
         test("another user's job behaves as absent", async () => {
             await putJob();
-            const stranger = await signIn();
+            const otherSession = await signIn();
 
             for (const call of [
                 api.getJob,
@@ -196,7 +196,7 @@ describe.each(BACKENDS)('%s', (backendName, startBackend) => {
                 api.createShareLink,
                 api.revokeShareLink
             ]) {
-                await expectRejection(call(stranger, jobId), 'notFound');
+                await expectRejection(call(otherSession, jobId), 'notFound');
             }
         });
     });

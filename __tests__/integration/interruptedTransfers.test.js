@@ -6,7 +6,7 @@ import {
     getBackupState,
     readPortableSnapshot,
     recordSprayJob,
-    relaunch
+    relaunchApplication
 } from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
 
@@ -57,7 +57,9 @@ test('an upload cut in its body stores nothing and completes at the next launch'
         []
     );
 
-    expect(await getBackupState(await relaunch(device), job.id)).toBe('synced');
+    expect(
+        await getBackupState(await relaunchApplication(device), job.id)
+    ).toBe('synced');
 });
 
 test('an upload cut before its response does not conflict with the next edit', async () => {
@@ -97,10 +99,10 @@ test('an upload to a server that is killed in the middle completes after its res
         .catch(error => error);
     await stall;
 
-    await server.kill();
-    await server.restart();
+    await server.killServer();
+    await server.restartServer();
     expect(await outcome).toMatchObject({code: 'unreachable'});
-    const relaunchedDevice = await relaunch(device);
+    const relaunchedDevice = await relaunchApplication(device);
 
     expect(
         await readPortableSnapshot(await restoreOnNewDevice(), job.id)

@@ -191,11 +191,11 @@ test('denied location is named as the cause', async () => {
 });
 
 test('denied location leads to the settings', async () => {
-    const {tap, adapters} = await renderWeatherForm();
+    const {tapButton, adapters} = await renderWeatherForm();
     adapters.permissions.setPermission({access: 'denied'});
-    await tap('Fill weather');
+    await tapButton('Fill weather');
 
-    await tap('Open settings');
+    await tapButton('Open settings');
 
     expect(adapters.permissions.openedSettings).toEqual(['app']);
 });

@@ -18,7 +18,7 @@ import {
     launchTestServices,
     recordPasses,
     relaunchTestServices,
-    silenceErrorLog,
+    suppressErrorLog,
     STRIP_AREA_M2
 } from '../support/recordingServices';
 
@@ -85,13 +85,13 @@ test('applying a changed boundary recalculates the job', async () => {
 test('a field that is set during a pass applies to the whole pass', async () => {
     const services = await launchRecording();
     const fixes = generateStrip();
-    await services.drive(fixes.slice(0, 20));
+    await services.deliverFixes(fixes.slice(0, 20));
 
     await services.jobs.setJobField(
         services.jobId,
         await createStripField(services)
     );
-    await services.drive(fixes.slice(20));
+    await services.deliverFixes(fixes.slice(20));
     await services.recorder.pauseRecording();
 
     expectStrips(getLiveTotals(services, services.jobId), 1);
@@ -119,7 +119,7 @@ test('removing the points outside leaves the covered area as it is', async () =>
 test('a job continues from its checkpoint after its field is deleted', async () => {
     const original = await launchFieldJob();
     await original.fields.deleteField(original.field.id);
-    const errorLog = silenceErrorLog();
+    const errorLog = suppressErrorLog();
     const services = await relaunchTestServices(original);
 
     await recordPasses(services, original.jobId, [generateStrip(1)]);
@@ -139,7 +139,7 @@ test('an imported job continues within its boundary', async () => {
 });
 
 test('a job whose geometry failed keeps its boundary for a later repair', async () => {
-    silenceErrorLog();
+    suppressErrorLog();
     const source = await launchTestServices({
         createCoverage: options => ({
             ...createCoverage(options),

@@ -143,12 +143,12 @@ test('correcting the field moves only the flags that lie in the new one', async 
     const {jobs, flags, jobId, field} = services;
     const otherField = await createStripField(services, {rectangle: {x: 500}});
     const parent = {fieldId: field.id};
-    const staying = await createFlag(services, parent, 0, 10);
+    const unmovedFlag = await createFlag(services, parent, 0, 10);
     const moving = await createFlag(services, parent, 550, 10);
 
     await jobs.setJobField(jobId, otherField);
 
-    expect(listIds(await flags.listFlags(parent))).toEqual([staying.id]);
+    expect(listIds(await flags.listFlags(parent))).toEqual([unmovedFlag.id]);
     expect(listIds(await flags.listFlags({fieldId: otherField.id}))).toEqual([
         moving.id
     ]);

@@ -77,7 +77,7 @@ describe('updateJob', () => {
         const services = await launchRecording();
         const {jobs, adapters, jobId} = services;
         const fixes = generateStrip();
-        await services.drive(fixes.splice(0, 20));
+        await services.deliverFixes(fixes.splice(0, 20));
 
         await jobs.updateJob(
             jobId,
@@ -87,7 +87,7 @@ describe('updateJob', () => {
                     fixes.splice(0, 10).forEach(adapters.geolocation.emitFix)
             }
         );
-        await services.drive(fixes);
+        await services.deliverFixes(fixes);
 
         expectArea(getLiveTotals(services, jobId).areaM2, 2 * STRIP_AREA_M2);
         expect(await countRows(services, 'points')).toBe(STRIP_FIX_COUNT);
@@ -119,10 +119,13 @@ describe('deleteJob', () => {
     });
 
     test('stops the recording of that job', async () => {
-        const {jobs, recorder, adapters, drive, jobId} =
+        const {jobs, recorder, adapters, deliverFixes, jobId} =
             await launchRecording();
 
-        await Promise.all([jobs.deleteJob(jobId), drive(generateStrip())]);
+        await Promise.all([
+            jobs.deleteJob(jobId),
+            deliverFixes(generateStrip())
+        ]);
 
         expect(recorder.getState()).toMatchObject({
             recordingJobId: null,

@@ -162,10 +162,10 @@ test('the live totals follow an edit while the job records', async () => {
     const {jobs, recorder, jobId, first} = services;
     const fixes = generateStrip(2);
     await recorder.startRecording(jobId);
-    await services.drive(fixes.splice(0, 20));
+    await services.deliverFixes(fixes.splice(0, 20));
 
     await jobs.excludePass(jobId, first.id, true);
-    await services.drive(fixes);
+    await services.deliverFixes(fixes);
 
     expectArea(getLiveTotals(services, jobId).areaM2, 2 * STRIP_AREA_M2);
 });

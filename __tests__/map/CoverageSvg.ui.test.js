@@ -17,13 +17,13 @@ const IOWA = {lat: 42, lon: -93.5};
 
 /** A polygon `widthM` by 400 m, with a vertex every 2 m along its east side. */
 function buildStrip(origin, widthM) {
-    const {unproject} = createProjection(origin);
+    const {unprojectPoint} = createProjection(origin);
     const eastSide = Array.from({length: 201}, (_, index) => ({
         x: widthM,
         y: 2 * index
     }));
     const ring = [{x: 0, y: 0}, ...eastSide, {x: 0, y: 400}, {x: 0, y: 0}];
-    return [ring.map(unproject).map(({lat, lon}) => [lon, lat])];
+    return [ring.map(unprojectPoint).map(({lat, lon}) => [lon, lat])];
 }
 
 const buildOutline = (origin = IOWA) => ({

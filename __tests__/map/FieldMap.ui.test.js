@@ -28,8 +28,8 @@ async function renderMap({
             await saveNearestTiles(app.application, savedCenter);
         }
     });
-    await app.tap('Start');
-    await app.drive(FIXES.slice(0, 10));
+    await app.tapButton('Start');
+    await app.deliverFixes(FIXES.slice(0, 10));
     return app;
 }
 
@@ -69,7 +69,7 @@ describe('with a Mapbox token', () => {
     test('the credits lead to their links', async () => {
         const app = await renderMap({adapters});
 
-        await app.tap('Map credits');
+        await app.tapButton('Map credits');
         await app.user.press(
             await screen.findByRole('link', {name: '© OpenStreetMap'})
         );
@@ -185,7 +185,7 @@ test.each([
     const app = await renderMap({savedCenter});
     await setOnline(app, false);
 
-    await app.drive(FIXES.slice(10));
+    await app.deliverFixes(FIXES.slice(10));
 
     expect(screen.getByText('No saved map here')).toBeVisible();
     expect(screen.getByLabelText('0.20 acres')).toBeVisible();
@@ -222,7 +222,7 @@ describe('when the native map does not become ready', () => {
         const app = await renderFallback();
         const previousPaint = getSvgPaint();
 
-        await app.drive(FIXES.slice(10));
+        await app.deliverFixes(FIXES.slice(10));
 
         expect(previousPaint).not.toHaveLength(0);
         expect(getSvgPaint()).not.toEqual(previousPaint);
@@ -235,7 +235,7 @@ describe('when the native map does not become ready', () => {
             screen.getByTestId('svg-map-camera', HIDDEN).props.matrix[5];
         const previousY = getOffsetY();
 
-        await app.drive(FIXES.slice(10));
+        await app.deliverFixes(FIXES.slice(10));
 
         expect(getOffsetY()).toBeGreaterThan(previousY);
     });

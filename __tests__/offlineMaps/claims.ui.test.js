@@ -16,7 +16,7 @@ test('an area with absent tiles says how many, and offers Retry', async () => {
         ++requestCount <= 100 ? TILE_RESPONSE : {statusCode: 404, body: ''}
     );
 
-    await app.tap('Download');
+    await app.tapButton('Download');
     await app.waitForDownload();
 
     expect(screen.getByText(/did not have 5,465 of the tiles/)).toBeVisible();

@@ -192,7 +192,7 @@ describe('when the network is lost during a download', () => {
         stalled: (network, isLost) => network.setStalled(isLost)
     };
 
-    async function loseNetwork(loss, durationMs) {
+    async function disconnectNetwork(loss, durationMs) {
         device.files.setDownloadSource(
             createLimitedSource(50, () => {
                 LOSSES[loss](device.adapters.network, true);
@@ -209,7 +209,7 @@ describe('when the network is lost during a download', () => {
         ['stalled', 8000],
         ['stalled', 300000]
     ])('%s for %d ms, it goes on by itself', async (loss, durationMs) => {
-        await loseNetwork(loss, durationMs);
+        await disconnectNetwork(loss, durationMs);
 
         device.files.setDownloadSource(async () => TILE_RESPONSE);
         LOSSES[loss](device.adapters.network, false);
@@ -221,7 +221,7 @@ describe('when the network is lost during a download', () => {
     });
 
     test('Cancel ends the wait and keeps the tiles', async () => {
-        await loseNetwork('offline', 8000);
+        await disconnectNetwork('offline', 8000);
 
         await Promise.all([
             device.offlineMaps.cancelDownload(),
@@ -234,7 +234,7 @@ describe('when the network is lost during a download', () => {
     });
 
     test('ten minutes without data fail it for the connection', async () => {
-        await loseNetwork('stalled', ALL_RETRIES_MS);
+        await disconnectNetwork('stalled', ALL_RETRIES_MS);
 
         expect(device.getAreas()).toMatchObject([
             {state: 'failed', errorCode: 'offline'}

@@ -26,7 +26,7 @@ const createAreaSaver =
 async function renderStalledDownload() {
     const app = await renderOfflineMaps();
     app.adapters.files.setDownloadSource(createLimitedSource(1, stallRequest));
-    await app.tap('Download');
+    await app.tapButton('Download');
     await screen.findByText('1 of 5,565 tiles');
     return app;
 }
@@ -106,21 +106,21 @@ test('freeing storage in another app enables Download', async () => {
 });
 
 test('without permission the screen links to the settings', async () => {
-    const {adapters, tap} = await renderOfflineMaps({
+    const {adapters, tapButton} = await renderOfflineMaps({
         position: null,
         prepare: application =>
             application.adapters.permissions.setPermission({access: 'denied'})
     });
 
-    await tap('Open settings');
+    await tapButton('Open settings');
 
     expect(adapters.permissions.openedSettings).toEqual(['app']);
 });
 
 test('leaving the screen releases GPS', async () => {
-    const {adapters, tap} = await renderOfflineMaps();
+    const {adapters, tapButton} = await renderOfflineMaps();
 
-    await tap('Back');
+    await tapButton('Back');
 
     expect(adapters.geolocation.getWatchCount()).toBe(0);
 });
@@ -132,9 +132,9 @@ test('a download over 500 MB warns and starts only after a confirmation', async 
     await app.selectOption('Best');
     expect(screen.getByText('Over 500 MB')).toBeOnTheScreen();
 
-    await app.tap('Download');
+    await app.tapButton('Download');
     expect(getAreas(app)).toEqual([]);
-    await app.tap('Start download');
+    await app.tapButton('Start download');
 
     expect(await screen.findByText('0 of 48,251 tiles')).toBeOnTheScreen();
 });
@@ -150,7 +150,7 @@ test('a double tap on Download does not press Cancel', async () => {
 test('a double tap on Cancel does not press Retry', async () => {
     const app = await renderStalledDownload();
 
-    await app.tap('Cancel');
+    await app.tapButton('Cancel');
     await app.tapAgain('Retry');
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
@@ -161,9 +161,9 @@ test('a download goes on behind another screen, and says when it is done', async
     let releaseRequests;
     const response = new Promise(resolve => (releaseRequests = resolve));
     app.adapters.files.setDownloadSource(() => response);
-    await app.tap('Download');
+    await app.tapButton('Download');
 
-    await app.tap('Back');
+    await app.tapButton('Back');
     releaseRequests(TILE_RESPONSE);
     await app.waitForDownload();
 
@@ -182,7 +182,7 @@ test('after process death, Retry completes the download', async () => {
         screen.getByText(/The app closed during the download/)
     ).toBeOnTheScreen();
 
-    await app.tap('Retry');
+    await app.tapButton('Retry');
     await app.waitForDownload();
 
     expect(screen.getByText('This area is saved')).toBeOnTheScreen();
@@ -190,10 +190,10 @@ test('after process death, Retry completes the download', async () => {
 
 test('Retry without a connection says so', async () => {
     const app = await renderStalledDownload();
-    await app.tap('Cancel');
+    await app.tapButton('Cancel');
     await act(async () => app.adapters.network.setOnline(false));
 
-    await app.tap('Retry');
+    await app.tapButton('Retry');
 
     expect(
         await screen.findByText(/^No connection\. Connect/)
@@ -215,8 +215,8 @@ describe('a saved area', () => {
     test('stays when its delete prompt is declined', async () => {
         const app = await renderSavedArea();
 
-        await app.tap('Delete 10 mi area');
-        await app.tap('Keep it');
+        await app.tapButton('Delete 10 mi area');
+        await app.tapButton('Keep it');
 
         expect(getAreas(app)).toHaveLength(1);
     });
@@ -224,8 +224,8 @@ describe('a saved area', () => {
     test('is deleted after the prompt', async () => {
         const app = await renderSavedArea();
 
-        await app.tap('Delete 10 mi area');
-        await app.tap('Delete area');
+        await app.tapButton('Delete 10 mi area');
+        await app.tapButton('Delete area');
         await app.waitForDownload();
 
         expect(screen.getByText('No saved areas yet')).toBeOnTheScreen();

@@ -52,8 +52,8 @@ describe('Job Detail', () => {
         await app.user.press(
             await screen.findByRole('button', {name: /Start: 6 mph/})
         );
-        await app.tap('Remove this reading');
-        await app.tap('Remove');
+        await app.tapButton('Remove this reading');
+        await app.tapButton('Remove');
 
         await waitFor(async () => expect(await readReadings(app)).toEqual([]));
     });
@@ -61,9 +61,9 @@ describe('Job Detail', () => {
     test('a stray tap does not remove a reading', async () => {
         const app = await renderJobDetail(FULL_DETAILS);
 
-        await app.tap(/Start: 6 mph/);
-        await app.tap('Remove this reading');
-        await app.tap('Keep');
+        await app.tapButton(/Start: 6 mph/);
+        await app.tapButton('Remove this reading');
+        await app.tapButton('Keep');
 
         expect(await readReadings(app)).toEqual([createReading()]);
     });
@@ -72,7 +72,7 @@ describe('Job Detail', () => {
 describe("a stored reading's time", () => {
     async function openReading(weatherReadings) {
         const app = await renderJobDetail({weatherReadings});
-        await app.tap(/Start: 6 mph/);
+        await app.tapButton(/Start: 6 mph/);
         return app;
     }
 

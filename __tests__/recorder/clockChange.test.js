@@ -9,11 +9,12 @@ import {
 const HOUR_MS = 3600000;
 
 async function recordAcrossClockChange(shiftMs) {
-    const {jobs, recorder, adapters, drive, jobId} = await launchRecording();
+    const {jobs, recorder, adapters, deliverFixes, jobId} =
+        await launchRecording();
     for (const [index, fix] of generateStrip().entries()) {
         const t = fix.t + (index > 25 ? shiftMs : 0);
         adapters.clock.setTime(t);
-        await drive([{...fix, t}]);
+        await deliverFixes([{...fix, t}]);
     }
     await recorder.finishJob(jobId);
     return jobs.readJobSnapshot(jobId);
@@ -50,12 +51,12 @@ test.each([
 ])(
     'a receiver whose date is %s records on the date of the device',
     async (_, shiftMs) => {
-        const {jobs, recorder, adapters, drive, jobId} =
+        const {jobs, recorder, adapters, deliverFixes, jobId} =
             await launchRecording();
         const fixes = generateStrip();
         adapters.clock.setTime(fixes[0].t);
 
-        await drive(fixes.map(fix => ({...fix, t: fix.t + shiftMs})));
+        await deliverFixes(fixes.map(fix => ({...fix, t: fix.t + shiftMs})));
         await recorder.finishJob(jobId);
 
         const {passes} = await jobs.readJobSnapshot(jobId);

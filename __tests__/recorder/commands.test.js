@@ -21,7 +21,7 @@ describe('recording', () => {
     test('commits each kept fix as it arrives', async () => {
         const services = await launchRecording();
 
-        await services.drive(generateStrip().slice(0, 3));
+        await services.deliverFixes(generateStrip().slice(0, 3));
 
         expect(await countRows(services, 'points')).toBe(3);
     });
@@ -32,7 +32,7 @@ describe('recording', () => {
         const paintListener = jest.fn();
         coverage.subscribeToPaint(paintListener);
 
-        await services.drive(generateStrip());
+        await services.deliverFixes(generateStrip());
 
         expectArea(getLiveTotals(services, jobId).areaM2, STRIP_AREA_M2);
         expect(paintListener).toHaveBeenCalled();
@@ -40,8 +40,8 @@ describe('recording', () => {
     });
 
     test('returns the same paint until a point is added', async () => {
-        const {coverage, drive, jobId} = await launchRecording();
-        await drive(generateStrip());
+        const {coverage, deliverFixes, jobId} = await launchRecording();
+        await deliverFixes(generateStrip());
 
         expect(coverage.getPaint(jobId)).toBe(coverage.getPaint(jobId));
     });
@@ -52,7 +52,7 @@ describe('recording', () => {
             await services.coverage.openJob(await createJobId(services));
         }
 
-        await services.drive(generateStrip());
+        await services.deliverFixes(generateStrip());
 
         expectArea(
             getLiveTotals(services, services.jobId).areaM2,
@@ -107,7 +107,7 @@ describe('pauseRecording', () => {
         const services = await launchRecording();
 
         await services.recorder.pauseRecording();
-        await services.drive(generateStrip());
+        await services.deliverFixes(generateStrip());
 
         expect(await countRows(services, 'points')).toBe(0);
     });
@@ -151,9 +151,10 @@ describe('pauseRecording', () => {
     });
 
     test('marks the resume point where the paint ends', async () => {
-        const {coverage, recorder, drive, jobId} = await launchRecording();
+        const {coverage, recorder, deliverFixes, jobId} =
+            await launchRecording();
         const fixes = generateStrip().map(fix => ({...fix, headingDeg: null}));
-        await drive(fixes);
+        await deliverFixes(fixes);
 
         await recorder.pauseRecording();
 
@@ -177,8 +178,8 @@ describe('pauseRecording', () => {
 
 describe('finishJob', () => {
     test('ends a recording with its totals and thumbnail', async () => {
-        const {jobs, recorder, drive, jobId} = await launchRecording();
-        await drive(generateStrip());
+        const {jobs, recorder, deliverFixes, jobId} = await launchRecording();
+        await deliverFixes(generateStrip());
 
         await recorder.finishJob(jobId);
 
@@ -269,7 +270,7 @@ describe('limits', () => {
         const {jobs, recorder, jobId} = services;
         await recorder.startRecording(jobId);
 
-        await services.drive(generateStrip(1));
+        await services.deliverFixes(generateStrip(1));
 
         expect(await jobs.getJob(jobId)).toMatchObject({
             status: 'paused',

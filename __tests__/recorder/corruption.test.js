@@ -5,11 +5,11 @@ import {
     launchFinished,
     launchRecording,
     relaunchTestServices,
-    silenceErrorLog
+    suppressErrorLog
 } from '../support/recordingServices';
 
 beforeEach(() => {
-    silenceErrorLog();
+    suppressErrorLog();
 });
 
 async function relaunchCorrupted(sql) {
@@ -51,7 +51,7 @@ test.each([
 });
 
 test('a checkpoint of an older format is rebuilt without a logged error', async () => {
-    const errorLog = silenceErrorLog().mockClear();
+    const errorLog = suppressErrorLog().mockClear();
     const services = await relaunchCorrupted(
         `UPDATE coverage_records SET value = '{"version":1,"widthM":10,"checksum":0}' WHERE key = 'manifest'`
     );
@@ -98,8 +98,8 @@ test('corrupt products do not hide the job from the list', async () => {
 });
 
 test('a width edit during an outline build is not taken for corruption', async () => {
-    const {jobs, coverage, drive, jobId} = await launchRecording();
-    await drive(generateStrip());
+    const {jobs, coverage, deliverFixes, jobId} = await launchRecording();
+    await deliverFixes(generateStrip());
 
     for (let delayCount = 0; delayCount < 10; delayCount += 1) {
         const edit = jobs.updateJob(jobId, {widthM: 11 + delayCount});

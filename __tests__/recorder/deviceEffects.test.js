@@ -3,7 +3,7 @@ import {
     generateStrip,
     launchTestServices,
     launchRecording,
-    silenceErrorLog
+    suppressErrorLog
 } from '../support/recordingServices';
 
 const listNoticeCodes = ({recorder}) =>
@@ -75,7 +75,7 @@ describe('the background service', () => {
     });
 
     test('failing to start raises a notice, and recording goes on', async () => {
-        silenceErrorLog();
+        suppressErrorLog();
         const backgroundService = {
             startService: () => Promise.reject(new Error('not allowed'))
         };
@@ -92,7 +92,7 @@ describe('the background service', () => {
 describe('the receiver notice', () => {
     async function recordAccuracies(getAccuracyM) {
         const services = await launchRecording();
-        await services.drive(
+        await services.deliverFixes(
             generateStrip().map((fix, index) => ({
                 ...fix,
                 accuracyM: getAccuracyM(index)
@@ -120,7 +120,7 @@ describe('the receiver notice', () => {
         await services.recorder.pauseRecording();
 
         await services.recorder.startRecording(services.jobId);
-        await services.drive(generateStrip(1, {accuracyM: 4}));
+        await services.deliverFixes(generateStrip(1, {accuracyM: 4}));
 
         expect(listNoticeCodes(services)).toEqual(['receiverLost']);
     });
@@ -128,7 +128,7 @@ describe('the receiver notice', () => {
     test('clears when the receiver returns', async () => {
         const services = await recordAccuracies(index => (index < 5 ? 0.5 : 4));
 
-        await services.drive(generateStrip(1, {accuracyM: 0.5}));
+        await services.deliverFixes(generateStrip(1, {accuracyM: 0.5}));
 
         expect(listNoticeCodes(services)).toEqual([]);
     });
@@ -138,7 +138,7 @@ describe('the receiver notice', () => {
         const [notice] = services.recorder.getState().notices;
 
         services.recorder.dismissNotice(notice.id);
-        await services.drive(generateStrip(1, {accuracyM: 4}));
+        await services.deliverFixes(generateStrip(1, {accuracyM: 4}));
 
         expect(listNoticeCodes(services)).toEqual([]);
     });

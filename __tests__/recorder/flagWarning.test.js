@@ -33,7 +33,7 @@ test.each([
 ])('a flag %d m to the right is announced at the %s', async (x, side) => {
     const services = await launchWithFlag(x);
 
-    await services.drive(FIXES.slice(0, 16));
+    await services.deliverFixes(FIXES.slice(0, 16));
 
     expect(getWarning(services)).toMatchObject({
         flag: services.flag,
@@ -45,7 +45,7 @@ test.each([
 test('a flag clear of the boom does not warn', async () => {
     const services = await launchWithFlag(WIDTH_M);
 
-    await services.drive(FIXES);
+    await services.deliverFixes(FIXES);
 
     expect(getVibrationCount(services)).toBe(0);
 });
@@ -53,7 +53,7 @@ test('a flag clear of the boom does not warn', async () => {
 test('an approach with a wandering heading vibrates once, and its warning ends', async () => {
     const services = await launchWithFlag();
 
-    await services.drive(
+    await services.deliverFixes(
         FIXES.map((fix, index) => ({...fix, headingDeg: index % 2 ? 25 : 1}))
     );
 
@@ -64,7 +64,7 @@ test('an approach with a wandering heading vibrates once, and its warning ends',
 test('the way back is another approach', async () => {
     const services = await launchWithFlag();
 
-    await services.drive(
+    await services.deliverFixes(
         generateDrive([
             {x: 0, y: 0},
             {x: 0, y: 200},
@@ -78,28 +78,28 @@ test('the way back is another approach', async () => {
 
 test('the flag that was just dropped does not warn', async () => {
     const services = await launchRecording();
-    await services.drive(FIXES.slice(0, 11));
+    await services.deliverFixes(FIXES.slice(0, 11));
 
     // GPS error can put it just ahead.
     await addFlag(services, getPosition(0, 46));
-    await services.drive(FIXES.slice(11));
+    await services.deliverFixes(FIXES.slice(11));
 
     expect(getVibrationCount(services)).toBe(0);
 });
 
 test('a dismissed warning stays away for the approach', async () => {
     const services = await launchWithFlag();
-    await services.drive(FIXES.slice(0, 16));
+    await services.deliverFixes(FIXES.slice(0, 16));
 
     services.recorder.dismissFlagWarning(services.flag.id);
-    await services.drive(FIXES.slice(16, 20));
+    await services.deliverFixes(FIXES.slice(16, 20));
 
     expect(getWarning(services)).toBeNull();
 });
 
 test('deleting the flag ends its warning', async () => {
     const services = await launchWithFlag();
-    await services.drive(FIXES.slice(0, 16));
+    await services.deliverFixes(FIXES.slice(0, 16));
 
     await services.flags.deleteFlag(services.flag.id);
     await services.recorder.waitUntilIdle();
@@ -109,7 +109,7 @@ test('deleting the flag ends its warning', async () => {
 
 test('Pause ends the warning', async () => {
     const services = await launchWithFlag();
-    await services.drive(FIXES.slice(0, 16));
+    await services.deliverFixes(FIXES.slice(0, 16));
 
     await services.recorder.pauseRecording();
 
@@ -127,7 +127,7 @@ test("a field's flag warns a later job, with the screen locked", async () => {
     await services.recorder.startRecording(job.id);
     services.adapters.appState.setActive(false);
 
-    await services.drive(FIXES);
+    await services.deliverFixes(FIXES);
 
     expect(getVibrationCount(services)).toBe(1);
 });
@@ -149,7 +149,7 @@ describe('with an offset implement', () => {
         async (x, expectedCount) => {
             const services = await launchWithImplement({sideOffsetM: 10}, x);
 
-            await services.drive(FIXES);
+            await services.deliverFixes(FIXES);
 
             expect(getVibrationCount(services)).toBe(expectedCount);
         }
@@ -158,7 +158,7 @@ describe('with an offset implement', () => {
     test('the warning lasts until the boom has passed', async () => {
         const services = await launchWithImplement({rearOffsetM: 10}, 5);
 
-        await services.drive(FIXES.slice(0, 28));
+        await services.deliverFixes(FIXES.slice(0, 28));
 
         expect(getWarning(services).distanceM).toBeCloseTo(4);
     });

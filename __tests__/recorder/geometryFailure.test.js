@@ -7,13 +7,13 @@ import {
     getLiveTotals,
     launchRecording,
     launchTestServices,
-    silenceErrorLog,
+    suppressErrorLog,
     STRIP_AREA_M2,
     STRIP_FIX_COUNT
 } from '../support/recordingServices';
 
 beforeEach(() => {
-    silenceErrorLog();
+    suppressErrorLog();
 });
 
 describe('a geometry exception', () => {
@@ -40,7 +40,7 @@ describe('a geometry exception', () => {
                 })
             });
 
-            await services.drive(generateStrip());
+            await services.deliverFixes(generateStrip());
             await services.recorder.finishJob(services.jobId);
 
             expect(await countRows(services, 'points')).toBe(STRIP_FIX_COUNT);
@@ -64,7 +64,7 @@ describe('a geometry exception', () => {
         );
         const services = await launchRecording();
 
-        await services.drive(generateStrip(0, {lengthM: 1000}));
+        await services.deliverFixes(generateStrip(0, {lengthM: 1000}));
 
         expect(getLiveTotals(services, services.jobId).areaM2).toBeGreaterThan(
             9000
@@ -77,10 +77,10 @@ describe('a geometry exception', () => {
             createCoverage: createFaultyCoverage('addPoint', fault)
         });
         const fixes = generateStrip();
-        await services.drive(fixes.slice(0, 20));
+        await services.deliverFixes(fixes.slice(0, 20));
 
         fault.isActive = false;
-        await services.drive(fixes.slice(20));
+        await services.deliverFixes(fixes.slice(20));
 
         expectArea(
             getLiveTotals(services, services.jobId).areaM2,
@@ -94,7 +94,7 @@ describe('a geometry exception', () => {
             const services = await launchRecording({
                 createCoverage: createFaultyCoverage('addPoint', fault)
             });
-            await services.drive(generateStrip());
+            await services.deliverFixes(generateStrip());
             await services.recorder.finishJob(services.jobId);
             return {...services, fault};
         }

@@ -7,8 +7,8 @@ import {
 test.each(['pauseRecording', 'finishJob'])(
     '%s stores the fixes that the filter still holds',
     async command => {
-        const {jobs, recorder, drive, jobId} = await launchRecording();
-        await drive(
+        const {jobs, recorder, deliverFixes, jobId} = await launchRecording();
+        await deliverFixes(
             generateStrip().map((fix, index) => ({
                 ...fix,
                 accuracyM: index < STRIP_FIX_COUNT - 3 ? 0.5 : 5
@@ -24,7 +24,7 @@ test.each(['pauseRecording', 'finishJob'])(
 describe('dropped fixes', () => {
     async function launchDropping() {
         const services = await launchRecording();
-        await services.drive(
+        await services.deliverFixes(
             generateStrip(0, {lengthM: 1000, speedMps: 40}).map(fix => ({
                 ...fix,
                 speedMps: null

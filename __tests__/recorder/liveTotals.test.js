@@ -35,7 +35,7 @@ async function recordPass(
     const fixes = generateDrive(waypoints, {...options, startTime});
     await services.recorder.startRecording(jobId);
     while (fixes.length > 0) {
-        await services.drive(fixes.splice(0, batchSize));
+        await services.deliverFixes(fixes.splice(0, batchSize));
         services.coverage.getPaint(jobId);
     }
     if (ending === 'crash') {

@@ -24,12 +24,12 @@ const SHORT_STRIPS = [
 async function forEachProcessDeath({prepare, runSequence, verify}) {
     const {adapters, jobId} = await prepare();
     const bytes = adapters.sqlDriver.exportBytes();
-    let hasDied = true;
-    for (let writeCount = 1; hasDied; writeCount++) {
+    let wasKilled = true;
+    for (let writeCount = 1; wasKilled; writeCount++) {
         const sqlDriver = await createSqlDriver({bytes});
         const original = await launchTestServices({sqlDriver});
         const progress = {};
-        hasDied = await Promise.race([
+        wasKilled = await Promise.race([
             sqlDriver.killAfterWrites(writeCount).then(() => true),
             runSequence(original, jobId, progress).then(() => false)
         ]);
@@ -53,7 +53,7 @@ async function recordPauseAndFinish(services, jobId, progress) {
         await services.recorder.startRecording(jobId);
         progress.statuses = ['paused'];
         for (const fix of fixes) {
-            await services.drive([fix]);
+            await services.deliverFixes([fix]);
             progress.pointCount = await countRows(services, 'points');
         }
     }
@@ -91,7 +91,7 @@ test('death after each write of an edit leaves totals that match it', () =>
 
 test('the relaunch names the recovered job', async () => {
     const original = await launchRecording();
-    await original.drive(generateStrip());
+    await original.deliverFixes(generateStrip());
 
     const {recorder} = await relaunchTestServices(original);
 
@@ -103,7 +103,7 @@ test('the relaunch names the recovered job', async () => {
 
 test('the recovered pass ends at its last point', async () => {
     const original = await launchRecording();
-    await original.drive(generateStrip());
+    await original.deliverFixes(generateStrip());
 
     const {jobs, adapters} = await relaunchTestServices(original);
 
@@ -115,7 +115,7 @@ test('the recovered pass ends at its last point', async () => {
 
 test('the recovered job gets a thumbnail without being opened', async () => {
     const original = await launchRecording();
-    await original.drive(generateStrip());
+    await original.deliverFixes(generateStrip());
 
     const {jobs, recorder} = await relaunchTestServices(original);
     await recorder.waitUntilIdle();

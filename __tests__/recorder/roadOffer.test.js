@@ -22,7 +22,7 @@ const ROAD_THEN_WORK = [
 
 async function recordRoute(legs) {
     const services = await launchRecording();
-    await services.drive(generateRoute(legs));
+    await services.deliverFixes(generateRoute(legs));
     return services;
 }
 
@@ -59,10 +59,10 @@ test("the offer for a fast field's first pass ends with its second", async () =>
             lengthM: 600
         })
     );
-    await services.drive(fixes.splice(0, 50));
+    await services.deliverFixes(fixes.splice(0, 50));
     expect(getOffer(services, services.jobId)).not.toBeNull();
 
-    await services.drive(fixes);
+    await services.deliverFixes(fixes);
 
     expect(getOffer(services, services.jobId)).toBeNull();
 });
@@ -79,12 +79,12 @@ test('accepting on the road pauses and removes it, once for a double tap', async
 });
 
 test('accepting back at work removes the road and goes on recording', async () => {
-    const {jobs, recorder, drive, jobId} = await launchRecording();
+    const {jobs, recorder, deliverFixes, jobId} = await launchRecording();
     const fixes = generateRoute(ROAD_THEN_WORK);
-    await drive(fixes.splice(0, 100));
+    await deliverFixes(fixes.splice(0, 100));
 
     await recorder.removeRoad(jobId);
-    await drive(fixes);
+    await deliverFixes(fixes);
     await recorder.finishJob(jobId);
 
     expectLength((await jobs.getJob(jobId)).areaM2, WORK_LENGTH_M);

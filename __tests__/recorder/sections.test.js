@@ -36,9 +36,9 @@ async function launchJob(details) {
 async function launchNarrowed() {
     const services = await launchJob();
     await services.recorder.startRecording(services.jobId);
-    await services.drive(FIXES.slice(0, 26));
+    await services.deliverFixes(FIXES.slice(0, 26));
     await services.recorder.setSections(services.jobId, '10');
-    await services.drive(FIXES.slice(26));
+    await services.deliverFixes(FIXES.slice(26));
     return services;
 }
 
@@ -144,7 +144,7 @@ describe('automatic shut-off', () => {
         await recordPasses(services, jobId, [FIXES]);
         await services.recorder.startRecording(jobId);
 
-        await services.drive(
+        await services.deliverFixes(
             generateDrive(
                 toWaypoints([
                     [7, 0],

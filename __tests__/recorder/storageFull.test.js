@@ -6,7 +6,7 @@ import {
     getLiveTotals,
     launchTestServices,
     launchRecording,
-    silenceErrorLog,
+    suppressErrorLog,
     STRIP_AREA_M2,
     STRIP_FIX_COUNT
 } from '../support/recordingServices';
@@ -14,7 +14,7 @@ import {
 const RETRY_DELAY_MS = 2000;
 
 beforeEach(() => {
-    silenceErrorLog();
+    suppressErrorLog();
     jest.useFakeTimers({advanceTimers: true, doNotFake: ['performance']});
 });
 
@@ -22,10 +22,10 @@ beforeEach(() => {
 async function recordUntilFull() {
     const services = await launchRecording();
     const fixes = generateStrip();
-    await services.drive(fixes.slice(0, 10));
+    await services.deliverFixes(fixes.slice(0, 10));
     services.adapters.sqlDriver.setDiskFull(true);
     for (const fix of fixes.slice(10)) {
-        await services.drive([fix]);
+        await services.deliverFixes([fix]);
     }
     return services;
 }
@@ -68,7 +68,7 @@ test.each([
         const {jobs, recorder, jobId} = services;
 
         await Promise.allSettled([recorder[command](jobId)]);
-        await services.drive(generateStrip(1));
+        await services.deliverFixes(generateStrip(1));
         await freeSpace(services);
 
         expect(await jobs.getJob(jobId)).toMatchObject({
@@ -130,12 +130,12 @@ test('the app launches on a full disk and recovers the job later', async () => {
 });
 
 test('another write failure is shown as writeFailed', async () => {
-    const {recorder, adapters, drive} = await launchRecording();
+    const {recorder, adapters, deliverFixes} = await launchRecording();
     jest.spyOn(adapters.sqlDriver, 'execute').mockRejectedValue(
         new Error('disk I/O error')
     );
 
-    await drive(generateStrip());
+    await deliverFixes(generateStrip());
 
     expect(recorder.getState().storageError).toBe('writeFailed');
 });

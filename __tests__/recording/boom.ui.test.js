@@ -10,7 +10,7 @@ import {createProjection} from '../../geometry/projection';
 import {selectManualSections} from '../../reducers/recording_reducer';
 import {renderRecordingScreen} from '../support/recordingScreen';
 
-const {project} = createProjection(DEFAULT_ORIGIN);
+const {projectPosition} = createProjection(DEFAULT_ORIGIN);
 const NORTH_DRIVE = generateStraightDrive({lengthM: 60});
 const BACK_DRIVE = generateDrive(
     [
@@ -45,7 +45,7 @@ const getStates = ({application, job}) =>
 const listSpans = ({MapView}, idPrefix) =>
     MapView.getPolylines(idPrefix).map(({coordinates}) =>
         coordinates.map(([lon, lat]) => {
-            const {x, y} = project({lat, lon});
+            const {x, y} = projectPosition({lat, lon});
             return [Math.round(x) + 0, Math.round(y)];
         })
     );
@@ -53,7 +53,7 @@ const listSpans = ({MapView}, idPrefix) =>
 test('one tap switches off a half, on the map too, and one restores it', async () => {
     const app = await renderSprayer();
 
-    await app.tap('Stop left half');
+    await app.tapButton('Stop left half');
 
     expect(await screen.findByText('6 m')).toBeOnTheScreen();
     expect(listSpans(app, 'vehicle-boom')).toEqual([
@@ -63,7 +63,7 @@ test('one tap switches off a half, on the map too, and one restores it', async (
         ]
     ]);
 
-    await app.tap('Full boom');
+    await app.tapButton('Full boom');
 
     expect(await screen.findByText('10 m')).toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ test('one tap switches off a half, on the map too, and one restores it', async (
 test('a double tap on a half does not switch it on again', async () => {
     const app = await renderSprayer();
 
-    await app.tap('Stop right half');
+    await app.tapButton('Stop right half');
     await screen.findByText('6 m');
     await app.tapAgain('Full boom');
 
@@ -80,11 +80,11 @@ test('a double tap on a half does not switch it on again', async () => {
 
 test('quick taps narrow the boom by a section each', async () => {
     const app = await renderSprayer();
-    await app.tap('Boom sections');
+    await app.tapButton('Boom sections');
 
-    await app.tap('Narrower on the right');
+    await app.tapButton('Narrower on the right');
     await app.tapAgain('Narrower on the right');
-    await app.tap('Narrower on the left');
+    await app.tapButton('Narrower on the left');
 
     expect(
         await screen.findByText('4 m · 2 of 5 sections on')
@@ -100,7 +100,7 @@ test.each(['recording', 'paused'])(
             await act(() => app.services.recorder.pauseRecording());
         }
 
-        await app.drive(BACK_DRIVE);
+        await app.deliverFixes(BACK_DRIVE);
 
         expect(listSpans(app, 'vehicle-boom')).toEqual([
             [
@@ -120,7 +120,9 @@ test('a turn whose fixes arrive in one batch is no reversal', async () => {
         passCount: 2
     });
 
-    await app.drive(fixes.slice(NORTH_DRIVE.length, NORTH_DRIVE.length + 12));
+    await app.deliverFixes(
+        fixes.slice(NORTH_DRIVE.length, NORTH_DRIVE.length + 12)
+    );
 
     expect(app.MapView.getCamera().headingDeg).toBeCloseTo(180);
 });
@@ -128,14 +130,14 @@ test('a turn whose fixes arrive in one batch is no reversal', async () => {
 test('the resume point is measured from the implement', async () => {
     const app = await renderSprayer();
 
-    await app.tap('Pause');
+    await app.tapButton('Pause');
 
     expect(await screen.findByText('You are here')).toBeOnTheScreen();
 });
 
 test('the switch in Tools turns the sound off', async () => {
     const app = await renderSprayer();
-    await app.tap('Tools');
+    await app.tapButton('Tools');
 
     await app.user.press(await screen.findByRole('switch', {name: 'Sound'}));
 

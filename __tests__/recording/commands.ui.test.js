@@ -34,19 +34,19 @@ test('the display stays awake only while recording', async () => {
     const {keepAwake} = app.adapters;
     expect(keepAwake.isActive).toBe(false);
 
-    await app.tap('Start');
+    await app.tapButton('Start');
     expect(keepAwake.isActive).toBe(true);
 
-    await app.tap('Pause');
+    await app.tapButton('Pause');
     expect(keepAwake.isActive).toBe(false);
 });
 
 test('leaving the screen keeps recording', async () => {
     const app = await renderRecordingScreen();
-    await app.tap('Start');
+    await app.tapButton('Start');
 
-    await app.tap('Back');
-    await app.drive(generateStraightDrive({lengthM: 400}));
+    await app.tapButton('Back');
+    await app.deliverFixes(generateStraightDrive({lengthM: 400}));
     await app.navigate('Recording', {jobId: app.job.id});
 
     expect(await screen.findByLabelText('0.99 acres')).toBeVisible();
@@ -56,7 +56,7 @@ test('leaving the screen of a paused job stops the GPS', async () => {
     const app = await renderRecordingScreen({job: {status: 'paused'}});
     expect(app.adapters.geolocation.getWatchCount()).toBe(1);
 
-    await app.tap('Back');
+    await app.tapButton('Back');
 
     expect(app.adapters.geolocation.getWatchCount()).toBe(0);
 });
@@ -69,7 +69,7 @@ test.each([
     async (status, firstLabel, secondLabel, expectedStatus) => {
         const app = await renderRecordingScreen({job: {status}});
 
-        await app.tap(firstLabel);
+        await app.tapButton(firstLabel);
         await app.tapAgain(secondLabel);
 
         expect(await readStatus(app)).toBe(expectedStatus);
@@ -79,20 +79,20 @@ test.each([
 test('declining to finish keeps recording', async () => {
     const app = await renderRecordingScreen({job: {status: 'recording'}});
 
-    await app.tap('Finish');
-    await app.tap('Keep recording');
+    await app.tapButton('Finish');
+    await app.tapButton('Keep recording');
 
     expect(await readStatus(app)).toBe('recording');
 });
 
 test('finishing opens one Job Detail, with Jobs beneath it', async () => {
     const app = await renderRecordingScreen({job: {status: 'paused'}});
-    await app.tap('Back');
+    await app.tapButton('Back');
     await app.navigate('JobDetail', {jobId: app.job.id});
-    await app.tap('Open map');
+    await app.tapButton('Open map');
 
-    await app.tap('Finish');
-    await app.tap('Finish job');
+    await app.tapButton('Finish');
+    await app.tapButton('Finish job');
 
     await waitFor(() => expect(getRouteNames()).toEqual(['Home', 'JobDetail']));
     expect(await readStatus(app)).toBe('finished');
@@ -106,10 +106,10 @@ test('a slow finish shows its progress and ignores a second tap', async () => {
             onProgress(0.4);
             return new Promise(() => {});
         });
-    await app.tap('Finish');
+    await app.tapButton('Finish');
 
-    await app.tap('Finish job');
-    await app.tap('Finish job');
+    await app.tapButton('Finish job');
+    await app.tapButton('Finish job');
 
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 40});
     expect(finish).toHaveBeenCalledTimes(1);
@@ -118,7 +118,7 @@ test('a slow finish shows its progress and ignores a second tap', async () => {
 test('starting while another job records asks first', async () => {
     const app = await renderBesideRecordingJob();
 
-    await app.tap('Start');
+    await app.tapButton('Start');
 
     expect(
         await screen.findByText(
@@ -130,9 +130,9 @@ test('starting while another job records asks first', async () => {
 
 test('confirming pauses the other job and starts this one', async () => {
     const app = await renderBesideRecordingJob();
-    await app.tap('Start');
+    await app.tapButton('Start');
 
-    await app.tap('Pause it and start');
+    await app.tapButton('Pause it and start');
 
     await screen.findByRole('button', {name: 'Pause'});
     const jobs = await app.services.jobs.listJobs({});
@@ -150,7 +150,7 @@ test('Continue also asks first, and Cancel starts nothing', async () => {
         params: {shouldStart: true}
     });
 
-    await app.tap('Cancel');
+    await app.tapButton('Cancel');
 
     expect(await readStatus(app)).toBe('finished');
 });

@@ -17,7 +17,7 @@ import {generateRoute} from '../support/roadDrives';
 const FIXES = generateStrip();
 
 async function toggleTool(app, name) {
-    await app.tap('Tools');
+    await app.tapButton('Tools');
     await app.user.press(await screen.findByRole('switch', {name}));
 }
 
@@ -31,7 +31,7 @@ async function readLayerAreaM2({MapView}, idPrefix) {
 test('a job without a field shows nothing of one', async () => {
     const app = await renderRecordingScreen();
 
-    await app.tap('Tools');
+    await app.tapButton('Tools');
 
     expect(screen.queryByRole('progressbar')).toBeNull();
     expect(screen.queryByText(/left/)).toBeNull();
@@ -45,8 +45,8 @@ test('the boundary and its hole are drawn once, through fixes and saves', async 
     });
     const renderCount = app.MapView.getGroupRenderCount('boundary-');
 
-    await app.drive(FIXES);
-    await app.tap('Pause');
+    await app.deliverFixes(FIXES);
+    await app.tapButton('Pause');
 
     expect(
         app.MapView.getPolylines('boundary-').map(line => line.coordinates)
@@ -59,7 +59,7 @@ test('the progress and the area left count only paint inside', async () => {
         fieldValues: {rectangle: {widthM: 95}}
     });
 
-    await app.drive(FIXES);
+    await app.deliverFixes(FIXES);
 
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 10});
     expect(screen.getByLabelText(/^1\.2[78] ha left$/)).toBeOnTheScreen();
@@ -70,10 +70,10 @@ test('the time left appears after a minute of work', async () => {
         fieldValues: {rectangle: {heightM: 1000}}
     });
     const fixes = generateStrip(0, {lengthM: 400});
-    await app.drive(fixes.slice(0, 40));
+    await app.deliverFixes(fixes.slice(0, 40));
     expect(screen.getByLabelText(/ha left$/)).toBeOnTheScreen();
 
-    await app.drive(fixes.slice(40));
+    await app.deliverFixes(fixes.slice(40));
 
     // 9.6 ha at 40 m² a second.
     expect(screen.getByLabelText(/ha left · 4[01] min$/)).toBeOnTheScreen();
@@ -81,10 +81,10 @@ test('the time left appears after a minute of work', async () => {
 
 test('past the boundary, the paint is faint and a chip says so', async () => {
     const app = await renderFieldRecording();
-    await app.drive(FIXES.slice(0, 39));
+    await app.deliverFixes(FIXES.slice(0, 39));
     expect(screen.queryByText('Outside the field')).toBeNull();
 
-    await app.drive(FIXES.slice(39));
+    await app.deliverFixes(FIXES.slice(39));
 
     expect(screen.getByText('Outside the field')).toBeOnTheScreen();
     expect(
@@ -109,7 +109,7 @@ test("Tools shows the field's previous job beneath", async () => {
 test("a field's first job has no row for a previous one", async () => {
     const app = await renderFieldRecording();
 
-    await app.tap('Tools');
+    await app.tapButton('Tools');
 
     await screen.findByText('What is left');
     expect(screen.queryByText('Previous job')).toBeNull();
@@ -117,11 +117,11 @@ test("a field's first job has no row for a previous one", async () => {
 
 test('Finish says what is left, and the map shows where', async () => {
     const app = await renderFieldRecording();
-    await app.drive(FIXES.slice(0, 44));
-    await app.tap('Finish');
+    await app.deliverFixes(FIXES.slice(0, 44));
+    await app.tapButton('Finish');
     expect(screen.getByText('1.35 ha of the field is left')).toBeOnTheScreen();
 
-    await app.tap('Show what is left');
+    await app.tapButton('Show what is left');
 
     expectArea(
         await readLayerAreaM2(app, 'remaining-'),
@@ -139,13 +139,13 @@ test('after Show what is left has fitted the field, Center restores the zoom', a
             nativeEvent: {layout}
         });
     }
-    await app.drive(FIXES.slice(0, 10));
+    await app.deliverFixes(FIXES.slice(0, 10));
     const {zoom} = app.MapView.getCamera();
-    await app.tap('Finish');
-    await app.tap('Show what is left');
+    await app.tapButton('Finish');
+    await app.tapButton('Show what is left');
     expect(app.MapView.getCamera().zoom).toBeLessThan(zoom - 2);
 
-    await app.tap('Center the map');
+    await app.tapButton('Center the map');
 
     expect(app.MapView.getCamera().zoom).toBe(zoom);
 });
@@ -155,7 +155,7 @@ describe('with a road outside the field', () => {
         const app = await renderFieldRecording({
             fieldValues: {rectangle: {heightM: 380}}
         });
-        await app.drive(
+        await app.deliverFixes(
             generateRoute([
                 [0, 400, 5],
                 [0, 1300, 15]
@@ -175,7 +175,7 @@ describe('with a road outside the field', () => {
     test('Finish asks about the road, not the field', async () => {
         const app = await renderWithRoad();
 
-        await app.tap('Finish');
+        await app.tapButton('Finish');
 
         expect(screen.getByText(/adds nothing to the area/)).toBeOnTheScreen();
     });
@@ -191,7 +191,7 @@ test("another field's boundary replaces the first while recording", async () => 
         });
         await app.services.jobs.setJobField(app.job.id, field);
     });
-    await app.drive(FIXES.slice(0, 5));
+    await app.deliverFixes(FIXES.slice(0, 5));
 
     expect(await screen.findByText('Outside the field')).toBeOnTheScreen();
 });

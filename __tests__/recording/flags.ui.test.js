@@ -12,8 +12,8 @@ const listFlags = ({services, field}) =>
 
 async function dropFlag() {
     const app = await renderFieldRecording();
-    await app.drive(FIXES.slice(0, 10));
-    await app.tap('Drop a flag');
+    await app.deliverFixes(FIXES.slice(0, 10));
+    await app.tapButton('Drop a flag');
     await screen.findByText('Flag dropped. What is it?');
     return app;
 }
@@ -48,7 +48,7 @@ test('a double tap drops one flag', async () => {
 
 test('a second tap, after driving on, sets its type', async () => {
     const app = await dropFlag();
-    await app.drive(FIXES.slice(10, 15));
+    await app.deliverFixes(FIXES.slice(10, 15));
 
     await app.user.press(screen.getByRole('radio', {name: 'Wet spot'}));
 
@@ -61,7 +61,7 @@ test('a second tap, after driving on, sets its type', async () => {
 test('Undo deletes it', async () => {
     const app = await dropFlag();
 
-    await app.tap('Undo the flag');
+    await app.tapButton('Undo the flag');
 
     await waitFor(() => expect(app.MapView.getPolygons('flag-')).toEqual([]));
     expect(await listFlags(app)).toEqual([]);
@@ -69,14 +69,14 @@ test('Undo deletes it', async () => {
 
 test('a flag of a job without a field gets its note from Job Detail', async () => {
     const app = await renderRecordingScreen();
-    await app.drive(FIXES.slice(0, 2));
-    await app.tap('Drop a flag');
+    await app.deliverFixes(FIXES.slice(0, 2));
+    await app.tapButton('Drop a flag');
     await app.navigate('JobDetail', {jobId: app.job.id});
 
-    await app.tap(/^1 flag/);
-    await app.tap(/^1\. Other/);
+    await app.tapButton(/^1 flag/);
+    await app.tapButton(/^1\. Other/);
     await fireEvent.changeText(screen.getByLabelText('Note'), 'Tile inlet');
-    await app.tap('Save');
+    await app.tapButton('Save');
 
     expect(await screen.findByText(/Tile inlet$/)).toBeOnTheScreen();
     expect(
@@ -93,7 +93,7 @@ test('without a position, no flag can be dropped', async () => {
 test('a flag ahead is named with its note and distance', async () => {
     const app = await renderWithRockAhead();
 
-    await app.drive(FIXES.slice(0, 11));
+    await app.deliverFixes(FIXES.slice(0, 11));
 
     expect(screen.getByText('Rock ahead: Under the surface')).toBeOnTheScreen();
     expect(screen.getByText('40 m, straight ahead')).toBeOnTheScreen();
@@ -101,10 +101,10 @@ test('a flag ahead is named with its note and distance', async () => {
 
 test('a straight pass does not draw the flags again', async () => {
     const app = await renderWithRockAhead();
-    await app.drive(FIXES.slice(0, 2));
+    await app.deliverFixes(FIXES.slice(0, 2));
     const [marker] = app.MapView.getPolygons('flag-');
 
-    await app.drive(FIXES.slice(2));
+    await app.deliverFixes(FIXES.slice(2));
 
     expect(app.MapView.getPolygons('flag-')[0]).toBe(marker);
 });

@@ -24,7 +24,9 @@ function addDriver(app) {
                 {x, y: fromY},
                 {x, y: toY}
             ];
-            return app.drive(generateDrive(waypoints, {startTime, ...options}));
+            return app.deliverFixes(
+                generateDrive(waypoints, {startTime, ...options})
+            );
         }
     };
 }
@@ -35,7 +37,7 @@ async function setPointA(job) {
     );
     await app.driveAlong(0, -8, 0);
     await tapTool(app, 'Guidance line');
-    await app.tap('New A-B line');
+    await app.tapButton('New A-B line');
     await screen.findByRole('button', {name: 'Set B'});
     return app;
 }
@@ -72,7 +74,7 @@ test('A, a drive and B draw parallel lines with the nearest highlighted', async 
     const app = await setPointA();
     await app.driveAlong(0, 0, 40);
 
-    await app.tap('Set B');
+    await app.tapButton('Set B');
 
     const getLines = () => app.MapView.getPolylines('guidance');
     await waitFor(() => expect(getLines()).toHaveLength(7));
@@ -117,7 +119,7 @@ test('one tap shifts the lines to the vehicle', async () => {
     const app = await setLine();
     await app.driveAlong(12, 0, 20);
 
-    await app.tap('Shift lines here');
+    await app.tapButton('Shift lines here');
 
     expect(await screen.findByLabelText('On line')).toBeVisible();
 });
@@ -126,7 +128,7 @@ test('B too close to A is refused, and A is kept', async () => {
     const app = await setPointA();
     await app.driveAlong(0, 0, 12);
 
-    await app.tap('Set B');
+    await app.tapButton('Set B');
 
     expect(await screen.findByText(/^B is too close to A/)).toBeOnTheScreen();
     expect(await readLine(app)).toBeNull();
@@ -156,7 +158,7 @@ test('turning guidance off removes the lines from the map', async () => {
     const app = await setLine();
 
     await tapTool(app, 'Guidance line');
-    await app.tap('Turn guidance off');
+    await app.tapButton('Turn guidance off');
 
     await waitFor(() =>
         expect(app.MapView.getPolylines('guidance')).toHaveLength(0)
@@ -179,7 +181,7 @@ test.each([
 ])('the lightbar goes blank with "%s"', async (reason, job, from, to) => {
     const app = await setLine(job);
 
-    await app.drive(
+    await app.deliverFixes(
         generateDrive(
             [from, to].map(([x, y]) => ({x, y})),
             {startTime: DEFAULT_START_TIME + 3600000}
@@ -212,7 +214,7 @@ test('an edit of the job keeps the active line', async () => {
 test('the line and its shift survive a restart', async () => {
     const app = await setLine();
     await app.driveAlong(2, 0, 20);
-    await app.tap('Shift lines here');
+    await app.tapButton('Shift lines here');
 
     const relaunchedApp = addDriver(await relaunchRecordingScreen(app));
     await relaunchedApp.driveAlong(22, 0, 20);
@@ -245,7 +247,7 @@ describe('in a field', () => {
 
             await tapTool(app, 'Guidance line');
             for (const rowTitle of rowTitles) {
-                await app.tap(rowTitle);
+                await app.tapButton(rowTitle);
             }
 
             expect(await screen.findByText(caption)).toBeVisible();
@@ -263,7 +265,7 @@ describe('in a field', () => {
         });
         await app.driveAlong(20, 80, 100);
 
-        await app.tap('Use this line');
+        await app.tapButton('Use this line');
 
         expect(await screen.findByText('Pass 3')).toBeVisible();
     });
@@ -274,11 +276,11 @@ describe('in a field', () => {
             app.services.guidanceLines.createLine(app.job.id, NORTH_LINE)
         );
         await app.navigate('Field', {fieldId});
-        await app.tap('1 guidance line');
-        await app.tap('A-B line 0°');
+        await app.tapButton('1 guidance line');
+        await app.tapButton('A-B line 0°');
 
         await fireEvent.changeText(screen.getByLabelText('Name'), ' Fence ');
-        await app.tap('Save');
+        await app.tapButton('Save');
 
         expect(
             await screen.findByRole('button', {name: 'Fence'})

@@ -10,7 +10,7 @@ const WEAK_BANNER = /^Weak GPS/;
 
 async function startRecording(options) {
     const app = await renderRecordingScreen(options);
-    await app.tap('Start');
+    await app.tapButton('Start');
     return app;
 }
 
@@ -18,7 +18,7 @@ test('the screen waits for GPS until the first fix', async () => {
     const app = await renderRecordingScreen();
     expect(screen.getByText('Waiting for GPS…')).toBeVisible();
 
-    await app.drive(generateStraightDrive({lengthM: 4}));
+    await app.deliverFixes(generateStraightDrive({lengthM: 4}));
 
     expect(screen.queryByText('Waiting for GPS…')).toBeNull();
 });
@@ -29,7 +29,7 @@ test.each([
 ])('with %s, the HUD shows %j', async (units, labels) => {
     const app = await startRecording({preferences: {units}});
 
-    await app.drive(generateStraightDrive({lengthM: 400}));
+    await app.deliverFixes(generateStraightDrive({lengthM: 400}));
 
     labels.forEach(label => expect(screen.getByLabelText(label)).toBeVisible());
 });
@@ -47,7 +47,7 @@ test("another job's recording is named, and one tap opens it", async () => {
     });
     await screen.findByText('Your acres are going to Creek bottom');
 
-    await app.tap('Open that job');
+    await app.tapButton('Open that job');
 
     expect(await screen.findByRole('button', {name: 'Pause'})).toBeVisible();
     expect(screen.getByRole('heading', {name: 'Creek bottom'})).toBeVisible();
@@ -59,7 +59,7 @@ describe('with accuracy worse than half the width', () => {
 
     async function recordNarrowJob(fixes) {
         const app = await startRecording({job: {widthM: 5}});
-        await app.drive(fixes);
+        await app.deliverFixes(fixes);
         return app;
     }
 
@@ -67,18 +67,18 @@ describe('with accuracy worse than half the width', () => {
         const app = await recordNarrowJob(FIXES.slice(0, 20));
         expect(screen.getByText(OVERLAP_NOTICE)).toBeVisible();
 
-        await app.tap('Dismiss');
-        await app.tap('Back');
+        await app.tapButton('Dismiss');
+        await app.tapButton('Back');
         await app.navigate('Recording', {jobId: app.job.id});
         await screen.findByRole('button', {name: 'Pause'});
-        await app.drive(FIXES.slice(20));
+        await app.deliverFixes(FIXES.slice(20));
 
         expect(screen.queryByText(OVERLAP_NOTICE)).toBeNull();
     });
 
     test('the HUD shows covered plus overlap as applied', async () => {
         const app = await recordNarrowJob(FIXES);
-        await app.drive(
+        await app.deliverFixes(
             generateStraightDrive({
                 lengthM: 400,
                 startTime: DEFAULT_START_TIME + 600000
@@ -100,16 +100,16 @@ test('a banner warns while accuracy is above 10 m', async () => {
     const app = await startRecording();
     const fixes = generateStraightDrive({lengthM: 8});
 
-    await app.drive([fixes[0], {...fixes[1], accuracyM: 11}]);
+    await app.deliverFixes([fixes[0], {...fixes[1], accuracyM: 11}]);
     expect(screen.getByText(WEAK_BANNER)).toBeVisible();
 
-    await app.drive([{...fixes[2], accuracyM: 10}]);
+    await app.deliverFixes([{...fixes[2], accuracyM: 10}]);
     expect(screen.queryByText(WEAK_BANNER)).toBeNull();
 });
 
 test('10 s without a fix shows No GPS and vibrates', async () => {
     const app = await startRecording();
-    await app.drive(generateStraightDrive({lengthM: 8}));
+    await app.deliverFixes(generateStraightDrive({lengthM: 8}));
 
     await screen.findByText('No GPS', {}, {timeout: 3 * MAX_GAP_MS});
 
@@ -125,11 +125,11 @@ test('full storage shows at once, until a write succeeds', async () => {
     const fixes = generateStraightDrive({lengthM: 40});
 
     app.adapters.sqlDriver.setDiskFull(true);
-    await app.drive(fixes.slice(0, 5));
+    await app.deliverFixes(fixes.slice(0, 5));
     expect(screen.getByText('Storage is full')).toBeVisible();
 
     app.adapters.sqlDriver.setDiskFull(false);
-    await app.drive(fixes.slice(5));
+    await app.deliverFixes(fixes.slice(5));
     expect(screen.queryByText('Storage is full')).toBeNull();
 });
 
@@ -139,10 +139,10 @@ test('the screen says why fixes are dropped, until they count again', async () =
         ...fix,
         accuracyM: index >= 5 && index < 20 ? 45 : 3
     }));
-    await app.drive(fixes.slice(0, 20));
+    await app.deliverFixes(fixes.slice(0, 20));
     expect(screen.getByText(/^GPS is too inaccurate/)).toBeVisible();
 
-    await app.drive(fixes.slice(20));
+    await app.deliverFixes(fixes.slice(20));
 
     expect(screen.queryByText('Not painting')).toBeNull();
 });
@@ -153,20 +153,20 @@ test('a lost receiver raises one notice that can be dismissed', async () => {
         ...fix,
         accuracyM: index < 5 ? 0.3 : 4
     }));
-    await app.drive(fixes.slice(0, 20));
+    await app.deliverFixes(fixes.slice(0, 20));
     expect(screen.getByText('GPS accuracy dropped')).toBeVisible();
 
-    await app.tap('Dismiss');
-    await app.drive(fixes.slice(20));
+    await app.tapButton('Dismiss');
+    await app.deliverFixes(fixes.slice(20));
 
     expect(screen.queryByText('GPS accuracy dropped')).toBeNull();
 });
 
 test('one tap on the road offer pauses and removes the stretch', async () => {
     const app = await startRecording();
-    await app.drive(ROAD_DRIVE);
+    await app.deliverFixes(ROAD_DRIVE);
 
-    await app.tap('Pause and remove');
+    await app.tapButton('Pause and remove');
 
     expect(await screen.findByLabelText('0.00 acres')).toBeVisible();
     expect(screen.getByRole('button', {name: 'Resume'})).toBeVisible();
@@ -175,10 +175,10 @@ test('one tap on the road offer pauses and removes the stretch', async () => {
 
 test('declining the road offer silences it for the job', async () => {
     const app = await startRecording();
-    await app.drive(ROAD_DRIVE);
+    await app.deliverFixes(ROAD_DRIVE);
 
-    await app.tap('Keep it');
-    await app.drive(
+    await app.tapButton('Keep it');
+    await app.deliverFixes(
         generateStraightDrive({
             lengthM: 600,
             speedMps: 14,
@@ -191,20 +191,20 @@ test('declining the road offer silences it for the job', async () => {
 
 test('Undo brings the removed road back', async () => {
     const app = await startRecording();
-    await app.drive(ROAD_DRIVE);
-    await app.tap('Pause and remove');
+    await app.deliverFixes(ROAD_DRIVE);
+    await app.tapButton('Pause and remove');
     await screen.findByText('Removed 1.24 ac of road');
 
-    await app.tap('Undo');
+    await app.tapButton('Undo');
 
     expect(await screen.findByLabelText('1.24 acres')).toBeVisible();
 });
 
 test('the road offer stays after Pause and names the acres', async () => {
     const app = await startRecording();
-    await app.drive(ROAD_DRIVE);
+    await app.deliverFixes(ROAD_DRIVE);
 
-    await app.tap('Pause');
+    await app.tapButton('Pause');
 
     expect(
         await screen.findByRole('button', {name: 'Remove road'})
@@ -214,11 +214,11 @@ test('the road offer stays after Pause and names the acres', async () => {
 
 test('a declined road offer returns at Finish, with Undo on Job Detail', async () => {
     const app = await startRecording();
-    await app.drive(ROAD_DRIVE);
-    await app.tap('Keep it');
+    await app.deliverFixes(ROAD_DRIVE);
+    await app.tapButton('Keep it');
 
-    await app.tap('Finish');
-    await app.tap('Remove road and finish');
+    await app.tapButton('Finish');
+    await app.tapButton('Remove road and finish');
 
     expect(await screen.findByText('Nothing recorded')).toBeVisible();
     expect(screen.getByRole('button', {name: 'Undo'})).toBeVisible();
@@ -226,9 +226,9 @@ test('a declined road offer returns at Finish, with Undo on Job Detail', async (
 
 test('the road offer shows over another screen', async () => {
     const app = await startRecording();
-    await app.tap('Back');
+    await app.tapButton('Back');
 
-    await app.drive(ROAD_DRIVE);
+    await app.deliverFixes(ROAD_DRIVE);
 
     expect(screen.getByText('Driving on the road?')).toBeVisible();
 });
@@ -236,19 +236,19 @@ test('the road offer shows over another screen', async () => {
 test('dismissing an alert over another screen reveals the next one', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const app = await startRecording();
-    await app.tap('Back');
-    await app.drive(ROAD_DRIVE.slice(0, -2));
+    await app.tapButton('Back');
+    await app.deliverFixes(ROAD_DRIVE.slice(0, -2));
     app.adapters.sqlDriver.setDiskFull(true);
-    await app.drive(ROAD_DRIVE.slice(-2));
+    await app.deliverFixes(ROAD_DRIVE.slice(-2));
 
-    await app.tap('Dismiss');
+    await app.tapButton('Dismiss');
 
     expect(screen.getByText('Driving on the road?')).toBeVisible();
 });
 
 test('the loss of GPS shows over another screen', async () => {
     const app = await startRecording();
-    await app.tap('Back');
+    await app.tapButton('Back');
 
     expect(
         await screen.findByText(

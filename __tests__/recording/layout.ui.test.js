@@ -20,7 +20,7 @@ beforeEach(() => setWindowSize(360, 640));
 test('turning the phone keeps every control, reading and a pending point A', async () => {
     const app = await renderRecordingScreen({job: {status: 'recording'}});
     await tapTool(app, 'Guidance line');
-    await app.tap('New A-B line');
+    await app.tapButton('New A-B line');
     await screen.findByRole('button', {name: 'Set B'});
     const portraitLabels = ['button', 'status'].map(listLabels);
 
@@ -89,7 +89,7 @@ describe('with the map uncovered from 200 to 500 pt', () => {
     test('toasts return to the top on another screen', async () => {
         const app = await renderMeasuredScreen();
 
-        await app.tap('Back');
+        await app.tapButton('Back');
 
         expect(screen.getByTestId('toast-area')).toHaveStyle({top: 0});
     });

@@ -17,11 +17,11 @@ const readScreen = ({MapView}) => ({
 
 async function recordWithLockedScreen() {
     const app = await renderRecordingScreen();
-    await app.tap('Start');
-    await app.drive(FIXES.slice(0, VISIBLE_FIX_COUNT));
+    await app.tapButton('Start');
+    await app.deliverFixes(FIXES.slice(0, VISIBLE_FIX_COUNT));
     await setActive(app, false);
     const screenAtLock = readScreen(app);
-    await app.drive(FIXES.slice(VISIBLE_FIX_COUNT));
+    await app.deliverFixes(FIXES.slice(VISIBLE_FIX_COUNT));
     return {app, screenAtLock};
 }
 

@@ -13,8 +13,8 @@ const toPosition = ([lon, lat]) => ({lat, lon});
 
 async function driveEast(options, fixes = EAST_DRIVE) {
     const app = await renderRecordingScreen(options);
-    await app.tap('Start');
-    await app.drive(fixes);
+    await app.tapButton('Start');
+    await app.deliverFixes(fixes);
     return app;
 }
 
@@ -31,7 +31,7 @@ test('the map follows the vehicle, heading up', async () => {
 test('Tools switches to north up', async () => {
     const app = await driveEast();
 
-    await app.tap('Tools');
+    await app.tapButton('Tools');
     await app.user.press(screen.getByRole('switch', {name: 'Heading up'}));
 
     expect(app.MapView.getCamera().headingDeg).toBe(0);
@@ -53,9 +53,9 @@ test('an installation of release 1.0.0 stays north up', async () => {
 });
 
 test('the map and the arrow keep their heading while stopped', async () => {
-    const {MapView, drive} = await driveEast();
+    const {MapView, deliverFixes} = await driveEast();
 
-    await drive(
+    await deliverFixes(
         [200, 20, 310, null].map((headingDeg, index) => ({
             ...LAST_FIX,
             t: LAST_FIX.t + 1000 * (index + 1),
@@ -73,7 +73,7 @@ describe('a fix one second after the previous one', () => {
     async function receiveLastFix() {
         const app = await driveEast({}, EAST_DRIVE.slice(0, -1));
         app.adapters.clock.advanceMonotonicTime(1000);
-        await app.drive([LAST_FIX]);
+        await app.deliverFixes([LAST_FIX]);
         return app;
     }
 
@@ -102,7 +102,7 @@ test('without a fix, Center returns to the paint', async () => {
     });
     await app.MapView.panTo({lat: 10, lon: 10});
 
-    await app.tap('Center the map');
+    await app.tapButton('Center the map');
 
     expect(app.MapView.getCamera().lon).toBeCloseTo(LAST_FIX.lon, 5);
 });
@@ -130,10 +130,10 @@ test('a panned map stays put until Center', async () => {
     const app = await driveEast({}, EAST_DRIVE.slice(0, 5));
 
     await app.MapView.panTo({lat: 42.1, headingDeg: 30});
-    await app.drive(EAST_DRIVE.slice(5));
+    await app.deliverFixes(EAST_DRIVE.slice(5));
     expect(app.MapView.getCamera().lat).toBe(42.1);
 
-    await app.tap('Center the map');
+    await app.tapButton('Center the map');
     expect(app.MapView.getCamera()).toMatchObject({
         lat: LAST_FIX.lat,
         headingDeg: expect.closeTo(90)
@@ -148,7 +148,7 @@ test.each([
     const {zoom} = app.MapView.getCamera();
 
     await tapTool(app, label);
-    await app.drive(EAST_DRIVE.slice(5));
+    await app.deliverFixes(EAST_DRIVE.slice(5));
 
     expect(app.MapView.getCamera()).toMatchObject({
         zoom: zoom + step,
@@ -220,12 +220,12 @@ test('a fix in a 30,000-fix job renders only the newest of at most 400 polygons'
         overlapRatio: 0.03,
         noiseM: 0.5
     });
-    const {MapView, drive} = await renderRecordingScreen({
+    const {MapView, deliverFixes} = await renderRecordingScreen({
         job: {widthM: 10, status: 'recording', drives: [fixes.slice(0, -1)]}
     });
     const previousPolygons = new Set(MapView.getPolygons());
 
-    await drive(fixes.slice(-1));
+    await deliverFixes(fixes.slice(-1));
 
     const polygons = MapView.getPolygons();
     const changedCount = polygons.filter(
@@ -238,7 +238,7 @@ test('a fix in a 30,000-fix job renders only the newest of at most 400 polygons'
 
 test('a fix renders neither the map, the guidance lines nor the buttons', async () => {
     const positions = [EAST_DRIVE[0], LAST_FIX].map(({lat, lon}) => [lon, lat]);
-    const {MapView, drive} = await driveEast(
+    const {MapView, deliverFixes} = await driveEast(
         {
             prepare: ({services}, {id}) =>
                 services.guidanceLines.createLine(id, {
@@ -262,7 +262,7 @@ test('a fix renders neither the map, the guidance lines nor the buttons', async 
     const previousCounts = countRenders();
 
     for (const fix of EAST_DRIVE.slice(5)) {
-        await drive([fix]);
+        await deliverFixes([fix]);
     }
 
     expect(countRenders()).toEqual(previousCounts);

@@ -25,8 +25,8 @@ const getMissedPolygons = ({MapView}) =>
 /** Two 10 m passes 12 m apart, which miss 800 m². */
 async function recordWithGap() {
     const app = await renderRecordingScreen();
-    await app.tap('Start');
-    await app.drive([...generatePass(0, 0), ...generatePass(12, 1)]);
+    await app.tapButton('Start');
+    await app.deliverFixes([...generatePass(0, 0), ...generatePass(12, 1)]);
     return app;
 }
 
@@ -40,7 +40,7 @@ test('a missed strip shows in its own color, with its area', async () => {
 test('a missed strip disappears when it is covered', async () => {
     const app = await recordWithGap();
 
-    await app.drive(generatePass(6, 2));
+    await app.deliverFixes(generatePass(6, 2));
 
     expect(getMissedPolygons(app)).toHaveLength(0);
     expect(readFigure('ac missed')).toBe(0);
@@ -49,7 +49,7 @@ test('a missed strip disappears when it is covered', async () => {
 test('the finish confirmation mentions missed ground', async () => {
     const app = await recordWithGap();
 
-    await app.tap('Finish');
+    await app.tapButton('Finish');
 
     expect(screen.getByText(/ac between passes is still missed/)).toBeVisible();
 });

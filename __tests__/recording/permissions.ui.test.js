@@ -40,7 +40,7 @@ test('location is explained before it is requested', async () => {
 test('allowing location enables Start', async () => {
     const app = await renderWithPermission({access: 'undetermined'});
 
-    await app.tap('Allow location');
+    await app.tapButton('Allow location');
 
     expect(getStartButton()).toBeEnabled();
 });
@@ -49,7 +49,7 @@ test('refusing the request leads to the settings link', async () => {
     const app = await renderWithPermission({access: 'undetermined'});
     app.adapters.permissions.setRequestResult({access: 'denied'});
 
-    await app.tap('Allow location');
+    await app.tapButton('Allow location');
 
     expect(screen.getByRole('button', {name: 'Open settings'})).toBeVisible();
 });
@@ -73,7 +73,7 @@ test('approximate location disables Start', async () => {
 test('location switched off disables Start and links to its switch', async () => {
     const app = await renderWithPermission({isLocationEnabled: false});
 
-    await app.tap('Open location settings');
+    await app.tapButton('Open location settings');
 
     expect(getStartButton()).toBeDisabled();
     expect(app.adapters.permissions.openedSettings).toEqual(['location']);
@@ -98,7 +98,7 @@ test.each(['Allow all the time', 'Not now'])(
     async label => {
         const app = await renderWithPermission({access: 'foreground'});
 
-        await app.tap(label);
+        await app.tapButton(label);
 
         expect(screen.queryByText(FOREGROUND_NOTICE)).toBeNull();
     }
@@ -106,7 +106,7 @@ test.each(['Allow all the time', 'Not now'])(
 
 test('"Not now" is remembered after a restart', async () => {
     const app = await renderWithPermission({access: 'foreground'});
-    await app.tap('Not now');
+    await app.tapButton('Not now');
     await act(() => app.application.persistor.flush());
 
     await relaunchRecordingScreen(app);
@@ -119,8 +119,8 @@ test('a refused background request leads to the settings', async () => {
     const app = await renderWithPermission({access: 'foreground'});
     app.adapters.permissions.setRequestResult({access: 'foreground'});
 
-    await app.tap('Allow all the time');
-    await app.tap('Open settings');
+    await app.tapButton('Allow all the time');
+    await app.tapButton('Open settings');
 
     expect(app.adapters.permissions.openedSettings).toEqual(['app']);
 });
@@ -152,7 +152,7 @@ test('a permission lost while recording shows at once and leaves Pause enabled',
 
 test('a permission lost while another screen is in front shows there', async () => {
     const app = await renderRecordingScreen({job: {status: 'recording'}});
-    await app.tap('Back');
+    await app.tapButton('Back');
 
     await revokePermission(app);
 

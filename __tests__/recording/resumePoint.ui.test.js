@@ -20,8 +20,8 @@ async function driveToRefill(options) {
         job: {status: 'recording'},
         ...options
     });
-    await app.tap('Pause');
-    await app.drive(generateLeg(PAINT_END, REFILL_SITE, 1));
+    await app.tapButton('Pause');
+    await app.deliverFixes(generateLeg(PAINT_END, REFILL_SITE, 1));
     return app;
 }
 
@@ -55,7 +55,7 @@ test.each([
 test('the return to the resume point is announced', async () => {
     const app = await driveToRefill();
 
-    await app.drive(generateLeg(REFILL_SITE, PAINT_END, 2));
+    await app.deliverFixes(generateLeg(REFILL_SITE, PAINT_END, 2));
 
     expect(screen.getByText('You are here')).toBeVisible();
 });
@@ -63,7 +63,7 @@ test('the return to the resume point is announced', async () => {
 test('Resume removes the resume point', async () => {
     const app = await driveToRefill();
 
-    await app.tap('Resume');
+    await app.tapButton('Resume');
 
     expect(screen.queryByText('Resume point')).toBeNull();
 });
@@ -76,17 +76,17 @@ test('on Continue, the resume point shows until the vehicle gets there', async (
     await screen.findByRole('button', {name: 'Pause'});
     const fixes = generateLeg(REFILL_SITE, PAINT_END, 1);
 
-    await app.drive(fixes.slice(0, 1));
+    await app.deliverFixes(fixes.slice(0, 1));
     expect(screen.getByText('328 ft W')).toBeVisible();
 
-    await app.drive(fixes.slice(1));
+    await app.deliverFixes(fixes.slice(1));
     expect(screen.queryByText('Resume point')).toBeNull();
 });
 
 test('the resume point survives a restart', async () => {
     const app = await relaunchRecordingScreen(await driveToRefill());
 
-    await app.drive(generateLeg(PAINT_END, REFILL_SITE, 2));
+    await app.deliverFixes(generateLeg(PAINT_END, REFILL_SITE, 2));
 
     expect(screen.getByText('328 ft W')).toBeVisible();
 });

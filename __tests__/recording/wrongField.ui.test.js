@@ -17,18 +17,18 @@ async function finishInWrongField(details = {}) {
             });
         }
     });
-    await app.drive(generateStrip(0, {x: 200}));
-    await app.tap('Finish');
+    await app.deliverFixes(generateStrip(0, {x: 200}));
+    await app.tapButton('Finish');
     await screen.findByText('Is Home 80 the right field?');
     return app;
 }
 
 async function changeFieldAndFinish(app, optionName) {
-    await app.tap('Change the field');
+    await app.tapButton('Change the field');
     await app.user.press(
         await screen.findByRole('radio', {name: new RegExp(`^${optionName}`)})
     );
-    await app.tap('Finish job');
+    await app.tapButton('Finish job');
 }
 
 test.each([
@@ -69,16 +69,16 @@ test.each([
 
 async function confirmFieldAndKeepRecording() {
     const app = await finishInWrongField();
-    await app.tap('Yes, it is right');
+    await app.tapButton('Yes, it is right');
     await screen.findByText('Finish this job?');
-    await app.tap('Keep recording');
+    await app.tapButton('Keep recording');
     return app;
 }
 
 test('a confirmed field is not questioned again', async () => {
     const app = await confirmFieldAndKeepRecording();
 
-    await app.tap('Finish');
+    await app.tapButton('Finish');
 
     expect(await screen.findByText('Finish this job?')).toBeOnTheScreen();
 });
@@ -86,8 +86,8 @@ test('a confirmed field is not questioned again', async () => {
 test('much more work outside raises the question again', async () => {
     const app = await confirmFieldAndKeepRecording();
 
-    await app.drive(generateStrip(1, {x: 230}));
-    await app.tap('Finish');
+    await app.deliverFixes(generateStrip(1, {x: 230}));
+    await app.tapButton('Finish');
 
     expect(
         await screen.findByText('Is Home 80 the right field?')

@@ -66,9 +66,9 @@ test('a job that does not exist gets a message', async () => {
 });
 
 test.each(['paused', 'finished'])('a %s job can be repeated', async status => {
-    const {tap} = await renderJobDetail({status});
+    const {tapButton} = await renderJobDetail({status});
 
-    await tap('Repeat job');
+    await tapButton('Repeat job');
 
     expect(await screen.findByText('Repeat Job')).toBeOnTheScreen();
 });
@@ -109,9 +109,9 @@ describe('a job whose area could not be calculated', () => {
     });
 
     test('can be calculated again', async () => {
-        const {tap} = await renderFailedJob();
+        const {tapButton} = await renderFailedJob();
 
-        await tap('Calculate again');
+        await tapButton('Calculate again');
 
         expect(await screen.findByText('0.99 acres')).toBeOnTheScreen();
     });

@@ -76,12 +76,12 @@ test('the totals count the calendar year only', async () => {
 });
 
 test('the totals follow a job that is recording', async () => {
-    const {drive} = await renderApp({
+    const {deliverFixes} = await renderApp({
         prepare: application =>
             recordJob(application, {status: 'recording', drives: [[]]})
     });
 
-    await drive(generateStraightDrive({lengthM: 400}));
+    await deliverFixes(generateStraightDrive({lengthM: 400}));
 
     expect(screen.getByText('Covered in 2026').parent).toHaveTextContent(
         '0.99 acCovered in 2026'

@@ -55,7 +55,7 @@ test('a second launch call keeps the running services', async () => {
     const application = await createTestApplication();
     const {recorder} = application.services;
 
-    await application.launch();
+    await application.launchServices();
 
     expect(application.services.recorder).toBe(recorder);
 });

@@ -51,23 +51,26 @@ test('the Android help explains the mock location app', async () => {
 test.each([
     [4, '±13 ft', 'Typical of a phone'],
     [0.6, '±2 ft', 'Typical of a receiver']
-])('an accuracy of %d m reads %s, "%s"', async (accuracyM, figure, verdict) => {
-    const {drive} = await renderMore();
+])(
+    'an accuracy of %d m reads %s, "%s"',
+    async (accuracyM, figure, expectedText) => {
+        const {deliverFixes} = await renderMore();
 
-    await drive(generateStraightDrive({lengthM: 8, accuracyM}));
+        await deliverFixes(generateStraightDrive({lengthM: 8, accuracyM}));
 
-    expect(screen.getByText(figure)).toBeOnTheScreen();
-    expect(screen.getByText(verdict)).toBeOnTheScreen();
-});
+        expect(screen.getByText(figure)).toBeOnTheScreen();
+        expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    }
+);
 
 test('the accuracy reading asks for location when it has none', async () => {
-    const {tap} = await renderApp({
+    const {tapButton} = await renderApp({
         prepare: ({adapters}) =>
             adapters.permissions.setPermission({access: 'undetermined'}),
         route: {name: 'More'}
     });
 
-    await tap('Allow location');
+    await tapButton('Allow location');
 
     expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ const getRecordingJobId = ({services}) =>
 
 async function continueJob(jobOptions) {
     const app = await renderJobDetail(jobOptions);
-    await app.tap('Continue');
+    await app.tapButton('Continue');
     await findButton('Pause');
     return app;
 }
@@ -38,7 +38,7 @@ describe('the second tap of a double tap', () => {
 
     test('on Open map does not press Start', async () => {
         const app = await renderJobDetail({status: 'draft'});
-        await app.tap('Open map');
+        await app.tapButton('Open map');
 
         await app.tapAgain('Start');
 
@@ -47,8 +47,8 @@ describe('the second tap of a double tap', () => {
 
     test('on Save in Edit Job does not continue a finished job', async () => {
         const app = await renderJobDetail();
-        await app.tap('Edit');
-        await app.tap('Save');
+        await app.tapButton('Edit');
+        await app.tapButton('Save');
 
         await app.tapAgain('Continue');
 
@@ -57,7 +57,7 @@ describe('the second tap of a double tap', () => {
 
     test('on "I understand" does not press New Job', async () => {
         const app = await renderApp({preferences: {hasSeenWarnings: false}});
-        await app.tap('I understand');
+        await app.tapButton('I understand');
 
         await app.tapAgain('New Job');
 
@@ -68,9 +68,9 @@ describe('the second tap of a double tap', () => {
 describe('Job Detail beneath the Recording screen', () => {
     test('shows the new coverage after Back', async () => {
         const app = await continueJob({drives: [[]]});
-        await app.drive(DRIVE);
+        await app.deliverFixes(DRIVE);
 
-        await app.tap('Back');
+        await app.tapButton('Back');
 
         expect(
             await screen.findByRole('img', {name: 'Coverage map'})
@@ -91,25 +91,25 @@ describe('Job Detail beneath the Recording screen', () => {
     test('keeps its totals until it is in front again', async () => {
         const app = await continueJob({drives: [[]]});
 
-        await app.drive(DRIVE);
+        await app.deliverFixes(DRIVE);
         expect(
             screen.getByText('0.00 acres', {includeHiddenElements: true})
         ).toBeOnTheScreen();
 
-        await app.tap('Back');
+        await app.tapButton('Back');
         expect(await screen.findByText('0.25 acres')).toBeOnTheScreen();
     });
 });
 
 test('"Job finished" is not offered after Continue and Back', async () => {
     const app = await continueJob();
-    await app.tap('Finish');
-    await app.tap('Finish job');
+    await app.tapButton('Finish');
+    await app.tapButton('Finish job');
     await screen.findByText('Job finished');
 
-    await app.tap('Continue');
+    await app.tapButton('Continue');
     await findButton('Pause');
-    await app.tap('Back');
+    await app.tapButton('Back');
 
     await findButton('Open map');
     expect(screen.queryByText('Job finished')).toBeNull();
@@ -128,7 +128,7 @@ test('Job Detail names another job that is recording', async () => {
 test('a recording pass opens before its first point', async () => {
     const app = await renderJobDetail({status: 'recording', drives: [[]]});
 
-    await app.tap(/^Pass 1/);
+    await app.tapButton(/^Pass 1/);
 
     expect(
         await screen.findByText(/^This pass is still recording/)

@@ -65,10 +65,10 @@ test('Job Detail lists each pass with its time and distance', async () => {
 });
 
 test('the map shows the selection and the removed part', async () => {
-    const {tap} = await openSecondPass();
+    const {tapButton} = await openSecondPass();
     await selectMiddleHalf();
 
-    await tap('Remove this part');
+    await tapButton('Remove this part');
     await layOutMap();
 
     expect(screen.getByTestId('selected-lines')).toBeOnTheScreen();
@@ -76,37 +76,37 @@ test('the map shows the selection and the removed part', async () => {
 });
 
 test('excluding a pass removes its area', async () => {
-    const {tap, waitForArea} = await openSecondPass();
+    const {tapButton, waitForArea} = await openSecondPass();
 
-    await tap('Exclude this pass');
+    await tapButton('Exclude this pass');
 
     await waitForArea(4000);
 });
 
 test('including an excluded pass restores its area', async () => {
-    const {tap, waitForArea} = await openSecondPass();
-    await tap('Exclude this pass');
+    const {tapButton, waitForArea} = await openSecondPass();
+    await tapButton('Exclude this pass');
 
-    await tap('Include this pass');
+    await tapButton('Include this pass');
 
     await waitForArea(8000);
 });
 
 test('the part between the handles is removed', async () => {
-    const {tap, waitForArea} = await openSecondPass();
+    const {tapButton, waitForArea} = await openSecondPass();
 
     await selectMiddleHalf();
-    await tap('Remove this part');
+    await tapButton('Remove this part');
 
     await waitForArea(6000);
 });
 
 test('a step moves the handle that was last touched', async () => {
-    const {tap, waitForArea} = await openSecondPass();
+    const {tapButton, waitForArea} = await openSecondPass();
 
     await touchSlider('Start of the part', 0);
-    await tap('+1 min');
-    await tap('Remove this part');
+    await tapButton('+1 min');
+    await tapButton('Remove this part');
 
     await waitForArea(6400);
 });
@@ -133,9 +133,9 @@ test('a handle stops short of the other', async () => {
 });
 
 test('a double tap on "Remove this part" does not restore it', async () => {
-    const {tap, tapAgain} = await openSecondPass();
+    const {tapButton, tapAgain} = await openSecondPass();
     await selectMiddleHalf();
-    await tap('Remove this part');
+    await tapButton('Remove this part');
 
     await tapAgain('Restore this part');
 
@@ -145,40 +145,40 @@ test('a double tap on "Remove this part" does not restore it', async () => {
 });
 
 test('the handles restore a part of a removed part', async () => {
-    const {tap, waitForArea} = await openSecondPass();
+    const {tapButton, waitForArea} = await openSecondPass();
     await selectMiddleHalf();
-    await tap('Remove this part');
+    await tapButton('Remove this part');
 
     await touchSlider('End of the part', 0.5);
-    await tap('Restore this part');
+    await tapButton('Restore this part');
 
     await waitForArea(6960);
 });
 
 test('the list of removed parts restores one', async () => {
-    const {tap, waitForArea} = await openSecondPass();
+    const {tapButton, waitForArea} = await openSecondPass();
     await selectMiddleHalf();
-    await tap('Remove this part');
+    await tapButton('Remove this part');
 
-    await tap('Restore 656 ft');
+    await tapButton('Restore 656 ft');
 
     await waitForArea(8000);
 });
 
 test('an edit does not read the points again', async () => {
-    const {tap, services} = await openSecondPass();
+    const {tapButton, services} = await openSecondPass();
     const readPassPoints = jest.spyOn(services.jobs, 'readPassPoints');
     await selectMiddleHalf();
 
-    await tap('Remove this part');
+    await tapButton('Remove this part');
     await screen.findByText('Removed parts');
 
     expect(readPassPoints).not.toHaveBeenCalled();
 });
 
 test('an exclusion survives a restart', async () => {
-    const {tap, application, adapters, job} = await openSecondPass();
-    await tap('Exclude this pass');
+    const {tapButton, application, adapters, job} = await openSecondPass();
+    await tapButton('Exclude this pass');
     await screen.findByRole('button', {name: 'Include this pass'});
     await screen.unmount();
     application.dispose();

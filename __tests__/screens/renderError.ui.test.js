@@ -33,10 +33,10 @@ test('recording continues behind the recovery screen', async () => {
     const {
         services,
         prepared: job,
-        drive
+        deliverFixes
     } = await renderFailingRecordingScreen();
 
-    await drive(FIXES.slice(50));
+    await deliverFixes(FIXES.slice(50));
 
     const record = await services.jobs.readJobSnapshot(job.id);
     expect(record.passes[0].points).toHaveLength(FIXES.length);

@@ -7,7 +7,7 @@ import {
 import {createApproachDetector} from '../../geometry/createApproachDetector';
 import {createProjection} from '../../geometry/projection';
 
-const {project} = createProjection(DEFAULT_ORIGIN);
+const {projectPosition} = createProjection(DEFAULT_ORIGIN);
 const NOISE = {noiseM: 0.5, jitterM: 0.15};
 const toWaypoints = pairs => pairs.map(([x, y]) => ({x, y}));
 const driveNorth = (x, options) =>
@@ -29,7 +29,7 @@ function listWarnings(
     const detector = createApproachDetector({
         widthM,
         getGround(position) {
-            const vertex = project(position);
+            const vertex = projectPosition(position);
             if (!isInField(vertex)) {
                 return 'outside';
             }
@@ -39,7 +39,7 @@ function listWarnings(
     const approaches = fixes.map(detector.addPosition);
     return approaches.flatMap((approach, index) =>
         approach && approach !== approaches[index - 1]
-            ? {approach, ...project(fixes[index])}
+            ? {approach, ...projectPosition(fixes[index])}
             : []
     );
 }

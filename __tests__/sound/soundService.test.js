@@ -10,7 +10,7 @@ import {
     launchRecording,
     launchTestServices,
     recordPasses,
-    silenceErrorLog
+    suppressErrorLog
 } from '../support/recordingServices';
 
 async function listTones({sound, adapters}) {
@@ -20,14 +20,14 @@ async function listTones({sound, adapters}) {
 
 async function driveEachFix(services, fixes) {
     for (const fix of fixes) {
-        await services.drive([fix]);
+        await services.deliverFixes([fix]);
     }
 }
 
-async function loseAndRegainGps(services, stripIndex) {
+async function interruptGpsSignal(services, stripIndex) {
     services.adapters.geolocation.emitError('locationDisabled');
     await services.location.refreshPermission();
-    await services.drive(generateStrip(stripIndex).slice(0, 3));
+    await services.deliverFixes(generateStrip(stripIndex).slice(0, 3));
 }
 
 async function addFlag(services, x) {
@@ -91,7 +91,7 @@ test('a flag sounds once an approach', async () => {
     const services = await launchRecording();
     await addFlag(services, 0);
 
-    await services.drive(generateStrip());
+    await services.deliverFixes(generateStrip());
 
     expect(await listTones(services)).toEqual(['flagAhead']);
 });
@@ -108,7 +108,7 @@ test.each([
         });
         await addFlag(services, x);
 
-        await services.drive(generateStrip());
+        await services.deliverFixes(generateStrip());
 
         expect(await listTones(services)).toEqual(expected);
     }
@@ -117,7 +117,7 @@ test.each([
 test('a lost receiver sounds', async () => {
     const services = await launchRecording();
 
-    await services.drive(
+    await services.deliverFixes(
         generateStrip().map((fix, index) => ({
             ...fix,
             accuracyM: index < 5 ? 0.5 : 4
@@ -128,7 +128,7 @@ test('a lost receiver sounds', async () => {
 });
 
 test('a full disk sounds once, however many writes fail', async () => {
-    silenceErrorLog();
+    suppressErrorLog();
     const services = await launchRecording();
     services.adapters.sqlDriver.setDiskFull(true);
 
@@ -162,10 +162,10 @@ test.each([
     [TONES.gpsLost.repeatIntervalMs, ['gpsLost', 'gpsLost']]
 ])('GPS lost again after %d ms plays %j', async (intervalMs, expected) => {
     const services = await launchRecording();
-    await loseAndRegainGps(services, 0);
+    await interruptGpsSignal(services, 0);
 
     services.adapters.clock.advanceMonotonicTime(intervalMs);
-    await loseAndRegainGps(services, 1);
+    await interruptGpsSignal(services, 1);
 
     expect(await listTones(services)).toEqual(expected);
 });
@@ -174,13 +174,13 @@ test('GPS lost while nothing records is silent', async () => {
     const services = await launchTestServices();
     services.location.acquireWatch();
 
-    await loseAndRegainGps(services, 0);
+    await interruptGpsSignal(services, 0);
 
     expect(await listTones(services)).toEqual([]);
 });
 
 test('a tone that fails does not silence the next', async () => {
-    silenceErrorLog();
+    suppressErrorLog();
     const services = await launchTestServices();
     jest.spyOn(services.adapters.audio, 'playNotes').mockRejectedValueOnce(
         new Error('Failed to resume audio context.')

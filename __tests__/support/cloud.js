@@ -37,7 +37,7 @@ export const createSecondDevice = application =>
     createSignedInDevice({backend: application.adapters.backend});
 
 /** Ends the process of `application` and launches on its committed data. */
-export async function relaunch(application) {
+export async function relaunchApplication(application) {
     const {adapters} = application;
     await application.persistor.flush();
     const sqlDriver = await createSqlDriver({

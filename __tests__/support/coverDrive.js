@@ -22,7 +22,7 @@ export const toWaypoints = pairs => pairs.map(([x, y]) => ({x, y}));
 
 /** Meters east and north of the generated drives' origin, as a position. */
 export const toPosition = (x, y) =>
-    createProjection(DEFAULT_ORIGIN).unproject({x, y});
+    createProjection(DEFAULT_ORIGIN).unprojectPoint({x, y});
 
 function isInsideRings({lat, lon}, rings) {
     const crossings = rings.flatMap(ring =>

@@ -19,6 +19,6 @@ export async function buildTestApplication(adapterOverrides) {
 /** The same, launched. Pass an earlier application's adapters for a relaunch. */
 export async function createTestApplication(adapterOverrides) {
     const application = await buildTestApplication(adapterOverrides);
-    await application.launch();
+    await application.launchServices();
     return application;
 }

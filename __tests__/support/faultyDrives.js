@@ -23,7 +23,7 @@ export const withMembers = (fixes, members) =>
     fixes.map(fix => ({...fix, ...members}));
 
 /** `fixes` as delivered in bursts of `burstSize`, each stamped on arrival. */
-export const stampInBursts = (fixes, burstSize, stepMs = 5) =>
+export const applyBurstTimestamps = (fixes, burstSize, stepMs = 5) =>
     fixes.map((fix, index) => {
         const burstIndex = index % burstSize;
         const waitMs = (burstSize - 1 - burstIndex) * (fixes[1].t - fixes[0].t);

@@ -5,7 +5,7 @@ export const FARM_ORIGIN = {lat: 41.9, lon: -93.6};
 
 /** The `{lat, lon}` that lies `x` meters east and `y` meters north of `origin`. */
 export const getFarmPosition = (x, y, origin = FARM_ORIGIN) =>
-    createProjection(origin).unproject({x, y});
+    createProjection(origin).unprojectPoint({x, y});
 
 /** An open ring of `[lon, lat]` positions around a rectangle, in meters from `origin`. */
 export const createRectangleRing = ({

@@ -66,7 +66,7 @@ export function createTestGuidance(
         ...guidance,
         steerAt: (x, y, headingDeg, options) =>
             guidance.getSteering(
-                {...PLANE.unproject({x, y}), headingDeg, accuracyM: 1},
+                {...PLANE.unprojectPoint({x, y}), headingDeg, accuracyM: 1},
                 options
             ),
         drawLine: (steering, indexOffset = 0) =>

@@ -49,7 +49,7 @@ export function driveByLightbar({
             accuracyM: 0.2
         };
         points.push({
-            ...PLANE.unproject(position),
+            ...PLANE.unprojectPoint(position),
             ...motion,
             t: DEFAULT_START_TIME + points.length * STEP_MS,
             startsSegment: points.length === 0
@@ -62,7 +62,7 @@ export function driveByLightbar({
             y: position.y + GPS_JITTER_M * getNormal()
         };
         const readingM = readLightbar(
-            getSteering({...PLANE.unproject(measured), ...motion})
+            getSteering({...PLANE.unprojectPoint(measured), ...motion})
         );
         heldDeg += HOLD_DEG_PER_METER * (readingM ?? 0);
         const turnDeg =

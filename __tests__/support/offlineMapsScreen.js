@@ -11,7 +11,7 @@ export async function renderOfflineMaps({position = CENTER, ...options} = {}) {
     const app = await renderApp({...options, route: {name: 'OfflineMaps'}});
     await fireEvent(screen.getByTestId('area-map'), 'layout', MAP_LAYOUT);
     if (position) {
-        await app.drive(
+        await app.deliverFixes(
             generateStraightDrive({lengthM: 10, origin: position}).slice(0, 1)
         );
     }

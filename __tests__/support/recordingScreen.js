@@ -45,8 +45,8 @@ export async function relaunchRecordingScreen({application, adapters, job}) {
 
 /** Opens the Tools sheet and presses one of its buttons. */
 export async function tapTool(app, name) {
-    await app.tap('Tools');
-    await app.tap(name);
+    await app.tapButton('Tools');
+    await app.tapButton(name);
 }
 
 /** The number that the HUD shows with this caption, such as 'acres' or 'ac overlap'. */

@@ -35,7 +35,7 @@ export async function relaunchTestServices(services, options) {
 }
 
 /** For tests that provoke a handled failure. */
-export const silenceErrorLog = () =>
+export const suppressErrorLog = () =>
     jest.spyOn(console, 'warn').mockImplementation(() => {});
 
 /** A northbound drive at 1 Hz. Strips of different indexes are later in time. */
@@ -69,7 +69,7 @@ export async function launchRecording(options) {
 export async function recordPasses(services, jobId, drives) {
     for (const fixes of drives) {
         await services.recorder.startRecording(jobId);
-        await services.drive(fixes);
+        await services.deliverFixes(fixes);
         await services.recorder.pauseRecording();
     }
     await services.recorder.waitUntilIdle();

@@ -57,20 +57,20 @@ export async function renderApp({adapters, preferences, prepare, route} = {}) {
             return immediateUser.press(element);
         }
     };
-    const drive = fixes => act(() => emitFixes(application, fixes));
+    const deliverFixes = fixes => act(() => emitFixes(application, fixes));
 
     /** Waits for a button, presses it a second later, and waits for the recorder. */
-    async function tap(name) {
+    async function tapButton(name) {
         clock.setTime(clock.getTime() + TAP_INTERVAL_MS);
         await user.press(await screen.findByRole('button', {name}));
-        await drive([]);
+        await deliverFixes([]);
     }
 
     /** Presses the topmost button of this name as the second tap of a double tap. */
     async function tapAgain(name) {
         const buttons = await screen.findAllByRole('button', {name});
         await immediateUser.press(buttons.at(-1));
-        await drive([]);
+        await deliverFixes([]);
     }
 
     return {
@@ -79,9 +79,9 @@ export async function renderApp({adapters, preferences, prepare, route} = {}) {
         adapters: application.adapters,
         prepared,
         user,
-        tap,
+        tapButton,
         tapAgain,
         navigate,
-        drive
+        deliverFixes
     };
 }

@@ -1,4 +1,4 @@
-import {relaunch, waitForCloud} from './cloud';
+import {relaunchApplication, waitForCloud} from './cloud';
 
 /**
  * Kills the process after the first write of `act`, then on a fresh `arrange` after the second,
@@ -18,7 +18,10 @@ export async function verifyAfterEachWrite({arrange, act, verify}) {
             completion.then(() => true),
             death.then(() => false)
         ]);
-        await verify({...context, application: await relaunch(application)});
+        await verify({
+            ...context,
+            application: await relaunchApplication(application)
+        });
     }
     expect(writeCount).toBeGreaterThan(1);
 }

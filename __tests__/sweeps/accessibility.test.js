@@ -37,7 +37,7 @@ const listViolations = scenario =>
     runner.runScenario(scenario, {
         // Layout is the same at any scale, and a low one saves drawing the map without a GPU.
         deviceScaleFactor: 0.25,
-        inspect: findViolationsByVariant
+        inspectPage: findViolationsByVariant
     });
 
 test.concurrent.each(APP_SCENARIOS)(

@@ -7,7 +7,7 @@ import {
     createSignedInDevice,
     EMAIL,
     recordSprayJob,
-    relaunch,
+    relaunchApplication,
     setOnline,
     turnOnAutoBackup,
     waitForCloud
@@ -62,7 +62,7 @@ describe('with auto backup off', () => {
     test('nothing uploads', async () => {
         await saveField(deviceA);
 
-        await relaunch(deviceA);
+        await relaunchApplication(deviceA);
 
         expect(countRequests(deviceA, 'POST /documents')).toBe(0);
     });

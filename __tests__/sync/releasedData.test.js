@@ -14,7 +14,7 @@ import {
     getBackupState,
     listCloudJobs,
     recordUploadedJob,
-    relaunch,
+    relaunchApplication,
     setOnline
 } from '../support/cloud';
 import {expectReleasedBackupToRestore} from '../support/releasedBackup';
@@ -114,7 +114,7 @@ describe('a job of format 2 that release 1.0.0 restored without a member', () =>
         await sqlDriver.execute('UPDATE jobs SET crop = NULL');
         await sqlDriver.execute('UPDATE backups SET format_version = NULL');
         await sqlDriver.execute('DELETE FROM cloud_accounts');
-        device = await relaunch(device);
+        device = await relaunchApplication(device);
     });
 
     test('gets the member from the cloud', async () => {

@@ -12,7 +12,7 @@ import {
     listPendingActions,
     readPortableSnapshot,
     recordUploadedJob,
-    relaunch,
+    relaunchApplication,
     setOnline,
     signIn,
     turnOnAutoBackup,
@@ -58,7 +58,7 @@ describe('after A deletes the cloud copy', () => {
             device =>
                 setOnline(device, false).then(() => setOnline(device, true))
         ],
-        ['at launch', relaunch]
+        ['at launch', relaunchApplication]
     ])('B keeps its job and learns it %s', async (_, trigger) => {
         await deleteJob(deviceA);
 
@@ -72,7 +72,7 @@ describe('after A deletes the cloud copy', () => {
         await deleteJob(deviceA);
 
         await editJob(deviceB);
-        await relaunch(deviceB);
+        await relaunchApplication(deviceB);
 
         expect(listCloudJobs(deviceA)).toEqual([]);
     });

@@ -12,7 +12,7 @@ async function openRefill() {
         job: SPRAYER_DETAILS,
         preferences
     });
-    await app.tap('Refill: Tank, Log a load');
+    await app.tapButton('Refill: Tank, Log a load');
     return app;
 }
 
@@ -24,10 +24,10 @@ const renderTankJobDetail = () =>
 
 test('the tile follows a load as the machine drives', async () => {
     const app = await openRefill();
-    await app.tap('Loaded');
+    await app.tapButton('Loaded');
 
-    await app.tap('Start');
-    await app.drive(generateStrip());
+    await app.tapButton('Start');
+    await app.deliverFixes(generateStrip());
 
     expect(
         await screen.findByLabelText(/^Refill: 80 L, .*0\.8 ha/)
@@ -37,10 +37,10 @@ test('the tile follows a load as the machine drives', async () => {
 test('Refill lists the product for the part above a corrected level', async () => {
     const app = await openRefill();
 
-    await app.tap('Correct level');
-    await app.tap('10 L more');
+    await app.tapButton('Correct level');
+    await app.tapButton('10 L more');
     await app.tapAgain('10 L more');
-    await app.tap('Save level');
+    await app.tapButton('Save level');
 
     expect(await screen.findByText('1.6 L')).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ test('Refill stays open and says so when the disk is full', async () => {
     const app = await openRefill();
     app.adapters.sqlDriver.setDiskFull(true);
 
-    await app.tap('Loaded');
+    await app.tapButton('Loaded');
 
     expect(
         await screen.findByText(/^Not saved: this phone is out of storage/)
@@ -59,9 +59,9 @@ test('Refill stays open and says so when the disk is full', async () => {
 test('correcting a load on Job Detail corrects the amount used', async () => {
     const app = await renderTankJobDetail();
 
-    await app.tap('Load 1: 90 L');
+    await app.tapButton('Load 1: 90 L');
     await fireEvent.changeText(screen.getByLabelText('Amount added'), '88,5');
-    await app.tap('Save');
+    await app.tapButton('Save');
 
     expect(await screen.findByText('42.5 L')).toBeOnTheScreen();
 });
@@ -69,12 +69,12 @@ test('correcting a load on Job Detail corrects the amount used', async () => {
 test('more left than was loaded is refused', async () => {
     const app = await renderTankJobDetail();
 
-    await app.tap('Correct the amount used');
+    await app.tapButton('Correct the amount used');
     await fireEvent.changeText(
         screen.getByLabelText('Left in the tank'),
         '120'
     );
-    await app.tap('Save');
+    await app.tapButton('Save');
 
     expect(
         await screen.findByText('Enter less than the 100 L that was loaded')
@@ -91,24 +91,24 @@ test('more left than the tank holds is refused', async () => {
         route: job => ({name: 'JobDetail', params: {jobId: job.id}})
     });
 
-    await app.tap('Enter the amount used');
+    await app.tapButton('Enter the amount used');
     await fireEvent.changeText(
         screen.getByLabelText('Left in the tank'),
         '120'
     );
-    await app.tap('Save');
+    await app.tapButton('Save');
 
     expect(await screen.findByText('The tank holds 100 L')).toBeOnTheScreen();
 });
 
 test('Finish asks what is left when loads were logged', async () => {
     const app = await openRefill();
-    await app.tap('Loaded');
-    await app.tap('Start');
-    await app.drive(generateStrip());
+    await app.tapButton('Loaded');
+    await app.tapButton('Start');
+    await app.deliverFixes(generateStrip());
 
-    await app.tap('Finish');
-    await app.tap('Finish job');
+    await app.tapButton('Finish');
+    await app.tapButton('Finish job');
 
     expect(await screen.findByLabelText('Left in the tank')).toBeOnTheScreen();
 });
@@ -130,8 +130,8 @@ test("Refill lists the product for the part above the previous job's leftover", 
         route: job => ({name: 'Recording', params: {jobId: job.id}})
     });
 
-    await app.tap('Refill: Tank, Log a load');
-    await app.tap('It is still in the tank');
+    await app.tapButton('Refill: Tank, Log a load');
+    await app.tapButton('It is still in the tank');
 
     // 2% of the 44 L above the 56 L that were left.
     expect(await screen.findByText('880 mL')).toBeOnTheScreen();

@@ -85,9 +85,9 @@ describe('after a refill halfway through a pass, the level', () => {
         const fixes = generateStrip(0, {lengthM: 400});
         await logLoad(20);
         await services.recorder.startRecording(jobId);
-        await services.drive(fixes.slice(0, 51));
+        await services.deliverFixes(fixes.slice(0, 51));
         await logLoad(100);
-        await services.drive(fixes.slice(51));
+        await services.deliverFixes(fixes.slice(51));
         await services.recorder.pauseRecording();
     });
 

@@ -34,7 +34,7 @@ async function startJob({amount = 100, field} = {}) {
 }
 
 async function driveFixes(startIndex, endIndex) {
-    await services.drive(FIXES.slice(startIndex, endIndex));
+    await services.deliverFixes(FIXES.slice(startIndex, endIndex));
     await services.tank.waitUntilIdle();
 }
 
@@ -107,7 +107,7 @@ test.each([
         });
         await startJob({amount, field});
 
-        await services.drive(generateStrip(0, {lengthM: 120}));
+        await services.deliverFixes(generateStrip(0, {lengthM: 120}));
         await services.tank.waitUntilIdle();
 
         expect(getWarningKind()).toBe(expected);
@@ -125,5 +125,5 @@ test.each([
         meter.addPosition
     );
 
-    expect(meter.getUsualLengthM() / passLengthM).toBeCloseTo(1, 0.6);
+    expect(meter.getMedianLengthM() / passLengthM).toBeCloseTo(1, 0.6);
 });

@@ -31,7 +31,7 @@ export async function assertNoPageError(page) {
 /** Waits until the app in a page or frame has launched, also after a reload. */
 export async function waitForLaunch(frame) {
     await frame.waitForFunction(() => window.swathline);
-    await frame.evaluate(() => window.swathline.application.launch());
+    await frame.evaluate(() => window.swathline.application.launchServices());
 }
 
 /** Loads the app, without frame or panel, into `page`. See `openPreview`. */

@@ -73,7 +73,7 @@ async function addFinishedJob(application) {
 
 async function writeFixture() {
     const application = createApplication(await createFakeAdapters());
-    await application.launch();
+    await application.launchServices();
     const {jobs, offlineMaps} = application.services;
     await offlineMaps.downloadArea({
         center: {lat: 42, lon: -93.5},

@@ -60,7 +60,7 @@ export function generateDrive(
         seed = 1
     } = {}
 ) {
-    const {unproject} = createProjection(origin);
+    const {unprojectPoint} = createProjection(origin);
     const getError = createPositionNoise({noiseM, jitterM, rateHz, seed});
     const rotatedWaypoints = waypoints.map(waypoint =>
         rotateClockwise(waypoint, headingDeg)
@@ -70,7 +70,10 @@ export function generateDrive(
             const error = getError();
             return {
                 t: startTime + Math.round((index * 1000) / rateHz),
-                ...unproject({x: sample.x + error.x, y: sample.y + error.y}),
+                ...unprojectPoint({
+                    x: sample.x + error.x,
+                    y: sample.y + error.y
+                }),
                 accuracyM,
                 speedMps,
                 headingDeg: sample.headingDeg

@@ -14,7 +14,9 @@ export function generateOffsetDrive({implementFixes, implement, ...options}) {
         return implementFixes;
     }
     const [origin] = implementFixes;
-    const vertices = implementFixes.map(createProjection(origin).project);
+    const vertices = implementFixes.map(
+        createProjection(origin).projectPosition
+    );
     const waypoints = vertices.map(({x, y}, index) => {
         const from = vertices[Math.max(index - DIRECTION_FIX_COUNT, 0)];
         const to = vertices[index + DIRECTION_FIX_COUNT] ?? vertices.at(-1);

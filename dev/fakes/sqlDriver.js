@@ -41,7 +41,7 @@ export async function createSqlDriver({bytes, locateFile} = {}) {
     let writeLimit = Infinity;
 
     const readValue = sql => sqlite.exec(sql)[0].values[0][0];
-    const isProcessDead = () => writeCount >= writeLimit;
+    const isProcessKilled = () => writeCount >= writeLimit;
     let resolveProcessDeath = () => {};
 
     function executeStatement(sql, parameters) {
@@ -67,10 +67,10 @@ export async function createSqlDriver({bytes, locateFile} = {}) {
 
     return {
         async execute(sql, parameters = []) {
-            const result = isProcessDead()
+            const result = isProcessKilled()
                 ? null
                 : executeStatement(sql, parameters);
-            if (isProcessDead()) {
+            if (isProcessKilled()) {
                 resolveProcessDeath();
                 // A dead process runs no further code, not even error handlers.
                 return new Promise(() => {});
@@ -82,7 +82,7 @@ export async function createSqlDriver({bytes, locateFile} = {}) {
 
         /** Returns the database file. Throws during a live transaction. */
         exportBytes() {
-            if (isInTransaction && isProcessDead()) {
+            if (isInTransaction && isProcessKilled()) {
                 executeStatement('ROLLBACK', []);
             }
             return sqlite.export();

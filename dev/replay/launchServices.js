@@ -19,7 +19,7 @@ export async function launchServices({createCoverage, ...overrides} = {}) {
     });
     const {location, recorder} = services;
     for (const service of Object.values(services)) {
-        await service.initialize?.();
+        await service.initializeService?.();
     }
 
     return {
@@ -27,7 +27,7 @@ export async function launchServices({createCoverage, ...overrides} = {}) {
         adapters,
         database,
         /** Reports `fixes` as the device would, and waits for the recorder. */
-        async drive(fixes) {
+        async deliverFixes(fixes) {
             fixes.forEach(fix => adapters.geolocation.emitFix(fix));
             await recorder.waitUntilIdle();
         },

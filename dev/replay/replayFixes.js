@@ -42,7 +42,7 @@ export async function replayFixes(
         if (batch.sectionStates) {
             await recorder.setSections(id, batch.sectionStates);
         }
-        await services.drive(batch.fixes);
+        await services.deliverFixes(batch.fixes);
     }
     adapters.clock.setTime(fixes[fixes.length - 1].t);
     await recorder.finishJob(id, {shouldRemoveRoad});

@@ -45,7 +45,7 @@ async function captureScenario(runner, {scenario, variantName}) {
         await runner.runScenario(scenario, {
             ...VARIANTS[variantName],
             deviceScaleFactor: DEVICE_SCALE_FACTOR,
-            async inspect(page) {
+            async inspectPage(page) {
                 await waitForImagery(page);
                 await saveScreenshot(page, `${name}.png`);
             },

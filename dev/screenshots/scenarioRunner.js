@@ -76,10 +76,13 @@ export async function startScenarioRunner(preview) {
 
     return {
         /**
-         * Arranges `scenario` on a new device and resolves to the result of `inspect(page)`.
+         * Arranges `scenario` on a new device and resolves to the result of `inspectPage(page)`.
          * `deviceScaleFactor` must be the same in each call.
          */
-        async runScenario(scenario, {inspect, onFailure, ...deviceOptions}) {
+        async runScenario(
+            scenario,
+            {inspectPage, onFailure, ...deviceOptions}
+        ) {
             const options = {
                 ...VARIANTS.phone,
                 ...deviceOptions,
@@ -91,7 +94,7 @@ export async function startScenarioRunner(preview) {
                 : openPage(browser, options));
             try {
                 await arrangeScenario(page, scenario, options);
-                const result = await inspect(page);
+                const result = await inspectPage(page);
                 await (isReusable ? releaseReusablePage(page) : page.close());
                 return result;
             } catch (error) {

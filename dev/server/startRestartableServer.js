@@ -21,7 +21,7 @@ async function createTemporaryDatabase() {
     for await (const url of createInterface({input: python.stdout})) {
         return {
             url,
-            async drop() {
+            async dropDatabase() {
                 python.stdin.end();
                 await once(python, 'exit');
             }
@@ -30,7 +30,7 @@ async function createTemporaryDatabase() {
     throw new Error('The temporary database was not created');
 }
 
-/** Like `startServer`, with `kill`, which is SIGKILL, and `restart` on the same port and database. */
+/** Like `startServer`, with `killServer`, which is SIGKILL, and `restartServer` on the same port and database. */
 export async function startRestartableServer() {
     const database = await createTemporaryDatabase();
     const options = {
@@ -41,13 +41,13 @@ export async function startRestartableServer() {
 
     return {
         ...server,
-        kill: () => server.stop('SIGKILL'),
-        async restart() {
+        killServer: () => server.stop('SIGKILL'),
+        async restartServer() {
             server = await startServerProcess(options);
         },
         async stop() {
             await server.stop();
-            await database.drop();
+            await database.dropDatabase();
         }
     };
 }

@@ -73,9 +73,9 @@ export async function createTypesetter(pdf, {readFontFile, userText}) {
 
     function selectFace(text, weight) {
         const face = faces[weight];
-        const isFallbackBetter = character =>
+        const requiresFallback = character =>
             !face.canPrint(character) && fallbackFace.canPrint(character);
-        return fallbackFace && [...text].some(isFallbackBetter)
+        return fallbackFace && [...text].some(requiresFallback)
             ? fallbackFace
             : face;
     }

@@ -41,9 +41,9 @@ const listLayers = ({covered, overlap, missed, outside, boundary}) =>
 
 /** Fits `bounds` into `box`, north up, clear of the north arrow and the key. */
 function createView({bounds, center}, box) {
-    const {project} = createProjection(center);
-    const southwest = project({lat: bounds.south, lon: bounds.west});
-    const northeast = project({lat: bounds.north, lon: bounds.east});
+    const {projectPosition} = createProjection(center);
+    const southwest = projectPosition({lat: bounds.south, lon: bounds.west});
+    const northeast = projectPosition({lat: bounds.north, lon: bounds.east});
     const pointsPerMeter = Math.min(
         (box.width - 2 * (2 * PADDING + NORTH_ARROW_WIDTH)) /
             (northeast.x - southwest.x),
@@ -55,7 +55,7 @@ function createView({bounds, center}, box) {
     return {
         pointsPerMeter,
         toPage([lon, lat]) {
-            const {x, y} = project({lat, lon});
+            const {x, y} = projectPosition({lat, lon});
             return {
                 x: centerX + x * pointsPerMeter,
                 y: centerY + y * pointsPerMeter

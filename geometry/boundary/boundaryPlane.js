@@ -26,12 +26,12 @@ export function createBoundaryPlane(coordinates) {
     const projection = createProjection(getBoundsCenter(coordinates));
 
     function toVertex([lon, lat]) {
-        const {x, y} = projection.project({lat, lon});
+        const {x, y} = projection.projectPosition({lat, lon});
         return {x: Math.round(toUnits(x)), y: Math.round(toUnits(y))};
     }
 
     function toPosition({x, y}) {
-        const {lat, lon} = projection.unproject({
+        const {lat, lon} = projection.unprojectPoint({
             x: x / UNITS_PER_METER,
             y: y / UNITS_PER_METER
         });

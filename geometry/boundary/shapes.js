@@ -3,7 +3,7 @@
 import {toRadians, wrapDegrees} from '../ellipsoid';
 import {getMetersPerPixel, TILE_SIZE_PX} from '../mercator';
 import {subtractRings, uniteRings} from '../polygons/clipping';
-import {getDistance, interpolate} from '../polygons/vectors';
+import {getDistance, interpolateVectors} from '../polygons/vectors';
 import {createBoundaryPlane} from './boundaryPlane';
 import {fillRing, toValidBoundary} from './repairBoundary';
 
@@ -56,11 +56,11 @@ function createLocalProjection(center) {
  * the nearest first, without those that lie within `spacingM` of a nearer one.
  */
 export function listNearbyVertices(shapes, center, {radiusM, spacingM, limit}) {
-    const project = createLocalProjection(center);
+    const projectPosition = createLocalProjection(center);
     const candidates = [];
     shapes.forEach(({positions}, shapeIndex) =>
         positions.forEach((position, vertexIndex) => {
-            const offset = project(position);
+            const offset = projectPosition(position);
             const distanceM = getDistance(ORIGIN, offset);
             if (distanceM <= radiusM) {
                 candidates.push({
@@ -94,11 +94,11 @@ export function listNearbyVertices(shapes, center, {radiusM, spacingM, limit}) {
 
 /** Where a vertex at `center` goes to join the nearest edge: `{shapeIndex, vertexIndex}`, or null. */
 export function findInsertionIndex(shapes, center) {
-    const project = createLocalProjection(center);
+    const projectPosition = createLocalProjection(center);
     let nearest = null;
     let nearestScore = Infinity;
     shapes.forEach(({positions}, shapeIndex) =>
-        positions.map(project).forEach((end, vertexIndex, ring) => {
+        positions.map(projectPosition).forEach((end, vertexIndex, ring) => {
             const start = ring.at(vertexIndex - 1);
             const length = getDistance(start, end);
             const along =
@@ -107,7 +107,10 @@ export function findInsertionIndex(shapes, center) {
             // Beyond a corner both edges are equally near, so each is taken to end 1 cm short.
             const ratio =
                 Math.max(0.01, Math.min(along, length - 0.01)) / length;
-            const score = getDistance(ORIGIN, interpolate(start, end, ratio));
+            const score = getDistance(
+                ORIGIN,
+                interpolateVectors(start, end, ratio)
+            );
             if (score < nearestScore) {
                 nearest = {shapeIndex, vertexIndex};
                 nearestScore = score;

@@ -6,10 +6,10 @@ import {
     getDotProduct,
     getLineLength,
     getTurnCosine,
-    interpolate,
+    interpolateVectors,
     moveAlong,
     roundVertex,
-    subtract
+    subtractVectors
 } from '../polygons/vectors';
 import {getMinStepM, COARSE_STEP_M} from '../trackMeter';
 import {toUnits} from './units';
@@ -57,7 +57,10 @@ function canExtendBatch(vertices, vertex, maxBatchLength) {
 /** How far `position` is beyond the last of two or more `vertices`, along the last edge. */
 function getDistanceAhead(vertices, position) {
     const [start, end] = vertices.slice(-2);
-    return getDotProduct(getDirection(start, end), subtract(position, end));
+    return getDotProduct(
+        getDirection(start, end),
+        subtractVectors(position, end)
+    );
 }
 
 function lengthenLastEdge(vertices, distance, accuracy) {
@@ -104,7 +107,7 @@ function createBatch({leadIn, vertices, sections, advance}) {
 function getNextLeadIn({vertices}) {
     const [start, end] = vertices.slice(-2);
     const ratio = Math.min(1, MAX_LEAD_IN_LENGTH / getDistance(start, end));
-    return roundVertex(interpolate(end, start, ratio));
+    return roundVertex(interpolateVectors(end, start, ratio));
 }
 
 /**
@@ -173,7 +176,10 @@ export function createCenterline(
         if (!canExtendBatch(vertices, vertex, maxBatchLength)) {
             closeBatch(createBatch({leadIn, vertices, sections, advance}));
         }
-        advance += getDotProduct(subtract(vertex, vertices.at(-1)), heading);
+        advance += getDotProduct(
+            subtractVectors(vertex, vertices.at(-1)),
+            heading
+        );
         vertices = [...vertices, vertex];
     }
 
@@ -210,7 +216,7 @@ export function createCenterline(
         }
         for (let index = 1; index <= edgeCount; index += 1) {
             const {x, y} = roundVertex(
-                interpolate(lastVertex, position, index / edgeCount)
+                interpolateVectors(lastVertex, position, index / edgeCount)
             );
             addVertex({x, y, accuracy: position.accuracy}, sample.heading);
         }

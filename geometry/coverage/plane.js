@@ -35,7 +35,7 @@ export function createPlane(store) {
         findVertex(position) ?? projectInZone(position, addZone(position));
 
     function projectInZone(position, zoneIndex) {
-        const {x, y} = projections[zoneIndex].project(position);
+        const {x, y} = projections[zoneIndex].projectPosition(position);
         return {
             x: Math.round(toUnits(x)) + zoneIndex * ZONE_SPACING,
             y: Math.round(toUnits(y))
@@ -44,7 +44,7 @@ export function createPlane(store) {
 
     function toPosition({x, y}) {
         const zoneIndex = Math.round(x / ZONE_SPACING);
-        return projections[zoneIndex].unproject({
+        return projections[zoneIndex].unprojectPoint({
             x: (x - zoneIndex * ZONE_SPACING) / UNITS_PER_METER,
             y: y / UNITS_PER_METER
         });

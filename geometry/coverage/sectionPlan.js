@@ -8,7 +8,7 @@ import {
 import {uniteRings} from '../polygons/clipping';
 import {getArea} from '../polygons/rings';
 import {listSquareKeys} from '../polygons/squares';
-import {getDirection, interpolate} from '../polygons/vectors';
+import {getDirection, interpolateVectors} from '../polygons/vectors';
 import {decideShutoff} from './shutoff';
 import {buildSpanRings, buildSwath, listEdges} from './swath';
 import {toUnits} from './units';
@@ -35,8 +35,8 @@ const intersectRanges = (ranges, otherRanges) =>
 function splitIntoSteps(edge, stepLength) {
     const count = Math.max(1, Math.round(edge.length / stepLength));
     return Array.from({length: count}, (_, index) => ({
-        start: interpolate(edge.start, edge.end, index / count),
-        end: interpolate(edge.start, edge.end, (index + 1) / count),
+        start: interpolateVectors(edge.start, edge.end, index / count),
+        end: interpolateVectors(edge.start, edge.end, (index + 1) / count),
         direction: edge.direction,
         length: edge.length / count
     }));

@@ -1,4 +1,4 @@
-import {getLeftNormal, interpolate} from '../polygons/vectors';
+import {getLeftNormal, interpolateVectors} from '../polygons/vectors';
 
 const MAX_UNCOVERED_SHARE = 0.1;
 /** The outermost of five lines lie a tenth of a step from its ends, exactly at the threshold. */
@@ -23,7 +23,11 @@ function findSignedCrossings(rings, origin, direction) {
             const b = ring[index];
             const sideB = getSide(b, origin, direction);
             if (sideA > 0 !== sideB > 0) {
-                const {x, y} = interpolate(a, b, sideA / (sideA - sideB));
+                const {x, y} = interpolateVectors(
+                    a,
+                    b,
+                    sideA / (sideA - sideB)
+                );
                 crossings.push({
                     distance:
                         (x - origin.x) * direction.x +
@@ -60,7 +64,11 @@ export function decideShutoff({start, end, direction}, spans, rings) {
         line < LINES_PER_STEP && !uncoveredShares.every(isOn);
         line += 1
     ) {
-        const origin = interpolate(start, end, (line + 0.5) / LINES_PER_STEP);
+        const origin = interpolateVectors(
+            start,
+            end,
+            (line + 0.5) / LINES_PER_STEP
+        );
         const crossings = findSignedCrossings(rings, origin, normal);
         spans.forEach((span, index) => {
             uncoveredShares[index] +=

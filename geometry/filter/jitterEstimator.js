@@ -1,4 +1,4 @@
-import {addScaled, getLength, subtract, ZERO} from '../polygons/vectors';
+import {addScaled, getLength, subtractVectors, ZERO} from '../polygons/vectors';
 
 /** Sampling about once a second gives the same estimate at every fix rate. */
 const MIN_INTERVAL_S = 0.9;
@@ -28,7 +28,7 @@ function getThirdDifferenceM(samples) {
         (total, {position}, index) =>
             addScaled(
                 total,
-                subtract(position, samples[0].position),
+                subtractVectors(position, samples[0].position),
                 weights[index]
             ),
         ZERO

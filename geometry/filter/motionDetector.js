@@ -123,7 +123,7 @@ export function createMotionDetector() {
             getDistanceM(lastSelected, fix) >= MIN_STEP_FACTOR * fix.jitterM);
 
     /** Whether the step from `earlier` to `later` was driven away from the stop. */
-    function leadsAway(earlier, later) {
+    function isStepFromStop(earlier, later) {
         const jitterM = Math.min(earlier.jitterM, later.jitterM);
         const isResolved =
             earlier.startsSegment ||
@@ -146,7 +146,7 @@ export function createMotionDetector() {
         const unselected = trail.filter(({measuredMs}) => measuredMs > startMs);
         for (const earlier of unselected.reverse()) {
             const [later] = departure;
-            if (leadsAway(earlier, later)) {
+            if (isStepFromStop(earlier, later)) {
                 departure.unshift({
                     ...earlier,
                     trackSpeedMps: getMeanSpeedMps(earlier, later),

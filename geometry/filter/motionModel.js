@@ -3,8 +3,8 @@ import {
     addScaled,
     getDotProduct,
     getLength,
-    scale,
-    subtract,
+    scaleVector,
+    subtractVectors,
     ZERO
 } from '../polygons/vectors';
 import {getIntervalS, MIN_SPEED_MPS} from './fix';
@@ -53,7 +53,7 @@ export function createMotionModel(firstFix, firstPosition) {
     let mismatch = ZERO;
     let recentDistanceM = 0;
     let erraticRatio = 0;
-    let isReportTrusted = true;
+    let isReportReliable = true;
 
     /** The velocities that the last fix and `fix` report, or null without both headings. */
     function getReportedVelocities(fix) {
@@ -72,8 +72,8 @@ export function createMotionModel(firstFix, firstPosition) {
     }
 
     function getVelocityChange(fix) {
-        const reported = isReportTrusted && getReportedVelocities(fix);
-        return reported ? subtract(reported[1], reported[0]) : ZERO;
+        const reported = isReportReliable && getReportedVelocities(fix);
+        return reported ? subtractVectors(reported[1], reported[0]) : ZERO;
     }
 
     const predictPosition = fix =>
@@ -90,16 +90,20 @@ export function createMotionModel(firstFix, firstPosition) {
         }
         const intervalS = getIntervalS(lastFix, fix);
         const decay = Math.exp(-intervalS / MISMATCH_TIME_CONSTANT_S);
-        const step = subtract(measurement, lastMeasurement);
-        const reportedStep = scale(addScaled(...reported), intervalS / 2);
-        mismatch = addScaled(subtract(step, reportedStep), mismatch, decay);
+        const step = subtractVectors(measurement, lastMeasurement);
+        const reportedStep = scaleVector(addScaled(...reported), intervalS / 2);
+        mismatch = addScaled(
+            subtractVectors(step, reportedStep),
+            mismatch,
+            decay
+        );
         recentDistanceM = recentDistanceM * decay + getLength(reportedStep);
         const isErratic =
             getLength(reported[1]) >= MIN_SPEED_MPS &&
             Math.cos(toRadians(fix.headingDeg - lastFix.headingDeg)) <
                 MIN_HEADING_COSINE;
         erraticRatio += (Number(isErratic) - erraticRatio) / ERRATIC_FIX_COUNT;
-        isReportTrusted =
+        isReportReliable =
             erraticRatio < MAX_ERRATIC_RATIO &&
             getLength(mismatch) <=
                 MAX_MISMATCH_RATIO * recentDistanceM +
@@ -109,7 +113,7 @@ export function createMotionModel(firstFix, firstPosition) {
     /** The share of the innovation that corrects the position. */
     function updateGain(innovation, intervalS, jitterM) {
         const weight = 1 - Math.exp(-intervalS / BIAS_TIME_CONSTANT_S);
-        bias = addScaled(scale(bias, 1 - weight), innovation, weight);
+        bias = addScaled(scaleVector(bias, 1 - weight), innovation, weight);
         const biasNoiseM = jitterM * Math.sqrt(weight / (2 - weight));
         const excessM = Math.max(
             0,
@@ -124,7 +128,7 @@ export function createMotionModel(firstFix, firstPosition) {
         return Math.max(
             1 - Math.exp(-Math.sqrt(2 * trackingIndex)),
             // The gains of a mean, and of a least-squares line, over all fixes so far.
-            hasInitialVelocity && isReportTrusted
+            hasInitialVelocity && isReportReliable
                 ? 1 / fixCount
                 : (4 * fixCount - 2) / (fixCount * (fixCount + 1)),
             errorM && 1 - (MAX_CORRECTION_FACTOR * jitterM) / errorM
@@ -136,7 +140,7 @@ export function createMotionModel(firstFix, firstPosition) {
         fixCount += 1;
         checkReport(fix, measurement, jitterM);
         const prediction = predictPosition(fix);
-        const innovation = subtract(measurement, prediction);
+        const innovation = subtractVectors(measurement, prediction);
         const alpha = updateGain(innovation, intervalS, jitterM);
         const beta = alpha ** 2 / (2 - alpha);
         position = addScaled(prediction, innovation, alpha);
@@ -155,7 +159,7 @@ export function createMotionModel(firstFix, firstPosition) {
         const {headingDeg} = lastFix;
         const isConfirmed =
             headingDeg !== null &&
-            isReportTrusted &&
+            isReportReliable &&
             (speedMps < MIN_SPEED_MPS ||
                 getDotProduct(toVelocity(1, headingDeg), velocity) >=
                     MIN_HEADING_COSINE * speedMps);
@@ -168,7 +172,7 @@ export function createMotionModel(firstFix, firstPosition) {
         addFix,
         /** How far `measurement` is from the position expected for `fix`. */
         getError: (fix, measurement) =>
-            subtract(measurement, predictPosition(fix)),
+            subtractVectors(measurement, predictPosition(fix)),
         /** How far the estimates have recently trailed the fixes. */
         getLagM: () => getLength(bias),
         hasVelocity: () => hasInitialVelocity || fixCount > 2,

@@ -24,7 +24,7 @@ function getReportedReachM(from, to) {
 }
 
 /** @returns {'time'|'sparse'|'jump'|null} why `to` cannot follow `from` */
-function findStepFault(from, to, isSpeedTrusted) {
+function findStepFault(from, to, isSpeedReliable) {
     const intervalS = getIntervalS(from, to);
     if (to.t < from.t || intervalS <= 0) {
         return 'time';
@@ -33,7 +33,7 @@ function findStepFault(from, to, isSpeedTrusted) {
         return 'sparse';
     }
     const reachM =
-        (isSpeedTrusted ? getReportedReachM(from, to) : null) ??
+        (isSpeedReliable ? getReportedReachM(from, to) : null) ??
         Math.max(MAX_UNCONFIRMED_SPEED_MPS * intervalS, MAX_NOISE_JUMP_M);
     const limitM = to.t - from.t < 1000 ? MAX_SUBSECOND_STEP_M : Infinity;
     return getDistanceM(from, to) > Math.min(reachM, limitM) ? 'jump' : null;

@@ -2,8 +2,8 @@ import {
     addScaled,
     getDotProduct,
     getLength,
-    scale,
-    subtract,
+    scaleVector,
+    subtractVectors,
     ZERO
 } from '../polygons/vectors';
 import {createProjection} from '../projection';
@@ -41,7 +41,7 @@ const MIN_JITTER_M = 1e-6;
  * (the error grows) from a jump (it stays or ends). A jump is subtracted from the following positions.
  */
 export function createSmoother(firstFix) {
-    const {project, unproject} = createProjection(firstFix);
+    const {projectPosition, unprojectPoint} = createProjection(firstFix);
     let jitterEstimator = createJitterEstimator(firstFix.accuracyM);
     let model = null;
     let lastFix = null;
@@ -49,16 +49,20 @@ export function createSmoother(firstFix) {
     let offset = ZERO;
     let jumpStartMs = 0;
     let lastResidual = ZERO;
-    let heldFix = null;
+    let bufferedFix = null;
 
     const getJitterM = fix =>
         Math.max(MIN_JITTER_M, jitterEstimator.getJitterM(fix.accuracyM));
 
-    const getError = fix => model.getError(fix, subtract(fix.position, offset));
+    const getError = fix =>
+        model.getError(fix, subtractVectors(fix.position, offset));
 
     function isMistimed(fix) {
         const {position, velocity} = model.getEstimate();
-        const step = subtract(subtract(fix.position, offset), position);
+        const step = subtractVectors(
+            subtractVectors(fix.position, offset),
+            position
+        );
         const expectedM = getLength(velocity) * getIntervalS(lastFix, fix);
         return (
             getLength(getError(fix)) <= MAX_STEP_RATIO * expectedM &&
@@ -79,7 +83,7 @@ export function createSmoother(firstFix) {
             !isFromWorseSource(lastFix, fix) &&
             intervalS <= MAX_STEP_RATIO * lastIntervalS &&
             // An error that has built up over several fixes is the model's lag.
-            [error, subtract(error, lastResidual)].every(
+            [error, subtractVectors(error, lastResidual)].every(
                 vector => getLength(vector) > toleranceM
             )
         );
@@ -96,7 +100,7 @@ export function createSmoother(firstFix) {
             const decay = Math.exp(
                 -getIntervalS(lastFix, fix) / OFFSET_TIME_CONSTANT_S
             );
-            offset = scale(offset, decay);
+            offset = scaleVector(offset, decay);
         }
     }
 
@@ -104,7 +108,7 @@ export function createSmoother(firstFix) {
         const {position, velocity, headingDeg} = model.getEstimate();
         return {
             ...fix,
-            ...unproject(position),
+            ...unprojectPoint(position),
             headingDeg,
             trackSpeedMps: getLength(velocity),
             jitterM: getJitterM(fix)
@@ -119,13 +123,19 @@ export function createSmoother(firstFix) {
         ) {
             jitterEstimator = createJitterEstimator(fix.accuracyM);
         }
-        const measurement = subtract(subtract(fix.position, offset), error);
+        const measurement = subtractVectors(
+            subtractVectors(fix.position, offset),
+            error
+        );
         jitterEstimator.addPosition(
-            subtract(fix.position, offset),
+            subtractVectors(fix.position, offset),
             fix.measuredMs / 1000
         );
         model.addFix(fix, measurement, getJitterM(fix));
-        lastResidual = subtract(measurement, model.getEstimate().position);
+        lastResidual = subtractVectors(
+            measurement,
+            model.getEstimate().position
+        );
         lastIntervalS = getIntervalS(lastFix, fix);
         lastFix = fix;
         return toEstimate(fix);
@@ -135,8 +145,8 @@ export function createSmoother(firstFix) {
     function isBraking(fix, nextFix) {
         const {velocity} = model.getEstimate();
         const error = getError(fix);
-        const step = subtract(nextFix.position, fix.position);
-        const expectedStep = scale(velocity, getIntervalS(fix, nextFix));
+        const step = subtractVectors(nextFix.position, fix.position);
+        const expectedStep = scaleVector(velocity, getIntervalS(fix, nextFix));
         return (
             !fix.speedMps &&
             -getDotProduct(error, velocity) >
@@ -161,7 +171,7 @@ export function createSmoother(firstFix) {
         }
         const sum = addScaled(offset, error);
         if (
-            getLength(subtract(nextError, error)) < toleranceM &&
+            getLength(subtractVectors(nextError, error)) < toleranceM &&
             getLength(sum) <= MAX_OFFSET_M &&
             model.getLagM() < MAX_LAG_RATIO * getLength(error) &&
             !isBraking(fix, nextFix)
@@ -175,29 +185,33 @@ export function createSmoother(firstFix) {
     }
 
     function addFix(reportedFix) {
-        const fix = {...reportedFix, position: project(reportedFix)};
+        const fix = {...reportedFix, position: projectPosition(reportedFix)};
         if (!model) {
             model = createMotionModel(fix, fix.position);
             lastFix = fix;
             return [toEstimate(fix)];
         }
-        const estimates = heldFix ? [resolveSuspect(heldFix, fix)] : [];
+        const estimates = bufferedFix ? [resolveSuspect(bufferedFix, fix)] : [];
         updateOffset(fix);
-        heldFix = isSuspect(fix) ? fix : null;
-        return heldFix ? estimates : [...estimates, estimateFix(fix)];
+        bufferedFix = isSuspect(fix) ? fix : null;
+        return bufferedFix ? estimates : [...estimates, estimateFix(fix)];
     }
 
     /** At the end of a segment, a held fix is a jump if its step is too long for any turn. */
     function flushFixes() {
-        if (!heldFix) {
+        if (!bufferedFix) {
             return [];
         }
-        const stepM = getLength(subtract(heldFix.position, lastFix.position));
+        const stepM = getLength(
+            subtractVectors(bufferedFix.position, lastFix.position)
+        );
         const expectedM =
             getLength(model.getEstimate().velocity) *
-            getIntervalS(lastFix, heldFix);
+            getIntervalS(lastFix, bufferedFix);
         const isJump = stepM > MAX_STEP_RATIO * expectedM;
-        return [estimateFix(heldFix, isJump ? getError(heldFix) : ZERO)];
+        return [
+            estimateFix(bufferedFix, isJump ? getError(bufferedFix) : ZERO)
+        ];
     }
 
     return {addFix, flushFixes};

@@ -33,11 +33,11 @@ function isWorseInterleavedFix(fix, otherFix) {
  */
 export function createSourceSelector() {
     let lastSelectedFix = null;
-    let heldFixes = [];
+    let bufferedFixes = [];
 
     function selectFixes(fixes) {
         lastSelectedFix = fixes.at(-1);
-        heldFixes = [];
+        bufferedFixes = [];
         return fixes;
     }
 
@@ -48,15 +48,15 @@ export function createSourceSelector() {
         ) {
             return selectFixes([fix]);
         }
-        heldFixes.push(fix);
-        return Math.abs(fix.t - heldFixes[0].t) >= SOURCE_TIMEOUT_MS
-            ? selectFixes(heldFixes)
+        bufferedFixes.push(fix);
+        return Math.abs(fix.t - bufferedFixes[0].t) >= SOURCE_TIMEOUT_MS
+            ? selectFixes(bufferedFixes)
             : [];
     }
 
     /** A single held fix is the normal state of two alternating sources. */
     const flushFixes = () =>
-        heldFixes.length > 1 ? selectFixes(heldFixes) : [];
+        bufferedFixes.length > 1 ? selectFixes(bufferedFixes) : [];
 
     return {addFix, flushFixes};
 }

@@ -1,4 +1,4 @@
-import {getDistance, interpolate} from '../polygons/vectors';
+import {getDistance, interpolateVectors} from '../polygons/vectors';
 
 const SAMPLE_SPACING_M = 8;
 const BISECTION_COUNT = 7;
@@ -21,7 +21,7 @@ function sampleEdge(start, end, {center, radiusM}) {
     }
     const stepCount = Math.ceil((toM - fromM) / SAMPLE_SPACING_M);
     return Array.from({length: stepCount + 1}, (_, index) =>
-        interpolate(
+        interpolateVectors(
             start,
             end,
             (fromM + ((toM - fromM) * index) / stepCount) / lengthM
@@ -64,7 +64,7 @@ function bisectEdge(keptPoint, droppedPoint, isKept) {
     let kept = keptPoint;
     let dropped = droppedPoint;
     for (let count = 0; count < BISECTION_COUNT; count += 1) {
-        const middle = interpolate(kept, dropped, 0.5);
+        const middle = interpolateVectors(kept, dropped, 0.5);
         if (isKept(middle)) {
             kept = middle;
         } else {

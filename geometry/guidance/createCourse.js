@@ -53,7 +53,7 @@ export function createCourse(line, boundary = null) {
             reference,
             isFar: isFarFromField,
             isInField: point =>
-                containsPosition(reference.plane.unproject(point))
+                containsPosition(reference.plane.unprojectPoint(point))
         };
     }
     const lineBounds = getBounds(line.positions);

@@ -44,7 +44,7 @@ function countLights(distanceM, widthM) {
     ).length;
 }
 
-const isAccurateEnough = ({accuracyM}, widthM) =>
+const hasSufficientAccuracy = ({accuracyM}, widthM) =>
     accuracyM === null ||
     accuracyM <= Math.min(MAXIMUM_ACCURACY_M, widthM * MAXIMUM_ACCURACY_WIDTHS);
 
@@ -115,7 +115,7 @@ export function createGuidance({course, job, shiftM = 0}) {
         if (fix.headingDeg !== null) {
             travelDirection = getHeadingVector(fix.headingDeg);
         }
-        const antenna = reference.plane.project(fix);
+        const antenna = reference.plane.projectPosition(fix);
         const point = travelDirection
             ? moveAlong(
                   antenna,
@@ -145,7 +145,7 @@ export function createGuidance({course, job, shiftM = 0}) {
             distanceM,
             side: travelDirection && (isRightOfLine ? 'left' : 'right'),
             lightCount: countLights(distanceM, widthM),
-            isAccurate: isAccurateEnough(fix, widthM),
+            isAccurate: hasSufficientAccuracy(fix, widthM),
             blankReason: getBlankReason(fix, location, distanceM),
             point,
             location

@@ -11,8 +11,8 @@ import {
     getLength,
     getLineLength,
     moveAlong,
-    scale,
-    subtract,
+    scaleVector,
+    subtractVectors,
     ZERO
 } from '../polygons/vectors';
 import {simplifyVertices} from '../simplify';
@@ -78,7 +78,9 @@ function* requireNoCrossing(vertices) {
 
 function* fitCurve(samples, sideOffsetM) {
     const plane = createPlane(samples[0]);
-    const drivenVertices = removeBacktracking(samples.map(plane.project));
+    const drivenVertices = removeBacktracking(
+        samples.map(plane.projectPosition)
+    );
     requireBaseline(getLineLength(drivenVertices));
     const radiusM = Math.min(
         MAXIMUM_SMOOTHING_M,
@@ -107,11 +109,11 @@ function* fitCurve(samples, sideOffsetM) {
 
 /** The center of the algebraic least-squares circle; not finite for collinear points. */
 function findCenter(points) {
-    const mean = scale(
+    const mean = scaleVector(
         points.reduce((sum, point) => addScaled(sum, point), ZERO),
         1 / points.length
     );
-    const offsets = points.map(point => subtract(point, mean));
+    const offsets = points.map(point => subtractVectors(point, mean));
     const xx = getMean(offsets.map(({x}) => x * x));
     const xy = getMean(offsets.map(({x, y}) => x * y));
     const yy = getMean(offsets.map(({y}) => y * y));
@@ -140,10 +142,10 @@ const getSweptAngleRad = radials =>
 
 function fitCircle(samples, sideOffsetM) {
     const plane = createPlane(samples[0]);
-    const points = samples.map(plane.project);
+    const points = samples.map(plane.projectPosition);
     requireBaseline(getLineLength(points));
     const center = findCenter(points);
-    const radials = points.map(point => subtract(point, center));
+    const radials = points.map(point => subtractVectors(point, center));
     const radiusM = getMean(radials.map(getLength));
     const scatterM = Math.sqrt(
         getMean(radials.map(radial => (getLength(radial) - radiusM) ** 2))

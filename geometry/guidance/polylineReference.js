@@ -5,8 +5,8 @@ import {
     getDotProduct,
     getLeftNormal,
     moveAlong,
-    scale,
-    subtract
+    scaleVector,
+    subtractVectors
 } from '../polygons/vectors';
 import {clipPath} from './clipPath';
 import {
@@ -26,7 +26,7 @@ const moveRight = (point, direction, distanceM) =>
 
 function locateOnSegment(segment, point) {
     const {start, end, direction, length, previous, next} = segment;
-    const offset = subtract(point, start);
+    const offset = subtractVectors(point, start);
     const alongM = getDotProduct(offset, direction);
     const isPastEnd = alongM > length;
     const isBesideSegment = alongM >= 0 && !isPastEnd;
@@ -47,7 +47,7 @@ function locateOnSegment(segment, point) {
     return {
         segment,
         acrossM: sign * distanceM,
-        tangent: scale(getLeftNormal(outward), sign),
+        tangent: scaleVector(getLeftNormal(outward), sign),
         isBeyondEnd: false
     };
 }

@@ -7,7 +7,7 @@ import {
     getLineLength,
     getPositionAlongLine,
     moveAlong,
-    subtract
+    subtractVectors
 } from '../polygons/vectors';
 import {createProjection} from '../projection';
 import {simplifyOpenRing} from '../simplify';
@@ -39,13 +39,13 @@ const CIRCLE_TOLERANCE_M = 0.03;
 
 /** The plane around `origin`, for `[lon, lat]` positions. */
 export function createPlane(origin) {
-    const {project, unproject} = createProjection(origin);
+    const {projectPosition, unprojectPoint} = createProjection(origin);
     return {
-        project,
-        unproject,
-        toVertex: ([lon, lat]) => project({lat, lon}),
+        projectPosition,
+        unprojectPoint,
+        toVertex: ([lon, lat]) => projectPosition({lat, lon}),
         toPosition(vertex) {
-            const {lat, lon} = unproject(vertex);
+            const {lat, lon} = unprojectPoint(vertex);
             return [lon, lat];
         }
     };
@@ -55,8 +55,8 @@ export function createPlane(origin) {
 export function findCrossingDistance(origin, direction, vertices) {
     let nearestM = Infinity;
     for (let index = 1; index < vertices.length; index += 1) {
-        const offset = subtract(vertices[index - 1], origin);
-        const edge = subtract(vertices[index], vertices[index - 1]);
+        const offset = subtractVectors(vertices[index - 1], origin);
+        const edge = subtractVectors(vertices[index], vertices[index - 1]);
         const determinant = getCrossProduct(direction, edge);
         const distanceM = getCrossProduct(offset, edge) / determinant;
         const edgeRatio = getCrossProduct(offset, direction) / determinant;

@@ -4,8 +4,8 @@ import {
     getDirection,
     getDistance,
     getDotProduct,
-    interpolate,
-    subtract,
+    interpolateVectors,
+    subtractVectors,
     ZERO
 } from '../polygons/vectors';
 
@@ -25,10 +25,10 @@ export function removeBacktracking(vertices) {
         ) {
             baseIndex += 1;
         }
-        const chord = subtract(last, kept[baseIndex]);
+        const chord = subtractVectors(last, kept[baseIndex]);
         const isAhead =
             getDistance(kept[baseIndex], last) < DIRECTION_BASELINE_M ||
-            getDotProduct(chord, subtract(vertex, last)) > 0;
+            getDotProduct(chord, subtractVectors(vertex, last)) > 0;
         if (isAhead && getDistance(last, vertex) > 0) {
             kept.push(vertex);
         }
@@ -43,7 +43,7 @@ function resamplePath(vertices) {
         const [start, end] = [vertices[index - 1], vertices[index]];
         const lengthM = getDistance(start, end);
         for (; nextM < lengthM; nextM += SAMPLE_SPACING_M) {
-            points.push(interpolate(start, end, nextM / lengthM));
+            points.push(interpolateVectors(start, end, nextM / lengthM));
         }
         nextM -= lengthM;
     }
@@ -96,7 +96,8 @@ export function* smoothPath(vertices, radiusM) {
     for (const [index, point] of points.entries()) {
         const pose = fitParabola(points, index, radiusCount);
         squaredSum +=
-            getCrossProduct(pose.tangent, subtract(point, pose.point)) ** 2;
+            getCrossProduct(pose.tangent, subtractVectors(point, pose.point)) **
+            2;
         poses.push(pose);
         yield;
     }

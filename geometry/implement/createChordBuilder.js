@@ -3,7 +3,7 @@ import {
     getDirection,
     getDistance,
     getDotProduct,
-    scale
+    scaleVector
 } from '../polygons/vectors';
 
 /** A turn of more than 120 degrees between two chords is a change of gear. */
@@ -38,7 +38,7 @@ const sumLengths = chords => chords.reduce((sum, {length}) => sum + length, 0);
 
 const invertChord = chord => ({
     ...chord,
-    heading: scale(chord.heading, -1),
+    heading: scaleVector(chord.heading, -1),
     isReversing: !chord.isReversing
 });
 
@@ -97,7 +97,7 @@ export function createChordBuilder(state = INITIAL_STATE) {
             return [];
         }
         const direction = getDirection(start, end);
-        const getHeading = () => scale(direction, isReversing ? -1 : 1);
+        const getHeading = () => scaleVector(direction, isReversing ? -1 : 1);
         if (
             heading &&
             getDotProduct(getHeading(), heading) < MAX_REVERSAL_COSINE
@@ -115,8 +115,8 @@ export function createChordBuilder(state = INITIAL_STATE) {
         addSample,
         addPosition,
         /** The held chords in their likeliest gear, and the samples after the last of them. */
-        getHeld: () => ({chords, samples}),
-        hasHeldSamples: () =>
+        getBuffered: () => ({chords, samples}),
+        hasBufferedSamples: () =>
             samples.length > 0 ||
             chords.some(chord => chord.samples.length > 0),
         /** Null before the first chord. */

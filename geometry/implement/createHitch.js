@@ -5,7 +5,7 @@ import {
     getDotProduct,
     getLeftNormal,
     moveAlong,
-    rotate
+    rotateVector
 } from '../polygons/vectors';
 
 /** A trailer keeps its angle across a pause or a gap in which the antenna moved less than this. */
@@ -37,7 +37,7 @@ export function createHitch(implement, state = INITIAL_STATE) {
         }
         const halfAngle = getAngle(machineHeading, heading) / 2;
         const decay = Math.exp(-distance / rearOffset);
-        return rotate(
+        return rotateVector(
             machineHeading,
             2 * Math.atan(Math.tan(halfAngle) * decay)
         );
@@ -56,7 +56,7 @@ export function createHitch(implement, state = INITIAL_STATE) {
      * @param machineHeading at the sample
      * @param stepHeading the machine's along the step that ends at the sample
      */
-    function placeSample(sample, {machineHeading, stepHeading}) {
+    function locateSample(sample, {machineHeading, stepHeading}) {
         heading = implement.isTowed
             ? getTrailerHeading(sample, stepHeading)
             : machineHeading;
@@ -64,5 +64,5 @@ export function createHitch(implement, state = INITIAL_STATE) {
         return {...sample, ...getPose()};
     }
 
-    return {placeSample, getPose, getState: () => ({antenna, heading})};
+    return {locateSample, getPose, getState: () => ({antenna, heading})};
 }

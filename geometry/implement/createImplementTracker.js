@@ -4,7 +4,7 @@ import {
     getAngle,
     getDistance,
     getDotProduct,
-    rotate
+    rotateVector
 } from '../polygons/vectors';
 import {createChordBuilder} from './createChordBuilder';
 import {createHitch} from './createHitch';
@@ -23,10 +23,10 @@ export const hasOffset = ({rearOffsetM, sideOffsetM}) =>
     rearOffsetM !== 0 || sideOffsetM !== 0;
 
 export const toHeadingVector = headingDeg =>
-    rotate({x: 0, y: 1}, -toRadians(headingDeg));
+    rotateVector({x: 0, y: 1}, -toRadians(headingDeg));
 
 const interpolateHeading = (from, to, ratio) =>
-    rotate(from, ratio * getAngle(from, to));
+    rotateVector(from, ratio * getAngle(from, to));
 
 /**
  * Turns samples of the antenna, `{x, y, accuracyM, startsSegment, sections}` in the coverage plane,
@@ -58,12 +58,12 @@ export function createImplementTracker(implement, state = INITIAL_STATE) {
     const getMachineHeading = () =>
         chordBuilder.getHeading() ?? reportedHeading;
 
-    const hasHeldSamples = () =>
-        chord?.samples.length > 0 || chordBuilder.hasHeldSamples();
+    const hasBufferedSamples = () =>
+        chord?.samples.length > 0 || chordBuilder.hasBufferedSamples();
 
-    function placeChord(endHeading) {
+    function locateChord(endHeading) {
         return chord.samples.map(sample =>
-            hitch.placeSample(sample, {
+            hitch.locateSample(sample, {
                 machineHeading: interpolateHeading(
                     startHeading,
                     endHeading,
@@ -94,7 +94,7 @@ export function createImplementTracker(implement, state = INITIAL_STATE) {
             getDotProduct(chord.heading, nextChord.heading) <
             MAX_TURNAROUND_COSINE
         ) {
-            const samples = placeChord(chord.heading);
+            const samples = locateChord(chord.heading);
             chord = startAfterTurnaround(nextChord);
             startHeading = chord.heading;
             return samples;
@@ -104,7 +104,7 @@ export function createImplementTracker(implement, state = INITIAL_STATE) {
             nextChord.heading,
             chord.length / (chord.length + nextChord.length)
         );
-        const samples = placeChord(jointHeading);
+        const samples = locateChord(jointHeading);
         [chord, startHeading] = [nextChord, jointHeading];
         return samples;
     }
@@ -113,7 +113,7 @@ export function createImplementTracker(implement, state = INITIAL_STATE) {
     function addChord(nextChord) {
         const samples = advanceToChord(nextChord);
         if (rigidOffsetM === 0) {
-            samples.push(...placeChord(chord.heading));
+            samples.push(...locateChord(chord.heading));
             chord = {...chord, samples: []};
         }
         return samples;
@@ -121,13 +121,13 @@ export function createImplementTracker(implement, state = INITIAL_STATE) {
 
     /** Ends the segment, and returns the samples that were held. */
     function flushSamples() {
-        const held = chordBuilder.getHeld();
+        const buffered = chordBuilder.getBuffered();
         const heading = getMachineHeading();
         const samples = [
-            ...held.chords.flatMap(addChord),
-            ...(chord ? placeChord(chord.heading) : []),
-            ...held.samples.map(sample =>
-                hitch.placeSample(sample, {
+            ...buffered.chords.flatMap(addChord),
+            ...(chord ? locateChord(chord.heading) : []),
+            ...buffered.samples.map(sample =>
+                hitch.locateSample(sample, {
                     machineHeading: heading,
                     stepHeading: heading
                 })
@@ -142,7 +142,7 @@ export function createImplementTracker(implement, state = INITIAL_STATE) {
     function addSample(sample, headingDeg) {
         const samples = sample.startsSegment ? flushSamples() : [];
         const isHeld =
-            hasOffset(implement) || sample.sections || hasHeldSamples();
+            hasOffset(implement) || sample.sections || hasBufferedSamples();
         if (!chordBuilder.getHeading()) {
             reportedHeading = toHeadingVector(headingDeg ?? 0);
         }

@@ -1,7 +1,7 @@
 // A square of a regular grid has the key "column,row". Boxes are Clipper's: `top` is the least y.
 import {getBoundsPaths} from 'clipper2-ts';
 import {getRingArea} from './rings';
-import {interpolate, roundVertex} from './vectors';
+import {interpolateVectors, roundVertex} from './vectors';
 
 export const getSquareKey = ({x, y}, size) =>
     `${Math.floor(x / size)},${Math.floor(y / size)}`;
@@ -50,7 +50,7 @@ function splitRing(ring, axis, limit) {
         const offsetB = b[axis] - limit;
         if (offsetA * offsetB < 0) {
             const crossing = roundVertex(
-                interpolate(a, b, offsetA / (offsetA - offsetB))
+                interpolateVectors(a, b, offsetA / (offsetA - offsetB))
             );
             below.push(crossing);
             above.push(crossing);

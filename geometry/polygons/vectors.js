@@ -17,7 +17,7 @@ export function getDirection(a, b) {
 export const getLeftNormal = direction => ({x: -direction.y, y: direction.x});
 
 /** Counterclockwise, by `angle` radians. */
-export function rotate({x, y}, angle) {
+export function rotateVector({x, y}, angle) {
     const [sine, cosine] = [Math.sin(angle), Math.cos(angle)];
     return {x: x * cosine - y * sine, y: x * sine + y * cosine};
 }
@@ -33,7 +33,7 @@ export function moveAlong(origin, direction, distance) {
     };
 }
 
-export const interpolate = (a, b, ratio) => ({
+export const interpolateVectors = (a, b, ratio) => ({
     x: a.x + (b.x - a.x) * ratio,
     y: a.y + (b.y - a.y) * ratio
 });
@@ -56,7 +56,7 @@ export function getPositionAlongLine(vertices, distance) {
         index += 1;
         edgeLength = getDistance(vertices[index], vertices[index + 1]);
     }
-    return interpolate(
+    return interpolateVectors(
         vertices[index],
         vertices[index + 1],
         remainingDistance / edgeLength
@@ -75,8 +75,8 @@ export const addScaled = (a, b, factor = 1) => ({
     y: a.y + factor * b.y
 });
 
-export const subtract = (a, b) => addScaled(a, b, -1);
+export const subtractVectors = (a, b) => addScaled(a, b, -1);
 
-export const scale = (vector, factor) => addScaled(ZERO, vector, factor);
+export const scaleVector = (vector, factor) => addScaled(ZERO, vector, factor);
 
 export const getLength = ({x, y}) => Math.sqrt(x * x + y * y);

@@ -14,7 +14,7 @@ export function createBoomMeter(job, boundary) {
     const {widthM, implement, hasAutoShutoff} = getCoverageSettings(job);
     const boundaryIndex = boundary && createBoundaryIndex(boundary);
 
-    return function measureBoom(sample, sections, {unproject}) {
+    return function measureBoom(sample, sections, {unprojectPoint}) {
         const {direction, lengthM} = sample;
         const center = moveAlong(
             sample,
@@ -24,7 +24,7 @@ export function createBoomMeter(job, boundary) {
         const isInside = share =>
             !boundaryIndex ||
             boundaryIndex.containsPosition(
-                unproject(
+                unprojectPoint(
                     moveAlong(
                         center,
                         getLeftNormal(direction),

@@ -95,7 +95,7 @@ export function createRoadDetector({boundary = null, ...job}) {
         }
     }
 
-    function measureSlowSpot(sample) {
+    function measureSlowRange(sample) {
         const {samples, range} = openRun;
         const workSpeedMps = Math.min(
             ROAD_SPEED_MPS,
@@ -129,7 +129,7 @@ export function createRoadDetector({boundary = null, ...job}) {
             openRun.range.endIndex = endIndex;
             openRun.workSpeedDistanceM = 0;
         } else if (openRun) {
-            measureSlowSpot(sample);
+            measureSlowRange(sample);
         }
         sample.run = openRun;
     }
@@ -240,7 +240,7 @@ export function createRoadDetector({boundary = null, ...job}) {
             if (passId !== pass?.id) {
                 closeRun();
                 besideMatches = [];
-                const sampler = createSampler(projection.project);
+                const sampler = createSampler(projection.projectPosition);
                 pass = {id: passId, sampler, samples: []};
             }
             const sample = pass.sampler.addPoint(point);

@@ -23,9 +23,9 @@ export const isFast = sample => sample.speedMps > ROAD_SPEED_MPS;
  * Thins the points of one pass to a sample every 10 m or more, so that the fix
  * rate and stops make no difference. `addPoint` returns a Sample or null.
  *
- * @param {Function} project from `{lat, lon}` to `{x, y}` in meters
+ * @param {Function} projectPosition from `{lat, lon}` to `{x, y}` in meters
  */
-export function createSampler(project) {
+export function createSampler(projectPosition) {
     let previous = null;
     let speeds = {sum: 0, count: 0};
     let pointIndex = -1;
@@ -66,7 +66,7 @@ export function createSampler(project) {
 
     function addPoint(point) {
         pointIndex += 1;
-        const position = project(point);
+        const position = projectPosition(point);
         const isSegmentStart = point.startsSegment || previous === null;
         const lengthM = isSegmentStart
             ? 0

@@ -31,7 +31,7 @@ const BackupTiles = ({job}) => {
         setVisibleDialog(navigation.isFocused() ? 'conflict' : null);
     };
 
-    const upload = useCloudAction(async () => {
+    const uploadAction = useCloudAction(async () => {
         try {
             await backup.uploadJob(job.id);
             showToast({
@@ -78,7 +78,7 @@ const BackupTiles = ({job}) => {
     const handleUpload = () =>
         getBlockingDialog()
             ? setVisibleDialog(getBlockingDialog())
-            : upload.run();
+            : uploadAction.run();
 
     const handleShare = () =>
         ['synced', 'outdated', 'appOutdated'].includes(backupState)

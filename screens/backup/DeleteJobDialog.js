@@ -92,13 +92,14 @@ const OpenDialog = ({job, onClose, onDeleted}) => {
     };
 
     // The check can show that the copy is gone, and the question is then the first one again.
-    const isAskingAboutCloud = isCloudPromptVisible && mayHaveCloudCopy(backup);
+    const shouldPromptForCloud =
+        isCloudPromptVisible && mayHaveCloudCopy(backup);
 
     return (
         <Dialog
             isVisible
             onClose={onClose}
-            {...(isAskingAboutCloud ? cloudPrompt : confirmation)}
+            {...(shouldPromptForCloud ? cloudPrompt : confirmation)}
         />
     );
 };

@@ -12,21 +12,21 @@ const getAvailability = (isEnabled, variant) =>
 /** Start, Pause or Resume, and Finish, side by side or (`isColumn`) stacked. */
 const RecordButtons = ({status, commands, isColumn = false}) => {
     const {t} = useTranslation();
-    const {start, pause, switchJob, canStart} = commands;
+    const {startAction, pauseAction, switchJobAction, canStart} = commands;
     const mainButton =
         status === 'recording'
             ? {
                   label: t('Pause'),
                   icon: 'pause',
                   variant: 'warning',
-                  onPress: pause.run
+                  onPress: pauseAction.run
               }
             : {
                   label: t(START_LABELS[status]),
                   icon: 'play',
                   ...getAvailability(canStart, 'primary'),
-                  isPending: start.isPending || switchJob.isPending,
-                  onPress: start.run
+                  isPending: startAction.isPending || switchJobAction.isPending,
+                  onPress: startAction.run
               };
 
     return (

@@ -26,7 +26,7 @@ export default function useBackgroundAlert() {
     // The system asks once; after a refusal, only its settings can grant it.
     const [hasRequested, setHasRequested] = useState(false);
 
-    const allow = useAction(async () => {
+    const allowAction = useAction(async () => {
         if (hasRequested) {
             await permissions.openAppSettings();
         } else {
@@ -48,7 +48,7 @@ export default function useBackgroundAlert() {
                     ? t('Open settings')
                     : t('Allow all the time'),
                 variant: 'light',
-                onPress: allow.run
+                onPress: allowAction.run
             },
             {
                 label: t('Not now'),

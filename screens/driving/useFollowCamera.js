@@ -136,7 +136,7 @@ export default function useFollowCamera(job) {
             setRestingHeadingDeg(camera.headingDeg);
             mapRef.current.moveCamera(camera, ZOOM_ANIMATION);
         },
-        recenter() {
+        recenterCamera() {
             const state = store.getState();
             const userZoom = zoomBeforeFitRef.current ?? zoom;
             const nextZoom =

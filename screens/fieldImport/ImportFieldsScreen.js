@@ -8,7 +8,7 @@ import useBoundaryFile from './hooks/useBoundaryFile';
 
 const ImportFieldsScreen = ({navigation}) => {
     const {t} = useTranslation();
-    const {state, chooseFile, cancel} = useBoundaryFile();
+    const {state, chooseFile, cancelImport} = useBoundaryFile();
     const [result, setResult] = useState(null);
     const screenProps = {title: t('Import fields'), onBack: navigation.goBack};
 
@@ -65,7 +65,7 @@ const ImportFieldsScreen = ({navigation}) => {
                 {...screenProps}
                 items={state.items}
                 onSaved={setResult}
-                onChooseAgain={cancel}
+                onChooseAgain={cancelImport}
             />
         );
     }
@@ -77,7 +77,7 @@ const ImportFieldsScreen = ({navigation}) => {
                     <CancellableProgress
                         label={t('Reading the file')}
                         progress={state.progress}
-                        onCancel={cancel}
+                        onCancel={cancelImport}
                     />
                 }>
                 <EmptyState

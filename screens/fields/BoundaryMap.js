@@ -20,8 +20,12 @@ function layOutMap(boundary, flags, size) {
     // A flag can lie outside the boundary, such as a rock at the gate.
     const bounds = getBounds([boundary, flags.map(getFlagPosition)]);
     const camera = fitFields([{bounds}], size);
-    const project = createPixelProjection(camera);
-    return {camera, project, path: buildRingsPath(boundary.flat(), project)};
+    const projectPosition = createPixelProjection(camera);
+    return {
+        camera,
+        projectPosition,
+        path: buildRingsPath(boundary.flat(), projectPosition)
+    };
 }
 
 /** A static map of one field and its flags, which are numbered when `hasFlagNumbers`. */
@@ -35,7 +39,7 @@ const BoundaryMap = ({field, flags, isRestricted, hasFlagNumbers}) => {
     );
 
     const renderFlag = (flag, index) => {
-        const {x, y} = map.project(getFlagPosition(flag));
+        const {x, y} = map.projectPosition(getFlagPosition(flag));
         return (
             <FlagSymbol
                 key={flag.id}

@@ -39,10 +39,10 @@ export const fitFields = (fields, {width, height}) =>
 
 /** `{field, path}` for each field that is at least partly in view. */
 export function projectFields(fields, camera, size) {
-    const project = createPixelProjection(camera);
+    const projectPosition = createPixelProjection(camera);
 
     return fields.flatMap(field => {
-        const [topLeft, bottomRight] = listCorners(field).map(project);
+        const [topLeft, bottomRight] = listCorners(field).map(projectPosition);
         const width = Math.max(bottomRight.x - topLeft.x, MINIMUM_BOX_PX);
         const height = Math.max(bottomRight.y - topLeft.y, MINIMUM_BOX_PX);
         const x = topLeft.x + width / 2;
@@ -62,7 +62,7 @@ export function projectFields(fields, camera, size) {
         const path =
             Math.max(width, height) < MINIMUM_OUTLINE_PX
                 ? `M${left} ${top}h${boxWidth}v${boxHeight}h${-boxWidth}Z`
-                : buildRingsPath(field.outline.flat(), project);
+                : buildRingsPath(field.outline.flat(), projectPosition);
         return [{field, path}];
     });
 }
@@ -110,7 +110,7 @@ const isOverlapping = (a, b) =>
     Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
     Math.abs(a.y - b.y) < MARKER_SIZE_PX;
 
-const hasRoom = (marker, others) =>
+const isCollisionFree = (marker, others) =>
     !others.some(other => isOverlapping(marker, other));
 
 const findNearest = (marker, others) => {
@@ -124,7 +124,7 @@ const findNearest = (marker, others) => {
 function groupMarkers(fieldMarkers, view) {
     const markers = [];
     for (const marker of fieldMarkers) {
-        if (hasRoom(marker, markers)) {
+        if (isCollisionFree(marker, markers)) {
             markers.push(marker);
         }
     }
@@ -145,7 +145,7 @@ function groupMarkers(fieldMarkers, view) {
             view
         );
         const others = markers.filter(marker => marker !== anchor);
-        markers[index] = hasRoom(centered, others)
+        markers[index] = isCollisionFree(centered, others)
             ? centered
             : {...centered, x: anchor.x, y: anchor.y};
     });
@@ -163,12 +163,15 @@ export function layOutMarkers(
     size,
     {neighbors = [], buttonSizePx = 0} = {}
 ) {
-    const project = createPixelProjection(camera);
+    const projectPosition = createPixelProjection(camera);
     const view = {...size, buttonSizePx};
 
     const createFieldMarker = field => {
         const {west, south, east, north} = field.bounds;
-        const center = project([(west + east) / 2, (south + north) / 2]);
+        const center = projectPosition([
+            (west + east) / 2,
+            (south + north) / 2
+        ]);
         return createMarker([field], center, view);
     };
 
@@ -176,7 +179,7 @@ export function layOutMarkers(
     for (const marker of neighbors.map(createFieldMarker)) {
         const isDisplaced =
             marker.x !== marker.center.x || marker.y !== marker.center.y;
-        if (!isDisplaced && hasRoom(marker, markers)) {
+        if (!isDisplaced && isCollisionFree(marker, markers)) {
             markers.push(marker);
         }
     }

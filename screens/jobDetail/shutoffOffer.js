@@ -5,7 +5,7 @@ const MINIMUM_SAVING_RATIO = 0.03;
 // Nine tenths of what automatic shut-off takes is overlap, so below this no estimate is needed.
 const MINIMUM_OVERLAP_RATIO = 0.02;
 
-const mayNeedOffer = job =>
+const isOfferCandidate = job =>
     job?.status === 'finished' &&
     !job.hasAutoShutoff &&
     !job.isShutoffAnswered &&
@@ -15,7 +15,7 @@ const mayNeedOffer = job =>
 export const SHUTOFF_OFFER_QUERY = createJobQuery(
     async ({jobs, coverage}, jobId) => {
         const job = await jobs.getJob(jobId);
-        if (!mayNeedOffer(job)) {
+        if (!isOfferCandidate(job)) {
             return null;
         }
         // The map comes first: the estimate would compete with its outline for time.

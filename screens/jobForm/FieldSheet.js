@@ -57,7 +57,9 @@ const FieldOptions = ({selectedFieldId, onSelect}) => {
             ),
         [entries, search, order, currentFieldId]
     );
-    const select = useAction(async id => onSelect(await fields.getField(id)));
+    const selectAction = useAction(async id =>
+        onSelect(await fields.getField(id))
+    );
     const hiddenCount = matches.length - MAXIMUM_OPTION_COUNT;
 
     const renderNote = text => (
@@ -90,7 +92,7 @@ const FieldOptions = ({selectedFieldId, onSelect}) => {
                     field={field}
                     isCurrent={field.id === currentFieldId}
                     isSelected={field.id === selectedFieldId}
-                    onPress={() => select.run(field.id)}
+                    onPress={() => selectAction.run(field.id)}
                 />
             ))}
             {search !== '' &&

@@ -11,7 +11,7 @@ import {getWidthText} from '../../utils/width';
 import {getDatedWeather, toEnteredWork} from './enteredWorkValues';
 import {applyField, getEditFieldValues, getFieldValues} from './fieldChoice';
 import {applyImplement, toImplementDetails} from './implementChoice';
-import {OPERATOR_LINK, PRODUCT_LINK, keepDetails} from './linkedDetails';
+import {OPERATOR_LINK, PRODUCT_LINK, confirmDetails} from './linkedDetails';
 import {
     getDayObservationTime,
     listObservationReadings,
@@ -50,7 +50,7 @@ export const listStartReadings = (readings = []) =>
  * replace. A null `rateUnit` follows the implement.
  */
 export const toProductValues = (product = {}, isRateCopied = false) =>
-    keepDetails(
+    confirmDetails(
         {
             name: toText(product.name),
             rate: toText(product.rate),
@@ -105,7 +105,7 @@ function toJobValues(details, {units, mix, isRateCopied, startTime}) {
             startTime
         )
     };
-    return keepDetails(values, OPERATOR_LINK);
+    return confirmDetails(values, OPERATOR_LINK);
 }
 
 /** Start weather that a worked job lacks gets the time at which its first day began. */

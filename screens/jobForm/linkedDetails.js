@@ -46,7 +46,7 @@ export const setDetails = (values, link, details) => ({
     }
 });
 
-export const keepDetails = (values, link) =>
+export const confirmDetails = (values, link) =>
     setDetails(
         values,
         link,

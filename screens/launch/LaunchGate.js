@@ -13,14 +13,14 @@ const HINT_BY_ERROR_CODE = {
 const GENERAL_HINT =
     'Nothing was erased. Try again, and restart the phone if this keeps happening.';
 
-/** Shows its children once `launch` has resolved, and offers a retry if it fails. */
-const LaunchGate = ({launch, children}) => {
+/** Shows its children once `launchServices` has resolved, and offers a retry if it fails. */
+const LaunchGate = ({launchServices, children}) => {
     const {t} = useTranslation();
     const [result, setResult] = useState({status: 'loading'});
 
     useEffect(() => {
         if (result.status === 'loading') {
-            launch().then(
+            launchServices().then(
                 () => setResult({status: 'ready'}),
                 error => {
                     logError('Launch failed', error);
@@ -28,7 +28,7 @@ const LaunchGate = ({launch, children}) => {
                 }
             );
         }
-    }, [launch, result.status]);
+    }, [launchServices, result.status]);
 
     if (result.status === 'ready') {
         return children;

@@ -24,39 +24,40 @@ const ARRANGEMENTS = [
 ];
 // On a narrower map, or with a field's layers, the legend's row would cover the imagery credit.
 const LEGEND_BESIDE_CREDIT_WIDTH = 376;
-const LEGEND_RAISE_PX = 16;
+const LEGEND_OFFSET_PX = 16;
 // On a narrower map, the legend's row with a field's layers takes a second line.
 const FIELD_LEGEND_WIDTH = 400;
 const LEGEND_LINE_HEIGHT = 20;
 const NO_LINES = [];
 
-const getLegendRaise = (isStacked, width, hasBoundary) =>
+const getLegendOffset = (isStacked, width, hasBoundary) =>
     !isStacked && (hasBoundary || width < LEGEND_BESIDE_CREDIT_WIDTH)
-        ? LEGEND_RAISE_PX
+        ? LEGEND_OFFSET_PX
         : 0;
 
 /** The arrangement in which the field is largest, with its camera. */
 function selectArrangement(bounds, {width, height}, hasBoundary) {
     return ARRANGEMENTS.map(({isStacked, marginX, marginY}) => {
-        const legendRaise = getLegendRaise(isStacked, width, hasBoundary);
+        const legendOffset = getLegendOffset(isStacked, width, hasBoundary);
         const isWrapped =
             !isStacked && hasBoundary && width < FIELD_LEGEND_WIDTH;
-        const legendMargin = legendRaise + (isWrapped ? LEGEND_LINE_HEIGHT : 0);
+        const legendMargin =
+            legendOffset + (isWrapped ? LEGEND_LINE_HEIGHT : 0);
         const camera = fitCamera(bounds, {
             width: Math.max(width - 2 * marginX, 1),
             height: Math.max(height - 2 * (marginY + legendMargin), 1),
             maximumZoom: MAXIMUM_ZOOM
         });
-        return {isStacked, legendRaise, camera};
+        return {isStacked, legendOffset, camera};
     }).reduce((best, other) =>
         other.camera.zoom > best.camera.zoom ? other : best
     );
 }
 
 /** `{layers, boundaryPath}`; the layers that are not empty, bottom first. */
-function buildLayers(outline, project) {
+function buildLayers(outline, projectPosition) {
     const buildPath = name =>
-        buildRingsPath((outline[name] ?? []).flat(), project);
+        buildRingsPath((outline[name] ?? []).flat(), projectPosition);
     const boundaryPath = buildPath('boundary');
     const covered = buildPath('covered');
     const layers = Object.entries({
@@ -82,13 +83,15 @@ function layOutMap(outline, lines, size) {
         size,
         Boolean(outline.boundary)
     );
-    const project = createPixelProjection(arrangement.camera);
-    const linePath = lines.map(line => buildLinePath(line, project)).join('');
+    const projectPosition = createPixelProjection(arrangement.camera);
+    const linePath = lines
+        .map(line => buildLinePath(line, projectPosition))
+        .join('');
     return {
         ...arrangement,
-        ...buildLayers(outline, project),
+        ...buildLayers(outline, projectPosition),
         linePath,
-        project
+        projectPosition
     };
 }
 
@@ -160,7 +163,7 @@ const CoverageSvg = ({
                                     strokeWidth={1}
                                 />
                             )}
-                            {renderOverlay?.(map.project)}
+                            {renderOverlay?.(map.projectPosition)}
                         </G>
                     </Svg>
                     <ScaleBar
@@ -178,7 +181,7 @@ const CoverageSvg = ({
                         style={[
                             styles.legend,
                             {
-                                marginBottom: map.legendRaise,
+                                marginBottom: map.legendOffset,
                                 maxWidth: size.width - 2 * spacing.sm
                             }
                         ]}

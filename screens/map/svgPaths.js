@@ -18,10 +18,10 @@ const formatVertex = ({x, y}) =>
     `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 
 /** SVG path data for a line of `[lon, lat]`, without detail that no screen shows. */
-export const buildLinePath = (coordinates, project) =>
-    `M${simplifyVertices(coordinates.map(project))
+export const buildLinePath = (coordinates, projectPosition) =>
+    `M${simplifyVertices(coordinates.map(projectPosition))
         .map(formatVertex)
         .join('L')}`;
 
-export const buildRingsPath = (rings, project) =>
-    rings.map(ring => `${buildLinePath(ring, project)}Z`).join('');
+export const buildRingsPath = (rings, projectPosition) =>
+    rings.map(ring => `${buildLinePath(ring, projectPosition)}Z`).join('');

@@ -26,7 +26,8 @@ const OfflineMapsScreen = ({navigation}) => {
     const downloadingAreaId = useSelector(selectDownloadingAreaId);
     const selection = useAreaSelection(lastPosition);
     const plan = useDownloadPlan(downloadingAreaId ? null : selection.area);
-    const {download, retry, cancel, deletion} = useDownloadCommands();
+    const {download, retryAction, cancelAction, deletion} =
+        useDownloadCommands();
     const [areaToDelete, setAreaToDelete] = useState(null);
 
     // The download that runs, or the selected one if it has stopped, leads the
@@ -37,7 +38,7 @@ const OfflineMapsScreen = ({navigation}) => {
           findEqualArea(areas.filter(canRetry), selection.area);
     const otherAreas = areas.filter(area => area !== currentArea);
 
-    const handleRetry = area => retry.run(area.id);
+    const handleRetry = area => retryAction.run(area.id);
     const handleDelete = () => {
         setAreaToDelete(null);
         deletion.run(areaToDelete.id);
@@ -49,8 +50,8 @@ const OfflineMapsScreen = ({navigation}) => {
                 <Button
                     variant="outline"
                     label={t('Cancel')}
-                    isPending={cancel.isPending}
-                    onPress={cancel.run}
+                    isPending={cancelAction.isPending}
+                    onPress={cancelAction.run}
                 />
             );
         }
@@ -59,7 +60,7 @@ const OfflineMapsScreen = ({navigation}) => {
                 <Button
                     icon="refresh"
                     label={t('Retry')}
-                    isPending={retry.isPending}
+                    isPending={retryAction.isPending}
                     onPress={() => handleRetry(currentArea)}
                 />
             );

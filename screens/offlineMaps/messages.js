@@ -1,7 +1,7 @@
 // All texts here are translation keys.
 
 /** Why a download cannot start, by the refusal's code. */
-export const REFUSALS = {
+export const PLAN_ERRORS = {
     alreadySaved: {
         tone: 'success',
         title: 'This area is saved',

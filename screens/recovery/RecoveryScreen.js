@@ -11,7 +11,7 @@ const RecoveryScreen = ({onReset}) => {
     const {t} = useTranslation();
     const {recorder} = useServices();
     const isRecording = useSelector(selectRecordingJobId) !== null;
-    const pause = useAction(() => recorder.pauseRecording());
+    const pauseAction = useAction(() => recorder.pauseRecording());
 
     return (
         <Screen
@@ -30,7 +30,7 @@ const RecoveryScreen = ({onReset}) => {
                         variant="warning"
                         icon="pause"
                         label={t('Pause')}
-                        onPress={pause.run}
+                        onPress={pauseAction.run}
                     />
                 )}
             </EmptyState>

@@ -42,7 +42,7 @@ def create_app(
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         start_fork_server()
-        listener_task = asyncio.create_task(change_listener.listen_forever())
+        listener_task = asyncio.create_task(change_listener.run_listener())
         yield
         listener_task.cancel()
         with suppress(asyncio.CancelledError):

@@ -30,7 +30,7 @@ seeded_settings = settings(
 )
 
 
-def make_consistent(upload):
+def apply_member_constraints(upload):
     """Satisfy the rules between members, which JSON Schema cannot express."""
     upload["summary"]["productTotals"] = [None] * len(upload["job"]["products"])
     if usage := upload["summary"].get("usage"):
@@ -78,7 +78,7 @@ def test_generated_request_gets_a_documented_response(owner, operation, mode, da
 @given(case=SCHEMA["/jobs/{id}"]["PUT"].as_strategy())
 def test_generated_job_is_stored_and_rendered(client, owner, case):
     assume(case.media_type == "application/json")
-    response = owner.upload_job(make_consistent(case.body))
+    response = owner.upload_job(apply_member_constraints(case.body))
     assert response.status_code == 200, response.text
     link = owner.request("POST", f"/jobs/{response.json()['id']}/share").json()
     assert client.get(link["url"]).status_code == 200

@@ -19,8 +19,8 @@ def test_mail_limit_is_shared_by_workers(create_client):
 
 
 def test_limit_ends_after_retry_after(client, clock):
-    refusal = [request_sign_in(client) for _ in range(6)][-1]
-    clock.advance_time(seconds=int(refusal.headers["Retry-After"]))
+    rejection = [request_sign_in(client) for _ in range(6)][-1]
+    clock.advance_time(seconds=int(rejection.headers["Retry-After"]))
     assert request_sign_in(client).status_code == 202
 
 

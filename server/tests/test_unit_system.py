@@ -4,7 +4,7 @@ from dev.sample_farm import generate_job
 from tests.support.pages import get_page_text
 
 
-def choose_units(browser, units, path="/units"):
+def submit_units(browser, units, path="/units"):
     browser.get("/backups")
     csrf_token = browser.cookies["__Host-swathline_csrf"]
     return browser.post(path, data={"csrf_token": csrf_token, "units": units})
@@ -34,19 +34,19 @@ def test_setting_arrives_with_documents_too(browser, owner):
 
 
 def test_choice_applies_to_shared_links_and_returns_to_the_page(browser, share_path):
-    response = choose_units(browser, "hectares", "/units?next=/fields")
+    response = submit_units(browser, "hectares", "/units?next=/fields")
     assert response.url.path == "/fields"
     assert "32.37 hectares" in get_page_text(browser.get(share_path))
 
 
 def test_change_feed_continues_after_a_choice(browser, owner):
-    choose_units(browser, "hectares")
+    submit_units(browser, "hectares")
     page = owner.request("GET", "/changes?since=0").json()
     assert (page["revision"], page["hasMore"]) == (1, False)
 
 
 def test_unknown_units_are_refused(browser, owner):
-    assert choose_units(browser, "rods").status_code == 422
+    assert submit_units(browser, "rods").status_code == 422
     assert upload_with_units(owner, "rods").status_code == 422
 
 
@@ -56,5 +56,5 @@ def test_choice_needs_the_csrf_token(browser):
 
 @pytest.mark.usefixtures("job_path")
 def test_choice_of_another_user_changes_nothing(browser, other_browser):
-    choose_units(other_browser, "hectares").raise_for_status()
+    submit_units(other_browser, "hectares").raise_for_status()
     assert "acres covered" in get_page_text(browser.get("/backups"))

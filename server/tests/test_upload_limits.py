@@ -167,7 +167,7 @@ def test_gzip_members_are_bounded(owner, upload, job_path, empty_count, expected
     ("members", "expected_code"),
     [({"unknown": 1}, "invalid_request"), ({"formatVersion": 3}, "format_unsupported")],
 )
-def test_refusal_by_a_child_process_reaches_the_client(
+def test_rejection_by_a_child_process_reaches_the_client(
     owner, upload, job_path, members, expected_code
 ):
     body = json.dumps(upload | members) + " " * MAXIMUM_IN_PROCESS_BYTES

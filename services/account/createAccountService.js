@@ -120,12 +120,14 @@ export function createAccountService({
             ? loadCredentials()
             : revokePendingTokens();
 
-    async function signIn(proof) {
-        const {userId, email, accessToken} = await api.verifySignIn(proof);
+    async function signIn(signInCredentials) {
+        const {userId, email, accessToken} = await api.verifySignIn(
+            signInCredentials
+        );
         await updateCredentials(credentials => ({
             ...createSignOutPatch(credentials),
             account: {userId, email, accessToken},
-            usedLinkToken: proof.token ?? null
+            usedLinkToken: signInCredentials.token ?? null
         }));
         revokePendingTokens();
         return {email};
@@ -153,7 +155,7 @@ export function createAccountService({
         getSession: () => session,
         requireSession,
 
-        async initialize() {
+        async initializeService() {
             await loadCredentials();
             unsubscribers = [
                 links.subscribe(handleUrl),

@@ -106,7 +106,7 @@ export function createBackupService(dependencies) {
         cancelRestore: restorer.cancelRestore,
         dispose: triggers.dispose,
 
-        async initialize() {
+        async initializeService() {
             await store.loadAll();
             triggers.subscribeToEvents();
         },

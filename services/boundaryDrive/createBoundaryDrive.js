@@ -150,7 +150,7 @@ export function createBoundaryDrive({
         buildBoundary,
 
         /** A drive that the last process left unfinished becomes paused. */
-        async initialize() {
+        async initializeService() {
             const drive = await findBoundaryDrive(database);
             if (drive) {
                 await publishDrive(drive);

@@ -234,7 +234,7 @@ export function createCoverageService({
         closeJob: openJobs.closeJob,
         getOutline: outlineCache.getOutline,
         invalidateOutline: outlineCache.invalidateOutline,
-        initialize: outlineCache.queueMissingOutlines,
+        initializeService: outlineCache.queueMissingOutlines,
         estimateShutoffSavingM2: createShutoffEstimator({
             database,
             accumulatorStorage

@@ -18,7 +18,7 @@ import {describeBoundary} from '../fields/fieldDocument';
 const BOUNDARY_ID_NAMESPACE = '5d3c7f0e-8a41-4b6e-9c52-1f7e0b9a6d34';
 // The shared area over the joint area, from which two boundaries are those of one field.
 const MINIMUM_OVERLAP_RATIO = 0.9;
-const MINIMUM_NAMESAKE_OVERLAP_RATIO = 0.25;
+const MINIMUM_SAME_NAME_OVERLAP_RATIO = 0.25;
 // What rounding by another format or coordinate system changes: about half a meter.
 const BOUNDS_TOLERANCE_DEG = 5e-6;
 const AREA_TOLERANCE_RATIO = 0.0005;
@@ -54,7 +54,7 @@ const isSameBoundary = (item, field) =>
     ) &&
     getOverlapRatio(item, field) >= MINIMUM_OVERLAP_RATIO;
 
-const isNamesake = (item, field) =>
+const hasSameName = (item, field) =>
     [field.name, field.source?.name].some(
         name => name?.toLowerCase() === item.name.toLowerCase()
     );
@@ -67,13 +67,13 @@ const listOverlaps = (item, summaries) =>
             item,
             field,
             ratio: getOverlapRatio(item, field),
-            isNamesake: isNamesake(item, field)
+            hasSameName: hasSameName(item, field)
         }))
         .filter(
             overlap =>
                 overlap.ratio >=
-                (overlap.isNamesake
-                    ? MINIMUM_NAMESAKE_OVERLAP_RATIO
+                (overlap.hasSameName
+                    ? MINIMUM_SAME_NAME_OVERLAP_RATIO
                     : MINIMUM_OVERLAP_RATIO)
         );
 
@@ -89,10 +89,12 @@ function* buildItems(fileFields) {
             id: String(items.length)
         };
         item.boundaryId = getBoundaryId(item);
-        const namesake = itemByName.get(item.name);
+        const sameNameItem = itemByName.get(item.name);
         const earlierItem =
             itemByBoundaryId.get(item.boundaryId) ??
-            (namesake && isSameBoundary(item, namesake) ? namesake : null);
+            (sameNameItem && isSameBoundary(item, sameNameItem)
+                ? sameNameItem
+                : null);
         if (!earlierItem) {
             itemByBoundaryId.set(item.boundaryId, item);
             itemByName.set(item.name, item);
@@ -131,7 +133,7 @@ function* matchItems(items, summaries) {
         yield 0.6 + (0.3 * index) / items.length;
     }
     overlaps
-        .sort((a, b) => b.isNamesake - a.isNamesake || b.ratio - a.ratio)
+        .sort((a, b) => b.hasSameName - a.hasSameName || b.ratio - a.ratio)
         .forEach(addMatch);
     return fieldByItem;
 }
@@ -150,7 +152,7 @@ function classifyItem(item, field) {
     return {
         status: 'changed',
         match: {id, name, areaM2, isEdited},
-        isProposed: !isEdited && !isSuperseded && isNamesake(item, field)
+        isProposed: !isEdited && !isSuperseded && hasSameName(item, field)
     };
 }
 

@@ -139,7 +139,7 @@ export function createGuidanceLineService({
     }
 
     return {
-        initialize: migrateLines,
+        initializeService: migrateLines,
         listLines,
         createLine,
         renameLine,

@@ -151,7 +151,7 @@ export function createLineDraftService({
         return line;
     }
 
-    async function initialize() {
+    async function initializeService() {
         const [first, ...others] = await listDraftSamples(database);
         if (first) {
             openDraft(first, toSample(first));
@@ -170,7 +170,7 @@ export function createLineDraftService({
     return {
         getState: observable.getState,
         subscribe: observable.subscribe,
-        initialize,
+        initializeService,
         startDraft,
         /** Sets B, then saves and selects the line. After a refusal by `fitLine`, the draft goes on. */
         async finishDraft() {

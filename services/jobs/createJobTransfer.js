@@ -216,6 +216,6 @@ export function createJobTransfer({
         },
 
         /** Frees the space of an import that process death interrupted. */
-        initialize: () => importQueue.enqueue(discardStagedPasses)
+        initializeService: () => importQueue.enqueue(discardStagedPasses)
     };
 }

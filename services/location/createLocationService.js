@@ -27,7 +27,7 @@ export function createLocationService({
     });
     const fixEmitter = createEmitter();
     const dateCorrector = createDateCorrector(clock);
-    const holders = new Set();
+    const watchRequests = new Set();
     let stopWatch = null;
     let pollTimer = null;
 
@@ -56,13 +56,13 @@ export function createLocationService({
         }
     }
 
-    const isHeld = () =>
-        [...holders].some(
-            holder => holder.runsInBackground || appState.isActive()
+    const isRequested = () =>
+        [...watchRequests].some(
+            watchRequest => watchRequest.runsInBackground || appState.isActive()
         );
 
     function updatePolling() {
-        if (isHeld()) {
+        if (isRequested()) {
             pollTimer ??= setInterval(
                 pollPermission,
                 PERMISSION_POLL_INTERVAL_MS
@@ -77,7 +77,7 @@ export function createLocationService({
         updatePolling();
         const {permission} = observable.getState();
         const isAvailable = canReceiveFixes(permission);
-        const isNeeded = isAvailable && isHeld();
+        const isNeeded = isAvailable && isRequested();
         if (isNeeded && stopWatch) {
             return;
         }
@@ -117,12 +117,12 @@ export function createLocationService({
      * @returns {Function} releases it; further calls do nothing
      */
     function acquireWatch({runsInBackground = false} = {}) {
-        const holder = {runsInBackground};
-        holders.add(holder);
+        const watchRequest = {runsInBackground};
+        watchRequests.add(watchRequest);
         updateWatch();
         pollPermission();
         return () => {
-            holders.delete(holder);
+            watchRequests.delete(watchRequest);
             updateWatch();
         };
     }
@@ -173,7 +173,7 @@ export function createLocationService({
         subscribe: observable.subscribe,
         /** Every valid fix, on the device's date and with impossible measurements as null. */
         subscribeToFixes: fixEmitter.subscribe,
-        initialize: pollPermission,
+        initializeService: pollPermission,
         acquireWatch,
         refreshPermission,
         requireAccess,
@@ -184,7 +184,7 @@ export function createLocationService({
             applyPermission(permissions.requestBackgroundLocation()),
         dispose() {
             unsubscribeFromAppState();
-            holders.clear();
+            watchRequests.clear();
             updateWatch();
         }
     };

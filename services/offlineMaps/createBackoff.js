@@ -6,56 +6,56 @@ const RETRY_DELAYS_MS = [1000, 2000, 4000];
 // tiles nor a brief outage ends a download.
 const MAXIMUM_CONSECUTIVE_FAILURES = 32;
 // After no response, on a device that reports a connection.
-const UNANSWERED_DELAY_MS = 3000;
-const MAXIMUM_UNANSWERED_DURATION_MS = 600000;
+const NO_RESPONSE_DELAY_MS = 3000;
+const MAXIMUM_NO_RESPONSE_DURATION_MS = 600000;
 
-/** Resolves when `signal` aborts, or when `start(finish)` calls back. `start` returns its cleanup. */
-const waitForCallback = (start, signal) =>
+/** Resolves when `signal` aborts, or when `beginWait(endWait)` calls back. `beginWait` returns its cleanup. */
+const waitForCallback = (beginWait, signal) =>
     new Promise(resolve => {
         if (signal.aborted) {
             resolve();
             return;
         }
-        const cleanUp = start(finish);
-        function finish() {
+        const cleanUp = beginWait(endWait);
+        function endWait() {
             cleanUp();
-            signal.removeEventListener('abort', finish);
+            signal.removeEventListener('abort', endWait);
             resolve();
         }
-        signal.addEventListener('abort', finish);
+        signal.addEventListener('abort', endWait);
     });
 
 /** The retry policy that the concurrent requests of one download share. */
 export function createBackoff({signal, connectivity, onFailure}) {
     let consecutiveFailureCount = 0;
-    let unansweredSinceMs = null;
+    let noResponseSinceMs = null;
 
     const waitForDelay = delayMs =>
-        waitForCallback(finish => {
-            const timer = setTimeout(finish, delayMs);
+        waitForCallback(endWait => {
+            const timer = setTimeout(endWait, delayMs);
             return () => clearTimeout(timer);
         }, signal);
 
     async function waitForConnection(error) {
         if (!connectivity.getState().isOnline) {
             await waitForCallback(
-                finish =>
+                endWait =>
                     connectivity.subscribe(
-                        ({isOnline}) => isOnline && finish()
+                        ({isOnline}) => isOnline && endWait()
                     ),
                 signal
             );
-            unansweredSinceMs = null;
+            noResponseSinceMs = null;
             return;
         }
-        unansweredSinceMs ??= performance.now();
+        noResponseSinceMs ??= performance.now();
         if (
-            performance.now() - unansweredSinceMs >=
-            MAXIMUM_UNANSWERED_DURATION_MS
+            performance.now() - noResponseSinceMs >=
+            MAXIMUM_NO_RESPONSE_DURATION_MS
         ) {
             throw error;
         }
-        await waitForDelay(UNANSWERED_DELAY_MS);
+        await waitForDelay(NO_RESPONSE_DELAY_MS);
     }
 
     function countFailure(error) {
@@ -71,7 +71,7 @@ export function createBackoff({signal, connectivity, onFailure}) {
     return {
         resetFailures() {
             consecutiveFailureCount = 0;
-            unansweredSinceMs = null;
+            noResponseSinceMs = null;
         },
 
         /**

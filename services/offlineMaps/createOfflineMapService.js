@@ -46,12 +46,15 @@ export function createOfflineMapService({database, connectivity, adapters}) {
         const freeBytes = await areaStore.refreshFreeBytes();
         const areas = areaStore.getAreas();
         const {isOnline} = connectivity.getState();
-        const refusal = areas.some(({state}) => state === 'downloading')
+        const errorCode = areas.some(({state}) => state === 'downloading')
             ? 'anotherAreaDownloading'
-            : planDownload(area, {areas, freeBytes, isOnline}).refusal;
+            : planDownload(area, {areas, freeBytes, isOnline}).errorCode;
         // A stopped area inside a saved one completes from that one's tiles.
-        if (refusal && !(isRetry && refusal === 'alreadySaved')) {
-            throw new ApplicationError(refusal, `Download refused: ${refusal}`);
+        if (errorCode && !(isRetry && errorCode === 'alreadySaved')) {
+            throw new ApplicationError(
+                errorCode,
+                `Download refused: ${errorCode}`
+            );
         }
     }
 
@@ -122,7 +125,7 @@ export function createOfflineMapService({database, connectivity, adapters}) {
             reachability.dispose();
         },
 
-        async initialize() {
+        async initializeService() {
             await tileStore
                 .deleteTemporaryDirectory()
                 .catch(error =>

@@ -17,7 +17,7 @@ const HTTP_SERVER_ERROR = 500;
 export function createReachabilityMonitor({adapters, connectivity, onChange}) {
     const {appState, configuration, network} = adapters;
     const url = formatTileUrl(configuration.aerialTileUrl, PROBE_TILE);
-    let holderCount = 0;
+    let referenceCount = 0;
     let pendingSuccessCount = 0;
     let stopProbing = null;
 
@@ -25,7 +25,7 @@ export function createReachabilityMonitor({adapters, connectivity, onChange}) {
         if (!appState.isActive() || !connectivity.getState().isOnline) {
             return;
         }
-        const isAnswered = await runWithTimeout(
+        const hasResponse = await runWithTimeout(
             requestSignal => network.probeUrl({url, signal: requestSignal}),
             {timeoutMs: PROBE_TIMEOUT_MS, signal}
         ).then(
@@ -33,7 +33,7 @@ export function createReachabilityMonitor({adapters, connectivity, onChange}) {
             () => false
         );
         if (!signal.aborted) {
-            pendingSuccessCount = isAnswered
+            pendingSuccessCount = hasResponse
                 ? Math.max(pendingSuccessCount - 1, 0)
                 : RECOVERY_PROBE_COUNT;
             onChange(pendingSuccessCount === 0);
@@ -57,11 +57,11 @@ export function createReachabilityMonitor({adapters, connectivity, onChange}) {
     return {
         /** @returns {Function} releases the monitor; call it once */
         acquireWatch() {
-            if (holderCount++ === 0) {
+            if (referenceCount++ === 0) {
                 startProbing();
             }
             return () => {
-                if (--holderCount === 0) {
+                if (--referenceCount === 0) {
                     stopProbing();
                 }
             };

@@ -227,7 +227,7 @@ export function createRecorder({
         getState: recorderState.getState,
         subscribe: recorderState.subscribe,
         dismissNotice: recorderState.dismissNotice,
-        initialize: () => commandQueue.enqueue(recoverInterruptedJob),
+        initializeService: () => commandQueue.enqueue(recoverInterruptedJob),
         startRecording,
         pauseRecording,
         finishJob,

@@ -54,7 +54,7 @@ export function createSoundService({sources, audio, clock, isEnabled}) {
             .enqueue(() => audio.playNotes(TONES[name].notes))
             .catch(error => logError(`Tone ${name} did not play`, error));
 
-    function announceCondition(name) {
+    function playThrottledTone(name) {
         const timeMs = clock.getMonotonicTime();
         const elapsedMs = timeMs - (playTimeByName.get(name) ?? -Infinity);
         if (isEnabled() && elapsedMs >= TONES[name].repeatIntervalMs) {
@@ -68,7 +68,7 @@ export function createSoundService({sources, audio, clock, isEnabled}) {
         conditions = getConditions(sources);
         for (const [name, value] of Object.entries(conditions)) {
             if (value && value !== previousConditions[name]) {
-                announceCondition(name);
+                playThrottledTone(name);
             }
         }
     }

@@ -5,7 +5,7 @@ import {findDocumentRows} from '../../database/documents';
 import {FORMAT_VERSION, hasLocalChanges} from '../../utils/backupRules';
 import {createCloudCopyPatch, createSyncedPatch} from './backupPatches';
 import {createCopyName} from './createCopyName';
-import {isDeletedElsewhere} from './documentRules';
+import {isDeletedRemotely} from './documentRules';
 
 const indexById = items => new Map(items.map(item => [item.id, item]));
 
@@ -111,7 +111,7 @@ export function createDocumentDownloader({api, createId, documents}) {
                 await writer.deleteDocuments(
                     states
                         .map(state => state.id)
-                        .filter(id => isDeletedElsewhere(getState(id)))
+                        .filter(id => isDeletedRemotely(getState(id)))
                 );
             })
     };

@@ -16,7 +16,7 @@ import {createDocumentUploader} from './createDocumentUploader';
 import {
     canWriteDocument,
     hasUnsentChange,
-    isDeletedElsewhere,
+    isDeletedRemotely,
     listDocumentStates
 } from './documentRules';
 
@@ -102,7 +102,7 @@ export function createDocumentSync({
         const states = await listStates(session);
         const keptParentIds = new Set(
             states
-                .filter(state => state.local && !isDeletedElsewhere(state))
+                .filter(state => state.local && !isDeletedRemotely(state))
                 .filter(
                     ({backup}) => isAutoBackupOn || backup?.isUploadRequested
                 )
@@ -111,7 +111,7 @@ export function createDocumentSync({
         const isKept = state => keptParentIds.has(state.id);
         const cloudDeletions = states.filter(
             state =>
-                isDeletedElsewhere(state) &&
+                isDeletedRemotely(state) &&
                 !state.backup.isUploadRequested &&
                 !belongsToDeletedJob(session, state)
         );
@@ -214,7 +214,7 @@ export function createDocumentSync({
                 state =>
                     (ids.includes(state.id) ||
                         ids.includes((state.local ?? state.backup).parentId)) &&
-                    (hasUnsentChange(state) || isDeletedElsewhere(state))
+                    (hasUnsentChange(state) || isDeletedRemotely(state))
             );
             await requestUploads(session, states);
         }

@@ -53,5 +53,5 @@ export function hasUnsentChange({local, backup}) {
 export const canWriteDocument = ({backup}) =>
     !hasNewerCloudVersion(backup) && !hasNewerFormat(backup);
 
-export const isDeletedElsewhere = ({local, backup}) =>
+export const isDeletedRemotely = ({local, backup}) =>
     Boolean(local && backup?.isCloudDeleted) && !hasLocalChanges(backup, local);

@@ -45,7 +45,7 @@ export function createTankMonitor({
                 Math.sqrt(job.field?.areaM2 ?? 0)
             )
         );
-        return (runMeter.getUsualLengthM() ?? assumedLengthM) * job.widthM;
+        return (runMeter.getMedianLengthM() ?? assumedLengthM) * job.widthM;
     }
 
     function findWarningKind() {

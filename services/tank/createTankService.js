@@ -63,8 +63,8 @@ export function createTankService({
         vibration
     });
 
-    /** @returns {Promise<import('./tankChanges').Moment>} */
-    async function readMoment(connection, job, passRows) {
+    /** @returns {Promise<import('./tankChanges').JobProgress>} */
+    async function readJobProgress(connection, job, passRows) {
         const lastRow = passRows.at(-1);
         const liveTotals = coverage.getState().totalsByJobId[job.id];
         return {
@@ -81,8 +81,8 @@ export function createTankService({
     async function writeChanges(connection, jobId, getChanges) {
         const job = await requireJob(connection, jobId);
         const passRows = await listPassRows(connection, jobId);
-        const moment = await readMoment(connection, job, passRows);
-        const changes = getChanges(job, moment, passRows);
+        const progress = await readJobProgress(connection, job, passRows);
+        const changes = getChanges(job, progress, passRows);
         if (changes?.loads?.length > LIMITS.loadCount) {
             throw new ApplicationError(
                 'loadLimitReached',
@@ -92,12 +92,12 @@ export function createTankService({
         if (changes) {
             await reviseJob(connection, jobId, {
                 ...changes,
-                updatedAt: moment.time
+                updatedAt: progress.time
             });
         }
     }
 
-    /** `getChanges(job, moment, passRows)` returns null to change nothing. No recalculation or point intervenes. */
+    /** `getChanges(job, progress, passRows)` returns null to change nothing. No recalculation or point intervenes. */
     async function changeJob(jobId, getChanges) {
         await jobQueue.enqueue(jobId, () =>
             passWriter.runAfterFlush(jobId, () =>
@@ -137,10 +137,10 @@ export function createTankService({
         /** Logs `amount`, in the tank's unit, as added now. A repeated `id` is logged once. */
         async logLoad(jobId, {id = createId(), amount}) {
             validateAmount(amount, Number.MIN_VALUE);
-            await changeJob(jobId, (job, moment) =>
+            await changeJob(jobId, (job, progress) =>
                 job.loads.some(load => load.id === id)
                     ? null
-                    : addLoad(job, requireTank(job), moment, {
+                    : addLoad(job, requireTank(job), progress, {
                           id,
                           amount,
                           createId
@@ -150,20 +150,20 @@ export function createTankService({
 
         /** For a job that began with a full tank and has no load logged. */
         logFullStart: jobId =>
-            changeJob(jobId, (job, moment, passRows) =>
+            changeJob(jobId, (job, progress, passRows) =>
                 job.loads.length > 0
                     ? null
                     : addFullStart(job, requireTank(job), {
                           id: createId(),
-                          startedAt: passRows[0]?.startedAt ?? moment.time
+                          startedAt: passRows[0]?.startedAt ?? progress.time
                       })
             ),
 
         /** Sets what is in the tank now, in its unit. */
         async setLevel(jobId, amount) {
             validateAmount(amount);
-            await changeJob(jobId, (job, moment) =>
-                correctLevel(job, requireTank(job), moment, {
+            await changeJob(jobId, (job, progress) =>
+                correctLevel(job, requireTank(job), progress, {
                     id: createId(),
                     amount
                 })
@@ -187,13 +187,13 @@ export function createTankService({
         /** `kind` is 'left' or 'used', and `amount` is in the unit of `getJobContents`. */
         async setUsage(jobId, {kind, amount}) {
             validateAmount(amount, kind === 'used' ? Number.MIN_VALUE : 0);
-            await changeJob(jobId, (job, moment, passRows) => {
+            await changeJob(jobId, (job, progress, passRows) => {
                 const {unit, isSprayMix} = getJobContents(job);
                 const pointCount = countStoredPoints(passRows);
                 return {
                     usage: {kind, amount, unit, isSprayMix, pointCount},
                     ...(kind === 'left' && {
-                        tankLevel: createTankLevel(moment, {amount, unit})
+                        tankLevel: createTankLevel(progress, {amount, unit})
                     })
                 };
             });

@@ -7,7 +7,7 @@ import {
 } from '../../utils/record/tank';
 
 /**
- * @typedef {object} Moment the time of a reading, and the job's progress then
+ * @typedef {object} JobProgress the time of a reading, and the job's progress then
  * @property {string} time
  * @property {number} utcOffsetMinutes
  * @property {object} totals
@@ -24,23 +24,23 @@ const createLoad = ({time, utcOffsetMinutes}, members) => ({
     ...members
 });
 
-export const createTankLevel = (moment, {amount, unit, loadId = null}) => ({
+export const createTankLevel = (progress, {amount, unit, loadId = null}) => ({
     amount,
     unit,
     loadId,
-    readAt: moment.time,
-    passIndex: moment.passIndex,
-    rowIndex: moment.rowIndex,
-    ...getReadingAreas(moment.totals)
+    readAt: progress.time,
+    passIndex: progress.passIndex,
+    rowIndex: progress.rowIndex,
+    ...getReadingAreas(progress.totals)
 });
 
 /** What was left at Finish no longer gives the amount used once the level changes. */
-const dropLeftover = usage => (usage?.kind === 'left' ? null : usage);
+const clearRemainderUsage = usage => (usage?.kind === 'left' ? null : usage);
 
 /** Work before the first reading came from an amount that nobody logged, and the loads say so. */
-function addUnloggedOpening(job, tank, moment, id) {
+function addUnloggedOpening(job, tank, progress, id) {
     const isUnlogged =
-        job.loads.length === 0 && hasAppliedSince(tank, null, moment.totals);
+        job.loads.length === 0 && hasAppliedSince(tank, null, progress.totals);
     const opening = createLoad(
         {time: job.createdAt, utcOffsetMinutes: job.utcOffsetMinutes},
         {id, kind: 'opening', amount: null, unit: tank.unit}
@@ -48,20 +48,20 @@ function addUnloggedOpening(job, tank, moment, id) {
     return isUnlogged ? [opening] : job.loads;
 }
 
-export function addLoad(job, tank, moment, {id, amount, createId}) {
+export function addLoad(job, tank, progress, {id, amount, createId}) {
     const {unit, capacity} = tank;
-    const level = calculateLevel(tank, job.tankLevel, moment.totals) ?? 0;
+    const level = calculateLevel(tank, job.tankLevel, progress.totals) ?? 0;
     return {
         loads: [
-            ...addUnloggedOpening(job, tank, moment, createId()),
-            createLoad(moment, {id, kind: 'load', amount, unit})
+            ...addUnloggedOpening(job, tank, progress, createId()),
+            createLoad(progress, {id, kind: 'load', amount, unit})
         ],
-        tankLevel: createTankLevel(moment, {
+        tankLevel: createTankLevel(progress, {
             amount: Math.min(capacity, level + amount),
             unit,
             loadId: id
         }),
-        usage: dropLeftover(job.usage)
+        usage: clearRemainderUsage(job.usage)
     };
 }
 
@@ -85,24 +85,27 @@ export function addFullStart(job, {capacity, unit}, {id, startedAt}) {
  * Straight after the start, a load or Finish it cannot have, so it is logged
  * with the loads, whose sum then still gives the amount used.
  */
-export function correctLevel(job, tank, moment, {id, amount}) {
+export function correctLevel(job, tank, progress, {id, amount}) {
     const {unit} = tank;
     const {loads, tankLevel, usage} = job;
-    const level = calculateLevel(tank, tankLevel, moment.totals);
+    const level = calculateLevel(tank, tankLevel, progress.totals);
     const isStart = loads.length === 0 && tankLevel === null;
     const isLevelAccounted =
         isStart ||
         (level !== null &&
             (tankLevel.loadId !== null || usage?.kind === 'left'));
-    if (!isLevelAccounted || hasAppliedSince(tank, tankLevel, moment.totals)) {
+    if (
+        !isLevelAccounted ||
+        hasAppliedSince(tank, tankLevel, progress.totals)
+    ) {
         return {
-            loads: addUnloggedOpening(job, tank, moment, id),
-            tankLevel: createTankLevel(moment, {amount, unit}),
-            usage: dropLeftover(usage)
+            loads: addUnloggedOpening(job, tank, progress, id),
+            tankLevel: createTankLevel(progress, {amount, unit}),
+            usage: clearRemainderUsage(usage)
         };
     }
     const difference = amount - (level ?? 0);
-    const entry = createLoad(moment, {
+    const entry = createLoad(progress, {
         id,
         kind: loads.length === 0 ? 'opening' : 'adjustment',
         amount: difference,
@@ -110,8 +113,8 @@ export function correctLevel(job, tank, moment, {id, amount}) {
     });
     return {
         loads: difference === 0 ? loads : [...loads, entry],
-        tankLevel: createTankLevel(moment, {amount, unit, loadId: id}),
-        usage: dropLeftover(usage)
+        tankLevel: createTankLevel(progress, {amount, unit, loadId: id}),
+        usage: clearRemainderUsage(usage)
     };
 }
 

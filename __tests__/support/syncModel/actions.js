@@ -6,7 +6,7 @@ import {
     bringToForeground,
     getBackupState,
     recordSprayJob,
-    relaunch
+    relaunchApplication
 } from '../cloud';
 import {createTestField} from '../fields';
 
@@ -74,11 +74,11 @@ async function deleteJob(context, shouldDeleteCloudCopy) {
     );
     await backup.waitUntilIdle();
     const {notes} = await application.services.jobs.getJob(job.id);
-    const isPromised =
+    const isBackupConfirmed =
         isChecked &&
         !shouldDeleteCloudCopy &&
         (await getBackupState(application, job.id)) === 'synced';
-    if (!isPromised) {
+    if (!isBackupConfirmed) {
         model.versions.delete(notes);
     }
     if (shouldDeleteCloudCopy) {
@@ -88,7 +88,7 @@ async function deleteJob(context, shouldDeleteCloudCopy) {
     await backup.deleteJob(job.id, {shouldDeleteCloudCopy});
 }
 
-/** What a user can do on a device. `needs` is the item that the action is about. */
+/** What a user can do on a device. `requiredItem` is the item that the action is about. */
 export const ACTIONS = {
     recordJob: {
         weight: 2,
@@ -101,10 +101,10 @@ export const ACTIONS = {
             }
         }
     },
-    editJob: {weight: 7, needs: 'job', run: editJob},
+    editJob: {weight: 7, requiredItem: 'job', run: editJob},
     continueJob: {
         weight: 1,
-        needs: 'job',
+        requiredItem: 'job',
         async run(context) {
             const {application, job} = context;
             await editJob(context);
@@ -115,15 +115,15 @@ export const ACTIONS = {
     },
     finishJob: {
         weight: 3,
-        needs: 'job',
+        requiredItem: 'job',
         run: ({application, job}) =>
             job.status !== 'finished' &&
             application.services.recorder.finishJob(job.id)
     },
-    uploadJob: {weight: 7, needs: 'job', run: uploadJob},
+    uploadJob: {weight: 7, requiredItem: 'job', run: uploadJob},
     resolveConflict: {
         weight: 6,
-        needs: 'job',
+        requiredItem: 'job',
         run: context =>
             resolveConflict(
                 context,
@@ -132,18 +132,18 @@ export const ACTIONS = {
     },
     deleteJob: {
         weight: 2,
-        needs: 'job',
+        requiredItem: 'job',
         run: context => deleteJob(context, context.model.pick([true, false]))
     },
     shareJob: {
         weight: 2,
-        needs: 'job',
+        requiredItem: 'job',
         run: ({application, job}) =>
             application.services.backup.shareJob(job.id)
     },
     revokeLink: {
         weight: 1,
-        needs: 'job',
+        requiredItem: 'job',
         run: ({application, job}) =>
             application.services.backup.revokeShareLink(job.id)
     },
@@ -156,7 +156,7 @@ export const ACTIONS = {
     },
     editField: {
         weight: 4,
-        needs: 'field',
+        requiredItem: 'field',
         async run({application, model, field}) {
             await getFields(application).saveDocument({
                 ...field,
@@ -167,7 +167,7 @@ export const ACTIONS = {
     },
     deleteField: {
         weight: 1,
-        needs: 'field',
+        requiredItem: 'field',
         async run({application, model, field}) {
             await getFields(application).deleteDocuments([field.id]);
             model.versions.delete(field.notes);
@@ -212,7 +212,7 @@ export const ACTIONS = {
     restart: {
         weight: 2,
         async run({application, device}) {
-            device.application = await relaunch(application);
+            device.application = await relaunchApplication(application);
         }
     }
 };

@@ -144,15 +144,15 @@ async function runRandomAction(world, history) {
     const name = model.pick(WEIGHTED_ACTION_NAMES);
     const {jobs, fields} = await readDevice(device);
     const items = {job: model.pick(jobs), field: model.pick(fields)};
-    const {needs, run} = ACTIONS[name];
-    if (needs && !items[needs]) {
+    const {requiredItem, run} = ACTIONS[name];
+    if (requiredItem && !items[requiredItem]) {
         return;
     }
     const {application} = device;
     const canSynchronize =
         application.adapters.network.isOnline() && !device.fault;
     history.push(
-        `${devices.indexOf(device)} ${name} ${items[needs]?.notes ?? ''}`
+        `${devices.indexOf(device)} ${name} ${items[requiredItem]?.notes ?? ''}`
     );
     try {
         await run({
@@ -174,7 +174,7 @@ async function runRandomAction(world, history) {
 }
 
 /** Does what a user would to have everything everywhere, and discards nothing. */
-async function saveEverything({model}, device) {
+async function synchronizeAllItems({model}, device) {
     const {application} = device;
     const context = {application, device, model};
     await setAutoBackup(context, true);
@@ -201,7 +201,7 @@ async function expectAgreement(world) {
         await expectTrueStates(world, device);
     }
     for (const device of devices) {
-        await saveEverything(world, device);
+        await synchronizeAllItems(world, device);
     }
     const cloud = await readCloud(world);
     for (const device of devices) {

@@ -40,7 +40,7 @@ export function deleteUser(store, user) {
 export const deleteItem = (store, user, {kind, id}) =>
     storeItem(user, {kind, id, deletedAt: store.getTimestamp()});
 
-const findRefusal = (store, user, stored, write) => {
+const findWriteError = (store, user, stored, write) => {
     const {baseRevision, formatVersion} = write;
     if (stored?.contentJson) {
         if (formatVersion < stored.formatVersion) {
@@ -77,9 +77,10 @@ export const writeItem = (store, user, write) => {
         ? write.contentJson === stored?.contentJson &&
           write.formatVersion === stored.formatVersion
         : !stored?.contentJson;
-    const refusal = !isUnchanged && findRefusal(store, user, stored, write);
-    if (isUnchanged || refusal) {
-        return {status: refusal || 'saved', item: stored};
+    const writeError =
+        !isUnchanged && findWriteError(store, user, stored, write);
+    if (isUnchanged || writeError) {
+        return {status: writeError || 'saved', item: stored};
     }
     const item = write.contentJson
         ? storeItem(user, {...members, uploadedAt: store.getTimestamp()})

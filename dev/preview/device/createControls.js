@@ -107,8 +107,8 @@ export function createControls({application, settings, persistence}) {
         loadSampleJobs: () =>
             simulator.runSuspended(() => loadSampleJobs(application)),
 
-        async reset() {
-            await persistence.erase();
+        async resetDevice() {
+            await persistence.clearStorage();
             window.location.reload();
         }
     };

@@ -25,7 +25,7 @@ async function startDevice() {
     createRoot(document.getElementById('root')).render(
         <App application={application} />
     );
-    await application.launch();
+    await application.launchServices();
     window.frameElement?.dispatchEvent(new Event('deviceready'));
 }
 

@@ -8,7 +8,7 @@ const NO_PERSISTENCE = {
     files: new Map(),
     saveFile() {},
     watchDatabase() {},
-    async erase() {}
+    async clearStorage() {}
 };
 
 /** Keeps the SQLite file, and other files under their paths, in IndexedDB. */
@@ -42,11 +42,11 @@ export async function openPersistence({isPersistent}) {
         window.addEventListener('beforeunload', saveDatabase);
     }
 
-    async function erase() {
+    async function clearStorage() {
         isErased = true;
         await clear();
         localStorage.clear();
     }
 
-    return {databaseBytes, files, saveFile, watchDatabase, erase};
+    return {databaseBytes, files, saveFile, watchDatabase, clearStorage};
 }

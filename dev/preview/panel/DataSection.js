@@ -36,7 +36,7 @@ const DataSection = ({controls, events}) => {
         const question = 'Erase all jobs, maps and settings of the preview?';
         // eslint-disable-next-line no-alert
         if (window.confirm(question)) {
-            controls.reset();
+            controls.resetDevice();
         }
     };
 

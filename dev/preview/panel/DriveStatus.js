@@ -22,7 +22,9 @@ const DriveStatus = ({controls: {simulator, services}, simulatorState}) => {
                 <PanelButton
                     icon={isMoving ? 'stop' : 'play'}
                     label={isMoving ? 'Stop' : 'Go'}
-                    onClick={isMoving ? simulator.stop : simulator.resume}
+                    onClick={
+                        isMoving ? simulator.stopVehicle : simulator.resumeDrive
+                    }
                 />
             )}
             {progress !== null && (

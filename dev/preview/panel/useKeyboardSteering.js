@@ -2,10 +2,10 @@ import {useEffect} from 'react';
 
 const TURN_STEP_DEG = 3;
 const KEY_COMMANDS = {
-    ArrowUp: simulator => simulator.steer(0),
-    ArrowDown: simulator => simulator.stop(),
-    ArrowLeft: simulator => simulator.steer(-TURN_STEP_DEG),
-    ArrowRight: simulator => simulator.steer(TURN_STEP_DEG)
+    ArrowUp: simulator => simulator.steerVehicle(0),
+    ArrowDown: simulator => simulator.stopVehicle(),
+    ArrowLeft: simulator => simulator.steerVehicle(-TURN_STEP_DEG),
+    ArrowRight: simulator => simulator.steerVehicle(TURN_STEP_DEG)
 };
 
 /** Steers with the arrow keys, whether the panel or the device has the focus. */

@@ -18,7 +18,7 @@ export function createReceiver({geolocation, permissions}) {
         good: fix => fix,
         weak: fix => ({
             ...fix,
-            ...createProjection(fix).unproject(getError()),
+            ...createProjection(fix).unprojectPoint(getError()),
             accuracyM: WEAK_ACCURACY_M
         })
     };

@@ -34,7 +34,7 @@ export function createSimulator({geolocation, permissions, clock}) {
     let isSuspended = false;
     let parkingTime = 0;
 
-    function stop() {
+    function stopVehicle() {
         vehicle = {...vehicle, speedMps: 0};
         pendingFix = null;
         setState({isMoving: false});
@@ -43,7 +43,7 @@ export function createSimulator({geolocation, permissions, clock}) {
     function endRoute() {
         route = null;
         setState({routeName: null, progress: null});
-        stop();
+        stopVehicle();
     }
 
     function scheduleFix() {
@@ -68,7 +68,7 @@ export function createSimulator({geolocation, permissions, clock}) {
             lastFixTime = vehicle.t;
             receiver.deliverFix(vehicle, getState().gpsQuality);
             if (getState().isMoving) {
-                route.advance?.();
+                route.advanceStep?.();
             }
             pendingFix = scheduleFix();
         }
@@ -98,7 +98,7 @@ export function createSimulator({geolocation, permissions, clock}) {
         lastFixTime = clock.getTime();
     }
 
-    function resume() {
+    function resumeDrive() {
         restartSchedule();
         setState({isMoving: true});
     }
@@ -106,7 +106,7 @@ export function createSimulator({geolocation, permissions, clock}) {
     function startRoute(routeName, source) {
         route = source;
         setState({routeName});
-        resume();
+        resumeDrive();
     }
 
     setInterval(handleTick, TICK_INTERVAL_MS);
@@ -114,8 +114,8 @@ export function createSimulator({geolocation, permissions, clock}) {
     return {
         getState,
         subscribe,
-        stop,
-        resume,
+        stopVehicle,
+        resumeDrive,
         getVehicle: () => vehicle,
         setSpeed: speedMps => setState({speedMps}),
         setTimeScale: timeScale => setState({timeScale}),
@@ -125,14 +125,14 @@ export function createSimulator({geolocation, permissions, clock}) {
             startRoute(name, createPatternSource(fixes)),
 
         /** Takes over from any route and turns clockwise by `degrees`. */
-        steer(degrees) {
-            if (!route?.turn || !getState().isMoving) {
+        steerVehicle(degrees) {
+            if (!route?.changeHeading || !getState().isMoving) {
                 startRoute(
                     'Steering',
                     createSteeringSource(vehicle.headingDeg ?? 0)
                 );
             }
-            route.turn(degrees);
+            route.changeHeading(degrees);
         },
 
         /** Ends any route. The vehicle then stays at `fix`, whose speed it reports for a few seconds. */

@@ -3,7 +3,7 @@ import {getDestination} from '../../../geometry/measure';
 /*
  * A fix source has `getNextStep(vehicle, speedMps)`, which returns the next
  * `{fix, delayMs}`, or null when the source has ended. `vehicle` is the last fix.
- * A finite source also has `getProgress()`, and `advance()` to consume the step.
+ * A finite source also has `getProgress()`, and `advanceStep()` to consume the step.
  */
 
 const STATIONARY_INTERVAL_MS = 1000;
@@ -21,7 +21,7 @@ export function createTrackSource(fixes) {
 
     return {
         getProgress: () => index / fixes.length,
-        advance() {
+        advanceStep() {
             index += 1;
         },
         getNextStep() {
@@ -54,12 +54,12 @@ export function createPatternSource(fixes) {
     };
 }
 
-/** Drives straight ahead until `turn(degrees)` changes the heading. */
+/** Drives straight ahead until `changeHeading(degrees)` changes the heading. */
 export function createSteeringSource(initialHeadingDeg) {
     let headingDeg = initialHeadingDeg;
 
     return {
-        turn(degrees) {
+        changeHeading(degrees) {
             headingDeg = (headingDeg + degrees + 360) % 360;
         },
         getNextStep(vehicle, speedMps) {

@@ -70,7 +70,7 @@ async function openShutoffJob(page) {
 }
 
 /** A field, sections, a tank, guidance, flags and an alert. */
-async function openEverything(page) {
+async function openJobWithAllFeatures(page) {
     const {job, fix} = await openFieldJob(page, {
         implement: createSprayer(FIVE_SECTIONS)
     });
@@ -84,13 +84,13 @@ export default [
     {
         name: 'everything-on',
         isFullest: true,
-        arrange: openEverything
+        arrange: openJobWithAllFeatures
     },
     {
         name: 'flag-dropped-with-alert',
         options: {viewport: {width: 360, height: 640}, textScale: 1.3},
         async arrange(page) {
-            await openEverything(page);
+            await openJobWithAllFeatures(page);
             await pressButton(page, 'Drop a flag');
         }
     },

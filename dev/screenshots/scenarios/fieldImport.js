@@ -27,7 +27,7 @@ const METER_RING = [
     [450400, 4650400]
 ];
 
-const REFUSED_FILES = {
+const REJECTED_FILES = {
     format: {name: 'Spray record.pdf', text: '%PDF'},
     unzipped: {name: 'boundaries.shp', text: 'x'},
     damaged: {name: 'Pine Farms.kml', text: '<kml>\n<Placemark>'},
@@ -135,7 +135,7 @@ export default [
             await page.getByText('5 fields added').waitFor();
         }
     },
-    ...Object.entries(REFUSED_FILES).map(([name, file]) => ({
+    ...Object.entries(REJECTED_FILES).map(([name, file]) => ({
         name: `refused-${name}`,
         arrange: page => openFile(page, file, 'Nothing was imported')
     }))

@@ -95,7 +95,7 @@ export function createLap() {
     function addPoint({lat, lon}) {
         projection ??= createProjection({lat, lon});
         const vertex = {
-            ...projection.project({lat, lon}),
+            ...projection.projectPosition({lat, lon}),
             position: [lon, lat],
             index: vertices.length,
             crossSum: 0

@@ -7,7 +7,7 @@ import {
     getDotProduct,
     moveAlong,
     roundVertex,
-    subtract
+    subtractVectors
 } from '../../polygons/vectors';
 
 /** A machine makes its turn within this distance of a vertex. */
@@ -29,7 +29,7 @@ function findExit(ring, centerIndex, step, radius) {
         const outer = ring.at((centerIndex + step * count) % ring.length);
         if (getDistance(center, outer) >= radius) {
             const direction = getDirection(inner, outer);
-            const toCenter = subtract(center, inner);
+            const toCenter = subtractVectors(center, inner);
             const distance =
                 getDotProduct(direction, toCenter) +
                 Math.sqrt(
@@ -53,7 +53,7 @@ function findSideDirection(ring, centerIndex, step, exit) {
         return null;
     }
     const direction = getDirection(far, exit);
-    const deviation = getCrossProduct(direction, subtract(middle, far));
+    const deviation = getCrossProduct(direction, subtractVectors(middle, far));
     return Math.abs(deviation) <= MAXIMUM_SIDE_DEVIATION ? direction : null;
 }
 
@@ -80,7 +80,7 @@ function findCorner(ring, index) {
     const tip = moveAlong(
         before,
         first,
-        getCrossProduct(subtract(after, before), second) /
+        getCrossProduct(subtractVectors(after, before), second) /
             getCrossProduct(first, second)
     );
     const distance = getDistance(center, tip);

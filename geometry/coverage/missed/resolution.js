@@ -21,7 +21,7 @@ export function createResolutionTests({batch, cellSize, field, changes}) {
     function canResolveGap(edge, normal, gapWidth) {
         const farEdge = moveAlong(edge, normal, gapWidth + 1);
         const minWidth = getMinWidth(farEdge);
-        const staysInField = (origin, direction) =>
+        const isContainedInField = (origin, direction) =>
             getDistanceToRings({
                 origin,
                 direction,
@@ -31,8 +31,8 @@ export function createResolutionTests({batch, cellSize, field, changes}) {
             }) === Infinity;
         return (
             gapWidth > minWidth &&
-            (staysInField(edge, normal) ||
-                staysInField(farEdge, {x: -normal.x, y: -normal.y}))
+            (isContainedInField(edge, normal) ||
+                isContainedInField(farEdge, {x: -normal.x, y: -normal.y}))
         );
     }
 

@@ -26,7 +26,7 @@ const MAX_AREA_ERROR_RATIOS = {
 /** Clipping takes about this share of the time; the rest is stitching. */
 const CUTTING_SHARE = 0.2;
 const MERGING_SHARE = 0.7;
-const SILENT_STEPS_PER_YIELD = 20;
+const STEPS_PER_YIELD = 20;
 
 function getTolerance(widthM, pointCount) {
     const largeJobToleranceM = Math.min(
@@ -48,7 +48,7 @@ function* groupSteps(steps, progress) {
         if (done) {
             return value;
         }
-        if (count % SILENT_STEPS_PER_YIELD === 0) {
+        if (count % STEPS_PER_YIELD === 0) {
             yield progress;
         }
     }

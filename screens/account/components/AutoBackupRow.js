@@ -40,7 +40,7 @@ const AutoBackupRow = ({onSignInNeeded}) => {
         }
     });
     const turnOff = useCloudAction(() => backup.setAutoBackup(false));
-    const confirm = useCloudAction(async () => {
+    const confirmAction = useCloudAction(async () => {
         closeDialog();
         await backup.setAutoBackup(true, {
             shouldIncludeOtherAccounts: isOtherIncluded
@@ -84,7 +84,7 @@ const AutoBackupRow = ({onSignInNeeded}) => {
                     title={t('Turn on auto backup?')}
                     message={describeUploads()}
                     actions={[
-                        {label: t('Turn on'), onPress: confirm.run},
+                        {label: t('Turn on'), onPress: confirmAction.run},
                         {
                             label: t('Cancel'),
                             variant: 'neutral',

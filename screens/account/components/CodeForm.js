@@ -21,7 +21,7 @@ const CodeForm = ({email, onChangeEmail}) => {
     const {account} = useServices();
     const [resendCount, setResendCount] = useState(0);
 
-    const resend = useCloudAction(async () => {
+    const resendAction = useCloudAction(async () => {
         await account.requestSignIn(email);
         setResendCount(count => count + 1);
         showToast({message: t('A new link is on its way.')});
@@ -45,7 +45,7 @@ const CodeForm = ({email, onChangeEmail}) => {
                     enterKeyHint: 'done'
                 }}
                 submitLabel={t('Sign in')}
-                refusalMessage={t(
+                invalidValueMessage={t(
                     'That code is wrong or has expired. Check the newest email, or send a new link.'
                 )}
                 onSubmit={account.signInWithCode}
@@ -53,8 +53,8 @@ const CodeForm = ({email, onChangeEmail}) => {
             <Button
                 variant="outline"
                 label={t('Send a new link')}
-                isPending={resend.isPending}
-                onPress={resend.run}
+                isPending={resendAction.isPending}
+                onPress={resendAction.run}
             />
             <Button
                 variant="plain"

@@ -41,7 +41,7 @@ const EmailForm = ({initialEmail}) => {
                 enterKeyHint: 'send'
             }}
             submitLabel={t('Send sign-in link')}
-            refusalMessage={t(INVALID_EMAIL_MESSAGE)}
+            invalidValueMessage={t(INVALID_EMAIL_MESSAGE)}
             onSubmit={account.requestSignIn}
         />
     );

@@ -25,9 +25,9 @@ const PendingActionsBanner = () => {
     const rejectedDeletions = useSelector(selectRejectedDeletions);
     const ownActions = actions.filter(action => action.userId === userId);
     const otherActions = actions.filter(action => action.userId !== userId);
-    const retry = useCloudAction(backup.retryTransfers);
-    const discard = useCloudAction(backup.discardPendingActions);
-    const dismiss = useCloudAction(backup.dismissRejectedDeletion);
+    const retryAction = useCloudAction(backup.retryTransfers);
+    const discardAction = useCloudAction(backup.discardPendingActions);
+    const dismissAction = useCloudAction(backup.dismissRejectedDeletion);
 
     return (
         <>
@@ -45,7 +45,7 @@ const PendingActionsBanner = () => {
                                   'Another device changed it before your deletion arrived. Restore jobs brings that version here.'
                               )
                     }
-                    onDismiss={() => dismiss.run(id)}
+                    onDismiss={() => dismissAction.run(id)}
                 />
             ))}
             {ownActions.length > 0 && (
@@ -61,8 +61,8 @@ const PendingActionsBanner = () => {
                     <Button
                         variant="light"
                         label={t('Try now')}
-                        isPending={retry.isPending}
-                        onPress={retry.run}
+                        isPending={retryAction.isPending}
+                        onPress={retryAction.run}
                     />
                 </Banner>
             )}
@@ -78,7 +78,7 @@ const PendingActionsBanner = () => {
                     <Button
                         variant="light"
                         label={t('Cancel the removal')}
-                        onPress={() => discard.run(otherActions)}
+                        onPress={() => discardAction.run(otherActions)}
                     />
                 </Banner>
             )}

@@ -18,7 +18,7 @@ import {
 
 /**
  * An explanation, one field and its button. `schema` validates `{value}`, and `onSubmit` receives
- * the cast value. `refusalMessage` is shown when the server refuses it. `field` holds TextField props.
+ * the cast value. `invalidValueMessage` is shown when the server refuses it. `field` holds TextField props.
  */
 const SignInStep = ({
     icon,
@@ -28,7 +28,7 @@ const SignInStep = ({
     initialValue,
     field,
     submitLabel,
-    refusalMessage,
+    invalidValueMessage,
     onSubmit
 }) => {
     const {t} = useTranslation();
@@ -37,7 +37,7 @@ const SignInStep = ({
 
     const submission = useInlineAction(onSubmit, error =>
         isInvalidInputError(error)
-            ? refusalMessage
+            ? invalidValueMessage
             : getCloudErrorMessage(error)
     );
     const form = useFormik({

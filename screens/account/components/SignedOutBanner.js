@@ -13,7 +13,7 @@ const SignedOutBanner = () => {
     const {account} = useServices();
     const {expiredEmail, isAccountDeleted, isKeychainUnreadable} =
         useSelector(selectAccount);
-    const dismiss = useCloudAction(account.signOut);
+    const dismissAction = useCloudAction(account.signOut);
 
     if (isAccountDeleted) {
         return (
@@ -23,7 +23,7 @@ const SignedOutBanner = () => {
                 message={t(
                     'Its backups and links are gone. All your jobs are still on this device. Sign in again to start a new backup.'
                 )}
-                onDismiss={dismiss.run}
+                onDismiss={dismissAction.run}
             />
         );
     }
@@ -36,7 +36,7 @@ const SignedOutBanner = () => {
                 message={t(
                     'All your jobs are still on this device. Sign in again to keep backing up.'
                 )}
-                onDismiss={dismiss.run}
+                onDismiss={dismissAction.run}
             />
         );
     }

@@ -63,7 +63,7 @@ const ConflictDialog = ({job, onClose}) => {
     const [answer, setAnswer] = useState(null);
     const choice = answer && answer.versions === versions && answer.choice;
 
-    const resolve = useInlineAction(async () => {
+    const resolveAction = useInlineAction(async () => {
         await backup.resolveConflict(job.id, choice, versions.cloudRevision);
         showToast({message: t(CHOICES[choice].result)});
         onClose();
@@ -92,13 +92,13 @@ const ConflictDialog = ({job, onClose}) => {
         ? {label: t('Try again'), onPress: retry}
         : {
               label: choice ? t(CHOICES[choice].action) : t('Choose a version'),
-              isPending: resolve.isPending,
+              isPending: resolveAction.isPending,
               isDisabled: !choice,
-              onPress: resolve.run
+              onPress: resolveAction.run
           };
     const errorMessage = error
         ? getCloudErrorMessage(error) ?? t('That did not work. Try again.')
-        : resolve.errorMessage;
+        : resolveAction.errorMessage;
 
     return (
         <Dialog

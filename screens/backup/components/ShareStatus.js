@@ -14,8 +14,8 @@ const ShareStatus = ({jobId}) => {
     const isRevocationPending = useSelector(state =>
         Boolean(selectBackup(state, jobId)?.pendingAction)
     );
-    const revoke = useCloudAction(() => backup.revokeShareLink(jobId));
-    const retry = useCloudAction(backup.retryTransfers);
+    const revokeAction = useCloudAction(() => backup.revokeShareLink(jobId));
+    const retryAction = useCloudAction(backup.retryTransfers);
 
     return isRevocationPending ? (
         <>
@@ -30,8 +30,8 @@ const ShareStatus = ({jobId}) => {
             <Button
                 variant="outline"
                 label={t('Try now')}
-                isPending={retry.isPending}
-                onPress={retry.run}
+                isPending={retryAction.isPending}
+                onPress={retryAction.run}
             />
         </>
     ) : (
@@ -48,8 +48,8 @@ const ShareStatus = ({jobId}) => {
                 variant="outline"
                 icon="link-variant-off"
                 label={t('Turn off link')}
-                isPending={revoke.isPending}
-                onPress={revoke.run}
+                isPending={revokeAction.isPending}
+                onPress={revokeAction.run}
             />
         </>
     );

@@ -57,7 +57,7 @@ const BoundaryEditor = ({field, otherFields}) => {
     const save = useSaveBoundary({
         formParams: {name: field.name, customer: field.customer}
     });
-    const zoom = useAction(crosshair.changeZoom);
+    const zoomAction = useAction(crosshair.changeZoom);
     const {camera, centerState} = crosshair;
 
     const map = (
@@ -84,7 +84,7 @@ const BoundaryEditor = ({field, otherFields}) => {
                 map={map}
                 notices={<OfflineChip />}
                 leftButtons={<LocateButton onFix={crosshair.showFix} />}
-                rightButtons={<ZoomButtons onZoom={zoom.run} />}>
+                rightButtons={<ZoomButtons onZoom={zoomAction.run} />}>
                 <DrawingControls
                     drawing={drawing}
                     isSaving={save.isPending}

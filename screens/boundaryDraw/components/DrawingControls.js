@@ -28,7 +28,7 @@ const DrawingControls = ({drawing, isSaving, onSave}) => {
                     icon="undo"
                     caption={t('Undo')}
                     isDisabled={!drawing.hasChanges || movingVertex !== null}
-                    onPress={drawing.undo}
+                    onPress={drawing.undoLastChange}
                 />
                 {openShape ? (
                     <Tool

@@ -13,7 +13,7 @@ const LocateButton = ({onFix}) => {
     const {location} = useServices();
     const problem = useSelector(selectLocationProblem);
 
-    const locate = useAction(
+    const locateAction = useAction(
         async () => {
             if (problem === 'undetermined') {
                 await location.requestForegroundPermission();
@@ -32,12 +32,16 @@ const LocateButton = ({onFix}) => {
 
     return (
         <IconButton
-            icon={locate.isPending ? 'crosshairs-question' : 'crosshairs-gps'}
+            icon={
+                locateAction.isPending
+                    ? 'crosshairs-question'
+                    : 'crosshairs-gps'
+            }
             label={t('Go to my position')}
-            aria-busy={locate.isPending}
+            aria-busy={locateAction.isPending}
             color={palette.inverseText}
             backgroundColor={palette.overlayPanel}
-            onPress={locate.run}
+            onPress={locateAction.run}
         />
     );
 };

@@ -93,6 +93,6 @@ export default function useDrawing(
         removeShape: () => setDrawing(removeShape(drawing, selectedVertex)),
         beginShape: options => setDrawing(openShape(drawing, options)),
         closeShape: () => setDrawing(closeShape),
-        undo: () => setDrawing(undoChange)
+        undoLastChange: () => setDrawing(undoChange)
     };
 }

@@ -97,7 +97,7 @@ const DriveView = ({target}) => {
                         <MapButton
                             icon="crosshairs-gps"
                             caption={t('Center')}
-                            onPress={camera.recenter}
+                            onPress={camera.recenterCamera}
                         />
                     )
                 }
@@ -127,7 +127,7 @@ const DriveView = ({target}) => {
             )}
             {commands.isJobRecording && (
                 <PauseJobDialog
-                    onConfirm={commands.switchJob.run}
+                    onConfirm={commands.switchJobAction.run}
                     onClose={commands.closeDialog}
                 />
             )}

@@ -8,7 +8,7 @@ import {formatArea, joinQuantity} from '../../../utils/format';
 import {Banner, Dialog} from '../../components';
 import {getSmallLengthQuantity} from '../../../utils/getSmallLengthQuantity';
 
-const NOTABLE_GAP_M = 30;
+const GAP_WARNING_THRESHOLD_M = 30;
 
 function getGapM({positions}) {
     const [start, end] = [positions[0], positions.at(-1)].map(([lon, lat]) => ({
@@ -68,7 +68,7 @@ const FinishLapDialog = ({
                 {...backAction, variant: 'neutral'}
             ]}
             onClose={onClose}>
-            {gapM > NOTABLE_GAP_M && (
+            {gapM > GAP_WARNING_THRESHOLD_M && (
                 <Banner
                     tone="warning"
                     message={t(

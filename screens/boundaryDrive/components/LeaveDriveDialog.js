@@ -34,7 +34,7 @@ const LeaveDriveDialog = () => {
         handleClose();
         navigation.dispatch(blockedAction);
     };
-    const discard = useAction(async () => {
+    const discardAction = useAction(async () => {
         await boundaryDrive.discardDrive();
         handleLeave();
     });
@@ -58,7 +58,7 @@ const LeaveDriveDialog = () => {
                 {
                     label: t('Erase this drive'),
                     variant: 'neutral',
-                    onPress: discard.run
+                    onPress: discardAction.run
                 }
             ]}
             onClose={handleClose}

@@ -10,7 +10,7 @@ import {Dialog} from '../../components';
 const OtherDriveDialog = ({drive, onClose}) => {
     const {t} = useTranslation();
     const {boundaryDrive} = useServices();
-    const discard = useAction(async () => {
+    const discardAction = useAction(async () => {
         await boundaryDrive.discardDrive();
         onClose();
     });
@@ -27,7 +27,7 @@ const OtherDriveDialog = ({drive, onClose}) => {
                 {
                     label: t('Erase it and start over'),
                     variant: 'neutral',
-                    onPress: discard.run
+                    onPress: discardAction.run
                 }
             ]}
             onClose={onClose}

@@ -50,21 +50,21 @@ export default function useDriveCommands(target) {
         }
     }
 
-    const finish = useAction(async () => {
+    const finishAction = useAction(async () => {
         await boundaryDrive.pauseDrive();
         setResult(await boundaryDrive.buildBoundary(edge));
     });
 
     return {
         canStart,
-        start: useAction(startDrive, startOptions),
-        switchJob: useAction(async () => {
+        startAction: useAction(startDrive, startOptions),
+        switchJobAction: useAction(async () => {
             setIsJobRecording(false);
             await recorder.pauseRecording();
             await startDrive();
         }, startOptions),
-        pause: useAction(boundaryDrive.pauseDrive),
-        confirmFinish: finish.run,
+        pauseAction: useAction(boundaryDrive.pauseDrive),
+        confirmFinish: finishAction.run,
         isJobRecording,
         result,
         saveResult() {

@@ -115,9 +115,9 @@ const JobBoundary = ({jobId}) => {
             name: job.name,
             customer: job.customer
         });
-    const renderBoundary = project => (
+    const renderBoundary = projectPosition => (
         <Path
-            d={buildRingsPath(boundary.flat(), project)}
+            d={buildRingsPath(boundary.flat(), projectPosition)}
             fill="none"
             stroke={palette.guidance}
             strokeWidth={3}

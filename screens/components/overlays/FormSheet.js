@@ -10,7 +10,7 @@ import BottomSheet from './BottomSheet';
 
 /**
  * A sheet that submits the form `formik`. `action` is the `{isPending, errorMessage}` of saving
- * or removing. With `onRemove`, it offers `removeLabel`, and then asks `removeQuestion`.
+ * or removing. With `onRemove`, it offers `removeLabel`, and then asks `removeConfirmation`.
  */
 const FormSheet = ({
     title,
@@ -18,7 +18,7 @@ const FormSheet = ({
     action,
     saveLabel,
     removeLabel,
-    removeQuestion,
+    removeConfirmation,
     onRemove,
     onClose,
     children
@@ -36,7 +36,7 @@ const FormSheet = ({
                 <Banner
                     tone="warning"
                     icon="trash-can-outline"
-                    title={removeQuestion}>
+                    title={removeConfirmation}>
                     <FormRow>
                         <Button
                             variant="outline"

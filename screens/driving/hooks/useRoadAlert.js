@@ -37,9 +37,9 @@ export default function useRoadAlert(shownJobId) {
     const offer = useSelector(state => selectRoadOffer(state, jobId));
     const removal = useSelector(selectRoadRemoval);
 
-    const remove = useAction(() => recorder.removeRoad(jobId));
-    const keep = useAction(() => recorder.dismissRoadOffer(jobId));
-    const undo = useAction(() => recorder.undoRoadRemoval());
+    const removeAction = useAction(() => recorder.removeRoad(jobId));
+    const dismissAction = useAction(() => recorder.dismissRoadOffer(jobId));
+    const undoAction = useAction(() => recorder.undoRoadRemoval());
 
     useEffect(() => {
         const timer =
@@ -62,14 +62,14 @@ export default function useRoadAlert(shownJobId) {
                         ? t('Pause and remove')
                         : t('Remove road'),
                     variant: 'warning',
-                    isPending: remove.isPending,
-                    onPress: remove.run
+                    isPending: removeAction.isPending,
+                    onPress: removeAction.run
                 },
                 {
                     label: t('Keep it'),
                     variant: 'light',
-                    isDisabled: remove.isPending,
-                    onPress: keep.run
+                    isDisabled: removeAction.isPending,
+                    onPress: dismissAction.run
                 }
             ]
         };
@@ -87,8 +87,8 @@ export default function useRoadAlert(shownJobId) {
                     label: t('Undo'),
                     icon: 'undo',
                     variant: 'light',
-                    isPending: undo.isPending,
-                    onPress: undo.run
+                    isPending: undoAction.isPending,
+                    onPress: undoAction.run
                 }
             ],
             onDismiss: recorder.dismissRoadRemoval

@@ -33,7 +33,7 @@ const FlagSheet = ({flag, onClose}) => {
     const {t} = useTranslation();
     const {flags} = useServices();
     const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-    const write = useInlineAction(
+    const writeAction = useInlineAction(
         async command => {
             setIsConfirmingDeletion(false);
             await command();
@@ -44,7 +44,8 @@ const FlagSheet = ({flag, onClose}) => {
     const formik = useFormik({
         initialValues: {type: flag.type, note: flag.note ?? ''},
         validationSchema: flagSchema,
-        onSubmit: values => write.run(() => flags.updateFlag(flag.id, values))
+        onSubmit: values =>
+            writeAction.run(() => flags.updateFlag(flag.id, values))
     });
 
     const typeOptions = Object.entries(FLAG_TYPES).map(
@@ -52,8 +53,8 @@ const FlagSheet = ({flag, onClose}) => {
     );
     const footer = (
         <>
-            {write.errorMessage ? (
-                <Banner tone="error" message={write.errorMessage} />
+            {writeAction.errorMessage ? (
+                <Banner tone="error" message={writeAction.errorMessage} />
             ) : null}
             <View style={styles.buttons}>
                 <Button
@@ -65,7 +66,7 @@ const FlagSheet = ({flag, onClose}) => {
                 />
                 <Button
                     label={t('Save')}
-                    isPending={write.isPending}
+                    isPending={writeAction.isPending}
                     onPress={formik.submitForm}
                     style={styles.button}
                 />
@@ -98,7 +99,7 @@ const FlagSheet = ({flag, onClose}) => {
                         label: t('Delete flag'),
                         variant: 'danger',
                         onPress: () =>
-                            write.run(() => flags.deleteFlag(flag.id))
+                            writeAction.run(() => flags.deleteFlag(flag.id))
                     },
                     {
                         label: t('Cancel'),

@@ -13,13 +13,13 @@ const ImportFooter = ({items, customer, onSaved}) => {
     const {fieldImport} = useServices();
     const {createSignal, abort} = useAbortController();
 
-    const save = useAction(async () => {
+    const saveAction = useAction(async () => {
         try {
             onSaved(
                 await fieldImport.saveItems(items, {
                     customer,
                     signal: createSignal(),
-                    onProgress: save.onProgress
+                    onProgress: saveAction.onProgress
                 })
             );
         } catch (error) {
@@ -29,11 +29,11 @@ const ImportFooter = ({items, customer, onSaved}) => {
         }
     });
 
-    if (save.isPending) {
+    if (saveAction.isPending) {
         return (
             <CancellableProgress
                 label={t('Saving the fields')}
-                progress={save.progress}
+                progress={saveAction.progress}
                 onCancel={abort}
             />
         );
@@ -49,7 +49,7 @@ const ImportFooter = ({items, customer, onSaved}) => {
                     : t('No fields selected')
             }
             isDisabled={items.length === 0}
-            onPress={save.run}
+            onPress={saveAction.run}
         />
     );
 };

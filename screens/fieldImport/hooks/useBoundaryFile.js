@@ -56,7 +56,7 @@ export default function useBoundaryFile() {
     return {
         state,
         chooseFile,
-        cancel() {
+        cancelImport() {
             abort();
             setState(START);
         }

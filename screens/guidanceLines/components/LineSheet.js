@@ -39,7 +39,7 @@ const LineSheet = ({line, onClose}) => {
     const {t} = useTranslation();
     const {guidanceLines} = useServices();
     const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-    const write = useInlineAction(
+    const writeAction = useInlineAction(
         async command => {
             setIsConfirmingDeletion(false);
             await command();
@@ -51,13 +51,13 @@ const LineSheet = ({line, onClose}) => {
         initialValues: {name: line.name},
         validationSchema: lineSchema,
         onSubmit: ({name}) =>
-            write.run(() => guidanceLines.renameLine(line.id, name))
+            writeAction.run(() => guidanceLines.renameLine(line.id, name))
     });
 
     const footer = (
         <>
-            {write.errorMessage ? (
-                <Banner tone="error" message={write.errorMessage} />
+            {writeAction.errorMessage ? (
+                <Banner tone="error" message={writeAction.errorMessage} />
             ) : null}
             <View style={styles.buttons}>
                 <Button
@@ -69,7 +69,7 @@ const LineSheet = ({line, onClose}) => {
                 />
                 <Button
                     label={t('Save')}
-                    isPending={write.isPending}
+                    isPending={writeAction.isPending}
                     onPress={formik.submitForm}
                     style={styles.button}
                 />
@@ -103,7 +103,9 @@ const LineSheet = ({line, onClose}) => {
                         label: t('Delete line'),
                         variant: 'danger',
                         onPress: () =>
-                            write.run(() => guidanceLines.deleteLine(line.id))
+                            writeAction.run(() =>
+                                guidanceLines.deleteLine(line.id)
+                            )
                     },
                     {
                         label: t('Cancel'),

@@ -41,7 +41,7 @@ const LineThumbnail = ({line, outline}) => {
     const paths = listPaths(line, rings);
     const bounds = getBounds([rings, paths]);
     const side = SIZE - spacing.md;
-    const project =
+    const projectPosition =
         bounds &&
         createPixelProjection(
             fitCamera(bounds, {width: side, height: side, maximumZoom: 20})
@@ -49,17 +49,19 @@ const LineThumbnail = ({line, outline}) => {
 
     return (
         <View aria-hidden style={styles.tile}>
-            {project && (
+            {projectPosition && (
                 <Svg width={SIZE} height={SIZE}>
                     <G transform={`translate(${SIZE / 2} ${SIZE / 2})`}>
                         <Path
-                            d={buildRingsPath(rings, project)}
+                            d={buildRingsPath(rings, projectPosition)}
                             fill={palette.primary}
                             fillRule="evenodd"
                         />
                         <Path
                             d={paths
-                                .map(path => buildLinePath(path, project))
+                                .map(path =>
+                                    buildLinePath(path, projectPosition)
+                                )
                                 .join('')}
                             fill="none"
                             stroke={palette.guidance}

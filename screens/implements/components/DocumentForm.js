@@ -46,7 +46,7 @@ const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
         }
     }
 
-    const save = useAction(async values => {
+    const submission = useAction(async values => {
         if (!isClosing) {
             const members = definition.toMembers(values);
             await (document.id
@@ -58,7 +58,7 @@ const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
     const formik = useFormik({
         initialValues,
         validationSchema: definition.schema,
-        onSubmit: values => save.run(values)
+        onSubmit: values => submission.run(values)
     });
 
     // In an effect, so that the unsaved-changes guard has been lifted by then.
@@ -87,7 +87,7 @@ const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
 
     const saveAction = {
         label: t('Save'),
-        isPending: save.isPending,
+        isPending: submission.isPending,
         onPress: handleSave
     };
     const deleteAction = document.id && {
@@ -122,7 +122,7 @@ const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
             />
             <UnsavedChangesDialog
                 hasChanges={formik.dirty && !isClosing}
-                isSaving={save.isPending}
+                isSaving={submission.isPending}
             />
         </FormikProvider>
     );

@@ -19,7 +19,7 @@ const ShutoffOffer = ({job}) => {
     const units = useUnits();
     const savingM2 = useQuery(SHUTOFF_OFFER_QUERY, job.id).value;
     const shutoff = useShutoffChange(job);
-    const decline = useAction(() =>
+    const declineAction = useAction(() =>
         jobs.updateJob(job.id, {isShutoffAnswered: true})
     );
 
@@ -41,8 +41,8 @@ const ShutoffOffer = ({job}) => {
                 <Button
                     variant="outline"
                     label={t('No')}
-                    isPending={decline.isPending}
-                    onPress={decline.run}
+                    isPending={declineAction.isPending}
+                    onPress={declineAction.run}
                 />
                 <Button
                     label={t('Yes')}

@@ -16,7 +16,7 @@ const ShutoffResult = ({job, shutoff}) => {
     const services = useServices();
     const units = useUnits();
     const implement = useQuery(IMPLEMENT_QUERY, job.implementId).value;
-    const remember = useAction(async () => {
+    const saveSettingAction = useAction(async () => {
         await services.implements.updateImplement(implement.id, {
             hasAutoShutoff: true
         });
@@ -51,19 +51,19 @@ const ShutoffResult = ({job, shutoff}) => {
                     area: formatArea(shutoff.change.previousAppliedM2, units)
                 }
             )}
-            onDismiss={shutoff.dismiss}>
+            onDismiss={shutoff.dismissChange}>
             {job.hasAutoShutoff && implement?.hasAutoShutoff === false && (
                 <Button
                     label={t('Remember for {{name}}', {name: implement.name})}
-                    isPending={remember.isPending}
-                    onPress={remember.run}
+                    isPending={saveSettingAction.isPending}
+                    onPress={saveSettingAction.run}
                 />
             )}
             <Button
                 variant="outline"
                 icon="undo"
                 label={t('Undo')}
-                onPress={shutoff.undo}
+                onPress={shutoff.undoChange}
             />
         </Banner>
     );

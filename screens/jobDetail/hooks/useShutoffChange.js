@@ -31,7 +31,7 @@ export default function useShutoffChange(job) {
                 hasAutoShutoff,
                 previousAppliedM2: getAppliedAreaM2(job)
             }),
-        undo: () => action.run(!change.hasAutoShutoff, null),
-        dismiss: () => setChange(null)
+        undoChange: () => action.run(!change.hasAutoShutoff, null),
+        dismissChange: () => setChange(null)
     };
 }

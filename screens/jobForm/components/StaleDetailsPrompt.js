@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner, Button, FormRow} from '../../components';
 import {
     clearStaleDetails,
-    keepDetails,
+    confirmDetails,
     listStaleMembers
 } from '../linkedDetails';
 
@@ -31,7 +31,7 @@ const StaleDetailsPrompt = ({values, link, onChange}) => {
                 <Button
                     variant="outline"
                     label={t('Keep')}
-                    onPress={() => onChange(keepDetails(values, link))}
+                    onPress={() => onChange(confirmDetails(values, link))}
                 />
                 <Button
                     variant="outline"

@@ -17,9 +17,9 @@ const ORIGIN_STEP_DEG = 0.25;
 const roundToOriginStep = degrees =>
     Math.round(degrees / ORIGIN_STEP_DEG) * ORIGIN_STEP_DEG;
 
-function buildCameraTransform({camera, project, size, padding}) {
+function buildCameraTransform({camera, projectPosition, size, padding}) {
     const {width = 0, height = 0} = size ?? {};
-    const {x, y} = project([camera.lon, camera.lat]);
+    const {x, y} = projectPosition([camera.lon, camera.lat]);
     const centerX = (padding.left + width - padding.right) / 2;
     const centerY = (padding.top + height - padding.bottom) / 2;
 
@@ -38,11 +38,16 @@ const SvgMap = ({ref, initialCamera, padding, children, ...viewProps}) => {
     const [size, handleLayout] = useViewSize();
     const lat = roundToOriginStep(camera.lat);
     const lon = roundToOriginStep(camera.lon);
-    const project = useMemo(
+    const projectPosition = useMemo(
         () => createPixelProjection({lat, lon, zoom: PATH_ZOOM}),
         [lat, lon]
     );
-    const transform = buildCameraTransform({camera, project, size, padding});
+    const transform = buildCameraTransform({
+        camera,
+        projectPosition,
+        size,
+        padding
+    });
 
     useImperativeHandle(ref, () => ({setCamera}), []);
 
@@ -54,7 +59,7 @@ const SvgMap = ({ref, initialCamera, padding, children, ...viewProps}) => {
             {...viewProps}>
             <Svg aria-hidden width="100%" height="100%">
                 <G testID="svg-map-camera" transform={transform}>
-                    <ProjectionContext value={project}>
+                    <ProjectionContext value={projectPosition}>
                         {children}
                     </ProjectionContext>
                 </G>

@@ -22,7 +22,7 @@ import PlanNotice from './PlanNotice';
 
 const RADII_MI = Object.keys(TOP_ZOOMS_BY_RADIUS).map(Number);
 // Other notices go below the controls, which would move when one appeared.
-const REFUSALS_OF_ANY_CHOICE = ['noImagery', 'offline'];
+const SELECTION_INDEPENDENT_ERROR_CODES = ['noImagery', 'offline'];
 
 function getBytesQuantity(byteCount) {
     const [value, unit] = formatBytes(byteCount).split(' ');
@@ -62,7 +62,9 @@ const AreaChooser = ({selection, plan, hasPosition}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const topZooms = TOP_ZOOMS_BY_RADIUS[selection.radiusMi];
-    const isChoiceIrrelevant = REFUSALS_OF_ANY_CHOICE.includes(plan?.refusal);
+    const isChoiceIrrelevant = SELECTION_INDEPENDENT_ERROR_CODES.includes(
+        plan?.errorCode
+    );
 
     return (
         <>
@@ -92,7 +94,7 @@ const AreaChooser = ({selection, plan, hasPosition}) => {
                         }))}
                     />
                 )}
-                {plan && plan.refusal !== 'alreadySaved' && (
+                {plan && plan.errorCode !== 'alreadySaved' && (
                     <Estimate plan={plan} />
                 )}
             </Card>

@@ -7,11 +7,11 @@ import {Button, Dialog} from '../../components';
 /** Download, with a question first when it is large. `plan` is null without a position. */
 const DownloadButton = ({plan, isPending, onDownload}) => {
     const {t} = useTranslation();
-    const [isQuestionVisible, setIsQuestionVisible] = useState(false);
-    const closeQuestion = () => setIsQuestionVisible(false);
+    const [isConfirmationVisible, setIsConfirmationVisible] = useState(false);
+    const closeConfirmation = () => setIsConfirmationVisible(false);
 
     const handleConfirm = () => {
-        closeQuestion();
+        closeConfirmation();
         onDownload();
     };
 
@@ -20,22 +20,22 @@ const DownloadButton = ({plan, isPending, onDownload}) => {
             <Button
                 icon="download"
                 label={t('Download')}
-                isDisabled={!plan || plan.refusal !== null}
+                isDisabled={!plan || plan.errorCode !== null}
                 isPending={isPending}
                 onPress={() =>
-                    plan.isLarge ? setIsQuestionVisible(true) : onDownload()
+                    plan.isLarge ? setIsConfirmationVisible(true) : onDownload()
                 }
             />
             {plan && (
                 <Dialog
-                    isVisible={isQuestionVisible}
+                    isVisible={isConfirmationVisible}
                     title={t('Download about {{size}}?', {
                         size: formatBytes(plan.downloadBytes)
                     })}
                     message={t(
                         'On mobile data this can use much of your plan. You can cancel at any time and keep what is saved.'
                     )}
-                    onClose={closeQuestion}
+                    onClose={closeConfirmation}
                     actions={[
                         {
                             label: t('Start download'),
@@ -44,7 +44,7 @@ const DownloadButton = ({plan, isPending, onDownload}) => {
                         {
                             label: t('Not now'),
                             variant: 'neutral',
-                            onPress: closeQuestion
+                            onPress: closeConfirmation
                         }
                     ]}
                 />

@@ -3,19 +3,19 @@ import {useTranslation} from 'react-i18next';
 
 import {formatBytes} from '../../../utils/format';
 import {Banner} from '../../components';
-import {REFUSALS} from '../messages';
+import {PLAN_ERRORS} from '../messages';
 
 /** Why a download is refused, or that it is large. */
 const PlanNotice = ({plan}) => {
     const {t} = useTranslation();
 
-    if (plan.refusal) {
-        const {title, message, ...appearance} = REFUSALS[plan.refusal];
+    if (plan.errorCode) {
+        const {title, message, ...appearance} = PLAN_ERRORS[plan.errorCode];
         return (
             <Banner
                 {...appearance}
                 title={
-                    plan.refusal === 'storageLow'
+                    plan.errorCode === 'storageLow'
                         ? t('{{size}} more storage needed', {
                               size: formatBytes(plan.missingBytes)
                           })

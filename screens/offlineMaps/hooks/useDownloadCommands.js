@@ -2,22 +2,24 @@ import {useTranslation} from 'react-i18next';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
-import {REFUSALS} from '../messages';
+import {PLAN_ERRORS} from '../messages';
 
 export default function useDownloadCommands() {
     const {t} = useTranslation();
     const {offlineMaps} = useServices();
     const options = {
         getErrorMessage({code}) {
-            const refusal = REFUSALS[code];
-            return refusal && `${t(refusal.title)}. ${t(refusal.message)}`;
+            const planError = PLAN_ERRORS[code];
+            return (
+                planError && `${t(planError.title)}. ${t(planError.message)}`
+            );
         }
     };
 
     return {
         download: useAction(offlineMaps.downloadArea, options),
-        retry: useAction(offlineMaps.retryDownload, options),
-        cancel: useAction(offlineMaps.cancelDownload),
+        retryAction: useAction(offlineMaps.retryDownload, options),
+        cancelAction: useAction(offlineMaps.cancelDownload),
         deletion: useAction(offlineMaps.deleteArea)
     };
 }

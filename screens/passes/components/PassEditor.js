@@ -37,15 +37,15 @@ const PassEditor = ({jobId, title, pass, points}) => {
     );
 
     // The handles stay after an edit, so the same button undoes it.
-    const edit = useAction(applyEdit =>
-        applyEdit({onProgress: edit.onProgress})
+    const editAction = useAction(applyEdit =>
+        applyEdit({onProgress: editAction.onProgress})
     );
     const handleExclude = isExcluded =>
-        edit.run(options =>
+        editAction.run(options =>
             jobs.excludePass(jobId, pass.id, isExcluded, options)
         );
     const createRangeHandler = command => range =>
-        edit.run(options =>
+        editAction.run(options =>
             command(jobId, [{passId: pass.id, range}], options)
         );
     const handleRemove = createRangeHandler(jobs.removeRanges);
@@ -55,21 +55,21 @@ const PassEditor = ({jobId, title, pass, points}) => {
         <JobMap
             jobId={jobId}
             trackLines={passLines}
-            renderOverlay={project => (
+            renderOverlay={projectPosition => (
                 <PassOverlay
                     points={points}
                     removedRanges={pass.removedRanges}
                     selection={selection}
                     hasHandles={hasHandles}
-                    project={project}
+                    projectPosition={projectPosition}
                 />
             )}
         />
     );
-    const footer = edit.isPending ? (
+    const footer = editAction.isPending ? (
         <ProgressBar
             label={t('Updating the totals')}
-            progress={edit.progress}
+            progress={editAction.progress}
         />
     ) : (
         <PassActions

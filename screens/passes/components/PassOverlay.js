@@ -8,17 +8,17 @@ import {buildLines, convertToSelection} from '../selection';
 const MARKER_RADIUS = 11;
 const MARKER_FONT_SIZE = 14;
 
-const buildPath = (points, selections, project) =>
+const buildPath = (points, selections, projectPosition) =>
     selections
         .flatMap(selection => buildLines(points, selection))
-        .map(line => buildLinePath(line, project))
+        .map(line => buildLinePath(line, projectPosition))
         .join('');
 
-const RemovedLines = memo(({points, removedRanges, project}) => {
+const RemovedLines = memo(({points, removedRanges, projectPosition}) => {
     const path = buildPath(
         points,
         removedRanges.map(range => convertToSelection(range, points.length)),
-        project
+        projectPosition
     );
 
     return (
@@ -33,8 +33,8 @@ const RemovedLines = memo(({points, removedRanges, project}) => {
     );
 });
 
-const HandleMarker = ({symbol, point, project}) => {
-    const {x, y} = project([point.lon, point.lat]);
+const HandleMarker = ({symbol, point, projectPosition}) => {
+    const {x, y} = projectPosition([point.lon, point.lat]);
 
     return (
         <G>
@@ -65,9 +65,9 @@ const PassOverlay = ({
     removedRanges,
     selection,
     hasHandles,
-    project
+    projectPosition
 }) => {
-    const path = buildPath(points, [selection], project);
+    const path = buildPath(points, [selection], projectPosition);
 
     return (
         <>
@@ -79,7 +79,7 @@ const PassOverlay = ({
                 <RemovedLines
                     points={points}
                     removedRanges={removedRanges}
-                    project={project}
+                    projectPosition={projectPosition}
                 />
             )}
             {hasHandles && (
@@ -87,12 +87,12 @@ const PassOverlay = ({
                     <HandleMarker
                         symbol="1"
                         point={points[selection.firstIndex]}
-                        project={project}
+                        projectPosition={projectPosition}
                     />
                     <HandleMarker
                         symbol="2"
                         point={points[selection.lastIndex]}
-                        project={project}
+                        projectPosition={projectPosition}
                     />
                 </>
             )}

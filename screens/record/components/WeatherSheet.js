@@ -36,7 +36,7 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
         ([value, label]) => ({value, label: t(label)})
     );
 
-    const save = useAction(async readings => {
+    const saveAction = useAction(async readings => {
         try {
             await jobs.updateJob(job.id, {
                 weatherReadings: replaceObservation(
@@ -73,7 +73,7 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
                 observation
             }),
         onSubmit: values =>
-            save.run(
+            saveAction.run(
                 toWeatherReadings(values.weather, {phase: values.phase, clock})
             )
     });
@@ -101,11 +101,11 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
         <FormSheet
             title={t('Weather')}
             formik={formik}
-            action={{isPending: save.isPending, errorMessage}}
+            action={{isPending: saveAction.isPending, errorMessage}}
             saveLabel={t('Save weather')}
             removeLabel={t('Remove this reading')}
-            removeQuestion={t('Remove this reading from the record?')}
-            onRemove={reading && (() => save.run([]))}
+            removeConfirmation={t('Remove this reading from the record?')}
+            onRemove={reading && (() => saveAction.run([]))}
             onClose={onClose}>
             <SegmentedControl
                 label={t('Start or end')}

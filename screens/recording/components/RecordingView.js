@@ -150,7 +150,7 @@ const RecordingView = ({job, shouldStart}) => {
                 <FinishPrompts
                     job={job}
                     isRecording={isRecording}
-                    finish={commands.finish}
+                    finishAction={commands.finishAction}
                     confirmedOutsideM2={confirmedOutsideM2}
                     onConfirmOutside={setConfirmedOutsideM2}
                     onShowRemaining={handleShowRemaining}
@@ -160,7 +160,7 @@ const RecordingView = ({job, shouldStart}) => {
             {commands.dialog === 'switchJob' && (
                 <SwitchJobDialog
                     job={job}
-                    onConfirm={commands.switchJob.run}
+                    onConfirm={commands.switchJobAction.run}
                     onClose={commands.closeDialog}
                 />
             )}

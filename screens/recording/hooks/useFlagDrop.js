@@ -30,7 +30,7 @@ export default function useFlagDrop({id: jobId, fieldId}) {
         await flags.updateFlag(drop.flag.id, {type});
         setDrop({flag: {...drop.flag, type}, timeoutMs: CORRECTION_TIMEOUT_MS});
     });
-    const undo = useAction(async () => {
+    const undoAction = useAction(async () => {
         await flags.deleteFlag(drop.flag.id);
         setDrop(null);
     });
@@ -44,6 +44,6 @@ export default function useFlagDrop({id: jobId, fieldId}) {
         droppedFlag: drop?.flag ?? null,
         dropFlag: dropFlag.run,
         setType: setType.run,
-        undo: undo.run
+        undoDrop: undoAction.run
     };
 }

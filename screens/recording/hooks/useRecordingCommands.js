@@ -49,7 +49,7 @@ export default function useRecordingCommands({jobId, shouldStart}) {
             START_ERROR_MESSAGES[code] && t(START_ERROR_MESSAGES[code])
     };
 
-    const start = useAction(async () => {
+    const startAction = useAction(async () => {
         try {
             await recorder.startRecording(jobId);
         } catch (error) {
@@ -64,20 +64,20 @@ export default function useRecordingCommands({jobId, shouldStart}) {
         }
     }, startOptions);
 
-    const switchJob = useAction(async () => {
+    const switchJobAction = useAction(async () => {
         setDialog(null);
         await boundaryDrive.pauseDrive();
         await recorder.pauseRecording();
         await recorder.startRecording(jobId);
     }, startOptions);
 
-    const pause = useAction(() => recorder.pauseRecording());
+    const pauseAction = useAction(() => recorder.pauseRecording());
 
-    const finish = useAction(async options => {
+    const finishAction = useAction(async options => {
         try {
             await recorder.finishJob(jobId, {
                 ...options,
-                onProgress: finish.onProgress
+                onProgress: finishAction.onProgress
             });
         } finally {
             setDialog(null);
@@ -87,7 +87,7 @@ export default function useRecordingCommands({jobId, shouldStart}) {
 
     const startOnce = useEffectEvent(() => {
         navigation.setParams({shouldStart: false});
-        start.run();
+        startAction.run();
     });
 
     useEffect(() => {
@@ -98,10 +98,10 @@ export default function useRecordingCommands({jobId, shouldStart}) {
 
     return {
         canStart,
-        start,
-        switchJob,
-        pause,
-        finish,
+        startAction,
+        switchJobAction,
+        pauseAction,
+        finishAction,
         dialog,
         confirmFinish: () => setDialog('finish'),
         closeDialog: () => setDialog(null)

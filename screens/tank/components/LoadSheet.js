@@ -89,7 +89,7 @@ const LoadSheet = ({job, load, title, onClose}) => {
             formik={formik}
             action={action}
             removeLabel={t('Remove this load')}
-            removeQuestion={t('Remove this load from the record?')}
+            removeConfirmation={t('Remove this load from the record?')}
             onRemove={
                 isStored &&
                 (() => action.run(() => tank.deleteLoad(job.id, load.id)))

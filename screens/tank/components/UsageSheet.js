@@ -107,7 +107,7 @@ const UsageSheet = ({job, passes, onClose}) => {
             formik={formik}
             action={action}
             removeLabel={t('Go back to the calculated amount')}
-            removeQuestion={t('Remove the amount used from the record?')}
+            removeConfirmation={t('Remove the amount used from the record?')}
             onRemove={
                 job.usage && (() => action.run(() => tank.clearUsage(job.id)))
             }

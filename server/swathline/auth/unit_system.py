@@ -19,7 +19,7 @@ UnitsParameter = Annotated[
 ]
 
 
-def adopt_unit_system(
+def initialize_unit_system(
     context: AppContext, identity: BearerIdentity, units: UnitsParameter = None
 ) -> None:
     if units and identity.user.unit_system is None:
@@ -31,7 +31,7 @@ def adopt_unit_system(
             )
 
 
-ADOPT_UNIT_SYSTEM = Depends(adopt_unit_system)
+INITIALIZE_UNIT_SYSTEM = Depends(initialize_unit_system)
 
 
 def set_unit_system(context: Context, user_id: UUID, name: UnitSystemName) -> None:

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Request, Response
 
 from swathline.auth.access import BearerIdentity
-from swathline.auth.unit_system import ADOPT_UNIT_SYSTEM
+from swathline.auth.unit_system import INITIALIZE_UNIT_SYSTEM
 from swathline.context import AppContext
 from swathline.documents import service
 from swathline.documents.schemas import (
@@ -32,7 +32,7 @@ def read_documents(batch: ReadBatch, context: AppContext, identity: BearerIdenti
     "/write",
     responses=describe_errors(408, 415),
     openapi_extra=describe_upload_body(WriteBatch),
-    dependencies=[ADOPT_UNIT_SYSTEM],
+    dependencies=[INITIALIZE_UNIT_SYSTEM],
 )
 async def write_documents(
     request: Request, context: AppContext, identity: BearerIdentity

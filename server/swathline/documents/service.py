@@ -25,7 +25,7 @@ from swathline.schemas import FORMAT_VERSION
 from swathline.sync.writes import (
     AccountWriter,
     WriteStatus,
-    find_replacement_refusal,
+    find_replacement_error,
     lock_account,
 )
 
@@ -78,8 +78,8 @@ def delete_document(
 ) -> WriteStatus:
     if current is None:
         return "saved"
-    if refusal := find_replacement_refusal(current, write.format_version, write.base_revision):
-        return refusal
+    if error_status := find_replacement_error(current, write.format_version, write.base_revision):
+        return error_status
     writer.delete_item(write.kind, current)
     return "saved"
 

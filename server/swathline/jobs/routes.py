@@ -8,7 +8,7 @@ from fastapi.responses import StreamingResponse
 from sqlalchemy.orm import undefer
 
 from swathline.auth.access import BearerIdentity
-from swathline.auth.unit_system import ADOPT_UNIT_SYSTEM
+from swathline.auth.unit_system import INITIALIZE_UNIT_SYSTEM
 from swathline.context import AppContext
 from swathline.errors import describe_errors
 from swathline.jobs import service
@@ -49,7 +49,7 @@ def list_jobs(
         **describe_errors(400, 408, 413, 415),
     },
     openapi_extra=describe_upload_body(JobUpload),
-    dependencies=[ADOPT_UNIT_SYSTEM],
+    dependencies=[INITIALIZE_UNIT_SYSTEM],
 )
 async def upload_job(
     id: UUID, request: Request, context: AppContext, identity: BearerIdentity

@@ -44,7 +44,7 @@ class ChangeListener:
             if not channel.page_keys_by_event:
                 del self._channels_by_user_id[str(user_id)]
 
-    async def listen_forever(self) -> None:
+    async def run_listener(self) -> None:
         while True:
             try:
                 await self._relay_notifications()

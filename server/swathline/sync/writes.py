@@ -47,8 +47,8 @@ class AccountWriter:
         else:
             if has_equal_content(item, current):
                 return "saved"
-            if refusal := find_replacement_refusal(current, item.format_version, base_revision):
-                return refusal
+            if error_status := find_replacement_error(current, item.format_version, base_revision):
+                return error_status
             added_bytes = item.size_bytes - current.size_bytes
 
         quota_bytes = self.context.settings.account_quota_bytes
@@ -105,7 +105,7 @@ def can_create(
     return base_revision == (tombstone.revision if tombstone else None)
 
 
-def find_replacement_refusal(
+def find_replacement_error(
     current: StoredItem, format_version: int, base_revision: int | None
 ) -> WriteStatus | None:
     if format_version < current.format_version:

@@ -2,7 +2,7 @@ import React from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {selectHasGoodSignal} from '../../../../reducers/location_reducer';
+import {selectHasUsableSignal} from '../../../../reducers/location_reducer';
 import {hasDraftFailed} from '../../../../utils/lineKinds';
 import {palette} from '../../../components';
 import MapButton from '../../../map/MapButton';
@@ -10,7 +10,7 @@ import MapButton from '../../../map/MapButton';
 /** Center while the map is moved away, otherwise A, B or Shift while there is a use for it. */
 const ContextButton = ({camera, guidanceControls}) => {
     const {t} = useTranslation();
-    const hasGoodSignal = useSelector(selectHasGoodSignal);
+    const hasUsableSignal = useSelector(selectHasUsableSignal);
     const {guidance, draft, markA, markB, shiftLine} = guidanceControls;
 
     if (!camera.isFollowing) {
@@ -21,7 +21,7 @@ const ContextButton = ({camera, guidanceControls}) => {
                 caption={t('Center')}
                 color={palette.text}
                 backgroundColor={palette.card}
-                onPress={camera.recenter}
+                onPress={camera.recenterCamera}
             />
         );
     }
@@ -31,7 +31,7 @@ const ContextButton = ({camera, guidanceControls}) => {
                 icon="alpha-a-circle"
                 caption={t('Set A')}
                 color={palette.guidance}
-                isDisabled={!hasGoodSignal}
+                isDisabled={!hasUsableSignal}
                 onPress={() => markA(draft.kind)}
             />
         );
@@ -42,7 +42,7 @@ const ContextButton = ({camera, guidanceControls}) => {
                 icon="alpha-b-circle"
                 caption={t('Set B')}
                 color={palette.guidance}
-                isDisabled={!hasGoodSignal}
+                isDisabled={!hasUsableSignal}
                 onPress={markB}
             />
         );
@@ -54,7 +54,7 @@ const ContextButton = ({camera, guidanceControls}) => {
                 label={t('Shift lines here')}
                 caption={t('Shift')}
                 color={palette.guidance}
-                isDisabled={!hasGoodSignal}
+                isDisabled={!hasUsableSignal}
                 onPress={shiftLine}
             />
         )

@@ -14,7 +14,13 @@ import {
 } from '../../../components';
 import {selectFieldTotal, selectTotal} from '../../../driving/selectors';
 
-const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
+const FinishDialog = ({
+    job,
+    isRecording,
+    finishAction,
+    onShowRemaining,
+    onClose
+}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const areaM2 = useSelector(state => selectTotal(state, job.id, 'areaM2'));
@@ -28,17 +34,17 @@ const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
     const roadOffer = useSelector(state => selectRoadOffer(state, job.id));
 
     const finishActions =
-        roadOffer && !finish.isPending
+        roadOffer && !finishAction.isPending
             ? [
                   {
                       label: t('Remove road and finish'),
                       icon: 'road-variant',
-                      onPress: () => finish.run({shouldRemoveRoad: true})
+                      onPress: () => finishAction.run({shouldRemoveRoad: true})
                   },
                   {
                       label: t('Keep it all and finish'),
                       variant: 'outline',
-                      onPress: finish.run
+                      onPress: finishAction.run
                   }
               ]
             : [
@@ -46,8 +52,9 @@ const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
                       label: t('Finish job'),
                       icon: 'flag-checkered',
                       // A long job that has just opened is still being searched for roads.
-                      isPending: finish.isPending || roadOffer === undefined,
-                      onPress: finish.run
+                      isPending:
+                          finishAction.isPending || roadOffer === undefined,
+                      onPress: finishAction.run
                   }
               ];
 
@@ -67,18 +74,18 @@ const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
                 hasRemainder && {
                     label: t('Show what is left'),
                     variant: 'outline',
-                    isDisabled: finish.isPending,
+                    isDisabled: finishAction.isPending,
                     onPress: onShowRemaining
                 },
                 {
                     label: isRecording ? t('Keep recording') : t('Not yet'),
                     variant: 'neutral',
-                    isDisabled: finish.isPending,
+                    isDisabled: finishAction.isPending,
                     onPress: onClose
                 }
             ].filter(Boolean)}
-            onClose={() => !finish.isPending && onClose()}>
-            {roadOffer && !finish.isPending && (
+            onClose={() => !finishAction.isPending && onClose()}>
+            {roadOffer && !finishAction.isPending && (
                 <Banner
                     tone="warning"
                     icon="road-variant"
@@ -91,7 +98,7 @@ const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
                 />
             )}
             {job.field &&
-                !finish.isPending &&
+                !finishAction.isPending &&
                 (hasRemainder ? (
                     <Banner
                         icon="texture-box"
@@ -105,10 +112,10 @@ const FinishDialog = ({job, isRecording, finish, onShowRemaining, onClose}) => {
                         title={t('The whole field is covered')}
                     />
                 ))}
-            {finish.isPending ? (
+            {finishAction.isPending ? (
                 <ProgressBar
                     label={t('Saving the coverage map')}
-                    progress={finish.progress}
+                    progress={finishAction.progress}
                 />
             ) : (
                 !isZeroArea(missedM2, units) && (

@@ -22,7 +22,7 @@ const selectWorkOutsideM2 = (state, jobId) =>
     selectTotal(state, jobId, 'outsideM2') -
     (selectRoadOffer(state, jobId)?.outsideM2 ?? 0);
 
-function selectIsMuchOutside(state, jobId, confirmedOutsideM2) {
+function selectExceedsOutsideLimit(state, jobId, confirmedOutsideM2) {
     const outsideM2 = selectWorkOutsideM2(state, jobId) - confirmedOutsideM2;
     const workM2 = selectTotal(state, jobId, 'areaM2') + outsideM2;
     return (
@@ -37,14 +37,14 @@ function selectIsMuchOutside(state, jobId, confirmedOutsideM2) {
  * outside. `confirmedOutsideM2` is the area that the user has already answered for.
  */
 const FinishPrompts = ({confirmedOutsideM2, onConfirmOutside, ...props}) => {
-    const {job, isRecording, finish, onClose} = props;
+    const {job, isRecording, finishAction, onClose} = props;
     const {t} = useTranslation();
     const units = useUnits();
     const store = useStore();
     const {fields, jobs} = useServices();
     const [isChoosingField, setIsChoosingField] = useState(false);
-    const isMuchOutside = useSelector(state =>
-        selectIsMuchOutside(state, job.id, confirmedOutsideM2)
+    const exceedsOutsideLimit = useSelector(state =>
+        selectExceedsOutsideLimit(state, job.id, confirmedOutsideM2)
     );
     const outsideM2 = useSelector(state =>
         selectTotal(state, job.id, 'outsideM2')
@@ -87,7 +87,7 @@ const FinishPrompts = ({confirmedOutsideM2, onConfirmOutside, ...props}) => {
             </Dialog>
         );
     }
-    if (!job.field || !isMuchOutside || finish.isPending) {
+    if (!job.field || !exceedsOutsideLimit || finishAction.isPending) {
         return <FinishDialog {...props} />;
     }
     return (

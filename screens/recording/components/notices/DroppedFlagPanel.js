@@ -9,7 +9,7 @@ import OverlayText from '../../../map/OverlayText';
 import OverlayPanel from '../../../driving/OverlayPanel';
 
 /** The types and the Undo of the flag that was just dropped. It is saved whether or not one is tapped. */
-const DroppedFlagPanel = ({flagDrop: {droppedFlag, setType, undo}}) => {
+const DroppedFlagPanel = ({flagDrop: {droppedFlag, setType, undoDrop}}) => {
     const {t} = useTranslation();
 
     const renderType = ([type, {icon, label}]) => {
@@ -48,7 +48,7 @@ const DroppedFlagPanel = ({flagDrop: {droppedFlag, setType, undo}}) => {
                     color={palette.warning}
                     backgroundColor={palette.transparent}
                     style={styles.button}
-                    onPress={undo}
+                    onPress={undoDrop}
                 />
             </View>
         </OverlayPanel>

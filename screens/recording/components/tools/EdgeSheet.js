@@ -8,7 +8,7 @@ import {toPosition} from '../../../../geometry/guidance/firstPass';
 import {listEdges} from '../../../../geometry/guidance/listEdges';
 import {getBounds} from '../../../../geometry/measure';
 import {fitCamera} from '../../../../geometry/mercator';
-import {interpolate} from '../../../../geometry/polygons/vectors';
+import {interpolateVectors} from '../../../../geometry/polygons/vectors';
 import useLayout from '../../../../hooks/useLayout';
 import useUnits from '../../../../hooks/useUnits';
 import useViewSize from '../../../../hooks/useViewSize';
@@ -41,7 +41,7 @@ const areOverlapping = (a, b) =>
 
 /** An edge whose target would overlap that of a longer one gets none, and is only in the list. */
 function layOutMap(boundary, edges, {width, height}) {
-    const project = createPixelProjection(
+    const projectPosition = createPixelProjection(
         fitCamera(getBounds(boundary), {
             width: width - MARGIN,
             height: height - MARGIN,
@@ -50,17 +50,20 @@ function layOutMap(boundary, edges, {width, height}) {
     );
     const targets = [];
     edges.forEach((edge, index) => {
-        const center = interpolate(...edge.positions.map(project), 0.5);
+        const center = interpolateVectors(
+            ...edge.positions.map(projectPosition),
+            0.5
+        );
         if (!targets.some(target => areOverlapping(target.center, center))) {
             targets.push({edge, index, center});
         }
     });
     return {
-        project,
+        projectPosition,
         targets,
-        fieldPath: buildRingsPath(boundary.flat(), project),
+        fieldPath: buildRingsPath(boundary.flat(), projectPosition),
         edgePath: edges
-            .map(({positions}) => buildLinePath(positions, project))
+            .map(({positions}) => buildLinePath(positions, projectPosition))
             .join('')
     };
 }
@@ -85,7 +88,7 @@ const EdgeSheet = ({boundary, onSelect, onClose}) => {
         () => size && layOutMap(boundary, edges, size),
         [boundary, edges, size]
     );
-    const machine = map && fix && map.project(toPosition(fix));
+    const machine = map && fix && map.projectPosition(toPosition(fix));
     const height = isLandscape && !isTablet ? LANDSCAPE_MAP_HEIGHT : MAP_HEIGHT;
 
     const handleSelect = ({positions}) => {

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {simplifyBoundary} from '../../../../geometry/boundary/simplifyBoundary';
-import {selectHasGoodSignal} from '../../../../reducers/location_reducer';
+import {selectHasUsableSignal} from '../../../../reducers/location_reducer';
 import {LINE_KINDS} from '../../../../utils/lineKinds';
 import {
     BottomSheet,
@@ -30,7 +30,7 @@ const DRIVEN_KINDS = {
 /** Chooses a saved line or begins a new one. It is open while it is mounted. */
 const LinesSheet = ({controls, boundary, onPickEdge, onClose}) => {
     const {t} = useTranslation();
-    const hasGoodSignal = useSelector(selectHasGoodSignal);
+    const hasUsableSignal = useSelector(selectHasUsableSignal);
     const outline = useMemo(
         () => boundary && simplifyBoundary(boundary),
         [boundary]
@@ -94,8 +94,10 @@ const LinesSheet = ({controls, boundary, onPickEdge, onClose}) => {
                     key={kind}
                     icon={LINE_KINDS[kind].icon}
                     title={t(title)}
-                    description={hasGoodSignal ? t(hint) : t('Needs good GPS')}
-                    isDisabled={!hasGoodSignal}
+                    description={
+                        hasUsableSignal ? t(hint) : t('Needs good GPS')
+                    }
+                    isDisabled={!hasUsableSignal}
                     trailing={null}
                     onPress={() => runCommand(controls.markA, kind)}
                 />

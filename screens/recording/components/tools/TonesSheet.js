@@ -29,7 +29,7 @@ const TONE_ROWS = {
 const TonesSheet = ({isVisible, onClose}) => {
     const {t} = useTranslation();
     const {sound} = useServices();
-    const play = useAction(sound.playTone);
+    const playAction = useAction(sound.playTone);
 
     return (
         <BottomSheet
@@ -52,7 +52,7 @@ const TonesSheet = ({isVisible, onClose}) => {
                         trailing={
                             <Icon name="play" color={palette.secondaryText} />
                         }
-                        onPress={() => play.run(name)}
+                        onPress={() => playAction.run(name)}
                     />
                 </Fragment>
             ))}
