@@ -6,6 +6,7 @@ import {listScenarios, startScenarioRunner, VARIANTS} from './scenarioRunner';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const DEVICE_SCALE_FACTOR = 2;
+const CONCURRENT_PAGE_COUNT = 3;
 
 function listCaptures({only = '', variant}) {
     if (variant && !VARIANTS[variant]) {
@@ -67,9 +68,14 @@ async function captureScreenshots() {
     let runner;
     try {
         runner = await startScenarioRunner(preview);
-        for (const capture of captures) {
-            await captureScenario(runner, capture);
-        }
+        const captureRemaining = async () => {
+            while (captures.length > 0) {
+                await captureScenario(runner, captures.shift());
+            }
+        };
+        await Promise.all(
+            Array.from({length: CONCURRENT_PAGE_COUNT}, captureRemaining)
+        );
     } finally {
         await runner?.stop();
         await preview.stop();
