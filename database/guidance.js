@@ -1,3 +1,4 @@
+import {LINE_COPY_MEMBERS, pickMembers} from '../utils/entities';
 import {createJsonColumn} from './createTable';
 
 const LINE_COLUMN = createJsonColumn(null);
@@ -20,18 +21,31 @@ export const saveLineSelection = (connection, jobId, {line, shiftM = 0}) =>
         [jobId, line?.id ?? null, LINE_COLUMN.encode(line), shiftM]
     );
 
-export const updateLineShift = (connection, jobId, shiftM) =>
-    connection.execute(
-        'UPDATE line_selections SET shift_m = ? WHERE job_id = ?',
-        [shiftM, jobId]
-    );
+/** Resolves to `job` with its JobGuidance, if it has one. A job with a legacy `guidanceLine` stays as it was backed up. */
+export async function attachGuidance(connection, job) {
+    const {line, shiftM} = (await findLineSelection(connection, job.id)) ?? {};
+    return line && !job.guidanceLine
+        ? {
+              ...job,
+              guidance: {line: pickMembers(line, LINE_COPY_MEMBERS), shiftM}
+          }
+        : job;
+}
 
-/** Resolves to that of `lineIds` which a job selected last, or to null. */
+/** Replaces the selection of an imported job with its `guidance`. */
+export const importGuidance = (connection, {id, guidance}) =>
+    guidance
+        ? saveLineSelection(connection, id, guidance)
+        : connection.execute('DELETE FROM line_selections WHERE job_id = ?', [
+              id
+          ]);
+
+/** Resolves to that of `lineIds` which the newest job has selected, or to null. */
 export async function findLastSelectedLineId(connection, lineIds) {
     const {rows} = await connection.execute(
-        `SELECT line_id FROM line_selections
+        `SELECT line_id FROM line_selections JOIN jobs ON jobs.id = job_id
          WHERE line_id IN (SELECT value FROM json_each(?))
-         ORDER BY sequence DESC LIMIT 1`,
+         ORDER BY created_at DESC, sequence DESC LIMIT 1`,
         [JSON.stringify(lineIds)]
     );
     return rows[0]?.line_id ?? null;

@@ -52,6 +52,7 @@ export function createLocalServices({
         database,
         documents,
         fields,
+        jobEvents,
         clock,
         createId
     });

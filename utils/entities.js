@@ -59,7 +59,7 @@
 
 /**
  * @typedef {object} JobSnapshot a whole job at one revision
- * @property {Job} job
+ * @property {Job & {guidance?: JobGuidance}} job
  * @property {Array<Pass & {points: Point[]}>} passes
  * @property {Outline} outline
  */
@@ -167,6 +167,12 @@
  * @property {boolean} [isMigrated] derived from a job's `guidanceLine`, and not renamed since
  */
 
+/**
+ * @typedef {object} JobGuidance the line that a job steers by, stored apart from the job
+ * @property {object} line the job's own copy, with LINE_COPY_MEMBERS
+ * @property {number} shiftM to the right
+ */
+
 const PLAIN = {type: 'plain', defaultValue: null};
 const BOOLEAN = {type: 'boolean', defaultValue: false};
 const JSON_OBJECT = {type: 'json', defaultValue: null};
@@ -254,6 +260,16 @@ export const IMPLEMENT_MEMBERS = {
     widthM: PLAIN,
     widthUnit: JOB_DETAIL_MEMBERS.widthUnit,
     hasAutoShutoff: BOOLEAN
+};
+
+/** What a job copies from its guidance line. */
+export const LINE_COPY_MEMBERS = {
+    id: PLAIN,
+    name: PLAIN,
+    kind: PLAIN,
+    positions: JSON_ARRAY,
+    isEdge: BOOLEAN,
+    createdAt: PLAIN
 };
 
 /** What a job copies from its mix. */

@@ -50,10 +50,18 @@ test('a field is a row with its acres', () => {
     ]);
 });
 
-test('another guidance line is a difference', () => {
+test('another legacy A-B line is a difference', () => {
     const guidanceLine = {a: {lat: 1, lon: 1}, b: {lat: 2, lon: 1}, shiftM: 0};
 
     expect(compareChanges({guidanceLine}, {}).hasOtherDifferences).toBe(true);
+});
+
+test('a guidance line is a row with its name', () => {
+    const guidance = {line: {name: 'Terrace'}, shiftM: 0};
+
+    expect(compareChanges({guidance}, {}).rows).toMatchObject([
+        {label: 'Guidance line', deviceText: 'Terrace', cloudText: 'None'}
+    ]);
 });
 
 test('a removed product is one row', () => {

@@ -117,13 +117,46 @@ describe('saved lines', () => {
         ).toMatchObject([{id, jobId: null}]);
     });
 
-    test('choosing one does not change a finished job', async () => {
+    test('a shift is a change of the job', async () => {
+        const {guidanceLines, jobs, jobId} = await launchFinished();
+        await guidanceLines.createLine(jobId, NORTH_LINE);
+        const {revision} = await jobs.getJob(jobId);
+
+        await guidanceLines.setShift(jobId, 2);
+
+        expect((await jobs.getJob(jobId)).revision).toBe(revision + 1);
+    });
+
+    test('declining a line does not change the job', async () => {
         const {guidanceLines, jobs, jobId} = await launchFinished();
         const job = await jobs.getJob(jobId);
 
-        await guidanceLines.createLine(jobId, NORTH_LINE);
+        await guidanceLines.selectLine(jobId, null);
 
         expect(await jobs.getJob(jobId)).toEqual(job);
+    });
+
+    test('a restored job keeps its line and its shift, also without the saved line', async () => {
+        const {guidanceLines, jobs, jobId} = await launchFinished();
+        await guidanceLines.createLine(jobId, NORTH_LINE);
+        await guidanceLines.setShift(jobId, 2);
+        const tablet = await launchTestServices();
+
+        await tablet.jobs.importJobSnapshot(await jobs.readJobSnapshot(jobId));
+
+        expect(await tablet.guidanceLines.readJobGuidance(jobId)).toMatchObject(
+            {lines: [], line: NORTH_LINE, shiftM: 2}
+        );
+    });
+
+    test('a job that is replaced by a version without a line loses its own', async () => {
+        const {guidanceLines, jobs, jobId} = await launchFinished();
+        const snapshot = await jobs.readJobSnapshot(jobId);
+        await guidanceLines.createLine(jobId, NORTH_LINE);
+
+        await jobs.importJobSnapshot(snapshot, {shouldReplace: true});
+
+        expect((await guidanceLines.readJobGuidance(jobId)).line).toBeNull();
     });
 });
 

@@ -64,6 +64,18 @@ test('the A-B line in a restored backup keeps its shift', async () => {
     });
 });
 
+test('a new shift of a migrated line replaces the legacy member in a backup', async () => {
+    const {services} = await restoreReleasedBackup();
+    await services.guidanceLines.readJobGuidance(jobId);
+
+    await services.guidanceLines.setShift(jobId, 3);
+
+    expect((await services.jobs.readJobSnapshot(jobId)).job).toMatchObject({
+        guidanceLine: null,
+        guidance: {line: {kind: 'straight'}, shiftM: 3}
+    });
+});
+
 test('a migrated line that is deleted stays deleted', async () => {
     const device = await restoreReleasedBackup();
     const [line] = await listLines(device);

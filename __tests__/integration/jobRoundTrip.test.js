@@ -144,6 +144,19 @@ test.each([
     ],
     ['loads and what was left', recordTankJob],
     [
+        'a shifted curve',
+        async application => {
+            const {guidanceLines} = application.services;
+            const job = await recordJob(application);
+            await guidanceLines.createLine(job.id, {
+                kind: 'curve',
+                positions: toPositions(createContour())
+            });
+            await guidanceLines.setShift(job.id, -1.5);
+            return job;
+        }
+    ],
+    [
         'an implement and an answer about shut-off',
         async application =>
             (

@@ -24,7 +24,8 @@ const COMPARED_MEMBERS = {
     field: JOB_STATE_MEMBERS.field,
     loads: JOB_STATE_MEMBERS.loads,
     usage: JOB_STATE_MEMBERS.usage,
-    guidanceLine: JOB_STATE_MEMBERS.guidanceLine
+    guidanceLine: JOB_STATE_MEMBERS.guidanceLine,
+    guidance: {defaultValue: null}
 };
 
 const describeRate = product => formatRate(product.rate, product.rateUnit);
@@ -141,6 +142,11 @@ const ROWS = [
             }
             return job.isShutoffAnswered ? t('No') : t('Not answered');
         }
+    },
+    {
+        label: 'Guidance line',
+        members: ['guidance'],
+        describe: ({job}) => job.guidance?.line.name
     },
     createTextRow('Crop', 'crop'),
     createTextRow('Target pest', 'targetPest'),

@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from tests.support.pages import get_page_text
@@ -134,6 +136,24 @@ def test_page_shows_the_record(open_shared_page, changes, expected_text):
 @pytest.mark.parametrize("layer", ["covered", "overlap", "missed", "guidance"])
 def test_map_draws_each_layer(open_shared_page, layer):
     assert f'<path class="layer-{layer}" d="M' in open_shared_page({}).text
+
+
+@pytest.mark.parametrize(
+    ("kind", "position_count", "expected_vertex_count"),
+    [("straight", 2, 2), ("curve", 5, 5), ("circle", 2, 181), ("boundary", 0, 0)],
+)
+def test_map_draws_each_kind_of_line(open_shared_page, kind, position_count, expected_vertex_count):
+    line = {
+        "id": "6f0c1b52-93a4-4d1e-8f57-2b7e5c0d9a31",
+        "name": "Terrace",
+        "kind": kind,
+        "positions": [[-93.6, 41.9 + index / 1000] for index in range(position_count)],
+        "isEdge": False,
+        "createdAt": "2026-05-14T14:00:00.000Z",
+    }
+    changes = {"job.guidanceLine": None, "job.guidance": {"line": line, "shiftM": 0.4}}
+    paths = re.findall(r'class="layer-guidance" d="([^"]*)', open_shared_page(changes).text)
+    assert "".join(paths).count(",") == expected_vertex_count
 
 
 @pytest.mark.parametrize(

@@ -100,7 +100,7 @@ export function createConflictResolver({
             return {
                 cloudRevision: summary.revision,
                 device: {
-                    job: await jobs.getJob(jobId),
+                    job: await jobs.readJobWithGuidance(jobId),
                     passes: await jobs.listPasses(jobId)
                 },
                 cloud: {

@@ -3,10 +3,9 @@ import isEqual from 'fast-deep-equal';
 import {
     findLastSelectedLineId,
     findLineSelection,
-    saveLineSelection,
-    updateLineShift
+    saveLineSelection
 } from '../../database/guidance';
-import {requireJob} from '../../database/jobs';
+import {requireJob, reviseJob} from '../../database/jobs';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {createEmitter} from '../../utils/createEmitter';
 import {LIMITS} from '../../utils/limits';
@@ -47,12 +46,13 @@ const hasShape = (line, {kind, positions, isEdge}) =>
 /**
  * Guidance lines belong to a field, or to their job when it has none. A job's
  * selection holds its own copy of the line, so no deletion interrupts a pass.
- * The selection and its shift stay on this device, and do not change the job.
+ * The selection and its shift are a change of the job, and are backed up with it.
  */
 export function createGuidanceLineService({
     database,
     documents,
     fields,
+    jobEvents,
     clock,
     createId
 }) {
@@ -65,6 +65,43 @@ export function createGuidanceLineService({
         migrateLegacyLines(database, documents).catch(error =>
             logError('Stored A-B lines were not migrated', error)
         );
+
+    async function writeSelection(connection, jobId, {line, shiftM = 0}) {
+        const previous = await findLineSelection(connection, jobId);
+        await saveLineSelection(connection, jobId, {line, shiftM});
+        if (
+            line?.id !== previous?.line?.id ||
+            shiftM !== (previous?.shiftM ?? 0)
+        ) {
+            await reviseJob(connection, jobId, {
+                guidanceLine: null,
+                updatedAt: formatIsoTime(clock.getTime())
+            });
+        }
+    }
+
+    function emitSelection(jobId) {
+        emitter.emit();
+        jobEvents.emit({type: 'saved', jobId});
+    }
+
+    /** @param line a GuidanceLine, or null for none. The shift starts at 0. */
+    async function selectLine(jobId, line) {
+        await database.runTransaction(connection =>
+            writeSelection(connection, jobId, {line})
+        );
+        emitSelection(jobId);
+    }
+
+    async function setShift(jobId, shiftM) {
+        await database.runTransaction(async connection => {
+            const selection = await findLineSelection(connection, jobId);
+            if (selection?.line) {
+                await writeSelection(connection, jobId, {...selection, shiftM});
+            }
+        });
+        emitSelection(jobId);
+    }
 
     /** Resolves to the lines of the field and those of the job, the oldest first. */
     async function listLines({fieldId, jobId}) {
@@ -92,11 +129,11 @@ export function createGuidanceLineService({
         };
         await collection.saveDocument(line, {
             async inTransaction(connection) {
-                await saveLineSelection(connection, jobId, {line});
+                await writeSelection(connection, jobId, {line});
                 await inTransaction?.(connection);
             }
         });
-        emitter.emit();
+        emitSelection(jobId);
         return line;
     }
 
@@ -145,15 +182,8 @@ export function createGuidanceLineService({
         renameLine,
         deleteLine: id => collection.deleteDocuments([id]),
         readJobGuidance,
-        /** @param line a GuidanceLine, or null for none. The shift starts at 0. */
-        async selectLine(jobId, line) {
-            await saveLineSelection(database, jobId, {line});
-            emitter.emit();
-        },
-        async setShift(jobId, shiftM) {
-            await updateLineShift(database, jobId, shiftM);
-            emitter.emit();
-        },
+        selectLine,
+        setShift,
         /** Calls `listener` after a change of a line or a selection. */
         subscribe: emitter.subscribe
     };

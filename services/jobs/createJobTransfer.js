@@ -1,3 +1,4 @@
+import {attachGuidance, importGuidance} from '../../database/guidance';
 import {readJobBoundary, writeJobBoundary} from '../../database/jobBoundaries';
 import {updateWorkDates} from '../../database/jobLists';
 import {findJob, insertJob, requireJob, reviseJob} from '../../database/jobs';
@@ -77,6 +78,9 @@ export function createJobTransfer({
         return boundary ? {...EMPTY_OUTLINE, boundary} : EMPTY_OUTLINE;
     }
 
+    const readJobWithGuidance = async jobId =>
+        attachGuidance(database, await requireJob(database, jobId));
+
     /** Reads again if the job changes meanwhile, so the snapshot is one revision. */
     async function readJobSnapshot(jobId, {onProgress} = {}) {
         for (;;) {
@@ -98,7 +102,7 @@ export function createJobTransfer({
                 jobId,
                 scaleProgress(onProgress, OUTLINE_PROGRESS_SHARE, 1)
             );
-            const job = await requireJob(database, jobId);
+            const job = await readJobWithGuidance(jobId);
             if (job.revision === revision) {
                 const pointCount = countPoints(passes);
                 return {job: {...job, pointCount}, passes, outline};
@@ -181,6 +185,7 @@ export function createJobTransfer({
         return database.runTransaction(async connection => {
             await writeJob(connection, job, existingJob !== null);
             await writeJobBoundary(connection, job.id, outline.boundary);
+            await importGuidance(connection, job);
             for (const stagedPass of stagedPasses) {
                 await attachPass(connection, job.id, stagedPass);
             }
@@ -205,6 +210,7 @@ export function createJobTransfer({
     }
 
     return {
+        readJobWithGuidance,
         readJobSnapshot,
 
         /** @returns {Promise<object>} the imported Job */

@@ -1,10 +1,10 @@
 """A job's details and totals, and the summary that the app derives from them."""
 
 from datetime import date
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from swathline.jobs import limits
 from swathline.schemas import NO_NUL_PATTERN, ApiModel, Latitude, Longitude, Timestamp
@@ -12,6 +12,13 @@ from swathline.weather.forecast import CompassPoint
 
 # Far above any real total; it keeps unit conversions and sums finite.
 MAXIMUM_QUANTITY = 1e15
+MAXIMUM_CURVE_POSITION_COUNT = 10_000
+POSITION_COUNTS_BY_LINE_KIND = {
+    "straight": (2, 2),
+    "curve": (2, MAXIMUM_CURVE_POSITION_COUNT),
+    "circle": (2, 2),
+    "boundary": (0, 0),
+}
 
 Text = Annotated[str, Field(pattern=NO_NUL_PATTERN)]
 ShortText = Annotated[Text, Field(max_length=limits.MAXIMUM_SHORT_TEXT_LENGTH)]
@@ -57,8 +64,35 @@ class Position(ApiModel):
 
 
 class GuidanceLine(ApiModel):
+    """The A-B line of a job of release 1.0.0."""
+
     a: Position
     b: Position
+    shift_m: SignedQuantity
+
+
+class LineCopy(ApiModel):
+    """`positions` are A and B, a curve's vertices, or a circle's center and a point on it."""
+
+    id: UUID
+    name: Annotated[ShortText, Field(min_length=1)]
+    kind: Literal["straight", "curve", "circle", "boundary"]
+    positions: Annotated[list[tuple[Longitude, Latitude]], Field(fail_fast=True)]
+    is_edge: bool
+    created_at: Timestamp
+
+    @model_validator(mode="after")
+    def check_position_count(self) -> Self:
+        minimum, maximum = POSITION_COUNTS_BY_LINE_KIND[self.kind]
+        if not minimum <= len(self.positions) <= maximum:
+            raise ValueError(f"a {self.kind} line must have {minimum} to {maximum} positions")
+        return self
+
+
+class Guidance(ApiModel):
+    """The job's own copy of the line that it steers by, and its shift to the right."""
+
+    line: LineCopy
     shift_m: SignedQuantity
 
 
@@ -172,6 +206,7 @@ class Job(ApiModel):
     loads: list[Load] = Field(default=[], max_length=limits.MAXIMUM_LOAD_COUNT, fail_fast=True)
     tank_level: TankLevel | None = None
     usage: Usage | None = None
+    guidance: Guidance | None = None
 
 
 class ProductTotal(ApiModel):

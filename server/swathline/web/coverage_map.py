@@ -3,10 +3,10 @@
 import math
 from dataclasses import dataclass
 
-from swathline.jobs.job_schemas import GuidanceLine
+from swathline.jobs.job_schemas import Job
 from swathline.jobs.track_schemas import MultiPolygon, Outline
 from swathline.maps.tiles import Tile, list_tiles
-from swathline.maps.viewport import Viewport, build_ring_path, fit_viewport
+from swathline.maps.viewport import Vertex, Viewport, build_ring_path, fit_viewport
 from swathline.web.units import Quantity, UnitSystem
 
 MAP_WIDTH = 1000
@@ -16,6 +16,7 @@ IMAGERY_HEIGHT = 1200
 COVERAGE_FILL_RATIO = 0.82
 MAXIMUM_SCALE_WIDTH = MAP_WIDTH / 4
 SCALE_STEPS = (1, 2, 5)
+CIRCLE_EDGE_COUNT = 180
 
 
 @dataclass(frozen=True)
@@ -25,17 +26,29 @@ class ScaleBar:
 
 
 @dataclass(frozen=True)
+class LineShape:
+    kind: str
+    positions: list[tuple[float, float]]
+
+
+@dataclass(frozen=True)
+class GuidanceLayer:
+    path: str
+    label: str
+
+
+@dataclass(frozen=True)
 class CoverageMap:
     viewport: Viewport
     tiles: list[Tile]
     paths_by_layer: dict[str, str]
-    guidance_path: str | None
+    guidance: GuidanceLayer | None
     scale_bar: ScaleBar
     view_box: str = f"{-MAP_WIDTH / 2} {-MAP_HEIGHT / 2} {MAP_WIDTH} {MAP_HEIGHT}"
 
 
 def build_coverage_map(
-    outline: Outline, guidance_line: GuidanceLine | None, units: UnitSystem, tile_url: str
+    outline: Outline, line: LineShape | None, units: UnitSystem, tile_url: str
 ) -> CoverageMap | None:
     # A trip far from the field would shrink it, so the ground outside does not widen the view.
     framed_polygons = (outline.covered or outline.outside or []) + (outline.boundary or [])
@@ -48,7 +61,7 @@ def build_coverage_map(
         viewport=viewport,
         tiles=list_tiles(viewport, MAP_WIDTH, IMAGERY_HEIGHT, tile_url),
         paths_by_layer=build_layer_paths(viewport, outline),
-        guidance_path=build_guidance_path(viewport, guidance_line) if guidance_line else None,
+        guidance=build_guidance_layer(viewport, line) if line else None,
         scale_bar=build_scale_bar(viewport, units),
     )
 
@@ -65,10 +78,30 @@ def build_layer_path(viewport: Viewport, polygons: MultiPolygon) -> str:
     return "".join(build_ring_path(viewport, ring) for rings in polygons for ring in rings)
 
 
-def build_guidance_path(viewport: Viewport, line: GuidanceLine) -> str:
-    """Draw the line from A to B as it was set, without its drift shift."""
-    ends = (viewport.project_position(end.lon, end.lat) for end in (line.a, line.b))
-    return "M" + " ".join(f"{x:.1f},{y:.1f}" for x, y in ends)
+def find_line_shape(job: Job) -> LineShape | None:
+    """Return the job's line without its shift. Boundary laps have no shape of their own."""
+    if job.guidance and job.guidance.line.positions:
+        return LineShape(job.guidance.line.kind, job.guidance.line.positions)
+    if job.guidance_line:
+        ends = (job.guidance_line.a, job.guidance_line.b)
+        return LineShape("straight", [(end.lon, end.lat) for end in ends])
+    return None
+
+
+def build_guidance_layer(viewport: Viewport, line: LineShape) -> GuidanceLayer:
+    vertices = [viewport.project_position(lon, lat) for lon, lat in line.positions]
+    if line.kind == "circle":
+        vertices = list_circle_vertices(vertices[0], math.dist(*vertices))
+    return GuidanceLayer(
+        path="M" + " ".join(f"{x:.1f},{y:.1f}" for x, y in vertices),
+        label="A-B line" if line.kind == "straight" else "Guidance line",
+    )
+
+
+def list_circle_vertices(center: Vertex, radius: float) -> list[Vertex]:
+    angles = (math.tau * index / CIRCLE_EDGE_COUNT for index in range(CIRCLE_EDGE_COUNT + 1))
+    x, y = center
+    return [(x + radius * math.cos(angle), y + radius * math.sin(angle)) for angle in angles]
 
 
 def build_scale_bar(viewport: Viewport, units: UnitSystem) -> ScaleBar:

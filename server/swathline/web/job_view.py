@@ -20,7 +20,7 @@ from swathline.jobs.track_schemas import Outline, PassDetails
 from swathline.transfers.isolation import run_isolated
 from swathline.transfers.json_body import EncodedBody, read_within_limits
 from swathline.web.cookies import ACCESS_COOKIE, read_cookie
-from swathline.web.coverage_map import CoverageMap, build_coverage_map
+from swathline.web.coverage_map import CoverageMap, build_coverage_map, find_line_shape
 from swathline.web.units import (
     SQUARE_METERS_PER_ACRE,
     SQUARE_METERS_PER_HECTARE,
@@ -97,7 +97,7 @@ def draw_outline(
     job: Job, units: UnitSystem, tile_url: str, outline_json: bytes
 ) -> CoverageMap | None:
     outline = Outline.model_validate_json(outline_json)
-    return build_coverage_map(outline, job.guidance_line, units, tile_url)
+    return build_coverage_map(outline, find_line_shape(job), units, tile_url)
 
 
 def build_geojson_response(stored_job: StoredJob) -> Response:

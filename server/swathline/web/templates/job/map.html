@@ -10,8 +10,8 @@
       {% for layer, path in map.paths_by_layer.items() if path %}
       <path class="layer-{{ layer }}" d="{{ path }}"/>
       {% endfor %}
-      {% if map.guidance_path %}
-      <path class="layer-guidance" d="{{ map.guidance_path }}"/>
+      {% if map.guidance %}
+      <path class="layer-guidance" d="{{ map.guidance.path }}"/>
       {% endif %}
     </svg>
     <svg class="map-scale" role="img" aria-label="Scale: {{ map.scale_bar.length }}">
@@ -35,8 +35,8 @@
     {% if map.paths_by_layer.outside %}
     <span class="legend-outside">Outside</span>
     {% endif %}
-    {% if map.guidance_path %}
-    <span class="legend-guidance">A-B line</span>
+    {% if map.guidance %}
+    <span class="legend-guidance">{{ map.guidance.label }}</span>
     {% endif %}
   </figcaption>
 </figure>
