@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 
 import {renderRecordingScreen} from '../support/recordingScreen';
 import {generateStrip} from '../support/recordingServices';
@@ -135,4 +136,23 @@ test("Refill lists the product for the part above the previous job's leftover", 
 
     // 2% of the 44 L above the 56 L that were left.
     expect(await screen.findByText('880 mL')).toBeOnTheScreen();
+});
+
+describe('after a rotation', () => {
+    const window = Dimensions.get('window');
+
+    afterEach(() => act(async () => Dimensions.set({window})));
+
+    test('Refill keeps the chosen load', async () => {
+        const app = await openRefill();
+        await app.user.press(screen.getByRole('radio', {name: 'Part load'}));
+
+        await act(async () =>
+            Dimensions.set({
+                window: {...window, width: window.height, height: window.width}
+            })
+        );
+
+        expect(screen.getByText('50 L')).toBeOnTheScreen();
+    });
 });

@@ -1,52 +1,26 @@
-import React, {useState} from 'react';
+import React from 'react';
 import {useSelector} from 'react-redux';
 
-import {selectLiveTotals} from '../../reducers/coverage_reducer';
 import {selectTankWarning} from '../../reducers/tank_reducer';
-import {calculateLevel, getTank} from '../../utils/record/tank';
-import RefillSheet from './components/RefillSheet';
 import TankGauge from './components/TankGauge';
-import TankProblemSheet from './components/TankProblemSheet';
+import useTankLevel from './hooks/useTankLevel';
 
-/** What is left in the job's tank, on Recording; it opens Refill. Nothing without a capacity and a rate. */
-const TankTile = ({job}) => {
-    const [isSheetVisible, setIsSheetVisible] = useState(false);
-    const tank = getTank(job);
-    const isShown = tank !== null && tank.problem !== 'noRate';
-    const totals =
-        useSelector(state =>
-            isShown ? selectLiveTotals(state, job.id) : null
-        ) ?? job;
+/** What is left in the job's tank, on Recording. Nothing without a capacity and a rate. */
+const TankTile = ({job, onPress}) => {
+    const reading = useTankLevel(job);
     const isLow = useSelector(
         state => selectTankWarning(state, job.id) !== null
     );
 
-    if (!isShown) {
-        return null;
-    }
-    const level = tank.problem
-        ? null
-        : calculateLevel(tank, job.tankLevel, totals);
-    const Sheet = tank.problem ? TankProblemSheet : RefillSheet;
-
     return (
-        <>
+        reading && (
             <TankGauge
-                tank={tank}
-                level={level}
+                tank={reading.tank}
+                level={reading.level}
                 isLow={isLow}
-                onPress={() => setIsSheetVisible(true)}
+                onPress={onPress}
             />
-            {isSheetVisible && (
-                <Sheet
-                    job={job}
-                    tank={tank}
-                    level={level}
-                    totals={totals}
-                    onClose={() => setIsSheetVisible(false)}
-                />
-            )}
-        </>
+        )
     );
 };
 

@@ -4,6 +4,7 @@ import {
     createJob,
     driveFixes,
     loadSampleFields,
+    loadSampleImplements,
     navigate,
     pressButton,
     pressControl,
@@ -142,6 +143,20 @@ export default [
         {details: withoutSprayVolume(SPREAD_DETAILS, SPREADER), amount: 2},
         page => pressControl(page.getByRole('radio', {name: 'Part load'}))
     ),
+    {
+        name: 'refill-leftover',
+        isFullest: true,
+        async arrange(page) {
+            const details = copyImplement(
+                (await loadSampleImplements(page)).spray
+            );
+            await logLoad(page, await createJob(page, details), 200);
+            const job = await createJob(page, {...details, name: 'Creek'});
+            await navigate(page, 'Recording', {jobId: job.id});
+            await openRefill(page);
+            await page.getByText('It is still in the tank').waitFor();
+        }
+    },
     createRefillScenario('refill-no-load-logged', {amount: null}),
     createRefillScenario('refill-products-exceed', withSprayVolume(0.2)),
     createRefillScenario('units-do-not-convert', {

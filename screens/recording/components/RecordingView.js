@@ -9,6 +9,7 @@ import {selectLocationProblem} from '../../../reducers/location_reducer';
 import {selectRecordingJobId} from '../../../reducers/recording_reducer';
 import {useToastMargins} from '../../components';
 import MapButton from '../../map/MapButton';
+import TankSheet from '../../tank/TankSheet';
 import TankTile from '../../tank/TankTile';
 import useFieldLayers from '../hooks/useFieldLayers';
 import useFlagDrop from '../hooks/useFlagDrop';
@@ -43,6 +44,7 @@ const RecordingView = ({job, shouldStart}) => {
     const {t} = useTranslation();
     const {isLandscape} = useLayout();
     const [areToolsVisible, setAreToolsVisible] = useState(false);
+    const [isTankSheetVisible, setIsTankSheetVisible] = useState(false);
     const [confirmedOutsideM2, setConfirmedOutsideM2] = useState(0);
     const [hasNoticePanel, setHasNoticePanel] = useState(false);
     const isRecording = useSelector(selectRecordingJobId) === job.id;
@@ -72,7 +74,9 @@ const RecordingView = ({job, shouldStart}) => {
     };
 
     const slots = {
-        tankTile: <TankTile job={job} />,
+        tankTile: (
+            <TankTile job={job} onPress={() => setIsTankSheetVisible(true)} />
+        ),
         toolsButton: !problem && (
             <MapButton
                 icon="dots-horizontal"
@@ -146,6 +150,12 @@ const RecordingView = ({job, shouldStart}) => {
                 guidanceControls={guidanceControls}
                 fieldLayers={fieldLayers}
             />
+            {isTankSheetVisible && (
+                <TankSheet
+                    job={job}
+                    onClose={() => setIsTankSheetVisible(false)}
+                />
+            )}
             {commands.dialog === 'finish' && (
                 <FinishPrompts
                     job={job}
