@@ -1,3 +1,4 @@
+import {clampNumber} from '../utils/clampNumber';
 import {getDistanceM} from './measure';
 
 /** Measuring between positions this far apart keeps a phone's jitter out of a length. */
@@ -6,7 +7,7 @@ const FINE_STEP_M = 0.1;
 
 /** The shortest step that is not mostly jitter. An exact receiver's is short enough for tight turns. */
 export const getMinStepM = accuracyM =>
-    Math.min(COARSE_STEP_M, Math.max(FINE_STEP_M, accuracyM));
+    clampNumber(accuracyM, FINE_STEP_M, COARSE_STEP_M);
 
 const INITIAL_STATE = {measuredM: 0, remainderM: 0, anchor: null};
 

@@ -1,17 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-const initialState = {
-    drive: null,
-    preview: null,
-    isRecording: false,
-    storageError: null,
-    dropReason: null
-};
-
-// Mirrors the state of the boundary drive service.
+// Mirrors the state of the boundary drive service, copied before the first screen.
 const boundaryDriveSlice = createSlice({
     name: 'boundaryDrive',
-    initialState,
+    initialState: {},
     reducers: {boundaryDriveStateChanged: (state, action) => action.payload}
 });
 

@@ -1,8 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+// Mirrors the state of the connectivity service, copied before the first screen.
 const connectivitySlice = createSlice({
     name: 'connectivity',
-    initialState: {isOnline: true},
+    initialState: {},
     reducers: {
         connectivityStateChanged: (state, action) => action.payload
     }

@@ -1,11 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-const initialState = {totalsByJobId: {}, resumePointByJobId: {}};
-
-// Mirrors the state of the coverage service.
+// Mirrors the state of the coverage service, copied before the first screen.
 const coverageSlice = createSlice({
     name: 'coverage',
-    initialState,
+    initialState: {},
     reducers: {coverageStateChanged: (state, action) => action.payload}
 });
 

@@ -1,9 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-// Mirrors the state of the line draft service.
+// Mirrors the state of the line draft service, copied before the first screen.
 const lineDraftSlice = createSlice({
     name: 'lineDraft',
-    initialState: {draft: null},
+    initialState: {},
     reducers: {lineDraftStateChanged: (state, action) => action.payload}
 });
 

@@ -1,11 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-const initialState = {permission: null, fix: null, signal: 'waiting'};
-
-// Mirrors the state of the location service.
+// Mirrors the state of the location service, copied before the first screen.
 const locationSlice = createSlice({
     name: 'location',
-    initialState,
+    initialState: {},
     reducers: {locationStateChanged: (state, action) => action.payload}
 });
 
@@ -38,5 +36,10 @@ export function selectLocationProblem(state) {
     }
     return permission.isPrecise ? null : 'approximate';
 }
+
+/** False also until the permission has been read. */
+export const selectHasLocationAccess = state =>
+    selectLocationPermission(state) !== null &&
+    selectLocationProblem(state) === null;
 
 export default locationSlice.reducer;

@@ -1,14 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-// Mirrors the state of the offline maps service.
+// Mirrors the state of the offline maps service, copied before the first screen.
 const offlineMapsSlice = createSlice({
     name: 'offlineMaps',
-    initialState: {
-        areas: [],
-        freeBytes: null,
-        isRetrying: false,
-        isServiceReachable: true
-    },
+    initialState: {},
     reducers: {
         offlineMapsStateChanged: (state, action) => action.payload
     }

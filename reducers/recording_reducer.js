@@ -2,23 +2,10 @@ import {createSlice} from '@reduxjs/toolkit';
 
 import {intersectStates, resolveStates} from '../utils/sections';
 
-const initialState = {
-    recordingJobId: null,
-    storageError: null,
-    dropReason: null,
-    roadOfferByJobId: {},
-    roadRemoval: null,
-    flagWarning: null,
-    sectionStatesByJobId: {},
-    boom: null,
-    recoveredJobId: null,
-    notices: []
-};
-
-// Mirrors the state of the recorder.
+// Mirrors the state of the recorder, copied before the first screen.
 const recordingSlice = createSlice({
     name: 'recording',
-    initialState,
+    initialState: {},
     reducers: {recordingStateChanged: (state, action) => action.payload}
 });
 

@@ -1,9 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-// Mirrors the state of the tank service.
+// Mirrors the state of the tank service, copied before the first screen.
 const tankSlice = createSlice({
     name: 'tank',
-    initialState: {warning: null},
+    initialState: {},
     reducers: {tankStateChanged: (state, action) => action.payload}
 });
 

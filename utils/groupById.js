@@ -2,7 +2,8 @@
 export function groupById(items) {
     const itemsById = {};
     for (const item of items) {
-        (itemsById[item.id] ??= []).push(item);
+        itemsById[item.id] ??= [];
+        itemsById[item.id].push(item);
     }
     return itemsById;
 }

@@ -1,9 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {emitFixes} from '../../dev/fakes/emitFixes';
 import {generatePath, LAP_PATH} from '../support/boundaryDrive';
 import {createTestApplication} from '../support/createTestApplication';
 import {createTestField} from '../support/fields';
-import {emitFixes} from '../support/recordJob';
 import {renderApp} from '../support/renderApp';
 
 const LAP = generatePath(LAP_PATH, {speedMps: 10});

@@ -1,3 +1,4 @@
+import {emitFixes} from '../../dev/fakes/emitFixes';
 import {createTestApplication} from '../support/createTestApplication';
 import {parseCsv, readSharedText, setUpExport} from '../support/exportFiles';
 import {
@@ -9,7 +10,7 @@ import {
     generatePass,
     generateTwoDays
 } from '../support/jobRecord';
-import {emitFixes, recordJob} from '../support/recordJob';
+import {recordJob} from '../support/recordJob';
 import {recordTankJob} from '../support/tank';
 
 async function exportRows({services, adapters}, request) {

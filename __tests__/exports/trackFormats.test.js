@@ -63,10 +63,9 @@ const READERS = {
         const rows = parseCsv(text);
         const linesByKey = {};
         for (const {pass, segment, lon, lat} of rows) {
-            (linesByKey[`${pass}/${segment}`] ??= []).push([
-                Number(lon),
-                Number(lat)
-            ]);
+            const key = `${pass}/${segment}`;
+            linesByKey[key] ??= [];
+            linesByKey[key].push([Number(lon), Number(lat)]);
         }
         return {lines: Object.values(linesByKey), properties: rows[0]};
     }

@@ -187,7 +187,9 @@ test('a search finds no more samples on lap 200 than on lap 50', () => {
     const matchCounts = Array.from({length: 200}, () =>
         points.map(sampler.addPoint).reduce((count, sample) => {
             const matches = sample ? grid.findParallelSamples(sample) : [];
-            sample && grid.addSample(sample);
+            if (sample) {
+                grid.addSample(sample);
+            }
             return count + matches.length;
         }, 0)
     );

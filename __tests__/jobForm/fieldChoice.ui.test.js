@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {generateStraightDrive} from '../../dev/drives';
+import {emitFixes} from '../../dev/fakes/emitFixes';
 import {
     createStripBoundary,
     createStripField,
@@ -13,7 +14,7 @@ import {
     getField,
     renderJobForm
 } from '../support/jobForm';
-import {emitFixes, recordJob} from '../support/recordJob';
+import {recordJob} from '../support/recordJob';
 
 const FIX_IN_FIELD = generateStraightDrive({lengthM: 40}).at(-1);
 

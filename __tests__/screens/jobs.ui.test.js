@@ -1,9 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {generateStraightDrive} from '../../dev/drives';
+import {emitFixes} from '../../dev/fakes/emitFixes';
 import * as jobGrouping from '../../screens/jobs/groupJobs';
 import {createTestApplication} from '../support/createTestApplication';
-import {emitFixes, recordJob} from '../support/recordJob';
+import {recordJob} from '../support/recordJob';
 import {renderApp} from '../support/renderApp';
 
 const getListedNames = () =>

@@ -1,4 +1,5 @@
 import {generateStraightDrive} from '../../dev/drives';
+import {emitFixes} from '../../dev/fakes/emitFixes';
 
 const DEFAULT_DETAILS = {
     name: 'North quarter',
@@ -6,12 +7,6 @@ const DEFAULT_DETAILS = {
     widthM: 10,
     widthUnit: 'm'
 };
-
-/** Reports `fixes` as the device would, and waits for the recorder. */
-export async function emitFixes({adapters, services}, fixes) {
-    fixes.forEach(fix => adapters.geolocation.emitFix(fix));
-    await services.recorder.waitUntilIdle();
-}
 
 /**
  * Creates a job through the services and takes it to `status`. Each of `drives`

@@ -8,12 +8,12 @@ import {
 } from '@testing-library/react-native';
 
 import App from '../../App';
+import {emitFixes} from '../../dev/fakes/emitFixes';
 import {preferencesChanged} from '../../reducers/preferences_reducer';
 import {navigationRef} from '../../screens/navigationRef';
 import {DOUBLE_TAP_INTERVAL_MS} from '../../utils/doubleTap';
 import {createTestApplication} from './createTestApplication';
 import {createFakeMapView} from './FakeMapView';
-import {emitFixes} from './recordJob';
 
 const TAP_INTERVAL_MS = 1000;
 

@@ -1,10 +1,11 @@
 import {generateStraightDrive} from '../../dev/drives';
+import {emitFixes} from '../../dev/fakes/emitFixes';
 import {
     IMPLEMENT_COPY_MEMBERS,
     pickMembers,
     PRODUCT_MEMBERS
 } from '../../utils/entities';
-import {emitFixes, recordJob} from './recordJob';
+import {recordJob} from './recordJob';
 
 export const createProduct = (rate, rateUnit, name = null) =>
     pickMembers({name, rate, rateUnit}, PRODUCT_MEMBERS);

@@ -1,4 +1,4 @@
-import {emitFixes} from '../../dev/sampleJobs/recordJob';
+import {emitFixesFromNow} from '../../dev/sampleJobs/recordJob';
 import {
     bringToForeground,
     createSecondDevice,
@@ -59,7 +59,10 @@ describe('a tap on Upload of a job in a field', () => {
         await createStripField(deviceA.services, {name: 'Unrelated'});
         await createFlag(deviceA, 'Old');
         jobId = await recordFieldJob(
-            {...deviceA.services, drive: fixes => emitFixes(deviceA, fixes)},
+            {
+                ...deviceA.services,
+                deliverFixes: fixes => emitFixesFromNow(deviceA, fixes)
+            },
             field
         );
         await deviceA.services.backup.uploadJob(jobId);

@@ -6,6 +6,7 @@ import {version} from '../../app.json';
 import {createApplication} from '../../createApplication';
 import {DEFAULT_START_TIME, generateDrive} from '../drives';
 import {createFakeAdapters} from '../fakes/createFakeAdapters';
+import {emitFixes} from '../fakes/emitFixes';
 
 const OUTPUT_PATH = path.join(
     __dirname,
@@ -44,8 +45,10 @@ async function drivePass({services, adapters}, jobId, index) {
     const waypoints = [0, 100].map(y => ({x: index * 50, y}));
     const startTime = DEFAULT_START_TIME + index * PASS_INTERVAL_MS;
     await services.recorder.startRecording(jobId);
-    generateDrive(waypoints, {startTime}).forEach(adapters.geolocation.emitFix);
-    await services.recorder.waitUntilIdle();
+    await emitFixes(
+        {adapters, services},
+        generateDrive(waypoints, {startTime})
+    );
 }
 
 async function addFinishedJob(application) {

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 const MAXIMUM_OUTPUT_BYTES = 64 * 1024 * 1024;
 
-export const ROOT = path.resolve(__dirname, '../..');
+const ROOT = path.resolve(__dirname, '../..');
 export const PLATFORMS = ['android', 'ios'];
 
 export const resolvePath = (...segments) => path.resolve(ROOT, ...segments);

@@ -2,6 +2,7 @@ import '../../i18n';
 import {openDatabase} from '../../database/openDatabase';
 import {createLocalServices} from '../../services/createServices';
 import {createFakeAdapters} from '../fakes/createFakeAdapters';
+import {emitFixes} from '../fakes/emitFixes';
 
 /**
  * Launches the app's recording services on fake adapters, without the store
@@ -26,11 +27,7 @@ export async function launchServices({createCoverage, ...overrides} = {}) {
         ...services,
         adapters,
         database,
-        /** Reports `fixes` as the device would, and waits for the recorder. */
-        async deliverFixes(fixes) {
-            fixes.forEach(fix => adapters.geolocation.emitFix(fix));
-            await recorder.waitUntilIdle();
-        },
+        deliverFixes: fixes => emitFixes({adapters, services}, fixes),
         dispose() {
             recorder.dispose();
             services.boundaryDrive.dispose();

@@ -9,7 +9,7 @@ const getDurationMs = fixes => fixes.at(-1).t - fixes[0].t;
  * Delivers `fixes` as fast as the recorder accepts them. Their times are shifted
  * to start a second from now, and the clock follows them.
  */
-export async function emitFixes({adapters, services}, fixes) {
+export async function emitFixesFromNow({adapters, services}, fixes) {
     const {clock, geolocation} = adapters;
     const shiftMs = clock.getTime() + 1000 - fixes[0].t;
 
@@ -33,7 +33,7 @@ async function recordPasses(application, jobId, passes) {
             clock.setTime(clock.getTime() + REFILL_DURATION_MS);
         }
         await recorder.startRecording(jobId);
-        await emitFixes(application, fixes);
+        await emitFixesFromNow(application, fixes);
     }
 }
 

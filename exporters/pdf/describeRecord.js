@@ -39,14 +39,14 @@ export const createField = (label, value, weight = 1) => ({
 });
 
 /** The keys are translation keys, and the values relative widths. */
-export const createColumns = weightByLabel =>
+const createColumns = weightByLabel =>
     Object.entries(weightByLabel).map(([label, weight]) => ({
         label: t(label),
         weight
     }));
 
 /** "80.00 ac (32.37 ha)" when `units` is 'acres'. */
-export function formatInBothUnits(formatValue, value, units) {
+function formatInBothUnits(formatValue, value, units) {
     const otherUnits = units === 'acres' ? 'hectares' : 'acres';
     return value === null
         ? null

@@ -1,5 +1,6 @@
 // A boundary that is being edited is a list of shapes, `{isHole, positions}` with an open ring of
 // [lon, lat]. Each shape adds to, or cuts out of, the shapes before it.
+import {clampNumber} from '../../utils/clampNumber';
 import {toRadians, wrapDegrees} from '../ellipsoid';
 import {getMetersPerPixel, TILE_SIZE_PX} from '../mercator';
 import {subtractRings, uniteRings} from '../polygons/clipping';
@@ -105,8 +106,7 @@ export function findInsertionIndex(shapes, center) {
                 (start.x * (start.x - end.x) + start.y * (start.y - end.y)) /
                 length;
             // Beyond a corner both edges are equally near, so each is taken to end 1 cm short.
-            const ratio =
-                Math.max(0.01, Math.min(along, length - 0.01)) / length;
+            const ratio = clampNumber(along, 0.01, length - 0.01) / length;
             const score = getDistance(
                 ORIGIN,
                 interpolateVectors(start, end, ratio)

@@ -1,3 +1,4 @@
+import {clampNumber} from '../../utils/clampNumber';
 import {getDistanceM} from '../measure';
 import {MAX_GAP_MS, MIN_SPEED_MPS} from './fix';
 
@@ -29,7 +30,7 @@ export function createBurstTimer() {
             fix.speedMps >= MIN_SPEED_MPS
                 ? (1000 * getDistanceM(previousFix, fix)) / fix.speedMps
                 : Infinity;
-        return Math.max(1, Math.min(travelMs, DEFAULT_INTERVAL_MS));
+        return clampNumber(travelMs, 1, DEFAULT_INTERVAL_MS);
     }
 
     function getIntervalMs(fix) {

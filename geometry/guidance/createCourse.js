@@ -1,3 +1,4 @@
+import {clampNumber} from '../../utils/clampNumber';
 import {createBoundaryIndex} from '../boundary/createBoundaryIndex';
 import {wrapDegrees} from '../ellipsoid';
 import {getBounds, getDistanceM} from '../measure';
@@ -17,15 +18,12 @@ const FIELD_MARGIN_M = 200;
  * @property {Function} isInField of a point on the reference's plane; always true without a field
  */
 
-const clamp = (value, minimum, maximum) =>
-    Math.min(maximum, Math.max(minimum, value));
-
 function getDistanceToBoundsM({west, south, east, north}, position) {
     const centerLon = (west + east) / 2;
     const lon = centerLon + wrapDegrees(position.lon - centerLon);
     return getDistanceM(position, {
-        lat: clamp(position.lat, south, north),
-        lon: clamp(lon, west, east)
+        lat: clampNumber(position.lat, south, north),
+        lon: clampNumber(lon, west, east)
     });
 }
 

@@ -1,3 +1,4 @@
+import {clampNumber} from '../../utils/clampNumber';
 import {getDirection, getDistance} from '../polygons/vectors';
 
 /**
@@ -40,7 +41,7 @@ export function getSegmentDistance({start, direction, length}, point) {
     const y = point.y - start.y;
     const along = x * direction.x + y * direction.y;
     const across = x * direction.y - y * direction.x;
-    const excess = along < 0 ? along : along > length ? along - length : 0;
+    const excess = along - clampNumber(along, 0, length);
     return Math.sqrt(across * across + excess * excess);
 }
 

@@ -1,8 +1,7 @@
-import React, {useCallback, useState} from 'react';
-import {useFocusEffect} from '@react-navigation/native';
+import React, {useState} from 'react';
 
+import useLocationWatch from '../../hooks/useLocationWatch';
 import useQuery from '../../hooks/useQuery';
-import useServices from '../../hooks/useServices';
 import FieldUnavailable from '../fields/FieldUnavailable';
 import BoundaryEditor from './components/BoundaryEditor';
 
@@ -18,7 +17,6 @@ const FIELDS_QUERY = {
 
 /** Edits the field `fieldId`, or a new `boundary` with its `name` and `customer`, or draws one. */
 const DrawBoundaryScreen = ({route: {params = {}}}) => {
-    const {location} = useServices();
     const {value, status, retry} = useQuery(FIELDS_QUERY, params.fieldId);
     // The drawing stays when another device changes or deletes the field.
     const [fields, setFields] = useState(null);
@@ -26,7 +24,7 @@ const DrawBoundaryScreen = ({route: {params = {}}}) => {
         setFields(value);
     }
 
-    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
+    useLocationWatch();
 
     return fields ? (
         <BoundaryEditor

@@ -1,10 +1,9 @@
-import React, {useCallback, useState} from 'react';
-import {useFocusEffect} from '@react-navigation/native';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import useLocationWatch from '../../hooks/useLocationWatch';
 import useQuery from '../../hooks/useQuery';
-import useServices from '../../hooks/useServices';
 import {selectDrive} from '../../reducers/boundary_drive_reducer';
 import {FailureState, LoadingState, Screen} from '../components';
 import DriveView from './components/DriveView';
@@ -16,7 +15,6 @@ const PREVIEW_QUERY = {read: ({boundaryDrive}) => boundaryDrive.loadPreview()};
 const DriveBoundaryScreen = ({navigation, route}) => {
     const {fieldId = null, purpose = 'whole'} = route.params ?? {};
     const {t} = useTranslation();
-    const {location} = useServices();
     const drive = useSelector(selectDrive);
     const {status, retry} = useQuery(PREVIEW_QUERY);
     // Asked once: a drive that begins on this screen is never another one.
@@ -24,7 +22,7 @@ const DriveBoundaryScreen = ({navigation, route}) => {
         drive !== null && !route.params?.isContinuing
     );
 
-    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
+    useLocationWatch();
 
     if (status !== 'ready') {
         return (

@@ -14,6 +14,7 @@ import {
     selectPreferences
 } from '../../reducers/preferences_reducer';
 import {selectResumePoint} from '../../reducers/coverage_reducer';
+import {clampNumber} from '../../utils/clampNumber';
 import {subscribeToPose} from './subscribeToPose';
 
 const MINIMUM_ZOOM = 3;
@@ -41,7 +42,7 @@ function getInitialZoom({widthM, implement}) {
 const selectPosition = (state, job) =>
     selectFix(state) ?? selectResumePoint(state, job.id);
 
-const clampZoom = zoom => Math.max(MINIMUM_ZOOM, Math.min(zoom, MAXIMUM_ZOOM));
+const clampZoom = zoom => clampNumber(zoom, MINIMUM_ZOOM, MAXIMUM_ZOOM);
 
 function getCenteredCamera(state, job, zoom) {
     const position = selectPosition(state, job);

@@ -1,6 +1,7 @@
 // Lays fields out on a static map. Pixels are relative to the map's center.
 import {getBounds} from '../../geometry/measure';
 import {fitCamera} from '../../geometry/mercator';
+import {clampNumber} from '../../utils/clampNumber';
 import {buildRingsPath, createPixelProjection} from '../map/svgPaths';
 
 const MAXIMUM_ZOOM = 18;
@@ -20,9 +21,6 @@ const SHORT_NAME_LENGTH = 8;
 const MARKER_MARGIN_TOP_PX = 32;
 const MARKER_MARGIN_BOTTOM_PX = 42;
 const MINIMUM_ZOOM_STEP = 0.5;
-
-const clamp = (value, minimum, maximum) =>
-    Math.max(minimum, Math.min(value, maximum));
 
 const listCorners = ({bounds: {west, south, east, north}}) => [
     [west, north],
@@ -77,7 +75,7 @@ function getMarkerWidth(fields) {
         Math.min(name.length, SHORT_NAME_LENGTH),
         ...name.split(' ').map(word => word.length)
     );
-    return clamp(
+    return clampNumber(
         characterCount * CHARACTER_WIDTH_PX + NAME_PADDING_PX,
         MARKER_SIZE_PX,
         MAXIMUM_MARKER_WIDTH_PX
@@ -88,8 +86,8 @@ function getMarkerWidth(fields) {
 function createMarker(fields, center, view) {
     const width = getMarkerWidth(fields);
     const limitX = (view.width - width) / 2;
-    const x = clamp(center.x, -limitX, limitX);
-    const y = clamp(
+    const x = clampNumber(center.x, -limitX, limitX);
+    const y = clampNumber(
         center.y,
         MARKER_MARGIN_TOP_PX - view.height / 2,
         view.height / 2 - MARKER_MARGIN_BOTTOM_PX

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
 
@@ -10,7 +11,7 @@ import {logError} from '../../utils/logError';
 import {getSavedTopZooms} from './mapSource';
 
 /**
- * A key that changes when the answer can: the tiles under the fix, sharpest
+ * The inputs of the lookup: the tiles under the fix, sharpest
  * first, and each area's state and percent. Null without a fix or a saved tile.
  */
 function selectLookup(state) {
@@ -20,13 +21,13 @@ function selectLookup(state) {
     if (!fix || topZooms.length === 0) {
         return null;
     }
-    return JSON.stringify({
+    return {
         tiles: topZooms.map(zoom => getTileAt(fix, zoom)),
         revisions: areas.map(area => [
             area.state,
             Math.floor(100 * getAreaProgress(area))
         ])
-    });
+    };
 }
 
 async function findSavedZoom(offlineMaps, tiles) {
@@ -44,7 +45,7 @@ async function findSavedZoom(offlineMaps, tiles) {
  */
 export default function useSavedZoom() {
     const {offlineMaps} = useServices();
-    const lookup = useSelector(selectLookup);
+    const lookup = useSelector(selectLookup, isEqual);
     const [savedZoom, setSavedZoom] = useState();
 
     useEffect(() => {
@@ -52,7 +53,7 @@ export default function useSavedZoom() {
             return undefined;
         }
         let isCurrent = true;
-        findSavedZoom(offlineMaps, JSON.parse(lookup).tiles).then(
+        findSavedZoom(offlineMaps, lookup.tiles).then(
             zoom => isCurrent && setSavedZoom(zoom),
             error => logError('Reading a saved tile failed', error)
         );

@@ -97,11 +97,12 @@ const RecordingNotices = () => {
     const isHidden = useSyncExternalStore(subscribeToNavigation, () =>
         ['Recording', 'DriveBoundary'].some(isRouteInFront)
     );
-    const alerts = [
-        useLocationAlert(isRecording),
-        useDriveAlert(),
-        ...useAlerts()
-    ].filter(Boolean);
+    const locationAlert = useLocationAlert(isRecording);
+    const driveAlert = useDriveAlert();
+    const recorderAlerts = useAlerts();
+    const alerts = [locationAlert, driveAlert, ...recorderAlerts].filter(
+        Boolean
+    );
 
     return isHidden ? null : <FloatingAlert alerts={alerts} />;
 };

@@ -1,11 +1,10 @@
-import React, {useCallback} from 'react';
-import {useFocusEffect} from '@react-navigation/native';
+import React from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {OPEN_COVERAGE_QUERY} from '../../hooks/jobQueries';
 import useJob from '../../hooks/useJob';
+import useLocationWatch from '../../hooks/useLocationWatch';
 import useQuery from '../../hooks/useQuery';
-import useServices from '../../hooks/useServices';
 import {
     Button,
     EmptyState,
@@ -18,11 +17,10 @@ import RecordingView from './components/RecordingView';
 const RecordingScreen = ({navigation, route}) => {
     const {jobId, shouldStart = false} = route.params;
     const {t} = useTranslation();
-    const {location} = useServices();
     const {job, status, retry} = useJob(jobId);
     const paint = useQuery(OPEN_COVERAGE_QUERY, jobId);
 
-    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
+    useLocationWatch();
 
     if (job && paint.status === 'ready') {
         return (

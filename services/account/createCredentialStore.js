@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import {ApplicationError} from '../../utils/ApplicationError';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {logError} from '../../utils/logError';
@@ -17,8 +19,7 @@ const EMPTY_CREDENTIALS = {
     tokensToRevoke: []
 };
 
-const isEmpty = credentials =>
-    JSON.stringify(credentials) === JSON.stringify(EMPTY_CREDENTIALS);
+const isEmpty = credentials => isEqual(credentials, EMPTY_CREDENTIALS);
 
 const createKeychainError = cause =>
     new ApplicationError('keychainFailed', 'Keychain access failed', {cause});

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import {requireJob, reviseJob} from '../../database/jobs';
 import {
     convertRowToPass,
@@ -24,7 +26,7 @@ function validateRange({startIndex, endIndex}) {
 }
 
 const isChange = (passRow, changes) =>
-    JSON.stringify({...passRow, ...changes}) !== JSON.stringify(passRow);
+    !isEqual({...passRow, ...changes}, passRow);
 
 /** Lists and edits passes. An edit keeps every point and can be undone. */
 export function createPassEditor({

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import {isValidFix, normalizeFix} from '../../geometry/filter/fix';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {createEmitter} from '../../utils/createEmitter';
@@ -92,8 +94,7 @@ export function createLocationService({
     }
 
     function setPermission(permission) {
-        const currentJson = JSON.stringify(observable.getState().permission);
-        if (JSON.stringify(permission) !== currentJson) {
+        if (!isEqual(permission, observable.getState().permission)) {
             observable.setState({permission});
         }
     }

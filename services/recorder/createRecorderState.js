@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import {RECEIVER_ACCURACY_M} from '../../utils/accuracy';
 import {createObservable} from '../../utils/createObservable';
 
@@ -136,7 +138,7 @@ export function createRecorderState({
             if (offer?.isOngoing && !offer.isDismissed && !previousOffer) {
                 vibration.vibrate();
             }
-            if (JSON.stringify(offer) !== JSON.stringify(previousOffer)) {
+            if (!isEqual(offer, previousOffer)) {
                 setState({
                     roadOfferByJobId: {...roadOfferByJobId, [jobId]: offer}
                 });

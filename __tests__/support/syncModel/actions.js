@@ -1,5 +1,5 @@
 import {generateStraightDrive} from '../../../dev/drives';
-import {emitFixes} from '../../../dev/sampleJobs/recordJob';
+import {emitFixesFromNow} from '../../../dev/sampleJobs/recordJob';
 import {selectBackup} from '../../../reducers/backup_reducer';
 import {hasCloudCopy} from '../../../utils/backupRules';
 import {
@@ -109,7 +109,10 @@ export const ACTIONS = {
             const {application, job} = context;
             await editJob(context);
             await application.services.recorder.startRecording(job.id);
-            await emitFixes(application, generateStraightDrive({lengthM: 12}));
+            await emitFixesFromNow(
+                application,
+                generateStraightDrive({lengthM: 12})
+            );
             await application.services.recorder.pauseRecording();
         }
     },

@@ -6,7 +6,7 @@ import {
     generateStraightDrive
 } from '../../drives';
 import {DEFAULT_WIDTH_M, generateFarmDrive} from '../../sampleJobs/farmDrive';
-import {emitFixes, recordJob} from '../../sampleJobs/recordJob';
+import {emitFixesFromNow, recordJob} from '../../sampleJobs/recordJob';
 import {loadSampleFields} from '../../sampleJobs/sampleFields';
 import {loadSampleImplements} from '../../sampleJobs/sampleImplements';
 import {loadSampleJobs} from '../../sampleJobs/sampleJobs';
@@ -93,7 +93,7 @@ export function createControls({application, settings, persistence}) {
         },
 
         driveFixes: fixes =>
-            runDrive(fixes, () => emitFixes(application, fixes)),
+            runDrive(fixes, () => emitFixesFromNow(application, fixes)),
 
         recordJob: options =>
             runDrive(options.passes.flat(), () =>

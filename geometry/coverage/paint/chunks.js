@@ -46,7 +46,8 @@ export function createChunks({store, getVertexCount, onDeactivate}) {
     }
 
     function addCells(chunkIndex, keys) {
-        (cellKeysByChunk[chunkIndex] ??= []).push(...keys);
+        cellKeysByChunk[chunkIndex] ??= [];
+        cellKeysByChunk[chunkIndex].push(...keys);
         keys.forEach(key => chunkIndexesByCell.set(key, chunkIndex));
         activateChunk(chunkIndex);
         store.scheduleWrite(

@@ -13,9 +13,10 @@ import useDriveAlert from '../useDriveAlert';
 /** The most urgent alert, or else the chips. */
 const DriveNotices = () => {
     const problem = useSelector(selectLocationProblem);
-    const alert = [useDriveAlert(), ...useAlerts(), useBackgroundAlert()].find(
-        Boolean
-    );
+    const driveAlert = useDriveAlert();
+    const recorderAlerts = useAlerts();
+    const backgroundAlert = useBackgroundAlert();
+    const alert = driveAlert || recorderAlerts[0] || backgroundAlert;
 
     if (problem) {
         return <PermissionCard problem={problem} />;

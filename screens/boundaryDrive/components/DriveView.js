@@ -50,7 +50,8 @@ const EDGE_LABELS = {
 /** `target` is the drive's `{fieldId, purpose}`, whether or not it has begun. */
 const DriveView = ({target}) => {
     const {t} = useTranslation();
-    const {fromBase, symbol} = UNIT_SYSTEMS[useUnits()].length;
+    const units = useUnits();
+    const {fromBase, symbol} = UNIT_SYSTEMS[units].length;
     const field = useQuery(FIELD_QUERY, target.fieldId).value;
     const preview = useSelector(selectLapPreview);
     const isRecording = useSelector(selectIsDriveRecording);

@@ -4,10 +4,7 @@ import {useSelector} from 'react-redux';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
-import {
-    selectLocationPermission,
-    selectLocationProblem
-} from '../../../reducers/location_reducer';
+import {selectHasLocationAccess} from '../../../reducers/location_reducer';
 import useSaveBoundary from '../../boundary/useSaveBoundary';
 import useEdge from './useEdge';
 
@@ -21,11 +18,7 @@ export default function useDriveCommands(target) {
     const [edge, setEdge] = useEdge();
     const [isJobRecording, setIsJobRecording] = useState(false);
     const [result, setResult] = useState(null);
-    const canStart = useSelector(
-        state =>
-            selectLocationPermission(state) !== null &&
-            selectLocationProblem(state) === null
-    );
+    const canStart = useSelector(selectHasLocationAccess);
     const save = useSaveBoundary({
         formParams: {isDriven: true},
         onSaved: boundaryDrive.discardDrive

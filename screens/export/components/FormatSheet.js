@@ -19,16 +19,17 @@ const FormatSheet = ({title, options, exportState, notice, onClose}) => {
         startExport(option.format);
     };
 
-    const footer = isPending ? (
-        <ProgressBar
-            label={t('Preparing {{format}}…', {format: t(formatTitle)})}
-            progress={progress}
-        />
-    ) : errorCode ? (
-        <ExportError errorCode={errorCode} />
-    ) : (
-        notice
-    );
+    const renderFooter = () => {
+        if (isPending) {
+            return (
+                <ProgressBar
+                    label={t('Preparing {{format}}…', {format: t(formatTitle)})}
+                    progress={progress}
+                />
+            );
+        }
+        return errorCode ? <ExportError errorCode={errorCode} /> : notice;
+    };
 
     // The rows stay while the file is written: a shorter sheet would let a
     // second tap land on the backdrop, which closes it and cancels the export.
@@ -37,7 +38,7 @@ const FormatSheet = ({title, options, exportState, notice, onClose}) => {
             isVisible
             isFlush
             title={title}
-            footer={footer}
+            footer={renderFooter()}
             onClose={onClose}>
             {options.map(option => (
                 <ListRow

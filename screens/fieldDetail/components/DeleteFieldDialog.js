@@ -1,12 +1,9 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
-import useInlineAction from '../../../hooks/useInlineAction';
 import useServices from '../../../hooks/useServices';
-import {selectIsAutoBackupOn} from '../../../reducers/account_reducer';
 import {joinTexts} from '../../../utils/record/formatRecord';
-import {Banner, Dialog} from '../../components';
+import {DeleteDocumentDialog} from '../../components';
 
 const DeleteFieldDialog = ({
     field,
@@ -18,24 +15,15 @@ const DeleteFieldDialog = ({
 }) => {
     const {t} = useTranslation();
     const {fields} = useServices();
-    const isAutoBackupOn = useSelector(selectIsAutoBackupOn);
-    const deletion = useInlineAction(
-        async () => {
-            await fields.deleteField(field.id);
-            onDeleted();
-        },
-        () => t('The field was not deleted. Try again.')
-    );
 
-    const handleClose = () => {
-        deletion.clearError();
-        onClose();
+    const handleDelete = async () => {
+        await fields.deleteField(field.id);
+        onDeleted();
     };
 
     return (
-        <Dialog
-            isVisible={isVisible}
-            title={t('Delete “{{name}}”?', {name: field.name})}
+        <DeleteDocumentDialog
+            name={field.name}
             message={joinTexts(
                 [
                     flagCount > 0
@@ -47,26 +35,15 @@ const DeleteFieldDialog = ({
                         t('So do its {{count}} guidance lines.', {
                             count: lineCount
                         }),
-                    t('Its jobs stay, with their totals.'),
-                    isAutoBackupOn &&
-                        t('Auto backup deletes it on your other devices too.')
+                    t('Its jobs stay, with their totals.')
                 ],
                 ' '
             )}
-            actions={[
-                {
-                    label: t('Delete'),
-                    variant: 'danger',
-                    isPending: deletion.isPending,
-                    onPress: deletion.run
-                },
-                {label: t('Cancel'), variant: 'neutral', onPress: handleClose}
-            ]}
-            onClose={handleClose}>
-            {deletion.errorMessage ? (
-                <Banner tone="error" message={deletion.errorMessage} />
-            ) : null}
-        </Dialog>
+            failureMessage={t('The field was not deleted. Try again.')}
+            isVisible={isVisible}
+            onDelete={handleDelete}
+            onClose={onClose}
+        />
     );
 };
 

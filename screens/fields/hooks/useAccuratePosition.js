@@ -1,9 +1,8 @@
-import {useCallback} from 'react';
-import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 
 import {getDistanceM} from '../../../geometry/measure';
-import useServices from '../../../hooks/useServices';
+import useLocationWatch from '../../../hooks/useLocationWatch';
 import {selectLiveFix} from '../../../reducers/location_reducer';
 
 const MAXIMUM_ACCURACY_M = 30;
@@ -21,9 +20,8 @@ const isSamePosition = (first, second) =>
 
 /** The position while it is good enough to tell one field from the next, and otherwise null. */
 export default function useAccuratePosition() {
-    const {location} = useServices();
     const isFocused = useIsFocused();
-    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
+    useLocationWatch();
 
     // A screen beneath Recording must not render for each fix.
     return useSelector(

@@ -1,22 +1,12 @@
-import React, {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {FormikProvider, useFormik} from 'formik';
+import React from 'react';
 import {t as translate} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import * as yup from 'yup';
 
-import useInlineAction from '../../../hooks/useInlineAction';
 import useServices from '../../../hooks/useServices';
 import {cleanText} from '../../../utils/cleanText';
 import {LIMITS} from '../../../utils/limits';
-import {
-    Banner,
-    BottomSheet,
-    Button,
-    Dialog,
-    FormTextField,
-    spacing
-} from '../../components';
+import {DocumentSheet, FormTextField} from '../../components';
 import {createTextRule, getLengthError} from '../../components/forms/textRules';
 
 const lineSchema = yup.object({
@@ -27,101 +17,39 @@ const lineSchema = yup.object({
     )
 });
 
-// Translation keys.
-const ERROR_MESSAGES = {
-    storageFull:
-        'This phone is out of storage. Free some space, then try again.',
-    documentNotFound: 'This line was deleted on another device.'
-};
-
 /** Renames or deletes `line`. It is open while it is mounted. */
 const LineSheet = ({line, onClose}) => {
     const {t} = useTranslation();
     const {guidanceLines} = useServices();
-    const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-    const writeAction = useInlineAction(
-        async command => {
-            setIsConfirmingDeletion(false);
-            await command();
-            onClose();
-        },
-        ({code}) => t(ERROR_MESSAGES[code] ?? 'That did not work. Try again.')
-    );
-    const formik = useFormik({
-        initialValues: {name: line.name},
-        validationSchema: lineSchema,
-        onSubmit: ({name}) =>
-            writeAction.run(() => guidanceLines.renameLine(line.id, name))
-    });
 
-    const footer = (
-        <>
-            {writeAction.errorMessage ? (
-                <Banner tone="error" message={writeAction.errorMessage} />
-            ) : null}
-            <View style={styles.buttons}>
-                <Button
-                    variant="neutral"
-                    icon="trash-can-outline"
-                    label={t('Delete')}
-                    onPress={() => setIsConfirmingDeletion(true)}
-                    style={styles.button}
-                />
-                <Button
-                    label={t('Save')}
-                    isPending={writeAction.isPending}
-                    onPress={formik.submitForm}
-                    style={styles.button}
-                />
-            </View>
-        </>
+    const renderFields = formik => (
+        <FormTextField
+            name="name"
+            label={t('Name')}
+            returnKeyType="done"
+            onSubmitEditing={formik.submitForm}
+        />
     );
 
     return (
-        <BottomSheet
-            isVisible
+        <DocumentSheet
             title={t('Guidance line')}
-            hasChanges={formik.dirty}
-            footer={footer}
-            onClose={onClose}>
-            <FormikProvider value={formik}>
-                <FormTextField
-                    name="name"
-                    label={t('Name')}
-                    returnKeyType="done"
-                    onSubmitEditing={formik.submitForm}
-                />
-            </FormikProvider>
-            <Dialog
-                isVisible={isConfirmingDeletion}
-                title={t('Delete “{{name}}”?', {name: line.name})}
-                message={t(
+            initialValues={{name: line.name}}
+            schema={lineSchema}
+            renderFields={renderFields}
+            deletionPrompt={{
+                title: t('Delete “{{name}}”?', {name: line.name}),
+                message: t(
                     'It is no longer offered. A job that is steering by it keeps it.'
-                )}
-                actions={[
-                    {
-                        label: t('Delete line'),
-                        variant: 'danger',
-                        onPress: () =>
-                            writeAction.run(() =>
-                                guidanceLines.deleteLine(line.id)
-                            )
-                    },
-                    {
-                        label: t('Cancel'),
-                        variant: 'neutral',
-                        onPress: () => setIsConfirmingDeletion(false)
-                    }
-                ]}
-                onClose={() => setIsConfirmingDeletion(false)}
-            />
-        </BottomSheet>
+                ),
+                label: t('Delete line')
+            }}
+            notFoundMessage={t('This line was deleted on another device.')}
+            onSave={({name}) => guidanceLines.renameLine(line.id, name)}
+            onDelete={() => guidanceLines.deleteLine(line.id)}
+            onClose={onClose}
+        />
     );
 };
-
-const styles = StyleSheet.create({
-    buttons: {flexDirection: 'row', gap: spacing.sm},
-    button: {flex: 1}
-});
 
 export default LineSheet;

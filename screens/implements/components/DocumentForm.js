@@ -10,11 +10,16 @@ import useLayout from '../../../hooks/useLayout';
 import useServices from '../../../hooks/useServices';
 import {selectPreferences} from '../../../reducers/preferences_reducer';
 import {pickChangedMembers} from '../../../utils/pickChangedMembers';
-import {Button, Screen, spacing, UnsavedChangesDialog} from '../../components';
+import {
+    Button,
+    DeleteDocumentDialog,
+    Screen,
+    spacing,
+    UnsavedChangesDialog
+} from '../../components';
 import useErrorScroll, {
     ErrorScrollContext
 } from '../../components/forms/useErrorScroll';
-import DeleteDocumentDialog from './DeleteDocumentDialog';
 
 /** The frame of an editor, whose fields are `children`. `document` has no id when it is new. */
 const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
@@ -116,6 +121,7 @@ const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
             <DeleteDocumentDialog
                 name={document.name}
                 message={t(definition.deletionMessage)}
+                failureMessage={t('It was not deleted. Try again.')}
                 isVisible={isDeleteDialogVisible}
                 onDelete={handleDelete}
                 onClose={() => setIsDeleteDialogVisible(false)}

@@ -1,11 +1,10 @@
-import React, {useCallback} from 'react';
+import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useFocusEffect} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useLocationAccessAction from '../../../hooks/useLocationAccessAction';
-import useServices from '../../../hooks/useServices';
+import useLocationWatch from '../../../hooks/useLocationWatch';
 import useUnits from '../../../hooks/useUnits';
 import {
     selectLiveFix,
@@ -55,7 +54,6 @@ const ProblemNotice = ({problem}) => {
 const AccuracyCard = () => {
     const {t} = useTranslation();
     const units = useUnits();
-    const {location} = useServices();
     const problem = useSelector(selectLocationProblem);
     const accuracyM = useSelector(
         state => selectLiveFix(state)?.accuracyM ?? null
@@ -64,7 +62,7 @@ const AccuracyCard = () => {
     const formatLength = lengthM =>
         joinQuantity(getSmallLengthQuantity(lengthM, units));
 
-    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
+    useLocationWatch();
 
     return (
         <Card>

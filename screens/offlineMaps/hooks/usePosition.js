@@ -1,9 +1,7 @@
-import {useCallback} from 'react';
-import {useFocusEffect} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 
 import {getDistanceM} from '../../../geometry/measure';
-import useServices from '../../../hooks/useServices';
+import useLocationWatch from '../../../hooks/useLocationWatch';
 import {selectFix, selectSignal} from '../../../reducers/location_reducer';
 
 const MINIMUM_MOVE_M = 100;
@@ -18,8 +16,7 @@ const isSamePosition = (first, second) =>
  * the map could show. `position` is the same, but null while the signal is lost.
  */
 export default function usePosition() {
-    const {location} = useServices();
-    useFocusEffect(useCallback(() => location.acquireWatch(), [location]));
+    useLocationWatch();
 
     const lastPosition = useSelector(selectFix, isSamePosition);
     const isLost = useSelector(state => selectSignal(state) === 'lost');

@@ -5,10 +5,7 @@ import {useSelector} from 'react-redux';
 
 import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
-import {
-    selectLocationPermission,
-    selectLocationProblem
-} from '../../../reducers/location_reducer';
+import {selectHasLocationAccess} from '../../../reducers/location_reducer';
 
 const JOB_FULL_MESSAGE =
     'This job is full. Finish it, then start a new job for the rest.';
@@ -39,11 +36,7 @@ export default function useRecordingCommands({jobId, shouldStart}) {
     const navigation = useNavigation();
     const {boundaryDrive, recorder} = useServices();
     const [dialog, setDialog] = useState(null);
-    const canStart = useSelector(
-        state =>
-            selectLocationPermission(state) !== null &&
-            selectLocationProblem(state) === null
-    );
+    const canStart = useSelector(selectHasLocationAccess);
     const startOptions = {
         getErrorMessage: ({code}) =>
             START_ERROR_MESSAGES[code] && t(START_ERROR_MESSAGES[code])

@@ -27,7 +27,8 @@ const MINIMUM_WIDTH_WITH_ICON = 385;
 /** The tile itself. `level` is null while it is unknown. */
 const TankGauge = ({tank, level, isLow, onPress}) => {
     const {t} = useTranslation();
-    const {area} = UNIT_SYSTEMS[useUnits()];
+    const units = useUnits();
+    const {area} = UNIT_SYSTEMS[units];
     const {width, fontScale} = useWindowDimensions();
     const {capacity, unit, problem} = tank;
     const names = getContainerNames(unit);

@@ -5,20 +5,21 @@ import {useSelector} from 'react-redux';
 import useInlineAction from '../../../hooks/useInlineAction';
 import {selectIsAutoBackupOn} from '../../../reducers/account_reducer';
 import {joinTexts} from '../../../utils/record/formatRecord';
-import {Banner, Dialog} from '../../components';
+import Banner from '../Banner';
+import Dialog from './Dialog';
 
+/** Confirms the deletion of a field, implement or mix. `failureMessage` shows if `onDelete` rejects. */
 const DeleteDocumentDialog = ({
     name,
     message,
+    failureMessage,
     isVisible,
     onDelete,
     onClose
 }) => {
     const {t} = useTranslation();
     const isAutoBackupOn = useSelector(selectIsAutoBackupOn);
-    const deletion = useInlineAction(onDelete, () =>
-        t('It was not deleted. Try again.')
-    );
+    const deletion = useInlineAction(onDelete, () => failureMessage);
 
     const handleClose = () => {
         deletion.clearError();
