@@ -50,7 +50,7 @@ function mirrorServiceStates({services, store, appState}) {
 }
 
 /**
- * Builds everything that lives outside React from the device's adapters.
+ * Builds everything that runs outside React from the device's adapters.
  * `services` is empty until `launchServices` has resolved.
  */
 export function createApplication(adapters) {

@@ -7,7 +7,8 @@ import {createHttpClient} from './createHttpClient';
  * @typedef {import('./createHttpClient').Session} Session
  */
 
-// React Native on Android removes Content-Encoding from a binary body, so the media type says it.
+// React Native on Android removes Content-Encoding from a binary body, so the media type
+// states the encoding.
 const GZIP_HEADERS = {'Content-Type': 'application/gzip'};
 const COMPRESSION_PROGRESS = 0.3;
 const MAX_BATCH_COUNT = 100;
@@ -45,7 +46,7 @@ function* splitWrites(writes) {
 
 /**
  * One function for each route of the server. All reject with an ApplicationError.
- * Uploads carry the result of `getUnits`, which an account without a unit system adopts.
+ * Uploads carry the result of `getUnits`, which initializes an account that has no unit system.
  */
 export function createApiClient({getUnits, ...dependencies}) {
     const {assertCanSend, sendRequest} = createHttpClient(dependencies);

@@ -5,7 +5,7 @@ import {convertHttpError} from './errors';
 export const REQUEST_TIMEOUT_MS = 20000;
 const EMPTY_RESPONSE_STATUSES = [202, 204];
 
-// Upload progress counts the bytes handed to the socket. Its buffer then drains with no progress
+// Upload progress counts the bytes written to the socket. Its buffer then drains with no progress
 // event, which on a slow link takes longer than the timeout.
 const MAX_SOCKET_BUFFER_BYTES = 1000000;
 const MIN_UPLOAD_BYTES_PER_MS = 5;

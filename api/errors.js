@@ -32,7 +32,7 @@ class ResponseError extends ApplicationError {
 }
 
 function getErrorCode({status, data}) {
-    // A status without the API's error body comes from a proxy and says nothing about the resource.
+    // A status without the API's error body comes from a proxy and does not describe the resource.
     if (typeof data?.code !== 'string') {
         return 'serverError';
     }

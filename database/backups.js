@@ -6,8 +6,8 @@ import {
 } from './createTable';
 
 /**
- * @typedef {object} Backup What this device knows about one job or document in one account. The row
- *     also says that the item belongs to that account.
+ * @typedef {object} Backup This device's backup state for one job or document in one account. The row
+ *     also records that the item belongs to that account.
  * @property {string} kind 'job', or the kind of a document.
  * @property {string|null} name The name of a job, which may not be on this device.
  * @property {string|null} parentId The field or job that a document belongs to.

@@ -91,7 +91,7 @@ function* streamLines(source) {
     }
 }
 
-// The job's details are on one placemark only, so that its totals sum to the truth.
+// The job's details are on one placemark only, so that a sum counts its totals once.
 function* streamJobFeatures(source) {
     const {properties, polygons, fieldLayers} = source;
     const coverage = {

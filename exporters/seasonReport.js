@@ -62,7 +62,7 @@ const toShareCell = (job, period) =>
         ? t('Not calculated')
         : roundNumber(100 * getFieldTotals(job.field, period).coveredShare, 1);
 
-/** A job's figures are on its first row only, so that their columns sum to the truth. */
+/** A job's figures are on its first row only, so that a column's sum counts them once. */
 const onFirstRow = getCell => row => row.rowNumber === 1 ? getCell(row) : null;
 
 const createSumColumn = sumUnit => [

@@ -25,7 +25,7 @@ const isRepeatOf = (previousFix, fix) =>
 /**
  * Turns the fixes of one pass into the points to store. `addFix` returns zero or more, and `flushPoints`
  * those still held at the end of the pass. A fix becomes at most one point, which keeps the members
- * that the filter does not know and always has a `speedMps` and a `headingDeg`, the direction of
+ * that the filter does not use and always has a `speedMps` and a `headingDeg`, the direction of
  * travel.
  */
 export function createFixFilter() {

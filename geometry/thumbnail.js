@@ -25,7 +25,7 @@ function createViewTransform({west, south, east, north}) {
     });
 }
 
-/** A ring thinner than `TOLERANCE` gets a finer tolerance, so that a lone pass stays visible. */
+/** A ring thinner than `TOLERANCE` gets a finer tolerance, so that a single pass stays visible. */
 function simplifyRing(ring, area) {
     const thickness = area / VIEW_SIZE;
     return ramerDouglasPeuckerD(ring, Math.min(TOLERANCE, thickness / 2));

@@ -13,7 +13,7 @@ export default function useCurrentMinute() {
 
     useEffect(() => {
         let timer;
-        // Timers stop while the phone sleeps, so a return to the app also updates.
+        // Timers stop while the phone is suspended, so a return to the app also updates.
         const updateMinute = () => {
             clearTimeout(timer);
             const timeMs = clock.getTime();

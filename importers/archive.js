@@ -86,7 +86,8 @@ export function* extractArchive(bytes, selectPaths) {
             throw error;
         }
         // Where an entry's size follows its data, as in this app's exports, the streaming reader ends it at the
-        // next signature, which compressed data can hold by chance. This reader takes the sizes from the directory.
+        // next signature, which compressed data can also contain. This reader takes the
+        // sizes from the directory.
         return Object.entries(unzipSync(bytes, {filter: isSelected})).map(
             ([name, content]) => ({path: getPath({name}), bytes: content})
         );

@@ -16,7 +16,7 @@ import {groupRings} from './rings';
  * @property {Array} polygons MultiPolygon coordinates
  * @property {Array} lines MultiLineString coordinates
  * @property {Function} [transform] converts a position to `[lon, lat]`
- * @property {boolean} [hasUngroupedRings] `polygons` does not tell exteriors from holes
+ * @property {boolean} [hasUngroupedRings] `polygons` does not distinguish exteriors from holes
  */
 
 // A line is a lap when its ends are at most this share of the way around it apart.

@@ -20,7 +20,7 @@ export function isMostlyInside(ring, container) {
 }
 
 /**
- * Groups rings into polygons by what contains them. A shapefile tells a hole
+ * Groups rings into polygons by what contains them. A shapefile marks a hole
  * only by its direction, which many programs write wrongly.
  */
 export function groupRings(rings) {

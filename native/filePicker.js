@@ -33,8 +33,8 @@ async function copyToCaches(uri) {
 
 function createPickedFile({uri, name, size}) {
     let copyPath = null;
-    // In import mode, iOS hands over a temporary copy that needs no security scope, and
-    // `keepLocalCopy` moves it. Android hands over the user's own file, which must stay.
+    // In import mode, iOS returns a temporary copy that needs no security scope, and
+    // `keepLocalCopy` moves it. Android returns the user's own file, which must stay.
     let temporaryPath = Platform.OS === 'ios' ? toPath(uri) : null;
 
     return {
@@ -65,7 +65,7 @@ export const filePicker = {
      */
     async pickFile() {
         try {
-            // No type filter: neither system knows GeoJSON, GPX or KML reliably.
+            // No type filter: neither system recognizes GeoJSON, GPX or KML reliably.
             const [result] = await pick({mode: 'import'});
             return result ? createPickedFile(result) : null;
         } catch (error) {

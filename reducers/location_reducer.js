@@ -13,7 +13,7 @@ export const selectLocationPermission = state => state.location.permission;
 export const selectFix = state => state.location.fix;
 export const selectSignal = state => state.location.signal;
 
-/** The latest fix, or null when it no longer says where the vehicle is. */
+/** The latest fix, or null when it is stale. */
 export const selectLiveFix = state =>
     ['good', 'weak'].includes(selectSignal(state)) ? selectFix(state) : null;
 

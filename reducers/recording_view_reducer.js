@@ -9,7 +9,7 @@ const initialState = {
     workSamplesByJobId: {}
 };
 
-// State of the Recording screen that outlasts the screen, but not the process.
+// State of the Recording screen that persists after the screen unmounts, until the process exits.
 const recordingViewSlice = createSlice({
     name: 'recordingView',
     initialState,

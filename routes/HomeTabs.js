@@ -12,7 +12,7 @@ const Tabs = createBottomTabNavigator();
 
 const renderTabBar = props => <TabBar {...props} />;
 
-/** In landscape the tabs move to the left, since height is scarce there. */
+/** In landscape the tabs move to the left, since height is limited there. */
 const HomeTabs = () => {
     const tabBarPosition = useLayout().isLandscape ? 'left' : 'bottom';
 

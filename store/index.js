@@ -9,7 +9,7 @@ export function createStore({preferenceStorage}) {
         reducer: createRootReducer(preferenceStorage),
         middleware: getDefaultMiddleware =>
             getDefaultMiddleware({
-                // Both checks would walk the whole state on every GPS fix.
+                // Both checks would traverse the whole state on every GPS fix.
                 immutableCheck: false,
                 serializableCheck: {
                     ignoredActions: [FLUSH, PERSIST, REHYDRATE],

@@ -128,7 +128,7 @@
  *     start, and an adjustment is a correction of the level that no work explains
  * @property {string} loadedAt
  * @property {number} utcOffsetMinutes
- * @property {number|null} amount what was added; null for an opening that nobody logged
+ * @property {number|null} amount what was added; null for an unlogged opening
  * @property {string} unit
  */
 

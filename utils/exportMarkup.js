@@ -1,4 +1,5 @@
-// What the exporters write and the importers read, so that a field's texts outlast the limits of a format.
+// What the exporters write and the importers read, so that a field's texts are preserved
+// despite a format's limits.
 
 /** The value of the attribute `creator`, by which an importer takes the texts as they are. */
 export const CREATOR = 'Swathline';
@@ -14,7 +15,7 @@ export const formatContinuationSuffix = number => `_c${number}`;
 
 export const isContinuationColumn = name => /_c\d+$/.test(name);
 
-// ISOXML cuts names to 32 characters and has no attribute for notes, and its schema admits no
+// ISOXML cuts names to 32 characters and has no attribute for notes, and its schema allows no
 // extension. So a field's whole texts follow the root element in a comment, which other programs skip.
 const COMMENT_PATTERN = /^Swathline (PFD\d+) (\{.*\})$/s;
 

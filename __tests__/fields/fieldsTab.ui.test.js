@@ -102,7 +102,7 @@ test('restricted entry is marked in the list and on the map until its time', asy
     await layOutMap();
     const activity = await services.fields.getActivityByField();
     const reentryMs = activity.get(prepared.id).reentry.timeMs;
-    const returnAt = timeMs =>
+    const reactivateAppAt = timeMs =>
         act(async () => {
             adapters.appState.setActive(false);
             adapters.clock.setTime(timeMs);
@@ -110,13 +110,13 @@ test('restricted entry is marked in the list and on the map until its time', asy
         });
     expect((reentryMs - adapters.clock.getTime()) / HOUR_MS).toBeCloseTo(4, 1);
 
-    await returnAt(reentryMs - 1);
+    await reactivateAppAt(reentryMs - 1);
     expect(screen.getByText(/^No entry until/)).toBeOnTheScreen();
     expect(
         screen.getByLabelText('On the map: Home 80, no entry')
     ).toBeOnTheScreen();
 
-    await returnAt(reentryMs);
+    await reactivateAppAt(reentryMs);
     expect(screen.queryByText(/^No entry until/)).toBeNull();
     expect(screen.getByLabelText('On the map: Home 80')).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import {
 
 const SLOW_STEP_MS = 30;
 
-/** Stops the timers, as a locked screen can, and makes each step outlast a time slice. */
+/** Stops the timers, as a locked screen can, and makes each step exceed a time slice. */
 function launchWithSlowGeometry() {
     jest.useFakeTimers({doNotFake: ['performance', 'setImmediate']});
     let timeMs = 0;

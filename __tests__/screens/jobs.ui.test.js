@@ -90,7 +90,7 @@ test('the totals follow a job that is recording', async () => {
 });
 
 describe('a job created in December', () => {
-    async function workOn(application, jobId, isoTime, lon) {
+    async function recordPassAt(application, jobId, isoTime, lon) {
         const {recorder} = application.services;
         const startTime = Date.parse(isoTime);
         application.adapters.clock.setTime(startTime);
@@ -118,7 +118,12 @@ describe('a job created in December', () => {
                     name: 'Home 80'
                 });
                 for (const [index, isoTime] of isoTimes.entries()) {
-                    await workOn(application, id, isoTime, -93 + index / 100);
+                    await recordPassAt(
+                        application,
+                        id,
+                        isoTime,
+                        -93 + index / 100
+                    );
                 }
                 application.adapters.clock.setTime(
                     Date.parse('2026-02-01T15:00:00Z')

@@ -77,7 +77,7 @@ test('the edge sounds for the implement, not for the phone', async () => {
     });
     await services.jobs.setJobField(jobId, await createStripField(services));
     await services.recorder.startRecording(jobId);
-    // 4 m a fix toward the edge at 150 m, which is announced from 24 m.
+    // 4 m a fix toward the edge at 150 m, whose tone plays from 24 m.
     const fixes = generateStrip(0, {x: 30});
 
     await driveEachFix(services, fixes.slice(0, 34));

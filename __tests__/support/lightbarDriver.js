@@ -9,8 +9,8 @@ const STEP_MS = 500;
 const MAXIMUM_TURN_DEG = 23;
 const TURN_DEG_PER_METER = 5;
 const DAMPING_DEG_PER_METER = 16;
-// The driver learns to hold the wheel in a long bend.
-const HOLD_DEG_PER_METER = 0.4;
+// The integral term, which holds the steering angle in a long bend.
+const INTEGRAL_GAIN_DEG_PER_METER = 0.4;
 const GPS_JITTER_M = 0.03;
 const GROUND_DISTURBANCE_DEG = 0.4;
 const MAXIMUM_STEP_COUNT = 3000;
@@ -40,7 +40,7 @@ export function driveByLightbar({
     let position = start;
     let heading = headingDeg;
     let previousM = null;
-    let heldDeg = 0;
+    let integralDeg = 0;
 
     while (points.length < MAXIMUM_STEP_COUNT) {
         const motion = {
@@ -64,11 +64,11 @@ export function driveByLightbar({
         const readingM = readLightbar(
             getSteering({...PLANE.unprojectPoint(measured), ...motion})
         );
-        heldDeg += HOLD_DEG_PER_METER * (readingM ?? 0);
+        integralDeg += INTEGRAL_GAIN_DEG_PER_METER * (readingM ?? 0);
         const turnDeg =
             readingM === null
                 ? MAXIMUM_TURN_DEG
-                : heldDeg +
+                : integralDeg +
                   readingM * TURN_DEG_PER_METER +
                   (readingM - (previousM ?? readingM)) * DAMPING_DEG_PER_METER;
         previousM = readingM;

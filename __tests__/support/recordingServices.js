@@ -34,7 +34,7 @@ export async function relaunchTestServices(services, options) {
     });
 }
 
-/** For tests that provoke a handled failure. */
+/** For tests that cause a handled failure. */
 export const suppressErrorLog = () =>
     jest.spyOn(console, 'warn').mockImplementation(() => {});
 

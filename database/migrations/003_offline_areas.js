@@ -1,5 +1,5 @@
 // The files in the tile directory are the record of which tiles are saved; the
-// counts here are for display. A row stays 'deleting' until its files are gone.
+// counts here are for display. A row stays 'deleting' until its files are deleted.
 export default [
     `CREATE TABLE offline_areas (
         id TEXT PRIMARY KEY,

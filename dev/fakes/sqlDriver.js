@@ -72,7 +72,7 @@ export async function createSqlDriver({bytes, locateFile} = {}) {
                 : executeStatement(sql, parameters);
             if (isProcessKilled()) {
                 resolveProcessDeath();
-                // A dead process runs no further code, not even error handlers.
+                // A killed process runs no further code, not even error handlers.
                 return new Promise(() => {});
             }
             return result;

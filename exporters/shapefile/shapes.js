@@ -46,7 +46,7 @@ function isClockwise(ring) {
     return sum > 0;
 }
 
-/** A shapefile tells a hole only by its direction: exteriors run clockwise. */
+/** A shapefile marks a hole only by its direction: exteriors run clockwise. */
 const orientRings = rings =>
     rings.map((ring, index) =>
         isClockwise(ring) === (index === 0) ? ring : [...ring].reverse()

@@ -87,7 +87,7 @@ export function createCoverage({boundary = null, cacheEntries = [], ...job}) {
 
     function mergeBatch(batch) {
         const batchBefore = previousBatch;
-        // If the clipping throws, only this batch is lost: the next one starts afresh.
+        // If the clipping throws, only this batch is lost: the next one is not a continuation.
         previousBatch = null;
         const update = computeBatchUpdate({
             batch,

@@ -66,7 +66,7 @@ export function createImplementPath({
         if (!lastPoint) {
             return null;
         }
-        // The tracker knows the gear, but its heading trails the point's in a turn.
+        // The tracker has the gear, but its heading lags the point's in a turn.
         const trackedHeading = tracker.getMachineHeading();
         const travelDeg = lastPoint.headingDeg ?? toHeadingDeg(trackedHeading);
         const isReversing =

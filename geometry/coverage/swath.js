@@ -15,7 +15,7 @@ import {toUnits} from './units';
 const MIN_SMOOTH_JOINT_COSINE = Math.cos(Math.PI / 3);
 /** Under 6 degrees, one miter vertex is as good as the two corners of a joint's triangle. */
 const MIN_OUTER_MITER_COSINE = Math.cos(Math.PI / 30);
-/** A swath reaches this far into the one before, so that rounding leaves no crack between them. */
+/** A swath reaches this far into the one before, so that rounding leaves no gap between them. */
 const JOINT_MARGIN = toUnits(0.05);
 
 /** Whether the batch goes on from the previous one without a sharp turn or a reversal. */

@@ -5,7 +5,7 @@ import {MAX_GAP_MS, MIN_SPEED_MPS} from './fix';
 const REPEAT_INTERVAL_MS = 1000;
 
 /**
- * Tells why the fixes of a moving machine have been dropped for 10 s.
+ * Reports why the fixes of a moving machine have been dropped for 10 s.
  *
  * @typedef {'accuracy'|'frozen'|'jump'|'slow'|'sparse'|'time'} DropReason
  */

@@ -38,7 +38,7 @@ function getThirdDifferenceM(samples) {
 
 /**
  * Measures the standard deviation of the error that changes from fix to fix. The reported accuracy
- * is only its first guess and upper limit, since it mostly describes slow drift. The median ignores
+ * is only its initial estimate and upper limit, since it mostly describes slow drift. The median ignores
  * turns and jumps.
  */
 export function createJitterEstimator(initialAccuracyM) {

@@ -3,7 +3,7 @@ import {getMeanSpeedMps, MIN_SPEED_MPS} from './fix';
 
 /** A parked phone reports, and drifts at, speeds up to this. */
 const MAX_SPEED_NOISE_MPS = 1;
-/** Without a reported speed, drift is told from driving by the displacement over this window. */
+/** Without a reported speed, drift is distinguished from driving by the displacement over this window. */
 const WINDOW_MS = 10000;
 const MIN_DISPLACEMENT_M = (MIN_SPEED_MPS * WINDOW_MS) / 1000;
 /** Drift does not cover this distance within half the window. */
@@ -205,7 +205,7 @@ export function createMotionDetector() {
         return markSelected(selected);
     }
 
-    /** The last meters of a slow drive, which were not yet told from drift. */
+    /** The last meters of a slow drive, which were not yet distinguished from drift. */
     function flushFixes() {
         const fix = trail.pop();
         const isPending =

@@ -37,7 +37,7 @@ const MIN_JITTER_M = 1e-6;
  * Removes jumps and jitter from the fixes of one segment. Each fix becomes one estimate: the fix
  * with a smoothed position, a checked `headingDeg`, `trackSpeedMps` and `jitterM`.
  *
- * Only a fix that misses its prediction is held, and only until the next one, which tells a turn
+ * Only a fix that misses its prediction is held, and only until the next one, which distinguishes a turn
  * (the error grows) from a jump (it stays or ends). A jump is subtracted from the following positions.
  */
 export function createSmoother(firstFix) {

@@ -2,7 +2,7 @@ const SOURCE_ACCURACY_RATIO = 3;
 /** A smaller ratio suffices after a receiver's fix, for one that comes sooner than the next second. */
 const INTERLEAVED_ACCURACY_RATIO = 1.5;
 const MAX_INTERLEAVED_STEP_MS = 950;
-/** A phone seldom reports a better accuracy, and its own varies by more than that ratio. */
+/** A phone rarely reports a better accuracy, and its own varies by more than that ratio. */
 const MAX_RECEIVER_ACCURACY_M = 2.5;
 /** The better source has stopped once only worse fixes have arrived for this long. */
 const SOURCE_TIMEOUT_MS = 2500;

@@ -32,7 +32,7 @@ export const LIGHTS_PER_SIDE = LIGHT_THRESHOLDS_M.length;
  * @property {'left'|'right'|null} side the way to steer, as the machine travels; null until the heading is known
  * @property {number} lightCount 0 on the line
  * @property {boolean} isAccurate
- * @property {'far'|'crossing'|'headingUnknown'|null} blankReason why the distance would mislead
+ * @property {'far'|'crossing'|'headingUnknown'|null} blankReason why the distance is invalid
  * @property {{x: number, y: number}} point the implement on the reference's plane
  * @property {import('./references').Location} location
  */

@@ -6,7 +6,7 @@ import {MINIMUM_BASELINE_M} from './fitLine';
 import {createPlane, projectRing} from './references';
 import {linkSegments} from './segmentIndex';
 
-// A driven boundary wanders this much along a straight fence.
+// A driven boundary deviates this much along a straight fence.
 const STRAIGHTNESS_TOLERANCE_M = 3;
 const MAXIMUM_EDGE_COUNT = 16;
 

@@ -99,7 +99,7 @@ export function createSegmentIndex(segments) {
     };
 }
 
-/** Walks from `segment` to the nearest local minimum of the distance to `point`. */
+/** Iterates from `segment` to the nearest local minimum of the distance to `point`. */
 export function descendSegments(segment, point) {
     let current = segment;
     let distance = getSegmentDistance(current, point);

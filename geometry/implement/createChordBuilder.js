@@ -114,7 +114,7 @@ export function createChordBuilder(state = INITIAL_STATE) {
     return {
         addSample,
         addPosition,
-        /** The held chords in their likeliest gear, and the samples after the last of them. */
+        /** The buffered chords in their most probable gear, and the samples after the last of them. */
         getBuffered: () => ({chords, samples}),
         hasBufferedSamples: () =>
             samples.length > 0 ||

@@ -66,7 +66,7 @@ function snapEdges(rings) {
 
 /**
  * The union of `rings` without crossing edges. Clipper leaves a vertex up to half a unit across an
- * edge, which GIS programs reject, so edges are snap-rounded: bent through the vertices they graze.
+ * edge, which GIS programs reject, so edges are snap-rounded: bent through the vertices they nearly touch.
  */
 export function uniteWithoutCrossings(rings) {
     let snappedRings = rings;

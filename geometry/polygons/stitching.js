@@ -37,7 +37,10 @@ function visitRemainingEdges(line, onEdge) {
     }
 }
 
-/** Returns a predicate for the vertices at which `rings` may touch; a hash collision is harmless. */
+/**
+ * Returns a predicate for the vertices at which `rings` may touch; a hash
+ * collision only adds a false positive.
+ */
 function createJunctionTest(rings) {
     const hashVertex = ({x, y}) => x * HASH_MULTIPLIER + y;
     const counts = new Map();
@@ -107,7 +110,7 @@ function* traceRings(junctions) {
 
 /**
  * Yields between short steps and returns rings that do not touch themselves. It is no closure of the
- * stitcher, because each new generator function keeps its scope alive until a full garbage collection.
+ * stitcher, because each new generator function retains its scope until a full garbage collection.
  */
 function* buildRings({
     verticalLines,

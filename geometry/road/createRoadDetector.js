@@ -27,7 +27,7 @@ const WORK_SPEED_WINDOW_SAMPLE_COUNT = 3;
 /** A run ends after this distance held at working speed, or that distance below road speed. */
 const MAX_WORK_SPEED_DISTANCE_M = 250;
 const MAX_SLOW_DISTANCE_M = 1500;
-/** An edit by hand may leave this much of a road, which is not worth an offer. */
+/** An edit by hand may leave this much of a road, which is too short for an offer. */
 const MIN_OFFERED_DISTANCE_M = 100;
 
 /** The index of the first of `samples` that ends at or after `pointIndex`. */

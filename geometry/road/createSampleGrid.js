@@ -6,7 +6,7 @@ const MIN_PARALLEL_COSINE = 0.9;
 const DIRECTION_TOLERANCE = 0.15;
 const CELL_OFFSETS = [-1, 0, 1];
 
-/** How far `sample` is to the side of the step of `other`; null if not abreast or not parallel. */
+/** How far `sample` is to the side of the step of `other`; null if not alongside or not parallel. */
 function getLateralDistanceM(sample, other) {
     const {x, y} = other.direction;
     const cosine = x * sample.direction.x + y * sample.direction.y;

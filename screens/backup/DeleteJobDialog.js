@@ -91,7 +91,7 @@ const OpenDialog = ({job, onClose, onDeleted}) => {
         )
     };
 
-    // The check can show that the copy is gone, and the question is then the first one again.
+    // The check can show that the copy is deleted, and the first prompt then shows again.
     const shouldPromptForCloud =
         isCloudPromptVisible && mayHaveCloudCopy(backup);
 

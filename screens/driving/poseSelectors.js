@@ -21,7 +21,7 @@ export function selectMachineHeadingDeg(state) {
         return null;
     }
     const boom = selectCurrentBoom(state);
-    // The fix knows first that the gear has changed; the boom knows for longer.
+    // The fix reports a gear change first; the boom reports it for longer.
     const isFacingBack = boom
         ? (isReversing || boom.isReversing) &&
           Math.abs(wrapDegrees(headingDeg - boom.machineHeadingDeg)) > 90

@@ -59,7 +59,7 @@ const NOTICE_ALERTS = {
     }
 };
 
-/** What the recorder has to tell the operator, most urgent first, as Alert props with an `id`. */
+/** The recorder's alerts, most urgent first, as Alert props with an `id`. */
 export default function useAlerts(shownJobId) {
     const {recorder} = useServices();
     const storageError = useSelector(selectStorageError);

@@ -13,7 +13,7 @@ const MINIMUM_BOX_PX = 3;
 // The least distance between the centers of two markers, and the width of a count's marker.
 const MARKER_SIZE_PX = 48;
 const MAXIMUM_MARKER_WIDTH_PX = 104;
-// A generous average for the marker's font, and the room around the text.
+// An upper estimate for the marker's font, and the padding around the text.
 const CHARACTER_WIDTH_PX = 8;
 const NAME_PADDING_PX = 12;
 const SHORT_NAME_LENGTH = 8;

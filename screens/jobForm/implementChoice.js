@@ -16,7 +16,7 @@ export const hasOtherWidth = values =>
     );
 
 /**
- * The implement that the job gets, or null. Another width typed over a mere proposal
+ * The implement that the job gets, or null. Another width typed over a proposal
  * usually means another machine, which must not inherit its offsets and tank.
  */
 export const getChosenImplement = values =>

@@ -93,7 +93,7 @@ function toJobValues(details, {units, mix, isRateCopied, startTime}) {
         storedWidthM: details.widthM,
         implement: getJobImplement(details),
         isImplementProposed: false,
-        // The user's own answer about automatic shut-off outranks the implement's setting.
+        // The user's own answer about automatic shut-off overrides the implement's setting.
         shutoffAnswer: details.isShutoffAnswered
             ? details.hasAutoShutoff
             : null,

@@ -9,7 +9,7 @@ const PAGE_SIZE = 30;
 /** The first `limit` jobs that match `search`, and their totals or, without a search, those of `year`. */
 const JOB_LIST_QUERY = {
     async read({jobs}, {search, limit, year}) {
-        // One extra row tells whether another page exists.
+        // One extra row indicates whether another page exists.
         const items = await jobs.listJobs({search, limit: limit + 1});
         const totals = search.trim()
             ? {year: null, ...(await jobs.getSearchTotals(search))}

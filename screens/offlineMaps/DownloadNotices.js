@@ -10,7 +10,7 @@ import {isRouteInFront} from '../navigationRef';
 import {showToast} from '../components';
 import {getAreaStatus} from './describeArea';
 
-/** Mounted once, above the screens. Tells of a download that ends behind another screen. */
+/** Mounted once, above the screens. Reports a download that ends behind another screen. */
 const DownloadNotices = () => {
     const {t} = useTranslation();
     const store = useStore();

@@ -2,7 +2,7 @@ import React, {Component} from 'react';
 
 import RecoveryScreen from './RecoveryScreen';
 
-/** Replaces screens that fail to render. The recorder lives outside React and is not affected. */
+/** Replaces screens that fail to render. The recorder runs outside React and is not affected. */
 class RenderErrorBoundary extends Component {
     state = {hasError: false};
 

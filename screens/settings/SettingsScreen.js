@@ -43,7 +43,7 @@ const SettingsScreen = ({navigation}) => {
                     }
                 />
             </FormField>
-            {/* Other units change the width's unit, so the field starts anew. */}
+            {/* Other units change the width's unit, so the field is remounted. */}
             <DefaultWidthField key={units} />
             <Card isFlush>
                 <ListRow

@@ -26,7 +26,7 @@ const WARNINGS = [
     }
 ];
 
-/** The three things that every user must know before relying on the map. */
+/** The three warnings that a user reads before relying on the map. */
 const WarningList = () => {
     const {t} = useTranslation();
 

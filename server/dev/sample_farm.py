@@ -125,7 +125,7 @@ LONG_NAME = "North half of the southeast quarter, behind the old Vandenberghe-Li
 
 
 def generate_farm(now: datetime) -> Document:
-    """Generate a season with every kind of job and field that the pages tell apart."""
+    """Generate a season with every kind of job and field that the pages distinguish."""
     names = ("Home 80", "Creek", "Hill", "West", "Airport", "Section 12", "Peña", LONG_NAME)
     customers = ("Pine Farms", "Creekside Farms\n100 County Road 7")
     fields = [

@@ -8,7 +8,7 @@ from pydantic.alias_generators import to_camel
 
 MINIMUM_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 MAXIMUM_TIME = datetime(3000, 1, 1, tzinfo=UTC)
-# The newest format of jobs and small documents that this server knows.
+# The newest format of jobs and small documents that this server supports.
 FORMAT_VERSION = 2
 NO_NUL_PATTERN = r"^[^\x00]*$"
 

@@ -57,7 +57,9 @@ def create_client(empty_database_url, clock, mailer):
     """Each call starts another application on the same database, as a worker process does."""
     with ExitStack() as stack:
 
-        def create(mailer=mailer, forecast_client=None, address="192.0.2.1", **overrides):
+        def create_test_client(
+            mailer=mailer, forecast_client=None, address="192.0.2.1", **overrides
+        ):
             defaults = {
                 "database_url": empty_database_url,
                 "secret_key": SECRET_KEY,
@@ -72,7 +74,7 @@ def create_client(empty_database_url, clock, mailer):
             )
             return stack.enter_context(TestClient(app, PUBLIC_URL, client=(address, 50000)))
 
-        yield create
+        yield create_test_client
 
 
 @pytest.fixture

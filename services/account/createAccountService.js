@@ -84,7 +84,7 @@ export function createAccountService({
         });
     }
 
-    // A 401 can arrive after another sign-in, and then says nothing about the current token.
+    // A 401 can arrive after another sign-in, and then does not apply to the current token.
     async function expireSession(
         {userId, accessToken},
         {isAccountDeleted = false} = {}

@@ -19,7 +19,7 @@ import {summarizeBackup} from './summarizeBackup';
 /** Every part receives the service's dependencies and the parts that it uses. */
 function createParts(dependencies) {
     const store = createBackupStore(dependencies);
-    // Orders the requests about one job, so that a deletion cannot overtake an upload.
+    // Orders the requests about one job, so that a deletion cannot precede an earlier upload.
     const requestQueue = createKeyedQueue();
     const feed = createChangeFeed({
         ...dependencies,
@@ -184,7 +184,7 @@ export function createBackupService(dependencies) {
             startAction(jobId);
         },
 
-        /** Resolves once the local job is gone; the cloud follows now or when there is a connection. */
+        /** Resolves once the local job is deleted; the cloud follows now or when there is a connection. */
         async deleteJob(jobId, {shouldDeleteCloudCopy = false} = {}) {
             const deletingUserId = shouldDeleteCloudCopy
                 ? account.requireSession().userId
@@ -207,7 +207,7 @@ export function createBackupService(dependencies) {
                 isDeletionRejected: false
             })),
 
-        /** Removes what this device knows of a deleted account. Jobs and documents stay. */
+        /** Removes this device's backup state for a deleted account. Jobs and documents stay. */
         async deleteAccountState(userId) {
             if (autoBackupSetting.getUserId() === userId) {
                 autoBackupSetting.setUserId(null);

@@ -72,7 +72,7 @@ export function createJobUploader({
     async function sendSnapshot(upload, snapshot) {
         const {session, jobId, signal, onProgress} = upload;
         const write = await prepareWrite(upload);
-        // A deletion that was committed before the id was stored knows of no cloud copy.
+        // A deletion that was committed before the id was stored references no cloud copy.
         assertFinished(await jobs.getJob(jobId), jobId);
         const summary = await api.putJob(
             session,

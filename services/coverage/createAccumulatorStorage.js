@@ -20,7 +20,7 @@ const UNKNOWN_AREAS = {areaM2: 0, overlapM2: 0, missedM2: 0, outsideM2: 0};
 
 /**
  * Keeps a geometry exception from stopping the recording. After one, the
- * coverage carries on from its last results, and `hasFailed()` tells callers
+ * coverage continues from its last results, and `hasFailed()` signals callers
  * not to cache it.
  */
 function guardCoverage(coverage, boundary) {

@@ -84,7 +84,7 @@ async function prepareOutlineWrite(jobId, outline) {
  */
 export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
     const buildQueue = createKeyedQueue();
-    // Rises when the coverage changes, which tells a build that it is stale.
+    // Incremented when the coverage changes, which marks a running build as stale.
     const versionByJobId = new Map();
     const getVersion = jobId => versionByJobId.get(jobId) ?? 0;
 

@@ -23,7 +23,7 @@ const toBlocks = (format, chunks) =>
     EXPORT_FORMATS[format].isArchive ? chunks : joinChunks(chunks);
 
 /**
- * Writes export files and hands them to the share sheet. The commands take
+ * Writes export files and passes them to the share sheet. The commands take
  * `{onProgress, signal}`, resolve to the file's path, and reject with the code
  * 'nothingRecorded', 'coverageFailed', 'storageFull' or 'cancelled'.
  */

@@ -5,7 +5,7 @@ import {yieldToEventLoop} from '../../utils/runSteps';
 const BLOCK_LENGTH = 64 * 1024;
 const LOW_STORAGE_BYTES = 10e6;
 
-/** Joins text chunks into blocks that are worth a call to the file system. */
+/** Joins text chunks into blocks, to reduce the number of file system calls. */
 export function* joinChunks(chunks) {
     let block = '';
     for (const chunk of chunks) {

@@ -72,7 +72,7 @@ export function createLineDraftService({
         }
     }
 
-    /** A parked receiver wanders, so it gives a sample only after a gap. */
+    /** A parked receiver drifts, so it gives a sample only after a gap. */
     function isSampleDue(fix) {
         const minimumStepM =
             fix.speedMps >= MIN_SPEED_MPS
@@ -98,7 +98,7 @@ export function createLineDraftService({
         }
     }
 
-    /** A sample that is not stored stays in memory, so a full disk does not spoil the line. */
+    /** A sample that is not stored stays in memory, so a full disk does not corrupt the line. */
     const storeSample = (pointA, sample) =>
         queue
             .enqueue(

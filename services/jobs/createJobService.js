@@ -27,7 +27,7 @@ import {copyField, listJobsInside, moveDocumentsToField} from './jobFields';
 import {subscribeDrafts} from './subscribeDrafts';
 
 /**
- * Merges entries of the same name. The first one wins, and later ones supply
+ * Merges entries of the same name. The first one takes precedence, and later ones supply
  * the `fillableMembers` that it lacks.
  */
 function mergeByName(entries, nameMember, fillableMembers = []) {

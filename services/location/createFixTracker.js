@@ -28,7 +28,7 @@ const canFollow = (previousFix, fix) =>
 /**
  * Turns normalized fixes into the position to display: `addFix` returns the fix with
  * speed and heading filled in, and `isReversing` while the machine backs up; or null
- * for a lone outlier, a late fix or a fix from the worse of two sources.
+ * for a single outlier, a late fix or a fix from the worse of two sources.
  */
 export function createFixTracker() {
     const speedValidator = createSpeedValidator();
@@ -75,7 +75,7 @@ export function createFixTracker() {
         return {
             ...fix,
             speedMps,
-            // A stopped receiver's heading wanders.
+            // A stopped receiver's heading drifts.
             headingDeg: isStopped ? lastFix?.headingDeg ?? null : headingDeg
         };
     }

@@ -15,7 +15,7 @@ import {waitForFix} from './waitForFix';
 const PERMISSION_POLL_INTERVAL_MS = 2000;
 const DEFAULT_FIX_TIMEOUT_MS = 15000;
 
-/** Owns the one location watch, which runs only while someone holds it. */
+/** Owns the one location watch, which runs only while a caller has acquired it. */
 export function createLocationService({
     geolocation,
     permissions,

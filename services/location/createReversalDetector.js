@@ -7,7 +7,7 @@ const MAX_REVERSE_SPEED_MPS = 3;
 const MAX_REVERSE_DISTANCE_M = 25;
 
 /**
- * Tells backing up from turning round, for the display. It cannot wait for later
+ * Distinguishes backing up from turning round, for the display. It cannot wait for later
  * fixes, as the coverage does.
  */
 export function createReversalDetector() {

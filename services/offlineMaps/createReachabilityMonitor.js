@@ -5,13 +5,13 @@ const PROBE_INTERVAL_MS = 10000;
 const PROBE_TIMEOUT_MS = 4000;
 // At the edge of the signal, one answer must not switch the map back and forth.
 const RECOVERY_PROBE_COUNT = 2;
-// The tile of the whole world, which says nothing about the user's position.
+// The tile of the whole world, which does not reveal the user's position.
 const PROBE_TILE = {zoom: 0, x: 0, y: 0};
 const HTTP_SERVER_ERROR = 500;
 
 /**
  * The system reports a connection with one bar of signal that carries no data.
- * While someone holds the monitor and the app is visible and online, it finds
+ * While a caller has acquired the watch and the app is visible and online, it finds
  * out with HEAD requests, and calls `onChange(isReachable)`.
  */
 export function createReachabilityMonitor({adapters, connectivity, onChange}) {

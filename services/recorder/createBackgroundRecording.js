@@ -54,7 +54,7 @@ export function createBackgroundRecording({
     async function applyExpectedState() {
         const subject = await findSubject();
         if (!subject) {
-            // Also after Pause: the process must outlive its unwritten points.
+            // Also after Pause: the process must run until its points are written.
             if (notifiedName !== null && !hasUnwrittenPoints()) {
                 notifiedName = null;
                 await backgroundService.stopService();

@@ -190,7 +190,7 @@ export function createRecorder({
         recorderState.setState({recoveredJobId: null});
 
     /**
-     * Pauses the job that was recording when the process died, with totals up to
+     * Pauses the job that was recording when the process was killed, with totals up to
      * its last committed point. On a full disk the pass writer keeps retrying.
      */
     async function recoverInterruptedJob() {

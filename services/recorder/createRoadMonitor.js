@@ -34,7 +34,7 @@ function* addPoints(detector, passId, points) {
 /**
  * Follows the stored points of each job whose coverage is open, and publishes
  * an offer for its road travel. Only a dismissal is stored: the rest is derived
- * from the points, so it outlasts a pause and a restart.
+ * from the points, so it persists across a pause and a restart.
  */
 export function createRoadMonitor({
     database,

@@ -6,7 +6,7 @@ import {TONES} from './tones';
 const isGpsDropReason = dropReason => dropReason && dropReason !== 'slow';
 
 /**
- * For each tone, a value that is falsy while there is nothing to announce. The
+ * For each tone, a value that is falsy while the tone's condition is not met. The
  * tone plays when it changes to another truthy value.
  */
 function getConditions({

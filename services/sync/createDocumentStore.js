@@ -89,7 +89,7 @@ function createWriter(connection, changes) {
 
 /**
  * The small documents on this device: plain JSON objects with an `id`. A document's `fieldId`, or
- * else its `jobId`, names its parent. The store knows nothing of the network.
+ * else its `jobId`, names its parent. The store does not use the network.
  */
 export function createDocumentStore({database}) {
     const emitter = createEmitter();

@@ -21,7 +21,7 @@ import {
 } from './documentRules';
 
 const BATCH_SIZE = 100;
-// Another round follows a write that another device overtook.
+// Another round follows a write that conflicted with another device's.
 const MAXIMUM_ROUND_COUNT = 3;
 
 async function mapBatches(states, processBatch) {

@@ -30,7 +30,7 @@ export function createTankMonitor({
 }) {
     const {getState, setState, subscribe} = createObservable({warning: null});
     const queue = createSerialQueue();
-    // The job that is recording or was last, so that a warning outlasts the Pause to refill.
+    // The job that is recording or was last, so that a warning persists across the Pause to refill.
     let jobId = null;
     let job = null;
     let runMeter = null;

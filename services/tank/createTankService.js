@@ -170,7 +170,7 @@ export function createTankService({
             );
         },
 
-        /** Replaces the Load with the id of `load`, or adds one that was forgotten. */
+        /** Replaces the Load with the id of `load`, or adds one that was not logged. */
         async saveLoad(jobId, load) {
             validateAmount(
                 load.amount,

@@ -37,7 +37,7 @@ export const createTankLevel = (progress, {amount, unit, loadId = null}) => ({
 /** What was left at Finish no longer gives the amount used once the level changes. */
 const clearRemainderUsage = usage => (usage?.kind === 'left' ? null : usage);
 
-/** Work before the first reading came from an amount that nobody logged, and the loads say so. */
+/** Work before the first reading came from an unlogged amount, which the loads record. */
 function addUnloggedOpening(job, tank, progress, id) {
     const isUnlogged =
         job.loads.length === 0 && hasAppliedSince(tank, null, progress.totals);

@@ -14,7 +14,7 @@ export function getFieldTotals(field, {areaM2, outsideM2 = 0}) {
     };
 }
 
-// Absorbs the rounding of a field that is covered whole.
+// A tolerance for the rounding of a field that is covered whole.
 const SHARE_TOLERANCE = 0.0005;
 
 /** Rounded down, so that 100 means that nothing is left. */

@@ -10,7 +10,7 @@ import {getFieldTotals} from './fieldTotals';
 // About 2 gal/ac. A liquid at a lower rate is a concentrate, and a tank full of
 // it is never what the operator means.
 const MINIMUM_UNDILUTED_LITERS_PER_M2 = 0.0018;
-// A share of the capacity that absorbs the rounding of unit conversions.
+// The tolerance, as a share of the capacity, for the rounding of unit conversions.
 const ROUNDING_TOLERANCE = 1e-6;
 // The share of the capacity that a short move with the boom on takes.
 const NEGLIGIBLE_SHARE = 0.01;

@@ -231,7 +231,8 @@ async function shareFirstItems({devices, model}) {
 
 /**
  * Runs `stepCount` random actions on three devices of one account. After each, no version that the
- * user has not discarded is lost and nothing has uploaded unasked; at the end, the devices agree.
+ * user has not discarded is lost and nothing has uploaded without a request; at the end,
+ * the devices agree.
  *
  * @param launchDevice `httpAdapter => application`, signed in
  */

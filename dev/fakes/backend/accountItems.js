@@ -51,7 +51,7 @@ const findWriteError = (store, user, stored, write) => {
         }
     } else if (
         baseRevision !== (stored?.revision ?? null) &&
-        // Apps of format version 1 know no tombstones.
+        // Apps of format version 1 do not support tombstones.
         !(baseRevision === null && formatVersion === 1)
     ) {
         return 'deleted';

@@ -99,7 +99,7 @@ const createRefillScenario = (name, options, arrangeSheet) => ({
 const withSprayVolume = sprayVolume => ({
     details: {...SPRAYER_DETAILS, sprayVolume}
 });
-const withoutSprayVolume = (details, implement) => ({
+const omitSprayVolume = (details, implement) => ({
     ...details,
     ...copyImplement(implement),
     sprayVolume: null,
@@ -120,7 +120,7 @@ export default [
         name: 'seed-hopper',
         arrange: page =>
             openRecording(page, {
-                details: withoutSprayVolume(PLANT_DETAILS, PLANTER),
+                details: omitSprayVolume(PLANT_DETAILS, PLANTER),
                 amount: 8e6
             })
     },
@@ -140,7 +140,7 @@ export default [
     },
     createRefillScenario(
         'refill-dry-part-load',
-        {details: withoutSprayVolume(SPREAD_DETAILS, SPREADER), amount: 2},
+        {details: omitSprayVolume(SPREAD_DETAILS, SPREADER), amount: 2},
         page => pressControl(page.getByRole('radio', {name: 'Part load'}))
     ),
     {
@@ -160,7 +160,7 @@ export default [
     createRefillScenario('refill-no-load-logged', {amount: null}),
     createRefillScenario('refill-products-exceed', withSprayVolume(0.2)),
     createRefillScenario('units-do-not-convert', {
-        details: withoutSprayVolume(PLANT_DETAILS, {
+        details: omitSprayVolume(PLANT_DETAILS, {
             ...PLANTER,
             capacity: 100,
             capacityUnit: 'bu'

@@ -6,8 +6,8 @@ import {getDistanceToRings} from './rays';
 import {MIN_STRIP_WIDTH} from './strips';
 
 /**
- * Tests of whether unpainted ground beside `batch` is wide enough for GPS to tell it from drift.
- * Only its part in the field counts, so the rim of a waterway between two passes is judged alone.
+ * Tests of whether unpainted ground beside `batch` is wide enough to be distinguished from GPS drift.
+ * Only its part in the field counts, so the rim of a waterway between two passes is evaluated separately.
  */
 export function createResolutionTests({batch, cellSize, field, changes}) {
     /** A gap is as uncertain as the less accurate of its two sides. */

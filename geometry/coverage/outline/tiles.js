@@ -18,7 +18,7 @@ const HALF_TURN = 180 * DEGREE_SCALE;
 /** Each size divides 180 degrees, so that the antimeridian is a border between tiles. */
 const TILE_SIZES = [40000, 20000, 10000, 5000];
 const MAX_CELLS_PER_TILE_SIDE = 4;
-/** Adjacent cells overlap by this much, so that rounding to degree units opens no crack. */
+/** Adjacent cells overlap by this much, so that rounding to degree units opens no gap. */
 const CELL_MARGIN = toUnits(0.01);
 
 /** The side, in degree units, of the longitude-latitude squares in which an outline is merged. */

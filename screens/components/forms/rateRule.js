@@ -11,7 +11,10 @@ const MINIMUM_RATE = 0.000001;
 // 1,250 and 1.250, but not 80,000 (no one pads decimals so) or 1.125 (the app's own notation).
 const AMBIGUOUS_PATTERN = /^([1-9]\d{0,2})(,(?!000)\d{3}|\.\d\d0)$/;
 
-/** Both marks group thousands in some country that uses hectares, and a wrong guess is 1000x off. */
+/**
+ * Both marks group thousands in some country that uses hectares, and a wrong
+ * interpretation is 1000x off.
+ */
 export function getAmbiguityError(text) {
     const [, integerPart, suffix] = text.trim().match(AMBIGUOUS_PATTERN) ?? [];
     if (!suffix) {

@@ -10,7 +10,7 @@ import {
 // Leaves room for the field's label, also at the largest text size.
 const LABEL_CLEARANCE = 40;
 
-/** Tells the field named by `target` to call `scrollToInput`. */
+/** Signals the field named by `target` to call `scrollToInput`. */
 export const ErrorScrollContext = createContext({target: null});
 
 /** Makes the view in `ref` the one that is scrolled to for an error of the field `name`. */

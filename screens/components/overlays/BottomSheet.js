@@ -75,7 +75,7 @@ const OpenSheet = ({
 
 /**
  * A titled, scrolling sheet. `isFlush` removes the padding, for ListRows, and
- * `footer` stays in view. With `hasChanges`, a stray tap outside does not
+ * `footer` stays in view. With `hasChanges`, an accidental tap outside does not
  * close it. The content is mounted only while it is visible.
  */
 const BottomSheet = ({isVisible, ...sheetProps}) => {

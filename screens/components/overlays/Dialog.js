@@ -64,7 +64,7 @@ const OpenDialog = ({title, message, actions, onClose, children}) => {
 /**
  * A question that needs an answer. `actions` are Button props, the main one
  * first. Android's back button calls `onClose`. A tap outside does nothing,
- * since a moving cab causes stray taps.
+ * since a moving cab causes accidental taps.
  */
 const Dialog = ({isVisible, ...dialogProps}) =>
     isVisible ? (

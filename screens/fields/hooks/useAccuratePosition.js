@@ -18,7 +18,7 @@ const isSamePosition = (first, second) =>
         ? getDistanceM(first, second) < MINIMUM_MOVE_M
         : first === second;
 
-/** The position while it is good enough to tell one field from the next, and otherwise null. */
+/** The position while it is accurate enough to distinguish adjacent fields, and otherwise null. */
 export default function useAccuratePosition() {
     const isFocused = useIsFocused();
     useLocationWatch();

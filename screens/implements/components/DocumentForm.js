@@ -46,7 +46,7 @@ const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
             if (error.code !== 'documentNotFound') {
                 throw error;
             }
-            // An edit wins over another device's deletion.
+            // An edit takes precedence over another device's deletion.
             await commands.createDocument(members);
         }
     }

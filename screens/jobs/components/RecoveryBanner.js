@@ -8,7 +8,7 @@ import useServices from '../../../hooks/useServices';
 import {selectRecoveredJobId} from '../../../reducers/recording_reducer';
 import {Banner, Button} from '../../components';
 
-/** Tells the user about a job that was recording when the app's process died. */
+/** Tells the user about a job that was recording when the app's process was killed. */
 const RecoveryBanner = () => {
     const {t} = useTranslation();
     const navigation = useNavigation();

@@ -19,7 +19,10 @@ const FEEDBACK_LINK = {
 };
 const CREDITS_WIDTH = 304;
 
-/** Mapbox's logo and credits. The links are in a sheet, so that a stray tap keeps the app in front. */
+/**
+ * Mapbox's logo and credits. The links are in a sheet, so that an accidental
+ * tap keeps the app in front.
+ */
 const MapboxAttribution = ({hasImagery, padding}) => {
     const {t} = useTranslation();
     const {links} = useAdapters();

@@ -24,7 +24,7 @@ function buildStripPath({x, top, bottom, size}, drift) {
     return `M${x} ${top}Q${right} ${middle} ${x} ${bottom}Q${left} ${middle} ${x} ${top}`;
 }
 
-/** A sketch of five passes, not to scale. `drift` is how far they wander. */
+/** A sketch of five passes, not to scale. `drift` is their lateral error. */
 const PassSketch = ({label, drift}) => (
     <View style={styles.column}>
         <View aria-hidden style={styles.field}>

@@ -31,7 +31,7 @@ import PortraitOverlay from './PortraitOverlay';
 import SwitchJobDialog from './SwitchJobDialog';
 import Tools from './tools/Tools';
 
-/** The recorder knows first: the stored status lags while a write is pending. */
+/** The recorder's state takes precedence: the stored status lags while a write is pending. */
 function getStatus(job, isRecording) {
     if (isRecording) {
         return 'recording';

@@ -8,7 +8,7 @@ import {
 } from '../../../reducers/recording_view_reducer';
 import {isOverlapUnreliable} from '../../../utils/accuracy';
 
-// The first fixes of a watch are often poor.
+// The first fixes of a watch are often inaccurate.
 const MINIMUM_DURATION_MS = 10000;
 
 /** The alert, raised once for a job, that GPS is too coarse for its width; or null. */

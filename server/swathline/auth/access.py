@@ -41,7 +41,7 @@ class UnauthorizedError(ApiError):
 
 
 class AccountDeletedError(ApiError):
-    """Tells a device that the account's jobs, documents and links no longer exist."""
+    """Reports to a device that the account's jobs, documents and links no longer exist."""
 
     def __init__(self) -> None:
         super().__init__(

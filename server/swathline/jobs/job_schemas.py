@@ -129,7 +129,7 @@ class EnteredWork(ApiModel):
 
 
 class Load(ApiModel):
-    """An amount added to the tank. It is null for an opening that nobody logged."""
+    """An amount added to the tank. It is null for an unlogged opening."""
 
     id: UUID
     kind: Literal["load", "opening", "adjustment"]

@@ -131,7 +131,7 @@ def read_names(
 def read_field_options(
     session: Session, user_id: UUID, fields: list[FarmField]
 ) -> list[FieldOption]:
-    """Fields of one name are told apart by their customer."""
+    """Fields of one name are distinguished by their customer."""
     statement = (
         select(JobListing.field_id, func.array_agg(JobListing.customer_key.distinct()))
         .where(JobListing.user_id == user_id)

@@ -45,7 +45,7 @@ class JobListing(Base):
     operator: Mapped[str]
     operator_key: Mapped[str]
 
-    # One element for each local day of work. Arrays spare every list query a join.
+    # One element for each local day of work. With arrays, no list query needs a join.
     day_dates: Mapped[list[date]] = mapped_column(ARRAY(Date))
     day_areas_m2: Mapped[list[float]] = mapped_column(ARRAY(Double))
     # Each day's share of the applied area, and thus of the product amounts.

@@ -1,4 +1,4 @@
-"""Tells every worker that an account changed, through PostgreSQL's LISTEN and NOTIFY."""
+"""Notifies every worker that an account changed, through PostgreSQL's LISTEN and NOTIFY."""
 
 import asyncio
 import logging

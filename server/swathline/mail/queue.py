@@ -1,4 +1,4 @@
-"""Hands sign-in mail to the Celery worker."""
+"""Enqueues sign-in mail for the Celery worker."""
 
 import logging
 from dataclasses import asdict

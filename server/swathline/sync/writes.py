@@ -99,7 +99,7 @@ def can_create(
     item: StoredItem, tombstone: StoredTombstone | None, base_revision: int | None
 ) -> bool:
     """A deleted item returns only by a write that names its tombstone."""
-    # Apps of format version 1 know no tombstones, and upload a deleted job without a base.
+    # Apps of format version 1 do not support tombstones, and upload a deleted job without a base.
     if base_revision is None and item.format_version == 1:
         return True
     return base_revision == (tombstone.revision if tombstone else None)

@@ -35,7 +35,7 @@ class ResponsePacingMiddleware:
             for start in range(0, len(body), CHUNK_BYTES):
                 chunk = body[start : start + CHUNK_BYTES]
                 await send_within_timeout({**message, "body": chunk, "more_body": True})
-                # `send` need not yield to the event loop, which would then serve nobody else.
+                # `send` need not yield to the event loop, which would then serve no other request.
                 await anyio.lowlevel.checkpoint()
             await send_within_timeout({**message, "body": b""})
 

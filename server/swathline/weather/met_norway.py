@@ -16,7 +16,7 @@ from swathline.weather.forecast import CompassPoint, Forecast, ForecastUnavailab
 
 FORECAST_URL = "https://api.met.no/weatherapi/locationforecast/2.0/compact"
 TIMEOUT_S = 8.0
-# About 1 km: neighboring requests share a cache entry, and the source learns no exact position.
+# About 1 km: neighboring requests share a cache entry, and the source receives no exact position.
 COORDINATE_DECIMALS = 2
 MAXIMUM_CACHE_SIZE = 200
 DEFAULT_CACHE_LIFETIME = timedelta(minutes=30)

@@ -37,7 +37,7 @@ JOB_VIEW_COLUMNS = (
 PRIVATE_MEMBERS = ("customer", "license_number")
 # These identify the customer's farm.
 PRIVATE_FIELD_MEMBERS = ("fsa_farm_number", "fsa_tract_number", "fsa_field_number")
-# As in the app, it absorbs the rounding of a field that is covered whole.
+# As in the app, a tolerance for the rounding of a field that is covered whole.
 SHARE_TOLERANCE = 0.0005
 
 

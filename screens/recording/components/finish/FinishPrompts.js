@@ -17,7 +17,7 @@ import FinishDialog from './FinishDialog';
 const MINIMUM_OUTSIDE_SHARE = 0.25;
 const MINIMUM_OUTSIDE_M2 = 400;
 
-/** A road says nothing about the field, and has its own question. */
+/** Road travel does not indicate a wrong field, and has its own prompt. */
 const selectWorkOutsideM2 = (state, jobId) =>
     selectTotal(state, jobId, 'outsideM2') -
     (selectRoadOffer(state, jobId)?.outsideM2 ?? 0);

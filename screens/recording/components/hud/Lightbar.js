@@ -113,8 +113,8 @@ const Figure = ({distance, isOnLine, color, scale}) => {
 };
 
 /**
- * Lights come on toward the active line. It dims when the fix is too poor to
- * steer by, and goes blank when a distance would mislead.
+ * Lights come on toward the active line. It dims when the fix is too inaccurate to
+ * steer by, and goes blank when the distance is invalid.
  */
 const Lightbar = ({guidance, status}) => {
     const {t} = useTranslation();

@@ -1,7 +1,7 @@
 // Listeners are on the document, because live.js replaces the page's content.
 
 // Government imagery is absent outside the United States, and browsers would draw a
-// broken-image icon for each tile. This script is not deferred, so that it sees every error.
+// broken-image icon for each tile. This script is not deferred, so that it receives every error.
 document.addEventListener(
     'error',
     event => {
