@@ -75,20 +75,21 @@ const ATTRIBUTE_NAMES_BY_MEMBER = {
 
 const normalizeKey = key => key.toLowerCase().replace(/[^a-z0-9]/g, '');
 
-function formatValue(value, member, isOwnExport) {
+function formatValue(value, member, keepsSpacing) {
     const text =
         typeof value === 'string' || Number.isFinite(value)
             ? String(value).trim()
             : '';
     const fullText =
-        isOwnExport || member === 'notes' ? text : text.replace(/\s+/g, ' ');
+        keepsSpacing || member === 'notes' ? text : text.replace(/\s+/g, ' ');
     // Cutting can split a surrogate pair, which cleanText then removes.
     return cleanText(fullText.slice(0, FIELD_TEXT_LIMITS[member])).trim();
 }
 
+export const isOwnExport = attributes => attributes.creator === CREATOR;
+
 /** Picks a field's name, customer, FSA numbers and notes from a feature's attributes; null where absent. */
 export function readFieldDetails(attributes) {
-    const isOwnExport = attributes.creator === CREATOR;
     const valueByKey = new Map(
         Object.entries(attributes)
             .filter(([, value]) => value !== null && value !== '')
@@ -99,7 +100,11 @@ export function readFieldDetails(attributes) {
             const texts = keys
                 .filter(key => valueByKey.has(key))
                 .map(key =>
-                    formatValue(valueByKey.get(key), member, isOwnExport)
+                    formatValue(
+                        valueByKey.get(key),
+                        member,
+                        isOwnExport(attributes)
+                    )
                 );
             return [member, texts.find(Boolean) ?? null];
         })

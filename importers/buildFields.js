@@ -6,7 +6,7 @@ import {
 import {repairBoundary} from '../geometry/boundary/repairBoundary';
 import {getBounds, getDistanceM} from '../geometry/measure';
 import {LIMITS} from '../utils/limits';
-import {readFieldDetails} from './attributes';
+import {isOwnExport, readFieldDetails} from './attributes';
 import {createImportError} from './importError';
 import {groupRings} from './rings';
 
@@ -158,7 +158,12 @@ export function* buildFields(shapes) {
         const name = details.name ?? getDefaultName(details, shape);
         const boundary = buildBoundary(shape, name);
         if (boundary.length > 0) {
-            fields.push({...details, name, boundary});
+            fields.push({
+                ...details,
+                name,
+                boundary,
+                ...(isOwnExport(shape.attributes) && {isOwnExport: true})
+            });
         }
         yield index / shapes.length;
     }

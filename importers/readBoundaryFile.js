@@ -181,7 +181,8 @@ async function readFields(file, onProgress) {
  * file, in file order and in short time slices.
  *
  * @param {{name: string, bytes: Uint8Array}} file
- * @returns {Promise<Array>} `{name, customer, fsaFarmNumber, fsaTractNumber, fsaFieldNumber, notes, boundary}`
+ * @returns {Promise<Array>} `{name, customer, fsaFarmNumber, fsaTractNumber, fsaFieldNumber, notes, boundary}`,
+ *     and `isOwnExport` for a field that this app wrote
  * @throws {ApplicationError} with a code and `details` for the user's message
  */
 export async function readBoundaryFile(file, {onProgress} = {}) {

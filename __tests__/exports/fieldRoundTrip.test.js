@@ -42,6 +42,10 @@ const FIELD_VALUES = [
     },
     {name: 'true', rectangle: {y: 2000}},
     {name: 'true', customer: 'null', rectangle: {y: 2200}},
+    // One piece of ground, kept as three fields.
+    {name: 'Shared', customer: 'Owner', rectangle: {y: 3000}},
+    {name: 'Shared', customer: 'Tenant', rectangle: {y: 3000}},
+    {name: 'Double crop', customer: 'Owner', rectangle: {y: 3000}},
     {
         name: 'Across the 180th meridian',
         rectangle: {origin: {lat: -16.8, lon: 179.998}}

@@ -7,7 +7,8 @@ import {describeBoundary} from '../fields/fieldDocument';
 /**
  * @typedef {object} ImportItem a field of the file, with its texts and geometry
  * @property {string} id unique within the file
- * @property {string} boundaryId equal for equal boundaries, on every device
+ * @property {string} boundaryId equal for equal boundaries, on every device; a further field with
+ *     that boundary in one of this app's exports has an id of its own
  * @property {'new'|'changed'|'known'|'repeated'} status 'changed' and 'known': it is a saved
  *     field, with another or the same boundary; 'repeated': it came earlier in the file
  * @property {object} [match] `{id, name, areaM2, isEdited}` of that saved or earlier field
@@ -77,6 +78,12 @@ const listOverlaps = (item, summaries) =>
                     : MINIMUM_OVERLAP_RATIO)
         );
 
+const getLabel = ({name, customer}) => JSON.stringify([name, customer]);
+
+/** Other programs repeat a boundary for each crop or season. This app writes each saved field once. */
+const isSeparateField = (item, earlierItem) =>
+    item.isOwnExport && getLabel(item) !== getLabel(earlierItem);
+
 /** Steps that return an item for each field of the file, with `earlierItem` if it repeats one. */
 function* buildItems(fileFields) {
     const items = [];
@@ -90,11 +97,15 @@ function* buildItems(fileFields) {
         };
         item.boundaryId = getBoundaryId(item);
         const sameNameItem = itemByName.get(item.name);
-        const earlierItem =
+        let earlierItem =
             itemByBoundaryId.get(item.boundaryId) ??
             (sameNameItem && isSameBoundary(item, sameNameItem)
                 ? sameNameItem
                 : null);
+        if (earlierItem && isSeparateField(item, earlierItem)) {
+            item.boundaryId = createNameUuid(getLabel(item), item.boundaryId);
+            earlierItem = itemByBoundaryId.get(item.boundaryId) ?? null;
+        }
         if (!earlierItem) {
             itemByBoundaryId.set(item.boundaryId, item);
             itemByName.set(item.name, item);
