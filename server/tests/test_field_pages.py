@@ -34,6 +34,14 @@ def test_list_has_each_field_with_its_latest_reentry_time(browser, owner):
     assert expected_text in read_text(browser, "/fields")
 
 
+def test_farm_map_has_restricted_ground_without_a_field(browser, owner):
+    upload = generate_spray(field=None)
+    owner.write_field(HOME)
+    owner.upload_jobs(upload)
+    link = f'class="feature-restricted" href="/backups/{upload["job"]["id"]}"'
+    assert link in browser.get("/fields").text
+
+
 def test_list_marks_a_field_that_is_not_backed_up(browser, owner):
     owner.upload_jobs(generate_job("Burndown", field=HOME))
     assert "Home 80 Not backed up" in read_text(browser, "/fields")

@@ -1,12 +1,12 @@
 """The values that the farm map template draws."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Literal
-from uuid import UUID
 
 from swathline.listings.catalog import FarmField
 from swathline.listings.fields import JobShape
+from swathline.listings.restrictions import Restriction
 from swathline.maps.shapes import MapShape, fit_shapes, project_shape_center
 from swathline.maps.tiles import Tile, list_tiles
 from swathline.maps.viewport import Viewport
@@ -70,9 +70,9 @@ class FarmMap:
 
 
 def list_map_features(
-    fields: Iterable[FarmField], jobs: Iterable[JobShape], restricted_ids: Collection[UUID | None]
+    fields: Iterable[FarmField], jobs: Iterable[JobShape], restrictions: Iterable[Restriction]
 ) -> list[MapFeature]:
-    """`restricted_ids` holds the ids of the fields and jobs under restricted entry."""
+    restricted_ids = {item.job.field_id or item.job.id for item in restrictions}
     return [
         MapFeature(
             job.name,

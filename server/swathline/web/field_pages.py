@@ -11,7 +11,7 @@ from swathline.context import AppContext
 from swathline.database import begin_snapshot
 from swathline.errors import ApiError
 from swathline.listings.catalog import FarmField, build_sort_key, get_catalog
-from swathline.listings.fields import find_field_content, read_activity_by_field
+from swathline.listings.fields import JobShape, find_field_content, read_activity_by_field
 from swathline.listings.restrictions import (
     index_by_field,
     list_restrictions,
@@ -44,7 +44,12 @@ def show_field_list(
         if field.status != "deleted" or field.id in restrictions_by_field
     ]
     fields = filter_fields(all_fields, search)
-    features = list_map_features(fields, [], restrictions_by_field)
+    restricted_jobs = [
+        JobShape(item.job.id, item.job.name, item.shape)
+        for item in restrictions
+        if item.shape and item.job.field_id is None and not search
+    ]
+    features = list_map_features(fields, restricted_jobs, restrictions)
     values = {
         "units": read_owner_units(context, owner),
         "search": search,
@@ -96,8 +101,8 @@ def show_field(
     with begin_snapshot(context.database) as session:
         table = read_job_table(session, owner.id, selection, units)
         content = find_field_content(session, owner.id, field_id)
-        restrictions_by_field = index_by_field(list_restrictions(session, owner.id, now))
-    features = list_map_features([field], [], restrictions_by_field)
+        restrictions = list_restrictions(session, owner.id, now)
+    features = list_map_features([field], [], restrictions)
     values = {
         "units": units,
         "catalog": catalog,
@@ -105,7 +110,7 @@ def show_field(
         "content": content,
         "selection": paging,
         "table": table,
-        "restriction": restrictions_by_field.get(field_id),
+        "restriction": index_by_field(restrictions).get(field_id),
         "now": now,
         "map": build_farm_map(features, context.settings.tile_url),
     }

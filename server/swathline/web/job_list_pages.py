@@ -13,7 +13,7 @@ from swathline.listings.fields import (
     MAXIMUM_UNASSIGNED_JOB_COUNT,
     list_unassigned_shapes,
 )
-from swathline.listings.restrictions import index_by_field, list_restrictions
+from swathline.listings.restrictions import list_restrictions
 from swathline.listings.selection import JobSelection
 from swathline.web.downloads.job_csv import stream_csv
 from swathline.web.downloads.job_geojson import stream_geojson
@@ -42,7 +42,7 @@ def show_job_list(
     features = list_map_features(
         (field for field in catalog.fields_by_id.values() if field.id in field_ids),
         jobs,
-        {*index_by_field(restrictions), *(item.job.id for item in restrictions)},
+        restrictions,
     )
     values = {
         "units": units,

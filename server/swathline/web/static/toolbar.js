@@ -7,8 +7,13 @@ function closeMenus(exceptMenu) {
 }
 
 document.addEventListener('change', event => {
+    const {form, name, value} = event.target;
     if (event.target.matches('[data-toolbar] select')) {
-        event.target.form.requestSubmit();
+        // The chosen field is that of the previous customer.
+        if (name === 'customer' && value) {
+            form.elements.field.value = '';
+        }
+        form.requestSubmit();
     }
 });
 
