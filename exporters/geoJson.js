@@ -10,7 +10,7 @@ const REPEATED_NUMBER_PATTERN =
 // The totals of which each coverage polygon has its own share.
 const SHARED_NUMBER_PATTERN =
     /^(area_(m2|ac|ha)|(calculated|used)_total(_\d+)?)$/;
-const SHARE_DECIMAL_COUNT = 3;
+const SHARE_DECIMAL_COUNT = 4;
 
 /** Yields a JSON array whose content for each item comes from `streamItem`. */
 function* streamArray(items, streamItem) {

@@ -19,6 +19,7 @@ import {listSumUnits} from '../utils/record/productTotals';
 import {calculateReentryAt} from '../utils/record/summarizeJob';
 import {formatUtcOffset, getLocalTime} from '../utils/time';
 import {UNIT_SYSTEMS} from '../utils/units';
+import {convertArea} from './areaProperties';
 import {BYTE_ORDER_MARK, buildCsvLine} from './csv';
 import {roundNumber} from './roundNumber';
 
@@ -78,7 +79,7 @@ function createColumns(units) {
     const toAreaCell = (job, areaM2) =>
         job.hasCoverageFailed
             ? t('Not calculated')
-            : roundNumber(area.fromBase(areaM2));
+            : convertArea(areaM2, units);
     const unit = area.symbol;
     return [
         [t('Job'), ({job}) => job.name],
@@ -129,9 +130,7 @@ function createColumns(units) {
         [
             t('Field area ({{unit}})', {unit}),
             onFirstRow(({job, isLastOfField}) =>
-                isLastOfField
-                    ? roundNumber(area.fromBase(job.field.areaM2))
-                    : null
+                isLastOfField ? convertArea(job.field.areaM2, units) : null
             )
         ],
         [

@@ -10,6 +10,9 @@ export const foldText = text =>
         .replace(APOSTROPHES, '')
         .toLowerCase();
 
+/** Equal for names that differ only in case, accents, apostrophes or spacing. `name` may be absent. */
+export const getNameKey = name => foldText(name ?? '').replace(/\s/g, '');
+
 /** The folded words of `search`, which may be absent. */
 export const splitSearchTerms = search =>
     foldText(search ?? '').match(/\S+/g) ?? [];

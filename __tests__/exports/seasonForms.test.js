@@ -1,3 +1,4 @@
+import {getCustomerKey} from '../../utils/record/reportFilters';
 import {createTestApplication} from '../support/createTestApplication';
 import {
     parseCsv,
@@ -100,6 +101,48 @@ describe('the spreadsheet', () => {
         );
     });
 
+    test('a customer matches without accents and with either apostrophe', async () => {
+        const {services, exportRows} = await setUpSeason();
+        const job = await enterJob(services, {customer: 'Peña’s Farm'});
+        await enterJob(services, {customer: "PENA'S FARM"});
+
+        const rows = await exportRows({customerKey: getCustomerKey(job)});
+
+        expect(sumColumn(rows, 'Covered (ha)')).toBe(2);
+    });
+
+    test('a customer and a product each have one spelling', async () => {
+        const {exportRows} = await setUpSeason();
+
+        const rows = await exportRows({customerKey: 'pinefarms'});
+
+        expect([
+            new Set(rows.map(row => row.Customer)),
+            rows.filter(row => row.Product === 'Herbicide A').length
+        ]).toEqual([new Set(['Pine Farms', 'Pine Farms\n1 Main St']), 2]);
+    });
+
+    test('rounding does not accumulate over small jobs', async () => {
+        const {services, exportRows, enteredJob} = await setUpSeason();
+        const enteredWork = {...enteredJob.enteredWork, areaM2: 149};
+        for (let index = 0; index < 4; index += 1) {
+            await enterJob(services, {customer: 'Lawns', enteredWork});
+        }
+
+        const rows = await exportRows({customerKey: 'lawns'});
+
+        expect(sumColumn(rows, 'Covered (ha)')).toBeCloseTo(0.0596, 4);
+    });
+
+    test('a renamed field has its present name in every row', async () => {
+        const {services, exportRows, field} = await setUpSeason();
+        await services.fields.updateField(field.id, {name: 'Hill'});
+
+        const rows = await exportRows({fieldId: field.id});
+
+        expect(new Set(rows.map(row => row.Field))).toEqual(new Set(['Hill']));
+    });
+
     test('each row of a field has its size and location', async () => {
         const {exportRows, field} = await setUpSeason();
 
@@ -158,6 +201,7 @@ describe('the shapefile', () => {
         expect(coverage[0].properties).toMatchObject({
             area_ha: expect.closeTo(0.4),
             total_1: expect.closeTo(1),
+            t_unit_1: 'L',
             whole_job: 'no'
         });
     });
@@ -195,6 +239,20 @@ describe('the customer report', () => {
         ]);
     });
 
+    test('the summary links a renamed field to the name in its records', async () => {
+        const {services, exportBytes, field} = await setUpSeason();
+        await services.fields.updateField(field.id, {name: 'Hill'});
+
+        const [summary, record] = readPdfPages(
+            await exportBytes({format: 'pdf', fieldId: field.id})
+        );
+
+        expect([summary, record]).toEqual([
+            expect.stringMatching(/Hill.*Earlier name: Home 80/),
+            expect.not.stringContaining('Hill')
+        ]);
+    });
+
     test('cancelling shares nothing', async () => {
         const {exportReport, adapters} = await setUpSeason();
         const controller = new AbortController();
@@ -206,6 +264,31 @@ describe('the customer report', () => {
 
         await expect(report).rejects.toMatchObject({code: 'cancelled'});
         expect(adapters.share.sharedFiles).toEqual([]);
+    });
+});
+
+describe('a job whose coverage failed', () => {
+    async function exportFailedJob(format) {
+        const {adapters, exportBytes} = await setUpSeason();
+        await adapters.sqlDriver.execute(
+            `UPDATE jobs SET has_coverage_failed = 1, customer = 'Oak' WHERE name = 'Two days'`
+        );
+        return exportBytes({format, customerKey: 'oak'});
+    }
+
+    test('has no areas in the shapefile', async () => {
+        const {coverage} = await readShapefileLayers(
+            await exportFailedJob('shapefile')
+        );
+
+        const {area_m2, area_ac, overlap_m2} = coverage[0].properties;
+        expect([area_m2, area_ac, overlap_m2]).toEqual([null, null, null]);
+    });
+
+    test('is not calculated in the table of fields', async () => {
+        const [summary] = readPdfPages(await exportFailedJob('pdf'));
+
+        expect(summary).toMatch(/\(no field\)[ –]+1 Not calculated/);
     });
 });
 

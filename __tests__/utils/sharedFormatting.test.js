@@ -9,8 +9,7 @@ import {
     formatWindSpeed
 } from '../../utils/record/formatRecord';
 import {formatAmount} from '../../utils/record/formatTank';
-import {getProductKey} from '../../utils/record/productTotals';
-import {foldText} from '../../utils/search';
+import {foldText, getNameKey} from '../../utils/search';
 import {formatDateTime, formatUtcOffset} from '../../utils/time';
 import VECTORS from '../fixtures/formatting.json';
 
@@ -31,7 +30,7 @@ const FORMATTERS = {
     dateTime: formatDateTime,
     utcOffset: formatUtcOffset,
     foldedText: foldText,
-    nameKey: getProductKey
+    nameKey: getNameKey
 };
 
 // A vector holds the arguments, and then the expected result.

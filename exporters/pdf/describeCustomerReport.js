@@ -9,12 +9,9 @@ import {
     formatTotal,
     joinTexts
 } from '../../utils/record/formatRecord';
-import {
-    getProductKey,
-    sumProductAmounts
-} from '../../utils/record/productTotals';
+import {sumProductAmounts} from '../../utils/record/productTotals';
 import {getCustomerKey} from '../../utils/record/reportFilters';
-import {compareNames} from '../../utils/search';
+import {compareNames, getNameKey} from '../../utils/search';
 import {formatDate} from '../../utils/time';
 import {createField, formatCoordinates, NO_VALUE} from './describeRecord';
 
@@ -33,6 +30,11 @@ const sumCoveredM2 = seasonJobs =>
 const sumAppliedM2 = seasonJobs =>
     sumValues(seasonJobs, ({period}) => getAppliedAreaM2(period));
 
+const formatCovered = (seasonJobs, units) =>
+    seasonJobs.every(({job}) => job.hasCoverageFailed)
+        ? t('Not calculated')
+        : formatArea(sumCoveredM2(seasonJobs), units);
+
 function formatDates(firstDate, lastDate) {
     const [from, to] = [firstDate, lastDate].map(date => formatDate(date, 0));
     return from === to ? from : t('{{from}} to {{to}}', {from, to});
@@ -44,7 +46,7 @@ function groupByField(seasonJobs) {
     for (const seasonJob of seasonJobs) {
         const {job} = seasonJob;
         const key =
-            job.fieldId ?? `${getCustomerKey(job)}\n${getProductKey(job.name)}`;
+            job.fieldId ?? `${getCustomerKey(job)}\n${getNameKey(job.name)}`;
         jobsByKey.set(key, [...(jobsByKey.get(key) ?? []), seasonJob]);
     }
     return [...jobsByKey.values()]
@@ -69,6 +71,17 @@ function formatFsaCell({fsaFarmNumber, fsaTractNumber, fsaFieldNumber}) {
         : NO_VALUE;
 }
 
+/** The other names that a renamed field has in its records. */
+function describeEarlierNames(fieldJobs, name) {
+    const names = joinTexts(
+        listDistinct(fieldJobs.map(({job}) => job.field?.recordedName)).filter(
+            recordedName => recordedName !== name
+        ),
+        ', '
+    );
+    return names && t('Earlier name: {{names}}', {names});
+}
+
 function describeFields(groups, {units, hasSeveralCustomers}) {
     const seasonJobs = groups.flatMap(group => group.fieldJobs);
     const fieldM2 = sumValues(groups, ({field}) => field?.areaM2 ?? 0);
@@ -86,6 +99,7 @@ function describeFields(groups, {units, hasSeveralCustomers}) {
             joinTexts(
                 [
                     field ? name : t('{{name}} (no field)', {name}),
+                    describeEarlierNames(fieldJobs, name),
                     hasSeveralCustomers && getCustomerName(job)
                 ],
                 '\n'
@@ -93,8 +107,8 @@ function describeFields(groups, {units, hasSeveralCustomers}) {
             formatFsaCell(field ?? {}),
             center ? formatCoordinates(center) : NO_VALUE,
             field ? formatArea(field.areaM2, units) : NO_VALUE,
-            String(fieldJobs.length),
-            formatArea(sumCoveredM2(fieldJobs), units)
+            formatNumber(fieldJobs.length),
+            formatCovered(fieldJobs, units)
         ]),
         totalRow: [
             t('Total'),
@@ -102,7 +116,7 @@ function describeFields(groups, {units, hasSeveralCustomers}) {
             '',
             fieldM2 > 0 ? formatArea(fieldM2, units) : NO_VALUE,
             formatNumber(seasonJobs.length),
-            formatArea(sumCoveredM2(seasonJobs), units)
+            formatCovered(seasonJobs, units)
         ]
     };
 }
@@ -187,9 +201,7 @@ const describeJobs = (seasonJobs, units) => ({
             job.products.map(product => product.name),
             '; '
         ) ?? NO_VALUE,
-        job.hasCoverageFailed
-            ? t('Not calculated')
-            : formatArea(period.areaM2, units),
+        formatCovered([{job, period}], units),
         joinTexts(
             [
                 job.enteredWork ? t('Entered') : t('Measured'),
@@ -262,10 +274,7 @@ export function describeCustomerReport(seasonJobs, {from, to, units, fieldId}) {
                 t('Fields'),
                 formatNumber(groups.filter(group => group.field).length)
             ),
-            createField(
-                t('Area covered'),
-                formatArea(sumCoveredM2(seasonJobs), units)
-            ),
+            createField(t('Area covered'), formatCovered(seasonJobs, units)),
             createField(
                 t('Applied area'),
                 formatArea(sumAppliedM2(seasonJobs), units)

@@ -22,7 +22,8 @@ const listProductColumns = (products, productTotals) =>
             product: product.name,
             rate: product.rate,
             unit: product.rateUnit,
-            total: total && roundNumber(total.amount, 3)
+            total: total && roundNumber(total.amount, 3),
+            t_unit: total?.unit
         }).map(([key, value]) => [`${key}_${index + 1}`, value]);
     });
 

@@ -45,6 +45,22 @@ def test_csv_columns_sum_to_the_totals(browser):
     assert sum_column([row for row in rows if row["Product"] == "Roundup"], "Product total") == 8.5
 
 
+@pytest.mark.parametrize("order", ["asc", "desc"])
+def test_field_area_is_that_of_the_latest_job_in_any_order(browser, owner, order):
+    smaller_field = {**HOME, "areaM2": 50 * SQUARE_METERS_PER_ACRE}
+    owner.upload_jobs(
+        generate_job("Before", field=HOME, start_times=TWO_DAYS[:1]),
+        generate_job("After", field=smaller_field, start_times=TWO_DAYS[1:]),
+    )
+    assert sum_column(read_csv(browser, order=order), "Field area, once a field (ac)") == 50
+
+
+def test_customer_matches_without_accents_and_with_either_apostrophe(browser, owner):
+    names = ["Peña\u2019s Farm", "PENA'S FARM", "Pine Farm"]
+    owner.upload_jobs(*(generate_job("A", 10, customer=name) for name in names))
+    assert sum_column(read_csv(browser, customer=names[0]), "Covered (ac)") == 20
+
+
 @pytest.mark.usefixtures("season")
 @pytest.mark.parametrize("heading", ["Covered (ac)", "Product total"])
 def test_csv_files_of_adjacent_dates_add_up(browser, heading):

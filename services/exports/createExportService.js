@@ -176,6 +176,7 @@ export function createExportService({
     const exportSeasonReport = createSeasonExporter({
         jobs,
         coverage,
+        fields,
         adapters,
         shareBlocks
     });

@@ -11,6 +11,7 @@ import {ApplicationError} from '../../utils/ApplicationError';
 import {getCustomerName} from '../../utils/getCustomerName';
 import {joinTexts} from '../../utils/record/formatRecord';
 import {matchesFilter} from '../../utils/record/reportFilters';
+import {unifyNames} from '../../utils/record/unifyNames';
 import {createTimeSlicer, scaleProgress} from '../../utils/runSteps';
 import {joinChunks} from './createExportWriter';
 
@@ -44,12 +45,13 @@ function encodeSeasonFeature(
     covered
 ) {
     const measuredSource = job.hasCoverageFailed ? 'failed' : 'measured';
+    const hasOverlap = !job.enteredWork && !job.hasCoverageFailed;
     return encodeCoverageFeature(
         {
             job: {
                 ...job,
-                areaM2: period.areaM2,
-                overlapM2: job.enteredWork ? null : period.overlapM2
+                areaM2: job.hasCoverageFailed ? null : period.areaM2,
+                overlapM2: hasOverlap ? period.overlapM2 : null
             },
             outline: {covered}
         },
@@ -65,7 +67,13 @@ function encodeSeasonFeature(
 }
 
 /** Builds the three forms of the season report. It holds one job's outline at a time. */
-export function createSeasonExporter({jobs, coverage, adapters, shareBlocks}) {
+export function createSeasonExporter({
+    jobs,
+    coverage,
+    fields,
+    adapters,
+    shareBlocks
+}) {
     const {clock, files} = adapters;
 
     async function listSeasonJobs(request, options) {
@@ -75,7 +83,9 @@ export function createSeasonExporter({jobs, coverage, adapters, shareBlocks}) {
             to: dayjs(request.to).add(3, 'day').toISOString()
         });
         const seasonJobs = await mapInSlices(
-            candidateJobs.filter(job => matchesFilter(job, request)),
+            unifyNames(candidateJobs, await fields.listFields()).filter(job =>
+                matchesFilter(job, request)
+            ),
             async job =>
                 selectSeasonJob(
                     {job, passes: await jobs.listPasses(job.id)},
@@ -142,7 +152,8 @@ export function createSeasonExporter({jobs, coverage, adapters, shareBlocks}) {
                     job.hasCoverageFailed
                         ? null
                         : {
-                              job,
+                              // A record is the same alone and in a report.
+                              job: await jobs.getJob(job.id),
                               passes: await jobs.listPasses(job.id),
                               outline: await coverage.getOutline(job.id)
                           }

@@ -17,7 +17,7 @@ import {
 } from '../../database/jobs';
 import {readMeanAccuracyM} from '../../database/points';
 import {getCoverageSettings} from '../../utils/coverageSettings';
-import {foldText, splitSearchTerms} from '../../utils/search';
+import {getNameKey, splitSearchTerms} from '../../utils/search';
 import {formatIsoTime} from '../../utils/time';
 import {createJobTransfer} from './createJobTransfer';
 import {createPassEditor} from './createPassEditor';
@@ -33,7 +33,7 @@ import {subscribeDrafts} from './subscribeDrafts';
 function mergeByName(entries, nameMember, fillableMembers = []) {
     const entryByName = new Map();
     for (const entry of entries) {
-        const name = foldText(entry[nameMember] ?? '').trim();
+        const name = getNameKey(entry[nameMember]);
         const mergedEntry = entryByName.get(name) ?? {...entry};
         for (const member of fillableMembers) {
             mergedEntry[member] ??= entry[member];

@@ -1,5 +1,6 @@
 // Sums of products across jobs. The server follows the same rule, and both are
 // tested with __tests__/fixtures/productTotals.json.
+import {getNameKey} from '../search';
 import {convertAmount, getDimension} from './amountUnits';
 
 // The unit of a sum of different units, by dimension and unit system.
@@ -11,10 +12,6 @@ const SUM_UNITS = {
 /** The volume unit and the mass unit in which sums are given. */
 export const listSumUnits = units =>
     Object.values(SUM_UNITS).map(unitBySystem => unitBySystem[units]);
-
-/** Equal for names that differ only in case or spacing. */
-export const getProductKey = name =>
-    (name ?? '').normalize('NFC').toLowerCase().replace(/\s/g, '');
 
 function sumAmounts(items, units) {
     const [{unit: firstUnit}] = items;
@@ -39,7 +36,7 @@ export function sumProductAmounts(items, units) {
     const itemsByKey = new Map();
     for (const item of items) {
         const dimensionKey = SUM_UNITS[getDimension(item.unit)]?.hectares;
-        const key = `${getProductKey(item.name)}\n${dimensionKey ?? item.unit}`;
+        const key = `${getNameKey(item.name)}\n${dimensionKey ?? item.unit}`;
         if (!itemsByKey.has(key)) {
             itemsByKey.set(key, []);
         }

@@ -1,9 +1,8 @@
 import {getCustomerName} from '../getCustomerName';
-import {compareNames} from '../search';
-import {getProductKey} from './productTotals';
+import {compareNames, getNameKey} from '../search';
 
-/** Equal for customers whose names differ only in case or spacing, whatever their addresses. */
-export const getCustomerKey = job => getProductKey(getCustomerName(job));
+/** Equal for customers of one name, whatever their addresses. */
+export const getCustomerKey = job => getNameKey(getCustomerName(job));
 
 /** A null `customerKey` or `fieldId` matches every job. */
 export const matchesFilter = (job, {customerKey = null, fieldId = null}) =>

@@ -7,11 +7,14 @@ import {
     listFieldChoices,
     matchesFilter
 } from '../../../utils/record/reportFilters';
+import {unifyNames} from '../../../utils/record/unifyNames';
 import {SelectField} from '../../components';
 
 const WORKED_JOBS_QUERY = {
-    read: async ({jobs}) =>
-        (await jobs.listJobs()).filter(job => job.status !== 'draft')
+    read: async ({jobs, fields}) =>
+        unifyNames(await jobs.listJobs(), await fields.listFields()).filter(
+            job => job.status !== 'draft'
+        )
 };
 
 /** Limits a report to a customer or a field. Each choice appears once a job has one. */

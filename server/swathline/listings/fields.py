@@ -50,6 +50,17 @@ def read_activity_by_field(session: Session, user_id: UUID) -> dict[UUID, FieldA
     return {row.field_id: FieldActivity(*row[1:]) for row in session.execute(statement) if row[0]}
 
 
+def read_latest_job_ids(session: Session, user_id: UUID, selection: JobSelection) -> set[UUID]:
+    """Return the latest selected job of each field, which has its latest boundary."""
+    statement = (
+        select(JobListing.id)
+        .where(selection.build_condition(user_id), JobListing.field_id.is_not(None))
+        .ext(distinct_on(JobListing.field_id))
+        .order_by(JobListing.field_id, JobListing.ended_at.desc(), JobListing.id)
+    )
+    return set(session.scalars(statement))
+
+
 def list_unassigned_shapes(
     session: Session, user_id: UUID, selection: JobSelection
 ) -> list[JobShape]:

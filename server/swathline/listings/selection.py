@@ -12,7 +12,7 @@ from swathline.listings.text import build_name_key, split_search_terms
 from swathline.schemas import NO_NUL_PATTERN
 
 MAXIMUM_SEARCH_LENGTH = 200
-# Above any name's length, since lowering the case can lengthen it.
+# Above any name's length, since folding can lengthen it.
 MAXIMUM_KEY_LENGTH = 1000
 MAXIMUM_PAGE = 1_000_000
 

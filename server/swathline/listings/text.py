@@ -17,8 +17,8 @@ def get_first_line(text: str | None) -> str:
 
 
 def build_name_key(name: str | None) -> str:
-    """Ignore case and all white space, so that "Round up" is "ROUNDUP". No name gives ""."""
-    return "".join(unicodedata.normalize("NFC", name or "").lower().split())
+    """Fold `name` and remove its white space, so that "Round up" is "ROUNDUP". None gives ""."""
+    return "".join(fold_text(name or "").split())
 
 
 def build_customer_key(customer: str | None) -> str:

@@ -5,9 +5,9 @@ import io
 import re
 from collections.abc import Iterable, Iterator
 from datetime import datetime
-from uuid import UUID
 
 from swathline.jobs.job_schemas import Product
+from swathline.listings.fields import read_latest_job_ids
 from swathline.listings.jobs import JobRow, read_job_rows
 from swathline.web.downloads.source import DownloadSource
 from swathline.web.local_times import (
@@ -68,16 +68,14 @@ def stream_csv(source: DownloadSource) -> Iterator[bytes]:
     yield BYTE_ORDER_MARK + encode_lines(
         [{key: text.format(unit) for key, text in HEADINGS.items()}]
     )
-    counted_field_ids: set[UUID | None] = set()
+    with source.context.database.begin() as session:
+        latest_job_ids = read_latest_job_ids(session, source.user_id, source.selection)
     for job_ids in source.batches:
         with source.context.database.begin() as session:
             rows = read_job_rows(session, source.user_id, source.selection, job_ids)
-        lines = []
-        for row in rows:
-            lines += build_lines(source, row, row.job.field_id not in counted_field_ids)
-            if row.job.field_id:
-                counted_field_ids.add(row.job.field_id)
-        yield encode_lines(lines)
+        yield encode_lines(
+            line for row in rows for line in build_lines(source, row, row.job.id in latest_job_ids)
+        )
 
 
 def encode_lines(lines: Iterable[Cells]) -> bytes:
@@ -93,7 +91,7 @@ def escape_formula(cell: str | float | None) -> str | float | None:
     return f"'{cell}" if isinstance(cell, str) and FORMULA_PATTERN.match(cell) else cell
 
 
-def build_lines(source: DownloadSource, row: JobRow, is_first_of_field: bool) -> list[Cells]:
+def build_lines(source: DownloadSource, row: JobRow, is_latest_of_field: bool) -> list[Cells]:
     """The areas are on the job's first line only."""
     job_cells = {**describe_job(source, row), **describe_times(source, row)}
     product_cells = [
@@ -104,7 +102,7 @@ def build_lines(source: DownloadSource, row: JobRow, is_first_of_field: bool) ->
         {**job_cells, **cells, "row_number": number}
         for number, cells in enumerate(product_cells or [{}], start=1)
     ]
-    lines[0] |= describe_areas(source, row, is_first_of_field)
+    lines[0] |= describe_areas(source, row, is_latest_of_field)
     return lines
 
 
@@ -148,13 +146,13 @@ def describe_times(source: DownloadSource, row: JobRow) -> Cells:
     return cells
 
 
-def describe_areas(source: DownloadSource, row: JobRow, is_first_of_field: bool) -> Cells:
+def describe_areas(source: DownloadSource, row: JobRow, is_latest_of_field: bool) -> Cells:
     def convert_area(area_m2: float) -> float:
         return round(source.units.area.convert_from_base(area_m2), DECIMAL_COUNT)
 
     job = row.job
     cells: Cells = {}
-    if job.field and is_first_of_field:
+    if job.field and is_latest_of_field:
         cells["field_area"] = convert_area(job.field.area_m2)
     if row.area_m2 is None:
         return {**cells, "covered": NOT_CALCULATED, "overlap": NOT_CALCULATED}
