@@ -101,7 +101,8 @@ module.exports = {
         'import/default': 'error',
         'import/named': 'error',
         'import/no-cycle': ['error', {ignoreExternal: true}],
-        'import/no-unresolved': ['error', {ignore: ['^[^.]']}],
+        // The bundlers resolve packages, and the preview's `?url` assets.
+        'import/no-unresolved': ['error', {ignore: ['^[^.]', '\\?url$']}],
         'import/no-restricted-paths': [
             'error',
             {

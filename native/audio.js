@@ -1,5 +1,5 @@
 import {AudioContext, AudioManager} from 'react-native-audio-api';
-import {createNotePlayer} from './createNotePlayer';
+import {createNotePlayer} from '../utils/createNotePlayer';
 
 /**
  * On iOS, `playback` sounds with the screen locked or the ringer off, and

@@ -2,7 +2,7 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import fallbackFontUrl from '../../../assets/fonts/NotoSans-Regular.ttf?url';
 import regularFontUrl from '../../../assets/fonts/Poppins-Regular.ttf?url';
 import semiBoldFontUrl from '../../../assets/fonts/Poppins-SemiBold.ttf?url';
-import {createNotePlayer} from '../../../native/createNotePlayer';
+import {createNotePlayer} from '../../../utils/createNotePlayer';
 import {assembleFakeAdapters} from '../../fakes/assembleFakeAdapters';
 import {createFakeFilePicker} from '../../fakes/filePicker';
 import {createFakeFiles} from '../../fakes/files';
