@@ -9,7 +9,7 @@ test('the record of an entered job is marked, and shows nothing of a drive', asy
         field: await createStripField(services)
     });
 
-    const [page] = readPdfPages(
+    const [page] = await readPdfPages(
         await adapters.files.readFile(
             await services.exports.exportJob(enteredJob.id, 'pdf')
         )

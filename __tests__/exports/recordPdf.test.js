@@ -163,7 +163,7 @@ test('a job of one point has a record without coverage', async () => {
     const [pass] = await services.jobs.listPasses(job.id);
     await removeRange(services.jobs, job.id, pass.id, 1);
 
-    expect(readPdfPages(await exportBytes('pdf'))[0]).toContain(
+    expect((await readPdfPages(await exportBytes('pdf')))[0]).toContain(
         'Area covered 0.00 ha'
     );
 });

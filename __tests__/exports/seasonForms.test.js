@@ -211,7 +211,7 @@ describe('the customer report', () => {
     let pages;
 
     beforeAll(async () => {
-        pages = readPdfPages(
+        pages = await readPdfPages(
             await (
                 await setUpSeason()
             ).exportBytes({format: 'pdf', customerKey: 'pinefarms'})
@@ -243,7 +243,7 @@ describe('the customer report', () => {
         const {services, exportBytes, field} = await setUpSeason();
         await services.fields.updateField(field.id, {name: 'Hill'});
 
-        const [summary, record] = readPdfPages(
+        const [summary, record] = await readPdfPages(
             await exportBytes({format: 'pdf', fieldId: field.id})
         );
 
@@ -286,7 +286,7 @@ describe('a job whose coverage failed', () => {
     });
 
     test('is not calculated in the table of fields', async () => {
-        const [summary] = readPdfPages(await exportFailedJob('pdf'));
+        const [summary] = await readPdfPages(await exportFailedJob('pdf'));
 
         expect(summary).toMatch(/\(no field\)[ –]+1 Not calculated/);
     });
