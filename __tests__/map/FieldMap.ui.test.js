@@ -3,11 +3,13 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DEFAULT_ORIGIN, generateStraightDrive} from '../../dev/drives';
 import {getDestination} from '../../geometry/measure';
 import {createFakeMapView} from '../support/FakeMapView';
+import {advanceTimers, installFakeTimers} from '../support/fakeTimers';
 import {saveNearestTiles, SMALL_AREA} from '../support/offlineMaps';
 import {renderRecordingScreen} from '../support/recordingScreen';
 
 const FIXES = generateStraightDrive({lengthM: 80});
 const HIDDEN = {includeHiddenElements: true};
+const READY_TIMEOUT_MS = 3000;
 const FALLBACK_CAPTION = 'Map imagery did not load';
 // Inside a 10 mi area around it, but beyond the first tiles of its download.
 const DISTANT_CENTER = getDestination(DEFAULT_ORIGIN, 13000, 90);
@@ -194,10 +196,12 @@ test.each([
 
 describe('when the native map does not become ready', () => {
     async function renderFallback() {
+        installFakeTimers();
         const app = await renderMap({
             adapters: {MapView: createFakeMapView({isReady: false})}
         });
-        await screen.findByText(FALLBACK_CAPTION, {}, {timeout: 10000});
+        await advanceTimers(READY_TIMEOUT_MS);
+        await screen.findByText(FALLBACK_CAPTION);
         return app;
     }
     const getSvgPaint = () =>

@@ -3,6 +3,7 @@ import MapView from '../../native/map/MapView';
 import UnavailableMapView from '../../native/map/UnavailableMapView';
 import {offlineMapsStateChanged} from '../../reducers/offline_maps_reducer';
 import {palette} from '../../screens/components';
+import {installFakeTimers} from '../support/fakeTimers';
 import {
     emitMapEvent,
     getElementProps,
@@ -139,6 +140,7 @@ test('losing the connection leaves the paint mounted', async () => {
 });
 
 test('without Google Maps, the SVG map takes over', async () => {
+    installFakeTimers();
     await renderRecording({adapters: {MapView: UnavailableMapView}});
 
     expect(

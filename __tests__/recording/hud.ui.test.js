@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {DEFAULT_START_TIME, generateStraightDrive} from '../../dev/drives';
 import {MAX_GAP_MS} from '../../geometry/filter/fix';
+import {advanceTimers, installFakeTimers} from '../support/fakeTimers';
 import {recordJob} from '../support/recordJob';
 import {readFigure, renderRecordingScreen} from '../support/recordingScreen';
 
@@ -108,11 +109,13 @@ test('a banner warns while accuracy is above 10 m', async () => {
 });
 
 test('10 s without a fix shows No GPS and vibrates', async () => {
+    installFakeTimers();
     const app = await startRecording();
     await app.deliverFixes(generateStraightDrive({lengthM: 8}));
 
-    await screen.findByText('No GPS', {}, {timeout: 3 * MAX_GAP_MS});
+    await advanceTimers(MAX_GAP_MS);
 
+    expect(screen.getByText('No GPS')).toBeOnTheScreen();
     expect(
         screen.getByText('Painting stopped until GPS returns')
     ).toBeVisible();
@@ -147,19 +150,29 @@ test('the screen says why fixes are dropped, until they count again', async () =
     expect(screen.queryByText('Not painting')).toBeNull();
 });
 
-test('a lost receiver raises one notice that can be dismissed', async () => {
-    const app = await startRecording();
+describe('a lost receiver', () => {
     const fixes = generateStraightDrive({lengthM: 200}).map((fix, index) => ({
         ...fix,
         accuracyM: index < 5 ? 0.3 : 4
     }));
-    await app.deliverFixes(fixes.slice(0, 20));
-    expect(screen.getByText('GPS accuracy dropped')).toBeVisible();
 
-    await app.tapButton('Dismiss');
-    await app.deliverFixes(fixes.slice(20));
+    test('raises a notice', async () => {
+        const app = await startRecording();
 
-    expect(screen.queryByText('GPS accuracy dropped')).toBeNull();
+        await app.deliverFixes(fixes.slice(0, 20));
+
+        expect(screen.getByText('GPS accuracy dropped')).toBeVisible();
+    });
+
+    test('raises no second notice after Dismiss', async () => {
+        const app = await startRecording();
+        await app.deliverFixes(fixes.slice(0, 20));
+
+        await app.tapButton('Dismiss');
+        await app.deliverFixes(fixes.slice(20));
+
+        expect(screen.queryByText('GPS accuracy dropped')).toBeNull();
+    });
 });
 
 test('one tap on the road offer pauses and removes the stretch', async () => {
@@ -247,14 +260,13 @@ test('dismissing an alert over another screen reveals the next one', async () =>
 });
 
 test('the loss of GPS shows over another screen', async () => {
+    installFakeTimers();
     const app = await startRecording();
     await app.tapButton('Back');
 
+    await advanceTimers(MAX_GAP_MS);
+
     expect(
-        await screen.findByText(
-            'Painting stopped until GPS returns',
-            {},
-            {timeout: 2 * MAX_GAP_MS}
-        )
+        screen.getByText('Painting stopped until GPS returns')
     ).toBeVisible();
 });
