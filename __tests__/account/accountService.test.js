@@ -58,12 +58,21 @@ describe('sign-out', () => {
         expect(await application.adapters.keychain.readSecret()).toBeNull();
     });
 
+    test('without a connection lasts after a relaunch', async () => {
+        const application = await createSignedInDevice();
+        application.adapters.network.setOnline(false);
+        await application.services.account.signOut();
+
+        const relaunched = await relaunchApplication(application);
+
+        expect(getAccount(relaunched).email).toBeNull();
+    });
+
     test('without a connection revokes the token when one returns', async () => {
         const application = await createSignedInDevice();
         application.adapters.network.setOnline(false);
         await application.services.account.signOut();
         const relaunched = await relaunchApplication(application);
-        expect(getAccount(relaunched).email).toBeNull();
 
         relaunched.adapters.network.setOnline(true);
         await waitForCloud(relaunched);
@@ -155,17 +164,26 @@ describe('account deletion', () => {
 describe('a keychain failure', () => {
     beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
 
-    test('at launch is repaired when the app next becomes active', async () => {
+    async function relaunchWithUnreadableKeychain() {
         const application = await createSignedInDevice();
         jest.spyOn(
             application.adapters.keychain,
             'readSecret'
         ).mockImplementationOnce(rejectKeychainCall);
-        const relaunched = await relaunchApplication(application);
+        return relaunchApplication(application);
+    }
+
+    test('at launch is reported', async () => {
+        const relaunched = await relaunchWithUnreadableKeychain();
+
         expect(getAccount(relaunched)).toMatchObject({
             email: null,
             isKeychainUnreadable: true
         });
+    });
+
+    test('at launch is repaired when the app next becomes active', async () => {
+        const relaunched = await relaunchWithUnreadableKeychain();
 
         relaunched.adapters.appState.setActive(false);
         relaunched.adapters.appState.setActive(true);

@@ -82,6 +82,15 @@ describe('while it is on', () => {
         expect(await listCloudJobNames()).toEqual(['No signal']);
     });
 
+    test('an upload that the server rejects is marked as failed', async () => {
+        backend.addFault({type: 'status', status: 500, request: 'PUT'});
+
+        const job = await recordSprayJob(application);
+        await waitForCloud(application);
+
+        expect(await getBackupState(application, job.id)).toBe('failed');
+    });
+
     test('a failed upload is retried at the next launch', async () => {
         const removeFault = backend.addFault({
             type: 'status',
@@ -90,7 +99,6 @@ describe('while it is on', () => {
         });
         const job = await recordSprayJob(application);
         await waitForCloud(application);
-        expect(await getBackupState(application, job.id)).toBe('failed');
         removeFault();
 
         expect(

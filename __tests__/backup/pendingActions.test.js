@@ -62,12 +62,19 @@ describe('deleting a job', () => {
 });
 
 describe('a cloud deletion', () => {
-    test('made offline is pending until the connection returns', async () => {
+    test('made offline is pending', async () => {
         network.setOnline(false);
+
         await deleteJob({shouldDeleteCloudCopy: true});
+
         expect(listPendingActions(application)).toMatchObject([
             {pendingAction: 'deletion', name: job.name}
         ]);
+    });
+
+    test('made offline completes when the connection returns', async () => {
+        network.setOnline(false);
+        await deleteJob({shouldDeleteCloudCopy: true});
 
         await reconnectNetwork();
 

@@ -175,10 +175,16 @@ describe('an interrupted restore', () => {
         await waitForRequest(device, `GET /jobs/${stalledJob.id}`);
     });
 
-    test('keeps the finished jobs, and the next restore gets the rest', async () => {
+    test('keeps the finished jobs', async () => {
         backup.cancelRestore();
         await result;
+
         expect(await listJobNames()).toEqual(['C']);
+    });
+
+    test('is completed by the next restore', async () => {
+        backup.cancelRestore();
+        await result;
 
         await backup.restoreJobs();
 

@@ -66,12 +66,18 @@ describe('with auto backup off', () => {
     });
 });
 
-test('an unfinished job is not uploaded, not even after it is finished', async () => {
+test('the upload of an unfinished job is rejected', async () => {
     const job = await recordSprayJob(application, {status: 'paused'});
 
     await expect(backup.uploadJob(job.id)).rejects.toMatchObject({
         code: 'notFinished'
     });
+});
+
+test('a rejected upload is not sent after the job is finished', async () => {
+    const job = await recordSprayJob(application, {status: 'paused'});
+    await backup.uploadJob(job.id).catch(() => {});
+
     await application.services.recorder.finishJob(job.id);
     await relaunchApplication(application);
 

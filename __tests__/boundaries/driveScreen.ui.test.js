@@ -20,12 +20,22 @@ async function startFieldDrive({services}) {
 const createJob = ({services}) =>
     services.jobs.createJob({name: 'Burndown', widthM: 20});
 
-test('a driven lap shows its area, and becomes a field', async () => {
+async function driveLap() {
     const app = await renderDrive();
     await app.tapButton('Start');
     await app.deliverFixes(LAP);
+    return app;
+}
+
+test('a driven lap shows its area on a display that stays awake', async () => {
+    const app = await driveLap();
+
     expect(screen.getByLabelText(/^19\.7\d acres$/)).toBeVisible();
     expect(app.adapters.keepAwake.isActive).toBe(true);
+});
+
+test('a driven lap becomes a field', async () => {
+    const app = await driveLap();
 
     await app.tapButton('Finish');
     await app.tapButton('Name the field');
@@ -68,14 +78,24 @@ test('a lap without an area cannot be saved', async () => {
     expect(await screen.findByText('There is no area to save')).toBeVisible();
 });
 
-test('the distance to the edge takes a decimal comma, and refuses text', async () => {
+async function submitTextAsDistance() {
     const app = await renderDrive();
     await app.tapButton(/^Edge/);
     const input = await screen.findByLabelText(/^Distance/);
-
     await app.user.paste(input, 'far');
     await app.tapButton('Done');
+    return {app, input};
+}
+
+test('the distance to the edge refuses text', async () => {
+    await submitTextAsDistance();
+
     expect(screen.getByText('Enter a number, such as 12.5')).toBeOnTheScreen();
+});
+
+test('a refused distance can be corrected with a decimal comma', async () => {
+    const {app, input} = await submitTextAsDistance();
+
     await app.user.paste(input, '22,5');
     await app.user.press(screen.getByRole('radio', {name: 'On my left'}));
     await app.tapButton('Done');

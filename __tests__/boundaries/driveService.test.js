@@ -68,7 +68,7 @@ test('a second Start records nothing twice', async () => {
     ).toBeLessThanOrEqual(LAP.length);
 });
 
-test('after process death the drive is paused, and can be completed', async () => {
+test('after process death the drive is paused', async () => {
     const firstServices = await launchFieldDrive('whole');
     await firstServices.deliverFixes(LAP.slice(0, HALF_COUNT));
 
@@ -78,12 +78,20 @@ test('after process death the drive is paused, and can be completed', async () =
         drive: {fieldName: 'Home 80'},
         isRecording: false
     });
+});
+
+test('after process death the drive can be completed', async () => {
+    const firstServices = await launchFieldDrive('whole');
+    await firstServices.deliverFixes(LAP.slice(0, HALF_COUNT));
+    const services = await relaunchTestServices(firstServices);
+
     await services.boundaryDrive.startDrive();
     await services.deliverFixes(LAP.slice(HALF_COUNT));
+
     expectArea((await finishDrive(services)).areaM2, FIELD_M2);
 });
 
-test('a discarded drive does not return at launch, nor in the next drive', async () => {
+test('a discarded drive does not return at launch', async () => {
     const firstServices = await launchDrive();
     await firstServices.deliverFixes(LAP);
     await firstServices.boundaryDrive.discardDrive();
@@ -91,7 +99,16 @@ test('a discarded drive does not return at launch, nor in the next drive', async
     const services = await relaunchTestServices(firstServices);
 
     expect(services.boundaryDrive.getState().drive).toBeNull();
+});
+
+test('the next drive has no point of a discarded drive', async () => {
+    const firstServices = await launchDrive();
+    await firstServices.deliverFixes(LAP);
+    await firstServices.boundaryDrive.discardDrive();
+    const services = await relaunchTestServices(firstServices);
+
     await services.boundaryDrive.startDrive();
+
     expect((await finishDrive(services)).boundary).toEqual([]);
 });
 

@@ -13,14 +13,25 @@ const recordPasses = application =>
         )
     });
 
-test('a job’s coverage becomes a field with its name and customer', async () => {
+async function chooseCreekJob() {
     const app = await renderApp({
         prepare: recordPasses,
         route: {name: 'BoundaryFromJob'}
     });
-
     await app.tapButton('Creek');
+    return app;
+}
+
+test('a skipped pass divides a job’s coverage into parts', async () => {
+    await chooseCreekJob();
+
     expect(await screen.findByText('2 parts · 0 cut-outs')).toBeVisible();
+});
+
+test('a job’s coverage becomes a field with its name and customer', async () => {
+    const app = await chooseCreekJob();
+    await screen.findByText('2 parts · 0 cut-outs');
+
     await app.user.press(screen.getByRole('radio', {name: 'Skipped passes'}));
     await screen.findByText('1 part · 0 cut-outs');
     await app.tapButton('Name the field');

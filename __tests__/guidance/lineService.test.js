@@ -204,15 +204,22 @@ describe('between A and B', () => {
         });
     });
 
+    test('an arc that is too short is rejected', async () => {
+        const fixes = generateDrive(createArc({radiusM: 100, sweptDeg: 120}));
+        const {lineDraft} = await driveFromA('circle', fixes.slice(0, 12));
+
+        await expect(lineDraft.finishDraft()).rejects.toMatchObject({
+            code: 'arcTooShort'
+        });
+    });
+
     test('an arc that is too short can be driven on', async () => {
         const fixes = generateDrive(createArc({radiusM: 100, sweptDeg: 120}));
         const {lineDraft, deliverFixes} = await driveFromA(
             'circle',
             fixes.slice(0, 12)
         );
-        await expect(lineDraft.finishDraft()).rejects.toMatchObject({
-            code: 'arcTooShort'
-        });
+        await lineDraft.finishDraft().catch(() => {});
 
         await deliverFixes(fixes.slice(12));
 

@@ -51,11 +51,17 @@ describe.each(BACKENDS)('%s', (backendName, startBackend) => {
             });
         });
 
-        test('a link can be inspected and then used once', async () => {
+        test('inspecting a link returns its address', async () => {
             const email = createEmail();
             const {token} = await requestMail(email);
 
             expect(await api.inspectLink(token)).toEqual({email});
+        });
+
+        test('an inspected link can be used once', async () => {
+            const {token} = await requestMail(createEmail());
+            await api.inspectLink(token);
+
             await api.verifySignIn({token});
 
             await expectRejection(

@@ -138,7 +138,7 @@ test('an imported job continues within its boundary', async () => {
     expectStrips(await services.jobs.getJob(jobId), 2);
 });
 
-test('a job whose geometry failed keeps its boundary for a later repair', async () => {
+async function importJobWithFailedGeometry() {
     suppressErrorLog();
     const source = await launchTestServices({
         createCoverage: options => ({
@@ -153,9 +153,19 @@ test('a job whose geometry failed keeps its boundary for a later repair', async 
     const job = await jobs.importJobSnapshot(
         await source.jobs.readJobSnapshot(jobId)
     );
+    return {jobs, coverage, job};
+}
+
+test('a job whose geometry failed is imported with the failure', async () => {
+    const {job} = await importJobWithFailedGeometry();
+
     expect(job).toMatchObject({hasCoverageFailed: true, outsideM2: 0});
+});
 
-    await coverage.repairJob(jobId);
+test('a job whose geometry failed keeps its boundary for a later repair', async () => {
+    const {jobs, coverage, job} = await importJobWithFailedGeometry();
 
-    expectStrips(await jobs.getJob(jobId), 1);
+    await coverage.repairJob(job.id);
+
+    expectStrips(await jobs.getJob(job.id), 1);
 });

@@ -56,8 +56,20 @@ describe('the watch', () => {
             location.acquireWatch({runsInBackground});
 
             adapters.appState.setActive(false);
+
             expect(adapters.geolocation.getWatchCount()).toBe(watchCount);
+        }
+    );
+
+    test.each([false, true])(
+        'with runsInBackground %p has one watch when the app is visible again',
+        async runsInBackground => {
+            const {location, adapters} = await launchTestServices();
+            location.acquireWatch({runsInBackground});
+            adapters.appState.setActive(false);
+
             adapters.appState.setActive(true);
+
             expect(adapters.geolocation.getWatchCount()).toBe(1);
         }
     );
@@ -74,11 +86,19 @@ describe('the watch', () => {
         expect(adapters.geolocation.getWatchCount()).toBe(1);
     });
 
+    test('reports that location is switched off', async () => {
+        const {location, permissions} = await launchWatching();
+
+        permissions.setPermission({isLocationEnabled: false});
+        await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+
+        expect(location.getState().signal).toBe('disabled');
+    });
+
     test('restarts when location is switched on again', async () => {
         const {location, geolocation, permissions} = await launchWatching();
         permissions.setPermission({isLocationEnabled: false});
         await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
-        expect(location.getState().signal).toBe('disabled');
 
         permissions.setPermission({isLocationEnabled: true});
         await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);

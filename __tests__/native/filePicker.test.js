@@ -29,27 +29,41 @@ test('a cancel resolves to null', async () => {
     expect(await filePicker.pickFile()).toBeNull();
 });
 
-test('a content URI is read through a copy, whose directory is then deleted', async () => {
-    const file = await pickFile('android', {
-        uri: 'content://drive/1',
-        name: null,
-        size: 0
-    });
+function pickContentUri() {
     keepLocalCopy.mockResolvedValue([
         {status: 'success', localUri: 'file:///my%20cache/a1/picked'}
     ]);
+    return pickFile('android', {uri: 'content://drive/1', name: null, size: 0});
+}
+
+test('a content URI may have no name and no size', async () => {
+    const file = await pickContentUri();
 
     expect(file).toMatchObject({name: '', byteCount: null});
-    expect(await file.open()).toBe(3);
-    expect(await file.readBytes(0, 3)).toEqual(Uint8Array.of(1, 2, 3));
-    await file.close();
+});
 
+test('a content URI is read through a copy', async () => {
+    const file = await pickContentUri();
+
+    const byteCount = await file.open();
+    const bytes = await file.readBytes(0, 3);
+
+    expect(byteCount).toBe(3);
+    expect(bytes).toEqual(Uint8Array.of(1, 2, 3));
     expect(FileSystem.read).toHaveBeenCalledWith(
         '/my cache/a1/picked',
         3,
         0,
         'base64'
     );
+});
+
+test('closing a content URI deletes the directory of its copy', async () => {
+    const file = await pickContentUri();
+    await file.open();
+
+    await file.close();
+
     expect(FileSystem.unlink.mock.calls).toEqual([['/my cache/a1']]);
 });
 

@@ -125,12 +125,22 @@ test('leaving the screen releases GPS', async () => {
     expect(adapters.geolocation.getWatchCount()).toBe(0);
 });
 
-test('a download over 500 MB warns and starts only after a confirmation', async () => {
+async function renderLargeSelection() {
     const app = await renderOfflineMaps();
     app.adapters.files.setDownloadSource(stallRequest);
     await app.selectOption('30 mi');
     await app.selectOption('Best');
+    return app;
+}
+
+test('a selection over 500 MB shows a warning', async () => {
+    await renderLargeSelection();
+
     expect(screen.getByText('Over 500 MB')).toBeOnTheScreen();
+});
+
+test('a download over 500 MB starts only after a confirmation', async () => {
+    const app = await renderLargeSelection();
 
     await app.tapButton('Download');
     expect(getAreas(app)).toEqual([]);
@@ -172,15 +182,24 @@ test('a download goes on behind another screen, and says when it is done', async
     ).toBeOnTheScreen();
 });
 
-test('after process death, Retry completes the download', async () => {
+async function relaunchDuringDownload() {
     const {application, adapters} = await renderStalledDownload();
     await screen.unmount();
     application.dispose();
     adapters.files.setDownloadSource(async () => TILE_RESPONSE);
-    const app = await renderOfflineMaps({adapters});
+    return renderOfflineMaps({adapters});
+}
+
+test('after process death, the area says why its download stopped', async () => {
+    await relaunchDuringDownload();
+
     expect(
         screen.getByText(/The app closed during the download/)
     ).toBeOnTheScreen();
+});
+
+test('after process death, Retry completes the download', async () => {
+    const app = await relaunchDuringDownload();
 
     await app.tapButton('Retry');
     await app.waitForDownload();

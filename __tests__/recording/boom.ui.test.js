@@ -50,7 +50,7 @@ const listSpans = ({MapView}, idPrefix) =>
         })
     );
 
-test('one tap switches off a half, on the map too, and one restores it', async () => {
+test('one tap switches off a half, on the map too', async () => {
     const app = await renderSprayer();
 
     await app.tapButton('Stop left half');
@@ -62,6 +62,12 @@ test('one tap switches off a half, on the map too, and one restores it', async (
             [6, 48]
         ]
     ]);
+});
+
+test('one tap restores the full boom', async () => {
+    const app = await renderSprayer();
+    await app.tapButton('Stop left half');
+    await screen.findByText('6 m');
 
     await app.tapButton('Full boom');
 

@@ -115,11 +115,21 @@ test("a field's first job has no row for a previous one", async () => {
     expect(screen.queryByText('Previous job')).toBeNull();
 });
 
-test('Finish says what is left, and the map shows where', async () => {
+async function openFinishDialog() {
     const app = await renderFieldRecording();
     await app.deliverFixes(FIXES.slice(0, 44));
     await app.tapButton('Finish');
+    return app;
+}
+
+test('Finish says what is left', async () => {
+    await openFinishDialog();
+
     expect(screen.getByText('1.35 ha of the field is left')).toBeOnTheScreen();
+});
+
+test('Show what is left marks the remaining area on the map', async () => {
+    const app = await openFinishDialog();
 
     await app.tapButton('Show what is left');
 

@@ -126,14 +126,24 @@ test('two quick taps on Zoom in zoom twice', async () => {
     expect(app.MapView.getCamera().zoom).toBeCloseTo(zoom + 2);
 });
 
-test('a panned map stays put until Center', async () => {
+async function panAndDrive() {
     const app = await driveEast({}, EAST_DRIVE.slice(0, 5));
-
     await app.MapView.panTo({lat: 42.1, headingDeg: 30});
     await app.deliverFixes(EAST_DRIVE.slice(5));
+    return app;
+}
+
+test('a panned map does not follow the vehicle', async () => {
+    const app = await panAndDrive();
+
     expect(app.MapView.getCamera().lat).toBe(42.1);
+});
+
+test('Center returns a panned map to the vehicle', async () => {
+    const app = await panAndDrive();
 
     await app.tapButton('Center the map');
+
     expect(app.MapView.getCamera()).toMatchObject({
         lat: LAST_FIX.lat,
         headingDeg: expect.closeTo(90)

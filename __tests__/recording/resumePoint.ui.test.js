@@ -68,19 +68,33 @@ test('Resume removes the resume point', async () => {
     expect(screen.queryByText('Resume point')).toBeNull();
 });
 
-test('on Continue, the resume point shows until the vehicle gets there', async () => {
-    const app = await renderRecordingScreen({
-        job: {status: 'finished'},
-        params: {shouldStart: true}
-    });
-    await screen.findByRole('button', {name: 'Pause'});
+describe('on Continue, the resume point', () => {
     const fixes = generateLeg(REFILL_SITE, PAINT_END, 1);
 
-    await app.deliverFixes(fixes.slice(0, 1));
-    expect(screen.getByText('328 ft W')).toBeVisible();
+    async function continueAtRefillSite() {
+        const app = await renderRecordingScreen({
+            job: {status: 'finished'},
+            params: {shouldStart: true}
+        });
+        await screen.findByRole('button', {name: 'Pause'});
+        await app.deliverFixes(fixes.slice(0, 1));
+        return app;
+    }
 
-    await app.deliverFixes(fixes.slice(1));
-    expect(screen.queryByText('Resume point')).toBeNull();
+    test('shows its distance and direction', async () => {
+        await continueAtRefillSite();
+
+        expect(screen.getByText('328 ft W')).toBeVisible();
+    });
+
+    test('disappears when the vehicle gets there', async () => {
+        const app = await continueAtRefillSite();
+        await screen.findByText('328 ft W');
+
+        await app.deliverFixes(fixes.slice(1));
+
+        expect(screen.queryByText('Resume point')).toBeNull();
+    });
 });
 
 test('the resume point survives a restart', async () => {

@@ -97,12 +97,19 @@ describe('with auto backup off', () => {
         expect(await listNames(deviceA)).toEqual([FIELD.name]);
     });
 
-    test('Back up now completes when the signal returns', async () => {
+    test('Back up now is rejected without a signal', async () => {
         await saveField(deviceA);
         await setOnline(deviceA, false);
+
         await expect(deviceA.services.backup.backUpAll()).rejects.toMatchObject(
             {code: 'offline'}
         );
+    });
+
+    test('Back up now completes when the signal returns', async () => {
+        await saveField(deviceA);
+        await setOnline(deviceA, false);
+        await deviceA.services.backup.backUpAll().catch(() => {});
 
         await setOnline(deviceA, true);
 

@@ -74,11 +74,17 @@ describe('a deletion that was pending in release 1.0.0', () => {
         await otherDevice.services.backup.shareJob(job.id);
     });
 
-    test('keeps the cloud copy, which may be newer, and ends its link', async () => {
+    test('keeps the cloud copy, which may be newer', async () => {
         await launchUpdatedDevice();
 
         expect(listCloudJobs(otherDevice)).toHaveLength(1);
+    });
+
+    test('revokes the link of the cloud copy', async () => {
+        await launchUpdatedDevice();
+
         await otherDevice.services.backup.checkCloud();
+
         expect(
             selectBackup(otherDevice.store.getState(), job.id).shareUrl
         ).toBeNull();
