@@ -11,13 +11,15 @@ const STEP_M = 2;
 const MAX_STEP_M = 50;
 /** The direction of travel is that of a chord of this length; two such chords measure a turn. */
 const CHORD_M = 10;
+/** Between these two angles of the chords, GPS noise cannot be told from a bend, and nothing is decided. */
 const MAX_STRAIGHT_ANGLE_DEG = 12;
+const MIN_TURN_ANGLE_DEG = 30;
 /**
  * The sideways offsets of the probes ahead, as shares of their distance. Beside
  * a pass or an edge, also one that bends, the outermost on the open side stays clear.
  */
 const SIDE_PROBE_SPREADS = [-0.4, 0.4, -0.2, 0.2];
-/** Straight travel toward open ground before a warning can follow. */
+/** Travel toward open ground before a warning can follow. */
 const ARMING_DISTANCE_M = 6;
 /** Travel beside the edge, in widths, from which a pass is a lap and no slanted approach. */
 const LAP_LENGTH_WIDTHS = 3;
@@ -56,8 +58,8 @@ export function createApproachDetector({widthM, getGround}) {
         }
     }
 
-    /** `(aheadM, rightM) => position` along the direction of travel, or null unless that is straight. */
-    function findStraightFrame() {
+    /** `{turnDeg, getPosition(aheadM, rightM)}` along the direction of travel, or null until that is known. */
+    function findTravelFrame() {
         const [current] = trail;
         const middle = trail.find(
             entry => current.travelM - entry.travelM >= CHORD_M
@@ -72,22 +74,22 @@ export function createApproachDetector({widthM, getGround}) {
             projectPosition(trail.at(-1)),
             middleVertex
         );
-        if (
-            Math.abs(wrapDegrees(directionDeg - earlierDeg)) >
-            MAX_STRAIGHT_ANGLE_DEG
-        ) {
-            return null;
-        }
         const sine = Math.sin(toRadians(directionDeg));
         const cosine = Math.cos(toRadians(directionDeg));
-        return (aheadM, rightM) =>
-            unprojectPoint({
-                x: aheadM * sine + rightM * cosine,
-                y: aheadM * cosine - rightM * sine
-            });
+        return {
+            turnDeg: Math.abs(wrapDegrees(directionDeg - earlierDeg)),
+            getPosition: (aheadM, rightM) =>
+                unprojectPoint({
+                    x: aheadM * sine + rightM * cosine,
+                    y: aheadM * cosine - rightM * sine
+                })
+        };
     }
 
-    function updateLapTravel(getPosition, stepM) {
+    function updateLapTravel({turnDeg, getPosition}, stepM) {
+        if (turnDeg > MAX_STRAIGHT_ANGLE_DEG) {
+            return;
+        }
         for (const [name, widthCount] of Object.entries(
             LAP_WIDTHS_BY_APPROACH
         )) {
@@ -100,7 +102,8 @@ export function createApproachDetector({widthM, getGround}) {
         }
     }
 
-    function probeAhead(getPosition, {speedMps, centerOffsetM = 0}, stepM) {
+    function probeAhead({turnDeg, getPosition}, implement, stepM) {
+        const {speedMps, centerOffsetM = 0} = implement;
         const aheadM = Math.min(
             Math.max(WARNING_TIME_S * speedMps, MIN_WARNING_DISTANCE_M),
             MAX_WARNING_DISTANCE_M
@@ -111,12 +114,16 @@ export function createApproachDetector({widthM, getGround}) {
         if (ground === 'open') {
             openTravelM += stepM;
             approach = null;
+        } else if (turnDeg >= MIN_TURN_ANGLE_DEG) {
+            openTravelM = 0;
+            approach = null;
         } else if (
             openTravelM < ARMING_DISTANCE_M ||
             lapTravelM[ground] >= LAP_LENGTH_WIDTHS * widthM
         ) {
             openTravelM = 0;
         } else if (
+            turnDeg <= MAX_STRAIGHT_ANGLE_DEG &&
             SIDE_PROBE_SPREADS.every(spread => probeGround(spread) !== 'open')
         ) {
             openTravelM = 0;
@@ -138,10 +145,10 @@ export function createApproachDetector({widthM, getGround}) {
             trail = [];
         }
         extendTrail(implement, trail[0] ? stepM : 0);
-        const getPosition = findStraightFrame();
-        if (getPosition) {
-            updateLapTravel(getPosition, stepM);
-            probeAhead(getPosition, implement, stepM);
+        const frame = findTravelFrame();
+        if (frame) {
+            updateLapTravel(frame, stepM);
+            probeAhead(frame, implement, stepM);
         } else {
             openTravelM = 0;
             approach = null;

@@ -63,6 +63,23 @@ test.each([
     }
 );
 
+test.each([2, 4, 8])(
+    "at %d m/s, a phone's jitter hides no headland",
+    speedMps => {
+        const seeds = [...Array(20).keys()];
+
+        const warningCounts = seeds.map(
+            seed =>
+                listWarnings(
+                    driveNorth(0, {speedMps, seed, noiseM: 1.5, jitterM: 0.4}),
+                    {isCovered: ({y}) => y > 200}
+                ).length
+        );
+
+        expect(warningCounts).toEqual(seeds.map(() => 1));
+    }
+);
+
 test('the edge is announced on a pass through the field', () => {
     const warnings = listWarnings(driveNorth(150), {isInField: isInSquare});
 
