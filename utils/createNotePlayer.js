@@ -36,9 +36,22 @@ function scheduleNote(context, note, startS) {
 export function createNotePlayer(createContext) {
     let context = null;
 
-    async function playNotes(notes) {
+    /** A context whose output device has gone, as after a change of Bluetooth, may never resume. */
+    async function resumeContext() {
         context ??= createContext();
-        await context.resume();
+        try {
+            await context.resume();
+        } catch {
+            const failedContext = context;
+            context = null;
+            await failedContext.close();
+            context = createContext();
+            await context.resume();
+        }
+    }
+
+    async function playNotes(notes) {
+        await resumeContext();
         const startS = context.currentTime;
         const envelopes = [];
         let offsetS = LEAD_IN_S;

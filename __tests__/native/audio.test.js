@@ -33,6 +33,7 @@ beforeEach(() => {
         currentTime: 10,
         resume: jest.fn(async () => {}),
         suspend: jest.fn(async () => {}),
+        close: jest.fn(async () => {}),
         createGain: () => ({
             gain: createParameter(),
             connect() {},
@@ -94,8 +95,18 @@ test('uses one context, and suspends it after each tone', async () => {
     expect(context.suspend).toHaveBeenCalledTimes(2);
 });
 
-test('a tone that cannot start is not left to play with the next', async () => {
+test('a context that does not resume is replaced, and the tone plays', async () => {
     context.resume.mockRejectedValueOnce(new Error('Failed to resume'));
+
+    await playNotes(createAudio());
+
+    expect(context.close).toHaveBeenCalledTimes(1);
+    expect(AudioContext).toHaveBeenCalledTimes(2);
+    expect(oscillators).toHaveLength(2);
+});
+
+test('a tone that cannot start is not left to play with the next', async () => {
+    context.resume.mockRejectedValue(new Error('Failed to resume'));
 
     await expect(createAudio().playNotes(NOTES)).rejects.toThrow();
 

@@ -179,6 +179,18 @@ test('GPS lost while nothing records is silent', async () => {
     expect(await listTones(services)).toEqual([]);
 });
 
+test('the tones that waited behind stalled playback are dropped', async () => {
+    const services = await launchTestServices();
+    const {audio, clock} = services.adapters;
+    jest.spyOn(audio, 'playNotes').mockImplementationOnce(async () =>
+        clock.advanceMonotonicTime(60000)
+    );
+
+    ['gpsLost', 'flagAhead', 'edgeAhead'].forEach(services.sound.playTone);
+
+    expect(await listTones(services)).toEqual([]);
+});
+
 test('a tone that fails does not silence the next', async () => {
     suppressErrorLog();
     const services = await launchTestServices();

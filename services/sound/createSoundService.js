@@ -2,6 +2,9 @@ import {createSerialQueue} from '../../utils/createSerialQueue';
 import {logError} from '../../utils/logError';
 import {TONES} from './tones';
 
+// Playback can stall, as when timers stop. The tones that wait must not follow in a burst.
+const QUEUE_TIMEOUT_MS = 5000;
+
 // Moving slowly is no fault of the GPS.
 const isGpsDropReason = dropReason => dropReason && dropReason !== 'slow';
 
@@ -48,11 +51,17 @@ export function createSoundService({sources, audio, clock, isEnabled}) {
     const playTimeByName = new Map();
     let conditions = getConditions(sources);
 
-    /** Tones play one after the other. Never rejects. */
-    const playTone = name =>
-        queue
-            .enqueue(() => audio.playNotes(TONES[name].notes))
+    /** Tones play one after the other, unless one has waited too long. Never rejects. */
+    function playTone(name) {
+        const deadlineMs = clock.getMonotonicTime() + QUEUE_TIMEOUT_MS;
+        return queue
+            .enqueue(async () => {
+                if (isEnabled() && clock.getMonotonicTime() <= deadlineMs) {
+                    await audio.playNotes(TONES[name].notes);
+                }
+            })
             .catch(error => logError(`Tone ${name} did not play`, error));
+    }
 
     function playThrottledTone(name) {
         const timeMs = clock.getMonotonicTime();
