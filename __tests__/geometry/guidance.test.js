@@ -1,6 +1,7 @@
-import {createCourse} from '../../geometry/guidance/createCourse';
+import {buildCourse} from '../../geometry/guidance/buildCourse';
 import {createGuidance} from '../../geometry/guidance/createGuidance';
 import {toPosition} from '../../geometry/guidance/firstPass';
+import {runStepsSync} from '../../utils/runSteps';
 import {createRectangleRing} from '../support/fields';
 import {getGeodesicDestination} from '../support/geodesic';
 
@@ -16,7 +17,7 @@ function createScenario({
     const b = getGeodesicDestination(A, 300, bearingDeg);
     const line = {kind: 'straight', positions: [A, b].map(toPosition)};
     const guidance = createGuidance({
-        course: createCourse(line, boundary),
+        course: runStepsSync(buildCourse(line, boundary)),
         job: {widthM},
         shiftM
     });

@@ -1,10 +1,11 @@
 import {createUniformGenerator} from '../../dev/drives/random';
 import {
-    createSegmentIndex,
+    buildSegmentIndex,
     getSegmentDistance,
     linkSegments
 } from '../../geometry/guidance/segmentIndex';
 import {getDotProduct} from '../../geometry/polygons/vectors';
+import {runStepsSync} from '../../utils/runSteps';
 import {
     createArc,
     createContour,
@@ -24,7 +25,9 @@ const getDistanceToPath = (points, point) =>
 test('the segment index finds what a full search finds', () => {
     const getUniform = createUniformGenerator(1);
     const points = createContour({amplitudeM: 60, wavelengthM: 150});
-    const findNearestSegment = createSegmentIndex(linkSegments(points));
+    const findNearestSegment = runStepsSync(
+        buildSegmentIndex(linkSegments(points))
+    );
     const queries = samplePoints(200, () => ({
         x: 1400 * getUniform() - 700,
         y: 800 * getUniform() - 100

@@ -127,6 +127,25 @@ function createLapsScenario() {
     };
 }
 
+/** Counterclockwise, so that the pond is on the driver's left. */
+function createPondScenario() {
+    const pondRadiusM = 60;
+    const createRing = radiusM =>
+        createArc({radiusM, sweptDeg: 357}).map(({x, y}) => [x, y]);
+    return {
+        line: {kind: 'boundary', positions: []},
+        boundary: createBoundary(
+            createRing(300).reverse(),
+            createRing(pondRadiusM)
+        ),
+        expectedM2:
+            Math.PI * ((pondRadiusM + 2 * WIDTH_M) ** 2 - pondRadiusM ** 2),
+        passes: [0, 1].map(index =>
+            createLap({x: pondRadiusM + (index + 0.5) * WIDTH_M, y: 0})
+        )
+    };
+}
+
 /** The shares of the ground to cover that are missed and overlapped. */
 function coverField({line, boundary, expectedM2, passes}, createLightbar) {
     const coverage = createCoverage({widthM: WIDTH_M, boundary});
@@ -155,7 +174,8 @@ describe.each([
     ['a straight field', createStraightScenario],
     ['a contour field', createContourScenario],
     ['a pivot', createPivotScenario],
-    ['two boundary laps of an irregular field', createLapsScenario]
+    ['two boundary laps of an irregular field', createLapsScenario],
+    ['two laps round a pond', createPondScenario]
 ])('a driver who sees only the lightbar, in %s,', (_, createScenario) => {
     let shares;
 

@@ -117,6 +117,19 @@ describe('saved lines', () => {
         ).toMatchObject([{id, jobId: null}]);
     });
 
+    test('the line and its shift survive process death', async () => {
+        const services = await launchInField();
+        const {guidanceLines, jobId} = services;
+        const line = await guidanceLines.createLine(jobId, NORTH_LINE);
+        await guidanceLines.setShift(jobId, 2);
+
+        const relaunched = await relaunchTestServices(services);
+
+        expect(
+            await relaunched.guidanceLines.readJobGuidance(jobId)
+        ).toMatchObject({line, shiftM: 2});
+    });
+
     test('a shift is a change of the job', async () => {
         const {guidanceLines, jobs, jobId} = await launchFinished();
         await guidanceLines.createLine(jobId, NORTH_LINE);

@@ -50,9 +50,9 @@ test('prints the totals of the track', () => {
     });
 });
 
-test('--guidance-line adds the median distance on the lightbar', () => {
+test('--guidance-line adds the median distance on the lightbar, and ignores a repeated position', () => {
     const filePath = path.join(directory, 'line.geojson');
-    const coordinates = toPositions([0, 100].map(y => ({x: 21.5, y})));
+    const coordinates = toPositions([0, 100, 100].map(y => ({x: 21.5, y})));
     writeFileSync(filePath, JSON.stringify({type: 'LineString', coordinates}));
 
     const {stdout} = replayRows(ROWS, ['--guidance-line', filePath]);

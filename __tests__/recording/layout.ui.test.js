@@ -1,8 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 
-import {NORTH_LINE} from '../support/guidance';
+import {disableTimeSlices, NORTH_LINE} from '../support/guidance';
 import {renderRecordingScreen, tapTool} from '../support/recordingScreen';
+
+disableTimeSlices();
 
 const setWindowSize = (width, height) =>
     act(() =>

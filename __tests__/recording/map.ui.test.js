@@ -4,6 +4,7 @@ import {generateFieldDrive, generateStraightDrive} from '../../dev/drives';
 import {createFakeAdapters} from '../../dev/fakes/createFakeAdapters';
 import {getBearingDeg, getDistanceM} from '../../geometry/measure';
 import {palette} from '../../screens/components';
+import {disableTimeSlices} from '../support/guidance';
 import {renderRecordingScreen, tapTool} from '../support/recordingScreen';
 
 const EAST_DRIVE = generateStraightDrive({lengthM: 80, headingDeg: 90});
@@ -17,6 +18,8 @@ async function driveEast(options, fixes = EAST_DRIVE) {
     await app.deliverFixes(fixes);
     return app;
 }
+
+disableTimeSlices();
 
 test('the map follows the vehicle, heading up', async () => {
     const {MapView} = await driveEast();

@@ -1,5 +1,5 @@
 import {DEFAULT_ORIGIN} from '../../dev/drives';
-import {createCourse} from '../../geometry/guidance/createCourse';
+import {buildCourse} from '../../geometry/guidance/buildCourse';
 import {createGuidance} from '../../geometry/guidance/createGuidance';
 import {createPlane} from '../../geometry/guidance/references';
 import {runStepsSync} from '../../utils/runSteps';
@@ -58,7 +58,7 @@ export function createTestGuidance(
     {widthM = 10, boundary, shiftM, ...implement} = {}
 ) {
     const guidance = createGuidance({
-        course: createCourse(line, boundary),
+        course: runStepsSync(buildCourse(line, boundary)),
         job: {widthM, implement},
         shiftM
     });
@@ -74,4 +74,13 @@ export function createTestGuidance(
                 piece.map(PLANE.toVertex)
             )
     };
+}
+
+/** Stops the clock of `runSteps` in this file's tests, so that lines are built without a timer, inside `act`. */
+export function disableTimeSlices() {
+    let nowSpy;
+    beforeEach(() => {
+        nowSpy = jest.spyOn(performance, 'now').mockReturnValue(0);
+    });
+    afterEach(() => nowSpy.mockRestore());
 }

@@ -14,13 +14,10 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default
 );
 
-// These set their own state from a timer, which no test can wrap in `act`.
-const TIMER_COMPONENTS = ['BottomTabView', 'GuidanceShapes'];
+// It sets its own state from a timer, which no test can wrap in `act`.
 const logConsoleError = console.error;
 console.error = (message, ...values) => {
-    if (
-        !(TIMER_COMPONENTS.includes(values[0]) && message.includes('act(...)'))
-    ) {
+    if (!(values[0] === 'BottomTabView' && message.includes('act(...)'))) {
         logConsoleError(message, ...values);
     }
 };

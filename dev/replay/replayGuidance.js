@@ -1,7 +1,9 @@
 import {readFile} from 'node:fs/promises';
+import isEqual from 'fast-deep-equal';
 
-import {createCourse} from '../../geometry/guidance/createCourse';
+import {buildCourse} from '../../geometry/guidance/buildCourse';
 import {createGuidance} from '../../geometry/guidance/createGuidance';
+import {runStepsSync} from '../../utils/runSteps';
 
 /** The shape of the LineString in a GeoJSON file: bare, as a Feature, or as the first of a collection. */
 export async function readLineShape(filePath) {
@@ -12,10 +14,12 @@ export async function readLineShape(filePath) {
         if (type !== 'LineString' || !(coordinates?.length >= 2)) {
             throw new Error('expected a LineString with at least 2 positions');
         }
-        return {
-            kind: coordinates.length === 2 ? 'straight' : 'curve',
-            positions: coordinates.map(([lon, lat]) => [lon, lat])
-        };
+        const positions = coordinates
+            .map(([lon, lat]) => [lon, lat])
+            .filter(
+                (position, index, all) => !isEqual(position, all[index - 1])
+            );
+        return {kind: positions.length > 2 ? 'curve' : 'straight', positions};
     } catch (error) {
         throw new Error(`--guidance-line ${filePath}: ${error.message}`, {
             cause: error
@@ -35,7 +39,8 @@ export async function watchLightbar(
     const line = await guidanceLines.createLine(job.id, shape).catch(error => {
         throw new Error(`--guidance-line: ${error.message}`, {cause: error});
     });
-    const course = createCourse(line, await jobs.getJobBoundary(job.id));
+    const boundary = await jobs.getJobBoundary(job.id);
+    const course = runStepsSync(buildCourse(line, boundary));
     const guidance = createGuidance({course, job});
     const distancesM = [];
     location.subscribe(({fix}) => {

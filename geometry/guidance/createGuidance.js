@@ -58,7 +58,7 @@ function getHeadingVector(headingDeg) {
  * The rear offset is left out: an implement follows the machine's track, and
  * its swing in a correction would tell the driver to steer the wrong way.
  *
- * @param {import('./createCourse').Course} options.course
+ * @param {import('./buildCourse').Course} options.course
  */
 export function createGuidance({course, job, shiftM = 0}) {
     const {line, reference} = course;

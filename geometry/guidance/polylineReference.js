@@ -10,7 +10,7 @@ import {
 } from '../polygons/vectors';
 import {clipPath} from './clipPath';
 import {
-    createSegmentIndex,
+    buildSegmentIndex,
     descendSegments,
     getSegmentDistance
 } from './segmentIndex';
@@ -100,6 +100,29 @@ function* buildUntrimmedParallel(segments, offsetM) {
     return vertices;
 }
 
+/** The runs of consecutive segments that come within `reachM` of `center`. */
+function* listNearRuns(paths, center, reachM) {
+    const runs = [];
+    for (const segments of paths) {
+        let wasNear = false;
+        for (let index = 0; index < segments.length; index += 1) {
+            const isNear =
+                getSegmentDistance(segments[index], center) <= reachM;
+            if (isNear && !wasNear) {
+                runs.push([]);
+            }
+            if (isNear) {
+                runs.at(-1).push(segments[index]);
+            }
+            wasNear = isNear;
+            if (index % SEGMENTS_PER_STEP === 0) {
+                yield;
+            }
+        }
+    }
+    return runs;
+}
+
 /** The segments around `segment` that do not turn back on it. */
 function listLegSegments(segment) {
     const listLinked = link => {
@@ -122,11 +145,11 @@ function listLegSegments(segment) {
 }
 
 /**
- * The Reference of `paths`, each a list of linked Segments. A parallel is the
- * set of points at one distance from them, so it has no loop inside a bend.
+ * Steps that return the Reference of `paths`, each a list of linked Segments. A
+ * parallel is the set of points at one distance from them, so a bend has no loop.
  */
-export function createPolylineReference(paths) {
-    const findNearestSegment = createSegmentIndex(paths.flat());
+export function* buildPolylineReference(paths) {
+    const findNearestSegment = yield* buildSegmentIndex(paths.flat());
 
     function locatePoint(point, {previous = null, marginM = 0} = {}) {
         const nearest = locateOnSegment(findNearestSegment(point), point);
@@ -150,13 +173,15 @@ export function createPolylineReference(paths) {
             ? [listLegSegments(location.segment)]
             : paths;
         const findNearerSegment = location?.isRetained
-            ? createSegmentIndex(sourcePaths[0])
+            ? yield* buildSegmentIndex(sourcePaths[0])
             : findNearestSegment;
         const isKept = point =>
             isVisible(point) &&
             !findNearerSegment(point, Math.abs(offsetM) - TOLERANCE_M);
         const pieces = [];
-        for (const segments of sourcePaths) {
+        const reachM = circle.radiusM + Math.abs(offsetM);
+        const runs = yield* listNearRuns(sourcePaths, circle.center, reachM);
+        for (const segments of runs) {
             const vertices = yield* buildUntrimmedParallel(segments, offsetM);
             pieces.push(...(yield* clipPath(vertices, circle, isKept)));
         }

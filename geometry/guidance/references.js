@@ -10,9 +10,10 @@ import {
     subtractVectors
 } from '../polygons/vectors';
 import {createProjection} from '../projection';
-import {simplifyOpenRing} from '../simplify';
+import {simplifyVertices} from '../simplify';
 import {clipPath} from './clipPath';
-import {createPolylineReference} from './polylineReference';
+import {toLatLon} from './firstPass';
+import {buildPolylineReference} from './polylineReference';
 import {linkSegments} from './segmentIndex';
 
 /**
@@ -36,6 +37,7 @@ const EXTENSION_M = 20000;
 const END_CHORD_M = 15;
 const BOUNDARY_TOLERANCE_M = 0.05;
 const CIRCLE_TOLERANCE_M = 0.03;
+const VERTICES_PER_STEP = 1000;
 
 /** The plane around `origin`, for `[lon, lat]` positions. */
 export function createPlane(origin) {
@@ -84,11 +86,11 @@ function extendStart(vertices) {
     return [moveAlong(start, direction, lengthM), ...vertices];
 }
 
-function createPathReference(vertices) {
+function buildPathReference(vertices) {
     const extendedVertices = extendStart(
         extendStart(vertices).reverse()
     ).reverse();
-    return createPolylineReference([linkSegments(extendedVertices)]);
+    return buildPolylineReference([linkSegments(extendedVertices)]);
 }
 
 /** A clockwise circle around the plane's origin. */
@@ -124,32 +126,45 @@ export function projectRing(positions, plane, {isHole}) {
     return isClockwise === isHole ? ring.reverse() : ring;
 }
 
-function createBoundaryReference(boundary, plane) {
-    const rings = boundary.flatMap(polygon =>
-        polygon.map((positions, index) =>
-            simplifyOpenRing(
-                projectRing(positions, plane, {isHole: index > 0}),
-                BOUNDARY_TOLERANCE_M
-            )
-        )
-    );
-    return createPolylineReference(
-        rings
-            .filter(ring => ring.length >= 3)
-            .map(ring => linkSegments(ring, {isClosed: true}))
-    );
+function* simplifyRing(ring) {
+    const closedRing = [...ring, ring[0]];
+    const vertices = [];
+    for (let start = 0; start < ring.length; start += VERTICES_PER_STEP) {
+        const run = closedRing.slice(start, start + VERTICES_PER_STEP + 1);
+        vertices.push(
+            ...simplifyVertices(run, BOUNDARY_TOLERANCE_M).slice(0, -1)
+        );
+        yield;
+    }
+    return vertices;
 }
 
-/** The Reference of a GuidanceLine, with its `plane`. Boundary laps need the `boundary`. */
-export function createReference({kind, positions}, boundary) {
+function* buildBoundaryReference(boundary, plane) {
+    const paths = [];
+    for (const polygon of boundary) {
+        for (const [index, positions] of polygon.entries()) {
+            const ring = projectRing(positions, plane, {isHole: index > 0});
+            yield;
+            const vertices = yield* simplifyRing(ring);
+            if (vertices.length >= 3) {
+                paths.push(linkSegments(vertices, {isClosed: true}));
+            }
+        }
+    }
+    return yield* buildPolylineReference(paths);
+}
+
+/** Steps that return the Reference of a GuidanceLine, with its `plane`. Boundary laps need the `boundary`. */
+export function* buildReference({kind, positions}, boundary) {
     if (kind === 'boundary') {
         const plane = createPlane(getBoundsCenter(boundary));
-        return {...createBoundaryReference(boundary, plane), plane};
+        yield;
+        return {...(yield* buildBoundaryReference(boundary, plane)), plane};
     }
-    const [lon, lat] = positions[0];
-    const plane = createPlane({lat, lon});
+    const plane = createPlane(toLatLon(positions[0]));
     const vertices = positions.map(plane.toVertex);
+    yield;
     return kind === 'circle'
         ? {...createCircleReference(getLength(vertices[1])), plane}
-        : {...createPathReference(vertices), plane};
+        : {...(yield* buildPathReference(vertices)), plane};
 }

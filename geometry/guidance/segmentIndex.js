@@ -1,6 +1,8 @@
 import {clampNumber} from '../../utils/clampNumber';
 import {getDirection, getDistance} from '../polygons/vectors';
 
+const NODES_PER_STEP = 1000;
+
 /**
  * @typedef {object} Segment
  * @property {{x: number, y: number}} start
@@ -45,14 +47,8 @@ export function getSegmentDistance({start, direction, length}, point) {
     return Math.sqrt(across * across + excess * excess);
 }
 
-/** A strip tree: all segments under a node lie within `radius` of its `chord`. */
-function buildTree(segments, startIndex, endIndex) {
-    if (endIndex - startIndex === 1) {
-        return {chord: segments[startIndex], radius: 0, children: null};
-    }
-    const middleIndex = Math.floor((startIndex + endIndex) / 2);
-    const first = buildTree(segments, startIndex, middleIndex);
-    const second = buildTree(segments, middleIndex, endIndex);
+/** A node of a strip tree: all segments under it lie within `radius` of its `chord`. */
+function joinNodes(first, second) {
     const chord = createSegment(first.chord.start, second.chord.end);
     const radius = Math.max(
         first.radius + getSegmentDistance(chord, first.chord.end),
@@ -61,12 +57,28 @@ function buildTree(segments, startIndex, endIndex) {
     return {chord, radius, children: [first, second]};
 }
 
+function* buildTree(segments) {
+    let nodes = segments.map(chord => ({chord, radius: 0, children: null}));
+    while (nodes.length > 1) {
+        const parents = [];
+        for (let index = 0; index < nodes.length; index += 2) {
+            const [first, second] = [nodes[index], nodes[index + 1]];
+            parents.push(second ? joinNodes(first, second) : first);
+            if (index % NODES_PER_STEP === 0) {
+                yield;
+            }
+        }
+        nodes = parents;
+    }
+    return nodes[0];
+}
+
 /**
- * Returns `findNearestSegment(point, maximumDistance = Infinity)`, which gives
- * null when no segment is nearer than that. It takes logarithmic time.
+ * Steps that return `findNearestSegment(point, maximumDistance = Infinity)`, which
+ * gives null when no segment is nearer than that. It takes logarithmic time.
  */
-export function createSegmentIndex(segments) {
-    const root = buildTree(segments, 0, segments.length);
+export function* buildSegmentIndex(segments) {
+    const root = yield* buildTree(segments);
 
     return function findNearestSegment(point, maximumDistance = Infinity) {
         let nearestSegment = null;

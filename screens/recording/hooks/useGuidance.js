@@ -2,12 +2,14 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
 
-import {createCourse} from '../../../geometry/guidance/createCourse';
+import {buildCourse} from '../../../geometry/guidance/buildCourse';
 import {createGuidance} from '../../../geometry/guidance/createGuidance';
 import useAction from '../../../hooks/useAction';
 import useQuery from '../../../hooks/useQuery';
 import useServices from '../../../hooks/useServices';
 import {selectLineDraft} from '../../../reducers/line_draft_reducer';
+import {ApplicationError} from '../../../utils/ApplicationError';
+import {runSteps} from '../../../utils/runSteps';
 import {selectSteering} from '../../driving/selectors';
 
 const JOB_GUIDANCE_QUERY = {
@@ -15,11 +17,17 @@ const JOB_GUIDANCE_QUERY = {
     subscribe: ({guidanceLines}, jobId, listener) =>
         guidanceLines.subscribe(listener)
 };
+const COURSE_QUERY = {
+    read: (services, argument) =>
+        argument && runSteps(buildCourse(argument.line, argument.boundary)),
+    keepsPreviousValue: true
+};
 const NO_GUIDANCE = {lines: [], line: null, shiftM: 0, offeredLine: null};
 
 // Translation keys.
 const ERROR_MESSAGES = {
     weakSignal: 'GPS is too weak for a line. Wait for a better signal.',
+    notOnPass: 'Line up beside your last pass, then tap Shift.',
     baselineTooShort: 'B is too close to A. Drive farther, then tap B again.',
     curveTooNoisy:
         'GPS jumped too much to give a smooth curve. Under Tools, cancel point A and try again in the open.',
@@ -37,13 +45,14 @@ function useCourse(line, boundary) {
     if (shownLine?.id !== line?.id) {
         setShownLine(line);
     }
-    return useMemo(
+    const argument = useMemo(
         () =>
             shownLine && (boundary || shownLine.kind !== 'boundary')
-                ? createCourse(shownLine, boundary)
+                ? {line: shownLine, boundary}
                 : null,
         [shownLine, boundary]
     );
+    return useQuery(COURSE_QUERY, argument).value;
 }
 
 /** The job's guidance, or the `draft` that waits for its B; the saved lines; and their commands. */
@@ -73,9 +82,14 @@ export default function useGuidance({id: jobId, widthM, implement}, boundary) {
 
     async function shiftLine() {
         const steering = selectSteering(store.getState(), guidance);
-        if (steering) {
-            await guidanceLines.setShift(jobId, guidance.getShiftM(steering));
+        // In a turn or far away, the position says nothing about the drift.
+        if (!steering || steering.blankReason) {
+            throw new ApplicationError(
+                'notOnPass',
+                `blankReason is ${steering?.blankReason}`
+            );
         }
+        await guidanceLines.setShift(jobId, guidance.getShiftM(steering));
     }
 
     return {

@@ -14,7 +14,7 @@ const MESSAGES = {
     curveTooLong: 'This curve is too long. Set A again.',
     straight: 'A is set. Drive a straight pass.',
     curve: 'A is set. Drive the curve.',
-    circle: 'Drive a quarter circle or more, then tap B'
+    circle: 'Drive about half the circle, then tap B'
 };
 
 /** Takes the lightbar's position between the taps on A and B. */

@@ -3,7 +3,7 @@ import {createBoundaryIndex} from '../boundary/createBoundaryIndex';
 import {wrapDegrees} from '../ellipsoid';
 import {getBounds, getDistanceM} from '../measure';
 import {toLatLon} from './firstPass';
-import {createReference} from './references';
+import {buildReference} from './references';
 
 // Farther from the line than the diagonal of a square mile, with a margin.
 const FAR_DISTANCE_M = 3000;
@@ -28,12 +28,11 @@ function getDistanceToBoundsM({west, south, east, north}, position) {
 }
 
 /**
- * `boundary` limits the line only if that was set near it, since a job can name the wrong field.
- *
- * @returns {Course}
+ * Steps that return a Course. `boundary` limits the line only if that was set
+ * near it, since a job can name the wrong field.
  */
-export function createCourse(line, boundary = null) {
-    const reference = createReference(line, boundary);
+export function* buildCourse(line, boundary = null) {
+    const reference = yield* buildReference(line, boundary);
     const fieldBounds = boundary && getBounds(boundary);
     const isFarFromField = position =>
         getDistanceToBoundsM(fieldBounds, position) > FIELD_MARGIN_M;
@@ -45,6 +44,7 @@ export function createCourse(line, boundary = null) {
             ));
 
     if (isInItsField) {
+        yield;
         const {containsPosition} = createBoundaryIndex(boundary);
         return {
             line,
