@@ -2,6 +2,7 @@ import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import useAdapters from '../../../hooks/useAdapters';
+import useLayout from '../../../hooks/useLayout';
 import useServices from '../../../hooks/useServices';
 import useUnits from '../../../hooks/useUnits';
 import {formatArea} from '../../../utils/format';
@@ -23,6 +24,7 @@ import RefillChoice from './RefillChoice';
 const RefillSheet = ({job, tank, level, totals, onClose}) => {
     const {t} = useTranslation();
     const units = useUnits();
+    const {isShort} = useLayout();
     const {tank: tankService} = useServices();
     const [loadId] = useState(useAdapters().createId);
     const [editedLevel, setEditedLevel] = useState(null);
@@ -114,7 +116,7 @@ const RefillSheet = ({job, tank, level, totals, onClose}) => {
                 isEditingLevel ? t('In the {{tank}} now', names) : t('Refill')
             }
             hasChanges={isEditingLevel}
-            footer={footer}
+            footer={!isShort && footer}
             onClose={onClose}>
             {isEditingLevel ? (
                 <LevelEditor
@@ -141,6 +143,8 @@ const RefillSheet = ({job, tank, level, totals, onClose}) => {
                     />
                 </>
             )}
+            {/* A fixed footer would offer Loaded while it hides some of the products. */}
+            {isShort && footer}
         </BottomSheet>
     );
 };
