@@ -22,7 +22,7 @@ const MixFormScreen = ({route: {params}}) => {
             id={params?.id}
             template={params?.contents ?? {}}>
             <FormTextField name="name" label={t('Mix name')} />
-            <ProductFields includesFirstRate suggestions={suggestions} />
+            <ProductFields suggestions={suggestions} />
         </DocumentEditor>
     );
 };

@@ -99,10 +99,15 @@ export const listProductFieldNames = ({products}) =>
 
 /** The topmost field with an error, as `{name, isInRecordDetails}`, or null. */
 export function findFirstError(errors, values) {
+    const productFields = [
+        'products.0.name',
+        'products.0.rate',
+        ...listProductFieldNames(values).slice(PRODUCT_FIELDS.length)
+    ];
     const mainFields = [
         ...MAIN_FIELDS,
         // With a mix, all products are in the record details.
-        ...(values.mix ? [] : ['products.0.name', 'products.0.rate']),
+        ...(values.mix ? [] : productFields),
         ...(isSprayVolumeProminent(values) ? ['sprayVolume'] : [])
     ];
     const name = [

@@ -6,13 +6,16 @@ import {Banner, SectionHeading} from '../../components';
 import {isSprayVolumeProminent} from '../jobValues';
 import FieldPlan from './FieldPlan';
 import MixChoice from './MixChoice';
+import ProductList from './ProductList';
 import ProductRateFields from './ProductRateFields';
 import SprayVolumeField from './SprayVolumeField';
 
-/** The job's mix, or else its first product, and how much the field takes. `job` is null for a new one. */
+/** The job's mix, or else its products, and how much the field takes. `job` is null for a new one. */
 const ApplicationFields = ({job, savedMixes, suggestions}) => {
     const {t} = useTranslation();
     const {values} = useFormikContext();
+    const hasProduct =
+        values.products.length > 1 || values.products[0].name.trim() !== '';
     const isWorkDone = values.enteredWork || job?.status === 'finished';
 
     return (
@@ -35,6 +38,9 @@ const ApplicationFields = ({job, savedMixes, suggestions}) => {
                     index={0}
                     suggestions={suggestions}
                 />
+            )}
+            {!values.mix && hasProduct && (
+                <ProductList firstIndex={1} suggestions={suggestions} />
             )}
             {isSprayVolumeProminent(values) && <SprayVolumeField />}
             {!isWorkDone && <FieldPlan />}

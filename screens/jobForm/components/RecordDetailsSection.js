@@ -18,9 +18,11 @@ import {isWeatherDatedByWork} from '../enteredWorkValues';
 import {isSprayVolumeProminent, toValidMixContents} from '../jobValues';
 import {OPERATOR_LINK, setDetails} from '../linkedDetails';
 import ObservationTimeField from '../ObservationTimeField';
-import ProductFields from '../ProductFields';
 import WeatherFields from '../WeatherFields';
 import OperatorField from './OperatorField';
+import ProductCard from './ProductCard';
+import ProductList from './ProductList';
+import SprayVolumeField from './SprayVolumeField';
 
 /** Everything that a job does not need in order to start. `job` is null for a new one. */
 const RecordDetailsSection = ({
@@ -99,11 +101,12 @@ const RecordDetailsSection = ({
                         onChangeText={handleLicenseChange}
                     />
                     <FormTextField multiline name="notes" label={t('Notes')} />
-                    <ProductFields
-                        suggestions={suggestions.products}
-                        includesFirstRate={values.mix !== null}
-                        includesSprayVolume={!isSprayVolumeProminent(values)}
-                    />
+                    {!isSprayVolumeProminent(values) && <SprayVolumeField />}
+                    {values.mix ? (
+                        <ProductList suggestions={suggestions.products} />
+                    ) : (
+                        <ProductCard index={0} />
+                    )}
                     {contents && <SaveMixButton details={contents} />}
                 </>
             )}
