@@ -1,5 +1,5 @@
 import {useField} from 'formik';
-import React, {useRef} from 'react';
+import React, {useCallback, useRef} from 'react';
 
 import TextField from './TextField';
 import {useErrorTarget} from './useErrorScroll';
@@ -13,6 +13,8 @@ const FormTextField = ({
     const [field, meta, {setValue, setTouched}] = useField(name);
     const inputRef = useRef(null);
     useErrorTarget(name, inputRef);
+    const handleChangeText = useCallback(text => setValue(text), [setValue]);
+    const handleBlur = useCallback(() => setTouched(true), [setTouched]);
 
     return (
         <Component
@@ -22,8 +24,8 @@ const FormTextField = ({
             // Product names and numbers are not in the keyboard's dictionary.
             autoCorrect={false}
             returnKeyType={fieldProps.multiline ? undefined : 'done'}
-            onChangeText={text => setValue(text)}
-            onBlur={() => setTouched(true)}
+            onChangeText={handleChangeText}
+            onBlur={handleBlur}
             {...fieldProps}
         />
     );

@@ -57,15 +57,16 @@ const SelectField = ({
                 title={label}
                 isVisible={isSheetVisible}
                 onClose={() => setIsSheetVisible(false)}>
-                {options.map((option, index) => (
-                    <ListRow
-                        key={index}
-                        title={option.label}
-                        description={option.description}
-                        isSelected={option === selectedOption}
-                        onPress={() => handleSelect(option)}
-                    />
-                ))}
+                {isSheetVisible &&
+                    options.map((option, index) => (
+                        <ListRow
+                            key={index}
+                            title={option.label}
+                            description={option.description}
+                            isSelected={option === selectedOption}
+                            onPress={() => handleSelect(option)}
+                        />
+                    ))}
             </BottomSheet>
         </FormField>
     );

@@ -1,4 +1,4 @@
-import React, {useState} from 'react';
+import React, {memo, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import AppText from '../AppText';
@@ -123,4 +123,5 @@ const styles = StyleSheet.create({
     suffix: {marginRight: spacing.lg}
 });
 
-export default TextField;
+// A form renders on each keystroke; its other fields need not.
+export default memo(TextField);
