@@ -14,6 +14,7 @@ import shutoffAnswer from './013_shutoff_answer';
 import jobLoads from './014_job_loads';
 import sections from './015_sections';
 import guidance from './016_guidance';
+import draftUpdates from './017_draft_updates';
 
 // The schema version is the length of this list. Append; never edit an entry
 // that has been released.
@@ -33,5 +34,6 @@ export const MIGRATIONS = [
     shutoffAnswer,
     jobLoads,
     sections,
-    guidance
+    guidance,
+    draftUpdates
 ];

@@ -36,9 +36,10 @@ export async function createSqlDriver({bytes, locateFile} = {}) {
     // sql.js writes into the array that it is given.
     const sqlite = new Database(bytes && Uint8Array.from(bytes));
     let isInTransaction = false;
-    let isDiskFull = false;
+    let hasUncommittedWrites = false;
     let writeCount = 0;
     let writeLimit = Infinity;
+    let diskFullWriteCount = Infinity;
 
     const readValue = sql => sqlite.exec(sql)[0].values[0][0];
     const isProcessKilled = () => writeCount >= writeLimit;
@@ -46,7 +47,9 @@ export async function createSqlDriver({bytes, locateFile} = {}) {
 
     function executeStatement(sql, parameters) {
         const isWrite = WRITE_PATTERN.test(sql);
-        if (isWrite && isDiskFull) {
+        const isCommit = COMMIT_PATTERN.test(sql);
+        const needsSpace = isWrite || (isCommit && hasUncommittedWrites);
+        if (needsSpace && writeCount >= diskFullWriteCount) {
             throw new Error('database or disk is full');
         }
         const rows = readRows(sqlite, sql, parameters);
@@ -55,7 +58,9 @@ export async function createSqlDriver({bytes, locateFile} = {}) {
         } else if (TRANSACTION_END_PATTERN.test(sql)) {
             isInTransaction = false;
         }
-        if (isWrite || COMMIT_PATTERN.test(sql)) {
+        hasUncommittedWrites =
+            isInTransaction && (hasUncommittedWrites || isWrite);
+        if (isWrite || isCommit) {
             writeCount += 1;
         }
         return {
@@ -103,7 +108,12 @@ export async function createSqlDriver({bytes, locateFile} = {}) {
         },
 
         setDiskFull(isFull) {
-            isDiskFull = isFull;
+            diskFullWriteCount = isFull ? 0 : Infinity;
+        },
+
+        /** The disk is full once `count` further writes have succeeded. */
+        fillDiskAfterWrites(count) {
+            diskFullWriteCount = writeCount + count;
         }
     };
 }

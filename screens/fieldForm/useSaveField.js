@@ -35,12 +35,10 @@ export default function useSaveField(field, initialValues) {
                 ([name, text]) => text !== initialValues[name]
             )
         );
+        const {createField} = field.isDriven ? boundaryDrive : fields;
         const savedField = isNewField
-            ? await fields.createField({...values, boundary: field.boundary})
+            ? await createField({...values, boundary: field.boundary})
             : await fields.updateField(field.id, changes);
-        if (field.isDriven) {
-            await boundaryDrive.discardDrive();
-        }
         setSavedFieldId(savedField.id);
     };
     const action = useAction(saveField, {

@@ -1,4 +1,5 @@
 import {
+    deleteBoundaryDrive,
     findBoundaryDrive,
     replaceBoundaryDrive
 } from '../../database/boundaryDrive';
@@ -142,6 +143,13 @@ export function createBoundaryDrive({
         };
     }
 
+    const discardDrive = () =>
+        commandQueue.enqueue(async () => {
+            await stopSession();
+            await lapStore.deleteLap();
+            setState({drive: null, preview: null});
+        });
+
     return {
         getState,
         subscribe,
@@ -165,12 +173,16 @@ export function createBoundaryDrive({
                 }
             }),
 
-        discardDrive: () =>
-            commandQueue.enqueue(async () => {
-                await stopSession();
-                await lapStore.deleteLap();
-                setState({drive: null, preview: null});
-            }),
+        discardDrive,
+
+        /** Saves a new field and deletes the drive in one transaction, so that it cannot be saved twice. */
+        async createField(values) {
+            const field = await fields.createField(values, {
+                inTransaction: deleteBoundaryDrive
+            });
+            await discardDrive();
+            return field;
+        },
 
         waitUntilIdle: lapStore.waitUntilIdle,
 

@@ -44,12 +44,13 @@ export function createFieldService({database, documents, clock, createId}) {
     }
 
     /** Saves all of the fields or none, and resolves to them. */
-    async function createFields(valuesList, {onProgress} = {}) {
+    async function createFields(valuesList, {onProgress, inTransaction} = {}) {
         const fields = await runSteps(buildFields(valuesList), {
             onProgress: scaleProgress(onProgress, 0, GEOMETRY_PROGRESS)
         });
         await collection.saveDocuments(fields, {
-            onProgress: scaleProgress(onProgress, GEOMETRY_PROGRESS, 1)
+            onProgress: scaleProgress(onProgress, GEOMETRY_PROGRESS, 1),
+            inTransaction
         });
         return fields;
     }
@@ -106,7 +107,8 @@ export function createFieldService({database, documents, clock, createId}) {
     }
 
     return {
-        createField: async values => (await createFields([values]))[0],
+        createField: async (values, options) =>
+            (await createFields([values], options))[0],
         createFields,
         updateField,
         /** Also deletes the field's flags and guidance lines. Jobs keep their own copy of it. */

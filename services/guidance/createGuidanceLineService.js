@@ -8,6 +8,7 @@ import {
 import {requireJob, reviseJob} from '../../database/jobs';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {createEmitter} from '../../utils/createEmitter';
+import {createSerialQueue} from '../../utils/createSerialQueue';
 import {LIMITS} from '../../utils/limits';
 import {LINE_KINDS} from '../../utils/lineKinds';
 import {logError} from '../../utils/logError';
@@ -58,6 +59,8 @@ export function createGuidanceLineService({
 }) {
     const collection = documents.getCollection('guidanceLine');
     const emitter = createEmitter();
+    // Each creation must see the line of the one before, to find its shape and its name.
+    const creationQueue = createSerialQueue();
     collection.subscribe(() => emitter.emit());
 
     // Precedes each read, since a restored job can bring a line at any time.
@@ -178,7 +181,8 @@ export function createGuidanceLineService({
     return {
         initializeService: migrateLines,
         listLines,
-        createLine,
+        createLine: (jobId, values, options) =>
+            creationQueue.enqueue(() => createLine(jobId, values, options)),
         renameLine,
         deleteLine: id => collection.deleteDocuments([id]),
         readJobGuidance,

@@ -19,12 +19,12 @@ import {readMeanAccuracyM} from '../../database/points';
 import {getCoverageSettings} from '../../utils/coverageSettings';
 import {getNameKey, splitSearchTerms} from '../../utils/search';
 import {formatIsoTime} from '../../utils/time';
+import {createDraftUpdater} from './createDraftUpdater';
 import {createJobTransfer} from './createJobTransfer';
 import {createPassEditor} from './createPassEditor';
 import {applyEnteredWork, moveWeatherReadings} from './enteredWork';
 import {addSearchText, normalizeDetails, validateDetails} from './jobDetails';
 import {copyField, listJobsInside, moveDocumentsToField} from './jobFields';
-import {subscribeDrafts} from './subscribeDrafts';
 
 /**
  * Merges entries of the same name. The first one takes precedence, and later ones supply
@@ -106,7 +106,7 @@ export function createJobService({
     }
 
     /** `job` and `editedJob` each have a `boundary`. */
-    async function saveEdit(job, editedJob, onProgress) {
+    async function saveEdit(job, editedJob, {inTransaction, onProgress}) {
         const {boundary, fieldId, field} = editedJob;
         async function writeEdit(connection) {
             await reviseJob(connection, job.id, {
@@ -118,6 +118,7 @@ export function createJobService({
                 updatedAt: getTimestamp()
             });
             await writeJobBoundary(connection, job.id, boundary);
+            await inTransaction(connection);
         }
         if (editedJob.enteredWork) {
             // It has no points, so a rebuild would replace its area with 0.
@@ -161,11 +162,14 @@ export function createJobService({
             job.enteredWork
         );
         validateDetails(editedJob);
+        const moveDocuments = writer =>
+            field && moveDocumentsToField(writer, job, field);
         if (!isEqual(editedJob, {...job, ...normalizeDetails(job)})) {
-            await saveEdit(job, editedJob, onProgress);
-        }
-        if (field) {
-            await moveDocumentsToField(documents, job, field);
+            await documents.runTransaction(moveDocuments, inTransaction =>
+                saveEdit(job, editedJob, {inTransaction, onProgress})
+            );
+        } else if (field) {
+            await documents.runTransaction(moveDocuments);
         }
         return requireJob(database, jobId);
     }
@@ -174,7 +178,12 @@ export function createJobService({
     const updateJob = (jobId, changes, options) =>
         jobQueue.enqueue(jobId, () => editJob(jobId, changes, options));
 
-    subscribeDrafts({database, documents, jobQueue, editJob});
+    const draftUpdater = createDraftUpdater({
+        database,
+        documents,
+        jobQueue,
+        editJob
+    });
 
     const deleteJob = (jobId, {inTransaction} = {}) =>
         jobQueue.enqueue(jobId, () =>
@@ -187,15 +196,21 @@ export function createJobService({
             })
         );
 
+    const jobTransfer = createJobTransfer({
+        database,
+        createId,
+        jobQueue,
+        jobEvents,
+        coverage
+    });
+
     return {
         ...createPassEditor({database, clock, jobQueue, passWriter, coverage}),
-        ...createJobTransfer({
-            database,
-            createId,
-            jobQueue,
-            jobEvents,
-            coverage
-        }),
+        ...jobTransfer,
+        async initializeService() {
+            await jobTransfer.initializeService();
+            await draftUpdater.applyPendingUpdates();
+        },
         createJob,
         updateJob,
         setJobField: (jobId, field, options) =>

@@ -1,3 +1,4 @@
+import {listDocumentContents} from '../../database/documents';
 import {samplePointsWithoutField} from '../../database/jobBoundaries';
 import {listJobsById} from '../../database/jobLists';
 import {isInsideBoundary} from '../../geometry/boundary/measureBoundary';
@@ -51,9 +52,14 @@ export async function listJobsInside(database, {boundary}) {
  * Gives `field` the flags and guidance lines of `job`, and the flags that were
  * dropped in `field` while the job named another by mistake.
  */
-export async function moveDocumentsToField(documents, job, field) {
-    const listChildren = (kind, parentId) =>
-        documents.getCollection(kind).listDocuments({parentId});
+export async function moveDocumentsToField(writer, job, field) {
+    async function listChildren(kind, parentId) {
+        const rows = await listDocumentContents(writer.connection, {
+            kind,
+            parentId
+        });
+        return rows.map(row => JSON.parse(row.content));
+    }
     const items = [];
     const addItem = (kind, content) =>
         items.push({
@@ -77,6 +83,6 @@ export async function moveDocumentsToField(documents, job, field) {
             .forEach(flag => addItem('flag', flag));
     }
     if (items.length > 0) {
-        await documents.runTransaction(writer => writer.saveDocuments(items));
+        await writer.saveDocuments(items);
     }
 }

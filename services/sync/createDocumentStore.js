@@ -93,13 +93,25 @@ function createWriter(connection, changes) {
  */
 export function createDocumentStore({database}) {
     const emitter = createEmitter();
+    const beforeCommitHooks = [];
 
-    /** Runs `task(writer)` in one transaction, and emits its changes after the commit. */
-    async function runTransaction(task) {
+    /**
+     * Runs `task(writer)` in one transaction, and emits its changes after the commit.
+     *
+     * @param [runInTransaction] replaces `database.runTransaction`, to commit `task` with other writes
+     */
+    async function runTransaction(
+        task,
+        runInTransaction = database.runTransaction
+    ) {
         const changes = [];
-        const result = await database.runTransaction(connection =>
-            task(createWriter(connection, changes))
-        );
+        const result = await runInTransaction(async connection => {
+            const taskResult = await task(createWriter(connection, changes));
+            for (const runHook of beforeCommitHooks) {
+                await runHook(connection, changes);
+            }
+            return taskResult;
+        });
         if (changes.length > 0) {
             emitter.emit(changes);
         }
@@ -193,5 +205,11 @@ export function createDocumentStore({database}) {
         subscribe: listener => subscribeToKind(kind, listener)
     });
 
-    return {getCollection, runTransaction, subscribe: emitter.subscribe};
+    return {
+        getCollection,
+        runTransaction,
+        /** `hook(connection, changes)` runs at the end of each transaction. */
+        addBeforeCommitHook: hook => beforeCommitHooks.push(hook),
+        subscribe: emitter.subscribe
+    };
 }

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import {findPreviousImplementJob} from '../../database/jobLists';
 import {requireJob, reviseJob} from '../../database/jobs';
 import {listPassRows} from '../../database/passes';
@@ -89,7 +91,7 @@ export function createTankService({
                 `Job ${jobId} has ${job.loads.length} loads`
             );
         }
-        if (changes) {
+        if (!isEqual({...job, ...changes}, job)) {
             await reviseJob(connection, jobId, {
                 ...changes,
                 updatedAt: progress.time
