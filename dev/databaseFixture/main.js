@@ -1,96 +1,107 @@
-// Writes the database that later releases must still open. Run it once for each
-// release that changes the schema: npx tsx dev/databaseFixture/main.js
-import {writeFile} from 'node:fs/promises';
+// Stores a device and a server as this release leaves them, for later releases to open.
+// Usage: npm run release-fixtures [-- VERSION]
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {version} from '../../app.json';
+import {version as appVersion} from '../../app.json';
 import {createApplication} from '../../createApplication';
-import {DEFAULT_START_TIME, generateDrive} from '../drives';
+import {preferencesChanged} from '../../reducers/preferences_reducer';
+import {encodeJobDocument} from '../../services/backup/jobDocument';
 import {createFakeAdapters} from '../fakes/createFakeAdapters';
-import {emitFixes} from '../fakes/emitFixes';
+import {startRestartableServer} from '../server/startRestartableServer';
+import {populateDevice} from './populateDevice';
 
-const OUTPUT_PATH = path.join(
+const OUTPUT_DIRECTORY = path.join(
     __dirname,
-    `../../__tests__/fixtures/databases/${version}.sqlite`
+    '../../__tests__/fixtures/releases',
+    process.argv[2] ?? appVersion
 );
-const PASS_INTERVAL_MS = 600000;
+const EMAIL = 'operator@example.com';
+const PREFERENCES_KEY = 'persist:preferences';
+const DOCUMENT_KINDS = ['field', 'flag', 'guidanceLine', 'implement', 'mix'];
+const BACKUP_JOB_NAMES = ['Trimmed', 'Excluded', 'Sprayer', 'Entered'];
+const EXPIRING_TABLES = [
+    'access_grants',
+    'rate_limit_windows',
+    'sign_in_tokens'
+];
+// Comments, psql commands and session settings, which depend on PostgreSQL's version.
+const DUMP_PREAMBLE_PATTERN =
+    /^(--|\\|SET |SELECT pg_catalog\.set_config).*\n/gm;
 
-const FINISHED_JOB = {
-    name: 'Peña east',
-    widthM: 10,
-    crop: 'Corn',
-    customer: 'Hill Farm',
-    products: [{name: 'Urea', rate: 120, rateUnit: 'lb/ac'}],
-    weatherReadings: [
-        {
-            phase: 'start',
-            observedAt: '2026-05-05T15:00:00.000Z',
-            utcOffsetMinutes: -300,
-            source: 'typed',
-            windMph: 6,
-            windDir: 'NW',
-            tempF: 68
-        }
-    ]
-};
-const GUIDANCE_LINE = {
-    kind: 'straight',
-    positions: [
-        [-93.62, 42.03],
-        [-93.62, 42.031]
-    ]
-};
+const writeFixture = (fileName, content) =>
+    writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), content);
 
-/** Starts a pass and drives 100 m in 26 fixes, 50 m east of the pass before. */
-async function drivePass({services, adapters}, jobId, index) {
-    const waypoints = [0, 100].map(y => ({x: index * 50, y}));
-    const startTime = DEFAULT_START_TIME + index * PASS_INTERVAL_MS;
-    await services.recorder.startRecording(jobId);
-    await emitFixes(
-        {adapters, services},
-        generateDrive(waypoints, {startTime})
+function dumpDatabase(databaseUrl) {
+    const dump = execFileSync(
+        'pg_dump',
+        [
+            '--column-inserts',
+            '--no-owner',
+            '--no-privileges',
+            ...EXPIRING_TABLES.map(name => `--exclude-table-data=${name}`),
+            databaseUrl
+        ],
+        {encoding: 'utf8'}
     );
+    return dump.replace(DUMP_PREAMBLE_PATTERN, '').replace(/\n{3,}/g, '\n\n');
 }
 
-async function addFinishedJob(application) {
-    const {jobs, recorder, account, backup} = application.services;
-    const {id} = await jobs.createJob(FINISHED_JOB);
-    for (const index of [0, 1, 2]) {
-        await drivePass(application, id, index);
-        await recorder.pauseRecording();
+/** What this release reads from its own database, which later releases must reproduce. */
+async function readManifest({services, adapters}, sharePaths) {
+    const jobs = [];
+    for (const job of await services.jobs.listJobs()) {
+        jobs.push({job, passes: await services.jobs.listPasses(job.id)});
     }
-    await recorder.finishJob(id);
-    const [, secondPass, thirdPass] = await jobs.listPasses(id);
-    await jobs.excludePass(id, secondPass.id, true);
-    await jobs.removeRanges(id, [
-        {
-            passId: thirdPass.id,
-            range: {startIndex: 11, endIndex: thirdPass.pointCount}
+    const documents = {};
+    for (const kind of DOCUMENT_KINDS) {
+        documents[kind] = await services.documents
+            .getCollection(kind)
+            .listDocuments();
+    }
+    const preferences = {
+        [PREFERENCES_KEY]: await adapters.preferenceStorage.getItem(
+            PREFERENCES_KEY
+        )
+    };
+    return {email: EMAIL, preferences, sharePaths, jobs, documents};
+}
+
+async function encodeBackups({services, adapters}) {
+    const backups = [];
+    for (const {id, name} of await services.jobs.listJobs()) {
+        if (BACKUP_JOB_NAMES.includes(name)) {
+            const snapshot = await services.jobs.readJobSnapshot(id);
+            backups.push(encodeJobDocument(snapshot, adapters.clock));
         }
-    ]);
-    await application.services.guidanceLines.createLine(id, GUIDANCE_LINE);
-
-    await account.requestSignIn('operator@example.com');
-    await account.signInWithCode(application.adapters.backend.outbox[0].code);
-    await backup.uploadJob(id);
+    }
+    return backups;
 }
 
-async function writeFixture() {
-    const application = createApplication(await createFakeAdapters());
+async function writeFixtures(server) {
+    const application = createApplication(
+        await createFakeAdapters({
+            httpAdapter: 'http',
+            configuration: {serverUrl: server.url}
+        })
+    );
     await application.launchServices();
-    const {jobs, offlineMaps} = application.services;
-    await offlineMaps.downloadArea({
-        center: {lat: 42, lon: -93.5},
-        radiusMi: 10,
-        zoomMax: 16
-    });
-    await offlineMaps.waitUntilIdle();
-    await addFinishedJob(application);
-    await jobs.createJob({name: 'Draft', widthM: 10});
-    const {id} = await jobs.createJob({name: 'Interrupted', widthM: 10});
-    await drivePass(application, id, 3);
+    application.store.dispatch(preferencesChanged({hasSeenWarnings: true}));
+    await server.signIn(application.services.account, EMAIL);
+    const sharePaths = await populateDevice(application);
+    await application.persistor.flush();
+    const manifest = await readManifest(application, sharePaths);
+    const backups = await encodeBackups(application);
     application.dispose();
-    await writeFile(OUTPUT_PATH, application.adapters.sqlDriver.exportBytes());
-    console.log(`Wrote ${OUTPUT_PATH}`);
+
+    mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+    writeFixture('device.sqlite', application.adapters.sqlDriver.exportBytes());
+    writeFixture('server.sql', dumpDatabase(server.databaseUrl));
+    writeFixture('manifest.json', JSON.stringify(manifest));
+    writeFixture('backups.json', JSON.stringify(backups));
+    console.log(`Wrote ${OUTPUT_DIRECTORY}`);
 }
 
-writeFixture();
+startRestartableServer().then(server =>
+    writeFixtures(server).finally(server.stop)
+);
