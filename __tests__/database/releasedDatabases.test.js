@@ -13,7 +13,7 @@ import {
     STRIP_AREA_M2
 } from '../support/recordingServices';
 
-// dev/databaseFixture/main.js writes these files and defines their content.
+// Written by release 1.0.0, with round areas. releases.test.js opens a fuller device of each release.
 const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures/databases');
 const FINISHED_AREA_M2 = 1400;
 

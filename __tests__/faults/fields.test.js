@@ -1,3 +1,4 @@
+import {emitFixes} from '../../dev/fakes/emitFixes';
 import {EDGE, generatePath} from '../support/boundaryDrive';
 import {describeCommandFaults} from '../support/describeCommandFaults';
 import {previewFile} from '../support/fieldImport';
@@ -7,7 +8,7 @@ import {
     createTestField,
     getFarmPosition
 } from '../support/fields';
-import {emitFixes, recordJob} from '../support/recordJob';
+import {recordJob} from '../support/recordJob';
 
 const IS_CREATION = {isGuardedByScreen: true};
 const ROCK = {type: 'rock', ...getFarmPosition(50, 50)};

@@ -1,11 +1,12 @@
 import {generateStraightDrive} from '../../dev/drives';
+import {emitFixes} from '../../dev/fakes/emitFixes';
 import {SPRAYER} from '../../dev/sampleJobs/sampleImplements';
 import {copyImplement} from '../../utils/implement';
 import {describeCommandFaults} from '../support/describeCommandFaults';
 import {createTestField} from '../support/fields';
 import {NORTH_LINE, toPositions} from '../support/guidance';
 import {ENTERED_WORK, enterJob} from '../support/jobRecord';
-import {emitFixes, recordJob} from '../support/recordJob';
+import {recordJob} from '../support/recordJob';
 import {SPRAYER_DETAILS} from '../support/tank';
 
 const DRIVE = generateStraightDrive({lengthM: 60});

@@ -1,7 +1,7 @@
 import {createProjection} from '../../geometry/projection';
 import {copyImplement, copyMix} from '../../utils/implement';
 import {DEFAULT_ORIGIN, generateStraightDrive} from '../drives';
-import {emitFixes} from '../sampleJobs/recordJob';
+import {emitFixesFromNow} from '../sampleJobs/recordJob';
 import {SPRAY_DETAILS} from '../sampleJobs/sampleDetails';
 import {BURNDOWN_MIX, SPRAYER} from '../sampleJobs/sampleImplements';
 
@@ -52,11 +52,11 @@ async function recordSprayerJob(application, jobId, generateRound) {
     await tank.logLoad(jobId, {amount: 40});
     await tank.setLevel(jobId, 48);
     await recorder.startRecording(jobId);
-    await emitFixes(application, generateRound(0));
+    await emitFixesFromNow(application, generateRound(0));
     await recorder.pauseRecording();
     await recorder.setSections(jobId, '11100');
     await recorder.startRecording(jobId);
-    await emitFixes(application, generateRound(40));
+    await emitFixesFromNow(application, generateRound(40));
     await recorder.finishJob(jobId);
     await tank.setUsage(jobId, {kind: 'left', amount: 28});
 }
@@ -102,7 +102,7 @@ export async function addFarmData(application, generateRound) {
 export async function addUnfinishedGeometry(application, jobId) {
     const {boundaryDrive, lineDraft} = application.services;
     await boundaryDrive.startDrive();
-    await emitFixes(application, generateStraightDrive({lengthM: 40}));
+    await emitFixesFromNow(application, generateStraightDrive({lengthM: 40}));
     await lineDraft.startDraft(jobId, 'straight');
     await boundaryDrive.pauseDrive();
 }

@@ -1,6 +1,6 @@
 // The tests find these jobs by name in the fixtures of every release, so keep the names.
 import {generateDrive} from '../drives';
-import {emitFixes, recordJob} from '../sampleJobs/recordJob';
+import {emitFixesFromNow, recordJob} from '../sampleJobs/recordJob';
 import {SPRAY_DETAILS, SPREAD_DETAILS} from '../sampleJobs/sampleDetails';
 import {addFarmData, addUnfinishedGeometry} from './farmData';
 
@@ -74,12 +74,12 @@ async function makeOfflineChanges(application, idByName) {
     await addUnfinishedGeometry(application, idByName.Guided);
     // The pass stays open, as after process death.
     await recorder.startRecording(idByName.Continued);
-    await emitFixes(application, generateRound(40));
+    await emitFixesFromNow(application, generateRound(40));
 }
 
 /** Stores one of every entity and state on a signed-in device. Resolves to the paths of the share links, by job name. */
 export async function populateDevice(application) {
-    const {backup, jobs, offlineMaps} = application.services;
+    const {backup, jobs, offlineMaps, recorder} = application.services;
     await offlineMaps.downloadArea({
         center: {lat: 42, lon: -93.5},
         radiusMi: 10,
@@ -91,11 +91,12 @@ export async function populateDevice(application) {
     for (const name of [...SHARED_JOB_NAMES, 'Edited offline', 'Continued']) {
         await recordRounds(application, {name});
     }
-    await recordRounds(
+    const pausedId = await recordRounds(
         application,
         {name: 'Paused'},
         {roundCount: 2, status: 'paused'}
     );
+    await recorder.setSections(pausedId, '0');
     await recordRounds(application, {name: 'Draft'}, {roundCount: 0});
     await backup.setAutoBackup(true);
     await backup.waitUntilIdle();
