@@ -19,7 +19,7 @@ const DEFAULT_CONFIGURATION = {
     mapboxToken: null,
     storeUrl: 'https://store.example.com/antenna',
     aerialTileUrl: 'https://tiles.example.com/aerial/{z}/{y}/{x}',
-    appVersion: '1.0.0'
+    appVersion: '2.0.0'
 };
 
 /**

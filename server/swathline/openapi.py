@@ -13,7 +13,7 @@ from swathline.schemas import ApiModel
 
 
 def build_openapi_document() -> dict[str, Any]:
-    app = FastAPI(title="Swathline", version="1.0.0", separate_input_output_schemas=False)
+    app = FastAPI(title="Swathline", version="2.0.0", separate_input_output_schemas=False)
     app.include_router(api_router)
     document = app.openapi()
     # The upload routes parse their own bodies, so FastAPI does not collect these schemas.

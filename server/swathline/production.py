@@ -26,7 +26,7 @@ def create_production_app() -> FastAPI:
     settings = ProductionSettings()
     clock = SystemClock()
     # MET Norway's terms require a User-Agent that names the application and its site.
-    http_client = httpx.AsyncClient(headers={"User-Agent": f"Swathline/1.0 {settings.public_url}"})
+    http_client = httpx.AsyncClient(headers={"User-Agent": f"Swathline/2.0 {settings.public_url}"})
     app = create_app(
         settings,
         mailer=QueueMailer(settings.redis_url),
