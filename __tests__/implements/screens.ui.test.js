@@ -172,7 +172,7 @@ describe('Job Detail', () => {
 
     test('Yes applies automatic shut-off, and it can be remembered', async () => {
         const app = await renderImplementJob({drives: REPEATED_DRIVES});
-        await screen.findByText(
+        await app.tapButton(
             /ac were turns over covered ground. Was the boom off there\?/
         );
 
@@ -187,6 +187,7 @@ describe('Job Detail', () => {
 
     test('Undo restores the totals, and the offer does not return', async () => {
         const app = await renderImplementJob({drives: REPEATED_DRIVES});
+        await app.tapButton(/were turns/);
         await app.tapButton('Yes');
 
         await app.tapButton('Undo');

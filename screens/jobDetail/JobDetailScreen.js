@@ -51,7 +51,12 @@ const JobDetailScreen = ({navigation, route}) => {
     return (
         <Layout
             title={job.name}
-            map={<JobMap jobId={jobId} />}
+            map={
+                <>
+                    <JobMap jobId={jobId} />
+                    <ShutoffOffer job={job} />
+                </>
+            }
             onBack={navigation.goBack}
             action={{
                 icon: 'trash-can-outline',
@@ -65,7 +70,6 @@ const JobDetailScreen = ({navigation, route}) => {
             ) : (
                 <JobTotalsCard job={job} />
             )}
-            <ShutoffOffer job={job} />
             {hasJustFinished && passes && (
                 <FinishOffers
                     job={job}

@@ -77,6 +77,8 @@ async function openJob(page, details) {
     return implement;
 }
 
+const getShutoffOffer = page => page.getByRole('button', {name: 'were turns'});
+
 export default [
     {name: 'empty', arrange: page => openTab(page, 'No implements yet')},
     {
@@ -216,13 +218,14 @@ export default [
         isFullest: true,
         async arrange(page) {
             await openJob(page);
-            await scrollToText(page, 'Yes takes it off');
+            await getShutoffOffer(page).waitFor();
         }
     },
     {
         name: 'shutoff-applied',
         async arrange(page) {
             await openJob(page);
+            await pressControl(getShutoffOffer(page));
             await pressButton(page, 'Yes');
             await scrollToText(page, 'Remember for');
         }

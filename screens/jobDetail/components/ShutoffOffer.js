@@ -1,4 +1,5 @@
-import React from 'react';
+import React, {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import useAction from '../../../hooks/useAction';
@@ -7,12 +8,25 @@ import useServices from '../../../hooks/useServices';
 import useUnits from '../../../hooks/useUnits';
 import {formatArea} from '../../../utils/format';
 import {IMPLEMENT_TYPES} from '../../../utils/implementTypes';
-import {Banner, Button, FormRow} from '../../components';
+import {
+    AppText,
+    BottomSheet,
+    Button,
+    FormRow,
+    Icon,
+    palette,
+    radii,
+    spacing,
+    Touchable
+} from '../../components';
 import useShutoffChange from '../hooks/useShutoffChange';
 import {SHUTOFF_OFFER_QUERY} from '../shutoffOffer';
 import ShutoffResult from './ShutoffResult';
 
-/** Asks whether the implement was off in turns, until the user has answered on any device. */
+/**
+ * Asks whether the implement was off in turns, until the user has answered on any device.
+ * It lies over the map, because its estimate arrives late and must not move a control.
+ */
 const ShutoffOffer = ({job}) => {
     const {t} = useTranslation();
     const {jobs} = useServices();
@@ -22,35 +36,81 @@ const ShutoffOffer = ({job}) => {
     const declineAction = useAction(() =>
         jobs.updateJob(job.id, {isShutoffAnswered: true})
     );
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const question =
+        savingM2 && !job.isShutoffAnswered && !shutoff.isPending
+            ? t('{{area}} were turns over covered ground. {{question}}', {
+                  area: formatArea(savingM2, units),
+                  question: t(
+                      IMPLEMENT_TYPES[job.implementType].shutoffQuestion
+                  )
+              })
+            : null;
 
-    if (!savingM2 || job.isShutoffAnswered || shutoff.isPending) {
-        return <ShutoffResult job={job} shutoff={shutoff} />;
-    }
     return (
-        <Banner
-            tone="warning"
-            icon="help-circle-outline"
-            title={t('{{area}} were turns over covered ground. {{question}}', {
-                area: formatArea(savingM2, units),
-                question: t(IMPLEMENT_TYPES[job.implementType].shutoffQuestion)
-            })}
-            message={t(
-                'Yes takes it off the applied area. You can undo that.'
-            )}>
-            <FormRow>
-                <Button
-                    variant="outline"
-                    label={t('No')}
-                    isPending={declineAction.isPending}
-                    onPress={declineAction.run}
-                />
-                <Button
-                    label={t('Yes')}
-                    onPress={() => shutoff.setShutoff(true)}
-                />
-            </FormRow>
-        </Banner>
+        <>
+            {question && (
+                <Touchable
+                    label={question}
+                    onPress={() => setIsSheetOpen(true)}
+                    style={styles.offer}>
+                    <AppText variant="smallStrong" style={styles.question}>
+                        {question}
+                    </AppText>
+                    <Icon name="chevron-right" color={palette.text} />
+                </Touchable>
+            )}
+            <BottomSheet
+                title={t('Turns')}
+                isVisible={
+                    isSheetOpen &&
+                    Boolean(question || shutoff.isPending || shutoff.change)
+                }
+                onClose={() => setIsSheetOpen(false)}>
+                {question ? (
+                    <>
+                        <AppText variant="strong">{question}</AppText>
+                        <AppText>
+                            {t(
+                                'Yes takes it off the applied area. You can undo that.'
+                            )}
+                        </AppText>
+                        <FormRow>
+                            <Button
+                                variant="outline"
+                                label={t('No')}
+                                isPending={declineAction.isPending}
+                                onPress={declineAction.run}
+                            />
+                            <Button
+                                label={t('Yes')}
+                                onPress={() => shutoff.setShutoff(true)}
+                            />
+                        </FormRow>
+                    </>
+                ) : (
+                    <ShutoffResult job={job} shutoff={shutoff} />
+                )}
+            </BottomSheet>
+        </>
     );
 };
+
+const styles = StyleSheet.create({
+    offer: {
+        position: 'absolute',
+        top: spacing.sm,
+        left: spacing.sm,
+        right: spacing.sm,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.md,
+        paddingVertical: spacing.sm,
+        borderRadius: radii.md,
+        backgroundColor: palette.warning
+    },
+    question: {flex: 1}
+});
 
 export default ShutoffOffer;

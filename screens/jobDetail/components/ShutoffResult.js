@@ -11,7 +11,7 @@ import {getAppliedAreaM2} from '../../../utils/record/amounts';
 import {Banner, Button, ProgressBar, showToast} from '../../components';
 
 /** The progress and the result of `shutoff`, from `useShutoffChange`. */
-const ShutoffResult = ({job, shutoff}) => {
+const ShutoffResult = ({job, shutoff, onDismiss}) => {
     const {t} = useTranslation();
     const services = useServices();
     const units = useUnits();
@@ -51,7 +51,7 @@ const ShutoffResult = ({job, shutoff}) => {
                     area: formatArea(shutoff.change.previousAppliedM2, units)
                 }
             )}
-            onDismiss={shutoff.dismissChange}>
+            onDismiss={onDismiss}>
             {job.hasAutoShutoff && implement?.hasAutoShutoff === false && (
                 <Button
                     label={t('Remember for {{name}}', {name: implement.name})}

@@ -18,7 +18,11 @@ const ShutoffSetting = ({job}) => {
                     onChange={shutoff.setShutoff}
                 />
             </Card>
-            <ShutoffResult job={job} shutoff={shutoff} />
+            <ShutoffResult
+                job={job}
+                shutoff={shutoff}
+                onDismiss={shutoff.dismissChange}
+            />
         </>
     );
 };
