@@ -164,7 +164,8 @@ describe.each(RELEASES)('a device of release %s', (name, release) => {
     });
 
     test("has each job's record in the customer report", async () => {
-        const text = readPdfPages(await exportSeason('pdf')).join(' ');
+        const pages = await readPdfPages(await exportSeason('pdf'));
+        const text = pages.join(' ');
 
         for (const {job} of release.finishedJobs) {
             expect(text).toContain(job.name);
