@@ -267,3 +267,28 @@ test('the end of a pass keeps a slow departure that was not yet certain', () => 
     );
     expectWithin(getAreaM2(withSpeed(fixes, null)), 2020, 5);
 });
+
+test('backing up 5 m at 5 Hz with unknown speed and heading is painted', () => {
+    const generateLeg = (startY, endY, speedMps) =>
+        generateDrive(
+            toWaypoints([
+                [0, startY],
+                [0, endY]
+            ]),
+            {speedMps, rateHz: 5, accuracyM: null}
+        );
+    const fixes = [
+        ...generateLeg(0, 100, 2),
+        ...generateLeg(100, 95, 1).slice(1),
+        ...generateLeg(95, 195, 2).slice(1)
+    ].map((fix, index) => ({
+        ...fix,
+        t: 200 * index,
+        speedMps: null,
+        headingDeg: null
+    }));
+
+    const {overlapM2} = coverDrives(10, fixes).getTotals();
+
+    expectWithin(overlapM2, 2 * 5 * 10, 10);
+});

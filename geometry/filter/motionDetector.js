@@ -21,6 +21,8 @@ const MIN_PROGRESS_RATIO = 0.3;
 const MIN_CREEP_M = 1;
 const BRAKING_MS = 3000;
 const BRAKING_SPEED_RATIO = 0.2;
+/** A shorter stop may be a three-point turn, which stays within the stop's radius. */
+const MAX_MANEUVER_MS = 20000;
 const MAX_TRAIL_MS = (1000 * MAX_STOP_RADIUS_M) / MIN_SPEED_MPS;
 
 const getStopRadiusM = ({accuracyM, jitterM}) =>
@@ -122,19 +124,17 @@ export function createMotionDetector() {
         (getMeanSpeedMps(trail.at(-1), fix) >= MIN_SPEED_MPS &&
             getDistanceM(lastSelected, fix) >= MIN_STEP_FACTOR * fix.jitterM);
 
-    /** Whether the step from `earlier` to `later` was driven away from the stop. */
-    function isStepFromStop(earlier, later) {
+    /** Whether the step from `earlier` to `later` is too long for jitter and too fast for drift. */
+    function isDrivenStep(earlier, later) {
         const jitterM = Math.min(earlier.jitterM, later.jitterM);
         const isResolved =
             earlier.startsSegment ||
             getDistanceM(earlier, later) >= MIN_STEP_FACTOR * jitterM;
-        return (
-            isResolved &&
-            getMeanSpeedMps(earlier, later) >= MIN_SPEED_MPS &&
-            getDistanceM(stopPosition, earlier) <
-                getDistanceM(stopPosition, later)
-        );
+        return isResolved && getMeanSpeedMps(earlier, later) >= MIN_SPEED_MPS;
     }
+
+    const isStepFromStop = (earlier, later) =>
+        getDistanceM(stopPosition, earlier) < getDistanceM(stopPosition, later);
 
     /** The trail out of the stop, up to `fix`. The smoother has no velocity yet where it begins. */
     function findDeparture(fix) {
@@ -144,9 +144,14 @@ export function createMotionDetector() {
             fix.speedMps > 0 ? lastReportedStopMs : -Infinity
         );
         const unselected = trail.filter(({measuredMs}) => measuredMs > startMs);
+        const isManeuver =
+            !fix.speedMps && fix.measuredMs - startMs <= MAX_MANEUVER_MS;
         for (const earlier of unselected.reverse()) {
             const [later] = departure;
-            if (isStepFromStop(earlier, later)) {
+            if (
+                isDrivenStep(earlier, later) &&
+                (isManeuver || isStepFromStop(earlier, later))
+            ) {
                 departure.unshift({
                     ...earlier,
                     trackSpeedMps: getMeanSpeedMps(earlier, later),
