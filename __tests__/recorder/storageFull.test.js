@@ -1,11 +1,13 @@
 import {createSqlDriver} from '../../dev/fakes/sqlDriver';
 import {
     countRows,
+    createJobId,
     expectArea,
     generateStrip,
     getLiveTotals,
     launchTestServices,
     launchRecording,
+    relaunchTestServices,
     suppressErrorLog,
     STRIP_AREA_M2,
     STRIP_FIX_COUNT
@@ -150,4 +152,40 @@ test('a pause that is written later gives the job a thumbnail', async () => {
     expect((await services.jobs.getJob(services.jobId)).thumbnailPath).toMatch(
         /^M/
     );
+});
+
+describe('section states set on a full disk', () => {
+    async function narrowBoomWhileFull() {
+        const services = await launchTestServices();
+        const jobId = await createJobId(services, {
+            implement: {sectionWidthsM: [5, 5]}
+        });
+        await services.recorder.start(jobId);
+        services.adapters.sqlDriver.setDiskFull(true);
+        await expect(
+            services.recorder.setSections(jobId, '10')
+        ).rejects.toMatchObject({code: 'storageFull'});
+        return {...services, jobId};
+    }
+
+    test('apply to the paint', async () => {
+        const services = await narrowBoomWhileFull();
+
+        await services.drive(generateStrip());
+
+        expectArea(
+            getLiveTotals(services, services.jobId).areaM2,
+            STRIP_AREA_M2 / 2
+        );
+    });
+
+    test('survive process death once space has returned', async () => {
+        const {jobId, ...services} = await narrowBoomWhileFull();
+        await freeSpace(services);
+
+        const {recorder} = await relaunchTestServices(services);
+        await recorder.start(jobId);
+
+        expect(recorder.getState().sectionStatesByJobId[jobId]).toBe('10');
+    });
 });

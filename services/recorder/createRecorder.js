@@ -251,6 +251,7 @@ export function createRecorder({
         dispose() {
             recording?.session.stopSession();
             passWriter.dispose();
+            sectionControl.dispose();
             backgroundRecording.dispose();
         }
     };

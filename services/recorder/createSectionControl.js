@@ -13,6 +13,8 @@ import {
     toPointSections
 } from '../../utils/sections';
 
+const RETRY_DELAY_MS = 2000;
+
 /**
  * Holds the section states that the operator has set for each job whose coverage
  * is open, and publishes them as `sectionStatesByJobId`. Null means all on.
@@ -26,6 +28,8 @@ export function createSectionControl({
     const queue = createSerialQueue();
     // Null while the job is being read.
     const jobsById = new Map();
+    const unsavedJobIds = new Set();
+    let retryTimer = null;
 
     const getStates = jobId =>
         recorderState.getState().sectionStatesByJobId[jobId];
@@ -52,6 +56,24 @@ export function createSectionControl({
             logError(`The sections of job ${jobId} were not read`, error)
         );
 
+    /** After a failure, it is retried until the database accepts the states. */
+    async function saveStates() {
+        clearTimeout(retryTimer);
+        try {
+            for (const jobId of unsavedJobIds) {
+                await saveSectionStates(database, jobId, getStates(jobId));
+                unsavedJobIds.delete(jobId);
+            }
+        } catch (error) {
+            // The caller of setSections has received the first failure.
+            retryTimer = setTimeout(
+                () => queue.enqueue(saveStates).catch(() => {}),
+                RETRY_DELAY_MS
+            );
+            throw error;
+        }
+    }
+
     /** The states apply from the next fix, also if storing them fails. */
     const setSections = (jobId, states) =>
         queue.enqueue(async () => {
@@ -63,10 +85,10 @@ export function createSectionControl({
                     `states must be ${sectionCount} digits 0 or 1, not "${states}"`
                 );
             }
-            const storedStates = states.includes('0') ? states : null;
             jobsById.set(jobId, job);
-            publishStates(jobId, storedStates);
-            await saveSectionStates(database, jobId, storedStates);
+            publishStates(jobId, states.includes('0') ? states : null);
+            unsavedJobIds.add(jobId);
+            await saveStates();
         });
 
     coverage.subscribe(({totalsByJobId}) => {
@@ -90,6 +112,7 @@ export function createSectionControl({
         loadJob,
         setSections,
         waitUntilIdle: queue.waitUntilIdle,
+        dispose: () => clearTimeout(retryTimer),
 
         /** The `sections` of a point recorded now. Call `loadJob` first. */
         getPointSections(jobId) {

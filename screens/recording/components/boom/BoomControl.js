@@ -79,8 +79,16 @@ const BoomControl = ({job, status}) => {
     const {recorder} = useServices();
     const boom = useBoom(job);
     const [isSheetVisible, setIsSheetVisible] = useState(false);
-    const {run: setStates} = useAction(states =>
-        recorder.setSections(job.id, states)
+    const {run: setStates} = useAction(
+        states => recorder.setSections(job.id, states),
+        {
+            getErrorMessage: error =>
+                error.code === 'storageFull'
+                    ? t(
+                          'The boom is set, but this phone is out of storage. Free some space to save it.'
+                      )
+                    : undefined
+        }
     );
     const statusText = t(JOB_STATUSES[status].label);
     const widthText = formatActiveWidth(job, boom.appliedStates);
