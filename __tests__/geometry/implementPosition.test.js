@@ -159,3 +159,50 @@ test.each([0.7, 1.9])(
         expectWithin(overlapM2, 2 * (tipY - rearY) * 10, 1);
     }
 );
+
+test.each([10, -4])(
+    'a mounted implement %d m behind sweeps its width times the distance driven in a turn',
+    rearOffsetM => {
+        const points = filterFixes(
+            generateCircleDrive({
+                radiusM: 8,
+                lapCount: 0.75,
+                speedMps: 1,
+                accuracyM: 0.1
+            })
+        );
+        const expectedM2 = 0.75 * 2 * Math.PI * 8 * WIDTH_M;
+
+        const {areaM2, overlapM2} = coverWithImplement(
+            {rearOffsetM},
+            points
+        ).getTotals();
+
+        expectWithin(areaM2 + overlapM2, expectedM2, 0.03 * expectedM2);
+    }
+);
+
+test('a 60 m pass beside the one before is driven forward, however tight the turn', () => {
+    const points = generatePoints([
+        [0, 0],
+        [0, 60],
+        [-6, 0]
+    ]);
+
+    const boom = coverWithImplement(MOUNTED, points).getBoom();
+
+    expect(boom.isReversing).toBe(false);
+    expectPosition(boom, -9.98, 10.45);
+});
+
+test('backing up 70 m round a bend in the track keeps the implement behind', () => {
+    const points = generatePoints([
+        [0, 0],
+        [0, 60],
+        [10, 90],
+        [0, 60],
+        [0, 20]
+    ]);
+
+    expectPosition(coverWithImplement(MOUNTED, points).getBoom(), 5, 10);
+});

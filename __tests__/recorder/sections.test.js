@@ -98,6 +98,34 @@ describe('section states', () => {
         expectArea(job.areaM2, NARROWED_AREA_M2);
     });
 
+    test('apply to an implement without an offset', async () => {
+        const {recorder, jobs, jobId, deliverFixes} = await launchJob({
+            implement: {sectionWidthsM: [2, 8]}
+        });
+        await recorder.startRecording(jobId);
+
+        await recorder.setSections(jobId, '10');
+        await deliverFixes(FIXES.slice(0, 26));
+        await recorder.setSections(jobId, '11');
+        await deliverFixes(FIXES.slice(26));
+        await recorder.finishJob(jobId);
+
+        expectArea((await jobs.getJob(jobId)).areaM2, NARROWED_AREA_M2);
+    });
+
+    test('stay with their points when the start of the pass is removed', async () => {
+        const {recorder, jobs, jobId} = await launchNarrowed();
+        await recorder.finishJob(jobId);
+        const [{id: passId}] = await jobs.listPasses(jobId);
+
+        await jobs.removeRanges(jobId, [
+            {passId, range: {startIndex: 0, endIndex: 20}}
+        ]);
+
+        // 20 m at the full 10 m, then 100 m with the left 2 m.
+        expectArea((await jobs.getJob(jobId)).areaM2, 400);
+    });
+
     test('are in the CSV export, which replay reads', async () => {
         const {recorder, exports, adapters, jobId} = await launchNarrowed();
         await recorder.finishJob(jobId);

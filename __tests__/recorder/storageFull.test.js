@@ -160,7 +160,7 @@ describe('section states set on a full disk', () => {
         const jobId = await createJobId(services, {
             implement: {sectionWidthsM: [5, 5]}
         });
-        await services.recorder.start(jobId);
+        await services.recorder.startRecording(jobId);
         services.adapters.sqlDriver.setDiskFull(true);
         await expect(
             services.recorder.setSections(jobId, '10')
@@ -171,7 +171,7 @@ describe('section states set on a full disk', () => {
     test('apply to the paint', async () => {
         const services = await narrowBoomWhileFull();
 
-        await services.drive(generateStrip());
+        await services.deliverFixes(generateStrip());
 
         expectArea(
             getLiveTotals(services, services.jobId).areaM2,
@@ -184,7 +184,7 @@ describe('section states set on a full disk', () => {
         await freeSpace(services);
 
         const {recorder} = await relaunchTestServices(services);
-        await recorder.start(jobId);
+        await recorder.startRecording(jobId);
 
         expect(recorder.getState().sectionStatesByJobId[jobId]).toBe('10');
     });

@@ -1,6 +1,6 @@
 import {getArea} from '../polygons/rings';
 import {cutIntoSquares} from '../polygons/squares';
-import {getDirection, getLineLength} from '../polygons/vectors';
+import {getDirection} from '../polygons/vectors';
 import {createCellChanges} from './cellChanges';
 import {updateMissed} from './missed/updateMissed';
 import {planSections} from './sectionPlan';
@@ -78,11 +78,6 @@ export function computeBatchUpdate({batch, previousBatch, grid, field, boom}) {
     swathParts.forEach((rings, key) => {
         outsideArea += changes.addSwath(key, rings, batch.accuracy);
     });
-    // Relative to the full width's swath, so that switching a section off never adds swept area.
-    const appliedRatio = Math.min(
-        1,
-        Math.max(0, getArea(swath) - outsideArea) / plan.fullArea
-    );
     const missedSummary = updateMissed(context);
     const coveredBefore = new Map(
         [...swathParts.keys()].map(key => [key, grid.getCell(key).covered])
@@ -91,7 +86,7 @@ export function computeBatchUpdate({batch, previousBatch, grid, field, boom}) {
         changedCells: changes.changedCells,
         addedAreas: {
             ...changes.addedAreas,
-            swept: getLineLength(batch.vertices) * 2 * halfWidth * appliedRatio
+            swept: plan.getSweptArea(getArea(swath) - outsideArea)
         },
         summary: {
             ...missedSummary,

@@ -1,5 +1,5 @@
 const MANIFEST_KEY = 'manifest';
-const FORMAT_VERSION = 7;
+const FORMAT_VERSION = 8;
 const CHECKSUM_MODULUS = 16777213;
 const CHECKSUM_MULTIPLIER = 31;
 

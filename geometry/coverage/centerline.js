@@ -66,7 +66,10 @@ function getDistanceAhead(vertices, position) {
 function lengthenLastEdge(vertices, distance, accuracy) {
     const [start, end] = vertices.slice(-2);
     const newEnd = moveAlong(end, getDirection(start, end), distance);
-    return [...vertices.slice(0, -1), {...roundVertex(newEnd), accuracy}];
+    return [
+        ...vertices.slice(0, -1),
+        {...end, ...roundVertex(newEnd), accuracy}
+    ];
 }
 
 /**
@@ -113,7 +116,7 @@ function getNextLeadIn({vertices}) {
 /**
  * @typedef {object} Batch it starts at the last vertex of the one before
  * @property {object|null} leadIn a position on that batch's last edge; null at a segment's start
- * @property {object[]} vertices
+ * @property {object[]} vertices with the `mountOffset` of their samples
  * @property {number} accuracy the mean of the reported ones, 0 when unknown
  * @property {number} stepLength the mean length of an edge before simplification
  * @property {object|null} sections those of its points
@@ -218,14 +221,14 @@ export function createCenterline(
             const {x, y} = roundVertex(
                 interpolateVectors(lastVertex, position, index / edgeCount)
             );
-            addVertex({x, y, accuracy: position.accuracy}, sample.heading);
+            addVertex({...position, x, y}, sample.heading);
         }
     }
 
     /** Returns the batches that a sample of the implement tracker closes. */
     function addSample(sample) {
-        const {x, y, startsSegment, accuracyM} = sample;
-        const position = {x, y, accuracy: toUnits(accuracyM ?? 0)};
+        const {x, y, mountOffset, startsSegment, accuracyM} = sample;
+        const position = {x, y, mountOffset, accuracy: toUnits(accuracyM ?? 0)};
         if (
             startsSegment ||
             !lastPosition ||

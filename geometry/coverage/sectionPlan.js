@@ -10,7 +10,13 @@ import {getArea} from '../polygons/rings';
 import {listSquareKeys} from '../polygons/squares';
 import {getDirection, interpolateVectors} from '../polygons/vectors';
 import {decideShutoff} from './shutoff';
-import {buildSpanRings, buildSwath, listEdges} from './swath';
+import {
+    buildSpanRings,
+    buildSwath,
+    isNarrowed,
+    listEdges,
+    narrowSpan
+} from './swath';
 import {toUnits} from './units';
 
 export const createBoom = ({widthM, implement, hasAutoShutoff}) => ({
@@ -35,9 +41,9 @@ const intersectRanges = (ranges, otherRanges) =>
 function splitIntoSteps(edge, stepLength) {
     const count = Math.max(1, Math.round(edge.length / stepLength));
     return Array.from({length: count}, (_, index) => ({
+        ...edge,
         start: interpolateVectors(edge.start, edge.end, index / count),
         end: interpolateVectors(edge.start, edge.end, (index + 1) / count),
-        direction: edge.direction,
         length: edge.length / count
     }));
 }
@@ -65,7 +71,8 @@ function groupIntoRuns(steps, getStates) {
 /**
  * Decides which sections are on along a batch, by hand and by automatic shut-off. The result has:
  *
- * - `swath`, the rings that they paint, and `fullArea`, the area that the full width would;
+ * - `swath`, the rings that they paint, and `getSweptArea(paintedArea)`, the length times width that a
+ *   part of it stands for;
  * - `buildRings({margin, hasJoint})`, the swath again, widened or without its joint to the batch before;
  * - `outerSpan`, from the first to the last section that is on by hand, and `buildGapRings(minWidth)`
  *   for the ground between them that is off;
@@ -94,15 +101,21 @@ export function planSections({batch, boom, grid, field}) {
         );
         return groupIntoRuns(
             edges.flatMap(edge => splitIntoSteps(edge, batch.stepLength)),
-            step => decideShutoff(step, spans, rings)
+            step =>
+                decideShutoff(
+                    step,
+                    spans.map(span => narrowSpan(span, step)),
+                    rings
+                )
         );
     }
 
     const runs = boom.hasAutoShutoff
         ? listShutoffRuns()
         : [{states: '1'.repeat(sectionRanges.length), edges}];
+    const hasPlainSwath = !batch.sections && !edges.some(isNarrowed);
     const isFullWidth =
-        !batch.sections && runs.every(({states}) => !states.includes('0'));
+        hasPlainSwath && runs.every(({states}) => !states.includes('0'));
 
     function buildRings({margin = 0, hasJoint = true} = {}) {
         if (isFullWidth) {
@@ -130,9 +143,26 @@ export function planSections({batch, boom, grid, field}) {
     function getFullArea() {
         const span = toSpan({start: 0, end: 1});
         return getArea(
-            batch.sections
-                ? uniteRings(buildSpanRings(edges, span, leadInDirection))
-                : fullSwath
+            hasPlainSwath
+                ? fullSwath
+                : uniteRings(buildSpanRings(edges, span, leadInDirection))
+        );
+    }
+
+    /** Relative to the full width's swath, so that switching a section off never adds swept area. */
+    function getSweptArea(paintedArea) {
+        if (paintedArea <= 0) {
+            return 0;
+        }
+        const forwardLength = edges.reduce(
+            (sum, {length, widthRatio}) => sum + length * widthRatio,
+            0
+        );
+        return (
+            forwardLength *
+            2 *
+            halfWidth *
+            Math.min(1, paintedArea / getFullArea())
         );
     }
 
@@ -147,7 +177,7 @@ export function planSections({batch, boom, grid, field}) {
 
     return {
         swath: isFullWidth ? fullSwath : uniteRings(buildRings()),
-        fullArea: getFullArea(),
+        getSweptArea,
         buildRings,
         outerSpan:
             manualRanges.length > 0

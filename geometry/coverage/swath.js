@@ -17,18 +17,47 @@ const MIN_SMOOTH_JOINT_COSINE = Math.cos(Math.PI / 3);
 const MIN_OUTER_MITER_COSINE = Math.cos(Math.PI / 30);
 /** A swath reaches this far into the one before, so that rounding leaves no gap between them. */
 const JOINT_MARGIN = toUnits(0.05);
+/** A larger `widthRatio` counts as 1, which keeps the sides of a pass straight. */
+const MAX_NARROWED_WIDTH_RATIO = 0.99;
+/** Keeps a swath from degenerating into a line. */
+const MIN_WIDTH_RATIO = 0.1;
 
 /** Whether the batch goes on from the previous one without a sharp turn or a reversal. */
 export const hasSmoothJoint = ({leadIn, vertices}) =>
     leadIn !== null &&
     getTurnCosine([leadIn, vertices[0]], vertices) >= MIN_SMOOTH_JOINT_COSINE;
 
+/**
+ * The share of the boom's width that is square to an edge. In a turn a mounted implement also moves
+ * along its own boom, by the change of its `mountOffset`, which sweeps no ground.
+ */
+function getWidthRatio(start, end) {
+    if (!start.mountOffset) {
+        return 1;
+    }
+    const slipSine =
+        getDistance(start.mountOffset, end.mountOffset) /
+        getDistance(start, end);
+    const ratio = Math.sqrt(Math.max(0, 1 - slipSine ** 2));
+    return ratio > MAX_NARROWED_WIDTH_RATIO
+        ? 1
+        : Math.max(MIN_WIDTH_RATIO, ratio);
+}
+
+export const isNarrowed = ({widthRatio}) => widthRatio < 1;
+
+export const narrowSpan = ({right, left}, {widthRatio}) => ({
+    right: right * widthRatio,
+    left: left * widthRatio
+});
+
 export const listEdges = vertices =>
     vertices.slice(1).map((end, index) => ({
         start: vertices[index],
         end,
         direction: getDirection(vertices[index], end),
-        length: getDistance(vertices[index], end)
+        length: getDistance(vertices[index], end),
+        widthRatio: getWidthRatio(vertices[index], end)
     }));
 
 const getCorner = (vertex, direction, offset) =>
@@ -119,18 +148,19 @@ function buildSpanJoint(previousDirection, {start, direction}, span) {
  *
  * @param previousDirection that of the edge before the first, or null
  */
-export function buildSpanRings(edges, span, previousDirection) {
+export function buildSpanRings(edges, boomSpan, previousDirection) {
     const [first, ...rest] = edges;
+    const span = narrowSpan(boomSpan, first);
     const margin = previousDirection ? JOINT_MARGIN : 0;
     const start = moveAlong(first.start, first.direction, -margin);
     const [right, left] = [span.right, span.left].map(offset =>
         buildSide([{...first, start}, ...rest], offset)
     );
-    if (!left || !right) {
+    if (!left || !right || (rest.length > 0 && edges.some(isNarrowed))) {
         return edges.flatMap((edge, index) =>
             buildSpanRings(
                 [edge],
-                span,
+                boomSpan,
                 edges[index - 1]?.direction ?? previousDirection
             )
         );

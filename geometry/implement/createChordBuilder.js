@@ -1,4 +1,5 @@
 import {toUnits} from '../coverage/units';
+import {getSegmentDistance, linkSegments} from '../guidance/segmentIndex';
 import {
     getDirection,
     getDistance,
@@ -10,6 +11,10 @@ import {
 const MAX_REVERSAL_COSINE = -0.5;
 /** A longer run is not driven in reverse: the machine turned round where it seemed to change gear. */
 const MAX_REVERSE_LENGTH = toUnits(100);
+/** A longer run is driven in reverse only while it retraces the track. Beside it, it is the next pass. */
+const MAX_OFF_TRACK_REVERSE_LENGTH = toUnits(40);
+const TRACK_SPACING = toUnits(5);
+const TRACK_VERTEX_COUNT = MAX_REVERSE_LENGTH / TRACK_SPACING + 1;
 /** A segment may start in reverse. Forward is the direction in which it first gains this much. */
 const CONFIRMATION_GAIN = toUnits(40);
 const MAX_UNCONFIRMED_LENGTH = toUnits(120);
@@ -21,6 +26,8 @@ const INITIAL_STATE = {
     heading: null,
     isReversing: false,
     isConfirmed: false,
+    // The last TRACK_VERTEX_COUNT positions before the held chords.
+    track: [],
     chords: [],
     samples: []
 };
@@ -48,15 +55,32 @@ const invertChord = chord => ({
  * `getState()` can be passed back as `state`.
  */
 export function createChordBuilder(state = INITIAL_STATE) {
-    let {start, heading, isReversing, isConfirmed, chords, samples} = state;
+    let {start, heading, isReversing, isConfirmed, track, chords, samples} =
+        state;
+
+    /** Whether the last chord ends within `tolerance` of the track before the held chords. */
+    const isOnTrack = tolerance =>
+        linkSegments([...track, chords[0].start]).some(
+            segment => getSegmentDistance(segment, start) <= tolerance
+        );
+
+    function extendTrack({start: vertex}) {
+        if (
+            track.length === 0 ||
+            getDistance(track.at(-1), vertex) >= TRACK_SPACING
+        ) {
+            track = [...track, vertex].slice(-TRACK_VERTEX_COUNT);
+        }
+    }
 
     /** Whether the held chords have the wrong gear, or null while that is unknown. */
-    function checkInversion() {
+    function checkInversion(tolerance) {
         const length = sumLengths(chords);
         if (isConfirmed) {
-            return isReversing && length < MAX_REVERSE_LENGTH
-                ? null
-                : isReversing;
+            const mayBeReverse =
+                length < MAX_OFF_TRACK_REVERSE_LENGTH ||
+                (length < MAX_REVERSE_LENGTH && isOnTrack(tolerance));
+            return isReversing && mayBeReverse ? null : isReversing;
         }
         const gain =
             length - 2 * sumLengths(chords.filter(chord => chord.isReversing));
@@ -66,14 +90,15 @@ export function createChordBuilder(state = INITIAL_STATE) {
             : gain < 0;
     }
 
-    function releaseChords() {
-        const isInverted = checkInversion();
+    function releaseChords(tolerance) {
+        const isInverted = checkInversion(tolerance);
         if (isInverted === null) {
             return [];
         }
         const releasedChords = isInverted ? chords.map(invertChord) : chords;
         ({heading, isReversing} = releasedChords.at(-1));
         isConfirmed = true;
+        chords.forEach(extendTrack);
         chords = [];
         return releasedChords;
     }
@@ -108,7 +133,7 @@ export function createChordBuilder(state = INITIAL_STATE) {
         chords = [...chords, {start, length, heading, isReversing, samples}];
         start = end;
         samples = [];
-        return releaseChords();
+        return releaseChords(minChordLength);
     }
 
     return {
@@ -126,6 +151,7 @@ export function createChordBuilder(state = INITIAL_STATE) {
             heading,
             isReversing,
             isConfirmed,
+            track,
             chords,
             samples
         })

@@ -5,7 +5,9 @@ import {
     getDotProduct,
     getLeftNormal,
     moveAlong,
-    rotateVector
+    rotateVector,
+    roundVertex,
+    scaleVector
 } from '../polygons/vectors';
 
 /** A trailer keeps its angle across a pause or a gap in which the antenna moved less than this. */
@@ -51,7 +53,8 @@ export function createHitch(implement, state = INITIAL_STATE) {
     }
 
     /**
-     * Returns `sample` at the implement's center, with its `heading`.
+     * Returns `sample` at the implement's center, with its `heading` and, if it is mounted with a
+     * rear offset, that offset as a vector, `mountOffset`.
      *
      * @param machineHeading at the sample
      * @param stepHeading the machine's along the step that ends at the sample
@@ -61,7 +64,11 @@ export function createHitch(implement, state = INITIAL_STATE) {
             ? getTrailerHeading(sample, stepHeading)
             : machineHeading;
         antenna = {x: sample.x, y: sample.y};
-        return {...sample, ...getPose()};
+        const mountOffset =
+            implement.isTowed || rearOffset === 0
+                ? undefined
+                : roundVertex(scaleVector(heading, -rearOffset));
+        return {...sample, ...getPose(), mountOffset};
     }
 
     return {locateSample, getPose, getState: () => ({antenna, heading})};
