@@ -1,5 +1,4 @@
 // Stores a device and a server as this release leaves them, for later releases to open.
-// Usage: npm run release-fixtures [-- VERSION]
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
@@ -14,7 +13,7 @@ import {populateDevice} from './populateDevice';
 const OUTPUT_DIRECTORY = path.join(
     __dirname,
     '../../__tests__/fixtures/releases',
-    process.argv[2] ?? appVersion
+    appVersion
 );
 const EMAIL = 'operator@example.com';
 const PREFERENCES_KEY = 'persist:preferences';
@@ -94,7 +93,8 @@ async function writeFixtures(server) {
     const backups = await encodeBackups(application);
     application.dispose();
 
-    mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+    // Fails if the directory exists, so that a released version's fixtures are never replaced.
+    mkdirSync(OUTPUT_DIRECTORY);
     writeFixture('device.sqlite', application.adapters.sqlDriver.exportBytes());
     writeFixture('server.sql', dumpDatabase(server.databaseUrl));
     writeFixture('manifest.json', JSON.stringify(manifest));
