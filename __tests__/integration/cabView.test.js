@@ -43,30 +43,37 @@ function applyTextScale(textScale) {
     );
 }
 
-beforeAll(async () => {
-    page = await openPage(environment.browser);
-    await loadPreview(page, {preview: environment.preview});
-    await scenarios.find(({name}) => name === 'everything-on').arrange(page);
-});
-
 afterEach(() => assertNoPageError(page));
 
-test.each([
-    [390, 844, 1],
-    [390, 844, 1.3],
-    [360, 640, 1],
-    [844, 390, 1],
-    [820, 1180, 1]
-])(
-    'with everything on at %d x %d and text scale %d, the map keeps 40%% of the screen',
-    async (width, height, textScale) => {
-        await page.setViewportSize({width, height});
-        await page.evaluate(applyTextScale, textScale);
-        await page.getByText(/^Rock ahead/).waitFor();
+describe.each([
+    ['everything-on', /^Rock ahead/],
+    ['everything-on-road-offer', 'Driving on the road?']
+])('in the scenario %s', (scenarioName, alertTitle) => {
+    beforeAll(async () => {
+        page = await openPage(environment.browser);
+        await loadPreview(page, {preview: environment.preview});
+        await scenarios.find(({name}) => name === scenarioName).arrange(page);
+    });
 
-        const share = await page.evaluate(measureMapShare);
+    afterAll(() => page.close());
 
-        expect(share).toBeGreaterThanOrEqual(0.4);
-        expect(share).toBeLessThan(0.8);
-    }
-);
+    test.each([
+        [390, 844, 1],
+        [390, 844, 1.3],
+        [360, 640, 1],
+        [844, 390, 1],
+        [820, 1180, 1]
+    ])(
+        'at %d x %d and text scale %d, the map keeps 40%% of the screen',
+        async (width, height, textScale) => {
+            await page.setViewportSize({width, height});
+            await page.evaluate(applyTextScale, textScale);
+            await page.getByText(alertTitle).waitFor();
+
+            const share = await page.evaluate(measureMapShare);
+
+            expect(share).toBeGreaterThanOrEqual(0.4);
+            expect(share).toBeLessThan(0.8);
+        }
+    );
+});

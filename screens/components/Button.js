@@ -26,6 +26,7 @@ const Button = ({
     icon,
     variant = 'primary',
     isLarge = false,
+    isSmall = false,
     isPending = false,
     isDisabled = false,
     isRepeatable,
@@ -33,6 +34,7 @@ const Button = ({
     style
 }) => {
     const {background, foreground, border} = VARIANTS[variant];
+    const labelVariant = isSmall ? 'smallStrong' : 'strong';
 
     return (
         <Touchable
@@ -48,6 +50,7 @@ const Button = ({
                     borderColor: border ?? palette.transparent
                 },
                 isLarge && styles.large,
+                isSmall && styles.small,
                 style
             ]}>
             {isPending && <ActivityIndicator aria-hidden color={foreground} />}
@@ -59,7 +62,7 @@ const Button = ({
                 />
             ) : null}
             <AppText
-                variant={isLarge ? 'heading' : 'strong'}
+                variant={isLarge ? 'heading' : labelVariant}
                 color={foreground}
                 style={styles.label}>
                 {label}
@@ -80,6 +83,7 @@ const styles = StyleSheet.create({
         borderWidth: 1.5
     },
     large: {minHeight: sizes.primaryTouchTarget},
+    small: {gap: spacing.xs, paddingHorizontal: spacing.xs},
     label: {flexShrink: 1, textAlign: 'center'}
 });
 

@@ -2,14 +2,18 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import {Button, Icon, IconButton, palette, spacing} from '../components';
+import {Button, Icon, IconButton, palette, sizes, spacing} from '../components';
 import OverlayText from '../map/OverlayText';
 import OverlayPanel from './OverlayPanel';
+import useIsCompact from './useIsCompact';
+
+const INLINE_MAIN_ACTION_WIDTH = 92;
 
 /**
  * Something that needs the operator. `title` and `message` are translation
  * keys, filled with `values`; `actions` are Button props, the main one first.
- * `isBrief` leaves out the message and the actions.
+ * `isBrief` leaves out the message and the actions. In a compact window the
+ * actions are inline with the text, since a second row would hide the map.
  */
 const Alert = ({
     tone,
@@ -24,45 +28,63 @@ const Alert = ({
 }) => {
     const {t} = useTranslation();
     const isError = tone === 'error';
+    const hasActions = Boolean(actions) && !isBrief;
+    const isInline = useIsCompact() && hasActions;
+
+    const renderAction = (action, index) => (
+        <Button
+            key={action.label}
+            isSmall={isInline}
+            style={
+                isInline
+                    ? [
+                          styles.inlineAction,
+                          index === 0 && styles.inlineMainAction
+                      ]
+                    : index === 0 && styles.mainAction
+            }
+            {...action}
+        />
+    );
 
     return (
-        <OverlayPanel style={[styles.panel, isError && styles.error]}>
-            <View style={styles.row}>
-                <Icon
-                    name={icon}
-                    color={isError ? palette.inverseText : palette.warning}
-                />
+        <OverlayPanel
+            style={[
+                styles.panel,
+                isInline && styles.inlinePanel,
+                isError && styles.error
+            ]}>
+            <View style={[styles.row, isInline && styles.inlineRow]}>
+                {!isInline && (
+                    <Icon
+                        name={icon}
+                        color={isError ? palette.inverseText : palette.warning}
+                    />
+                )}
                 <View accessible role="alert" style={styles.text}>
                     <OverlayText
-                        variant="strong"
-                        numberOfLines={titleLineCount}>
+                        variant={isInline ? 'smallStrong' : 'strong'}
+                        numberOfLines={isInline ? 3 : titleLineCount}>
                         {t(title, values)}
                     </OverlayText>
                     {message && !isBrief ? (
                         <OverlayText>{t(message, values)}</OverlayText>
                     ) : null}
                 </View>
+                {isInline && actions.map(renderAction)}
                 {onDismiss ? (
                     <IconButton
                         icon="close"
                         label={t('Dismiss')}
                         color={palette.inverseText}
                         onPress={onDismiss}
-                        style={styles.dismiss}
+                        style={!isInline && styles.dismiss}
                     />
                 ) : null}
             </View>
-            {actions && !isBrief ? (
-                <View style={styles.actions}>
-                    {actions.map((action, index) => (
-                        <Button
-                            key={action.label}
-                            style={index === 0 && styles.mainAction}
-                            {...action}
-                        />
-                    ))}
-                </View>
-            ) : null}
+            {hasActions && !isInline && (
+                <View style={styles.actions}>{actions.map(renderAction)}</View>
+            )}
         </OverlayPanel>
     );
 };
@@ -83,7 +105,11 @@ const styles = StyleSheet.create({
     text: {flex: 1},
     dismiss: {margin: -spacing.sm},
     actions: {flexDirection: 'row', gap: spacing.sm},
-    mainAction: {flex: 1}
+    mainAction: {flex: 1},
+    inlinePanel: {padding: 0},
+    inlineRow: {gap: spacing.xs, paddingLeft: spacing.md},
+    inlineAction: {alignSelf: 'stretch', width: sizes.touchTarget},
+    inlineMainAction: {width: INLINE_MAIN_ACTION_WIDTH}
 });
 
 export default Alert;

@@ -69,13 +69,19 @@ async function openShutoffJob(page) {
     await driveFixes(page, fixes.slice(-5));
 }
 
-/** A field, sections, a tank, guidance, flags and an alert. */
-async function openJobWithAllFeatures(page) {
+/** A field, sections, a tank and guidance. */
+async function openGuidedJob(page) {
     const {job, fix} = await openFieldJob(page, {
         implement: createSprayer(FIVE_SECTIONS)
     });
     await callPreview(page, 'services.tank.logFullStart', job.id);
     await addGuidanceLine(page, job, fix);
+    return {job, fix};
+}
+
+/** The guided job with flags and an alert. */
+async function openJobWithAllFeatures(page) {
+    const {job, fix} = await openGuidedJob(page);
     await addFlag(page, job, getDestination(fix, 40, fix.headingDeg + 12));
     await page.getByText(/^Rock ahead/).waitFor();
 }
@@ -85,6 +91,21 @@ export default [
         name: 'everything-on',
         isFullest: true,
         arrange: openJobWithAllFeatures
+    },
+    {
+        name: 'everything-on-road-offer',
+        isFullest: true,
+        async arrange(page) {
+            const {fix} = await openGuidedJob(page);
+            const road = generateStraightDrive({
+                lengthM: 900,
+                origin: fix,
+                headingDeg: 0,
+                speedMps: 16
+            });
+            await driveFixes(page, road.slice(1));
+            await page.getByText('Driving on the road?').waitFor();
+        }
     },
     {
         name: 'flag-dropped-with-alert',

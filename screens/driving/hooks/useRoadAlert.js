@@ -21,7 +21,7 @@ function getOfferMessage({areaM2, outsideM2}, units) {
     }
     return isZeroArea(areaM2, units)
         ? 'It is outside the field, so it is not counted.'
-        : 'About {{area}} of it counts, inside the field.';
+        : 'About {{area}} of it is in the field.';
 }
 
 /**

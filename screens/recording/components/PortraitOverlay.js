@@ -2,6 +2,7 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import useLayout from '../../../hooks/useLayout';
 import {palette, sizes, spacing} from '../../components';
 import useIsCompact from '../../driving/useIsCompact';
 import ImplementRow from './hud/ImplementRow';
@@ -10,18 +11,16 @@ import MapWindow from './MapWindow';
 
 /**
  * The controls above and below the map. `onWindowChange` reports the part of the
- * map between them. On a small phone, a notice's panel takes its room from the
- * totals, and the buttons keep to one row below it.
+ * map between them. A tall notice replaces the totals on a phone. On a small
+ * phone any notice does, and the buttons keep to one row below it.
  */
-const PortraitOverlay = ({
-    job,
-    status,
-    slots,
-    hasNoticePanel,
-    onWindowChange
-}) => {
+const PortraitOverlay = ({job, status, slots, noticeSize, onWindowChange}) => {
     const insets = useSafeAreaInsets();
     const isCompact = useIsCompact();
+    const {isTablet} = useLayout();
+    const areTotalsHidden = isCompact
+        ? noticeSize !== null
+        : noticeSize === 'tall' && !isTablet;
 
     return (
         <View
@@ -31,7 +30,7 @@ const PortraitOverlay = ({
             ]}>
             <View style={[styles.statusBar, {height: insets.top}]} />
             <View style={[styles.panels, styles.top]}>
-                <TopHud job={job} hasTotals={!(isCompact && hasNoticePanel)} />
+                <TopHud job={job} hasTotals={!areTotalsHidden} />
                 {slots.guidanceBar}
             </View>
             <MapWindow

@@ -46,7 +46,7 @@ const RecordingView = ({job, shouldStart}) => {
     const [areToolsVisible, setAreToolsVisible] = useState(false);
     const [isTankSheetVisible, setIsTankSheetVisible] = useState(false);
     const [confirmedOutsideM2, setConfirmedOutsideM2] = useState(0);
-    const [hasNoticePanel, setHasNoticePanel] = useState(false);
+    const [noticeSize, setNoticeSize] = useState(null);
     const isRecording = useSelector(selectRecordingJobId) === job.id;
     const problem = useSelector(selectLocationProblem);
     const camera = useFollowCamera(job);
@@ -115,7 +115,7 @@ const RecordingView = ({job, shouldStart}) => {
                 isHeadingUp={camera.isHeadingUp}
                 boundary={fieldLayers.boundary}
                 flagDrop={flagDrop}
-                onPanelChange={setHasNoticePanel}
+                onPanelChange={setNoticeSize}
             />
         )
     };
@@ -140,7 +140,7 @@ const RecordingView = ({job, shouldStart}) => {
                 job={job}
                 status={status}
                 slots={slots}
-                hasNoticePanel={hasNoticePanel}
+                noticeSize={noticeSize}
                 onWindowChange={onWindowChange}
             />
             <Tools

@@ -17,9 +17,17 @@ import PermissionCard from '../../../driving/PermissionCard';
 import ResumeChip from './ResumeChip';
 import SignalChip from '../../../driving/SignalChip';
 
+/** Returns 'tall' for an alert with a message and actions, else 'short'; null without a panel. */
+function getPanelSize(alert, droppedFlag) {
+    if (alert?.message && alert.actions) {
+        return 'tall';
+    }
+    return alert || droppedFlag ? 'short' : null;
+}
+
 /**
  * The most urgent alert, since one leaves room for the map, and the chips below
- * it. `onPanelChange` reports whether there is more than chips.
+ * it. `onPanelChange` reports the size of what is above the chips.
  */
 const Notices = ({
     job,
@@ -45,9 +53,11 @@ const Notices = ({
     const alert = [...recorderAlerts, ...jobAlerts].find(
         candidate => candidate && (!droppedFlag || candidate.tone === 'error')
     );
-    const hasPanel = Boolean(droppedFlag || alert);
+    const panelSize = getPanelSize(alert, droppedFlag);
+    // The road offer's message already says what lies outside the field.
+    const isOutsideChipVisible = boundary && alert?.id !== 'roadOffer';
 
-    useEffect(() => onPanelChange(hasPanel), [hasPanel, onPanelChange]);
+    useEffect(() => onPanelChange(panelSize), [panelSize, onPanelChange]);
 
     return (
         <>
@@ -67,7 +77,9 @@ const Notices = ({
                         guidance={guidanceControls.guidance}
                         isRecording={isRecording}
                     />
-                    {boundary && <OutsideChip boundary={boundary} />}
+                    {isOutsideChipVisible && (
+                        <OutsideChip boundary={boundary} />
+                    )}
                     {resumePoint && (
                         <ResumeChip
                             resumePoint={resumePoint}
