@@ -1,4 +1,4 @@
-"""The production server. Its settings are environment variables; see docs/server.md."""
+"""The production server. Its settings are environment variables; see docs/deployment.md."""
 
 import argparse
 import sys
