@@ -82,6 +82,12 @@ test('backing up leaves no kink in a curve', () => {
     expect(points.map(({y}) => Math.round(y / 5) + 0)).toEqual([0, 24]);
 });
 
+test('a curve starts at the reversal when the machine backs up after A', () => {
+    const points = fitDrive('curve', createNorthPath(20, 0, 200));
+
+    expect(points.map(({y}) => Math.round(y / 5) + 0)).toEqual([0, 40]);
+});
+
 test.each([
     [120, 198],
     [-120, 202]

@@ -13,10 +13,14 @@ const SAMPLE_SPACING_M = 2;
 // Over a shorter chord, jitter decides which way is ahead.
 const DIRECTION_BASELINE_M = 8;
 
-/** Drops the vertices of backing up, and of driving the same ground again. */
+/**
+ * Drops the vertices of backing up, and of driving the same ground again. A reversal
+ * longer than the path before it is the pass itself: the result then starts at the reversal.
+ */
 export function removeBacktracking(vertices) {
     const kept = vertices.slice(0, 1);
     let baseIndex = 0;
+    let keptLengthM = 0;
     for (const vertex of vertices.slice(1)) {
         const last = kept.at(-1);
         while (
@@ -29,8 +33,13 @@ export function removeBacktracking(vertices) {
         const isAhead =
             getDistance(kept[baseIndex], last) < DIRECTION_BASELINE_M ||
             getDotProduct(chord, subtractVectors(vertex, last)) > 0;
-        if (isAhead && getDistance(last, vertex) > 0) {
+        const stepM = getDistance(last, vertex);
+        if (!isAhead && stepM > keptLengthM) {
+            return removeBacktracking(vertices.slice(vertices.indexOf(last)));
+        }
+        if (isAhead && stepM > 0) {
             kept.push(vertex);
+            keptLengthM += stepM;
         }
     }
     return kept;
