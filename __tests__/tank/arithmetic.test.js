@@ -32,6 +32,7 @@ describe('the plan for a field', () => {
     test.each([
         [78.4, '1,176 gal: 1 full load and 176 gal'],
         [200, '3,000 gal: 3 full loads'],
+        [200.005, '3,000 gal: 3 full loads'],
         [10, '150 gal: less than one load']
     ])('%d acres at 15 gal/ac with 1,000 gal take %s', (acres, expected) => {
         const plan = planField(createSprayJob([]), acres * ACRE_M2);

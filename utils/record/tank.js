@@ -12,6 +12,8 @@ import {getFieldTotals} from './fieldTotals';
 const MINIMUM_UNDILUTED_LITERS_PER_M2 = 0.0018;
 // The tolerance, as a share of the capacity, for the rounding of unit conversions.
 const ROUNDING_TOLERANCE = 1e-6;
+// A smaller remainder, as a share of the capacity, is below the precision of the displayed total.
+const MINIMUM_REMAINDER_SHARE = 0.001;
 // The share of the capacity that a short move with the boom on takes.
 const NEGLIGIBLE_SHARE = 0.01;
 
@@ -156,7 +158,7 @@ export function planField(job, areaM2) {
         total,
         fullLoadCount,
         remainder:
-            amount > capacity * ROUNDING_TOLERANCE ? {amount, unit} : null
+            amount > capacity * MINIMUM_REMAINDER_SHARE ? {amount, unit} : null
     };
 }
 

@@ -22,7 +22,8 @@ const FieldOption = ({field, isCurrent, ...rowProps}) => {
     const describeField = () =>
         joinTexts(
             [
-                isCurrent ? t('You are in this field') : getCustomerName(field),
+                isCurrent && t('You are in this field'),
+                getCustomerName(field),
                 formatArea(field.areaM2, units)
             ],
             ' · '
