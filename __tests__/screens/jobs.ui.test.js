@@ -56,6 +56,15 @@ test('jobs are grouped under Today and their month', async () => {
     ]);
 });
 
+test('a job leaves Today when the app returns on the next day', async () => {
+    const {adapters} = await renderApp({prepare: recordThreeJobs});
+    adapters.clock.setTime(adapters.clock.getTime() + 24 * 60 * 60 * 1000);
+
+    await act(() => adapters.appState.setActive(true));
+
+    expect(screen.queryByText('Today')).toBeNull();
+});
+
 test('a row names the date, acres and status of its job', async () => {
     await renderApp({
         prepare: application => recordJob(application, {status: 'paused'})

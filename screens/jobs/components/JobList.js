@@ -4,6 +4,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 
 import useAdapters from '../../../hooks/useAdapters';
+import useCurrentMinute from '../../../hooks/useCurrentMinute';
 import {getLocalTime} from '../../../utils/time';
 import {
     Button,
@@ -33,7 +34,7 @@ const JobList = ({jobList, header}) => {
     const {t} = useTranslation();
     const {clock} = useAdapters();
     const {items, changeSearch, loadMore} = jobList;
-    const today = getLocalTime(clock.getTime(), clock.getUtcOffsetMinutes());
+    const today = getLocalTime(useCurrentMinute(), clock.getUtcOffsetMinutes());
 
     const noMatch = (
         <EmptyState
