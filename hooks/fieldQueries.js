@@ -17,6 +17,12 @@ export const FIELD_QUERY = {
         })
 };
 
+/** The jobs of the field with the given id, latest first. */
+export const FIELD_JOBS_QUERY = {
+    read: ({jobs}, fieldId) => jobs.listJobsOfField(fieldId),
+    subscribe: ({jobs}, fieldId, listener) => jobs.subscribe(listener)
+};
+
 /** The flags of the field with the given id. */
 export const FIELD_FLAGS_QUERY = {
     read: ({flags}, fieldId) => flags.listFlags({fieldId}),

@@ -52,6 +52,22 @@ test('New Job proposes the field that the user is in, and Save is enough', async
     });
 });
 
+test('New Job leads to the paused job of the proposed field', async () => {
+    const form = await renderJobForm({
+        prepare: async application => {
+            const {home} = await createFields(application);
+            await recordJob(application, {field: home, status: 'paused'});
+        }
+    });
+    await parkInField(form);
+
+    await form.user.press(await screen.findByText('Open the paused job here'));
+
+    expect(
+        await screen.findByRole('button', {name: 'Resume'})
+    ).toBeOnTheScreen();
+});
+
 test('New Job says that it waits for GPS until the first fix', async () => {
     const form = await renderJobForm({prepare: createFields});
     await screen.findByText(/^Waiting for GPS/);

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import useAdapters from '../../../hooks/useAdapters';
 import useJobTotals from '../../../hooks/useJobTotals';
+import {FIELD_JOBS_QUERY} from '../../../hooks/fieldQueries';
 import useQuery from '../../../hooks/useQuery';
 import {IMPLEMENT_TYPES} from '../../../utils/implementTypes';
 import {formatShare, getFieldTotals} from '../../../utils/record/fieldTotals';
@@ -22,11 +23,6 @@ import {
 import {describeDates, describeProducts} from '../describeJob';
 
 const PAGE_SIZE = 20;
-
-const FIELD_JOBS_QUERY = {
-    read: ({jobs}, fieldId) => jobs.listJobsOfField(fieldId),
-    subscribe: ({jobs}, fieldId, listener) => jobs.subscribe(listener)
-};
 
 const FieldJobRow = ({job}) => {
     const {t} = useTranslation();

@@ -12,6 +12,7 @@ import NoLocationRow from '../../fields/NoLocationRow';
 import useCurrentFieldId from '../../fields/useCurrentFieldId';
 import {applyField} from '../fieldChoice';
 import FieldOption from './FieldOption';
+import UnfinishedJobRow from './UnfinishedJobRow';
 import FieldSheet from '../FieldSheet';
 
 /** The job's field. With `shouldPropose`, it follows the user's position until they choose one. */
@@ -90,6 +91,9 @@ const FieldChoice = ({job, shouldPropose}) => {
                 />
             </Card>
             {isProposing && <NoLocationRow />}
+            {!job && !values.enteredWork && values.field && (
+                <UnfinishedJobRow fieldId={values.field.id} />
+            )}
             <FieldSheet
                 isVisible={isSheetVisible}
                 selectedFieldId={values.field?.id ?? null}
