@@ -7,6 +7,8 @@ import {
     enterJob
 } from '../support/jobRecord';
 import {recordJob} from '../support/recordJob';
+import {SPRAYER_DETAILS} from '../support/tank';
+import {getRoundedLevel} from '../support/tankJob';
 import {verifyAfterEachWrite} from '../support/verifyAfterEachWrite';
 import {readFieldActivity} from '../../services/fields/readFieldActivity';
 import {launchTestServices} from '../support/recordingServices';
@@ -54,6 +56,23 @@ test('a corrected date moves it to the totals of that year', async () => {
         await jobs.getYearTotals(2025),
         await jobs.getYearTotals(2026)
     ]).toMatchObject([{areaM2: 10000, enteredM2: 10000}, {areaM2: 0}]);
+});
+
+test('a corrected area does not change what was left in the tank', async () => {
+    const {jobs, tank, job} = await launchEntered(SPRAYER_DETAILS);
+    await tank.setUsage(job.id, {kind: 'left', amount: 30});
+
+    const editedJob = await jobs.updateJob(job.id, {
+        enteredWork: {...ENTERED_WORK, areaM2: 12000}
+    });
+
+    expect(getRoundedLevel(editedJob)).toBe(30);
+});
+
+test('automatic shut-off would take nothing from its area', async () => {
+    const {coverage, job} = await launchEntered();
+
+    expect(await coverage.estimateShutoffSavingM2(job.id)).toBe(0);
 });
 
 test('a reading typed for its start follows a corrected date', async () => {

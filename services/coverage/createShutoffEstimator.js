@@ -24,7 +24,7 @@ export function createShutoffEstimator({database, accumulatorStorage}) {
 
     return async function estimateShutoffSavingM2(jobId) {
         const job = await requireJob(database, jobId);
-        if (job.hasAutoShutoff || job.hasCoverageFailed) {
+        if (job.hasAutoShutoff || job.hasCoverageFailed || job.enteredWork) {
             return 0;
         }
         const key = JSON.stringify([

@@ -27,7 +27,10 @@ export function moveWeatherReadings(
  *
  * @throws {ApplicationError} 'jobHasPasses': entered work never replaces a drive
  */
-export async function applyEnteredWork(connection, {id, enteredWork}) {
+export async function applyEnteredWork(
+    connection,
+    {id, enteredWork, tankLevel = null}
+) {
     if ((await listPassRows(connection, id)).length > 0) {
         throw new ApplicationError(
             'jobHasPasses',
@@ -39,7 +42,12 @@ export async function applyEnteredWork(connection, {id, enteredWork}) {
         status: 'finished',
         finishedAt: endedAt,
         areaM2,
-        durationS
+        durationS,
+        // A level that was read after the work stays as it is when the area is corrected.
+        tankLevel:
+            tankLevel?.appliedM2 > 0
+                ? {...tankLevel, appliedM2: areaM2}
+                : tankLevel
     });
     await updateWorkDates(connection, id);
 }
