@@ -91,6 +91,19 @@ describe.each(KINDS)(
             expect(await readSettledJob(services, job.id)).toEqual(job);
         });
 
+        test('names are listed in the order of their numbers', async () => {
+            const {services, document} = await arrange();
+            await update(services, document.id, {name: 'No. 10'});
+            await create(services, {name: 'No. 2'});
+
+            const documents = await list(services);
+
+            expect(documents.map(({name}) => name)).toEqual([
+                'No. 2',
+                'No. 10'
+            ]);
+        });
+
         test('a blank name is refused', async () => {
             const {services} = await arrange();
 

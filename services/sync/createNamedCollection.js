@@ -1,6 +1,6 @@
 import {ApplicationError} from '../../utils/ApplicationError';
 import {LIMITS} from '../../utils/limits';
-import {foldText} from '../../utils/search';
+import {compareNames} from '../../utils/search';
 import {formatIsoTime} from '../../utils/time';
 import {normalizeText} from '../fields/fieldDocument';
 
@@ -11,8 +11,6 @@ function normalizeName(value) {
     }
     return name;
 }
-
-const compareNames = (a, b) => foldText(a.name).localeCompare(foldText(b.name));
 
 /**
  * Small documents that the user names. They have no `updatedAt`, so the same edit
@@ -50,6 +48,8 @@ export function createNamedCollection({
         deleteDocument: id => collection.deleteDocuments([id]),
         /** Sorted by name. */
         listDocuments: async () =>
-            (await collection.listDocuments()).sort(compareNames)
+            (await collection.listDocuments()).sort((a, b) =>
+                compareNames(a.name, b.name)
+            )
     };
 }
