@@ -6,11 +6,9 @@ import {
     MIX_CONTENT_MEMBERS,
     pickMembers
 } from './entities';
+import {sumNumbers} from './sumNumbers';
 
 const WIDTH_TOLERANCE_M = 1e-6;
-
-export const sumWidths = widths =>
-    widths.reduce((sum, width) => sum + width, 0);
 
 export const createEqualSections = (widthM, sectionCount) =>
     sectionCount > 1 ? Array(sectionCount).fill(widthM / sectionCount) : [];
@@ -20,7 +18,7 @@ export const getMaximumOverlapM = widthM => widthM / 2;
 /** Returns the IMPLEMENT_COPY_MEMBERS of `values`, with sections that add up to `widthM` and an overlap that fits it. */
 export function fitImplementToWidth(values, widthM) {
     const members = pickMembers(values, IMPLEMENT_COPY_MEMBERS);
-    const totalM = sumWidths(members.sectionWidthsM);
+    const totalM = sumNumbers(members.sectionWidthsM);
     const scale =
         Math.abs(totalM - widthM) > WIDTH_TOLERANCE_M ? widthM / totalM : 1;
     return {

@@ -1,8 +1,7 @@
 // Section states are a string with one digit a section, left to right as the driver sits: '1' for on.
+import {sumNumbers} from './sumNumbers';
 
 const STATES_PATTERN = /^[01]+$/;
-
-const getSum = values => values.reduce((sum, value) => sum + value, 0);
 
 /** An implement without sections has one, of its whole width. */
 export const getSectionWidthsM = ({widthM, implement}) =>
@@ -26,7 +25,9 @@ export const intersectStates = (a, b) =>
     [...a].map((state, index) => (b[index] === '1' ? state : '0')).join('');
 
 export const getActiveWidthM = (job, states) =>
-    getSum(getSectionWidthsM(job).filter((_, index) => states[index] === '1'));
+    sumNumbers(
+        getSectionWidthsM(job).filter((_, index) => states[index] === '1')
+    );
 
 /** The `sections` of a point recorded with `states`; undefined when all are on. */
 export function toPointSections(job, states) {
@@ -39,7 +40,8 @@ export function toPointSections(job, states) {
  * Each section's `{start, end}`, as shares of the width from its left end. The last ends at exactly 1.
  */
 export function getSectionRanges(widthsM) {
-    const getShare = count => getSum(widthsM.slice(0, count)) / getSum(widthsM);
+    const getShare = count =>
+        sumNumbers(widthsM.slice(0, count)) / sumNumbers(widthsM);
     return widthsM.map((_, index) => ({
         start: getShare(index),
         end: getShare(index + 1)

@@ -1,4 +1,5 @@
 // Text blocks. A value of null is drawn as a blank to fill in by hand.
+import {sumNumbers} from '../../utils/sumNumbers';
 import {drawRule, drawTextLine} from './createPageFlow';
 import {COLORS, COLUMN_GAP, MARGIN, TEXT_STYLES} from './pdfTheme';
 
@@ -10,7 +11,7 @@ const HEADING_KEEP_HEIGHT = 64;
 
 /** Divides the page's width into `{x, width}` columns, in the ratio of `weights`. */
 function divideColumns(flow, weights) {
-    const weightSum = weights.reduce((sum, weight) => sum + weight);
+    const weightSum = sumNumbers(weights);
     const availableWidth = flow.width - COLUMN_GAP * (weights.length - 1);
     let nextX = MARGIN;
     return weights.map(weight => {

@@ -1,4 +1,5 @@
 import {ApplicationError} from '../../utils/ApplicationError';
+import {sumNumbers} from '../../utils/sumNumbers';
 import {toRadians} from '../ellipsoid';
 import {getDistanceM} from '../measure';
 import {
@@ -38,8 +39,7 @@ const MINIMUM_ROUNDNESS_TOLERANCE_M = 1.5;
 // The share of the reported accuracy that bends a track; the rest only moves it.
 const BENDING_ERROR_ACCURACIES = 0.25;
 
-const getMean = values =>
-    values.reduce((sum, value) => sum + value, 0) / values.length;
+const getMean = values => sumNumbers(values) / values.length;
 const getMeanAccuracyM = samples =>
     getMean(samples.map(({accuracyM}) => accuracyM ?? ASSUMED_ACCURACY_M));
 

@@ -1,7 +1,7 @@
 // The editor's diagram, seen from above, with the phone at the origin and the machine facing up.
 // Lateral lengths are to scale. The distance behind is compressed, so that it always fits.
-import {sumWidths} from '../../utils/implement';
 import {LIMITS} from '../../utils/limits';
+import {sumNumbers} from '../../utils/sumNumbers';
 
 const VIEW_WIDTH = 340;
 const VIEW_HEIGHT = 200;
@@ -54,7 +54,7 @@ export function calculateDiagramLayout(implement) {
     const centerX = sideOffsetM * scale;
     const leftX = centerX - width / 2;
     const shares = sectionWidthsM.length > 0 ? sectionWidthsM : [1];
-    const shareScale = width / sumWidths(shares);
+    const shareScale = width / sumNumbers(shares);
     const boomY = getBoomY(rearOffsetM, isTowed);
     const isAhead = boomY < 0;
     // The width is dimensioned on the side of the boom that faces away from the tractor.
@@ -78,7 +78,7 @@ export function calculateDiagramLayout(implement) {
         dimensionY,
         isAhead,
         sections: shares.map((share, index) => ({
-            x: leftX + sumWidths(shares.slice(0, index)) * shareScale,
+            x: leftX + sumNumbers(shares.slice(0, index)) * shareScale,
             width: share * shareScale
         }))
     };

@@ -1,7 +1,8 @@
 // Conversions between an Implement and the editor's values, which are text in `widthUnit`.
-import {createEqualSections, sumWidths} from '../../utils/implement';
+import {createEqualSections} from '../../utils/implement';
 import {LIMITS} from '../../utils/limits';
 import {parseNumber} from '../../utils/parseNumber';
+import {sumNumbers} from '../../utils/sumNumbers';
 import {getWidthText, parseWidthM} from '../../utils/width';
 
 // The member behind each length field. An offset's sign is a value of its own.
@@ -65,7 +66,7 @@ export const getSectionWidthsM = values =>
               )
           );
 
-export const getSectionTotalM = values => sumWidths(getSectionWidthsM(values));
+export const getSectionTotalM = values => sumNumbers(getSectionWidthsM(values));
 
 /** A null `capacityUnit` follows the type and the unit of length. */
 export const getCapacityUnit = ({capacityUnit, widthUnit, type}) =>

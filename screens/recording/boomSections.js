@@ -1,7 +1,7 @@
 // Section states are a string with one digit a section, from the left: '1' is on.
-const TOLERANCE_M = 0.001;
+import {sumNumbers} from '../../utils/sumNumbers';
 
-const sumWidths = widthsM => widthsM.reduce((sum, widthM) => sum + widthM, 0);
+const TOLERANCE_M = 0.001;
 
 const replaceState = (states, index, state) =>
     `${states.slice(0, index)}${state}${states.slice(index + 1)}`;
@@ -14,7 +14,7 @@ const findOuterOnIndex = (states, side) =>
  * 'on', 'manualOff' or 'autoOff'.
  */
 export function listSections({widthsM, manualStates, appliedStates}) {
-    let rightM = -sumWidths(widthsM) / 2;
+    let rightM = -sumNumbers(widthsM) / 2;
     return widthsM.map((widthM, index) => {
         const leftM = rightM;
         rightM += widthM;
@@ -36,8 +36,8 @@ export function getHalfOffStates(widthsM, side) {
     return widthsM
         .map((widthM, index) => {
             const centerM =
-                sumWidths(widthsM.slice(0, index)) +
-                (widthM - sumWidths(widthsM)) / 2;
+                sumNumbers(widthsM.slice(0, index)) +
+                (widthM - sumNumbers(widthsM)) / 2;
             return sign * centerM > TOLERANCE_M ? '0' : '1';
         })
         .join('');

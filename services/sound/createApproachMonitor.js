@@ -4,13 +4,12 @@ import {createObservable} from '../../utils/createObservable';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {logError} from '../../utils/logError';
 import {getSectionWidthsM, resolveStates} from '../../utils/sections';
+import {sumNumbers} from '../../utils/sumNumbers';
 
 /** How far right of the boom's center the middle of the sections that are on lies. */
 function getCenterOffsetM(widthsM, states) {
-    const sumWidths = (start, end) =>
-        widthsM.slice(start, end).reduce((sum, widthM) => sum + widthM, 0);
-    const leftOffM = sumWidths(0, states.indexOf('1'));
-    const rightOffM = sumWidths(states.lastIndexOf('1') + 1);
+    const leftOffM = sumNumbers(widthsM.slice(0, states.indexOf('1')));
+    const rightOffM = sumNumbers(widthsM.slice(states.lastIndexOf('1') + 1));
     return (leftOffM - rightOffM) / 2;
 }
 

@@ -1,4 +1,5 @@
 // The amount that a job really used, from what the user entered after it.
+import {sumNumbers} from '../sumNumbers';
 import {calculateTotal, getAppliedAreaM2} from './amounts';
 import {convertAmount} from './amountUnits';
 import {
@@ -24,7 +25,7 @@ export function sumLoads(loads, unit) {
     );
     return amounts.length === 0 || amounts.includes(null)
         ? null
-        : amounts.reduce((sum, amount) => sum + amount);
+        : sumNumbers(amounts);
 }
 
 /** The amount used in the unit of `usage`, or null if `loads` do not give one. */

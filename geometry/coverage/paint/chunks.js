@@ -1,3 +1,4 @@
+import {sumNumbers} from '../../../utils/sumNumbers';
 import {getSquareBox} from '../../polygons/squares';
 
 const ENTRY_KEY = 'chunks';
@@ -9,7 +10,6 @@ const INITIAL_POLYGON_ALLOWANCE = 40;
 const MAX_ACTIVE_CHUNK_COUNT = 4;
 
 const getEntryKey = chunkIndex => `chunk:${chunkIndex}`;
-const getSum = values => values.reduce((sum, value) => sum + value, 0);
 const getRange = values => Math.max(...values) - Math.min(...values);
 
 /** Sorts cell keys along the longer side of their bounding box. */
@@ -61,7 +61,9 @@ export function createChunks({store, getVertexCount, onDeactivate}) {
             .filter(index => cellKeysByChunk[index].length > 1)
             .map(index => ({
                 index,
-                vertexCount: getSum(cellKeysByChunk[index].map(getVertexCount))
+                vertexCount: sumNumbers(
+                    cellKeysByChunk[index].map(getVertexCount)
+                )
             }))
             .sort((a, b) => b.vertexCount - a.vertexCount);
         if (largest?.vertexCount > TARGET_VERTEX_COUNT) {

@@ -1,0 +1,2 @@
+export const sumNumbers = numbers =>
+    numbers.reduce((sum, number) => sum + number, 0);
