@@ -1,5 +1,10 @@
-import {toDegrees, toRadians, wrapDegrees} from './ellipsoid';
+import {wrapDegrees} from './ellipsoid';
 import {getDistanceM} from './measure';
+import {
+    subtractVectors,
+    toHeadingDeg,
+    toHeadingVector
+} from './polygons/vectors';
 import {createProjection} from './projection';
 
 const WARNING_TIME_S = 6;
@@ -29,8 +34,7 @@ const LAP_LENGTH_WIDTHS = 3;
  */
 const LAP_WIDTHS_BY_APPROACH = {outside: 1, covered: 2};
 
-const getDirectionDeg = (from, to) =>
-    toDegrees(Math.atan2(to.x - from.x, to.y - from.y));
+const getDirectionDeg = (from, to) => toHeadingDeg(subtractVectors(to, from));
 
 /**
  * Finds covered ground or the field's edge across the implement's path, once an
@@ -74,8 +78,7 @@ export function createApproachDetector({widthM, getGround}) {
             projectPosition(trail.at(-1)),
             middleVertex
         );
-        const sine = Math.sin(toRadians(directionDeg));
-        const cosine = Math.cos(toRadians(directionDeg));
+        const {x: sine, y: cosine} = toHeadingVector(directionDeg);
         return {
             turnDeg: Math.abs(wrapDegrees(directionDeg - earlierDeg)),
             getPosition: (aheadM, rightM) =>

@@ -1,9 +1,5 @@
-import {
-    getCurvatureRadii,
-    toDegrees,
-    toRadians,
-    wrapDegrees
-} from './ellipsoid';
+import {getCurvatureRadii, toRadians, wrapDegrees} from './ellipsoid';
+import {toHeadingDeg} from './polygons/vectors';
 import {createProjection} from './projection';
 
 /** The offset from `a` to `b` in meters, on the ellipsoid at their middle latitude. */
@@ -27,8 +23,7 @@ export function getDistanceM(a, b) {
 
 /** The initial bearing from `a` to `b`, clockwise from north, from 0 to under 360 degrees. */
 export function getBearingDeg(a, b) {
-    const {x, y} = createProjection(a).projectPosition(b);
-    return (toDegrees(Math.atan2(x, y)) + 360) % 360;
+    return toHeadingDeg(createProjection(a).projectPosition(b));
 }
 
 /** The position `distanceM` from `origin` along `bearingDeg`, within 0.01% up to 100 km. */

@@ -5,6 +5,7 @@ import {
 } from '../geometry/boundary/measureBoundary';
 import {repairBoundary} from '../geometry/boundary/repairBoundary';
 import {getBounds, getDistanceM} from '../geometry/measure';
+import {toLatLon} from '../geometry/positions';
 import {LIMITS} from '../utils/limits';
 import {isOwnExport, readFieldDetails} from './attributes';
 import {createImportError} from './importError';
@@ -26,8 +27,6 @@ const MINIMUM_LATITUDE = -60;
 const MAXIMUM_LATITUDE = 85;
 // Some programs write western longitudes as 180 to 360.
 const MAXIMUM_LONGITUDE = 360;
-
-const toLatLon = ([lon, lat]) => ({lat, lon});
 
 function getBoundsPerimeterM(line) {
     const {west, south, east, north} = getBounds(line);

@@ -3,7 +3,7 @@ import {fitLine} from '../../geometry/guidance/fitLine';
 import {
     getSegmentDistance,
     linkSegments
-} from '../../geometry/guidance/segmentIndex';
+} from '../../geometry/polygons/segmentIndex';
 import {getDistance, getLength} from '../../geometry/polygons/vectors';
 import {runStepsSync} from '../../utils/runSteps';
 import {createArc, createContour, PLANE} from '../support/guidance';

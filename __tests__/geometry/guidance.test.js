@@ -1,6 +1,6 @@
 import {buildCourse} from '../../geometry/guidance/buildCourse';
 import {createGuidance} from '../../geometry/guidance/createGuidance';
-import {toPosition} from '../../geometry/guidance/firstPass';
+import {toPosition} from '../../geometry/positions';
 import {runStepsSync} from '../../utils/runSteps';
 import {createRectangleRing} from '../support/fields';
 import {getGeodesicDestination} from '../support/geodesic';

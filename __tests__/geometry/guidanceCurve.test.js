@@ -3,7 +3,7 @@ import {
     buildSegmentIndex,
     getSegmentDistance,
     linkSegments
-} from '../../geometry/guidance/segmentIndex';
+} from '../../geometry/polygons/segmentIndex';
 import {getDotProduct} from '../../geometry/polygons/vectors';
 import {runStepsSync} from '../../utils/runSteps';
 import {

@@ -1,6 +1,6 @@
 import {Geodesic} from 'geographiclib-geodesic';
 
-import {toLatLon, toPosition} from '../../geometry/guidance/firstPass';
+import {toLatLon, toPosition} from '../../geometry/positions';
 import {runStepsSync} from '../../utils/runSteps';
 import {getGeodesicDestination} from '../support/geodesic';
 import {createTestGuidance} from '../support/guidance';

@@ -1,5 +1,5 @@
-import {toPosition} from '../../geometry/guidance/firstPass';
 import {getDestination} from '../../geometry/measure';
+import {toPosition} from '../../geometry/positions';
 import {
     callPreview,
     createJob,

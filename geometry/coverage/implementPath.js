@@ -1,15 +1,15 @@
-import {toDegrees} from '../ellipsoid';
 import {
     createImplementTracker,
-    hasOffset,
-    toHeadingVector
+    hasOffset
 } from '../implement/createImplementTracker';
-import {getDotProduct} from '../polygons/vectors';
+import {
+    getDotProduct,
+    toHeadingDeg,
+    toHeadingVector
+} from '../polygons/vectors';
 import {createCenterline} from './centerline';
 
 const ENTRY_KEY = 'path';
-
-const toHeadingDeg = ({x, y}) => (toDegrees(Math.atan2(x, y)) + 360) % 360;
 
 /** The path of the implement's center along a job's points, in batches. */
 export function createImplementPath({

@@ -1,10 +1,11 @@
-import {toDegrees, toRadians} from '../ellipsoid';
+import {toRadians} from '../ellipsoid';
 import {
     addScaled,
     getDotProduct,
     getLength,
     scaleVector,
     subtractVectors,
+    toHeadingDeg,
     ZERO
 } from '../polygons/vectors';
 import {getIntervalS, MIN_SPEED_MPS} from './fix';
@@ -163,9 +164,7 @@ export function createMotionModel(firstFix, firstPosition) {
             (speedMps < MIN_SPEED_MPS ||
                 getDotProduct(toVelocity(1, headingDeg), velocity) >=
                     MIN_HEADING_COSINE * speedMps);
-        return isConfirmed
-            ? headingDeg
-            : (toDegrees(Math.atan2(velocity.x, velocity.y)) + 360) % 360;
+        return isConfirmed ? headingDeg : toHeadingDeg(velocity);
     }
 
     return {

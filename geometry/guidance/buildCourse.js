@@ -2,7 +2,7 @@ import {clampNumber} from '../../utils/clampNumber';
 import {createBoundaryIndex} from '../boundary/createBoundaryIndex';
 import {wrapDegrees} from '../ellipsoid';
 import {getBounds, getDistanceM} from '../measure';
-import {toLatLon} from './firstPass';
+import {toLatLon} from '../positions';
 import {buildReference} from './references';
 
 // Farther from the line than the diagonal of a square mile, with a margin.

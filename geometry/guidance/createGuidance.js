@@ -1,5 +1,10 @@
 import {toRadians} from '../ellipsoid';
-import {getDotProduct, getLeftNormal, moveAlong} from '../polygons/vectors';
+import {
+    getDotProduct,
+    getLeftNormal,
+    moveAlong,
+    toHeadingVector
+} from '../polygons/vectors';
 import {simplifyVertices} from '../simplify';
 import {getFirstOffsetM, getSpacingM} from './firstPass';
 
@@ -47,11 +52,6 @@ function countLights(distanceM, widthM) {
 const hasSufficientAccuracy = ({accuracyM}, widthM) =>
     accuracyM === null ||
     accuracyM <= Math.min(MAXIMUM_ACCURACY_M, widthM * MAXIMUM_ACCURACY_WIDTHS);
-
-function getHeadingVector(headingDeg) {
-    const headingRad = toRadians(headingDeg);
-    return {x: Math.sin(headingRad), y: Math.cos(headingRad)};
-}
 
 /**
  * Follows the implement of `job` along the parallels of `course`, moved `shiftM` to the right.
@@ -113,7 +113,7 @@ export function createGuidance({course, job, shiftM = 0}) {
 
     function computeSteering(fix, isReversing, previous) {
         if (fix.headingDeg !== null) {
-            travelDirection = getHeadingVector(fix.headingDeg);
+            travelDirection = toHeadingVector(fix.headingDeg);
         }
         const antenna = reference.plane.projectPosition(fix);
         const point = travelDirection

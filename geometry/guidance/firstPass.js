@@ -1,15 +1,9 @@
 import {getBearingDeg, getDestination, getDistanceM} from '../measure';
-
-// A planned overlap of more than this share of the width would be no pass at all.
-const MAXIMUM_OVERLAP_WIDTHS = 0.9;
-
-export const toLatLon = ([lon, lat]) => ({lat, lon});
-export const toPosition = ({lat, lon}) => [lon, lat];
+import {toLatLon, toPosition} from '../positions';
 
 /** The distance between a job's passes: its width minus the planned overlap. */
 export const getSpacingM = ({widthM, implement}) =>
-    widthM -
-    Math.min(implement?.plannedOverlapM ?? 0, MAXIMUM_OVERLAP_WIDTHS * widthM);
+    widthM - (implement?.plannedOverlapM ?? 0);
 
 /** How far to the right of a line's shape its first pass lies. */
 export const getFirstOffsetM = ({kind, isEdge}, widthM) =>

@@ -16,8 +16,9 @@ import {
     subtractVectors,
     ZERO
 } from '../polygons/vectors';
+import {toPosition} from '../positions';
 import {simplifyVertices} from '../simplify';
-import {offsetStraightLine, toPosition} from './firstPass';
+import {offsetStraightLine} from './firstPass';
 import {createPlane, findCrossingDistance} from './references';
 import {removeBacktracking, smoothPath} from './smoothPath';
 

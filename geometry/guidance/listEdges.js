@@ -1,10 +1,9 @@
 import {getBoundsCenter} from '../boundary/boundaryPlane';
-import {toDegrees} from '../ellipsoid';
-import {getDistance} from '../polygons/vectors';
+import {linkSegments} from '../polygons/segmentIndex';
+import {getDistance, toHeadingDeg} from '../polygons/vectors';
 import {simplifyOpenRing} from '../simplify';
 import {MINIMUM_BASELINE_M} from './fitLine';
 import {createPlane, projectRing} from './references';
-import {linkSegments} from './segmentIndex';
 
 // A driven boundary deviates this much along a straight fence.
 const STRAIGHTNESS_TOLERANCE_M = 3;
@@ -35,7 +34,6 @@ export function listEdges(boundary) {
         .map(({start, end, direction, length}) => ({
             positions: [start, end].map(plane.toPosition),
             lengthM: length,
-            outwardDeg:
-                (toDegrees(Math.atan2(direction.x, direction.y)) + 270) % 360
+            outwardDeg: (toHeadingDeg(direction) + 270) % 360
         }));
 }

@@ -1,4 +1,9 @@
 import {
+    buildSegmentIndex,
+    descendSegments,
+    getSegmentDistance
+} from '../polygons/segmentIndex';
+import {
     addScaled,
     getCrossProduct,
     getDirection,
@@ -9,11 +14,6 @@ import {
     subtractVectors
 } from '../polygons/vectors';
 import {clipPath} from './clipPath';
-import {
-    buildSegmentIndex,
-    descendSegments,
-    getSegmentDistance
-} from './segmentIndex';
 
 // Parts that meet at a turn of more than 120 degrees are the legs of a hairpin.
 const MINIMUM_BEND_COSINE = -0.5;

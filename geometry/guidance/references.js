@@ -1,5 +1,6 @@
 import {getBoundsCenter} from '../boundary/boundaryPlane';
 import {getRingArea} from '../polygons/rings';
+import {linkSegments} from '../polygons/segmentIndex';
 import {
     getCrossProduct,
     getDirection,
@@ -9,12 +10,11 @@ import {
     moveAlong,
     subtractVectors
 } from '../polygons/vectors';
+import {toLatLon} from '../positions';
 import {createProjection} from '../projection';
 import {simplifyVertices} from '../simplify';
 import {clipPath} from './clipPath';
-import {toLatLon} from './firstPass';
 import {buildPolylineReference} from './polylineReference';
-import {linkSegments} from './segmentIndex';
 
 /**
  * @typedef {object} Reference The shape from which a line's parallels are measured, in meters on a plane.

@@ -1,5 +1,5 @@
 import {toUnits} from '../coverage/units';
-import {getSegmentDistance, linkSegments} from '../guidance/segmentIndex';
+import {getSegmentDistance, linkSegments} from '../polygons/segmentIndex';
 import {
     getDirection,
     getDistance,

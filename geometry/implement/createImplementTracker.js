@@ -1,10 +1,10 @@
 import {toUnits} from '../coverage/units';
-import {toRadians} from '../ellipsoid';
 import {
     getAngle,
     getDistance,
     getDotProduct,
-    rotateVector
+    rotateVector,
+    toHeadingVector
 } from '../polygons/vectors';
 import {createChordBuilder} from './createChordBuilder';
 import {createHitch} from './createHitch';
@@ -21,9 +21,6 @@ const INITIAL_STATE = {chord: null, startHeading: null, reportedHeading: null};
 
 export const hasOffset = ({rearOffsetM, sideOffsetM}) =>
     rearOffsetM !== 0 || sideOffsetM !== 0;
-
-export const toHeadingVector = headingDeg =>
-    rotateVector({x: 0, y: 1}, -toRadians(headingDeg));
 
 const interpolateHeading = (from, to, ratio) =>
     rotateVector(from, ratio * getAngle(from, to));

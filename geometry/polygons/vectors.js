@@ -1,3 +1,5 @@
+import {toDegrees, toRadians} from '../ellipsoid';
+
 export const getDistance = (a, b) =>
     Math.sqrt((b.x - a.x) * (b.x - a.x) + (b.y - a.y) * (b.y - a.y));
 
@@ -15,6 +17,16 @@ export function getDirection(a, b) {
 }
 
 export const getLeftNormal = direction => ({x: -direction.y, y: direction.x});
+
+/** The unit vector of a heading, which is clockwise from north. */
+export const toHeadingVector = headingDeg => ({
+    x: Math.sin(toRadians(headingDeg)),
+    y: Math.cos(toRadians(headingDeg))
+});
+
+/** From 0 to under 360 degrees. */
+export const toHeadingDeg = ({x, y}) =>
+    (toDegrees(Math.atan2(x, y)) + 360) % 360;
 
 /** Counterclockwise, by `angle` radians. */
 export function rotateVector({x, y}, angle) {

@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 
-import {toLatLon} from '../../geometry/guidance/firstPass';
 import {getBearingDeg} from '../../geometry/measure';
+import {toLatLon} from '../../geometry/positions';
 import {getEdgeName, LINE_KINDS} from '../../utils/lineKinds';
 
 export function getBaseName({kind, positions, isEdge}) {

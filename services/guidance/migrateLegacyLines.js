@@ -6,7 +6,7 @@ import {
     listJobsWithLegacyLine,
     saveLineSelection
 } from '../../database/guidance';
-import {toPosition} from '../../geometry/guidance/firstPass';
+import {toPosition} from '../../geometry/positions';
 import {getBaseName} from './lineNames';
 
 const LEGACY_LINE_NAMESPACE = '6f0c1b52-93a4-4d1e-8f57-2b7e5c0d9a31';

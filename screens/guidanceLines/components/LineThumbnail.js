@@ -2,13 +2,13 @@ import React, {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
 
-import {toLatLon, toPosition} from '../../../geometry/guidance/firstPass';
 import {
     getBounds,
     getDestination,
     getDistanceM
 } from '../../../geometry/measure';
 import {fitCamera} from '../../../geometry/mercator';
+import {toLatLon, toPosition} from '../../../geometry/positions';
 import {palette, radii, spacing} from '../../components';
 import {
     buildLinePath,

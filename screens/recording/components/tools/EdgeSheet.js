@@ -4,11 +4,11 @@ import Svg, {Circle, G, Path} from 'react-native-svg';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 
-import {toPosition} from '../../../../geometry/guidance/firstPass';
 import {listEdges} from '../../../../geometry/guidance/listEdges';
 import {getBounds} from '../../../../geometry/measure';
 import {fitCamera} from '../../../../geometry/mercator';
 import {interpolateVectors} from '../../../../geometry/polygons/vectors';
+import {toPosition} from '../../../../geometry/positions';
 import useLayout from '../../../../hooks/useLayout';
 import useUnits from '../../../../hooks/useUnits';
 import useViewSize from '../../../../hooks/useViewSize';

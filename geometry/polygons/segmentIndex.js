@@ -1,5 +1,5 @@
 import {clampNumber} from '../../utils/clampNumber';
-import {getDirection, getDistance} from '../polygons/vectors';
+import {getDirection, getDistance} from './vectors';
 
 const NODES_PER_STEP = 1000;
 
