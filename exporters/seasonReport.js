@@ -64,7 +64,8 @@ const toShareCell = (job, period) =>
         : roundNumber(100 * getFieldTotals(job.field, period).coveredShare, 1);
 
 /** A job's figures are on its first row only, so that a column's sum counts them once. */
-const onFirstRow = getCell => row => row.rowNumber === 1 ? getCell(row) : null;
+const limitToFirstRow = getCell => row =>
+    row.rowNumber === 1 ? getCell(row) : null;
 
 const createSumColumn = sumUnit => [
     t('Total in {{unit}}', {unit: sumUnit}),
@@ -105,17 +106,17 @@ function createColumns(units) {
         ],
         [
             t('Covered ({{unit}})', {unit}),
-            onFirstRow(({job, period}) => toAreaCell(job, period.areaM2))
+            limitToFirstRow(({job, period}) => toAreaCell(job, period.areaM2))
         ],
         [
             t('Overlap ({{unit}})', {unit}),
-            onFirstRow(({job, period}) =>
+            limitToFirstRow(({job, period}) =>
                 job.enteredWork ? null : toAreaCell(job, period.overlapM2)
             )
         ],
         [
             t('Applied ({{unit}})', {unit}),
-            onFirstRow(({job, period}) =>
+            limitToFirstRow(({job, period}) =>
                 toAreaCell(job, getAppliedAreaM2(period))
             )
         ],
@@ -129,7 +130,7 @@ function createColumns(units) {
         [t('FSA field'), ({job}) => job.field?.fsaFieldNumber],
         [
             t('Field area ({{unit}})', {unit}),
-            onFirstRow(({job, isLastOfField}) =>
+            limitToFirstRow(({job, isLastOfField}) =>
                 isLastOfField ? convertArea(job.field.areaM2, units) : null
             )
         ],
@@ -150,11 +151,13 @@ function createColumns(units) {
         ],
         [
             t('Share of the field covered (%)'),
-            onFirstRow(({job, period}) => job.field && toShareCell(job, period))
+            limitToFirstRow(
+                ({job, period}) => job.field && toShareCell(job, period)
+            )
         ],
         [
             t('Outside the field, whole job ({{unit}})', {unit}),
-            onFirstRow(({job, hasFirstDay}) =>
+            limitToFirstRow(({job, hasFirstDay}) =>
                 job.field && !job.enteredWork && hasFirstDay
                     ? toAreaCell(job, job.outsideM2)
                     : null

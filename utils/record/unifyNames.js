@@ -1,8 +1,8 @@
 import {getCustomerName} from '../getCustomerName';
 import {getNameKey} from '../search';
 
-/** Returns a function that gives the most frequent spelling of a name among `names`; the last one met wins a tie. */
-function createSpeller(names) {
+/** Returns a function that gives the most frequent spelling of a name among `names`; of equally frequent ones, the last. */
+function createSpellingLookup(names) {
     const countByName = new Map();
     for (const name of names.filter(Boolean)) {
         countByName.set(name, (countByName.get(name) ?? 0) + 1);
@@ -21,8 +21,8 @@ function createSpeller(names) {
  * deleted, in its latest job; `field.recordedName` is the name in the job's record.
  */
 export function unifyNames(jobs, fieldSummaries) {
-    const spellCustomer = createSpeller(jobs.map(getCustomerName));
-    const spellProduct = createSpeller(
+    const getCustomerSpelling = createSpellingLookup(jobs.map(getCustomerName));
+    const getProductSpelling = createSpellingLookup(
         jobs.flatMap(job => job.products.map(product => product.name))
     );
     const fieldNameById = new Map([
@@ -33,10 +33,10 @@ export function unifyNames(jobs, fieldSummaries) {
         ...job,
         customer:
             job.customer &&
-            job.customer.replace(getCustomerName(job), spellCustomer),
+            job.customer.replace(getCustomerName(job), getCustomerSpelling),
         products: job.products.map(product => ({
             ...product,
-            name: spellProduct(product.name)
+            name: getProductSpelling(product.name)
         })),
         field: job.field && {
             ...job.field,

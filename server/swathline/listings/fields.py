@@ -43,11 +43,11 @@ def read_activity_by_field(session: Session, user_id: UUID) -> dict[UUID, FieldA
             JobListing.implement_type,
             JobListing.is_entered,
         )
-        .where(JobListing.user_id == user_id)
+        .where(JobListing.user_id == user_id, JobListing.field_id.is_not(None))
         .ext(distinct_on(JobListing.field_id))
         .order_by(JobListing.field_id, JobListing.ended_at.desc())
     )
-    return {row.field_id: FieldActivity(*row[1:]) for row in session.execute(statement) if row[0]}
+    return {row.field_id: FieldActivity(*row[1:]) for row in session.execute(statement)}
 
 
 def read_latest_job_ids(session: Session, user_id: UUID, selection: JobSelection) -> set[UUID]:

@@ -173,7 +173,7 @@ def describe_product(source: DownloadSource, row: JobRow, index: int, product: P
     }
     if total := source.get_product_total(row, index):
         usage = row.summary.usage
-        is_used = usage is not None and any(usage.products[index : index + 1])
+        is_used = usage is not None and usage.products[index] is not None
         return {
             **cells,
             "total": round(total.amount, DECIMAL_COUNT),
