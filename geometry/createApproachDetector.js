@@ -1,3 +1,4 @@
+import {clampNumber} from '../utils/clampNumber';
 import {wrapDegrees} from './ellipsoid';
 import {getDistanceM} from './measure';
 import {
@@ -107,8 +108,9 @@ export function createApproachDetector({widthM, getGround}) {
 
     function probeAhead({turnDeg, getPosition}, implement, stepM) {
         const {speedMps, centerOffsetM = 0} = implement;
-        const aheadM = Math.min(
-            Math.max(WARNING_TIME_S * speedMps, MIN_WARNING_DISTANCE_M),
+        const aheadM = clampNumber(
+            WARNING_TIME_S * speedMps,
+            MIN_WARNING_DISTANCE_M,
             MAX_WARNING_DISTANCE_M
         );
         const probeGround = spread =>

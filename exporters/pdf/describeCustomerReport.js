@@ -12,6 +12,7 @@ import {
 import {sumProductAmounts} from '../../utils/record/productTotals';
 import {getCustomerKey} from '../../utils/record/reportFilters';
 import {compareNames, getNameKey} from '../../utils/search';
+import {sumNumbers} from '../../utils/sumNumbers';
 import {formatDate} from '../../utils/time';
 import {createField, formatCoordinates, NO_VALUE} from './describeRecord';
 
@@ -23,12 +24,10 @@ const createNumberColumn = (label, weight) => ({
 });
 
 const listDistinct = values => [...new Set(values)];
-const sumValues = (items, getValue) =>
-    items.reduce((sum, item) => sum + getValue(item), 0);
 const sumCoveredM2 = seasonJobs =>
-    sumValues(seasonJobs, ({period}) => period.areaM2);
+    sumNumbers(seasonJobs.map(({period}) => period.areaM2));
 const sumAppliedM2 = seasonJobs =>
-    sumValues(seasonJobs, ({period}) => getAppliedAreaM2(period));
+    sumNumbers(seasonJobs.map(({period}) => getAppliedAreaM2(period)));
 
 const formatCovered = (seasonJobs, units) =>
     seasonJobs.every(({job}) => job.hasCoverageFailed)
@@ -84,7 +83,7 @@ function describeEarlierNames(fieldJobs, name) {
 
 function describeFields(groups, {units, hasSeveralCustomers}) {
     const seasonJobs = groups.flatMap(group => group.fieldJobs);
-    const fieldM2 = sumValues(groups, ({field}) => field?.areaM2 ?? 0);
+    const fieldM2 = sumNumbers(groups.map(({field}) => field?.areaM2 ?? 0));
     return {
         title: t('Fields'),
         columns: [

@@ -1,5 +1,6 @@
 import {ramerDouglasPeuckerD} from 'clipper2-ts';
 import isEqual from 'fast-deep-equal';
+import {clampNumber} from '../../utils/clampNumber';
 import {
     getDirection,
     getDistance,
@@ -93,9 +94,10 @@ function createBatch({leadIn, vertices, sections, advance}) {
         vertices.reduce((sum, vertex) => sum + vertex.accuracy, 0) /
             vertices.length
     );
-    const tolerance = Math.min(
-        MAX_TOLERANCE,
-        Math.max(MIN_TOLERANCE, accuracy * TOLERANCE_ACCURACY_RATIO)
+    const tolerance = clampNumber(
+        accuracy * TOLERANCE_ACCURACY_RATIO,
+        MIN_TOLERANCE,
+        MAX_TOLERANCE
     );
     return {
         leadIn,

@@ -1,4 +1,5 @@
 import {ApplicationError} from '../../utils/ApplicationError';
+import {clampNumber} from '../../utils/clampNumber';
 import {sumNumbers} from '../../utils/sumNumbers';
 import {toRadians} from '../ellipsoid';
 import {getDistanceM} from '../measure';
@@ -83,12 +84,10 @@ function* fitCurve(samples, sideOffsetM) {
         samples.map(plane.projectPosition)
     );
     requireBaseline(getLineLength(drivenVertices));
-    const radiusM = Math.min(
-        MAXIMUM_SMOOTHING_M,
-        Math.max(
-            MINIMUM_SMOOTHING_M,
-            SMOOTHING_ACCURACIES * getMeanAccuracyM(samples)
-        )
+    const radiusM = clampNumber(
+        SMOOTHING_ACCURACIES * getMeanAccuracyM(samples),
+        MINIMUM_SMOOTHING_M,
+        MAXIMUM_SMOOTHING_M
     );
     const {poses, noiseM} = yield* smoothPath(drivenVertices, radiusM);
     if (noiseM > MAXIMUM_CURVE_NOISE_M) {

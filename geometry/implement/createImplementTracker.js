@@ -1,3 +1,4 @@
+import {clampNumber} from '../../utils/clampNumber';
 import {toUnits} from '../coverage/units';
 import {
     getAngle,
@@ -42,13 +43,13 @@ export function createImplementTracker(implement, state = INITIAL_STATE) {
 
     const getMinChordLength = accuracyM =>
         toUnits(
-            Math.min(
-                MAX_CHORD_M,
+            clampNumber(
                 Math.max(
-                    MIN_CHORD_M,
                     accuracyM ?? UNKNOWN_ACCURACY_M,
                     CHORD_OFFSET_RATIO * rigidOffsetM
-                )
+                ),
+                MIN_CHORD_M,
+                MAX_CHORD_M
             )
         );
 

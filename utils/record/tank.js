@@ -1,4 +1,5 @@
 // What a job's tank or hopper holds, how fast it empties, and what to load.
+import {clampNumber} from '../clampNumber';
 import {calculateTotal, getAppliedAreaM2} from './amounts';
 import {
     convertAmount,
@@ -189,7 +190,7 @@ export function calculateLevel(tank, tankLevel, totals) {
         return null;
     }
     const level = amount - calculateAmountSince(tank, tankLevel, totals);
-    return Math.min(tank.capacity, Math.max(0, level));
+    return clampNumber(level, 0, tank.capacity);
 }
 
 /** The level if nothing was applied outside the boundary since `tankLevel`. */
