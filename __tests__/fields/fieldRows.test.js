@@ -16,7 +16,10 @@ const ENTRIES = indexFields([
     createField('Garden', null),
     createField('Field 10', 'Pine Farms'),
     createField('field 2', 'pine farms\n100 County Road'),
-    createField('Prés', 'Alder Ranch', {fsaTractNumber: '5678'})
+    createField('Prés', 'Alder Ranch', {
+        fsaFarmNumber: '12',
+        fsaTractNumber: '5678'
+    })
 ]);
 
 const listLabels = rows =>
@@ -44,6 +47,10 @@ test('the current field is listed first and once, and counts for its customer', 
 test.each([
     [' PRES ', ['Prés']],
     ['5678', ['Prés']],
+    ['Tract 5678', ['Prés']],
+    ['farm 12 tract 56', ['Prés']],
+    ['tract', ['Prés']],
+    ['tract 12', []],
     ['field pine', ['field 2', 'Field 10']],
     ['null', []]
 ])('a search for "%s" finds %j', (search, expectedNames) => {

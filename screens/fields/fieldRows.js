@@ -6,21 +6,23 @@ import {
     splitSearchTerms
 } from '../../utils/search';
 
-/** `{field, customerKey, searchText}` for each field, by customer and name. Those without a customer come last. */
+/** `{field, customerKey, searchText, fsaNumbers}` for each field, by customer and name. Those without a customer come last. */
 export function indexFields(fields) {
     return fields
         .map(field => {
             const name = foldText(field.name);
             const customer = foldText(field.customer ?? '');
-            const {fsaFarmNumber, fsaTractNumber, fsaFieldNumber} = field;
-            const numbers = [fsaFarmNumber, fsaTractNumber, fsaFieldNumber];
+            const fsaNumbers = new Map([
+                ['farm', field.fsaFarmNumber?.toLowerCase()],
+                ['tract', field.fsaTractNumber?.toLowerCase()],
+                ['field', field.fsaFieldNumber?.toLowerCase()]
+            ]);
             return {
                 field,
                 nameKey: createSortKey(name),
                 customerKey: createSortKey(customer.split('\n')[0].trim()),
-                searchText: [name, customer, ...numbers]
-                    .join('\n')
-                    .toLowerCase()
+                searchText: [name, customer, ...fsaNumbers.values()].join('\n'),
+                fsaNumbers
             };
         })
         .sort(
@@ -31,11 +33,18 @@ export function indexFields(fields) {
         );
 }
 
-/** The entries of `indexFields` that contain every word of `search`. */
+/**
+ * The entries of `indexFields` that contain every word of `search`. The label of an FSA number
+ * matches when the next word is a prefix of that number, as in "tract 503".
+ */
 export function searchFields(entries, search) {
     const terms = splitSearchTerms(search);
-    return entries.filter(({searchText}) =>
-        terms.every(term => searchText.includes(term))
+    return entries.filter(({searchText, fsaNumbers}) =>
+        terms.every(
+            (term, index) =>
+                searchText.includes(term) ||
+                fsaNumbers.get(term)?.startsWith(terms[index + 1] ?? '')
+        )
     );
 }
 
