@@ -40,8 +40,9 @@ export const getLengthQuantity = createQuantityGetter('length', length =>
 export const getSpeedQuantity = createQuantityGetter('speed', speed =>
     formatFixed(speed, 1)
 );
-const getLongDistanceQuantity = createQuantityGetter('distance', distance =>
-    formatFixed(distance, 1)
+export const getLongDistanceQuantity = createQuantityGetter(
+    'distance',
+    distance => formatFixed(distance, 1)
 );
 
 /** Feet or meters below half a mile or kilometer, otherwise miles or kilometers. */

@@ -13,7 +13,7 @@ export const createFieldsFile = fields => ({
     })
 });
 
-/** On the Import fields screen, picks a text file in the browser's file dialog. */
+/** On the Import Fields screen, picks a text file in the browser's file dialog. */
 export async function chooseFile(page, {name, text}) {
     const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),

@@ -1,10 +1,10 @@
 import React from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import useLayout from '../../hooks/useLayout';
 import Screen from './Screen';
-import {radii, sizes, spacing} from './theme';
+import SideMap from './SideMap';
+import {sizes, spacing} from './theme';
 
 const MAP_HEIGHT_RATIO = 0.33;
 
@@ -14,16 +14,7 @@ const MAP_HEIGHT_RATIO = 0.33;
  */
 const MapScreen = ({map, isMapPinned = false, children, ...screenProps}) => {
     const {isLandscape, height} = useLayout();
-    const insets = useSafeAreaInsets();
-    const sideMap = isLandscape && (
-        <View
-            style={[
-                styles.sideMap,
-                {marginBottom: Math.max(insets.bottom, spacing.sm)}
-            ]}>
-            {map}
-        </View>
-    );
+    const sideMap = isLandscape && <SideMap>{map}</SideMap>;
     const topMap = !isLandscape && (
         <View style={{height: height * MAP_HEIGHT_RATIO}}>{map}</View>
     );
@@ -40,13 +31,6 @@ const MapScreen = ({map, isMapPinned = false, children, ...screenProps}) => {
 };
 
 const styles = StyleSheet.create({
-    sideMap: {
-        flex: 1,
-        marginTop: spacing.lg,
-        marginLeft: spacing.lg,
-        borderRadius: radii.md,
-        overflow: 'hidden'
-    },
     content: {
         width: '100%',
         maxWidth: sizes.contentWidth,

@@ -20,6 +20,7 @@ export {default as ProgressBar} from './ProgressBar';
 export {default as Screen} from './Screen';
 export {default as SectionHeading} from './SectionHeading';
 export {default as ShapeThumbnail} from './ShapeThumbnail';
+export {default as SideMap} from './SideMap';
 export {
     default as StatusBadge,
     getBadgeStatus,

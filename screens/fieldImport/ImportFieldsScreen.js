@@ -10,7 +10,7 @@ const ImportFieldsScreen = ({navigation}) => {
     const {t} = useTranslation();
     const {state, chooseFile, cancelImport} = useBoundaryFile();
     const [result, setResult] = useState(null);
-    const screenProps = {title: t('Import fields'), onBack: navigation.goBack};
+    const screenProps = {title: t('Import Fields'), onBack: navigation.goBack};
 
     const renderChooseButton = label => (
         <Button

@@ -72,13 +72,13 @@ const BoundaryMap = ({field, flags, isRestricted, hasFlagNumbers}) => {
                         restrictedPath={isRestricted ? map.path : null}
                     />
                     <ScaleBar
+                        isStacked
                         metersPerPixel={getMetersPerPixel(
                             map.camera.lat,
                             map.camera.zoom
                         )}
                         style={styles.scaleBar}
                     />
-                    {flags.map(renderFlag)}
                     {position && (
                         <PositionDot
                             position={position}
@@ -86,6 +86,7 @@ const BoundaryMap = ({field, flags, isRestricted, hasFlagNumbers}) => {
                             size={size}
                         />
                     )}
+                    {flags.map(renderFlag)}
                 </>
             )}
         </View>
@@ -94,7 +95,7 @@ const BoundaryMap = ({field, flags, isRestricted, hasFlagNumbers}) => {
 
 const styles = StyleSheet.create({
     ground: {flex: 1, backgroundColor: palette.mapGround, overflow: 'hidden'},
-    scaleBar: {position: 'absolute', top: spacing.xs, left: spacing.xs},
+    scaleBar: {position: 'absolute', top: spacing.sm, left: spacing.sm},
     flag: {position: 'absolute'}
 });
 

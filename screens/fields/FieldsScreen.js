@@ -11,6 +11,7 @@ import {
     LoadingState,
     Screen,
     SearchField,
+    SideMap,
     sizes,
     spacing
 } from '../components';
@@ -101,7 +102,7 @@ const FieldsScreen = ({navigation}) => {
         <Screen
             title={t('Fields')}
             isScrollable={!hasFields}
-            sidePane={hasFields && isLandscape && map}
+            sidePane={hasFields && isLandscape && <SideMap>{map}</SideMap>}
             secondaryAction={hasFields ? searchAction : null}
             action={{
                 icon: 'menu',

@@ -16,7 +16,7 @@ const MAXIMUM_MARKER_WIDTH_PX = 104;
 // An upper estimate for the marker's font, and the padding around the text.
 const CHARACTER_WIDTH_PX = 8;
 const NAME_PADDING_PX = 12;
-const SHORT_NAME_LENGTH = 8;
+const SHORT_NAME_LENGTH = 6;
 // A marker nearer to the top or bottom would be cut off or cover the imagery's credit.
 const MARKER_MARGIN_TOP_PX = 32;
 const MARKER_MARGIN_BOTTOM_PX = 42;

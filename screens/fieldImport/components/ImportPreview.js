@@ -15,6 +15,7 @@ import {
     palette,
     Screen,
     SearchField,
+    SideMap,
     sizes,
     spacing,
     TextField,
@@ -138,7 +139,7 @@ const ImportPreview = ({items, onSaved, onChooseAgain, ...screenProps}) => {
         <Screen
             {...screenProps}
             isScrollable={false}
-            sidePane={isLandscape && map}
+            sidePane={isLandscape && <SideMap>{map}</SideMap>}
             action={{
                 icon: isSearching ? 'magnify-close' : 'magnify',
                 label: isSearching ? t('Close the search') : t('Search'),

@@ -9,8 +9,8 @@ import {buildThumbnailPath} from '../../../geometry/thumbnail';
 import useAdapters from '../../../hooks/useAdapters';
 import useUnits from '../../../hooks/useUnits';
 import {
-    formatDistance,
     getAreaQuantity,
+    getLongDistanceQuantity,
     joinQuantity
 } from '../../../utils/format';
 import {joinTexts} from '../../../utils/record/formatRecord';
@@ -47,7 +47,12 @@ const FieldListRow = ({field, isCurrent, position, lastWork, restriction}) => {
 
     const distance =
         position &&
-        formatDistance(getDistanceM(position, getBoundsCenter(outline)), units);
+        joinQuantity(
+            getLongDistanceQuantity(
+                getDistanceM(position, getBoundsCenter(outline)),
+                units
+            )
+        );
     const work = lastWork
         ? t(WORK_LABELS[lastWork.implementType], {
               date: formatRecentDate(
