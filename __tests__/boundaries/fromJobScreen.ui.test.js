@@ -25,15 +25,17 @@ async function chooseCreekJob() {
 test('a skipped pass divides a job’s coverage into parts', async () => {
     await chooseCreekJob();
 
-    expect(await screen.findByText('2 parts · 0 cut-outs')).toBeVisible();
+    expect(
+        await screen.findByText('Inside the boundary · 2 parts')
+    ).toBeVisible();
 });
 
 test('a job’s coverage becomes a field with its name and customer', async () => {
     const app = await chooseCreekJob();
-    await screen.findByText('2 parts · 0 cut-outs');
+    await screen.findByText('Inside the boundary · 2 parts');
 
     await app.user.press(screen.getByRole('radio', {name: 'Skipped passes'}));
-    await screen.findByText('1 part · 0 cut-outs');
+    await screen.findByText('Inside the boundary');
     await app.tapButton('Name the field');
     await app.tapButton('Save');
 

@@ -26,7 +26,7 @@ const AreaSummary = ({areaM2, hint, children}) => {
             <OverlayText aria-live="polite" style={styles.hint}>
                 {hint}
             </OverlayText>
-            {children}
+            {children ? <View style={styles.readings}>{children}</View> : null}
         </View>
     );
 };
@@ -38,7 +38,8 @@ const styles = StyleSheet.create({
         gap: spacing.lg,
         paddingHorizontal: spacing.sm
     },
-    hint: {flex: 1}
+    hint: {flex: 1},
+    readings: {alignSelf: 'flex-end'}
 });
 
 export default AreaSummary;

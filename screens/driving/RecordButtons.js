@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: spacing.sm},
     column: {flexDirection: 'column-reverse', gap: spacing.sm},
     // A disabled or pressed button is translucent; the map must not show through.
-    backing: {borderRadius: radii.md, backgroundColor: palette.text},
+    backing: {borderRadius: radii.md, backgroundColor: palette.overlayInactive},
     wide: {flex: 3},
     narrow: {flex: 2},
     fill: {flexGrow: 1},

@@ -57,7 +57,7 @@ const LeaveDriveDialog = () => {
                 },
                 {
                     label: t('Erase this drive'),
-                    variant: 'neutral',
+                    variant: 'danger',
                     onPress: discardAction.run
                 }
             ]}

@@ -26,7 +26,7 @@ const OtherDriveDialog = ({drive, onClose}) => {
                 {label: t('Continue it'), onPress: onClose},
                 {
                     label: t('Erase it and start over'),
-                    variant: 'neutral',
+                    variant: 'danger',
                     onPress: discardAction.run
                 }
             ]}

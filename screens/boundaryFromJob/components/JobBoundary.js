@@ -10,6 +10,7 @@ import useJob from '../../../hooks/useJob';
 import useQuery from '../../../hooks/useQuery';
 import useUnits from '../../../hooks/useUnits';
 import {getAreaQuantity, joinQuantity} from '../../../utils/format';
+import {joinTexts} from '../../../utils/record/formatRecord';
 import {runSteps, scaleProgress} from '../../../utils/runSteps';
 import {
     AppText,
@@ -109,6 +110,15 @@ const JobBoundary = ({jobId}) => {
     const {boundary, areaM2, outline} = value;
     const isCurrent = value.gapRatio === gapRatio;
     const holeCount = boundary.flat().length - boundary.length;
+    const description = joinTexts(
+        [
+            t('Inside the boundary'),
+            boundary.length > 1 &&
+                t('{{count}} parts', {count: boundary.length}),
+            holeCount > 0 && t('{{count}} cut-outs', {count: holeCount})
+        ],
+        ' · '
+    );
     const openRoute = name =>
         navigation.navigate(name, {
             boundary,
@@ -156,9 +166,7 @@ const JobBoundary = ({jobId}) => {
                     <Metric
                         variant="figure"
                         quantity={getAreaQuantity(areaM2, units)}
-                        label={`${t('{{count}} parts', {
-                            count: boundary.length
-                        })} · ${t('{{count}} cut-outs', {count: holeCount})}`}
+                        label={description}
                     />
                 ) : (
                     progressBar

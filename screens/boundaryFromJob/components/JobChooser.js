@@ -37,7 +37,7 @@ const JobChooser = ({onSelect}) => {
                     description={`${dayjs(job.lastDate).format(
                         'MMM D, YYYY'
                     )} · ${formatArea(job.areaM2, units)}`}
-                    trailing={<JobThumbnail job={job} />}
+                    leading={<JobThumbnail job={job} />}
                     onPress={() => onSelect(job.id)}
                 />
             </Card>
