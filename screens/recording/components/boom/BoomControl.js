@@ -157,7 +157,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.sm,
         backgroundColor: palette.overlayInactive
     },
-    fullKey: {backgroundColor: palette.warning},
+    fullKey: {backgroundColor: palette.overlayProgress},
     width: {flexDirection: 'row', alignItems: 'center', gap: 2},
     // The two lines of a cell share its 64 pt with the strip.
     text: {marginVertical: -2, letterSpacing: -0.4}

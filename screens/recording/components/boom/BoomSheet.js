@@ -8,6 +8,7 @@ import {
     BottomSheet,
     Button,
     palette,
+    sizes,
     spacing
 } from '../../../components';
 import OverlayText from '../../../map/OverlayText';
@@ -58,6 +59,7 @@ const BoomSheet = ({isVisible, job, boom, onChange, onClose}) => {
             label={t('Full boom')}
             isDisabled={!manualStates.includes('0')}
             onPress={handleFull}
+            style={isShort && styles.inlineButton}
         />
     );
 
@@ -111,6 +113,7 @@ const styles = StyleSheet.create({
     },
     legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
     legendItem: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+    inlineButton: {minHeight: sizes.primaryTouchTarget},
     swatch: {width: spacing.lg},
     steppers: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xl}
 });

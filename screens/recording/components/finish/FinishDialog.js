@@ -101,6 +101,7 @@ const FinishDialog = ({
                 !finishAction.isPending &&
                 (hasRemainder ? (
                     <Banner
+                        tone="warning"
                         icon="texture-box"
                         title={t('{{area}} of the field is left', {
                             area: formatArea(remainingM2, units)

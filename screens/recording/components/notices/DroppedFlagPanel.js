@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
 import {FLAG_TYPES} from '../../../../utils/flagTypes';
-import {palette, sizes, spacing} from '../../../components';
+import {palette, radii, sizes, spacing} from '../../../components';
 import MapButton from '../../../map/MapButton';
 import OverlayText from '../../../map/OverlayText';
 import OverlayPanel from '../../../driving/OverlayPanel';
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     },
     title: {textAlign: 'center'},
     buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
-    button: {flexGrow: 1, flexBasis: sizes.touchTarget}
+    button: {flexGrow: 1, flexBasis: sizes.touchTarget, borderRadius: radii.sm}
 });
 
 export default DroppedFlagPanel;
