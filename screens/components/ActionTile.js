@@ -6,6 +6,9 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 import {palette, radii, sizes, spacing} from './theme';
 
+// Above this, "Boundary" breaks mid-word in a row of four tiles at 360 pt.
+const MAXIMUM_FONT_SCALE = 1.15;
+
 /** An icon over a label. Tiles share a row in equal widths. */
 const ActionTile = ({icon, label, isPending = false, isDisabled, onPress}) => (
     <Touchable
@@ -26,6 +29,7 @@ const ActionTile = ({icon, label, isPending = false, isDisabled, onPress}) => (
         <AppText
             variant="smallStrong"
             color={palette.primary}
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
             style={styles.label}>
             {label}
         </AppText>
@@ -38,7 +42,6 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: spacing.xs,
         paddingVertical: spacing.md,
-        paddingHorizontal: spacing.xs,
         borderRadius: radii.md,
         backgroundColor: palette.card
     },

@@ -49,7 +49,7 @@ const FieldIllustration = ({icon}) => (
             />
         </Svg>
         {icon ? (
-            <View style={styles.badge}>
+            <View style={[styles.badge, icon === 'alert' && styles.errorBadge]}>
                 <Icon
                     name={icon}
                     size={sizes.largeIcon}
@@ -73,7 +73,8 @@ const styles = StyleSheet.create({
         borderWidth: 4,
         borderColor: palette.page,
         backgroundColor: palette.primary
-    }
+    },
+    errorBadge: {backgroundColor: palette.error}
 });
 
 export default FieldIllustration;

@@ -1,8 +1,9 @@
 import React from 'react';
+import {StyleSheet} from 'react-native';
 
 import Icon from '../Icon';
 import ListRow from '../ListRow';
-import {palette} from '../theme';
+import {palette, spacing} from '../theme';
 
 const SWITCH_SIZE = 52;
 
@@ -17,10 +18,16 @@ const SwitchRow = ({value, onChange, ...rowProps}) => (
                 name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
                 size={SWITCH_SIZE}
                 color={value ? palette.primary : palette.secondaryText}
+                style={styles.icon}
             />
         }
         {...rowProps}
     />
 );
+
+const styles = StyleSheet.create({
+    // The glyph's empty margins would make the row taller than its neighbors.
+    icon: {marginVertical: -spacing.sm}
+});
 
 export default SwitchRow;
