@@ -95,8 +95,10 @@ test('a flag ahead is named with its note and distance', async () => {
 
     await app.deliverFixes(FIXES.slice(0, 11));
 
-    expect(screen.getByText('Rock ahead: Under the surface')).toBeOnTheScreen();
-    expect(screen.getByText('40 m, straight ahead')).toBeOnTheScreen();
+    expect(screen.getByText('Rock ahead: 40 m')).toBeOnTheScreen();
+    expect(
+        screen.getByText('Straight ahead · Under the surface')
+    ).toBeOnTheScreen();
 });
 
 test('a straight pass does not draw the flags again', async () => {

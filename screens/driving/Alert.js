@@ -19,8 +19,8 @@ const Alert = ({
     tone,
     icon,
     title,
-    titleLineCount = 2,
     message,
+    messageLineCount,
     values,
     actions,
     isBrief = false,
@@ -64,11 +64,13 @@ const Alert = ({
                 <View accessible role="alert" style={styles.text}>
                     <OverlayText
                         variant={isInline ? 'smallStrong' : 'strong'}
-                        numberOfLines={isInline ? 3 : titleLineCount}>
+                        numberOfLines={isInline ? 3 : 2}>
                         {t(title, values)}
                     </OverlayText>
                     {message && !isBrief ? (
-                        <OverlayText>{t(message, values)}</OverlayText>
+                        <OverlayText numberOfLines={messageLineCount}>
+                            {t(message, values)}
+                        </OverlayText>
                     ) : null}
                 </View>
                 {isInline && actions.map(renderAction)}

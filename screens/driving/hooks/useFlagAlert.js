@@ -8,10 +8,10 @@ import {FLAG_TYPES} from '../../../utils/flagTypes';
 import {formatDistance} from '../../../utils/format';
 
 // Translation keys.
-const MESSAGE_BY_SIDE = {
-    left: '{{distance}}, on your left',
-    center: '{{distance}}, straight ahead',
-    right: '{{distance}}, on your right'
+const LABEL_BY_SIDE = {
+    left: 'On your left',
+    center: 'Straight ahead',
+    right: 'On your right'
 };
 
 /** The warning of the flag that the boom is heading for, as Alert props; or null. */
@@ -30,12 +30,13 @@ export default function useFlagAlert() {
         id: `flag-${flag.id}`,
         tone: 'error',
         icon,
-        title: flag.note ? '{{name}} ahead: {{note}}' : '{{name}} ahead',
+        title: '{{name}} ahead: {{distance}}',
+        message: flag.note ? '{{side}} · {{note}}' : LABEL_BY_SIDE[side],
         // A long note must not hide the ground that the flag is on.
-        titleLineCount: 1,
-        message: MESSAGE_BY_SIDE[side],
+        messageLineCount: 1,
         values: {
             name: t(flag.type === 'other' ? 'Flag' : label),
+            side: t(LABEL_BY_SIDE[side]),
             note: flag.note,
             distance: formatDistance(distanceM, units)
         },
