@@ -31,7 +31,7 @@ async function openSharedJob(page) {
         ).id
     );
     await page
-        .getByRole('button', {name: 'Share link'})
+        .getByRole('button', {name: 'Turn off link'})
         .scrollIntoViewIfNeeded();
 }
 

@@ -74,7 +74,9 @@ const ConflictDialog = ({job, onClose}) => {
             time: formatLocalDateTime(version.job.updatedAt)
         });
 
+    // The option that loses nothing is first, so that a small screen shows it without scrolling.
     const createOptions = () => [
+        {value: 'both', title: t('Both, as two jobs')},
         {
             value: 'device',
             title: t('This device’s version'),
@@ -84,8 +86,7 @@ const ConflictDialog = ({job, onClose}) => {
             value: 'cloud',
             title: t('The backup’s version'),
             description: describeChange(versions.cloud)
-        },
-        {value: 'both', title: t('Both, as two jobs')}
+        }
     ];
 
     const mainAction = error
