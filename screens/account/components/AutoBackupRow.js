@@ -94,6 +94,7 @@ const AutoBackupRow = ({onSignInNeeded}) => {
                     onClose={closeDialog}>
                     {prompt.otherAccountItems.length > 0 && (
                         <CheckboxRow
+                            isInDialog
                             title={t('Include another account’s work')}
                             description={t(
                                 '{{items}}, with any customer names and license numbers',

@@ -69,6 +69,7 @@ const DeleteAccountRow = () => {
                 ]}
                 onClose={handleClose}>
                 <CheckboxRow
+                    isInDialog
                     title={t('I understand')}
                     value={isAcknowledged}
                     onChange={setIsAcknowledged}

@@ -18,6 +18,7 @@ const SelectField = ({
     placeholder,
     isLabelHidden = false,
     error,
+    isInvalid = Boolean(error),
     style
 }) => {
     const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -42,7 +43,7 @@ const SelectField = ({
                 label={label}
                 aria-valuetext={selectedOption?.label}
                 onPress={handleOpen}
-                style={styles.box}>
+                style={[styles.box, isInvalid && styles.invalid]}>
                 <AppText
                     color={
                         selectedOption ? palette.text : palette.secondaryText
@@ -84,6 +85,10 @@ const styles = StyleSheet.create({
         borderColor: palette.inputBorder,
         borderRadius: radii.md,
         backgroundColor: palette.card
+    },
+    invalid: {
+        borderColor: palette.error,
+        boxShadow: `0 0 0 1px ${palette.error}`
     },
     value: {flex: 1}
 });

@@ -7,4 +7,4 @@ const createOptions = (count, unit, format) =>
     }));
 
 export const HOUR_OPTIONS = createOptions(24, 'hour', 'h A');
-export const MINUTE_OPTIONS = createOptions(60, 'minute', 'mm');
+export const MINUTE_OPTIONS = createOptions(60, 'minute', ':mm');

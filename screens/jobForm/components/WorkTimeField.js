@@ -29,6 +29,7 @@ const WorkTimeField = ({name, label, hint}) => {
                         placeholder={t('Hour')}
                         options={HOUR_OPTIONS}
                         value={time.hour}
+                        isInvalid={isErrorVisible && Boolean(error)}
                         onChange={hour => setValue({...time, hour})}
                     />
                     <SelectField
