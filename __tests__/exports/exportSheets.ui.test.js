@@ -129,7 +129,7 @@ describe('season report sheet', () => {
     test("a customer report is limited to the chosen customer's jobs", async () => {
         const {user, adapters} = await openSheet();
 
-        await user.press(screen.getByRole('radio', {name: 'Customer report'}));
+        await user.press(screen.getByRole('radio', {name: 'Customer PDF'}));
         await chooseOption(user, 'Customer', 'Pine Farms');
         await user.press(getButton('Export report'));
         await waitForShare(adapters);

@@ -74,7 +74,6 @@ const OpenExportSheet = ({job, onClose}) => {
                 notice={
                     <Banner
                         icon="map-marker-off-outline"
-                        title={t('Nothing recorded')}
                         message={t(
                             'This job was entered by hand, so it has no track for the other formats.'
                         )}

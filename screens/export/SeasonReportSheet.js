@@ -31,7 +31,7 @@ const FORMATS = {
     },
     pdf: {
         icon: 'file-document-outline',
-        label: 'Customer report',
+        label: 'Customer PDF',
         explanation:
             "One PDF: fields, areas and product totals, then each job's record."
     },

@@ -3,9 +3,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {palette, spacing} from '../components';
 
-/** The color of a paint layer. Paint is translucent, so it needs a light ground. */
+/**
+ * The color of a paint layer. Paint is translucent, so it needs a light ground, except
+ * `outside`, which on one is indistinguishable from `covered`.
+ */
 const LayerSwatch = ({layer}) => (
-    <View style={styles.ground}>
+    <View style={[styles.ground, layer === 'outside' && styles.darkGround]}>
         <View style={[styles.swatch, {backgroundColor: palette[layer]}]} />
     </View>
 );
@@ -16,6 +19,7 @@ const styles = StyleSheet.create({
         backgroundColor: palette.overlaySecondaryText,
         overflow: 'hidden'
     },
+    darkGround: {backgroundColor: palette.mapGround},
     swatch: {width: spacing.md, height: spacing.md}
 });
 

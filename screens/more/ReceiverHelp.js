@@ -7,7 +7,8 @@ import StepList from './components/StepList';
 
 const MOUNT_STEP =
     'Mount the receiver on the roof, on the centerline, with a clear view of the sky.';
-const VERIFY_STEP = 'Watch the GPS accuracy below improve.';
+const VERIFY_STEP =
+    'Watch the GPS accuracy improve on Antenna / More, or as you record.';
 
 const HELP_BY_PLATFORM = {
     ios: {

@@ -112,9 +112,7 @@ export default [
                 window.swathline.adapters.files.readFontFile = () =>
                     new Promise(() => {});
             });
-            await pressControl(
-                page.getByRole('radio', {name: 'Customer report'})
-            );
+            await pressControl(page.getByRole('radio', {name: 'Customer PDF'}));
             await pressButton(page, 'Export report');
         }
     },
