@@ -76,7 +76,7 @@ const FieldChoice = ({job, shouldPropose}) => {
                 <FieldOption
                     field={
                         values.field && {
-                            outline: findSummary(values.field.id)?.outline,
+                            ...findSummary(values.field.id),
                             ...values.field
                         }
                     }
