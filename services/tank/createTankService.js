@@ -136,6 +136,21 @@ export function createTankService({
             );
         },
 
+        /** Another job that loaded or drove the implement after this job's level was last set; or null. */
+        async findInterveningJob(jobId) {
+            const job = await requireJob(database, jobId);
+            const otherJob = await findPreviousImplementJob(database, job);
+            if (!job.tankLevel || !otherJob) {
+                return null;
+            }
+            const passRows = await listPassRows(database, otherJob.id);
+            const isIntervening = [
+                otherJob.tankLevel?.readAt,
+                passRows.at(-1)?.startedAt
+            ].some(time => time > job.tankLevel.readAt);
+            return isIntervening ? otherJob : null;
+        },
+
         /** Logs `amount`, in the tank's unit, as added now. A repeated `id` is logged once. */
         async logLoad(jobId, {id = createId(), amount}) {
             validateAmount(amount, Number.MIN_VALUE);

@@ -19,10 +19,15 @@ const LEFTOVER_QUERY = createJobQuery(({tank}, jobId) =>
     tank.findLeftover(jobId)
 );
 
-/** A known reason why the tank may hold more than `level`, with its correction. Refill would list too much product then. */
+const INTERVENING_JOB_QUERY = createJobQuery(({tank}, jobId) =>
+    tank.findInterveningJob(jobId)
+);
+
+/** A known reason why the tank may not hold `level`, with its correction. Refill would list wrong amounts then. */
 const LevelNotice = ({job, tank, level, totals, onSetLevel, onFullStart}) => {
     const {t} = useTranslation();
     const leftover = useQuery(LEFTOVER_QUERY, job.id).value;
+    const interveningJob = useQuery(INTERVENING_JOB_QUERY, job.id).value;
     const names = getContainerNames(tank.unit);
 
     const renderNotice = (message, action) => (
@@ -58,6 +63,14 @@ const LevelNotice = ({job, tank, level, totals, onSetLevel, onFullStart}) => {
                       values
                   )
               );
+    }
+    if (interveningJob) {
+        return renderNotice(
+            t(
+                '{{name}} has used this {{tank}} since. Correct the level before you load.',
+                {...names, name: interveningJob.name}
+            )
+        );
     }
     const insideLevel = calculateLevelWithoutOutside(
         tank,
