@@ -1,6 +1,10 @@
-/** Runs in the page. Resolves to whether two frames and the tasks after them changed no element. */
+/** Runs in the page. Resolves to whether two frames and the tasks after them changed and scrolled no element. */
 const checkIsStable = () =>
     new Promise(resolve => {
+        document.addEventListener('scroll', () => resolve(false), {
+            capture: true,
+            once: true
+        });
         new MutationObserver((records, observer) => {
             observer.disconnect();
             resolve(false);

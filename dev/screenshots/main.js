@@ -8,7 +8,7 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const DEVICE_SCALE_FACTOR = 2;
 const CONCURRENT_PAGE_COUNT = 3;
 
-function listCaptures({only = '', variant}) {
+function listCaptures({only = [''], variant}) {
     if (variant && !VARIANTS[variant]) {
         throw new Error(
             `--variant must be one of ${Object.keys(VARIANTS).join(
@@ -18,10 +18,10 @@ function listCaptures({only = '', variant}) {
     }
     const getVariants = scenario =>
         scenario.isFullest ? Object.keys(VARIANTS) : ['phone'];
-    const captures = listScenarios(
-        feature => !only.includes('/') || only.startsWith(`${feature}/`)
+    const captures = listScenarios(feature =>
+        only.some(text => !text.includes('/') || text.startsWith(`${feature}/`))
     )
-        .filter(({id}) => id.includes(only))
+        .filter(({id}) => only.some(text => id.includes(text)))
         .flatMap(scenario =>
             (variant ? [variant] : getVariants(scenario)).map(variantName => ({
                 scenario,
@@ -61,7 +61,10 @@ async function captureScenario(runner, {scenario, variantName}) {
 
 async function captureScreenshots() {
     const {values} = parseArgs({
-        options: {only: {type: 'string'}, variant: {type: 'string'}}
+        options: {
+            only: {type: 'string', multiple: true},
+            variant: {type: 'string'}
+        }
     });
     const captures = listCaptures(values);
     const preview = await startPreviewServer();

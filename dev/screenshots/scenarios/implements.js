@@ -194,6 +194,10 @@ export default [
         isFullest: true,
         async arrange(page) {
             await openNewJob(page);
+            await pressControl(page.getByRole('button', {name: 'Implement: '}));
+            await pressControl(
+                page.getByRole('radio', {name: 'Pull-type sprayer'})
+            );
             await pressButton(page, 'Choose a mix');
             await pressRole(page, 'radio', 'Burndown mix');
             await page.getByText('This field takes').waitFor();
@@ -222,12 +226,19 @@ export default [
         }
     },
     {
+        name: 'shutoff-question',
+        async arrange(page) {
+            await openJob(page);
+            await pressControl(getShutoffOffer(page));
+        }
+    },
+    {
         name: 'shutoff-applied',
         async arrange(page) {
             await openJob(page);
             await pressControl(getShutoffOffer(page));
             await pressButton(page, 'Yes');
-            await scrollToText(page, 'Remember for');
+            await page.getByText('Remember for').waitFor();
         }
     },
     {

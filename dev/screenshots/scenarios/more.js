@@ -1,4 +1,5 @@
-import {navigate, pressControl, setPermission} from '../../browser';
+import {driveFixes, navigate, pressControl, setPermission} from '../../browser';
+import {generateStraightDrive} from '../../drives';
 
 async function scrollToText(page, text) {
     await navigate(page, 'More');
@@ -28,7 +29,11 @@ export default [
     {
         name: 'accuracy',
         isFullest: true,
-        arrange: page => scrollToText(page, 'GPS accuracy now')
+        async arrange(page) {
+            await scrollToText(page, 'GPS accuracy now');
+            await driveFixes(page, generateStraightDrive({lengthM: 20}));
+            await page.getByText('Typical of a').waitFor();
+        }
     },
     {
         name: 'accuracy-denied',
