@@ -28,6 +28,8 @@ const LEGEND_OFFSET_PX = 16;
 // On a narrower map, the legend's row with a field's layers takes a second line.
 const FIELD_LEGEND_WIDTH = 400;
 const LEGEND_LINE_HEIGHT = 20;
+// On a lower map, the legend would cover the scale bar.
+const MINIMUM_SCALE_BAR_HEIGHT = 168;
 const NO_LINES = [];
 
 const getLegendOffset = (isStacked, width, hasBoundary) =>
@@ -166,14 +168,16 @@ const CoverageSvg = ({
                             {renderOverlay?.(map.projectPosition)}
                         </G>
                     </Svg>
-                    <ScaleBar
-                        metersPerPixel={getMetersPerPixel(
-                            map.camera.lat,
-                            map.camera.zoom
-                        )}
-                        isStacked={map.isStacked}
-                        style={styles.scaleBar}
-                    />
+                    {size.height >= MINIMUM_SCALE_BAR_HEIGHT && (
+                        <ScaleBar
+                            metersPerPixel={getMetersPerPixel(
+                                map.camera.lat,
+                                map.camera.zoom
+                            )}
+                            isStacked={map.isStacked}
+                            style={styles.scaleBar}
+                        />
+                    )}
                     <NorthArrow style={styles.northArrow} />
                     <CoverageLegend
                         layers={map.layers.map(({name}) => name)}

@@ -51,8 +51,11 @@ const JobFooter = ({job}) => {
     }
     return job.status === 'finished' && job.pointCount > 0 ? (
         <View style={styles.row}>
-            {renderContinue({variant: 'outline', style: null})}
-            <SendRecordButton job={job} style={styles.flexibleButton} />
+            {renderContinue({variant: 'outline', style: styles.growingButton})}
+            <SendRecordButton
+                job={job}
+                style={[styles.growingButton, styles.shrinkingButton]}
+            />
         </View>
     ) : (
         <View style={styles.row}>
@@ -65,6 +68,8 @@ const JobFooter = ({job}) => {
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', gap: spacing.sm},
     flexibleButton: {flex: 1},
+    growingButton: {flexGrow: 1},
+    shrinkingButton: {flexShrink: 1},
     // It grows past half of the row for large text, since its one word cannot wrap.
     continueButton: {minWidth: '49%'}
 });

@@ -15,7 +15,6 @@ import {
     FormRow,
     Icon,
     palette,
-    radii,
     spacing,
     Touchable
 } from '../../components';
@@ -25,7 +24,7 @@ import ShutoffResult from './ShutoffResult';
 
 /**
  * Asks whether the implement was off in turns, until the user has answered on any device.
- * It lies over the map, because its estimate arrives late and must not move a control.
+ * It takes its height from the map, because its estimate arrives late and must not move a control.
  */
 const ShutoffOffer = ({job}) => {
     const {t} = useTranslation();
@@ -54,10 +53,14 @@ const ShutoffOffer = ({job}) => {
                     label={question}
                     onPress={() => setIsSheetOpen(true)}
                     style={styles.offer}>
+                    <Icon
+                        name="help-circle-outline"
+                        color={palette.warningText}
+                    />
                     <AppText variant="smallStrong" style={styles.question}>
                         {question}
                     </AppText>
-                    <Icon name="chevron-right" color={palette.text} />
+                    <Icon name="chevron-right" color={palette.warningText} />
                 </Touchable>
             )}
             <BottomSheet
@@ -98,17 +101,12 @@ const ShutoffOffer = ({job}) => {
 
 const styles = StyleSheet.create({
     offer: {
-        position: 'absolute',
-        top: spacing.sm,
-        left: spacing.sm,
-        right: spacing.sm,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: spacing.sm,
-        paddingHorizontal: spacing.md,
-        paddingVertical: spacing.sm,
-        borderRadius: radii.md,
-        backgroundColor: palette.warning
+        gap: spacing.md,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.xs,
+        backgroundColor: palette.warningTint
     },
     question: {flex: 1}
 });
