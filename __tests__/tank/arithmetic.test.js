@@ -54,6 +54,14 @@ describe('the plan for a field', () => {
         );
     });
 
+    test('a total below one load is in a measuring unit', () => {
+        const job = createJob(6, 'ton', [[2.5, 'lb/ac']]);
+
+        expect(formatFieldPlan(planField(job, 40 * ACRE_M2))).toBe(
+            '100 lb: less than one load'
+        );
+    });
+
     // The amounts for 10 ha (24.710538 ac), from 1 gal = 231 in³ and 1 lb = 453.59237 g.
     const UNIT_CASES = [
         [15, 'gal/ac', 'gal', 370.658],

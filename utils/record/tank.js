@@ -156,7 +156,7 @@ export function planField(job, areaM2) {
     );
     const amount = total.amount - fullLoadCount * capacity;
     return {
-        total,
+        total: fullLoadCount > 0 ? total : convertToMeasuringUnit(total),
         fullLoadCount,
         remainder:
             amount > capacity * MINIMUM_REMAINDER_SHARE ? {amount, unit} : null
