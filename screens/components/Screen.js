@@ -82,9 +82,7 @@ const Screen = ({
                 <View style={styles.fill}>
                     <View style={[styles.fill, sideInsets]}>
                         {topPane ? (
-                            <View style={[styles.column, styles.topPane]}>
-                                {topPane}
-                            </View>
+                            <View style={styles.topPane}>{topPane}</View>
                         ) : null}
                         {body}
                     </View>
@@ -115,7 +113,12 @@ const styles = StyleSheet.create({
     panes: {flex: 1, flexDirection: 'row'},
     sidePane: {flex: 0.85},
     // It yields to the keyboard.
-    topPane: {maxHeight: '40%', paddingVertical: spacing.sm},
+    topPane: {
+        maxHeight: '40%',
+        backgroundColor: palette.card,
+        borderBottomWidth: 1,
+        borderBottomColor: palette.hairline
+    },
     fill: {flex: 1},
     column: {
         width: '100%',

@@ -40,7 +40,12 @@ const ImplementFormScreen = ({route: {params}}) => {
 };
 
 const styles = StyleSheet.create({
-    pane: {flex: 1, margin: spacing.lg, marginRight: 0},
+    pane: {
+        flex: 1,
+        margin: spacing.lg,
+        marginRight: 0,
+        marginBottom: spacing.xl
+    },
     portrait: {height: DIAGRAM_HEIGHT, flexShrink: 1}
 });
 

@@ -79,7 +79,8 @@ function renderTrailer({centerX, boomY}) {
 
 const renderMount = ({centerX, boomY}) => (
     <Path
-        d={`M-7 0V${boomY}M7 0V${boomY}M0 ${boomY}H${centerX}`}
+        d={`M-7 0V${boomY}H7V0M0 ${boomY}H${centerX}`}
+        fill="none"
         stroke={palette.primary}
         strokeWidth={3}
         strokeLinecap="square"
@@ -137,6 +138,10 @@ const ImplementDiagram = ({style}) => {
                     renderSection(section, index, layout)
                 )}
                 {TRACTOR}
+                <Path
+                    d={`M${-side * 33} -14L${-side * 6} -3`}
+                    stroke={palette.secondaryText}
+                />
                 <Text
                     x={-side * 36}
                     y={-12}

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {IMPLEMENT_TYPES} from '../../../utils/implementTypes';
 import {
     Card,
+    FormField,
     FormRow,
     FormTextField,
     SegmentedControl,
@@ -63,10 +64,12 @@ const ImplementFormFields = ({diagram}) => {
                 label={t('Implement name')}
                 placeholder={t('Make, model or nickname')}
             />
-            <ImplementTypeControl
-                label={t('Kind of work')}
-                {...bindValue('type')}
-            />
+            <FormField label={t('Kind of work')}>
+                <ImplementTypeControl
+                    label={t('Kind of work')}
+                    {...bindValue('type')}
+                />
+            </FormField>
             {diagram}
             <FormTextField
                 selectTextOnFocus
@@ -112,21 +115,25 @@ const ImplementFormFields = ({diagram}) => {
             <FormTextField
                 name="sideOffset"
                 label={t('To the side')}
-                hint={t('From the phone, or your GPS antenna, to its middle.')}
+                hint={t(
+                    'Measure both from the phone or GPS antenna to the middle of the implement.'
+                )}
                 accessory={renderSignControl('sideSign', t('Left or right'), [
                     {value: -1, label: t('Left')},
                     {value: 1, label: t('Right')}
                 ])}
                 {...lengthProps}
             />
-            <SegmentedControl
-                label={t('Mounted or towed')}
-                options={[
-                    {value: false, label: t('Mounted')},
-                    {value: true, label: t('Towed')}
-                ]}
-                {...bindValue('isTowed')}
-            />
+            <FormField label={t('Mounted or towed')}>
+                <SegmentedControl
+                    label={t('Mounted or towed')}
+                    options={[
+                        {value: false, label: t('Mounted')},
+                        {value: true, label: t('Towed')}
+                    ]}
+                    {...bindValue('isTowed')}
+                />
+            </FormField>
             <FormRow>
                 <FormTextField
                     name="capacity"
