@@ -66,7 +66,7 @@ const ScaledText = ({fontSize, ...textProps}) => (
 
 /** The arrow and the lights of one side, from the center outward. */
 const Lights = ({side, steering, color, scale}) => {
-    const litCount = steering?.side === side ? steering.lightCount : 0;
+    const litCount = steering.side === side ? steering.lightCount : 0;
 
     return (
         <View style={[styles.lights, side === 'left' && styles.leftLights]}>
@@ -114,7 +114,7 @@ const Figure = ({distance, isOnLine, color, scale}) => {
 
 /**
  * Lights come on toward the active line. It dims when the fix is too inaccurate to
- * steer by, and goes blank when the distance is invalid.
+ * steer by, and shows only the reason when the distance is invalid.
  */
 const Lightbar = ({guidance, status}) => {
     const {t} = useTranslation();
@@ -147,40 +147,54 @@ const Lightbar = ({guidance, status}) => {
             }
             accessibilityHint={steering ? caption : undefined}
             style={[styles.panel, {height: LIGHTBAR_HEIGHT * scale}]}>
-            <View style={[styles.row, {height: FIGURE_HEIGHT * scale}]}>
-                <Lights side="left" {...{steering, color, scale}} />
-                <View style={[styles.figure, {width: FIGURE_WIDTH * scale}]}>
-                    {steering && (
-                        <Figure {...{distance, isOnLine, color, scale}} />
-                    )}
-                </View>
-                <Lights side="right" {...{steering, color, scale}} />
-            </View>
-            <ScaledText
-                variant="smallStrong"
-                color={palette.overlaySecondaryText}
-                fontSize={13 * scale}>
-                {caption}
-            </ScaledText>
+            {steering ? (
+                <>
+                    <Lights side="left" {...{steering, color, scale}} />
+                    <View
+                        style={[styles.center, {width: FIGURE_WIDTH * scale}]}>
+                        <View
+                            style={[
+                                styles.figure,
+                                {height: FIGURE_HEIGHT * scale}
+                            ]}>
+                            <Figure {...{distance, isOnLine, color, scale}} />
+                        </View>
+                        <ScaledText
+                            variant="smallStrong"
+                            color={palette.overlaySecondaryText}
+                            fontSize={13 * scale}>
+                            {caption}
+                        </ScaledText>
+                    </View>
+                    <Lights side="right" {...{steering, color, scale}} />
+                </>
+            ) : (
+                <ScaledText
+                    color={palette.overlaySecondaryText}
+                    fontSize={16 * scale}>
+                    {caption}
+                </ScaledText>
+            )}
         </OverlayPanel>
     );
 };
 
 const styles = StyleSheet.create({
     panel: {
+        flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
         paddingHorizontal: spacing.md,
         borderRadius: radii.lg,
         pointerEvents: 'none'
     },
-    row: {flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch'},
+    center: {alignItems: 'center'},
     lights: {
         flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'space-between',
-        gap: 2
+        gap: spacing.xs
     },
     leftLights: {flexDirection: 'row-reverse'},
     light: {
