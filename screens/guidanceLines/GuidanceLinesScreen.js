@@ -5,6 +5,7 @@ import {FIELD_QUERY} from '../../hooks/fieldQueries';
 import useGuidanceLines from '../../hooks/useGuidanceLines';
 import useQuery from '../../hooks/useQuery';
 import {
+    Button,
     Card,
     EmptyState,
     FailureState,
@@ -44,8 +45,20 @@ const GuidanceLinesScreen = ({navigation, route}) => {
                     title={t('No guidance lines yet')}
                     hint={t(
                         'Set one under Tools while you record. It is saved here for the next visit.'
+                    )}>
+                    {field && (
+                        <Button
+                            variant="outline"
+                            icon="plus"
+                            label={t('New job here')}
+                            onPress={() =>
+                                navigation.navigate('JobForm', {
+                                    fieldId: field.id
+                                })
+                            }
+                        />
                     )}
-                />
+                </EmptyState>
             )}
             {lines?.map(line => (
                 <Card key={line.id} isFlush>

@@ -22,7 +22,7 @@ const WARNINGS = [
         icon: 'map-marker-path',
         title: 'A record of the drive, not a survey',
         message:
-            'Coverage shows where you drove. Do not use it to set boundaries.'
+            'Coverage shows where you drove. Do not use it to set property lines.'
     }
 ];
 

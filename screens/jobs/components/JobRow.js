@@ -106,9 +106,9 @@ const JobRow = ({job}) => {
 
 const styles = StyleSheet.create({
     text: {flex: 1},
-    line: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs},
+    line: {flexDirection: 'row', gap: spacing.sm},
     details: {flex: 1, gap: spacing.xs},
-    figures: {alignItems: 'flex-end'}
+    figures: {alignItems: 'flex-end', justifyContent: 'space-between'}
 });
 
 export default JobRow;

@@ -36,7 +36,7 @@ const RecoveryBanner = () => {
             <Button
                 variant="warning"
                 icon="map-outline"
-                label={t('Open the map')}
+                label={t('Open map')}
                 onPress={handleOpen}
             />
         </Banner>

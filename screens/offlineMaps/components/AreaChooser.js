@@ -118,8 +118,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'space-between',
-        gap: spacing.sm,
-        paddingHorizontal: spacing.xs
+        gap: spacing.sm
     }
 });
 
