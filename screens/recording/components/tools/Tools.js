@@ -32,6 +32,7 @@ const Tools = ({isVisible, onClose, camera, guidanceControls, fieldLayers}) => {
                 isFlush
                 isVisible={isVisible}
                 title={t('Tools')}
+                footer={<ZoomRow camera={camera} />}
                 onClose={onClose}>
                 <LineRow
                     controls={guidanceControls}
@@ -62,7 +63,6 @@ const Tools = ({isVisible, onClose, camera, guidanceControls, fieldLayers}) => {
                 />
                 <Divider />
                 <SoundRows onShowTones={() => openOverlay('tones')} />
-                <ZoomRow camera={camera} />
             </BottomSheet>
             <TonesSheet
                 isVisible={overlayName === 'tones'}

@@ -33,12 +33,7 @@ const ZoomRow = ({camera}) => {
 };
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        gap: spacing.sm,
-        paddingHorizontal: spacing.lg,
-        paddingTop: spacing.md
-    },
+    row: {flexDirection: 'row', gap: spacing.sm},
     button: {flex: 1}
 });
 
