@@ -40,9 +40,8 @@ export const getLengthQuantity = createQuantityGetter('length', length =>
 export const getSpeedQuantity = createQuantityGetter('speed', speed =>
     formatFixed(speed, 1)
 );
-export const getLongDistanceQuantity = createQuantityGetter(
-    'distance',
-    distance => formatFixed(distance, 1)
+const getLongDistanceQuantity = createQuantityGetter('distance', distance =>
+    formatFixed(distance, 1)
 );
 
 /** Feet or meters below half a mile or kilometer, otherwise miles or kilometers. */
@@ -60,6 +59,10 @@ export const isZeroArea = (areaM2, units) =>
 
 export const formatDistance = (distanceM, units) =>
     joinQuantity(getDistanceQuantity(distanceM, units));
+
+/** Miles or kilometers at any distance. */
+export const formatLongDistance = (distanceM, units) =>
+    joinQuantity(getLongDistanceQuantity(distanceM, units));
 
 /** "45 s", "48 min" or "2:05 h". */
 export function getDurationQuantity(durationS) {

@@ -43,7 +43,7 @@ test('New Job proposes the field that the user is in, and Save is enough', async
     const form = await renderJobForm({prepare: createFields});
 
     await parkInField(form);
-    await screen.findByText(/You are in this field · Pine Farms/);
+    await screen.findByText(/You are in this field\sPine Farms/);
 
     expect(await form.saveJob()).toMatchObject({
         name: 'Home 80',

@@ -26,7 +26,7 @@ const getCenter = ({west, south, east, north}) => ({
     lon: (west + east) / 2
 });
 
-/** The current field, the selected one, then the others: the nearest first, given a `position`. */
+/** `{field, distanceM}` of the current field, the selected one, then the others: the nearest first, given a `position`. */
 function sortFields(fields, {position, currentFieldId, selectedFieldId}) {
     return fields
         .map(field => ({
@@ -36,8 +36,7 @@ function sortFields(fields, {position, currentFieldId, selectedFieldId}) {
                 ? getDistanceM(position, getCenter(field.bounds))
                 : 0
         }))
-        .sort((a, b) => b.rank - a.rank || a.distanceM - b.distanceM)
-        .map(({field}) => field);
+        .sort((a, b) => b.rank - a.rank || a.distanceM - b.distanceM);
 }
 
 const FieldOptions = ({selectedFieldId, onSelect}) => {
@@ -86,15 +85,18 @@ const FieldOptions = ({selectedFieldId, onSelect}) => {
                     onPress={() => onSelect(null)}
                 />
             )}
-            {matches.slice(0, MAXIMUM_OPTION_COUNT).map(field => (
-                <FieldOption
-                    key={field.id}
-                    field={field}
-                    isCurrent={field.id === currentFieldId}
-                    isSelected={field.id === selectedFieldId}
-                    onPress={() => selectAction.run(field.id)}
-                />
-            ))}
+            {matches
+                .slice(0, MAXIMUM_OPTION_COUNT)
+                .map(({field, distanceM}) => (
+                    <FieldOption
+                        key={field.id}
+                        field={field}
+                        distanceM={order.position ? distanceM : null}
+                        isCurrent={field.id === currentFieldId}
+                        isSelected={field.id === selectedFieldId}
+                        onPress={() => selectAction.run(field.id)}
+                    />
+                ))}
             {search !== '' &&
                 matches.length === 0 &&
                 renderNote(t('No fields match'))}

@@ -9,8 +9,8 @@ import {buildThumbnailPath} from '../../../geometry/thumbnail';
 import useAdapters from '../../../hooks/useAdapters';
 import useUnits from '../../../hooks/useUnits';
 import {
+    formatLongDistance,
     getAreaQuantity,
-    getLongDistanceQuantity,
     joinQuantity
 } from '../../../utils/format';
 import {joinTexts} from '../../../utils/record/formatRecord';
@@ -47,11 +47,9 @@ const FieldListRow = ({field, isCurrent, position, lastWork, restriction}) => {
 
     const distance =
         position &&
-        joinQuantity(
-            getLongDistanceQuantity(
-                getDistanceM(position, getBoundsCenter(outline)),
-                units
-            )
+        formatLongDistance(
+            getDistanceM(position, getBoundsCenter(outline)),
+            units
         );
     const work = lastWork
         ? t(WORK_LABELS[lastWork.implementType], {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {buildThumbnailPath} from '../../../geometry/thumbnail';
 import useUnits from '../../../hooks/useUnits';
-import {formatArea} from '../../../utils/format';
+import {formatArea, formatLongDistance} from '../../../utils/format';
 import {joinTexts} from '../../../utils/record/formatRecord';
 import {getCustomerName} from '../../../utils/getCustomerName';
 import {ListRow, ShapeThumbnail} from '../../components';
@@ -11,7 +11,7 @@ import {ListRow, ShapeThumbnail} from '../../components';
 const THUMBNAIL_SIZE = 52;
 
 /** A ListRow for a field's summary, or for no field when `field` is null. */
-const FieldOption = ({field, isCurrent, ...rowProps}) => {
+const FieldOption = ({field, isCurrent, distanceM = null, ...rowProps}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const outline = field?.outline;
@@ -19,15 +19,20 @@ const FieldOption = ({field, isCurrent, ...rowProps}) => {
         () => outline && buildThumbnailPath(outline),
         [outline]
     );
-    const describeField = () =>
-        joinTexts(
+    const describeField = () => {
+        const hasDistance = !isCurrent && distanceM !== null;
+        const details = joinTexts(
             [
-                isCurrent && t('You are in this field'),
+                hasDistance && formatLongDistance(distanceM, units),
                 getCustomerName(field),
                 formatArea(field.areaM2, units)
             ],
             ' · '
         );
+        return isCurrent
+            ? `${t('You are in this field')}\n${details}`
+            : details;
+    };
 
     return (
         <ListRow
