@@ -37,11 +37,12 @@
 .metrics {
     display: flex;
     flex-wrap: wrap;
-    justify-content: space-between;
-    gap: 12px;
+    gap: 12px 8px;
     margin-top: 12px;
 }
 .metrics div {
+    flex: 1;
+    white-space: nowrap;
     display: flex;
     flex-direction: column-reverse;
 }

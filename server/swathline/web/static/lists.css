@@ -9,6 +9,10 @@
     letter-spacing: 0;
     text-transform: none;
 }
+.dialog h2 + *,
+h2 + .list-card {
+    margin-top: 0;
+}
 .badge-warning {
     border-radius: var(--radius);
     background: var(--warning-tint);
@@ -189,12 +193,12 @@
         display: block;
         width: auto;
         height: auto;
-        overflow-x: auto;
         border-bottom: 1px solid var(--hairline);
         clip-path: none;
     }
     .job-table thead tr {
         display: flex;
+        flex-wrap: wrap;
         align-items: center;
         white-space: nowrap;
     }
@@ -209,7 +213,7 @@
     .job-table thead a {
         justify-content: center;
         min-width: var(--control-height);
-        padding-inline: 10px;
+        padding-inline: 4px;
     }
     .list-table tbody tr:nth-child(n) {
         display: grid;
@@ -249,6 +253,22 @@
     }
     .list-table td:empty {
         display: none;
+    }
+    /* A job's values identify themselves, so a phone omits their labels. */
+    .job-table tbody tr:nth-child(n) {
+        row-gap: 2px;
+    }
+    .job-table th .badge {
+        margin-block: 0 6px;
+    }
+    .job-table td:not(.column-field_area)::before {
+        position: absolute;
+        clip-path: inset(50%);
+    }
+    .job-table td.column-field_area::before {
+        display: inline;
+        margin-right: 4px;
+        font-size: inherit;
     }
 }
 @media screen and (640px <= width < 1000px) {

@@ -91,7 +91,7 @@
     justify-content: space-between;
     gap: 16px;
     min-height: 48px;
-    padding-block: 4px;
+    padding-block: 6px;
     border-top: 1px solid var(--hairline);
     line-height: 1.25;
 }
