@@ -55,7 +55,7 @@ test("another job's recording is named, and one tap opens it", async () => {
 });
 
 describe('with accuracy worse than half the width', () => {
-    const OVERLAP_NOTICE = 'Overlap is unreliable at this width';
+    const OVERLAP_NOTICE = 'Overlap is unreliable';
     const FIXES = generateStraightDrive({lengthM: 400, accuracyM: 3});
 
     async function recordNarrowJob(fixes) {

@@ -9,11 +9,19 @@ import useIsCompact from './useIsCompact';
 
 const INLINE_MAIN_ACTION_WIDTH = 92;
 
+/** Whether `actions` go beside the text, where a second row would hide the map. */
+function shouldInlineActions({actions, message, onDismiss, isCompact}) {
+    if (!onDismiss) {
+        return isCompact;
+    }
+    // Two actions and the dismiss button would leave no width for the text.
+    return actions.length === 1 && (isCompact || !message);
+}
+
 /**
  * Something that needs the operator. `title` and `message` are translation
  * keys, filled with `values`; `actions` are Button props, the main one first.
- * `isBrief` leaves out the message and the actions. In a compact window the
- * actions are inline with the text, since a second row would hide the map.
+ * `isBrief` leaves out the message and the actions.
  */
 const Alert = ({
     tone,
@@ -29,7 +37,10 @@ const Alert = ({
     const {t} = useTranslation();
     const isError = tone === 'error';
     const hasActions = Boolean(actions) && !isBrief;
-    const isInline = useIsCompact() && hasActions;
+    const isCompact = useIsCompact();
+    const isInline =
+        hasActions &&
+        shouldInlineActions({actions, message, onDismiss, isCompact});
 
     const renderAction = (action, index) => (
         <Button
@@ -41,7 +52,7 @@ const Alert = ({
                           styles.inlineAction,
                           index === 0 && styles.inlineMainAction
                       ]
-                    : index === 0 && styles.mainAction
+                    : [styles.action, index === 0 && styles.mainAction]
             }
             {...action}
         />
@@ -107,7 +118,8 @@ const styles = StyleSheet.create({
     text: {flex: 1},
     dismiss: {margin: -spacing.sm},
     actions: {flexDirection: 'row', gap: spacing.sm},
-    mainAction: {flex: 1},
+    action: {flexGrow: 1},
+    mainAction: {flexGrow: 2, flexShrink: 1},
     inlinePanel: {padding: 0},
     inlineRow: {gap: spacing.xs, paddingLeft: spacing.md},
     inlineAction: {alignSelf: 'stretch', width: sizes.touchTarget},

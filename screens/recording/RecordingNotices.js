@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     container: {
         position: 'absolute',
         alignSelf: 'center',
-        width: '92%',
+        width: '96%',
         maxWidth: sizes.dialogWidth,
         borderRadius: radii.md,
         boxShadow: `0 4px 16px ${palette.scrim}`

@@ -12,7 +12,7 @@ const TEXTS_BY_KIND = {
     },
     empty: {
         title: '{{Tank}} empty, by your rate',
-        message: 'Tap it to refill, or to correct the level.'
+        message: 'Tap the {{tank}} below to refill it or correct its level.'
     }
 };
 

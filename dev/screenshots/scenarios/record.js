@@ -39,7 +39,10 @@ export default [
     },
     {
         name: 'end-weather-offer',
-        arrange: page => openJobDetail(page, {hasJustFinished: true})
+        async arrange(page) {
+            await openJobDetail(page, {hasJustFinished: true});
+            await scrollToText(page, 'Job finished', 'center');
+        }
     },
     {
         name: 'typed-weather-sheet',

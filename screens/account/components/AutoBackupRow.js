@@ -73,7 +73,7 @@ const AutoBackupRow = ({onSignInNeeded}) => {
                         ? t(
                               'Uploads finished jobs, fields, implements and mixes'
                           )
-                        : t('Only when you tap Upload')
+                        : t('Off: tap Upload on each job')
                 }
                 value={isOn}
                 onChange={email ? () => toggle.run() : onSignInNeeded}

@@ -1,4 +1,4 @@
-import React, {useEffect, useRef} from 'react';
+import React, {useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -24,6 +24,9 @@ const OpenSheet = ({
     const insets = useSafeAreaInsets();
     const isShortWithKeyboard = useIsShortWithKeyboard();
     const sheetRef = useRef(null);
+    const [viewportHeight, setViewportHeight] = useState(Infinity);
+    const [contentHeight, setContentHeight] = useState(0);
+    const isOverflowing = Math.round(contentHeight - viewportHeight) > 1;
     const handleBackdropPress = useTapGuard(() => {
         if (!hasChanges) {
             sheetRef.current.hide();
@@ -62,11 +65,22 @@ const OpenSheet = ({
             <ScrollView
                 style={styles.scroll}
                 keyboardShouldPersistTaps="handled"
+                onLayout={event =>
+                    setViewportHeight(event.nativeEvent.layout.height)
+                }
+                onContentSizeChange={(_, height) => setContentHeight(height)}
                 contentContainerStyle={!isFlush && styles.padded}>
                 {children}
             </ScrollView>
             {footer && !isShortWithKeyboard ? (
-                <View style={[styles.padded, styles.footer]}>{footer}</View>
+                <View
+                    style={[
+                        styles.padded,
+                        styles.footer,
+                        isOverflowing && styles.dividedFooter
+                    ]}>
+                    {footer}
+                </View>
             ) : null}
             <View style={{height: Math.max(insets.bottom, spacing.lg)}} />
         </ActionSheet>
@@ -106,7 +120,13 @@ const styles = StyleSheet.create({
     title: {flex: 1},
     scroll: {flexGrow: 0, flexShrink: 1},
     padded: {paddingHorizontal: spacing.lg, gap: spacing.md},
-    footer: {paddingTop: spacing.md}
+    footer: {
+        paddingTop: spacing.md - 1,
+        borderTopWidth: 1,
+        borderTopColor: palette.transparent
+    },
+    // The line shows that content continues below the footer's edge.
+    dividedFooter: {borderTopColor: palette.hairline}
 });
 
 export default BottomSheet;

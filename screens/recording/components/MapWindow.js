@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     notices: {
         flex: 1,
         width: '100%',
-        maxWidth: sizes.sheetWidth,
+        maxWidth: sizes.contentWidth,
         alignSelf: 'center',
         paddingHorizontal: spacing.sm,
         paddingVertical: spacing.xs + 2,
@@ -41,8 +41,10 @@ const styles = StyleSheet.create({
     },
     bottomRow: {
         position: 'absolute',
-        left: spacing.sm,
-        right: spacing.sm,
+        width: '100%',
+        maxWidth: sizes.contentWidth,
+        alignSelf: 'center',
+        paddingHorizontal: spacing.sm,
         bottom: MAP_CAPTION_HEIGHT,
         flexDirection: 'row',
         alignItems: 'flex-end',

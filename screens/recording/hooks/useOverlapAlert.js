@@ -47,8 +47,8 @@ export default function useOverlapAlert(job, isRecording) {
     return {
         id: 'overlapUnreliable',
         icon: 'layers-triple-outline',
-        title: 'Overlap is unreliable at this width',
-        message: 'GPS is too coarse for it. Go by the applied area.',
+        title: 'Overlap is unreliable',
+        message: 'GPS is too coarse for this width. Go by the applied area.',
         onDismiss: () =>
             dispatch(overlapWarningChanged({...warning, isDismissed: true}))
     };

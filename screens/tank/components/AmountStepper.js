@@ -40,6 +40,12 @@ const AmountStepper = ({tank: {capacity, unit}, amount, maximum, onChange}) => {
                         <AppText variant="strong" maxFontSizeMultiplier={1.3}>
                             {`${isLess ? '−' : '+'}${formatShortNumber(size)}`}
                         </AppText>
+                        <AppText
+                            variant="small"
+                            color={palette.secondaryText}
+                            maxFontSizeMultiplier={1.3}>
+                            {unit}
+                        </AppText>
                     </Touchable>
                 );
             })}

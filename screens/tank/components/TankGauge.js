@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     tile: {
         flex: 2,
         minWidth: 112,
-        height: sizes.touchTarget,
+        minHeight: sizes.touchTarget,
         flexDirection: 'row',
         alignItems: 'center',
         borderRadius: radii.md,

@@ -11,7 +11,7 @@ const FlagButton = ({onPress}) => {
 
     return (
         <MapButton
-            icon="flag-plus-outline"
+            icon="flag-plus"
             label={t('Drop a flag')}
             caption={t('Flag')}
             isDisabled={!hasFix}
