@@ -200,7 +200,7 @@ def test_absent_values_leave_no_trace(open_shared_page, upload):
 def test_entered_job_is_marked(open_shared_page):
     page_text = get_page_text(open_shared_page(ENTERED_CHANGES))
 
-    assert "80.00 ac 32.37 ha Entered by hand, not measured." in page_text
+    assert "80.00 acres 32.37 ha Entered by hand, not measured." in page_text
 
 
 @pytest.mark.parametrize("label", ["Overlap", "Missed", "Distance", "Outside", "GeoJSON"])

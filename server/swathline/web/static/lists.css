@@ -200,6 +200,7 @@ h2 + .list-card {
         display: flex;
         flex-wrap: wrap;
         align-items: center;
+        justify-content: space-between;
         white-space: nowrap;
     }
     .job-table thead tr::before {
