@@ -35,8 +35,13 @@ const COMMON_OPTIONS = {
     ]
 };
 
-const createBrowserProject = directory => ({
+const NODE_OPTIONS = {
     ...COMMON_OPTIONS,
+    transform: {'\\.js$': '<rootDir>/__tests__/support/esbuildTransformer.js'}
+};
+
+const createBrowserProject = directory => ({
+    ...NODE_OPTIONS,
     displayName: directory,
     testMatch: [`<rootDir>/__tests__/${directory}/**/*.test.js`],
     globalSetup: '<rootDir>/__tests__/support/startSharedPreview.js',
@@ -46,7 +51,7 @@ const createBrowserProject = directory => ({
 module.exports = {
     projects: [
         {
-            ...COMMON_OPTIONS,
+            ...NODE_OPTIONS,
             displayName: 'logic',
             testMatch: ['<rootDir>/__tests__/**/*.test.js'],
             testPathIgnorePatterns: [

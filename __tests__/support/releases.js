@@ -4,7 +4,7 @@ import path from 'node:path';
 import {createFakePreferenceStorage} from '../../dev/fakes/preferenceStorage';
 import {createSqlDriver} from '../../dev/fakes/sqlDriver';
 
-// Each directory was written by the app and the server of that release or commit; see dev/databaseFixture/.
+// Each directory was written by the app and the server of that release; see dev/databaseFixture/.
 const RELEASES_DIRECTORY = path.join(__dirname, '../fixtures/releases');
 
 function readRelease(name) {

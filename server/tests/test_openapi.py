@@ -11,6 +11,7 @@ from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance, status_code_conformance
 
 from dev.databases import SERVER_DIRECTORY
+from swathline.jobs.job_schemas import POSITION_COUNTS_BY_LINE_KIND
 from swathline.openapi import build_openapi_document
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
@@ -35,6 +36,11 @@ def apply_member_constraints(upload):
     upload["summary"]["productTotals"] = [None] * len(upload["job"]["products"])
     if usage := upload["summary"].get("usage"):
         usage["products"] = [None] * len(upload["job"]["products"])
+    if guidance := upload["job"].get("guidance"):
+        line = guidance["line"]
+        minimum, maximum = POSITION_COUNTS_BY_LINE_KIND[line["kind"]]
+        positions = line["positions"][:maximum]
+        line["positions"] = positions + [[0, 0]] * (minimum - len(positions))
     for job_pass in upload["passes"]:
         job_pass["id"] = str(uuid4())
         job_pass.pop("trimIndex", None)
