@@ -75,6 +75,7 @@ module.exports = {
         createBrowserProject('integration'),
         createBrowserProject('sweeps')
     ],
+    testSequencer: '<rootDir>/__tests__/support/Sequencer.js',
     maxConcurrency: 4,
     testTimeout: 180000
 };
