@@ -28,7 +28,7 @@ const FinishOffers = ({job, passes, onDismiss}) => {
                 <UsageButton
                     job={job}
                     passes={passes}
-                    label={t('Add the amount used')}
+                    label={t('Enter the amount used')}
                     isInitiallyOpen={job.loads.length > 0 && !hasAskedUsage}
                     onClose={() => setHasAskedUsage(true)}
                 />
