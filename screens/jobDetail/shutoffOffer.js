@@ -5,7 +5,7 @@ const MINIMUM_SAVING_RATIO = 0.03;
 // Nine tenths of what automatic shut-off takes is overlap, so below this no estimate is needed.
 const MINIMUM_OVERLAP_RATIO = 0.02;
 
-const isOfferCandidate = job =>
+export const isOfferCandidate = job =>
     job?.status === 'finished' &&
     !job.hasAutoShutoff &&
     !job.isShutoffAnswered &&
@@ -14,11 +14,11 @@ const isOfferCandidate = job =>
 /** The area that automatic shut-off would take from the job, or null when that is not to be offered. */
 export const SHUTOFF_OFFER_QUERY = createJobQuery(
     async ({jobs, coverage}, jobId) => {
-        const job = await jobs.getJob(jobId);
+        const job = jobId && (await jobs.getJob(jobId));
         if (!isOfferCandidate(job)) {
             return null;
         }
-        // The map comes first: the estimate would compete with its outline for time.
+        // A missing outline is built first, so that the map does not wait for the estimate.
         await coverage.getOutline(jobId);
         const savingM2 = await coverage.estimateShutoffSavingM2(jobId);
         return savingM2 > MINIMUM_SAVING_RATIO * getAppliedAreaM2(job)

@@ -9,10 +9,13 @@ export function moveWeatherReadings(
     {weatherReadings, enteredWork},
     previousWork
 ) {
+    if (!previousWork) {
+        return weatherReadings;
+    }
     return weatherReadings.map(reading => {
         const member = reading.phase === 'start' ? 'startedAt' : 'endedAt';
         return reading.source === 'typed' &&
-            reading.observedAt === previousWork?.[member]
+            reading.observedAt === previousWork[member]
             ? {
                   ...reading,
                   observedAt: enteredWork[member],

@@ -1,4 +1,4 @@
-import React, {useState} from 'react';
+import React, {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
@@ -19,8 +19,29 @@ import {
     Touchable
 } from '../../components';
 import useShutoffChange from '../hooks/useShutoffChange';
-import {SHUTOFF_OFFER_QUERY} from '../shutoffOffer';
+import {isOfferCandidate, SHUTOFF_OFFER_QUERY} from '../shutoffOffer';
 import ShutoffResult from './ShutoffResult';
+
+// The estimate costs a recalculation, which would slow the screen's transition and first paint.
+const ESTIMATE_DELAY_MS = 500;
+
+function useShutoffSavingM2(job) {
+    const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+    const isCandidate = isOfferCandidate(job);
+
+    useEffect(() => {
+        if (!isCandidate) {
+            return undefined;
+        }
+        const timer = setTimeout(
+            () => setHasDelayElapsed(true),
+            ESTIMATE_DELAY_MS
+        );
+        return () => clearTimeout(timer);
+    }, [isCandidate]);
+
+    return useQuery(SHUTOFF_OFFER_QUERY, hasDelayElapsed ? job.id : null).value;
+}
 
 /**
  * Asks whether the implement was off in turns, until the user has answered on any device.
@@ -30,7 +51,7 @@ const ShutoffOffer = ({job}) => {
     const {t} = useTranslation();
     const {jobs} = useServices();
     const units = useUnits();
-    const savingM2 = useQuery(SHUTOFF_OFFER_QUERY, job.id).value;
+    const savingM2 = useShutoffSavingM2(job);
     const shutoff = useShutoffChange(job);
     const declineAction = useAction(() =>
         jobs.updateJob(job.id, {isShutoffAnswered: true})

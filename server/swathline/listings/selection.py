@@ -157,10 +157,11 @@ class JobSelection(BaseModel):
 
 def build_term_condition(user_id: UUID, term: str) -> ColumnElement[bool]:
     """A job also matches by the name that its field has now."""
+    # With LIKE, a prepared statement would build and escape the pattern again for each row.
     matching_field_ids = select(FieldListing.id).where(
-        FieldListing.user_id == user_id, FieldListing.search_text.contains(term, autoescape=True)
+        FieldListing.user_id == user_id, func.strpos(FieldListing.search_text, term) > 0
     )
     return or_(
-        JobListing.search_text.contains(term, autoescape=True),
+        func.strpos(JobListing.search_text, term) > 0,
         JobListing.field_id.in_(matching_field_ids),
     )
