@@ -52,6 +52,9 @@ def create_job_listings() -> sa.Table:
         sa.Column("shape", sa.JSON(none_as_null=True)),
         sa.ForeignKeyConstraint(["user_id", "id"], ["jobs.user_id", "jobs.id"], ondelete="CASCADE"),
     )
+    op.create_index(
+        "ix_job_listings_date_order", "job_listings", ["user_id", "last_date", "ended_at", "id"]
+    )
     op.create_index("ix_job_listings_field", "job_listings", ["user_id", "field_id"])
     op.create_index("ix_job_listings_customer", "job_listings", ["user_id", "customer_key"])
     op.create_index("ix_job_listings_reentry", "job_listings", ["user_id", "reentry_at"])

@@ -17,6 +17,7 @@ class JobListing(Base):
     __tablename__ = "job_listings"
     __table_args__ = (
         ForeignKeyConstraint(["user_id", "id"], ["jobs.user_id", "jobs.id"], ondelete="CASCADE"),
+        Index("ix_job_listings_date_order", "user_id", "last_date", "ended_at", "id"),
         Index("ix_job_listings_field", "user_id", "field_id"),
         Index("ix_job_listings_customer", "user_id", "customer_key"),
         Index("ix_job_listings_reentry", "user_id", "reentry_at"),

@@ -5,7 +5,17 @@ from typing import Annotated, Any, Literal, Self
 from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict, Field, field_validator, model_validator
-from sqlalchemy import ColumnElement, Double, SQLColumnExpression, and_, case, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    SQLColumnExpression,
+    and_,
+    case,
+    func,
+    literal,
+    or_,
+    select,
+)
 
 from swathline.listings.models import FieldListing, JobListing
 from swathline.listings.text import build_name_key, split_search_terms
@@ -98,6 +108,8 @@ class JobSelection(BaseModel):
 
     def build_share_column(self) -> ColumnElement[float]:
         """The share of a job's product amounts that was applied on the selected days."""
+        if not self.has_dates:
+            return literal(1.0)
         return case((self.contains_whole_job(), 1.0), else_=self.sum_days(JobListing.day_shares))
 
     def build_condition(self, user_id: UUID) -> ColumnElement[bool]:
@@ -157,7 +169,6 @@ class JobSelection(BaseModel):
 
 def build_term_condition(user_id: UUID, term: str) -> ColumnElement[bool]:
     """A job also matches by the name that its field has now."""
-    # With LIKE, a prepared statement would build and escape the pattern again for each row.
     matching_field_ids = select(FieldListing.id).where(
         FieldListing.user_id == user_id, func.strpos(FieldListing.search_text, term) > 0
     )

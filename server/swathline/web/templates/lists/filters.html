@@ -36,9 +36,12 @@
     {% if selection.field_id %}
     <option value="{{ selection.field_id }}" selected>{{ selected_field.name if selected_field else "Unknown field" }}</option>
     {% endif %}
+    {# Buffered, as in map.html. #}
+    {% filter trim %}
     {% for option in catalog.list_field_options(selection.customer) if option.id != selection.field_id %}
     <option value="{{ option.id }}">{{ option.label }}</option>
     {% endfor %}
+    {% endfilter %}
   </select>
   {{ name_select("operator", selection.operator, catalog.operators_by_key) }}
   {{ name_select("product", selection.product, catalog.products_by_key) }}

@@ -7,6 +7,8 @@
       {% for tile in map.tiles %}
       <image href="{{ tile.url }}" x="{{ tile.x|round(1) }}" y="{{ tile.y|round(1) }}" width="{{ (tile.size + 1)|round(1) }}" height="{{ (tile.size + 1)|round(1) }}"/>
       {% endfor %}
+      {# The filter buffers the loop; otherwise each fragment passes through every enclosing template. #}
+      {% filter trim %}
       {% for item in map.features %}
       {% set feature = item.feature %}
       <a class="feature-{{ feature.kind }}" href="{{ feature.url }}" tabindex="-1"><title>{{ feature.name }}</title>
@@ -14,6 +16,7 @@
         {%- else %}<path transform="translate({{ item.x }} {{ item.y }}) scale({{ item.scale }})" d="{{ feature.shape["path"] }}"/>{% endif -%}
       </a>
       {% endfor %}
+      {% endfilter %}
       {% for label in map.labels %}
       <text x="{{ label.x }}" y="{{ label.y }}">{{ label.text }}</text>
       {% endfor %}
