@@ -12,7 +12,7 @@ function createFileError(code, path) {
 /**
  * A synchronous in-memory file system of limited capacity. As on a device, a
  * write needs its parent directory. `onChange(path, bytes | null)` reports
- * every write and removal of a file.
+ * every write and removal of a file; `writeFile` and `moveFile` return its result.
  */
 export function createFileSystem({onChange}) {
     const directories = new Map();
@@ -54,7 +54,7 @@ export function createFileSystem({onChange}) {
         const [directory, name] = splitPath(path);
         directories.get(directory).set(name, bytes);
         usedBytes += addedBytes;
-        onChange?.(path, bytes);
+        return onChange?.(path, bytes);
     }
 
     function deleteFile(path) {
@@ -68,7 +68,7 @@ export function createFileSystem({onChange}) {
         const bytes = readFile(sourcePath);
         assertParentExists(targetPath);
         deleteFile(sourcePath);
-        writeFile(targetPath, bytes);
+        return writeFile(targetPath, bytes);
     }
 
     function listDirectories(path) {

@@ -69,7 +69,7 @@ function createFiles(network, persistence) {
         readFontFile,
         onChange(path, bytes) {
             if (path.startsWith(files.tileDirectory)) {
-                persistence.saveFile(path, bytes);
+                return persistence.saveFile(path, bytes);
             }
         }
     });
@@ -85,13 +85,12 @@ export async function createBrowserAdapters(settings, persistence) {
         bytes: persistence.databaseBytes,
         locateFile: () => wasmUrl
     });
-    persistence.watchDatabase(sqlDriver);
 
     return assembleFakeAdapters({
         network,
         files,
         filePicker: createFakeFilePicker(chooseBrowserFile),
-        sqlDriver,
+        sqlDriver: persistence.persistDatabase(sqlDriver),
         audio: createNotePlayer(() => new AudioContext()),
         clock: createRunningClock(settings.startTime),
         preferenceStorage: browserStorage,

@@ -1,13 +1,12 @@
 import {clear, del, entries, set} from 'idb-keyval';
 
 const DATABASE_KEY = 'database';
-const DATABASE_SAVE_INTERVAL_MS = 500;
 
 const NO_PERSISTENCE = {
     databaseBytes: null,
     files: new Map(),
     saveFile() {},
-    watchDatabase() {},
+    persistDatabase: sqlDriver => sqlDriver,
     async clearStorage() {}
 };
 
@@ -27,19 +26,23 @@ export async function openPersistence({isPersistent}) {
         }
     }
 
-    function watchDatabase(sqlDriver) {
+    /** As on a phone, a commit resolves once it is stored: a write begun while the page unloads can be lost. */
+    function persistDatabase(sqlDriver) {
         let savedWriteCount = sqlDriver.getWriteCount();
-        const saveDatabase = () => {
-            if (
-                sqlDriver.getWriteCount() > savedWriteCount &&
-                !sqlDriver.isInTransaction()
-            ) {
-                savedWriteCount = sqlDriver.getWriteCount();
-                saveFile(DATABASE_KEY, sqlDriver.exportBytes());
+        return {
+            ...sqlDriver,
+            async execute(sql, parameters) {
+                const result = await sqlDriver.execute(sql, parameters);
+                if (
+                    sqlDriver.getWriteCount() > savedWriteCount &&
+                    !sqlDriver.isInTransaction()
+                ) {
+                    savedWriteCount = sqlDriver.getWriteCount();
+                    await saveFile(DATABASE_KEY, sqlDriver.exportBytes());
+                }
+                return result;
             }
         };
-        setInterval(saveDatabase, DATABASE_SAVE_INTERVAL_MS);
-        window.addEventListener('beforeunload', saveDatabase);
     }
 
     async function clearStorage() {
@@ -48,5 +51,5 @@ export async function openPersistence({isPersistent}) {
         localStorage.clear();
     }
 
-    return {databaseBytes, files, saveFile, watchDatabase, clearStorage};
+    return {databaseBytes, files, saveFile, persistDatabase, clearStorage};
 }

@@ -102,7 +102,6 @@ export default [
                 status: 'recording',
                 drive: {completedRatio: 0.3}
             });
-            await page.waitForTimeout(2000);
             await page.reload();
             await waitForLaunch(page);
             await page.getByText(/is paused/).waitFor();
