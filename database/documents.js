@@ -7,6 +7,9 @@
  * @property {number} revision Changes with each write.
  */
 
+/** The kinds that belong to a field or a job. */
+export const CHILD_KINDS = ['flag', 'guidanceLine'];
+
 const SELECT_DOCUMENTS =
     'SELECT id, kind, parent_id AS parentId, content, revision FROM documents';
 // A list is bound as one JSON parameter, since SQLite limits the number of parameters.

@@ -2,6 +2,7 @@ import {LIMITS} from '../../utils/limits';
 import {
     countRequests,
     createDivergedJob,
+    createSecondDevice,
     createSignedInDevice,
     getBackupState,
     listCloudJobs,
@@ -91,6 +92,72 @@ test('the name of a copy stays within the limit', async () => {
 
     const copy = (await jobs.listJobs()).find(({id}) => id !== job.id);
     expect(copy.name).toBe(`${'x'.repeat(LIMITS.shortTextLength - 7)} (copy)`);
+});
+
+describe('choosing both for a job without a field', () => {
+    const FLAG = {type: 'rock', note: 'By the gate', lat: 41.5, lon: -93.5};
+    const LINE = {
+        kind: 'straight',
+        positions: [
+            [-93.5, 41.5],
+            [-93.5, 41.51]
+        ]
+    };
+
+    const findCopy = async () =>
+        (await jobs.listJobs()).find(({id}) => id !== job.id);
+
+    async function keepBothVersions() {
+        await backup.resolveConflict(job.id, 'both');
+        await waitForCloud(application);
+        return findCopy();
+    }
+
+    const listFlags = ({services}, jobId) => services.flags.listFlags({jobId});
+
+    beforeEach(async () => {
+        const {flags, guidanceLines} = application.services;
+        await flags.createFlag({...FLAG, jobId: job.id});
+        await guidanceLines.createLine(job.id, LINE);
+    });
+
+    test('gives both jobs its flags', async () => {
+        const copy = await keepBothVersions();
+
+        expect(await listFlags(application, job.id)).toMatchObject([FLAG]);
+        expect(await listFlags(application, copy.id)).toMatchObject([FLAG]);
+    });
+
+    test('gives the copy its lines, with the same one selected', async () => {
+        const copy = await keepBothVersions();
+
+        const {lines, line} =
+            await application.services.guidanceLines.readJobGuidance(copy.id);
+        expect(lines).toMatchObject([LINE]);
+        expect(line).toEqual(lines[0]);
+    });
+
+    test('backs up the flags of the copy', async () => {
+        const copy = await keepBothVersions();
+
+        const newDevice = await createSecondDevice(application);
+        await newDevice.services.backup.restoreJobs();
+        expect(await listFlags(newDevice, copy.id)).toMatchObject([FLAG]);
+    });
+
+    test('copies each flag once when it is repeated after an interruption', async () => {
+        const unsubscribe = jobs.subscribe(() => {
+            unsubscribe();
+            jobs.updateJob(job.id, {notes: 'Phone again'});
+        });
+        await expect(keepBothVersions()).rejects.toMatchObject({
+            code: 'jobChanged'
+        });
+
+        const copy = await keepBothVersions();
+
+        expect(await listFlags(application, copy.id)).toMatchObject([FLAG]);
+    });
 });
 
 describe('when the cloud version has changed again since it was shown', () => {

@@ -6,6 +6,7 @@ import {createChangeFeed} from '../sync/createChangeFeed';
 import {createDocumentSync} from '../sync/createDocumentSync';
 import {assertFinished} from './assertFinished';
 import {createBackupStore} from './createBackupStore';
+import {createConflictCopier} from './createConflictCopier';
 import {createConflictResolver} from './createConflictResolver';
 import {createJobDownloader} from './createJobDownloader';
 import {createJobUploader} from './createJobUploader';
@@ -43,7 +44,10 @@ export function createBackupService(dependencies) {
     const {documentSync, downloader, feed, pendingActions, store} = parts;
     const {synchronizer} = parts;
     const restorer = createRestorer(parts);
-    const conflictResolver = createConflictResolver(parts);
+    const conflictResolver = createConflictResolver({
+        ...parts,
+        copyLocalVersion: createConflictCopier(parts)
+    });
     const triggers = createSyncTriggers(parts);
 
     async function patchBackups({userId}, items, patch) {
@@ -161,12 +165,12 @@ export function createBackupService(dependencies) {
         readVersions: async jobId =>
             conflictResolver.readVersions(account.requireSession(), jobId),
 
-        async resolveConflict(jobId, choice, seenRevision) {
+        async resolveConflict(jobId, choice, comparedRevision) {
             await conflictResolver.resolveConflict(
                 account.requireSession(),
                 jobId,
                 choice,
-                seenRevision
+                comparedRevision
             );
             synchronizer.requestTransfers();
         },

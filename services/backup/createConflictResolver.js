@@ -1,8 +1,6 @@
-import {updateJobBackup} from '../../database/backups';
 import {ApplicationError} from '../../utils/ApplicationError';
 import {hasCloudCopy, hasNewerCloudVersion} from '../../utils/backupRules';
 import {UPLOAD_REQUEST_PATCH} from '../sync/backupPatches';
-import {createCopyName} from '../sync/createCopyName';
 import {assertFinished} from './assertFinished';
 
 const omitPoints = ({points, ...pass}) => pass;
@@ -18,46 +16,13 @@ function assertRevision(jobId, revision, expectedRevision) {
 
 /** Compares this device's version of a job with another device's, and applies the user's choice. */
 export function createConflictResolver({
-    createId,
+    copyLocalVersion,
     downloader,
     jobs,
     requestQueue,
     store
 }) {
-    /** A retry replaces the copy that an interrupted attempt left, unless the user has edited it. */
-    async function copyLocalVersion(session, jobId) {
-        const {userId} = session;
-        const {conflictCopy} = store.getJobBackup(session, jobId);
-        const earlierCopy =
-            conflictCopy && (await jobs.getJob(conflictCopy.id));
-        const shouldReplace =
-            Boolean(earlierCopy) &&
-            earlierCopy.revision === conflictCopy.revision;
-        const id = shouldReplace ? earlierCopy.id : createId();
-        const snapshot = await jobs.readJobSnapshot(jobId);
-        const name = createCopyName(snapshot.job.name);
-        await jobs.importJobSnapshot(
-            {...snapshot, job: {...snapshot.job, id, name}},
-            {
-                shouldReplace,
-                async inTransaction(connection, {revision}) {
-                    await updateJobBackup(
-                        connection,
-                        {userId, id},
-                        () => UPLOAD_REQUEST_PATCH
-                    );
-                    await updateJobBackup(
-                        connection,
-                        {userId, id: jobId},
-                        () => ({conflictCopy: {id, revision}})
-                    );
-                }
-            }
-        );
-        await store.loadBackups([id, jobId]);
-    }
-
-    async function applyChoice(session, jobId, choice, seenRevision) {
+    async function applyChoice(session, jobId, choice, comparedRevision) {
         const backup = store.getJobBackup(session, jobId);
         if (!hasCloudCopy(backup)) {
             throw new ApplicationError(
@@ -68,7 +33,7 @@ export function createConflictResolver({
         if (!hasNewerCloudVersion(backup)) {
             return;
         }
-        const cloudRevision = seenRevision ?? backup.cloudRevision;
+        const cloudRevision = comparedRevision ?? backup.cloudRevision;
         assertRevision(jobId, backup.cloudRevision, cloudRevision);
         if (choice === 'device') {
             await store.updateBackup(session, jobId, () => ({
@@ -115,11 +80,11 @@ export function createConflictResolver({
          *
          * @param {'device'|'cloud'|'both'} choice With 'both', the cloud version keeps the job's id and
          *     link, and this device's version becomes a new job.
-         * @param {number} [seenRevision] The cloud revision that the user compared; any other rejects.
+         * @param {number} [comparedRevision] The cloud revision that the user compared; any other rejects.
          */
-        resolveConflict: (session, jobId, choice, seenRevision) =>
+        resolveConflict: (session, jobId, choice, comparedRevision) =>
             requestQueue.enqueue(jobId, () =>
-                applyChoice(session, jobId, choice, seenRevision)
+                applyChoice(session, jobId, choice, comparedRevision)
             )
     };
 }

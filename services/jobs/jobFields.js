@@ -1,4 +1,4 @@
-import {listDocumentContents} from '../../database/documents';
+import {CHILD_KINDS, listDocumentContents} from '../../database/documents';
 import {samplePointsWithoutField} from '../../database/jobBoundaries';
 import {listJobsById} from '../../database/jobLists';
 import {isInsideBoundary} from '../../geometry/boundary/measureBoundary';
@@ -8,7 +8,6 @@ import {containsIndex} from '../../utils/indexRanges';
 import {runSteps} from '../../utils/runSteps';
 
 const MINIMUM_INSIDE_SHARE = 0.5;
-const CHILD_KINDS = ['flag', 'guidanceLine'];
 
 /** What a job stores of a Field, or of null for none. */
 export const copyField = field => ({
