@@ -69,7 +69,42 @@ const FEATURES = readdirSync(path.join(__dirname, 'screens'), {
     .filter(entry => entry.isDirectory() && entry.name !== 'components')
     .map(entry => entry.name);
 
-const createFeatureZone = feature => ({
+// The features that others may import. One of these may import only those before it, so that
+// features form no cycle.
+const SHARED_FEATURES = [
+    'map',
+    'tank',
+    'driving',
+    'boundary',
+    'boundaryDrive',
+    'guidanceLines',
+    'export',
+    'backup',
+    'jobs',
+    'fields',
+    'implements',
+    'jobForm',
+    'record',
+    'passes',
+    'account',
+    'welcome',
+    'more'
+];
+
+function createFeatureOrderZone(feature) {
+    const index = SHARED_FEATURES.indexOf(feature);
+    const allowedFeatures =
+        index < 0 ? SHARED_FEATURES : SHARED_FEATURES.slice(0, index);
+    return {
+        target: `./screens/${feature}`,
+        from: FEATURES.filter(
+            other => other !== feature && !allowedFeatures.includes(other)
+        ).map(other => `./screens/${other}`),
+        message: 'See SHARED_FEATURES in .eslintrc.js.'
+    };
+}
+
+const createFeatureInternalsZone = feature => ({
     target: [
         './routes',
         ...FEATURES.filter(other => other !== feature).map(
@@ -108,7 +143,8 @@ module.exports = {
             {
                 zones: [
                     ...Object.keys(ALLOWED_LAYERS).map(createLayerZone),
-                    ...FEATURES.map(createFeatureZone),
+                    ...FEATURES.map(createFeatureInternalsZone),
+                    ...FEATURES.map(createFeatureOrderZone),
                     {
                         target: './screens/components',
                         from: FEATURES.map(feature => `./screens/${feature}`)

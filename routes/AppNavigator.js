@@ -16,7 +16,7 @@ import GuidanceLinesScreen from '../screens/guidanceLines/GuidanceLinesScreen';
 import FieldFormScreen from '../screens/fieldForm/FieldFormScreen';
 import ImportFieldsScreen from '../screens/fieldImport/ImportFieldsScreen';
 import ImplementFormScreen from '../screens/implements/ImplementFormScreen';
-import MixFormScreen from '../screens/implements/MixFormScreen';
+import MixFormScreen from '../screens/mixForm/MixFormScreen';
 import JobDetailScreen from '../screens/jobDetail/JobDetailScreen';
 import JobFormScreen from '../screens/jobForm/JobFormScreen';
 import MoreScreen from '../screens/more/MoreScreen';

@@ -6,7 +6,7 @@ import useLayout from '../../hooks/useLayout';
 import {selectPreferences} from '../../reducers/preferences_reducer';
 import {IMPLEMENT_MEMBERS, pickMembers} from '../../utils/entities';
 import {spacing} from '../components';
-import DocumentEditor from './components/DocumentEditor';
+import DocumentEditor from './DocumentEditor';
 import ImplementDiagram from './components/ImplementDiagram';
 import ImplementFormFields from './components/ImplementFormFields';
 import {IMPLEMENT_FORM} from './implementForm';

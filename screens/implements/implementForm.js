@@ -116,7 +116,7 @@ const schema = yup.object({
     capacity: createTextRule(getCapacityError)
 });
 
-/** @type {import('./components/DocumentEditor').FormDefinition} */
+/** @type {import('./DocumentEditor').FormDefinition} */
 export const IMPLEMENT_FORM = {
     query: IMPLEMENT_QUERY,
     schema,

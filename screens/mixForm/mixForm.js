@@ -15,7 +15,7 @@ const productNameRule = createTextRule(text =>
     cleanText(text).trim() === '' ? t('Enter the product’s name') : undefined
 );
 
-/** @type {import('./components/DocumentEditor').FormDefinition} */
+/** @type {import('../implements/DocumentEditor').FormDefinition} */
 export const MIX_FORM = {
     query: MIX_QUERY,
     schema: yup.object({

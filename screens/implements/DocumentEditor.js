@@ -2,9 +2,9 @@ import React, {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import useQuery from '../../../hooks/useQuery';
-import {EmptyState, FailureState, LoadingState, Screen} from '../../components';
-import DocumentForm from './DocumentForm';
+import useQuery from '../../hooks/useQuery';
+import {EmptyState, FailureState, LoadingState, Screen} from '../components';
+import DocumentForm from './components/DocumentForm';
 
 /**
  * @typedef {object} FormDefinition what differs between the editors of implements and mixes

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import useQuery from '../../hooks/useQuery';
 import {FormTextField} from '../components';
 import ProductFields from '../jobForm/ProductFields';
-import DocumentEditor from './components/DocumentEditor';
+import DocumentEditor from '../implements/DocumentEditor';
 import {MIX_FORM} from './mixForm';
 
 const PRODUCT_SUGGESTIONS_QUERY = {
