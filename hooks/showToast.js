@@ -10,3 +10,5 @@ export function showToast({tone = 'success', title, message}) {
         visibilityTime: tone === 'success' ? VISIBILITY_MS : ERROR_VISIBILITY_MS
     });
 }
+
+export const showErrorToast = message => showToast({tone: 'error', message});

@@ -1,29 +1,24 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {showToast} from './showToast';
+import {getGeneralErrorMessage} from '../utils/getGeneralErrorMessage';
 import {logError} from '../utils/logError';
+import {showErrorToast} from './showToast';
 
 /**
  * Wraps an asynchronous command for a control. A call made while one is
- * pending is ignored. A failure becomes a toast: `getErrorMessage(error)`
+ * pending is ignored. A failure goes to `showError`: `getErrorMessage(error)`
  * when that returns text, otherwise a general message. Pass the returned
  * `onProgress` to a service to fill `progress`.
  */
-export default function useAction(command, {getErrorMessage} = {}) {
-    const {t} = useTranslation();
+export default function useAction(
+    command,
+    {getErrorMessage, showError = showErrorToast} = {}
+) {
     const isPendingRef = useRef(false);
     const [isPending, setIsPending] = useState(false);
     const [progress, setProgress] = useState(0);
 
-    const getGeneralMessage = error =>
-        error.code === 'storageFull'
-            ? t(
-                  'This phone is out of storage. Free some space, then try again.'
-              )
-            : t('That did not work. Your jobs are safe. Try again.');
-
-    const run = async (...commandArguments) => {
+    const runCommand = async (...commandArguments) => {
         if (isPendingRef.current) {
             return;
         }
@@ -37,15 +32,12 @@ export default function useAction(command, {getErrorMessage} = {}) {
             if (!message) {
                 logError('Action failed', error);
             }
-            showToast({
-                tone: 'error',
-                message: message ?? getGeneralMessage(error)
-            });
+            showError(message ?? getGeneralErrorMessage(error));
         } finally {
             isPendingRef.current = false;
             setIsPending(false);
         }
     };
 
-    return {run, isPending, progress, onProgress: setProgress};
+    return {run: runCommand, isPending, progress, onProgress: setProgress};
 }

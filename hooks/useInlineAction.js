@@ -1,35 +1,37 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
-import {getCloudErrorMessage} from '../utils/cloudErrorMessages';
+import {showErrorToast} from './showToast';
 import useAction from './useAction';
 
 /**
- * Like `useCloudAction`, but returns an expected failure as `errorMessage`: a form shows it beside
- * its field, and a dialog would hide a toast.
+ * Like `useAction`, but returns a failure as `errorMessage`: a form shows it beside its field,
+ * and a dialog would hide a toast. Once the component has unmounted, a failure becomes a toast.
  */
-export default function useInlineAction(
-    command,
-    getErrorMessage = getCloudErrorMessage
-) {
+export default function useInlineAction(command, getErrorMessage) {
     const [errorMessage, setErrorMessage] = useState(null);
+    const isMountedRef = useRef(false);
 
-    const {run, isPending} = useAction(async (...commandArguments) => {
-        setErrorMessage(null);
-        try {
-            await command(...commandArguments);
-        } catch (error) {
-            const message = getErrorMessage(error);
-            if (!message) {
-                throw error;
-            }
-            setErrorMessage(message);
-        }
-    });
+    useEffect(() => {
+        isMountedRef.current = true;
+        return () => {
+            isMountedRef.current = false;
+        };
+    }, []);
 
-    return {
-        run,
-        isPending,
-        errorMessage,
-        clearError: () => setErrorMessage(null)
-    };
+    const clearError = () => setErrorMessage(null);
+
+    const showError = message =>
+        isMountedRef.current
+            ? setErrorMessage(message)
+            : showErrorToast(message);
+
+    const action = useAction(
+        (...commandArguments) => {
+            clearError();
+            return command(...commandArguments);
+        },
+        {getErrorMessage, showError}
+    );
+
+    return {...action, errorMessage, clearError};
 }

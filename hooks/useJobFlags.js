@@ -7,9 +7,9 @@ const JOB_FLAGS_QUERY = {
     subscribe: ({flags}, parentIds, listener) => flags.subscribe(listener)
 };
 
-/** The flags of the job and of the field with `fieldId`; null while they load. */
+/** The query for the flags of the job and of the field with `fieldId`. */
 export default function useJobFlags({id: jobId, fieldId}) {
     const parentIds = useMemo(() => ({jobId, fieldId}), [jobId, fieldId]);
 
-    return useQuery(JOB_FLAGS_QUERY, parentIds).value;
+    return useQuery(JOB_FLAGS_QUERY, parentIds);
 }

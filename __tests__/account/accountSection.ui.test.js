@@ -1,5 +1,6 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {ApplicationError} from '../../utils/ApplicationError';
 import {
     countRequests,
     EMAIL,
@@ -162,6 +163,26 @@ describe('Delete account', () => {
         expect(
             await screen.findByText(/The backup service has a problem/)
         ).toBeOnTheScreen();
+    });
+
+    test('shows a failure that follows the closing of its dialog', async () => {
+        const {pressButton, services, user} = await renderSettings(() => {});
+        let rejectDeletion;
+        jest.spyOn(services.account, 'deleteAccount').mockReturnValue(
+            new Promise((resolve, reject) => (rejectDeletion = reject))
+        );
+        await pressButton('Delete account');
+        await user.press(screen.getByRole('checkbox', {name: 'I understand'}));
+        await pressButton('Delete for good');
+
+        await fireEvent(
+            screen.getByText('Delete your account?'),
+            'requestClose'
+        );
+        await act(async () => rejectDeletion(new ApplicationError('timeout')));
+
+        expect(screen.queryByText('Delete your account?')).toBeNull();
+        expect(screen.getByText(/connection is too slow/)).toBeOnTheScreen();
     });
 });
 

@@ -148,6 +148,21 @@ describe('a flag', () => {
         expect(screen.getByText(/· Tile blowout/)).toBeOnTheScreen();
     });
 
+    test('keeps a type that arrives while its note is typed', async () => {
+        const {field, services, tapButton} = await openRock();
+        const [flag] = await services.flags.listFlags({fieldId: field.id});
+        await fireEvent.changeText(
+            await screen.findByLabelText('Note'),
+            'Deep'
+        );
+        await act(() => services.flags.updateFlag(flag.id, {type: 'wetSpot'}));
+
+        await tapButton('Save');
+
+        await screen.findByText(/· Deep/);
+        expect(screen.getByText('1. Wet spot')).toBeOnTheScreen();
+    });
+
     test('keeps its typed note when the disk is full', async () => {
         const {adapters, tapButton} = await openRock();
         await fireEvent.changeText(

@@ -82,3 +82,17 @@ describe('with the keyboard open', () => {
         expect(screen.queryByRole('heading', {name: 'Menu'})).toBeNull();
     });
 });
+
+test('a rotation leaves the season report open above the list of jobs', async () => {
+    await setWindow(PORTRAIT);
+    const {tapButton} = await renderApp({
+        prepare: ({services}) =>
+            services.jobs.createJob({name: 'North', widthM: 10})
+    });
+    await tapButton('Menu');
+    await tapButton('Season report');
+
+    await setWindow(LANDSCAPE);
+
+    expect(await screen.findByText('Export report')).toBeOnTheScreen();
+});

@@ -33,6 +33,7 @@ export {default as CheckboxRow} from './forms/CheckboxRow';
 export {default as DateField} from './forms/DateField';
 export {default as FormField} from './forms/FormField';
 export {default as FormRow} from './forms/FormRow';
+export {default as FormScreen} from './forms/FormScreen';
 export {default as FormTextField} from './forms/FormTextField';
 export {default as SearchField} from './forms/SearchField';
 export {default as SegmentedControl} from './forms/SegmentedControl';

@@ -32,11 +32,8 @@ const FieldScreen = ({navigation, route}) => {
     const {value, status, retry} = useQuery(FIELD_QUERY, fieldId);
     const flags = useQuery(FIELD_FLAGS_QUERY, fieldId).value ?? [];
     const lineCount = useGuidanceLines({fieldId}).value?.length ?? 0;
-    const activityByField = useQuery(
-        FIELD_ACTIVITY_QUERY,
-        useCurrentMinute()
-    ).value;
-    const restriction = useRestrictions(activityByField).get(fieldId);
+    const activity = useQuery(FIELD_ACTIVITY_QUERY, useCurrentMinute());
+    const restriction = useRestrictions(activity.value).get(fieldId);
     // Keeps the screen as it is from the delete prompt until the screen has closed.
     const [fieldToDelete, setFieldToDelete] = useState(null);
     const [isBoundarySheetVisible, setIsBoundarySheetVisible] = useState(false);
@@ -45,6 +42,10 @@ const FieldScreen = ({navigation, route}) => {
 
     if (!field) {
         return <FieldUnavailable status={status} onRetry={retry} />;
+    }
+    // Without its restriction, a closed field would show as open.
+    if (activity.status === 'failed') {
+        return <FieldUnavailable status="failed" onRetry={activity.retry} />;
     }
 
     const isOneRow = fontScale <= MAXIMUM_ONE_ROW_FONT_SCALE;

@@ -1,8 +1,7 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {OUTLINE_QUERY} from '../../hooks/jobQueries';
-import useJob from '../../hooks/useJob';
+import {JOB_QUERY, OUTLINE_QUERY} from '../../hooks/jobQueries';
 import useJobFlags from '../../hooks/useJobFlags';
 import useQuery from '../../hooks/useQuery';
 import {EmptyState, MapScreen, Screen} from '../components';
@@ -16,16 +15,23 @@ const NO_COVERAGE = [];
 const JobFlagsScreen = ({navigation, route}) => {
     const {t} = useTranslation();
     const {jobId} = route.params;
-    const {job, status, retry} = useJob(jobId);
-    const flags = useJobFlags({id: jobId});
+    const jobQuery = useQuery(JOB_QUERY, jobId);
+    const flagsQuery = useJobFlags({id: jobId});
     const outline = useQuery(OUTLINE_QUERY, jobId).value;
 
-    if (!job || !flags) {
+    const missingQuery = [jobQuery, flagsQuery].find(query => !query.value);
+
+    if (missingQuery) {
         return (
-            <JobUnavailable status={job ? 'loading' : status} onRetry={retry} />
+            <JobUnavailable
+                status={missingQuery.status}
+                onRetry={missingQuery.retry}
+            />
         );
     }
 
+    const job = jobQuery.value;
+    const flags = flagsQuery.value;
     const area = {name: job.name, boundary: outline?.covered ?? NO_COVERAGE};
     const screenProps = {
         title: t('Flags in {{name}}', {name: job.name}),

@@ -98,26 +98,31 @@ const FieldsScreen = ({navigation}) => {
         onPress: () => setSearch(isSearching ? null : '')
     };
 
+    // The sheets are outside Screen, whose body remounts when `isScrollable` changes.
     return (
-        <Screen
-            title={t('Fields')}
-            isScrollable={!hasFields}
-            sidePane={hasFields && isLandscape && <SideMap>{map}</SideMap>}
-            secondaryAction={hasFields ? searchAction : null}
-            action={{
-                icon: 'menu',
-                label: t('Menu'),
-                onPress: () => setVisibleSheet('menu')
-            }}
-            floatingAction={
-                !(hasFields && isSearching) && {
-                    icon: 'plus',
-                    label: t('Add field'),
-                    onPress: () => setVisibleSheet('addField')
-                }
-            }>
-            {!isSearching && <DriveBanner style={hasFields && styles.banner} />}
-            {renderBody()}
+        <>
+            <Screen
+                title={t('Fields')}
+                isScrollable={!hasFields}
+                sidePane={hasFields && isLandscape && <SideMap>{map}</SideMap>}
+                secondaryAction={hasFields ? searchAction : null}
+                action={{
+                    icon: 'menu',
+                    label: t('Menu'),
+                    onPress: () => setVisibleSheet('menu')
+                }}
+                floatingAction={
+                    !(hasFields && isSearching) && {
+                        icon: 'plus',
+                        label: t('Add field'),
+                        onPress: () => setVisibleSheet('addField')
+                    }
+                }>
+                {!isSearching && (
+                    <DriveBanner style={hasFields && styles.banner} />
+                )}
+                {renderBody()}
+            </Screen>
             <MainMenu isVisible={visibleSheet === 'menu'} onClose={closeSheet}>
                 {hasFields && (
                     <ListRow
@@ -137,7 +142,7 @@ const FieldsScreen = ({navigation}) => {
                 isVisible={visibleSheet === 'addField'}
                 onClose={closeSheet}
             />
-        </Screen>
+        </>
     );
 };
 

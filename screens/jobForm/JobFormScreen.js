@@ -1,4 +1,4 @@
-import React, {useMemo} from 'react';
+import React, {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
@@ -73,11 +73,13 @@ const JobFormScreen = ({navigation, route}) => {
         () => ({jobId: sourceJobId, fieldId}),
         [sourceJobId, fieldId]
     );
-    const {
-        value: sources,
-        status,
-        retry
-    } = useQuery(FORM_SOURCES_QUERY, sourceIds);
+    const {value, status, retry} = useQuery(FORM_SOURCES_QUERY, sourceIds);
+    // The form stays open, with what was typed, when a later read fails.
+    const [lastSources, setLastSources] = useState(null);
+    if (value && value !== lastSources) {
+        setLastSources(value);
+    }
+    const sources = status === 'failed' ? lastSources : value;
     const {title, getValues} = selectMode({jobId, templateJobId, isEntered});
 
     if (sources && (sources.sourceJob || !sourceJobId)) {

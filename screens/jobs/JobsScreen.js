@@ -46,28 +46,33 @@ const JobsScreen = ({navigation}) => {
         );
     };
 
+    // The menu is outside Screen, whose body remounts when `isScrollable` changes.
     return (
-        <Screen
-            title="Swathline"
-            isScrollable={!hasJobs || isLandscape}
-            sidePane={hasJobs && isLandscape && <JobList jobList={jobList} />}
-            action={{
-                icon: 'menu',
-                label: t('Menu'),
-                onPress: () => setIsMenuVisible(true)
-            }}
-            floatingAction={{
-                icon: 'plus',
-                label: t('New Job'),
-                onPress: () => navigation.navigate('JobForm')
-            }}>
-            {!hasJobs && <DriveBanner />}
-            {renderBody()}
+        <>
+            <Screen
+                title="Swathline"
+                isScrollable={!hasJobs || isLandscape}
+                sidePane={
+                    hasJobs && isLandscape && <JobList jobList={jobList} />
+                }
+                action={{
+                    icon: 'menu',
+                    label: t('Menu'),
+                    onPress: () => setIsMenuVisible(true)
+                }}
+                floatingAction={{
+                    icon: 'plus',
+                    label: t('New Job'),
+                    onPress: () => navigation.navigate('JobForm')
+                }}>
+                {!hasJobs && <DriveBanner />}
+                {renderBody()}
+            </Screen>
             <MainMenu
                 isVisible={isMenuVisible}
                 onClose={() => setIsMenuVisible(false)}
             />
-        </Screen>
+        </>
     );
 };
 

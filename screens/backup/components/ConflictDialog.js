@@ -10,6 +10,7 @@ import useQuery from '../../../hooks/useQuery';
 import useServices from '../../../hooks/useServices';
 import {selectBackup} from '../../../reducers/backup_reducer';
 import {getCloudErrorMessage} from '../../../utils/cloudErrorMessages';
+import {getGeneralErrorMessage} from '../../../utils/getGeneralErrorMessage';
 import {
     Banner,
     Dialog,
@@ -67,7 +68,7 @@ const ConflictDialog = ({job, onClose}) => {
         await backup.resolveConflict(job.id, choice, versions.cloudRevision);
         showToast({message: t(CHOICES[choice].result)});
         onClose();
-    });
+    }, getCloudErrorMessage);
 
     const describeChange = version =>
         t('Changed {{time}}', {
@@ -98,7 +99,7 @@ const ConflictDialog = ({job, onClose}) => {
               onPress: resolveAction.run
           };
     const errorMessage = error
-        ? getCloudErrorMessage(error) ?? t('That did not work. Try again.')
+        ? getCloudErrorMessage(error) ?? getGeneralErrorMessage(error)
         : resolveAction.errorMessage;
 
     return (

@@ -5,30 +5,17 @@ import {useSelector} from 'react-redux';
 import useInlineAction from '../../../hooks/useInlineAction';
 import {selectIsAutoBackupOn} from '../../../reducers/account_reducer';
 import {joinTexts} from '../../../utils/record/formatRecord';
-import Banner from '../Banner';
 import Dialog from './Dialog';
 
-/** Confirms the deletion of a field, implement or mix. `failureMessage` shows if `onDelete` rejects. */
-const DeleteDocumentDialog = ({
-    name,
-    message,
-    failureMessage,
-    isVisible,
-    onDelete,
-    onClose
-}) => {
+const OpenDialog = ({name, message, failureMessage, onDelete, onClose}) => {
     const {t} = useTranslation();
     const isAutoBackupOn = useSelector(selectIsAutoBackupOn);
     const deletion = useInlineAction(onDelete, () => failureMessage);
 
-    const handleClose = () => {
-        deletion.clearError();
-        onClose();
-    };
-
     return (
         <Dialog
-            isVisible={isVisible}
+            isVisible
+            errorMessage={deletion.errorMessage}
             title={t('Delete “{{name}}”?', {name})}
             message={joinTexts(
                 [
@@ -45,14 +32,15 @@ const DeleteDocumentDialog = ({
                     isPending: deletion.isPending,
                     onPress: deletion.run
                 },
-                {label: t('Cancel'), variant: 'neutral', onPress: handleClose}
+                {label: t('Cancel'), variant: 'neutral', onPress: onClose}
             ]}
-            onClose={handleClose}>
-            {deletion.errorMessage ? (
-                <Banner tone="error" message={deletion.errorMessage} />
-            ) : null}
-        </Dialog>
+            onClose={onClose}
+        />
     );
 };
+
+/** Confirms the deletion of a field, implement or mix. `failureMessage` shows if `onDelete` rejects. */
+const DeleteDocumentDialog = ({isVisible, ...dialogProps}) =>
+    isVisible ? <OpenDialog {...dialogProps} /> : null;
 
 export default DeleteDocumentDialog;

@@ -4,13 +4,21 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import useLayout from '../../../hooks/useLayout';
 import AppText from '../AppText';
+import Banner from '../Banner';
 import Button from '../Button';
 import {palette, radii, sizes, spacing} from '../theme';
 import ModalQueue from './ModalQueue';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
-const OpenDialog = ({title, message, actions, onClose, children}) => {
+const OpenDialog = ({
+    title,
+    message,
+    errorMessage,
+    actions,
+    onClose,
+    children
+}) => {
     const insets = useSafeAreaInsets();
     const {isShort} = useLayout();
 
@@ -45,6 +53,9 @@ const OpenDialog = ({title, message, actions, onClose, children}) => {
                             </AppText>
                         ) : null}
                         {children}
+                        {errorMessage ? (
+                            <Banner tone="error" message={errorMessage} />
+                        ) : null}
                     </ScrollView>
                     <View style={[styles.actions, isShort && styles.actionRow]}>
                         {actions.map(action => (

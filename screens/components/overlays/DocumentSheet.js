@@ -27,19 +27,13 @@ const DocumentSheet = ({
 }) => {
     const {t} = useTranslation();
     const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-    const errorMessages = {
-        storageFull: t(
-            'This phone is out of storage. Free some space, then try again.'
-        ),
-        documentNotFound: notFoundMessage
-    };
     const writeAction = useInlineAction(
         async command => {
             setIsConfirmingDeletion(false);
             await command();
             onClose();
         },
-        ({code}) => errorMessages[code] ?? t('That did not work. Try again.')
+        ({code}) => (code === 'documentNotFound' ? notFoundMessage : undefined)
     );
     const formik = useFormik({
         initialValues,

@@ -27,14 +27,13 @@ const AttachJobsSheet = ({field, jobs, onClose}) => {
     const {clock} = useAdapters();
     const units = useUnits();
     const [selectedIds, setSelectedIds] = useState(jobs.map(job => job.id));
-    const [progress, setProgress] = useState(0);
     const selectedJobs = jobs.filter(job => selectedIds.includes(job.id));
 
     const attachJobs = async () => {
         const jobCount = selectedJobs.length;
         for (const [index, job] of selectedJobs.entries()) {
             const onProgress = scaleProgress(
-                setProgress,
+                attachment.onProgress,
                 index / jobCount,
                 (index + 1) / jobCount
             );
@@ -45,10 +44,8 @@ const AttachJobsSheet = ({field, jobs, onClose}) => {
     };
     const attachment = useInlineAction(attachJobs, ({code}) =>
         code === 'storageFull'
-            ? t(
-                  'This phone is out of storage. Free some space, then try again.'
-              )
-            : t('The jobs above were not attached. Try again.')
+            ? undefined
+            : t('Not every job was attached. Try again.')
     );
 
     const renderJob = job => (
@@ -74,7 +71,7 @@ const AttachJobsSheet = ({field, jobs, onClose}) => {
     const footer = attachment.isPending ? (
         <ProgressBar
             label={t('Recalculating the coverage…')}
-            progress={progress}
+            progress={attachment.progress}
         />
     ) : (
         <>

@@ -5,6 +5,7 @@ import * as yup from 'yup';
 import useServices from '../../../hooks/useServices';
 import {FLAG_TYPES} from '../../../utils/flagTypes';
 import {LIMITS} from '../../../utils/limits';
+import {pickChangedMembers} from '../../../utils/pickChangedMembers';
 import {DocumentSheet, FormTextField, SegmentedControl} from '../../components';
 import {createLengthRule} from '../../components/forms/textRules';
 
@@ -15,6 +16,7 @@ const FlagSheet = ({flag, onClose}) => {
     const {t} = useTranslation();
     const {flags} = useServices();
 
+    const initialValues = {type: flag.type, note: flag.note ?? ''};
     const typeOptions = Object.entries(FLAG_TYPES).map(
         ([value, {label, icon}]) => ({value, icon, label: t(label)})
     );
@@ -34,7 +36,7 @@ const FlagSheet = ({flag, onClose}) => {
     return (
         <DocumentSheet
             title={t('Flag')}
-            initialValues={{type: flag.type, note: flag.note ?? ''}}
+            initialValues={initialValues}
             schema={flagSchema}
             renderFields={renderFields}
             deletionPrompt={{
@@ -43,7 +45,12 @@ const FlagSheet = ({flag, onClose}) => {
                 label: t('Delete flag')
             }}
             notFoundMessage={t('This flag was deleted on another device.')}
-            onSave={values => flags.updateFlag(flag.id, values)}
+            onSave={values =>
+                flags.updateFlag(
+                    flag.id,
+                    pickChangedMembers(values, initialValues)
+                )
+            }
             onDelete={() => flags.deleteFlag(flag.id)}
             onClose={onClose}
         />

@@ -1,34 +1,21 @@
 import React, {useEffect, useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
-import {FormikProvider, getIn, useFormik} from 'formik';
+import {getIn, useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import useAction from '../../../hooks/useAction';
-import useLayout from '../../../hooks/useLayout';
 import useServices from '../../../hooks/useServices';
 import {selectPreferences} from '../../../reducers/preferences_reducer';
 import {pickChangedMembers} from '../../../utils/pickChangedMembers';
-import {
-    Button,
-    DeleteDocumentDialog,
-    Screen,
-    spacing,
-    UnsavedChangesDialog
-} from '../../components';
-import useErrorScroll, {
-    ErrorScrollContext
-} from '../../components/forms/useErrorScroll';
+import {DeleteDocumentDialog, FormScreen} from '../../components';
 
 /** The frame of an editor, whose fields are `children`. `document` has no id when it is new. */
 const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const {isShort} = useLayout();
     const preferences = useSelector(selectPreferences);
     const commands = definition.getCommands(useServices());
-    const errorScroll = useErrorScroll();
     const [initialValues] = useState(() =>
         definition.toValues(document, preferences)
     );
@@ -73,16 +60,10 @@ const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
         }
     }, [isClosing, navigation]);
 
-    const handleSave = async () => {
-        Keyboard.dismiss();
-        await formik.submitForm();
-        const errors = await formik.validateForm();
-        errorScroll.scrollToField(
-            definition
-                .listFieldNames(formik.values)
-                .find(name => getIn(errors, name)) ?? null
-        );
-    };
+    const getErrorTarget = errors =>
+        definition
+            .listFieldNames(formik.values)
+            .find(name => getIn(errors, name));
 
     const handleDelete = async () => {
         await commands.deleteDocument(document.id);
@@ -90,11 +71,6 @@ const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
         setIsClosing(true);
     };
 
-    const saveAction = {
-        label: t('Save'),
-        isPending: submission.isPending,
-        onPress: handleSave
-    };
     const deleteAction = document.id && {
         icon: 'trash-can-outline',
         label: t('Delete'),
@@ -102,22 +78,18 @@ const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
     };
 
     return (
-        <FormikProvider value={formik}>
-            <ErrorScrollContext value={errorScroll.context}>
-                <Screen
-                    title={document.name ?? t(definition.newTitle)}
-                    onBack={navigation.goBack}
-                    scrollRef={errorScroll.scrollRef}
-                    sidePane={sidePane}
-                    topPane={topPane}
-                    secondaryAction={deleteAction}
-                    action={isShort ? saveAction : null}
-                    footer={!isShort && <Button {...saveAction} />}>
-                    <View ref={errorScroll.contentRef} style={styles.fields}>
-                        {children}
-                    </View>
-                </Screen>
-            </ErrorScrollContext>
+        <>
+            <FormScreen
+                title={document.name ?? t(definition.newTitle)}
+                formik={formik}
+                hasChanges={formik.dirty && !isClosing}
+                isSaving={submission.isPending}
+                getErrorTarget={getErrorTarget}
+                sidePane={sidePane}
+                topPane={topPane}
+                secondaryAction={deleteAction}>
+                {children}
+            </FormScreen>
             <DeleteDocumentDialog
                 name={document.name}
                 message={t(definition.deletionMessage)}
@@ -126,14 +98,8 @@ const DocumentForm = ({definition, document, sidePane, topPane, children}) => {
                 onDelete={handleDelete}
                 onClose={() => setIsDeleteDialogVisible(false)}
             />
-            <UnsavedChangesDialog
-                hasChanges={formik.dirty && !isClosing}
-                isSaving={submission.isPending}
-            />
-        </FormikProvider>
+        </>
     );
 };
-
-const styles = StyleSheet.create({fields: {gap: spacing.md}});
 
 export default DocumentForm;

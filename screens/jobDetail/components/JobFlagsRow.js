@@ -9,7 +9,7 @@ import {Card, ListRow} from '../../components';
 const JobFlagsRow = ({jobId}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const count = useJobFlags({id: jobId})?.length ?? 0;
+    const count = useJobFlags({id: jobId}).value?.length ?? 0;
 
     return (
         count > 0 && (

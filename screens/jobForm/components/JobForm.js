@@ -1,22 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
-import {FormikProvider, useFormik} from 'formik';
+import {useFormik} from 'formik';
 import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
 
 import useAdapters from '../../../hooks/useAdapters';
-import useLayout from '../../../hooks/useLayout';
-import {
-    Button,
-    FormTextField,
-    ProgressBar,
-    Screen,
-    spacing,
-    UnsavedChangesDialog
-} from '../../components';
-import useErrorScroll, {
-    ErrorScrollContext
-} from '../../components/forms/useErrorScroll';
+import {FormScreen, FormTextField, ProgressBar} from '../../components';
 import useSaveJob from '../hooks/useSaveJob';
 import {validateEnteredWork} from '../enteredWorkValues';
 import {findFirstError, jobSchema} from '../jobSchema';
@@ -42,11 +29,8 @@ const JobForm = ({
     isRecordInitiallyExpanded
 }) => {
     const {t} = useTranslation();
-    const navigation = useNavigation();
     const {clock} = useAdapters();
-    const {isShort} = useLayout();
     const save = useSaveJob(job, initialValues);
-    const errorScroll = useErrorScroll();
     const [isRecordExpanded, setIsRecordExpanded] = useState(
         isRecordInitiallyExpanded
     );
@@ -65,96 +49,54 @@ const JobForm = ({
         onSubmit: values => save.run(values)
     });
 
-    const handleSave = async () => {
-        Keyboard.dismiss();
-        await formik.submitForm();
-        const firstError = findFirstError(
-            await formik.validateForm(),
-            formik.values
-        );
-        if (firstError) {
-            setIsRecordExpanded(
-                isRecordExpanded || firstError.isInRecordDetails
-            );
-            errorScroll.scrollToField(firstError.name);
+    /** Expands the record details if the first error is among them, and returns its field's name. */
+    const revealFirstError = errors => {
+        const firstError = findFirstError(errors, formik.values);
+        if (firstError?.isInRecordDetails) {
+            setIsRecordExpanded(true);
         }
+        return firstError?.name;
     };
 
-    const saveAction = {
-        label: t('Save'),
-        isPending: save.isPending,
-        onPress: handleSave
-    };
     const progressBar = save.isPending && save.progress > 0 && (
         <ProgressBar
             label={t('Recalculating the coverage…')}
             progress={save.progress}
         />
     );
-    // On a phone on its side, a footer and the keyboard leave no room for a field.
-    const saveProps = isShort
-        ? {action: saveAction, footer: progressBar}
-        : {
-              footer: (
-                  <>
-                      {progressBar}
-                      <Button {...saveAction} />
-                  </>
-              )
-          };
 
     return (
-        <FormikProvider value={formik}>
-            <ErrorScrollContext value={errorScroll.context}>
-                <Screen
-                    title={title}
-                    onBack={navigation.goBack}
-                    scrollRef={errorScroll.scrollRef}
-                    {...saveProps}>
-                    <View ref={errorScroll.contentRef} style={styles.fields}>
-                        {(hasFields || job?.field) && (
-                            <FieldChoice
-                                job={job}
-                                shouldPropose={shouldProposeField}
-                            />
-                        )}
-                        <FormTextField
-                            name="name"
-                            label={t('Job name')}
-                            placeholder={t('Field or job')}
-                        />
-                        {formik.values.enteredWork && <EnteredWorkFields />}
-                        <ImplementFields
-                            job={job}
-                            savedImplements={savedImplements}
-                        />
-                        <ApplicationFields
-                            job={job}
-                            savedMixes={savedMixes}
-                            suggestions={suggestions.products}
-                        />
-                        <RecordDetailsSection
-                            job={job}
-                            days={days}
-                            suggestions={suggestions}
-                            isExpanded={isRecordExpanded}
-                            onToggle={() =>
-                                setIsRecordExpanded(!isRecordExpanded)
-                            }
-                        />
-                    </View>
-                </Screen>
-            </ErrorScrollContext>
-            <UnsavedChangesDialog
-                hasChanges={formik.dirty && !save.isSaved}
-                isSaving={save.isPending}
+        <FormScreen
+            title={title}
+            formik={formik}
+            hasChanges={formik.dirty && !save.isSaved}
+            isSaving={save.isPending}
+            progressBar={progressBar}
+            getErrorTarget={revealFirstError}>
+            {(hasFields || job?.field) && (
+                <FieldChoice job={job} shouldPropose={shouldProposeField} />
+            )}
+            <FormTextField
+                name="name"
+                label={t('Job name')}
+                placeholder={t('Field or job')}
             />
-        </FormikProvider>
+            {formik.values.enteredWork && <EnteredWorkFields />}
+            <ImplementFields job={job} savedImplements={savedImplements} />
+            <ApplicationFields
+                job={job}
+                savedMixes={savedMixes}
+                suggestions={suggestions.products}
+            />
+            <RecordDetailsSection
+                job={job}
+                days={days}
+                suggestions={suggestions}
+                isExpanded={isRecordExpanded}
+                onToggle={() => setIsRecordExpanded(!isRecordExpanded)}
+            />
+        </FormScreen>
     );
 };
-
-const styles = StyleSheet.create({
-    fields: {gap: spacing.md}
-});
 
 export default JobForm;

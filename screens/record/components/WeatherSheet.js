@@ -1,13 +1,12 @@
 import {useFormik} from 'formik';
-import React, {useState} from 'react';
+import React from 'react';
 import {useTranslation} from 'react-i18next';
 import * as yup from 'yup';
 
-import useAction from '../../../hooks/useAction';
 import useAdapters from '../../../hooks/useAdapters';
+import useInlineAction from '../../../hooks/useInlineAction';
 import useServices from '../../../hooks/useServices';
 import useUnits from '../../../hooks/useUnits';
-import {logError} from '../../../utils/logError';
 import {WEATHER_PHASE_LABELS} from '../../../utils/record/formatRecord';
 import {FormSheet, SegmentedControl} from '../../components';
 import ObservationTimeField from '../../jobForm/ObservationTimeField';
@@ -30,28 +29,21 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
     const {jobs} = useServices();
     const {clock} = useAdapters();
     const units = useUnits();
-    const [hasFailed, setHasFailed] = useState(false);
     const observation = listObservationReadings(job.weatherReadings, reading);
     const phaseOptions = Object.entries(WEATHER_PHASE_LABELS).map(
         ([value, label]) => ({value, label: t(label)})
     );
 
-    const saveAction = useAction(async readings => {
-        try {
-            await jobs.updateJob(job.id, {
-                weatherReadings: replaceObservation(
-                    job.weatherReadings,
-                    observation,
-                    readings
-                )
-            });
-            onClose();
-            onSaved?.();
-        } catch (error) {
-            // Shown in the sheet, which would hide a toast.
-            logError(`Saving the weather of job ${job.id} failed`, error);
-            setHasFailed(true);
-        }
+    const saveAction = useInlineAction(async readings => {
+        await jobs.updateJob(job.id, {
+            weatherReadings: replaceObservation(
+                job.weatherReadings,
+                observation,
+                readings
+            )
+        });
+        onClose();
+        onSaved?.();
     });
 
     const initialPhase = reading?.phase ?? phase;
@@ -91,17 +83,11 @@ const WeatherSheet = ({job, days, reading, phase, onSaved, onClose}) => {
                       }
         }));
 
-    const errorMessage =
-        hasFailed &&
-        t(
-            'The weather was not saved. Check that this phone has free storage, then try again.'
-        );
-
     return (
         <FormSheet
             title={t('Weather')}
             formik={formik}
-            action={{isPending: saveAction.isPending, errorMessage}}
+            action={saveAction}
             saveLabel={t('Save weather')}
             removeLabel={t('Remove this reading')}
             removeConfirmation={t('Remove this reading from the record?')}

@@ -12,7 +12,7 @@ const MAXIMUM_TILT_DEG = 15;
 
 /** `mapHeadingDeg` is null while the map turns with the machine. */
 const FlagShapes = ({job, zoom, mapHeadingDeg}) => {
-    const flags = useJobFlags(job);
+    const flags = useJobFlags(job).value;
     const [previousHeadingDeg, setPreviousHeadingDeg] = useState(0);
     const headingDeg = useSelector(state => {
         const currentDeg =
