@@ -1,4 +1,6 @@
+import gc
 from contextlib import ExitStack
+from dataclasses import replace
 
 import pytest
 from fastapi.testclient import TestClient
@@ -11,10 +13,29 @@ from swathline.app import create_app
 from swathline.database import create_database_engine
 from swathline.models import metadata
 from swathline.settings import Settings
-from tests.support.accounts import sign_in_account
+from swathline.web.cookies import ACCESS_COOKIE, get_cookie_key
+from tests.support.accounts import Account, issue_access_token
 from tests.support.clock import ManualClock
 from tests.support.constants import OWNER_EMAIL, PUBLIC_URL, SECRET_KEY, TILE_URL
 from tests.support.pages import sign_in_browser
+
+CLIENT_ADDRESS = "192.0.2.1"
+CLIENT_PORT = 50000
+
+
+def pytest_collection_finish():
+    # The garbage collector would otherwise scan every imported module again and again.
+    gc.freeze()
+
+
+def create_test_app(database_url, clock, mailer, forecast_client=None, **overrides):
+    defaults = {"secret_key": SECRET_KEY, "public_url": PUBLIC_URL, "tile_url": TILE_URL}
+    return create_app(
+        Settings(database_url=database_url, **defaults | overrides),
+        mailer=mailer,
+        forecast_client=forecast_client or FixedForecastClient(clock),
+        clock=clock,
+    )
 
 
 @pytest.fixture(scope="session")
@@ -58,43 +79,52 @@ def create_client(empty_database_url, clock, mailer):
     with ExitStack() as stack:
 
         def create_test_client(
-            mailer=mailer, forecast_client=None, address="192.0.2.1", **overrides
+            database_url=empty_database_url, mailer=mailer, address=CLIENT_ADDRESS, **options
         ):
-            defaults = {
-                "database_url": empty_database_url,
-                "secret_key": SECRET_KEY,
-                "public_url": PUBLIC_URL,
-                "tile_url": TILE_URL,
-            }
-            app = create_app(
-                Settings(**defaults | overrides),
-                mailer=mailer,
-                forecast_client=forecast_client or FixedForecastClient(clock),
-                clock=clock,
-            )
-            return stack.enter_context(TestClient(app, PUBLIC_URL, client=(address, 50000)))
+            app = create_test_app(database_url, clock, mailer, **options)
+            return stack.enter_context(TestClient(app, PUBLIC_URL, client=(address, CLIENT_PORT)))
 
         yield create_test_client
 
 
-@pytest.fixture
-def client(create_client):
-    return create_client()
+@pytest.fixture(scope="session")
+def session_client(database_url):
+    app = create_test_app(database_url, ManualClock(), OutboxMailer())
+    with TestClient(app, PUBLIC_URL, client=(CLIENT_ADDRESS, CLIENT_PORT)) as client:
+        yield client
 
 
 @pytest.fixture
-def owner(client, mailer):
-    return sign_in_account(client, mailer, OWNER_EMAIL)
+def client(session_client, empty_database_url, clock, mailer):
+    """The session's application, with this test's clock, mailer, limits and cookies.
+
+    It keeps its compiled routes and SQL, its connections and its event loop, which take longer to
+    create than most tests take to run. A test that alters those uses `create_client`.
+    """
+    state = session_client.app.state
+    state.context = replace(
+        create_test_app(empty_database_url, clock, mailer).state.context,
+        database=state.context.database,
+        change_listener=state.context.change_listener,
+    )
+    session_client.cookies.clear()
+    return session_client
 
 
 @pytest.fixture
-def other_user(client, mailer):
-    return sign_in_account(client, mailer, "other@example.com")
+def owner(client):
+    return Account(client, issue_access_token(client, OWNER_EMAIL))
 
 
 @pytest.fixture
-def browser(client, mailer):
-    sign_in_browser(client, mailer, OWNER_EMAIL)
+def other_user(client):
+    return Account(client, issue_access_token(client, "other@example.com"))
+
+
+@pytest.fixture
+def browser(client):
+    cookie_key = get_cookie_key(client.app.state.context, ACCESS_COOKIE)
+    client.cookies.set(cookie_key, issue_access_token(client, OWNER_EMAIL), client.base_url.host)
     return client
 
 

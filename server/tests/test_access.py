@@ -12,6 +12,12 @@ from tests.support.accounts import Account, request_mail, sign_in_account
 from tests.support.constants import OWNER_EMAIL
 
 
+@pytest.fixture
+def owner(client, mailer):
+    """Signed in through the routes, whose tokens and rows these tests check."""
+    return sign_in_account(client, mailer, OWNER_EMAIL)
+
+
 def count_rows(engine, *models):
     with engine.connect() as connection:
         return [connection.scalar(select(func.count()).select_from(model)) for model in models]

@@ -58,11 +58,12 @@ def test_feed_misses_no_change_under_concurrent_writes(create_client, owner):
 
 
 @pytest.mark.usefixtures("job_path")
-def test_feed_without_a_change_only_authenticates(owner):
+def test_feed_without_a_change_only_authenticates(create_client, owner):
+    device = Account(create_client(), owner.access_token)
     statements = []
-    engine = owner.client.app.state.context.database.kw["bind"]
+    engine = device.client.app.state.context.database.kw["bind"]
     event.listen(engine, "before_execute", lambda _, statement, *rest: statements.append(statement))
-    owner.request("GET", "/changes?since=1").raise_for_status()
+    device.request("GET", "/changes?since=1").raise_for_status()
     assert len(statements) == 1
 
 

@@ -12,6 +12,12 @@ from tests.support.pages import sign_in_browser
 THREAD_COUNT = 2
 
 
+@pytest.fixture
+def client(create_client):
+    """An application of its own, whose thread limit the test lowers."""
+    return create_client()
+
+
 def limit_request_threads():
     to_thread.current_default_thread_limiter().total_tokens = THREAD_COUNT
 

@@ -1,6 +1,8 @@
 from urllib.parse import parse_qs, urlsplit
 
 from dev.sample_farm import build_field_write
+from swathline.auth.access import grant_access
+from swathline.auth.routes import ACCESS_LIFETIME
 
 
 class Account:
@@ -33,6 +35,13 @@ class Account:
 
     def list_job_names(self):
         return [item["name"] for item in self.request("GET", "/jobs").json()["items"]]
+
+
+def issue_access_token(client, email):
+    """Sign in without mail and requests, which take longer than most tests."""
+    context = client.app.state.context
+    with context.database.begin() as session:
+        return grant_access(context, session, email, ACCESS_LIFETIME).access_token
 
 
 def get_link_token(link):
