@@ -44,8 +44,8 @@ const createBrowserProject = directory => ({
     ...NODE_OPTIONS,
     displayName: directory,
     testMatch: [`<rootDir>/__tests__/${directory}/**/*.test.js`],
-    globalSetup: '<rootDir>/__tests__/support/startSharedPreview.js',
-    globalTeardown: '<rootDir>/__tests__/support/stopSharedPreview.js'
+    globalSetup: '<rootDir>/__tests__/support/startSharedServers.js',
+    globalTeardown: '<rootDir>/__tests__/support/stopSharedServers.js'
 });
 
 module.exports = {

@@ -1,6 +1,7 @@
 import {v4 as createId} from 'uuid';
 
-import {BACKENDS, createEmail, createSampleDocument} from '../support/backends';
+import {BACKENDS, createSampleDocument} from '../support/backends';
+import {createEmail} from '../support/sharedServer';
 
 let sampleDocument;
 
@@ -19,22 +20,20 @@ const createUpload = ({
     uploadId
 });
 
-describe.each(BACKENDS)('%s', (backendName, startBackend) => {
-    let api, requestMail, signIn, stopBackend, session, jobId;
+describe.each(BACKENDS)('%s', (backendName, connectToBackend) => {
+    let api, requestMail, signIn, session, jobId;
 
     const expectRejection = (promise, code) =>
         expect(promise).rejects.toMatchObject({code});
 
     beforeAll(async () => {
-        ({api, requestMail, signIn, stopBackend} = await startBackend());
+        ({api, requestMail, signIn} = connectToBackend());
         session = await signIn();
     });
 
     beforeEach(() => {
         jobId = createId();
     });
-
-    afterAll(() => stopBackend());
 
     const putJob = members =>
         api.putJob(session, createUpload({id: jobId, ...members}));

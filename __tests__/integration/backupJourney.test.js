@@ -2,31 +2,27 @@ import {
     assertNoPageError,
     callPreview,
     navigate,
-    openPage,
-    openPreview,
     pressButton,
     recordJob
 } from '../../dev/browser';
 import {getAreaQuantity} from '../../utils/format';
 import {setUpBrowser} from '../support/setUpBrowser';
+import {createEmail, sharedServer} from '../support/sharedServer';
 
-const EMAIL = 'operator@example.com';
+const EMAIL = createEmail();
 
-const environment = setUpBrowser({needsServer: true});
+const environment = setUpBrowser();
 
 /** Opens a new device and signs in through the mailed link and its landing page. */
 async function openSignedInDevice() {
-    const device = await openPreview(environment.browser, {
-        preview: environment.preview,
-        serverUrl: environment.server.url
-    });
+    const device = await environment.openPreview({serverUrl: sharedServer.url});
     await navigate(device, 'SignIn');
     await device.getByLabel('Email', {exact: true}).fill(EMAIL);
     await pressButton(device, 'Send sign-in link');
     await device.getByText('Check your email').waitFor();
 
-    const [mail] = await environment.server.readOutbox();
-    const landingPage = await openPage(environment.browser);
+    const [mail] = await sharedServer.listMails(EMAIL);
+    const landingPage = await environment.openPage();
     await landingPage.goto(mail.link);
     const appLink = await landingPage
         .getByRole('link', {name: 'Open in the Swathline app'})
@@ -57,11 +53,12 @@ test('a job goes from one device to the web and to a second device, and its link
     await firstDevice.getByText('Backed up', {exact: true}).waitFor();
     await pressButton(firstDevice, 'Share link');
     await firstDevice.getByText('Shared by link').waitFor();
-    const [{url: shareUrl}] = await firstDevice.evaluate(
-        () => window.swathline.adapters.share.sharedUrls
+    const shareUrlHandle = await firstDevice.waitForFunction(
+        () => window.swathline.adapters.share.sharedUrls[0]?.url
     );
+    const shareUrl = await shareUrlHandle.jsonValue();
 
-    const sharedPage = await openPage(environment.browser);
+    const sharedPage = await environment.openPage();
     await sharedPage.goto(shareUrl);
     expect(await sharedPage.locator('body').innerText()).toEqual(
         expect.stringContaining(areaText)

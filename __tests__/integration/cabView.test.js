@@ -1,4 +1,5 @@
-import {assertNoPageError, loadPreview, openPage} from '../../dev/browser';
+import {assertNoPageError, loadPreview} from '../../dev/browser';
+import {waitUntilRendered} from '../../dev/browser/waitUntilRendered';
 import scenarios from '../../dev/screenshots/scenarios/cab';
 import {setUpBrowser} from '../support/setUpBrowser';
 
@@ -31,15 +32,11 @@ function measureMapShare() {
     return (4 * bareCount) / (innerWidth * innerHeight);
 }
 
-/** Runs in the page: draws one frame at the new size, and waits for the next. */
+/** Runs in the page. */
 function applyTextScale(textScale) {
-    const {document, requestAnimationFrame} = globalThis;
-    document.documentElement.style.setProperty(
+    globalThis.document.documentElement.style.setProperty(
         '--text-scale',
         `${100 * textScale}%`
-    );
-    return new Promise(resolve =>
-        requestAnimationFrame(() => requestAnimationFrame(resolve))
     );
 }
 
@@ -50,7 +47,7 @@ describe.each([
     ['everything-on-road-offer', 'Driving on the road?']
 ])('in the scenario %s', (scenarioName, alertTitle) => {
     beforeAll(async () => {
-        page = await openPage(environment.browser);
+        page = await environment.openPage();
         await loadPreview(page, {preview: environment.preview});
         await scenarios.find(({name}) => name === scenarioName).arrange(page);
     });
@@ -69,6 +66,7 @@ describe.each([
             await page.setViewportSize({width, height});
             await page.evaluate(applyTextScale, textScale);
             await page.getByText(alertTitle).waitFor();
+            await waitUntilRendered(page);
 
             const share = await page.evaluate(measureMapShare);
 

@@ -5,7 +5,6 @@ import {
     createFieldsFile,
     driveFixes,
     navigate,
-    openPreview,
     pressButton,
     pressControl,
     signIn
@@ -13,18 +12,18 @@ import {
 import {generateFarmDrive} from '../../dev/sampleJobs/farmDrive';
 import {listSampleFields} from '../../dev/sampleJobs/sampleFields';
 import {setUpBrowser} from '../support/setUpBrowser';
+import {createEmail, sharedServer} from '../support/sharedServer';
 
-const EMAIL = 'importer@example.com';
+const EMAIL = createEmail();
 const FARM_FILE = createFieldsFile(listSampleFields());
 // The home field is a square of 434.4 m.
 const HOME_FIELD_AREA_M2 = 434.4 ** 2;
 
-const environment = setUpBrowser({needsServer: true});
+const environment = setUpBrowser();
 
 async function openSignedInDevice() {
-    const {browser, preview, server} = environment;
-    const device = await openPreview(browser, {preview, serverUrl: server.url});
-    await signIn(device, {email: EMAIL, server});
+    const device = await environment.openPreview({serverUrl: sharedServer.url});
+    await signIn(device, {email: EMAIL, server: sharedServer});
     return device;
 }
 

@@ -1,14 +1,14 @@
-import {v4 as createId} from 'uuid';
-
 import {startProxy} from '../../dev/server/startProxy';
 import {startRestartableServer} from '../../dev/server/startRestartableServer';
 import {
     getBackupState,
     readPortableSnapshot,
     recordSprayJob,
-    relaunchApplication
+    relaunchApplication,
+    waitForCloud
 } from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
+import {createEmail} from '../support/sharedServer';
 
 // Past the headers, and well short of the body of a 1,000-point job.
 const PARTIAL_BODY_BYTES = 1500;
@@ -21,6 +21,7 @@ async function createDevice() {
         configuration: {serverUrl: proxy.url}
     });
     await server.signIn(application.services.account, email);
+    await waitForCloud(application);
     return application;
 }
 
@@ -36,9 +37,11 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-    email = `${createId()}@example.com`;
+    email = createEmail();
     device = await createDevice();
     job = await recordSprayJob(device, {lengthM: 4000});
+    // A background request would take the fault that a test sets for its transfer.
+    await waitForCloud(device);
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -79,6 +82,7 @@ test('an upload cut before its response does not conflict with the next edit', a
 test('a download cut in its body leaves no job, and the next restore gets it', async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     await device.services.backup.uploadJob(job.id);
+    await waitForCloud(device);
     const {backup, jobs} = (await createDevice()).services;
     proxy.disconnectAfter('response', PARTIAL_BODY_BYTES);
 

@@ -1,8 +1,5 @@
-import {v4 as createId} from 'uuid';
-
 import {generateStraightDrive} from '../../dev/drives';
 import {SPRAYER} from '../../dev/sampleJobs/sampleImplements';
-import {startServer} from '../../dev/server/startServer';
 import {jobSchema} from '../../screens/jobForm/jobSchema';
 import {
     getNewValues,
@@ -27,25 +24,19 @@ import {
 } from '../support/implements';
 import {enterJob, FULL_DETAILS} from '../support/jobRecord';
 import {recordJob} from '../support/recordJob';
+import {createEmail, sharedServer} from '../support/sharedServer';
 import {recordTankJob} from '../support/tank';
 
 const HOUR_MS = 3600000;
 const DRIVE = generateStraightDrive({lengthM: 200});
 
-let server;
-
-beforeAll(async () => {
-    server = await startServer();
-});
-
-afterAll(() => server.stop());
-
 async function createDevice(email) {
     const application = await createTestApplication({
         httpAdapter: 'http',
-        configuration: {serverUrl: server.url}
+        configuration: {serverUrl: sharedServer.url}
     });
-    await server.signIn(application.services.account, email);
+    await sharedServer.signIn(application.services.account, email);
+    await waitForCloud(application);
     return application;
 }
 
@@ -213,7 +204,7 @@ test.each([
 ])(
     'a job with %s is the same on a second device',
     async (description, createJob) => {
-        const email = `${createId()}@example.com`;
+        const email = createEmail();
         const firstDevice = await createDevice(email);
         const secondDevice = await createDevice(email);
         const {id} = await createJob(firstDevice);
@@ -228,7 +219,7 @@ test.each([
 );
 
 test('an implement and a mix are the same on a second device', async () => {
-    const email = `${createId()}@example.com`;
+    const email = createEmail();
     const firstDevice = await createDevice(email);
     const {services} = firstDevice;
     const secondDevice = await createDevice(email);
@@ -252,7 +243,7 @@ test('an implement and a mix are the same on a second device', async () => {
 });
 
 test('a guidance line of each kind reaches a second device with its field', async () => {
-    const email = `${createId()}@example.com`;
+    const email = createEmail();
     const application = await createDevice(email);
     const {services} = application;
     const job = await recordJob(application);

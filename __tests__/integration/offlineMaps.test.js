@@ -4,11 +4,11 @@ import {
     callPreview,
     createJob,
     navigate,
-    openPreview,
     pressButton,
     setOnline,
     setTileFault
 } from '../../dev/browser';
+import {waitUntilRendered} from '../../dev/browser/waitUntilRendered';
 import {getFieldOrigin} from '../../dev/sampleJobs/farmDrive';
 import {setUpBrowser} from '../support/setUpBrowser';
 
@@ -21,9 +21,7 @@ const environment = setUpBrowser();
 let page;
 
 beforeEach(async () => {
-    page = await openPreview(environment.browser, {
-        preview: environment.preview
-    });
+    page = await environment.openPreview({deviceScaleFactor: 1});
     await navigate(page, 'OfflineMaps');
     await page.getByText('Estimated').waitFor();
 });
@@ -40,12 +38,30 @@ const listTileNames = async () =>
 
 /** Counts the colors of the map: one for bare ground, hundreds for imagery. */
 async function countMapColors() {
+    await waitUntilRendered(page);
     await page.locator('.maplibregl-map[aria-busy=false]:visible').waitFor();
     const {data} = jpeg.decode(
         await page.screenshot({clip: MAP_REGION, type: 'jpeg'}),
         {useTArray: true}
     );
     return new Set(new Uint32Array(data.buffer)).size;
+}
+
+/** Runs in the page. The tiles of one zoom are identical, and a request for each of thousands is slow. */
+function fetchOneTilePerZoom() {
+    const responsesByZoom = {};
+    async function fetchTile(url) {
+        const response = await fetch(url);
+        return {
+            statusCode: response.status,
+            body: new Uint8Array(await response.arrayBuffer())
+        };
+    }
+    window.swathline.adapters.files.setDownloadSource(({url}) => {
+        const zoom = url.split('/').at(-3);
+        responsesByZoom[zoom] ??= fetchTile(url);
+        return responsesByZoom[zoom];
+    });
 }
 
 async function openRecording() {
@@ -55,6 +71,7 @@ async function openRecording() {
 }
 
 test('acceptance check 8: offline in a downloaded 10 mi area, the map shows its tiles and the banner', async () => {
+    await page.evaluate(fetchOneTilePerZoom);
     await pressButton(page, 'Download');
     await waitForText('This area is saved');
     await page.route(`${environment.preview.tileServerUrl}/**`, route =>

@@ -6,7 +6,6 @@ import {
     loadPanel,
     loadPreview,
     navigate,
-    openPage,
     pressButton,
     recordJob,
     setPreferences,
@@ -16,17 +15,18 @@ import {
 import {generateStraightDrive} from '../../dev/drives';
 import {getFieldOrigin} from '../../dev/sampleJobs/farmDrive';
 import {setUpBrowser} from '../support/setUpBrowser';
+import {createEmail, sharedServer} from '../support/sharedServer';
 
 const DESKTOP = {viewport: {width: 1280, height: 900}, isMobile: false};
 const SHORT_DRIVE = {completedRatio: 0.1};
 // The home field is a square of 434.4 m; the turns leave its corners bare.
 const HOME_FIELD_AREA_M2 = 434.4 ** 2;
 
-const environment = setUpBrowser({needsServer: true});
+const environment = setUpBrowser();
 let page;
 
 beforeEach(async () => {
-    page = await openPage(environment.browser, DESKTOP);
+    page = await environment.openPage(DESKTOP);
 });
 
 afterEach(() => assertNoPageError(page).finally(() => page.close()));
@@ -40,13 +40,14 @@ async function startNewJob({name, widthFt}) {
     await pressButton(app, 'Save');
     await pressButton(app, 'Start');
     await page.getByText('The app is recording.').waitFor();
-    await pressButton(page, '100×');
     return app;
 }
 
-async function waitForRouteEnd() {
+/** Speeds the route up only once its progress shows, since a short one could otherwise end unseen. */
+async function playRouteToEnd() {
     const progress = page.getByRole('progressbar', {name: 'Route progress'});
     await progress.waitFor();
+    await pressButton(page, '100×');
     await progress.waitFor({state: 'hidden', timeout: 0});
 }
 
@@ -58,7 +59,7 @@ async function reloadApp() {
 test('a job goes from New Job to an exported file of the whole field', async () => {
     const app = await startNewJob({name: 'Home field', widthFt: '90'});
     await pressButton(page, 'Drive field');
-    await waitForRouteEnd();
+    await playRouteToEnd();
     await pressButton(app, 'Finish');
     await pressButton(app, 'Finish job');
     await pressButton(app, 'Export');
@@ -98,7 +99,7 @@ test('a track CSV loaded in the panel paints its acre', async () => {
             )
         )
     });
-    await waitForRouteEnd();
+    await playRouteToEnd();
     await pressButton(app, 'Pause');
     await app.getByRole('button', {name: 'Resume'}).waitFor();
 
@@ -153,19 +154,19 @@ describe('after a reload', () => {
 
     test('the keychain is kept', async () => {
         // A reload empties the in-memory backend, which then refuses the token at launch.
-        const {preview, server} = environment;
+        const email = createEmail();
         await loadPreview(page, {
-            preview,
-            serverUrl: server.url,
+            preview: environment.preview,
+            serverUrl: sharedServer.url,
             isPersistent: true
         });
-        await signIn(page, {email: 'owner@example.com', server});
+        await signIn(page, {email, server: sharedServer});
 
         await reloadApp();
 
         expect(
             await callPreview(page, 'services.account.getState')
-        ).toMatchObject({email: 'owner@example.com'});
+        ).toMatchObject({email});
     });
 
     test('saved tiles are kept', async () => {

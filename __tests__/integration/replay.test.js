@@ -3,6 +3,8 @@ import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {generateStraightDrive} from '../../dev/drives';
+import {parseArguments} from '../../dev/replay/parseArguments';
+import {runReplay} from '../../dev/replay/runReplay';
 import {createStripBoundary} from '../support/fieldJobs';
 import {toPositions} from '../support/guidance';
 
@@ -19,27 +21,26 @@ beforeAll(() => {
 
 afterAll(() => rmSync(directory, {recursive: true}));
 
-function replayRows(rows, extraArguments = []) {
+/** Writes the track, and returns the command's arguments for it. */
+function writeTrack(rows) {
     const trackPath = path.join(directory, 'track.csv');
     writeFileSync(trackPath, [HEADER, ...rows].join('\n'));
-    return spawnSync(
-        'npm',
-        [
-            'run',
-            '--silent',
-            'replay',
-            '--',
-            trackPath,
-            '--width-m',
-            '10',
-            ...extraArguments
-        ],
-        {encoding: 'utf8'}
-    );
+    return [trackPath, '--width-m', '10'];
 }
 
+const runCommand = (rows, options = []) =>
+    spawnSync(
+        'npm',
+        ['run', '--silent', 'replay', '--', ...writeTrack(rows), ...options],
+        {encoding: 'utf8'}
+    );
+
+/** As `runCommand`, without the seconds that a process takes to start. */
+const replayInProcess = options =>
+    runReplay(parseArguments([...writeTrack(ROWS), ...options]));
+
 test('prints the totals of the track', () => {
-    expect(JSON.parse(replayRows(ROWS).stdout)).toEqual({
+    expect(JSON.parse(runCommand(ROWS).stdout)).toEqual({
         areaM2: expect.closeTo(4000, -1),
         overlapM2: expect.closeTo(0, -1),
         appliedM2: expect.closeTo(4000, -1),
@@ -50,14 +51,14 @@ test('prints the totals of the track', () => {
     });
 });
 
-test('--guidance-line adds the median distance on the lightbar, and ignores a repeated position', () => {
+test('--guidance-line adds the median distance on the lightbar, and ignores a repeated position', async () => {
     const filePath = path.join(directory, 'line.geojson');
     const coordinates = toPositions([0, 100, 100].map(y => ({x: 21.5, y})));
     writeFileSync(filePath, JSON.stringify({type: 'LineString', coordinates}));
 
-    const {stdout} = replayRows(ROWS, ['--guidance-line', filePath]);
+    const totals = await replayInProcess(['--guidance-line', filePath]);
 
-    expect(JSON.parse(stdout).crossTrackM).toBeCloseTo(1.5, 2);
+    expect(totals.crossTrackM).toBeCloseTo(1.5, 2);
 });
 
 describe('--boundary', () => {
@@ -78,15 +79,15 @@ describe('--boundary', () => {
         return filePath;
     }
 
-    test('adds the totals of the field that --field names', () => {
-        const {stdout} = replayRows(ROWS, [
+    test('adds the totals of the field that --field names', async () => {
+        const totals = await replayInProcess([
             '--boundary',
             writeBoundaryFile(),
             '--field',
             ' field 300'
         ]);
 
-        expect(JSON.parse(stdout)).toMatchObject({
+        expect(totals).toMatchObject({
             areaM2: expect.closeTo(3000, -1),
             fieldM2: expect.closeTo(30000, -1),
             remainingM2: expect.closeTo(27000, -1),
@@ -94,30 +95,25 @@ describe('--boundary', () => {
         });
     });
 
-    test('refuses to choose among several fields', () => {
-        const {status, stderr} = replayRows(ROWS, [
-            '--boundary',
-            writeBoundaryFile()
-        ]);
-
-        expect(status).toBe(1);
-        expect(stderr).toContain('"Field 150","Field 300"');
-    });
+    test('refuses to choose among several fields', () =>
+        expect(
+            replayInProcess(['--boundary', writeBoundaryFile()])
+        ).rejects.toThrow('"Field 150","Field 300"'));
 });
 
 test.each([
     ['geojson', 'FeatureCollection'],
     ['pdf', '%PDF']
-])('writes the %s export', (format, expectedText) => {
+])('writes the %s export', async (format, expectedText) => {
     const outputPath = path.join(directory, `export.${format}`);
 
-    replayRows(ROWS, ['--export', format, '--output', outputPath]);
+    await replayInProcess(['--export', format, '--output', outputPath]);
 
     expect(readFileSync(outputPath, 'latin1')).toContain(expectedText);
 });
 
 test('names a bad row on standard error and fails', () => {
-    expect(replayRows([...ROWS, 'noon,42,-93,,,'])).toMatchObject({
+    expect(runCommand([...ROWS, 'noon,42,-93,,,'])).toMatchObject({
         status: 1,
         stdout: '',
         stderr: expect.stringContaining('Line 103: t_ms is "noon"')

@@ -16,11 +16,11 @@ beforeAll(async () => {
     sampleDocument = await createSampleDocument();
 });
 
-describe.each(BACKENDS)('%s', (backendName, startBackend) => {
+describe.each(BACKENDS)('%s', (backendName, connectToBackend) => {
     let backend, api, session, id;
 
-    beforeAll(async () => {
-        backend = await startBackend();
+    beforeAll(() => {
+        backend = connectToBackend();
         api = backend.api;
     });
 
@@ -28,8 +28,6 @@ describe.each(BACKENDS)('%s', (backendName, startBackend) => {
         session = await backend.signIn();
         id = createId();
     });
-
-    afterAll(() => backend.stopBackend());
 
     const putJob = ({
         baseRevision = null,

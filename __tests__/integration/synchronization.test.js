@@ -1,30 +1,22 @@
-import {v4 as createId} from 'uuid';
-
-import {startServer} from '../../dev/server/startServer';
 import {waitForCloud} from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
 import {createTestField, FARM_ORIGIN} from '../support/fields';
 import {expectReleasedBackupToRestore} from '../support/releasedBackup';
+import {createEmail, sharedServer} from '../support/sharedServer';
 import {runSyncModel} from '../support/syncModel/runSyncModel';
 
-let server, email;
-
-beforeAll(async () => {
-    server = await startServer();
-});
+let email;
 
 beforeEach(() => {
-    email = `${createId()}@example.com`;
+    email = createEmail();
 });
-
-afterAll(() => server.stop());
 
 async function launchDevice(httpAdapter) {
     const application = await createTestApplication({
         httpAdapter,
-        configuration: {serverUrl: server.url}
+        configuration: {serverUrl: sharedServer.url}
     });
-    await server.signIn(application.services.account, email);
+    await sharedServer.signIn(application.services.account, email);
     await waitForCloud(application);
     return application;
 }

@@ -1,7 +1,6 @@
 import {startRestartableServer} from '../../dev/server/startRestartableServer';
 import {decodeJobDocument} from '../../services/backup/jobDocument';
 import {getAreaQuantity} from '../../utils/format';
-import {createEmail} from '../support/backends';
 import {
     getBackupState,
     listPendingActions,
@@ -12,6 +11,7 @@ import {createApplication} from '../../createApplication';
 import {createFakeAdapters} from '../../dev/fakes/createFakeAdapters';
 import {createDirectApi} from '../support/releasedBackup';
 import {readJobsWithPasses, RELEASES} from '../support/releases';
+import {createEmail} from '../support/sharedServer';
 
 describe.each(RELEASES)('a device and a server of release %s', (_, release) => {
     const devices = [];

@@ -1,29 +1,20 @@
-import {
-    callPreview,
-    openPage,
-    openPreview,
-    pressButton,
-    recordJob,
-    signIn
-} from '../../dev/browser';
+import {callPreview, pressButton, recordJob, signIn} from '../../dev/browser';
 import {readPdfPages} from '../support/readPdfPages';
 import {setUpBrowser} from '../support/setUpBrowser';
+import {createEmail, sharedServer} from '../support/sharedServer';
 
-const EMAIL = 'operator@example.com';
+const EMAIL = createEmail();
 
-const environment = setUpBrowser({needsServer: true});
+const environment = setUpBrowser();
 let device, page;
 
 beforeAll(async () => {
-    device = await openPreview(environment.browser, {
-        preview: environment.preview,
-        serverUrl: environment.server.url
-    });
-    await signIn(device, {email: EMAIL, server: environment.server});
+    device = await environment.openPreview({serverUrl: sharedServer.url});
+    await signIn(device, {email: EMAIL, server: sharedServer});
 });
 
 beforeEach(async () => {
-    page = await openPage(environment.browser);
+    page = await environment.openPage();
 });
 
 afterEach(() => page.close());
@@ -54,9 +45,9 @@ async function requestCode() {
 }
 
 async function signInBrowser() {
-    await page.goto(environment.server.url);
+    await page.goto(sharedServer.url);
     const codeField = await requestCode();
-    const [{code}] = await environment.server.readOutbox();
+    const [{code}] = await sharedServer.listMails(EMAIL);
     await codeField.fill(code);
     await pressButton(page, 'Sign in');
     await page.waitForURL('**/backups');
@@ -87,10 +78,10 @@ test('an upload keeps the search that is being typed', async () => {
 
 test('sign-in survives Back and Reload, and ends at the requested job', async () => {
     const job = await uploadJob('Requested field');
-    const jobUrl = `${environment.server.url}/backups/${job.id}`;
+    const jobUrl = `${sharedServer.url}/backups/${job.id}`;
     await page.goto(jobUrl);
     const codeField = await requestCode();
-    const mails = await environment.server.readOutbox();
+    const mails = await sharedServer.listMails(EMAIL);
 
     await codeField.fill('0');
     await pressButton(page, 'Sign in');
@@ -101,7 +92,7 @@ test('sign-in survives Back and Reload, and ends at the requested job', async ()
     await pressButton(page, 'Sign in');
 
     await page.waitForURL(jobUrl);
-    expect(await environment.server.readOutbox()).toEqual(mails);
+    expect(await sharedServer.listMails(EMAIL)).toEqual(mails);
 });
 
 test('an open shared page shows an uploaded change', async () => {
@@ -117,14 +108,13 @@ test('an open shared page shows an uploaded change', async () => {
 });
 
 test("a shared page follows the app's units, not the job's width unit", async () => {
-    const metricDevice = await openPreview(environment.browser, {
-        preview: environment.preview,
-        serverUrl: environment.server.url,
+    const metricDevice = await environment.openPreview({
+        serverUrl: sharedServer.url,
         preferences: {units: 'hectares'}
     });
     await signIn(metricDevice, {
-        email: 'metric@example.com',
-        server: environment.server
+        email: createEmail(),
+        server: sharedServer
     });
     const job = await recordJob(metricDevice, {
         details: {widthUnit: 'ft'},

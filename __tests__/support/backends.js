@@ -1,14 +1,10 @@
-import {v4 as createId} from 'uuid';
-
 import {createApiClient} from '../../api/createApiClient';
 import {createFakeBackend} from '../../dev/fakes/backend/createFakeBackend';
 import {createFakeClock} from '../../dev/fakes/clock';
-import {startServer} from '../../dev/server/startServer';
 import {encodeJobDocument} from '../../services/backup/jobDocument';
 import {recordEditedJob} from './cloud';
 import {createTestApplication} from './createTestApplication';
-
-export const createEmail = () => `${createId()}@example.com`;
+import {createEmail, sharedServer} from './sharedServer';
 
 export async function createSampleDocument() {
     const application = await createTestApplication();
@@ -19,7 +15,7 @@ export async function createSampleDocument() {
     );
 }
 
-function connectClient({url, httpAdapter, readOutbox, stop}) {
+function connectClient({url, httpAdapter, readOutbox}) {
     const api = createApiClient({
         serverUrl: url,
         httpAdapter,
@@ -37,24 +33,23 @@ function connectClient({url, httpAdapter, readOutbox, stop}) {
     const signIn = async (email = createEmail()) =>
         api.verifySignIn({token: (await requestMail(email)).token});
 
-    return {api, requestMail, signIn, stopBackend: stop};
+    return {api, requestMail, signIn};
 }
 
-async function startFakeBackend() {
+function connectToFakeBackend() {
     const {httpAdapter, outbox} = createFakeBackend({clock: createFakeClock()});
     return connectClient({
         url: 'https://backup.example.com',
         httpAdapter,
-        readOutbox: async () => outbox,
-        stop() {}
+        readOutbox: async () => outbox
     });
 }
 
-const startRealServer = async () =>
-    connectClient({...(await startServer()), httpAdapter: 'http'});
+const connectToRealServer = () =>
+    connectClient({...sharedServer, httpAdapter: 'http'});
 
 /** The rows of `describe.each` in the contract suites. */
 export const BACKENDS = [
-    ['the in-memory backend', startFakeBackend],
-    ['the server', startRealServer]
+    ['the in-memory backend', connectToFakeBackend],
+    ['the server', connectToRealServer]
 ];

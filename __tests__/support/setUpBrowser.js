@@ -1,31 +1,26 @@
-import {launchBrowser} from '../../dev/browser';
-import {startServer} from '../../dev/server/startServer';
+import {launchBrowser, openPage, openPreview} from '../../dev/browser';
 
-/** The addresses of the preview that startSharedPreview serves. */
+// Layout is the same at any scale, and a low one saves drawing the map without a GPU.
+const DEVICE_OPTIONS = {deviceScaleFactor: 0.25};
+
+/** The addresses of the preview that startSharedServers serves. */
 export const getSharedPreview = () => JSON.parse(process.env.PREVIEW_ADDRESSES);
 
-/**
- * Runs Chromium and optionally the dev server for one test file.
- * The result has `preview`, `browser` and `server` once `beforeAll` has run.
- */
-export function setUpBrowser({needsServer = false} = {}) {
-    const environment = {};
+/** Runs Chromium for one test file. The result has `preview`, and the functions that open a page in it. */
+export function setUpBrowser() {
+    const preview = getSharedPreview();
+    let browser;
 
     beforeAll(async () => {
-        environment.preview = getSharedPreview();
-        environment.browser = await launchBrowser();
-        if (needsServer) {
-            environment.server = await startServer([
-                '--tile-url',
-                environment.preview.aerialTileUrl
-            ]);
-        }
+        browser = await launchBrowser();
     });
 
-    afterAll(async () => {
-        await environment.browser?.close();
-        await environment.server?.stop();
-    });
+    afterAll(() => browser?.close());
 
-    return environment;
+    return {
+        preview,
+        openPage: options => openPage(browser, {...DEVICE_OPTIONS, ...options}),
+        openPreview: options =>
+            openPreview(browser, {...DEVICE_OPTIONS, preview, ...options})
+    };
 }

@@ -26,7 +26,9 @@ async function servePreview() {
     const {build, preview} = await import('vite');
     await build(config);
     const [url] = (await preview(config)).resolvedUrls.local;
-    const tileServer = await startTileServer();
+    const tileServer = await startTileServer({
+        isUniform: process.argv.includes('--uniform-tiles')
+    });
     process.send({
         url,
         tileServerUrl: tileServer.url,

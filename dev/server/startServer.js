@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {findFreePort} from '../start/findFreePort';
+import {connectToServer} from './connectToServer';
 import {
     hasServerPackages,
     MISSING_PACKAGES_MESSAGE,
@@ -59,17 +60,7 @@ export const startServerProcess = async ({
         await sleep(POLL_INTERVAL_MS);
     }
 
-    const readOutbox = async () =>
-        (await fetch(`${url}/dev/outbox.json`)).json();
-
-    /** Signs the app's account service in with the mailed code. */
-    const signIn = async (account, email) => {
-        await account.requestSignIn(email);
-        const {code} = (await readOutbox()).find(mail => mail.to === email);
-        await account.signInWithCode(code);
-    };
-
-    return {url, readOutbox, signIn, stop};
+    return {...connectToServer(url), stop};
 };
 
 /**

@@ -27,7 +27,7 @@ function hashSourceFiles() {
     return hash.digest('hex');
 }
 
-// A tile takes a quarter of a second to draw, and every test run needs the same ones.
+// A tile takes a tenth of a second to draw, and every run needs the same ones.
 const CACHE_DIRECTORY = path.join(
     __dirname,
     '../../node_modules/.cache/tiles',

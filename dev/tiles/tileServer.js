@@ -22,7 +22,7 @@ function sendError(response, statusCode) {
     response.end(`<html><body>Error ${statusCode}</body></html>`);
 }
 
-function handleRequest(request, response) {
+function handleRequest(request, response, isUniform) {
     const url = new URL(request.url, `http://${HOST}`);
     const fault = url.searchParams.get('fault');
     const tile = parseTilePath(url.pathname);
@@ -36,7 +36,9 @@ function handleRequest(request, response) {
     } else if (fault === 'notFound' || !tile) {
         sendError(response, 404);
     } else {
-        const image = renderTile(tile);
+        const image = renderTile(
+            isUniform ? {...tile, column: 0, row: 0} : tile
+        );
         response.writeHead(200, {
             'Content-Type': 'image/jpeg',
             'Content-Length': image.length
@@ -48,9 +50,13 @@ function handleRequest(request, response) {
 /**
  * Serves generated farmland at `/{style}/{z}/{y}/{x}`. The query parameter
  * `fault` ('fail', 'stall' or 'notFound') makes that request fail.
+ *
+ * @param [options.isUniform] repeats one tile for each style and zoom, which saves drawing the others
  */
-export async function startTileServer() {
-    const server = createServer(handleRequest).listen(0, HOST);
+export async function startTileServer({isUniform = false} = {}) {
+    const server = createServer((request, response) =>
+        handleRequest(request, response, isUniform)
+    ).listen(0, HOST);
     await once(server, 'listening');
     const url = `http://${HOST}:${server.address().port}`;
 

@@ -113,12 +113,20 @@ function useMap(containerRef, props) {
         );
         map.on('move', () => handleCameraMove(readCamera(map)));
         map.on('moveend', () => handleCameraChange(readCamera(map)));
-        // Screenshots wait for this attribute to clear.
         container.ariaBusy = 'true';
-        map.on('dataloading', () => (container.ariaBusy = 'true'));
-        map.on('idle', () => (container.ariaBusy = 'false'));
         return () => map.remove();
     }, [containerRef, initialCamera]);
+
+    // Screenshots and tests wait for aria-busy to clear. A map that has no renderers yet is idle, but not drawn.
+    useEffect(() => {
+        if (renderers) {
+            const map = mapRef.current;
+            const container = containerRef.current;
+            map.on('dataloading', () => (container.ariaBusy = 'true'));
+            map.on('idle', () => (container.ariaBusy = 'false'));
+            map.triggerRepaint();
+        }
+    }, [containerRef, renderers]);
 
     return {mapRef, renderers};
 }

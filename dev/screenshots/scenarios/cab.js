@@ -1,4 +1,3 @@
-import {getDestination} from '../../../geometry/measure';
 import {
     callPreview,
     driveFixes,
@@ -9,7 +8,7 @@ import {
 import {generateDrive, generateStraightDrive} from '../../drives';
 import {DEFAULT_WIDTH_M} from '../../sampleJobs/farmDrive';
 import {addGuidanceLine, FIXES, pressTool, waitForFix} from '../recordingSteps';
-import {addFlag, openFieldJob} from './fieldRecording';
+import {openFieldJob} from './fieldRecording';
 
 const [ORIGIN] = FIXES;
 const SHORT_PASS = generateStraightDrive({lengthM: 120, origin: ORIGIN});
@@ -70,19 +69,19 @@ async function openShutoffJob(page) {
 }
 
 /** A field, sections, a tank and guidance. */
-async function openGuidedJob(page) {
+async function openGuidedJob(page, options) {
     const {job, fix} = await openFieldJob(page, {
+        ...options,
         implement: createSprayer(FIVE_SECTIONS)
     });
     await callPreview(page, 'services.tank.logFullStart', job.id);
     await addGuidanceLine(page, job, fix);
-    return {job, fix};
+    return fix;
 }
 
 /** The guided job with flags and an alert. */
 async function openJobWithAllFeatures(page) {
-    const {job, fix} = await openGuidedJob(page);
-    await addFlag(page, job, getDestination(fix, 40, fix.headingDeg + 12));
+    await openGuidedJob(page, {hasFlagAhead: true});
     await page.getByText(/^Rock ahead/).waitFor();
 }
 
@@ -96,7 +95,7 @@ export default [
         name: 'everything-on-road-offer',
         isFullest: true,
         async arrange(page) {
-            const {fix} = await openGuidedJob(page);
+            const fix = await openGuidedJob(page);
             const road = generateStraightDrive({
                 lengthM: 900,
                 origin: fix,

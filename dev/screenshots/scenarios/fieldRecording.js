@@ -21,7 +21,7 @@ const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 /** Opens a job that is recording in the sample field with a pond, on a northbound pass beside a flag. */
 export async function openFieldJob(
     page,
-    {hasPreviousJob = false, ...jobDetails} = {}
+    {hasPreviousJob = false, hasFlagAhead = false, ...jobDetails} = {}
 ) {
     const field = (await loadSampleFields(page))['West pond'];
     const allFixes = generateBoundaryDrive({
@@ -56,12 +56,16 @@ export async function openFieldJob(
     await waitForFix(page);
     const fix = fixes.at(-1);
     await addFlag(page, job, getDestination(fix, 90, fix.headingDeg - 35));
+    if (hasFlagAhead) {
+        // Only a moving vehicle is warned, so the flag precedes the drive.
+        await addFlag(page, job, getDestination(fix, 40, fix.headingDeg + 12));
+    }
     await driveFixes(page, fixes.slice(-LIVE_FIX_COUNT));
     await page.getByLabel(/ left · /).waitFor();
     return {job, fix};
 }
 
-export const addFlag = (page, {id, fieldId}, position) =>
+const addFlag = (page, {id, fieldId}, position) =>
     callPreview(page, 'services.flags.createFlag', {
         jobId: id,
         fieldId,
@@ -80,13 +84,8 @@ export default [
         name: 'flag-ahead',
         isFullest: true,
         async arrange(page) {
-            const {job, fix} = await openFieldJob(page);
+            const {job, fix} = await openFieldJob(page, {hasFlagAhead: true});
             await addGuidanceLine(page, job, fix);
-            await addFlag(
-                page,
-                job,
-                getDestination(fix, 40, fix.headingDeg + 12)
-            );
             await page.getByText(/^Rock ahead/).waitFor();
         }
     },
