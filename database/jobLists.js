@@ -104,6 +104,32 @@ export async function findPreviousImplementJob(connection, {id, implementId}) {
     return job ?? null;
 }
 
+/**
+ * The first work or tank reading of another job with the implement of `job`, after `from`
+ * and up to `to`, as `{jobName, usedAt}`; or null.
+ */
+export async function findNextImplementUse(
+    connection,
+    {id, implementId},
+    {from, to}
+) {
+    const {rows} = await connection.execute(
+        `WITH others AS (
+            SELECT id, name, entered_work, tank_level FROM jobs
+            WHERE implement_id = ? AND id != ?
+        )
+        SELECT * FROM (
+            SELECT name AS jobName, started_at AS usedAt
+            FROM others JOIN passes ON job_id = others.id
+            WHERE NOT is_excluded AND passes.duration_s > 0
+            UNION ALL SELECT name, ${ENTERED_START} FROM others
+            UNION ALL SELECT name, json_extract(tank_level, '$.readAt') FROM others
+        ) WHERE usedAt > ? AND usedAt <= ? ORDER BY usedAt LIMIT 1`,
+        [implementId, id, from, to]
+    );
+    return rows[0] ?? null;
+}
+
 export const listJobsByFieldId = (connection, fieldIds) =>
     selectDatedJobs(connection, {
         condition: 'field_id IN (SELECT value FROM json_each(?))',

@@ -138,6 +138,29 @@ test("Refill lists the product for the part above the previous job's leftover", 
     expect(await screen.findByText('880 mL')).toBeOnTheScreen();
 });
 
+test('after another job has loaded the implement, the tile asks for the level', async () => {
+    const implementId = '00000000-0000-4000-8000-000000000001';
+    const app = await renderApp({
+        async prepare({services: {jobs, tank}, adapters: {clock}}) {
+            const details = {...SPRAYER_DETAILS, widthM: 10, implementId};
+            const job = await jobs.createJob({...details, name: 'First'});
+            const otherJob = await jobs.createJob({...details, name: 'Creek'});
+            await tank.logLoad(job.id, {amount: 100});
+            clock.setTime(clock.getTime() + 60000);
+            await tank.logLoad(otherJob.id, {amount: 40});
+            clock.setTime(clock.getTime() + 60000);
+            return job;
+        },
+        route: job => ({name: 'Recording', params: {jobId: job.id}})
+    });
+
+    await app.tapButton('Refill: Tank, Check level');
+    await screen.findByText(/^About 40 L should be left/);
+    await app.tapButton('Save level');
+
+    expect(await screen.findByText('Adds 60 L')).toBeOnTheScreen();
+});
+
 describe('after a rotation', () => {
     const window = Dimensions.get('window');
 

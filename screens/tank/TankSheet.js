@@ -8,7 +8,7 @@ import useTankLevel from './hooks/useTankLevel';
 const TankSheet = ({job, onClose}) => {
     const reading = useTankLevel(job);
 
-    if (!reading) {
+    if (!reading || reading.isPending) {
         return null;
     }
     const Sheet = reading.tank.problem ? TankProblemSheet : RefillSheet;

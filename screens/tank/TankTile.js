@@ -17,6 +17,8 @@ const TankTile = ({job, onPress}) => {
             <TankGauge
                 tank={reading.tank}
                 level={reading.level}
+                isOutdated={reading.intervention !== null}
+                isPending={reading.isPending}
                 isLow={isLow}
                 onPress={onPress}
             />

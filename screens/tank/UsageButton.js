@@ -2,6 +2,7 @@ import React, {useState} from 'react';
 
 import {Button} from '../components';
 import UsageSheet from './components/UsageSheet';
+import useIntervention from './hooks/useIntervention';
 
 /** Opens the sheet that asks what is left in the tank, or how much the job really used. */
 const UsageButton = ({
@@ -12,6 +13,7 @@ const UsageButton = ({
     onClose
 }) => {
     const [isSheetVisible, setIsSheetVisible] = useState(isInitiallyOpen);
+    const {value: intervention, status} = useIntervention(job);
 
     const handleClose = () => {
         setIsSheetVisible(false);
@@ -26,8 +28,13 @@ const UsageButton = ({
                 label={label}
                 onPress={() => setIsSheetVisible(true)}
             />
-            {isSheetVisible && (
-                <UsageSheet job={job} passes={passes} onClose={handleClose} />
+            {isSheetVisible && status !== 'loading' && (
+                <UsageSheet
+                    job={job}
+                    passes={passes}
+                    intervention={intervention}
+                    onClose={handleClose}
+                />
             )}
         </>
     );

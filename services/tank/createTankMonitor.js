@@ -8,6 +8,7 @@ import {createSerialQueue} from '../../utils/createSerialQueue';
 import {logError} from '../../utils/logError';
 import {hasCountedPoints} from '../../utils/passes';
 import {calculateLevel, getTank, planRefill} from '../../utils/record/tank';
+import {findIntervention} from './findIntervention';
 
 // The stored points from which a job's runs are measured when it resumes.
 const HISTORY_POINT_COUNT = 2000;
@@ -22,6 +23,7 @@ const RELEASE_FACTOR = 2;
  */
 export function createTankMonitor({
     database,
+    clock,
     coverage,
     jobEvents,
     location,
@@ -33,6 +35,7 @@ export function createTankMonitor({
     // The job that is recording or was last, so that a warning persists across the Pause to refill.
     let jobId = null;
     let job = null;
+    let isLevelOutdated = false;
     let runMeter = null;
 
     const isRecording = () => recorder.getState().recordingJobId === jobId;
@@ -51,7 +54,7 @@ export function createTankMonitor({
     function findWarningKind() {
         const tank = job && job.status !== 'finished' && getTank(job);
         const totals = coverage.getState().totalsByJobId[jobId];
-        if (!tank || tank.problem || !totals) {
+        if (!tank || tank.problem || !totals || isLevelOutdated) {
             return null;
         }
         const level = calculateLevel(tank, job.tankLevel, totals);
@@ -107,6 +110,9 @@ export function createTankMonitor({
         if (storedJob?.id !== job?.id && storedJob && getTank(storedJob)) {
             runMeter = await measureStoredRuns(storedJob.id);
         }
+        isLevelOutdated = Boolean(
+            storedJob && (await findIntervention(database, storedJob, clock))
+        );
         const hasNewReading =
             storedJob?.tankLevel?.amount !== job?.tankLevel?.amount ||
             storedJob?.tankLevel?.readAt !== job?.tankLevel?.readAt;
@@ -143,7 +149,12 @@ export function createTankMonitor({
             queueUpdate();
         }
     });
-    jobEvents.subscribe(event => event.jobId === jobId && queueUpdate());
+    // Another job's load can outdate the level of a warning.
+    jobEvents.subscribe(event => {
+        if (event.jobId === jobId || getState().warning) {
+            queueUpdate();
+        }
+    });
     // A recalculation publishes its totals before its job, so a change is confirmed from storage.
     coverage.subscribe(() => {
         if (findWarningKind() !== getWarningKind()) {

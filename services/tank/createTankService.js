@@ -11,11 +11,13 @@ import {getJobContents, getTank} from '../../utils/record/tank';
 import {calculateLeftover, countStoredPoints} from '../../utils/record/usage';
 import {formatIsoTime} from '../../utils/time';
 import {createTankMonitor} from './createTankMonitor';
+import {findIntervention} from './findIntervention';
 import {
     addFullStart,
     addLoad,
+    confirmOutdatedLevel,
     correctLevel,
-    createTankLevel,
+    createRemainderLevel,
     replaceLoads
 } from './tankChanges';
 
@@ -43,6 +45,12 @@ function requireTank(job) {
     return tank;
 }
 
+const createOutdatedLevelError = (jobId, {jobName}) =>
+    new ApplicationError(
+        'levelOutdated',
+        `The tankLevel of job ${jobId} precedes the use of its implement by job '${jobName}'`
+    );
+
 /** A job's loads, the level of its tank and the amount that it used. Each command is one write. */
 export function createTankService({
     database,
@@ -58,6 +66,7 @@ export function createTankService({
 }) {
     const monitor = createTankMonitor({
         database,
+        clock,
         coverage,
         jobEvents,
         location,
@@ -76,7 +85,8 @@ export function createTankService({
             passIndex: lastRow?.index ?? 0,
             rowIndex: lastRow
                 ? await readNextRowIndex(connection, lastRow.passKey)
-                : 0
+                : 0,
+            intervention: await findIntervention(connection, job, clock)
         };
     }
 
@@ -121,12 +131,16 @@ export function createTankService({
         async findLeftover(jobId) {
             const job = await requireJob(database, jobId);
             const previousJob = await findPreviousImplementJob(database, job);
-            const leftover =
-                previousJob &&
-                calculateLeftover(
-                    previousJob,
-                    await listPassRows(database, previousJob.id)
-                );
+            if (
+                !previousJob ||
+                (await findIntervention(database, previousJob, clock))
+            ) {
+                return null;
+            }
+            const leftover = calculateLeftover(
+                previousJob,
+                await listPassRows(database, previousJob.id)
+            );
             return (
                 leftover && {
                     ...leftover,
@@ -136,33 +150,33 @@ export function createTankService({
             );
         },
 
-        /** Another job that loaded or drove the implement after this job's level was last set; or null. */
-        async findInterveningJob(jobId) {
-            const job = await requireJob(database, jobId);
-            const otherJob = await findPreviousImplementJob(database, job);
-            if (!job.tankLevel || !otherJob) {
-                return null;
-            }
-            const passRows = await listPassRows(database, otherJob.id);
-            const isIntervening = [
-                otherJob.tankLevel?.readAt,
-                passRows.at(-1)?.startedAt
-            ].some(time => time > job.tankLevel.readAt);
-            return isIntervening ? otherJob : null;
-        },
+        /** Another job's use of the implement since this job's level was last set; or null. */
+        findIntervention: async jobId =>
+            findIntervention(
+                database,
+                await requireJob(database, jobId),
+                clock
+            ),
 
         /** Logs `amount`, in the tank's unit, as added now. A repeated `id` is logged once. */
         async logLoad(jobId, {id = createId(), amount}) {
             validateAmount(amount, Number.MIN_VALUE);
-            await changeJob(jobId, (job, progress) =>
-                job.loads.some(load => load.id === id)
-                    ? null
-                    : addLoad(job, requireTank(job), progress, {
-                          id,
-                          amount,
-                          createId
-                      })
-            );
+            await changeJob(jobId, (job, progress) => {
+                if (job.loads.some(load => load.id === id)) {
+                    return null;
+                }
+                if (progress.intervention) {
+                    throw createOutdatedLevelError(
+                        jobId,
+                        progress.intervention
+                    );
+                }
+                return addLoad(job, requireTank(job), progress, {
+                    id,
+                    amount,
+                    createId
+                });
+            });
         },
 
         /** For a job that began with a full tank and has no load logged. */
@@ -179,12 +193,15 @@ export function createTankService({
         /** Sets what is in the tank now, in its unit. */
         async setLevel(jobId, amount) {
             validateAmount(amount);
-            await changeJob(jobId, (job, progress) =>
-                correctLevel(job, requireTank(job), progress, {
+            await changeJob(jobId, (job, progress) => {
+                const getChanges = progress.intervention
+                    ? confirmOutdatedLevel
+                    : correctLevel;
+                return getChanges(job, requireTank(job), progress, {
                     id: createId(),
                     amount
-                })
-            );
+                });
+            });
         },
 
         /** Replaces the Load with the id of `load`, or adds one that was not logged. */
@@ -205,12 +222,21 @@ export function createTankService({
         async setUsage(jobId, {kind, amount}) {
             validateAmount(amount, kind === 'used' ? Number.MIN_VALUE : 0);
             await changeJob(jobId, (job, progress, passRows) => {
+                if (kind === 'left' && progress.intervention?.hasResumed) {
+                    throw createOutdatedLevelError(
+                        jobId,
+                        progress.intervention
+                    );
+                }
                 const {unit, isSprayMix} = getJobContents(job);
                 const pointCount = countStoredPoints(passRows);
                 return {
                     usage: {kind, amount, unit, isSprayMix, pointCount},
                     ...(kind === 'left' && {
-                        tankLevel: createTankLevel(progress, {amount, unit})
+                        tankLevel: createRemainderLevel(job, progress, {
+                            amount,
+                            unit
+                        })
                     })
                 };
             });

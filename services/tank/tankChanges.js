@@ -1,6 +1,7 @@
 // Each function returns the changes of a job's `loads`, `tankLevel` and `usage`.
 import {convertAmount} from '../../utils/record/amountUnits';
 import {
+    calculateBalance,
     calculateLevel,
     getReadingAreas,
     hasAppliedSince
@@ -13,6 +14,7 @@ import {
  * @property {object} totals
  * @property {number} passIndex with `rowIndex`, the first point that is not recorded yet
  * @property {number} rowIndex
+ * @property {import('./findIntervention').Intervention|null} intervention
  */
 
 const sortLoads = loads =>
@@ -24,7 +26,7 @@ const createLoad = ({time, utcOffsetMinutes}, members) => ({
     ...members
 });
 
-export const createTankLevel = (progress, {amount, unit, loadId = null}) => ({
+const createTankLevel = (progress, {amount, unit, loadId = null}) => ({
     amount,
     unit,
     loadId,
@@ -117,6 +119,36 @@ export function correctLevel(job, tank, progress, {id, amount}) {
         usage: clearRemainderUsage(usage)
     };
 }
+
+/**
+ * The difference from the job's own level is what the intervening job took or added.
+ * It is logged with the loads, so that it does not count as used by this job.
+ */
+export function confirmOutdatedLevel(job, tank, progress, {id, amount}) {
+    const {unit} = tank;
+    // After a Resume, the job may have applied more than it had loaded itself.
+    const calculateOwnLevel = progress.intervention.hasResumed
+        ? calculateBalance
+        : calculateLevel;
+    const ownLevel = calculateOwnLevel(tank, job.tankLevel, progress.totals);
+    const adjustment = createLoad(progress, {
+        id,
+        kind: 'adjustment',
+        amount: ownLevel === null ? null : amount - ownLevel,
+        unit
+    });
+    return {
+        loads: adjustment.amount === 0 ? job.loads : [...job.loads, adjustment],
+        tankLevel: createTankLevel(progress, {amount, unit, loadId: id}),
+        usage: clearRemainderUsage(job.usage)
+    };
+}
+
+/** What the job left at its end. That precedes an intervening job, and so must the reading. */
+export const createRemainderLevel = (job, progress, quantity) => ({
+    ...createTankLevel(progress, quantity),
+    ...(progress.intervention && {readAt: job.tankLevel.readAt})
+});
 
 /** The level follows an edit of the load that set it, and of any load after it. */
 function shiftLevel(tankLevel, loads, editedLoads) {

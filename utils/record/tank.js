@@ -180,17 +180,21 @@ function calculateAmountSince(tank, tankLevel, totals) {
 export const isNoticeableAmount = (tank, amount) =>
     amount > tank.capacity * NEGLIGIBLE_SHARE;
 
+/** `tankLevel` less what the job has applied since, which can be negative; null like `calculateLevel`. */
+export function calculateBalance(tank, tankLevel, totals) {
+    const amount = tankLevel && convertAmount(tankLevel, tank.unit);
+    return amount === null || totals.hasCoverageFailed
+        ? null
+        : amount - calculateAmountSince(tank, tankLevel, totals);
+}
+
 /**
  * What is in `tank` after the job's `totals`, in its unit. Null until the user
  * has confirmed a level, and while the applied area is unknown.
  */
 export function calculateLevel(tank, tankLevel, totals) {
-    const amount = tankLevel && convertAmount(tankLevel, tank.unit);
-    if (amount === null || totals.hasCoverageFailed) {
-        return null;
-    }
-    const level = amount - calculateAmountSince(tank, tankLevel, totals);
-    return clampNumber(level, 0, tank.capacity);
+    const balance = calculateBalance(tank, tankLevel, totals);
+    return balance === null ? null : clampNumber(balance, 0, tank.capacity);
 }
 
 /** The level if nothing was applied outside the boundary since `tankLevel`. */

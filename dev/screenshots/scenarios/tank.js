@@ -82,6 +82,25 @@ async function openJobDetail(page, {leftAmount, hasJustFinished} = {}) {
     return job;
 }
 
+/** A paused job of 1,000 gal, whose implement another job has loaded since. */
+async function recordOutdatedJob(page) {
+    const details = copyImplement((await loadSampleImplements(page)).spray);
+    const job = await createJob(page, details);
+    await logLoad(page, job, 1000);
+    await callPreview(page, 'services.recorder.startRecording', job.id);
+    await driveFixes(page, FIXES);
+    await callPreview(page, 'services.recorder.pauseRecording');
+    const otherJob = await createJob(page, {...details, name: 'Creek'});
+    await logLoad(page, otherJob, 200);
+    return job;
+}
+
+async function openOutdatedJob(page) {
+    const job = await recordOutdatedJob(page);
+    await navigate(page, 'Recording', {jobId: job.id});
+    await page.getByText('Check level').waitFor();
+}
+
 const scrollToText = (page, text) =>
     page
         .getByText(text)
@@ -157,6 +176,16 @@ export default [
             await page.getByText('It is still in the tank').waitFor();
         }
     },
+    {name: 'level-outdated', arrange: openOutdatedJob},
+    {
+        name: 'refill-level-outdated',
+        isFullest: true,
+        async arrange(page) {
+            await openOutdatedJob(page);
+            await openRefill(page);
+            await page.getByText(/should be left/).waitFor();
+        }
+    },
     createRefillScenario('refill-no-load-logged', {amount: null}),
     createRefillScenario('refill-products-exceed', withSprayVolume(0.2)),
     createRefillScenario('units-do-not-convert', {
@@ -186,6 +215,15 @@ export default [
         async arrange(page) {
             await openJobDetail(page, {hasJustFinished: true});
             await page.getByLabel('Left in the tank').fill('20');
+        }
+    },
+    {
+        name: 'amount-used-after-other-job',
+        async arrange(page) {
+            const {id: jobId} = await recordOutdatedJob(page);
+            await callPreview(page, 'services.recorder.finishJob', jobId);
+            await navigate(page, 'JobDetail', {jobId, hasJustFinished: true});
+            await page.getByText(/^Creek has used this tank/).waitFor();
         }
     },
     {

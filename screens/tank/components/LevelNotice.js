@@ -1,9 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {createJobQuery} from '../../../hooks/jobQueries';
-import useQuery from '../../../hooks/useQuery';
-import {convertAmount} from '../../../utils/record/amountUnits';
 import {
     formatAmount,
     getContainerNames
@@ -15,19 +12,17 @@ import {
 } from '../../../utils/record/tank';
 import {Banner, Button} from '../../components';
 
-const LEFTOVER_QUERY = createJobQuery(({tank}, jobId) =>
-    tank.findLeftover(jobId)
-);
-
-const INTERVENING_JOB_QUERY = createJobQuery(({tank}, jobId) =>
-    tank.findInterveningJob(jobId)
-);
-
 /** A known reason why the tank may not hold `level`, with its correction. Refill would list wrong amounts then. */
-const LevelNotice = ({job, tank, level, totals, onSetLevel, onFullStart}) => {
+const LevelNotice = ({
+    job,
+    tank,
+    level,
+    totals,
+    leftover,
+    onSetLevel,
+    onFullStart
+}) => {
     const {t} = useTranslation();
-    const leftover = useQuery(LEFTOVER_QUERY, job.id).value;
-    const interveningJob = useQuery(INTERVENING_JOB_QUERY, job.id).value;
     const names = getContainerNames(tank.unit);
 
     const renderNotice = (message, action) => (
@@ -48,13 +43,12 @@ const LevelNotice = ({job, tank, level, totals, onSetLevel, onFullStart}) => {
             amount: formatAmount(leftover),
             name: leftover.jobName
         };
-        const amount = leftover.isSameMix && convertAmount(leftover, tank.unit);
-        return amount
+        return leftover.level
             ? renderNotice(
                   t('{{name}} left about {{amount}} of this mix.', values),
                   {
                       label: t('It is still in the {{tank}}', names),
-                      onPress: () => onSetLevel(Math.min(tank.capacity, amount))
+                      onPress: () => onSetLevel(leftover.level)
                   }
               )
             : renderNotice(
@@ -63,14 +57,6 @@ const LevelNotice = ({job, tank, level, totals, onSetLevel, onFullStart}) => {
                       values
                   )
               );
-    }
-    if (interveningJob) {
-        return renderNotice(
-            t(
-                '{{name}} has used this {{tank}} since. Correct the level before you load.',
-                {...names, name: interveningJob.name}
-            )
-        );
     }
     const insideLevel = calculateLevelWithoutOutside(
         tank,

@@ -13,15 +13,20 @@ import {
     getContainerNames
 } from '../../../utils/record/formatTank';
 import {AppText, Banner, BottomSheet, Button, FormRow} from '../../components';
+import useLeftover from '../hooks/useLeftover';
 import useRefillChoice from '../hooks/useRefillChoice';
 import useTankAction from '../hooks/useTankAction';
 import {roundLevel} from '../levelSteps';
+import InterventionNotice from './InterventionNotice';
 import LevelEditor from './LevelEditor';
 import LevelNotice from './LevelNotice';
 import RefillChoice from './RefillChoice';
 
-/** Logs a load, or corrects the level. An unknown `level` counts as empty, and the sheet says so. */
-const RefillSheet = ({job, tank, level, totals, onClose}) => {
+/**
+ * Logs a load, or corrects the level. After an `intervention` it asks for the level first.
+ * Any other unknown `level` counts as empty, and the sheet says so.
+ */
+const RefillSheet = ({job, tank, level, totals, intervention, onClose}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const {isShort} = useLayout();
@@ -32,7 +37,10 @@ const RefillSheet = ({job, tank, level, totals, onClose}) => {
     const action = useTankAction(command => command());
     const names = getContainerNames(tank.unit);
     const shownLevel = roundLevel(level ?? 0, tank.capacity);
-    const isEditingLevel = editedLevel !== null;
+    const leftover = useLeftover(job, tank);
+    const isEditingLevel = editedLevel !== null || intervention !== null;
+    const draftLevel =
+        editedLevel ?? roundLevel(leftover?.level ?? 0, tank.capacity);
 
     const handleLoaded = () =>
         action.run(async () => {
@@ -81,31 +89,37 @@ const RefillSheet = ({job, tank, level, totals, onClose}) => {
         ' · '
     );
 
+    const mainButton = (
+        <Button
+            icon="check"
+            label={isEditingLevel ? t('Save level') : t('Loaded')}
+            isPending={action.isPending}
+            isDisabled={!isEditingLevel && refill.amount === 0}
+            onPress={
+                isEditingLevel ? () => handleSetLevel(draftLevel) : handleLoaded
+            }
+        />
+    );
+
     const footer = (
         <>
             {action.errorMessage && (
                 <Banner tone="error" message={action.errorMessage} />
             )}
-            <FormRow>
-                <Button
-                    variant="outline"
-                    label={isEditingLevel ? t('Back') : t('Correct level')}
-                    onPress={() =>
-                        setEditedLevel(isEditingLevel ? null : shownLevel)
-                    }
-                />
-                <Button
-                    icon="check"
-                    label={isEditingLevel ? t('Save level') : t('Loaded')}
-                    isPending={action.isPending}
-                    isDisabled={!isEditingLevel && refill.amount === 0}
-                    onPress={
-                        isEditingLevel
-                            ? () => handleSetLevel(editedLevel)
-                            : handleLoaded
-                    }
-                />
-            </FormRow>
+            {intervention ? (
+                mainButton
+            ) : (
+                <FormRow>
+                    <Button
+                        variant="outline"
+                        label={isEditingLevel ? t('Back') : t('Correct level')}
+                        onPress={() =>
+                            setEditedLevel(isEditingLevel ? null : shownLevel)
+                        }
+                    />
+                    {mainButton}
+                </FormRow>
+            )}
         </>
     );
 
@@ -115,13 +129,20 @@ const RefillSheet = ({job, tank, level, totals, onClose}) => {
             title={
                 isEditingLevel ? t('In the {{tank}} now', names) : t('Refill')
             }
-            hasChanges={isEditingLevel}
+            hasChanges={editedLevel !== null}
             footer={!isShort && footer}
             onClose={onClose}>
+            {intervention && (
+                <InterventionNotice
+                    tank={tank}
+                    intervention={intervention}
+                    leftover={leftover}
+                />
+            )}
             {isEditingLevel ? (
                 <LevelEditor
                     tank={tank}
-                    amount={editedLevel}
+                    amount={draftLevel}
                     onChange={setEditedLevel}
                 />
             ) : (
@@ -132,6 +153,7 @@ const RefillSheet = ({job, tank, level, totals, onClose}) => {
                         tank={tank}
                         level={level}
                         totals={totals}
+                        leftover={leftover}
                         onSetLevel={handleSetLevel}
                         onFullStart={handleFullStart}
                     />

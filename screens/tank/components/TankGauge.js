@@ -25,7 +25,7 @@ import {roundLevel} from '../levelSteps';
 const MINIMUM_WIDTH_WITH_ICON = 385;
 
 /** The tile itself. `level` is null while it is unknown. */
-const TankGauge = ({tank, level, isLow, onPress}) => {
+const TankGauge = ({tank, level, isOutdated, isPending, isLow, onPress}) => {
     const {t} = useTranslation();
     const units = useUnits();
     const {area} = UNIT_SYSTEMS[units];
@@ -34,14 +34,22 @@ const TankGauge = ({tank, level, isLow, onPress}) => {
     const names = getContainerNames(unit);
     const hasIcon =
         width / fontScale >= MINIMUM_WIDTH_WITH_ICON && unit !== 'seeds';
-    const color = isLow ? palette.text : palette.inverseText;
+    const isWarning = isLow || isOutdated;
+    const color = isWarning ? palette.text : palette.inverseText;
+
+    const getUnknownLevelCaption = () => {
+        if (problem) {
+            return t('Check the rate');
+        }
+        if (isOutdated) {
+            return t('Check level');
+        }
+        return isPending ? '…' : t('Log a load');
+    };
 
     const getTexts = () => {
         if (level === null) {
-            return [
-                names.Tank,
-                problem ? t('Check the rate') : t('Log a load')
-            ];
+            return [names.Tank, getUnknownLevelCaption()];
         }
         const coveredArea = area.fromBase(level / tank.amountPerM2);
         const values = {
@@ -60,7 +68,7 @@ const TankGauge = ({tank, level, isLow, onPress}) => {
         <Touchable
             label={t('Refill: {{title}}, {{caption}}', {title, caption})}
             onPress={() => onPress()}
-            style={[styles.tile, isLow && styles.low]}>
+            style={[styles.tile, isWarning && styles.warning]}>
             {hasIcon && (
                 <Icon
                     name={isLiquidUnit(unit) ? 'barrel' : 'sack'}
@@ -73,7 +81,7 @@ const TankGauge = ({tank, level, isLow, onPress}) => {
                     {title}
                 </OverlayText>
                 <OverlayText
-                    color={isLow ? color : palette.overlaySecondaryText}
+                    color={isWarning ? color : palette.overlaySecondaryText}
                     numberOfLines={1}>
                     {caption}
                 </OverlayText>
@@ -102,7 +110,7 @@ const styles = StyleSheet.create({
         backgroundColor: palette.overlayPanel,
         overflow: 'hidden'
     },
-    low: {backgroundColor: palette.warning},
+    warning: {backgroundColor: palette.warning},
     icon: {marginLeft: spacing.sm},
     text: {flex: 1, marginLeft: spacing.sm},
     bar: {

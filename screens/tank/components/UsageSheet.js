@@ -21,6 +21,7 @@ import {
     sumLoads
 } from '../../../utils/record/usage';
 import {
+    Banner,
     DetailList,
     FormSheet,
     FormTextField,
@@ -52,7 +53,7 @@ function getUsageError(text, {kind, unit, loadedAmount, capacity}) {
 const schema = yup.object({amount: createTextRule(getUsageError)});
 
 /** Asks what is left in the tank, or how much the job really used. */
-const UsageSheet = ({job, passes, onClose}) => {
+const UsageSheet = ({job, passes, intervention, onClose}) => {
     const {t} = useTranslation();
     const {tank} = useServices();
     const action = useTankAction(async command => {
@@ -65,7 +66,10 @@ const UsageSheet = ({job, passes, onClose}) => {
     const appliedM2 = getAppliedAreaM2(job);
     const loadedAmount = sumLoads(job.loads, unit);
     // Without a usable tank, the loads may be of other contents than the rate.
-    const canEnterLeft = loadedAmount > 0 && getTank(job)?.problem === null;
+    const canEnterLeft =
+        loadedAmount > 0 &&
+        getTank(job)?.problem === null &&
+        !intervention?.hasResumed;
     const usage =
         job.usage?.unit === unit && !findUsageProblem(job, passes)
             ? job.usage
@@ -112,6 +116,17 @@ const UsageSheet = ({job, passes, onClose}) => {
                 job.usage && (() => action.run(() => tank.clearUsage(job.id)))
             }
             onClose={onClose}>
+            {intervention && (isLeft || intervention.hasResumed) && (
+                <Banner
+                    tone="warning"
+                    message={t(
+                        intervention.hasResumed
+                            ? '{{name}} used this {{tank}} in between, so what is left does not tell what this job used.'
+                            : '{{name}} has used this {{tank}} since. Enter what was left before that.',
+                        {...names, name: intervention.jobName}
+                    )}
+                />
+            )}
             {canEnterLeft && (
                 <SegmentedControl
                     label={t('What you know')}
