@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {generateDrive, generateStraightDrive} from '../../dev/drives';
+import {createProduct} from '../support/jobRecord';
 import {recordJob} from '../support/recordJob';
 import {renderApp} from '../support/renderApp';
 import {renderJobDetail} from '../support/renderJobDetail';
@@ -71,6 +72,28 @@ test.each(['paused', 'finished'])('a %s job can be repeated', async status => {
     await tapButton('Repeat job');
 
     expect(await screen.findByText('Repeat Job')).toBeOnTheScreen();
+});
+
+describe('the restricted-entry warning', () => {
+    // The drive is a week before the clock's time.
+    async function renderWithInterval(reentryHours) {
+        await renderJobDetail({products: [createProduct({reentryHours})]});
+        await screen.findByText(/^Re-entry allowed from/);
+    }
+
+    test('precedes the totals while the interval runs', async () => {
+        await renderWithInterval(240);
+
+        expect(
+            screen.getAllByText(/^No entry until|^0\.99 acres$/)[0]
+        ).toHaveTextContent(/^No entry until May 15/);
+    });
+
+    test('is absent once the interval has ended', async () => {
+        await renderWithInterval(12);
+
+        expect(screen.queryByText(/^No entry until/)).toBeNull();
+    });
 });
 
 describe('the note on unreliable overlap', () => {

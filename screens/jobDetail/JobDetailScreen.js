@@ -21,6 +21,7 @@ import JobImplementCard from './components/JobImplementCard';
 import JobMap from '../jobs/JobMap';
 import JobTotalsCard from './components/JobTotalsCard';
 import JobUnavailable from '../jobs/JobUnavailable';
+import NoEntryBanner from './components/NoEntryBanner';
 import PassList from './components/PassList';
 import RepeatJobButton from './components/RepeatJobButton';
 import ShutoffOffer from './components/ShutoffOffer';
@@ -64,6 +65,7 @@ const JobDetailScreen = ({navigation, route}) => {
                 onPress: () => setIsDeleteDialogVisible(true)
             }}
             footer={<JobFooter job={job} />}>
+            {passes && <NoEntryBanner job={job} passes={passes} />}
             <RecordingBanner exceptJobId={jobId} />
             {job.enteredWork ? (
                 <EnteredWorkCard job={job} />

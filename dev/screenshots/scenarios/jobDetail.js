@@ -77,6 +77,14 @@ export default [
             await openJob(page, job);
         }
     },
+    {
+        name: 'restricted-entry',
+        isFullest: true,
+        async arrange(page) {
+            await openJob(page, recordJob(page));
+            await page.getByText(/^No entry until/).waitFor();
+        }
+    },
     {name: 'finished', isFullest: true, arrange: openJobWithPasses},
     {
         name: 'passes',

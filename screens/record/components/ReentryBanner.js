@@ -11,14 +11,10 @@ import {Banner} from '../../components';
 const ReentryBanner = ({job, summary}) => {
     const {t} = useTranslation();
     const {clock} = useAdapters();
-    const isRestricted = clock.getTime() < Date.parse(summary.reentryAt);
 
     return (
         <Banner
-            tone={isRestricted ? 'warning' : 'neutral'}
-            icon={
-                isRestricted ? 'hand-back-right-outline' : 'clock-check-outline'
-            }
+            icon="clock-outline"
             title={t('Re-entry allowed from {{time}}', {
                 time: formatReentryTime(summary, clock)
             })}
