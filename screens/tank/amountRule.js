@@ -2,14 +2,29 @@ import {t} from 'i18next';
 
 import {LIMITS} from '../../utils/limits';
 import {parseNumber} from '../../utils/parseNumber';
+import {getSignificantDecimalCount} from '../../utils/record/formatTank';
 import {getNumberError} from '../components/forms/textRules';
 import {getAmbiguityError} from '../components/forms/rateRule';
 
 const METRIC_UNITS = ['L', 'mL', 'kg', 'g', 't'];
-const TEXT_DECIMAL_COUNT = 3;
+const TYPED_DECIMAL_COUNT = 2;
 
-export const toAmountText = amount =>
-    amount === null ? '' : String(Number(amount.toFixed(TEXT_DECIMAL_COUNT)));
+/** A stored amount as a person types it. One with more decimals was calculated, and is rounded as in the record. */
+export function toAmountText(amount) {
+    if (amount === null) {
+        return '';
+    }
+    const isTyped = Number(amount.toFixed(TYPED_DECIMAL_COUNT)) === amount;
+    return String(
+        isTyped
+            ? amount
+            : Number(amount.toFixed(getSignificantDecimalCount(amount)))
+    );
+}
+
+/** The amount that `text` stands for: `storedAmount` itself while its text is unedited. */
+export const parseAmountText = (text, storedAmount) =>
+    text === toAmountText(storedAmount) ? storedAmount : parseNumber(text);
 
 /** The message for `text` as an amount in `unit`; undefined means valid. */
 export function getAmountError(text, {unit, canBeZero, canBeNegative}) {

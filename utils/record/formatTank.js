@@ -21,15 +21,18 @@ const PROBLEM_MESSAGES = {
         'The size is in {{unit}} and the rate is in {{rateUnit}}. These cannot be converted, so enter both in the same kind of unit.'
 };
 
-/** Three significant digits, and every integer digit: "1,176", "29.3" or "0.125". */
-function formatSignificant(value) {
+/** The decimals that show three significant digits, and every integer digit: "1,176", "29.3" or "0.125". */
+export function getSignificantDecimalCount(value) {
     const integerDigitCount = Math.floor(Math.log10(Math.abs(value) || 1)) + 1;
     const decimalCount = Math.max(
         0,
         SIGNIFICANT_DIGIT_COUNT - integerDigitCount
     );
-    return formatNumber(value, Math.min(MAXIMUM_DECIMAL_COUNT, decimalCount));
+    return Math.min(MAXIMUM_DECIMAL_COUNT, decimalCount);
 }
+
+const formatSignificant = value =>
+    formatNumber(value, getSignificantDecimalCount(value));
 
 /** "12,000", "850k" or "7.25M": at most six characters. */
 export function formatShortNumber(value) {

@@ -7,7 +7,6 @@ import * as yup from 'yup';
 import useAdapters from '../../../hooks/useAdapters';
 import useServices from '../../../hooks/useServices';
 import {getDateError} from '../../../utils/dates';
-import {parseNumber} from '../../../utils/parseNumber';
 import {parseLocalTime, splitLocalTime} from '../../../utils/time';
 import {
     DateField,
@@ -18,7 +17,7 @@ import {
 } from '../../components';
 import {createTextRule} from '../../components/forms/textRules';
 import {HOUR_OPTIONS, MINUTE_OPTIONS} from '../../components/forms/timeOptions';
-import {getAmountError, toAmountText} from '../amountRule';
+import {getAmountError, parseAmountText, toAmountText} from '../amountRule';
 import useTankAction from '../hooks/useTankAction';
 
 const schema = yup.object({
@@ -47,13 +46,11 @@ const LoadSheet = ({job, load, title, onClose}) => {
         time: splitLocalTime(load.loadedAt, load.utcOffsetMinutes)
     };
 
-    // The form rounds both values, so one that was not edited stays as stored.
+    // The form rounds the time, so one that was not edited stays as stored.
     const getLoadedAt = time =>
         isEqual(time, initialValues.time)
             ? load.loadedAt
             : parseLocalTime(time);
-    const getAmount = text =>
-        text === initialValues.amount ? load.amount : parseNumber(text);
 
     const validateTime = ({time}) => {
         const isInFuture = () =>
@@ -73,7 +70,7 @@ const LoadSheet = ({job, load, title, onClose}) => {
             action.run(() =>
                 tank.saveLoad(job.id, {
                     ...load,
-                    amount: getAmount(amount),
+                    amount: parseAmountText(amount, load.amount),
                     loadedAt: getLoadedAt(time)
                 })
             )

@@ -41,6 +41,8 @@ const RefillSheet = ({job, tank, level, totals, intervention, onClose}) => {
     const isEditingLevel = editedLevel !== null || intervention !== null;
     const draftLevel =
         editedLevel ?? roundLevel(leftover?.level ?? 0, tank.capacity);
+    // A fixed footer would offer Loaded while it hides some of the products.
+    const isFooterFixed = !isShort || isEditingLevel;
 
     const handleLoaded = () =>
         action.run(async () => {
@@ -130,7 +132,7 @@ const RefillSheet = ({job, tank, level, totals, intervention, onClose}) => {
                 isEditingLevel ? t('In the {{tank}} now', names) : t('Refill')
             }
             hasChanges={editedLevel !== null}
-            footer={!isShort && footer}
+            footer={isFooterFixed && footer}
             onClose={onClose}>
             {intervention && (
                 <InterventionNotice
@@ -165,8 +167,7 @@ const RefillSheet = ({job, tank, level, totals, intervention, onClose}) => {
                     />
                 </>
             )}
-            {/* A fixed footer would offer Loaded while it hides some of the products. */}
-            {isShort && footer}
+            {!isFooterFixed && footer}
         </BottomSheet>
     );
 };

@@ -28,7 +28,7 @@ import {
     SegmentedControl
 } from '../../components';
 import {createTextRule} from '../../components/forms/textRules';
-import {getAmountError, toAmountText} from '../amountRule';
+import {getAmountError, parseAmountText, toAmountText} from '../amountRule';
 import useTankAction from '../hooks/useTankAction';
 
 function getUsageError(text, {kind, unit, loadedAmount, capacity}) {
@@ -86,7 +86,13 @@ const UsageSheet = ({job, passes, intervention, onClose}) => {
         validationSchema: schema,
         onSubmit: ({kind, amount}) =>
             action.run(() =>
-                tank.setUsage(job.id, {kind, amount: parseNumber(amount)})
+                tank.setUsage(job.id, {
+                    kind,
+                    amount: parseAmountText(
+                        amount,
+                        kind === usage?.kind ? usage.amount : null
+                    )
+                })
             )
     });
     const {values} = formik;
