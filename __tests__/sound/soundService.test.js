@@ -39,10 +39,12 @@ async function addFlag(services, x) {
     await services.recorder.waitUntilIdle();
 }
 
-const HEADLAND = generateDrive([
-    {x: -60, y: 150},
-    {x: 60, y: 150}
-]);
+const generateBand = y =>
+    generateDrive([
+        {x: -60, y},
+        {x: 60, y}
+    ]);
+const HEADLAND = generateBand(150);
 
 test('a plain pass is silent', async () => {
     const services = await launchRecording();
@@ -63,6 +65,45 @@ test('covered ground sounds once, with the screen locked', async () => {
 
     expect(await listTones(services)).toEqual(['coveredAhead']);
 });
+
+test('covered ground is silent while every section is off', async () => {
+    const services = await launchTestServices();
+    const jobId = await createJobId(services, {
+        implement: {name: 'Sprayer', sectionWidthsM: [5, 5]}
+    });
+    await recordPasses(services, jobId, [HEADLAND]);
+    await services.recorder.startRecording(jobId);
+    await services.recorder.setSections(jobId, '00');
+
+    await driveEachFix(services, generateStrip(1, {x: 0}));
+
+    expect(await listTones(services)).toEqual([]);
+});
+
+test.each([
+    [false, ['coveredAhead', 'coveredAhead']],
+    [true, ['coveredAhead']]
+])(
+    'with hasAutoShutoff %s, a band that lies 20 m past a covered one plays %j',
+    async (hasAutoShutoff, expected) => {
+        const services = await launchTestServices();
+        const jobId = await createJobId(services, {hasAutoShutoff});
+        await recordPasses(
+            services,
+            jobId,
+            [70, 80, 90, 110].map(generateBand)
+        );
+        await services.recorder.startRecording(jobId);
+
+        // Stops at y = 92, on the first band.
+        for (const fix of generateStrip(1, {x: 0}).slice(0, 24)) {
+            services.adapters.clock.advanceMonotonicTime(60000);
+            await services.deliverFixes([fix]);
+        }
+
+        expect(await listTones(services)).toEqual(expected);
+    }
+);
 
 test('the edge sounds for the implement, not for the phone', async () => {
     const services = await launchTestServices();

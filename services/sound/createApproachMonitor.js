@@ -3,7 +3,11 @@ import {createApproachDetector} from '../../geometry/createApproachDetector';
 import {createObservable} from '../../utils/createObservable';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {logError} from '../../utils/logError';
-import {getSectionWidthsM, resolveStates} from '../../utils/sections';
+import {
+    getSectionWidthsM,
+    intersectStates,
+    resolveStates
+} from '../../utils/sections';
 import {sumNumbers} from '../../utils/sumNumbers';
 
 /** How far right of the boom's center the middle of the sections that are on lies. */
@@ -51,16 +55,21 @@ export function createApproachMonitor({
             .catch(error => logError(`Job ${jobId} was not read`, error));
 
     function addBoom(boom, storedStates) {
+        const states = resolveStates(job, storedStates);
         const approach = detector.addPosition({
             lat: boom.lat,
             lon: boom.lon,
             speedMps: location.getState().fix?.speedMps ?? 0,
-            centerOffsetM: getCenterOffsetM(
-                getSectionWidthsM(job),
-                resolveStates(job, storedStates)
-            )
+            centerOffsetM: getCenterOffsetM(getSectionWidthsM(job), states)
         });
-        setState({approach});
+        const isApplying = intersectStates(
+            states,
+            resolveStates(job, boom.shutoffSections)
+        ).includes('1');
+        // No warning begins while every section is off. One that has begun lasts, so that it does not sound again.
+        if (isApplying || approach === null) {
+            setState({approach});
+        }
     }
 
     recorder.subscribe(({recordingJobId, boom, sectionStatesByJobId}) => {
