@@ -32,7 +32,7 @@ export const palette = {
     overlap: 'rgba(10, 63, 181, 0.7)',
     missed: '#ff5a36',
     outside: 'rgba(53, 194, 255, 0.22)',
-    remaining: 'rgba(255, 176, 32, 0.7)',
+    remaining: 'rgba(235, 35, 165, 0.65)',
     previousJob: 'rgba(255, 255, 255, 0.25)',
     boundary: '#ffffff',
     guidance: '#ffd60a',

@@ -14,7 +14,7 @@ const FieldRows = ({fieldLayers}) => {
             <SwitchRow
                 icon="texture-box"
                 title={t('What is left')}
-                description={t('In amber on the map')}
+                description={t('In pink on the map')}
                 value={fieldLayers.isRemainingVisible}
                 onChange={fieldLayers.setIsRemainingVisible}
             />
