@@ -82,6 +82,15 @@ export default [
         }
     },
     {
+        name: 'new-job-with-paused-job',
+        isFullest: true,
+        async arrange(page) {
+            const {fieldId} = await recordFieldJob(page, {status: 'paused'});
+            await navigate(page, 'JobForm', {fieldId});
+            await page.getByText('Open the paused job here').waitFor();
+        }
+    },
+    {
         name: 'choose-field',
         async arrange(page) {
             const fields = generateFields({count: 40}).filter(
