@@ -64,6 +64,12 @@ describe('with accuracy worse than half the width', () => {
         return app;
     }
 
+    test('the notice has the applied area', async () => {
+        await recordNarrowJob(FIXES.slice(0, 21));
+
+        expect(screen.getByText(/Go by the 0\.10 ac applied/)).toBeVisible();
+    });
+
     test('the notice is not repeated once dismissed', async () => {
         const app = await recordNarrowJob(FIXES.slice(0, 20));
         expect(screen.getByText(OVERLAP_NOTICE)).toBeVisible();

@@ -60,8 +60,11 @@ const Alert = ({
 
     return (
         <OverlayPanel
+            testID="driving-alert"
             style={[
                 styles.panel,
+                !hasActions && styles.textPanel,
+                !hasActions && isCompact && styles.compactPanel,
                 isInline && styles.inlinePanel,
                 isError && styles.error
             ]}>
@@ -108,6 +111,13 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
         backgroundColor: palette.text
     },
+    textPanel: {
+        minHeight: sizes.touchTarget,
+        justifyContent: 'center',
+        paddingVertical: spacing.xs
+    },
+    // A title and two lines then fit in the height of the dismiss button.
+    compactPanel: {paddingVertical: 0},
     error: {backgroundColor: palette.error},
     row: {
         flexDirection: 'row',

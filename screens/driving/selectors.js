@@ -2,6 +2,7 @@ import {selectLiveFix} from '../../reducers/location_reducer';
 import {selectLiveTotals} from '../../reducers/coverage_reducer';
 import {selectBoom} from '../../reducers/recording_reducer';
 import {getFieldTotals} from '../../utils/record/fieldTotals';
+import {getAppliedAreaM2} from '../../utils/record/amounts';
 
 export const selectTotal = (state, jobId, name) =>
     selectLiveTotals(state, jobId)?.[name] ?? 0;
@@ -17,3 +18,9 @@ export function selectSteering(state, guidance) {
         guidance.getSteering(fix, {isReversing: selectBoom(state)?.isReversing})
     );
 }
+
+export const selectAppliedM2 = (state, jobId) =>
+    getAppliedAreaM2({
+        areaM2: selectTotal(state, jobId, 'areaM2'),
+        overlapM2: selectTotal(state, jobId, 'overlapM2')
+    });

@@ -107,6 +107,18 @@ export default [
         }
     },
     {
+        name: 'everything-on-overlap-alert',
+        isFullest: true,
+        async arrange(page) {
+            const {fix} = await openGuidedJob(page);
+            await driveFixes(
+                page,
+                generateStraightDrive({lengthM: 80, origin: fix, accuracyM: 16})
+            );
+            await page.getByText('Overlap is unreliable').waitFor();
+        }
+    },
+    {
         name: 'flag-dropped-with-alert',
         options: {viewport: {width: 360, height: 640}, textScale: 1.3},
         async arrange(page) {

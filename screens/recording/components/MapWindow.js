@@ -35,8 +35,8 @@ const styles = StyleSheet.create({
         maxWidth: sizes.contentWidth,
         alignSelf: 'center',
         paddingHorizontal: spacing.sm,
-        paddingVertical: spacing.xs + 2,
-        gap: spacing.xs + 2,
+        paddingVertical: spacing.xs,
+        gap: spacing.xs,
         pointerEvents: 'box-none'
     },
     bottomRow: {
@@ -51,8 +51,12 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         pointerEvents: 'box-none'
     },
-    buttons: {gap: spacing.sm, pointerEvents: 'box-none'},
-    // The first button stays at the edge as the second comes and goes.
+    // The first button stays in the corner as the second comes and goes.
+    buttons: {
+        flexDirection: 'column-reverse',
+        gap: spacing.sm,
+        pointerEvents: 'box-none'
+    },
     buttonRow: {flexDirection: 'row-reverse'}
 });
 

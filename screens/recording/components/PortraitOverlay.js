@@ -58,10 +58,10 @@ const styles = StyleSheet.create({
         maxWidth: sizes.contentWidth,
         alignSelf: 'center',
         paddingHorizontal: spacing.sm,
-        gap: spacing.xs + 2,
+        gap: spacing.xs,
         pointerEvents: 'box-none'
     },
-    top: {paddingTop: spacing.xs + 2}
+    top: {paddingTop: spacing.xs}
 });
 
 export default PortraitOverlay;

@@ -5,22 +5,18 @@ import {useSelector} from 'react-redux';
 
 import useUnits from '../../../../hooks/useUnits';
 import {getAreaQuantity} from '../../../../utils/format';
-import {getAppliedAreaM2} from '../../../../utils/record/amounts';
 import {palette, spacing} from '../../../components';
 import FixedDigits from '../../../map/FixedDigits';
 import LayerSwatch from '../../../map/LayerSwatch';
 import OverlayText from '../../../map/OverlayText';
-import {selectTotal} from '../../../driving/selectors';
+import {selectAppliedM2, selectTotal} from '../../../driving/selectors';
 
 export const FONT_SIZE = 16;
 export const SHORT_FONT_SIZE = 14;
 
 const selectAreaM2 = (state, jobId, name) =>
     name === 'applied'
-        ? getAppliedAreaM2({
-              areaM2: selectTotal(state, jobId, 'areaM2'),
-              overlapM2: selectTotal(state, jobId, 'overlapM2')
-          })
+        ? selectAppliedM2(state, jobId)
         : selectTotal(state, jobId, `${name}M2`);
 
 /** The 'applied' area, or the 'overlap' or 'missed' beside its color on the map. `isShort` omits the unit. */
