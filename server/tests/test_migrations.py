@@ -1,11 +1,19 @@
+import re
+from datetime import UTC, date, datetime
 from pathlib import Path
 
 import psycopg
 import pytest
 from alembic import command
+from psycopg.rows import dict_row
 from sqlalchemy import inspect
 
-from dev.databases import create_alembic_config, create_temporary_database, migrate_database
+from dev.databases import (
+    SERVER_DIRECTORY,
+    create_alembic_config,
+    create_temporary_database,
+    migrate_database,
+)
 from dev.sample_farm import generate_field, generate_job
 from swathline.database import create_database_engine
 from swathline.sync.writes import ROW_OVERHEAD_BYTES
@@ -34,6 +42,12 @@ def test_models_match_the_migrations(database_url):
     command.check(create_alembic_config(database_url))
 
 
+def test_migrations_import_no_application_code():
+    sources = [path.read_text() for path in SERVER_DIRECTORY.glob("migrations/versions/*.py")]
+    assert sources
+    assert not re.search(r"(from|import) swathline", "".join(sources))
+
+
 def test_models_match_an_upgraded_release_database(upgraded_database_url):
     command.check(create_alembic_config(upgraded_database_url))
 
@@ -59,6 +73,25 @@ def test_job_of_the_release_database_gets_a_new_thumbnail():
         with psycopg.connect(database_url) as connection:
             [(path,)] = connection.execute("SELECT thumbnail_path FROM jobs")
     assert path.startswith("M")
+
+
+def test_job_of_the_release_database_gets_its_listing(upgraded_database_url):
+    expected_columns = {
+        "name": "North quarter",
+        "customer": "Creekside Farms",
+        "operator_key": "sprayeroperator",
+        "field_id": None,
+        "area_m2": 323_748.48,
+        "day_dates": [date(2026, 5, 14)],
+        "reentry_at": datetime(2026, 5, 15, 2, 5, 10, tzinfo=UTC),
+        "has_missing_interval": False,
+        "product_keys": ["glufosinate280sl"],
+        "product_amounts": [2688],
+        "product_units": ["fl oz"],
+    }
+    with psycopg.connect(upgraded_database_url, row_factory=dict_row) as connection:
+        [listing] = connection.execute("SELECT * FROM job_listings")
+    assert {name: listing[name] for name in expected_columns} == expected_columns
 
 
 def test_job_of_the_release_database_is_found_and_summed(upgraded_client, mailer):

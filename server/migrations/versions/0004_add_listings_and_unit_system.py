@@ -1,15 +1,8 @@
 """Add the listings of jobs and fields, and the account's unit system"""
 
-import gzip
-from typing import Any
-
-import orjson
 import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import ARRAY
-
-from swathline.jobs.job_schemas import Job, Summary
-from swathline.listings.builders import build_field_columns, build_job_columns
 
 revision = "0004"
 down_revision = "0003"
@@ -26,8 +19,8 @@ JOB_TEXT_COLUMNS = (
 )
 
 
-def create_job_listings() -> sa.Table:
-    table = op.create_table(
+def create_job_listings() -> None:
+    op.create_table(
         "job_listings",
         sa.Column("user_id", sa.Uuid(), primary_key=True),
         sa.Column("id", sa.Uuid(), primary_key=True),
@@ -58,11 +51,10 @@ def create_job_listings() -> sa.Table:
     op.create_index("ix_job_listings_field", "job_listings", ["user_id", "field_id"])
     op.create_index("ix_job_listings_customer", "job_listings", ["user_id", "customer_key"])
     op.create_index("ix_job_listings_reentry", "job_listings", ["user_id", "reentry_at"])
-    return table
 
 
-def create_field_listings() -> sa.Table:
-    return op.create_table(
+def create_field_listings() -> None:
+    op.create_table(
         "field_listings",
         sa.Column("user_id", sa.Uuid(), primary_key=True),
         sa.Column("id", sa.Uuid(), primary_key=True),
@@ -80,43 +72,11 @@ def create_field_listings() -> sa.Table:
     )
 
 
-def insert_listing(table: sa.Table, columns: dict[str, Any]) -> None:
-    """Skip the columns that later migrations add."""
-    op.get_bind().execute(table.insert(), {n: v for n, v in columns.items() if n in table.c})
-
-
-def fill_job_listings(table: sa.Table) -> None:
-    """Read one outline at a time, since each can take megabytes."""
-    connection = op.get_bind()
-    query = sa.text(
-        "SELECT details, summary, outline_gzip FROM jobs WHERE user_id = :user_id AND id = :id"
-    )
-    for key in connection.execute(sa.text("SELECT user_id, id FROM jobs")).mappings().all():
-        row = connection.execute(query, dict(key)).one()
-        outline = orjson.loads(gzip.decompress(row.outline_gzip))
-        columns = build_job_columns(
-            Job.model_validate(row.details),
-            Summary.model_validate(row.summary),
-            outline.get("boundary") or outline["covered"],
-        )
-        insert_listing(table, {**columns, **key})
-
-
-def fill_field_listings(table: sa.Table) -> None:
-    connection = op.get_bind()
-    keys = connection.execute(sa.text("SELECT user_id, id FROM documents WHERE kind = 'field'"))
-    query = sa.text(
-        "SELECT content_json FROM documents"
-        " WHERE user_id = :user_id AND id = :id AND kind = 'field'"
-    )
-    for key in keys.mappings().all():
-        insert_listing(table, {**build_field_columns(connection.scalar(query, dict(key))), **key})
-
-
 def upgrade() -> None:
     op.add_column("users", sa.Column("unit_system", sa.String()))
-    fill_job_listings(create_job_listings())
-    fill_field_listings(create_field_listings())
+    # env.py fills both tables after the last migration.
+    create_job_listings()
+    create_field_listings()
     op.drop_index("ix_jobs_work_order", table_name="jobs")
     op.drop_column("jobs", "worked_at")
 

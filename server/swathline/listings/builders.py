@@ -1,4 +1,4 @@
-"""Derives the columns of listings. A migration calls these too, for what is already stored."""
+"""Derives the columns of listings, for uploads and for `backfill.py`."""
 
 from datetime import UTC, timedelta
 from typing import Any
