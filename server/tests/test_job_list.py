@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import Engine, event
 
 from dev.sample_farm import create_product, generate_field, generate_job
-from swathline.web.job_table import JOBS_PER_PAGE
+from swathline.listings.selection import DEFAULT_PAGE_SIZE
 from tests.support.pages import get_page_text
 
 HOME = generate_field("Home 80", "Pine Farms")
@@ -56,6 +56,8 @@ def find_link(response, label):
         ({"q": "PENAS urea"}, ["Peña's 100%"]),
         ({"q": "%"}, ["Peña's 100%"]),
         ({"q": "_"}, []),
+        ({"q": "\\"}, []),
+        ({"q": "/"}, []),
         ({"q": "' OR 1=1 --"}, []),
         ({"customer": "Pine Farms"}, ["Burndown", "ditch"]),
         ({"field": CREEK["id"]}, ["Peña's 100%"]),
@@ -98,6 +100,24 @@ def test_map_has_the_fields_of_the_selection_and_its_jobs_without_one(browser):
     assert sorted(re.findall(r'tabindex="-1"><title>(.*?)<', html)) == ["Home 80", "ditch"]
 
 
+@pytest.mark.parametrize(
+    ("width_unit", "product_unit", "expected_text"),
+    [
+        ("ft", "kg", "Urea 220.5 lb 100 kg Calculated"),
+        ("ft", "L", "Urea 26.42 gal 100 L Calculated"),
+        ("ft", "bu", "Urea 100 bu Calculated"),
+        ("m", "lb", "Urea 45.36 kg 100 lb Calculated"),
+        ("m", "kg", "Urea 100 kg Calculated"),
+    ],
+)
+def test_product_total_is_in_the_unit_system_of_the_account(
+    browser, owner, width_unit, product_unit, expected_text
+):
+    products = [create_product("Urea", 10, product_unit)]
+    owner.upload_jobs(generate_job("A", 10, products=products, widthUnit=width_unit))
+    assert expected_text in get_page_text(browser.get("/backups"))
+
+
 def test_job_without_an_area_is_not_counted_as_zero(browser, owner):
     owner.upload_jobs(
         generate_job("A", 0, products=[create_product("Urea")], hasCoverageFailed=True)
@@ -119,10 +139,27 @@ def test_job_without_work_is_listed_on_the_day_of_its_creation(browser, owner, u
 
 
 def test_next_page_keeps_the_filters_and_the_order(browser, owner):
-    owner.upload_jobs(*(generate_job(f"Job {i:02}") for i in range(JOBS_PER_PAGE + 1)))
+    owner.upload_jobs(*(generate_job(f"Job {i:02}") for i in range(DEFAULT_PAGE_SIZE + 1)))
     owner.upload_jobs(generate_job("Other"))
     next_url = find_link(browser.get("/backups?q=job&sort=job&order=asc"), "Next")
-    assert list_job_names(browser.get(next_url)) == [f"Job {JOBS_PER_PAGE}"]
+    assert list_job_names(browser.get(next_url)) == [f"Job {DEFAULT_PAGE_SIZE}"]
+
+
+@pytest.mark.usefixtures("season")
+def test_print_link_opens_every_job_of_the_selection(browser):
+    response = browser.get("/backups?customer=pine+farms&order=asc&size=1&page=2")
+    assert list_job_names(browser.get(find_link(response, "Print"))) == ["ditch", "Burndown"]
+
+
+@pytest.mark.usefixtures("season")
+def test_one_page_of_several_says_on_paper_that_it_is_incomplete(browser):
+    expected_text = "This list is not complete: it has jobs 1 to 2 of 3. The totals are for all 3."
+    assert expected_text in get_page_text(browser.get("/backups?size=2"))
+
+
+@pytest.mark.usefixtures("season")
+def test_whole_list_has_no_warning(browser):
+    assert "not complete" not in browser.get("/backups").text
 
 
 @pytest.mark.usefixtures("season")
@@ -150,6 +187,12 @@ def test_job_is_found_by_the_new_name_of_its_field(browser, owner):
     assert list_job_names(browser.get("/backups?q=homestead")) == ["Burndown"]
 
 
+def test_jobs_are_sorted_by_the_new_name_of_their_field(browser, owner):
+    owner.write_field(HOME | {"name": "airport"})
+    owner.upload_jobs(generate_job("Burndown", field=HOME), generate_job("Urea", field=CREEK))
+    assert list_job_names(browser.get("/backups?sort=field&order=asc")) == ["Burndown", "Urea"]
+
+
 @pytest.mark.parametrize("path", ["/backups", "/fields", "/no-entry", f"/fields/{HOME['id']}"])
 def test_markup_in_names_stays_text(browser, owner, clock, path):
     text = '"><img src=x>'
@@ -165,6 +208,7 @@ def test_markup_in_names_stays_text(browser, owner, clock, path):
 @pytest.mark.parametrize("path", ["/backups", "/backups/jobs.csv", "/backups/jobs.geojson"])
 def test_invalid_query_is_refused(browser, path):
     queries = ["from=May", "field=1", "sort=id", "order=up", "page=0", "q=%00", f"q={'a' * 201}"]
+    queries += ["size=0", "size=1001"]
     assert {browser.get(f"{path}?{query}").status_code for query in queries} == {422}
 
 

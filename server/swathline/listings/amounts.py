@@ -27,6 +27,7 @@ COMMON_UNITS: dict[UnitSystemName, dict[str, str]] = {
     "acres": {"volume": "gal", "mass": "lb"},
     "hectares": {"volume": "L", "mass": "kg"},
 }
+METRIC_UNITS = {"L", "mL", "kg", "g", "t"}
 
 
 @dataclass(frozen=True)
@@ -54,6 +55,13 @@ def convert_to_common_unit(amount: float, unit: str, system: UnitSystemName) -> 
     dimension, size = UNITS[unit]
     common_unit = COMMON_UNITS[system][dimension]
     return ProductTotal(amount=amount * size / UNITS[common_unit][1], unit=common_unit)
+
+
+def convert_foreign_total(total: ProductTotal, system: UnitSystemName) -> ProductTotal | None:
+    """Return `total` in `system` if its unit belongs to the other system, and otherwise None."""
+    if total.unit not in UNITS or (total.unit in METRIC_UNITS) == (system == "hectares"):
+        return None
+    return convert_to_common_unit(total.amount, total.unit, system)
 
 
 def sum_products(amounts: list[ProductAmount], system: UnitSystemName) -> list[ProductSum]:

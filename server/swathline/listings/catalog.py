@@ -40,7 +40,8 @@ class FarmField:
 class FieldOption:
     """A field that has jobs. `customer_keys` holds the customers of those jobs."""
 
-    id: UUID
+    # The field's id as text, since formatting hundreds of UUIDs would slow each page.
+    value: str
     label: str
     customer_keys: frozenset[str]
 
@@ -141,7 +142,7 @@ def read_field_options(
     name_counts = Counter(field.name for field in fields)
     return [
         FieldOption(
-            field.id,
+            str(field.id),
             f"{field.name} ({field.customer})"
             if field.customer and name_counts[field.name] > 1
             else field.name,

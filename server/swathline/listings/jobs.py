@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Double, Select, String, cast, func, select, true
+from sqlalchemy import CTE, Select, String, cast, func, select
 from sqlalchemy.orm import Session
 
 from swathline.jobs.job_schemas import Job, Summary
@@ -29,9 +29,10 @@ class JobRow:
 
 @dataclass(frozen=True)
 class JobTotals:
-    job_count: int
+    product_amounts: list[ProductAmount]
     # Holds None if a job has no field.
     field_ids: set[UUID | None]
+    job_count: int
     area_m2: float
     entered_count: int
     uncalculated_count: int
@@ -46,7 +47,7 @@ def select_job_ids(user_id: UUID, selection: JobSelection) -> Select[UUID]:
     return (
         select(JobListing.id)
         .where(selection.build_condition(user_id))
-        .order_by(*selection.build_ordering())
+        .order_by(*selection.build_ordering(user_id))
     )
 
 
@@ -64,9 +65,11 @@ def read_job_rows(
             selection.build_area_column().label("area_m2"),
             selection.build_share_column().label("share"),
             selection.contains_whole_job().label("is_whole_job"),
+            # In the WHERE clause, this can make PostgreSQL scan the selection, not `job_ids`.
+            selection.build_condition(user_id).label("is_selected"),
         )
         .join_from(JobListing, StoredJob)
-        .where(selection.build_condition(user_id))
+        .where(JobListing.user_id == user_id)
         .where(JobListing.id.in_(job_ids), StoredJob.id.in_(job_ids))
     )
     rows_by_id = {
@@ -80,41 +83,53 @@ def read_job_rows(
             is_whole_job=row.is_whole_job,
         )
         for row in session.execute(statement)
+        if row.is_selected
     }
     return [rows_by_id[job_id] for job_id in job_ids if job_id in rows_by_id]
 
 
 def sum_jobs(session: Session, user_id: UUID, selection: JobSelection) -> JobTotals:
-    statement = select(
-        func.count(),
-        func.array_agg(JobListing.field_id.distinct()),
-        func.coalesce(func.sum(selection.build_area_column()), 0),
-        func.count().filter(JobListing.is_entered),
-        func.count().filter(JobListing.area_m2.is_(None)),
-        func.count().filter(~selection.contains_whole_job()),
-    ).where(selection.build_condition(user_id))
-    job_count, field_ids, area_m2, *counts = session.execute(statement).one()
-    return JobTotals(job_count, set(field_ids or ()), area_m2, *counts)
-
-
-def read_product_amounts(
-    session: Session, user_id: UUID, selection: JobSelection
-) -> list[ProductAmount]:
-    """Return one sum for each product and unit."""
-    products = (
-        func.unnest(JobListing.product_keys, JobListing.product_units, JobListing.product_amounts)
-        .table_valued("key", "unit", "amount")
-        .render_derived()
-    )
-    statement = (
+    """All totals come from one evaluation of the selection's condition."""
+    jobs = (
         select(
-            products.c.key,
-            func.sum(products.c.amount * selection.build_share_column(), type_=Double),
-            products.c.unit,
-            func.count(),
+            JobListing.field_id,
+            JobListing.is_entered,
+            JobListing.product_keys,
+            JobListing.product_units,
+            JobListing.product_amounts,
+            selection.build_area_column().label("area_m2"),
+            selection.build_share_column().label("share"),
+            selection.contains_whole_job().label("is_whole_job"),
         )
-        .join_from(JobListing, products, true())
         .where(selection.build_condition(user_id))
-        .group_by(products.c.key, products.c.unit)
+        .cte()
     )
-    return [ProductAmount(*row) for row in session.execute(statement)]
+    statement = select(
+        select_product_amounts(jobs).scalar_subquery(),
+        func.array_agg(jobs.c.field_id.distinct()),
+        func.count(),
+        func.coalesce(func.sum(jobs.c.area_m2), 0),
+        func.count().filter(jobs.c.is_entered),
+        func.count().filter(jobs.c.area_m2.is_(None)),
+        func.count().filter(~jobs.c.is_whole_job),
+    )
+    amounts, field_ids, *sums = session.execute(statement).one()
+    return JobTotals([ProductAmount(*item) for item in amounts or ()], set(field_ids or ()), *sums)
+
+
+def select_product_amounts(jobs: CTE) -> Select[Any]:
+    """Select a JSON array with the members of a `ProductAmount` for each product and unit."""
+    # In the FROM clause, `unnest` would create a tuple store for each job.
+    products = (
+        select(
+            func.unnest(jobs.c.product_keys).label("key"),
+            func.unnest(jobs.c.product_units).label("unit"),
+            (func.unnest(jobs.c.product_amounts) * jobs.c.share).label("amount"),
+        )
+    ).subquery()
+    sums = (
+        select(products.c.key, func.sum(products.c.amount), products.c.unit, func.count())
+        .group_by(products.c.key, products.c.unit)
+        .subquery()
+    )
+    return select(func.json_agg(func.json_build_array(*sums.c)))

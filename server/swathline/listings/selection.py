@@ -9,8 +9,10 @@ from sqlalchemy import (
     ColumnElement,
     Double,
     SQLColumnExpression,
+    String,
     and_,
     case,
+    cast,
     func,
     literal,
     or_,
@@ -25,6 +27,9 @@ MAXIMUM_SEARCH_LENGTH = 200
 # Above any name's length, since folding can lengthen it.
 MAXIMUM_KEY_LENGTH = 1000
 MAXIMUM_PAGE = 1_000_000
+DEFAULT_PAGE_SIZE = 25
+# A page is built in memory; this many rows are about 50 sheets of paper.
+MAXIMUM_PAGE_SIZE = 1000
 
 NameKey = Annotated[str, Field(max_length=MAXIMUM_KEY_LENGTH, pattern=NO_NUL_PATTERN)]
 Search = Annotated[str, Field(max_length=MAXIMUM_SEARCH_LENGTH, pattern=NO_NUL_PATTERN)]
@@ -48,6 +53,7 @@ class JobSelection(BaseModel):
     sort: SortColumn = "date"
     order: Literal["asc", "desc"] = "desc"
     page: int = Field(1, ge=1, le=MAXIMUM_PAGE)
+    page_size: int = Field(DEFAULT_PAGE_SIZE, ge=1, le=MAXIMUM_PAGE_SIZE, alias="size")
 
     @field_validator("first_date", "last_date", "field_id", mode="before")
     @classmethod
@@ -135,44 +141,54 @@ class JobSelection(BaseModel):
     def list_search_terms(self) -> list[str]:
         return list(dict.fromkeys(split_search_terms(self.search)))
 
-    def build_ordering(self) -> list[ColumnElement[Any]]:
+    def build_ordering(self, user_id: UUID) -> list[ColumnElement[Any]]:
         """Absent values come last in both directions; ties are in order of date, newest first."""
         if self.sort == "date":
             columns = (JobListing.last_date, JobListing.ended_at, JobListing.id)
             return [item.asc() if self.order == "asc" else item.desc() for item in columns]
-        column = self.build_sort_column()
+        column = self.build_sort_column(user_id)
         return [
             (column.asc() if self.order == "asc" else column.desc()).nulls_last(),
             JobListing.ended_at.desc(),
             JobListing.id.desc(),
         ]
 
-    def build_sort_column(self) -> SQLColumnExpression[Any]:
-        current_field_name = (
-            select(FieldListing.name)
-            .where(FieldListing.user_id == JobListing.user_id)
-            .where(FieldListing.id == JobListing.field_id)
-            .scalar_subquery()
-        )
+    def build_sort_column(self, user_id: UUID) -> SQLColumnExpression[Any]:
         text_columns: dict[str, SQLColumnExpression[Any]] = {
-            "job": JobListing.name,
-            "field": func.coalesce(current_field_name, JobListing.field_name),
+            "job": func.lower(JobListing.name),
+            "field": build_field_name_column(user_id),
             "customer": JobListing.customer_key,
             "work": JobListing.implement_type,
             "product": JobListing.product_keys[1],
             "operator": JobListing.operator_key,
         }
         if self.sort in text_columns:
-            return func.nullif(func.lower(text_columns[self.sort]), "")
+            return func.nullif(text_columns[self.sort], "")
         return self.build_area_column() if self.sort == "area" else JobListing.field_area_m2
+
+
+def build_field_name_column(user_id: UUID) -> ColumnElement[str]:
+    """The name that the job's field has now, in lower case."""
+    # Read once for all jobs. A join becomes a nested loop while the tables have no statistics.
+    names_by_id = (
+        select(func.jsonb_object_agg(FieldListing.id, func.lower(FieldListing.name)))
+        .where(FieldListing.user_id == user_id)
+        .scalar_subquery()
+    )
+    return func.coalesce(
+        names_by_id.op("->>", return_type=String)(cast(JobListing.field_id, String)),
+        func.lower(JobListing.field_name),
+    )
 
 
 def build_term_condition(user_id: UUID, term: str) -> ColumnElement[bool]:
     """A job also matches by the name that its field has now."""
-    matching_field_ids = select(FieldListing.id).where(
-        FieldListing.user_id == user_id, func.strpos(FieldListing.search_text, term) > 0
+    matching_field_ids = (
+        select(FieldListing.id)
+        .where(FieldListing.user_id == user_id)
+        .where(FieldListing.search_text.contains(term, autoescape=True))
     )
     return or_(
-        func.strpos(JobListing.search_text, term) > 0,
+        JobListing.search_text.contains(term, autoescape=True),
         JobListing.field_id.in_(matching_field_ids),
     )

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
-from typing import Literal
+from typing import Literal, NamedTuple
 
 from swathline.listings.catalog import FarmField
 from swathline.listings.fields import JobShape
@@ -28,16 +28,14 @@ LABEL_HEIGHT = 26
 FeatureKind = Literal["field", "job", "restricted"]
 
 
-@dataclass(frozen=True)
-class MapFeature:
+class MapFeature(NamedTuple):
     name: str
     url: str
     kind: FeatureKind
     shape: MapShape
 
 
-@dataclass(frozen=True)
-class PositionedFeature:
+class PositionedFeature(NamedTuple):
     feature: MapFeature
     x: float
     y: float

@@ -38,10 +38,11 @@ def show_field_list(
         restrictions = list_restrictions(session, owner.id, context.clock.get_time())
         activity_by_field = read_activity_by_field(session, owner.id)
     restrictions_by_field = index_by_field(restrictions)
+    # The app uploads a job's field with it, so one without a document is no longer on the device.
     all_fields = [
         field
         for field in catalog.fields_by_id.values()
-        if field.status != "deleted" or field.id in restrictions_by_field
+        if field.status == "backed_up" or field.id in restrictions_by_field
     ]
     fields = filter_fields(all_fields, search)
     restricted_jobs = [

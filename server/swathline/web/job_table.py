@@ -11,14 +11,11 @@ from swathline.listings.jobs import (
     JobRow,
     JobTotals,
     read_job_rows,
-    read_product_amounts,
     select_job_ids,
     sum_jobs,
 )
 from swathline.listings.selection import JobSelection
 from swathline.web.units import UnitSystem
-
-JOBS_PER_PAGE = 25
 
 
 @dataclass(frozen=True)
@@ -37,16 +34,16 @@ def read_job_table(
 ) -> JobTable:
     """A page past the end, as after a deletion, gives the last one."""
     totals = sum_jobs(session, user_id, selection)
-    page_count = max(1, math.ceil(totals.job_count / JOBS_PER_PAGE))
+    page_count = max(1, math.ceil(totals.job_count / selection.page_size))
     page = min(selection.page, page_count)
-    offset = (page - 1) * JOBS_PER_PAGE
+    offset = (page - 1) * selection.page_size
     job_ids = session.scalars(
-        select_job_ids(user_id, selection).offset(offset).limit(JOBS_PER_PAGE)
+        select_job_ids(user_id, selection).offset(offset).limit(selection.page_size)
     )
     return JobTable(
         rows=read_job_rows(session, user_id, selection, list(job_ids)),
         totals=totals,
-        products=sum_products(read_product_amounts(session, user_id, selection), units.name),
+        products=sum_products(totals.product_amounts, units.name),
         page=page,
         page_count=page_count,
         offset=offset,

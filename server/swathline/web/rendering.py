@@ -6,6 +6,8 @@ from fastapi.templating import Jinja2Templates
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from swathline.errors import ApiError
+from swathline.listings.amounts import convert_foreign_total
+from swathline.listings.selection import MAXIMUM_PAGE_SIZE
 from swathline.listings.text import get_first_line
 from swathline.maps.shapes import get_shape_center
 from swathline.web import local_times, units
@@ -36,9 +38,11 @@ environment.filters.update(
     number=units.format_number,
 )
 environment.globals.update(
+    MAXIMUM_PAGE_SIZE=MAXIMUM_PAGE_SIZE,
     UNIT_SYSTEMS=units.UNIT_SYSTEMS,
     format_work_dates=local_times.format_work_dates,
     format_date_range=local_times.format_date_range,
+    convert_foreign_total=convert_foreign_total,
     get_reentry_time=local_times.get_reentry_time,
     build_selection_url=build_selection_url,
     build_year_url=build_year_url,

@@ -267,6 +267,11 @@ a {
         min-height: var(--control-height);
     }
 }
+@media screen {
+    .print-only {
+        display: none;
+    }
+}
 @media print {
     .screen-only {
         display: none !important;

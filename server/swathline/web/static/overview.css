@@ -9,6 +9,10 @@
 .farm-map .legend {
     padding-block: 8px;
 }
+.farm-map .legend small {
+    font-size: inherit;
+    font-weight: 400;
+}
 .feature-field {
     --swatch: var(--covered);
 }

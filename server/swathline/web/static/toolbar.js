@@ -44,3 +44,12 @@ window.addEventListener('pageshow', event => {
         document.querySelector('[data-toolbar]')?.reset();
     }
 });
+
+// A print link opens the whole list with this fragment. Reload and Back must not print again.
+window.addEventListener('load', () => {
+    const {hash, pathname, search} = window.location;
+    if (hash === '#print') {
+        window.history.replaceState(null, '', pathname + search);
+        window.print();
+    }
+});

@@ -6,7 +6,7 @@
 <nav class="job-navigation screen-only" aria-label="Field">
   <a href="/fields">{{ icon("back") }}All fields</a>
   {% if table.rows %}
-  <a href="/backups?field={{ field.id }}">{{ icon("download") }}Filter or download</a>
+  <a href="/backups?field={{ field.id }}">{{ icon("download") }}Filter, print or download</a>
   {% endif %}
 </nav>
 <div>

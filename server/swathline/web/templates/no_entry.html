@@ -64,6 +64,8 @@
   <div>
     <h1>No entry</h1>
     <p>Keep out of these fields until the time shown.</p>
+    {# Not every browser numbers the sheets. #}
+    <p class="print-only">The complete list has {{ count(restrictions|length + unknown_restrictions|length, "job") }}.</p>
   </div>
   <button class="button screen-only" type="button" data-print>{{ icon("print") }}Print to post</button>
 </header>

@@ -38,8 +38,9 @@
     {% endif %}
     {# Buffered, as in map.html. #}
     {% filter trim %}
-    {% for option in catalog.list_field_options(selection.customer) if option.id != selection.field_id %}
-    <option value="{{ option.id }}">{{ option.label }}</option>
+    {% set selected_value = selection.field_id|string %}
+    {% for option in catalog.list_field_options(selection.customer) if option.value != selected_value %}
+    <option value="{{ option.value }}">{{ option.label }}</option>
     {% endfor %}
     {% endfilter %}
   </select>
@@ -55,7 +56,11 @@
     <div class="menu-panel">
       <a href="{{ build_selection_url("/backups/jobs.csv", selection) }}">CSV <span class="secondary caption">{{ count(table.totals.job_count, "job") }}, for a spreadsheet</span></a>
       <a href="{{ build_selection_url("/backups/jobs.geojson", selection) }}">GeoJSON <span class="secondary caption">The covered ground, for mapping software</span></a>
-      <button type="button" data-print>Print this page</button>
+      {% if table.page_count == 1 or selection.page_size == MAXIMUM_PAGE_SIZE %}
+      <button type="button" data-print>Print <span class="secondary caption">{{ "The whole list" if table.page_count == 1 else "This page only" }}</span></button>
+      {% else %}
+      <a href="{{ build_selection_url("/backups", selection, page_size=MAXIMUM_PAGE_SIZE) }}#print">Print <span class="secondary caption">{{ "The whole list" if table.totals.job_count <= MAXIMUM_PAGE_SIZE else count(MAXIMUM_PAGE_SIZE, "job") ~ " at a time" }}</span></a>
+      {% endif %}
     </div>
   </details>
   {% endif %}

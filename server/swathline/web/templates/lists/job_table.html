@@ -18,6 +18,10 @@
 {% set area = units.format_area(area_m2) %}
 {{ area.value }}<span class="cell-unit"> {{ area.unit }}</span>
 {%- endmacro %}
+{% set row_range %}{{ (table.offset + 1)|number }} to {{ (table.offset + table.rows|length)|number }} of {{ table.totals.job_count|number }}{% endset %}
+{% if table.page_count > 1 %}
+<p class="note-warning print-only">This list is not complete: it has jobs {{ row_range }}. The totals are for all {{ table.totals.job_count|number }}.</p>
+{% endif %}
 <section class="card list-card" id="jobs" aria-label="Jobs">
   <table class="list-table job-table">
     <thead>
@@ -81,7 +85,7 @@
 </section>
 {% if table.page_count > 1 %}
 <nav class="pager" aria-label="Pages">
-  <span class="secondary">Jobs {{ (table.offset + 1)|number }} to {{ (table.offset + table.rows|length)|number }} of {{ table.totals.job_count|number }}</span>
+  <span class="secondary">Jobs {{ row_range }}</span>
   {% for label, page in [("First", 1), ("Previous", table.page - 1), ("Next", table.page + 1), ("Last", table.page_count)] %}
   {% if page != table.page and 1 <= page <= table.page_count %}
   <a class="control screen-only" href="{{ build_selection_url(path, selection, page=page) }}#jobs">{{ label }}</a>

@@ -40,9 +40,11 @@
         </dt>
         <dd>
           {% for total in product.totals %}
-          {% set larger_amount = total|larger_amount %}
-          <strong>{{ larger_amount or total|amount }}</strong>
-          {% if larger_amount %}
+          {% set converted_total = convert_foreign_total(total, units.name) %}
+          {% set main_total = converted_total or total %}
+          {% set larger_amount = main_total|larger_amount %}
+          <strong>{{ larger_amount or main_total|amount }}</strong>
+          {% if larger_amount or converted_total %}
           <span class="secondary caption">{{ total|amount }}</span>
           {% endif %}
           {% else %}
