@@ -23,7 +23,7 @@ function createManualClient({
             config.signal.addEventListener('abort', () =>
                 reject(new CanceledError())
             );
-            const respond = (status, data, headers = {}) => {
+            const sendResponse = (status, data, headers = {}) => {
                 const response = {status, data, headers, config};
                 return status < 300
                     ? resolve(response)
@@ -37,7 +37,7 @@ function createManualClient({
                           )
                       );
             };
-            onRequest({config, respond});
+            onRequest({config, sendResponse});
         });
     const connectivity = {getState: () => ({isOnline})};
     return {
@@ -86,13 +86,13 @@ describe('timeout', () => {
         test('is renewed by progress', async () => {
             const {api, nextRequest} = createManualClient();
             const result = startTransfer(api);
-            const {config, respond} = await nextRequest;
+            const {config, sendResponse} = await nextRequest;
 
             for (const progress of [0.2, 0.4, 0.6, 0.8]) {
                 jest.advanceTimersByTime(REQUEST_TIMEOUT_MS - 1);
                 config[listenerName]({progress, loaded: 1000 * progress});
             }
-            respond(200, JSON.stringify(JOB_RESPONSE));
+            sendResponse(200, JSON.stringify(JOB_RESPONSE));
 
             await expect(result).resolves.toEqual(JOB_RESPONSE);
         });
@@ -114,8 +114,8 @@ describe('upload body', () => {
     async function captureUpload(upload) {
         const {api, nextRequest} = createManualClient();
         const result = api.putJob(SESSION, upload);
-        const {config, respond} = await nextRequest;
-        respond(200, JSON.stringify(JOB_RESPONSE));
+        const {config, sendResponse} = await nextRequest;
+        sendResponse(200, JSON.stringify(JOB_RESPONSE));
         await result;
         return config;
     }
@@ -144,7 +144,7 @@ describe('errors', () => {
     async function captureError(status, data) {
         const {api, nextRequest} = createManualClient();
         const result = api.deleteJob(SESSION, 'job-1');
-        (await nextRequest).respond(status, data);
+        (await nextRequest).sendResponse(status, data);
         return result.catch(error => error);
     }
 
@@ -171,7 +171,7 @@ describe('errors', () => {
             const {api, nextRequest} = createManualClient();
             const result = api.putJob(SESSION, UPLOAD);
 
-            (await nextRequest).respond(200, data);
+            (await nextRequest).sendResponse(200, data);
 
             await expect(result).rejects.toMatchObject({code: 'serverError'});
         }
@@ -181,7 +181,7 @@ describe('errors', () => {
         const {api, nextRequest} = createManualClient();
         const result = api.listChanges(SESSION, 0);
 
-        (await nextRequest).respond(503, '{"code": "server_busy"}', {
+        (await nextRequest).sendResponse(503, '{"code": "server_busy"}', {
             'retry-after': '5'
         });
 

@@ -150,7 +150,7 @@ test.each([
     ['tillage', 1, false]
 ])(
     'for a %s job of %d days ago, record keeping is mentioned: %s',
-    async (implementType, ageDays, isMentioned) => {
+    async (implementType, ageDays, isNoteExpected) => {
         const app = await renderSignedInJobDetail(application =>
             recordSprayJob(application, {
                 implementType,
@@ -161,7 +161,7 @@ test.each([
         await app.pressButton('Delete');
 
         expect(screen.queryByText(/records may have to be kept/) !== null).toBe(
-            isMentioned
+            isNoteExpected
         );
     }
 );

@@ -126,8 +126,8 @@ describe('failures', () => {
         {type: 'status', status: 200},
         {type: 'disconnect'}
     ])('one job answered with %j does not stop the rest', async fault => {
-        const [, badJob] = await uploadJobs('A', 'B', 'C');
-        backend.addFault({...fault, request: `GET /jobs/${badJob.id}`});
+        const [, failingJob] = await uploadJobs('A', 'B', 'C');
+        backend.addFault({...fault, request: `GET /jobs/${failingJob.id}`});
 
         await backup.restoreJobs();
 

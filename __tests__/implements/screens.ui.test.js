@@ -108,7 +108,7 @@ describe('the editor', () => {
 });
 
 describe('New Job', () => {
-    const prepare = async ({services}) => ({
+    const createDocuments = async ({services}) => ({
         field: await createStripField(services),
         implement: await createSprayer(services, {capacity: 10}),
         mix: await createMix(services)
@@ -121,7 +121,7 @@ describe('New Job', () => {
     });
 
     test('takes a returning user in a known field to recording in three taps', async () => {
-        const app = await renderApp({prepare});
+        const app = await renderApp({prepare: createDocuments});
 
         await app.tapButton('New Job');
         await screen.findByLabelText('Job name');
@@ -137,7 +137,7 @@ describe('New Job', () => {
 
     test('a mix gives the products, and what the field takes', async () => {
         const form = await renderJobForm({
-            prepare,
+            prepare: createDocuments,
             getParams: ({field}) => ({fieldId: field.id})
         });
         const {id, products} = form.prepared.mix;

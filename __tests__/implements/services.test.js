@@ -49,14 +49,14 @@ async function readSettledJob({jobs}, jobId) {
 describe.each(KINDS)(
     '$kind',
     ({create, update, remove, list, copy, changes}) => {
-        async function arrange() {
+        async function createSample() {
             const application = await createTestApplication();
             const {services} = application;
             return {application, services, document: await create(services)};
         }
 
         test('an edit and a deletion leave a job with points as it was', async () => {
-            const {application, services, document} = await arrange();
+            const {application, services, document} = await createSample();
             const job = await recordJob(application, copy(document));
 
             await update(services, document.id, changes);
@@ -66,7 +66,7 @@ describe.each(KINDS)(
         });
 
         test('a job without points follows an edit', async () => {
-            const {application, services, document} = await arrange();
+            const {application, services, document} = await createSample();
             const job = await recordJob(application, {
                 ...copy(document),
                 status: 'draft'
@@ -80,7 +80,7 @@ describe.each(KINDS)(
         });
 
         test('a job without points keeps its copy after a deletion', async () => {
-            const {application, services, document} = await arrange();
+            const {application, services, document} = await createSample();
             const job = await recordJob(application, {
                 ...copy(document),
                 status: 'draft'
@@ -92,7 +92,7 @@ describe.each(KINDS)(
         });
 
         test('names are listed in the order of their numbers', async () => {
-            const {services, document} = await arrange();
+            const {services, document} = await createSample();
             await update(services, document.id, {name: 'No. 10'});
             await create(services, {name: 'No. 2'});
 
@@ -105,7 +105,7 @@ describe.each(KINDS)(
         });
 
         test('a blank name is refused', async () => {
-            const {services} = await arrange();
+            const {services} = await createSample();
 
             await expect(create(services, {name: ' '})).rejects.toMatchObject({
                 code: 'invalidName'
@@ -113,7 +113,7 @@ describe.each(KINDS)(
         });
 
         test('a full disk refuses an edit and keeps the document', async () => {
-            const {application, services, document} = await arrange();
+            const {application, services, document} = await createSample();
             application.adapters.sqlDriver.setDiskFull(true);
 
             await expect(
@@ -123,7 +123,7 @@ describe.each(KINDS)(
         });
 
         test('process death during an edit and a deletion leaves a whole version or none', async () => {
-            const sample = await arrange();
+            const sample = await createSample();
             const {id, createdAt, ...editedMembers} = await update(
                 sample.services,
                 sample.document.id,
@@ -131,7 +131,7 @@ describe.each(KINDS)(
             );
 
             await verifyAfterEachWrite({
-                arrange,
+                arrange: createSample,
                 async act({services, document}) {
                     await update(services, document.id, changes);
                     await remove(services, document.id);

@@ -142,7 +142,7 @@ test('choosing a field in Edit recalculates the job', async () => {
 });
 
 describe('after the boundary has changed', () => {
-    async function prepare(application) {
+    async function recordJobAndEditField(application) {
         const {home} = await createFields(application);
         const job = await recordJob(application, {field: home});
         const field = await application.services.fields.updateField(home.id, {
@@ -153,7 +153,7 @@ describe('after the boundary has changed', () => {
 
     test("an edit of another detail keeps the job's own copy", async () => {
         const form = await renderJobForm({
-            prepare,
+            prepare: recordJobAndEditField,
             getParams: ({job}) => ({jobId: job.id})
         });
 
@@ -164,7 +164,7 @@ describe('after the boundary has changed', () => {
 
     test('Repeat takes the new one', async () => {
         const form = await renderJobForm({
-            prepare,
+            prepare: recordJobAndEditField,
             getParams: ({job}) => ({templateJobId: job.id})
         });
 

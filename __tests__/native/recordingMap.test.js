@@ -54,7 +54,7 @@ async function renderNativeMap({mapStyle, configuration, areas = []}) {
     return app;
 }
 
-const disconnect = app =>
+const disconnectNetwork = app =>
     act(async () => app.adapters.network.setOnline(false));
 
 test("without a Mapbox token, hybrid is the platform's map type", async () => {
@@ -113,7 +113,7 @@ test("offline, the map reads only saved tiles and enlarges the area's top zoom",
         areas: [{...SAVED_AREA, zoomMax: 14}]
     });
 
-    await disconnect(app);
+    await disconnectNetwork(app);
 
     expect(getMapProps().mapType).toBe('none');
     expect(getElementProps('UrlTile')).toMatchObject([
@@ -134,7 +134,7 @@ test('losing the connection leaves the paint mounted', async () => {
     });
     const [{coordinates}] = getCoveredPolygons();
 
-    await disconnect(app);
+    await disconnectNetwork(app);
 
     expect(getCoveredPolygons()[0].coordinates).toBe(coordinates);
 });

@@ -7,11 +7,9 @@ import {selectAccount} from '../../reducers/account_reducer';
 import {getCloudErrorMessage} from '../../utils/cloudErrorMessages';
 import {Banner, Card, Divider, ListRow} from '../components';
 import AutoBackupRow from './components/AutoBackupRow';
-import BackUpNowRow from './components/BackUpNowRow';
-import DeleteAccountRow from './components/DeleteAccountRow';
 import PendingActionsBanner from './components/PendingActionsBanner';
+import SignedInRows from './components/SignedInRows';
 import SignedOutBanner from './components/SignedOutBanner';
-import SignOutRow from './components/SignOutRow';
 
 /** The backup part of Settings. */
 const AccountSection = () => {
@@ -47,16 +45,7 @@ const AccountSection = () => {
                 />
                 <Divider />
                 <AutoBackupRow onSignInNeeded={openSignIn} />
-                {email ? (
-                    <>
-                        <Divider />
-                        <BackUpNowRow />
-                        <Divider />
-                        <SignOutRow />
-                        <Divider />
-                        <DeleteAccountRow />
-                    </>
-                ) : null}
+                {email ? <SignedInRows /> : null}
             </Card>
         </>
     );

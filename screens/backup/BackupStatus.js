@@ -64,7 +64,7 @@ const BackupStatus = ({job}) => {
             : uploadTime;
     };
 
-    const describeState = {
+    const describersByState = {
         local: describeNextUpload,
         changed: describeNextUpload,
         otherAccount: () =>
@@ -96,7 +96,7 @@ const BackupStatus = ({job}) => {
                 : t(
                       'Nothing was overwritten. Finish the job, then choose which version to keep.'
                   )
-    }[backupState];
+    };
 
     if (!userId) {
         return null;
@@ -113,7 +113,7 @@ const BackupStatus = ({job}) => {
                     icon={icon}
                     tone={tone}
                     title={t(label)}
-                    description={describeState()}
+                    description={describersByState[backupState]()}
                 />
             )}
             {backupState === 'conflict' && job.status === 'finished' && (

@@ -49,7 +49,7 @@ const BackupTiles = ({job}) => {
         }
     });
 
-    const shareLink = useCloudAction(async ({shouldUpload}) => {
+    const shareAction = useCloudAction(async ({shouldUpload}) => {
         closeDialog();
         try {
             if (shouldUpload) {
@@ -82,7 +82,7 @@ const BackupTiles = ({job}) => {
 
     const handleShare = () =>
         ['synced', 'outdated', 'appOutdated'].includes(backupState)
-            ? shareLink.run({shouldUpload: false})
+            ? shareAction.run({shouldUpload: false})
             : setVisibleDialog(getBlockingDialog() ?? 'share');
 
     const handleSignIn = () => {
@@ -105,7 +105,7 @@ const BackupTiles = ({job}) => {
             <ActionTile
                 icon="link-variant"
                 label={t('Share link')}
-                isPending={shareLink.isPending}
+                isPending={shareAction.isPending}
                 onPress={handleShare}
             />
             <Dialog
@@ -136,8 +136,10 @@ const BackupTiles = ({job}) => {
             {visibleDialog === 'share' && (
                 <ShareDialog
                     job={job}
-                    onUploadAndShare={() => shareLink.run({shouldUpload: true})}
-                    onShare={() => shareLink.run({shouldUpload: false})}
+                    onUploadAndShare={() =>
+                        shareAction.run({shouldUpload: true})
+                    }
+                    onShare={() => shareAction.run({shouldUpload: false})}
                     onClose={closeDialog}
                 />
             )}

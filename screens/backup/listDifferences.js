@@ -45,7 +45,7 @@ function createProductRows(deviceProducts, cloudProducts) {
         const createRow = (label, describeProduct) => ({
             label,
             members: ['products', 'mixId'],
-            describe: ({job}) =>
+            describeVersion: ({job}) =>
                 job.products[index] && describeProduct(job.products[index])
         });
         const title = t('Product {{number}}', {number: index + 1});
@@ -57,8 +57,8 @@ function createProductRows(deviceProducts, cloudProducts) {
                 )
             ];
         }
-        return Object.entries(PRODUCT_DETAILS).map(([label, describe]) =>
-            createRow(t(label, {name: name ?? title}), describe)
+        return Object.entries(PRODUCT_DETAILS).map(([label, describeDetail]) =>
+            createRow(t(label, {name: name ?? title}), describeDetail)
         );
     };
     return Array.from({length: count}, createRows).flat();
@@ -79,7 +79,7 @@ const describeLoad = load =>
 const createTextRow = (label, member) => ({
     label,
     members: [member],
-    describe: ({job}) => job[member]
+    describeVersion: ({job}) => job[member]
 });
 
 // `members` are the details that a row accounts for.
@@ -88,17 +88,17 @@ const ROWS = [
     {
         label: 'Field',
         members: ['field'],
-        describe: ({job: {field}}, units) =>
+        describeVersion: ({job: {field}}, units) =>
             field && `${field.name}\n${formatArea(field.areaM2, units)}`
     },
     {
         label: 'Covered',
-        describe: ({job}, units) => formatArea(job.areaM2, units)
+        describeVersion: ({job}, units) => formatArea(job.areaM2, units)
     },
     {
         label: 'Entered by hand',
         members: ['enteredWork'],
-        describe: ({job: {enteredWork: work}}, units) =>
+        describeVersion: ({job: {enteredWork: work}}, units) =>
             work &&
             `${t('{{from}} to {{to}}', {
                 from: formatZonedTime(work.startedAt, work.utcOffsetMinutes),
@@ -107,12 +107,12 @@ const ROWS = [
     },
     {
         label: 'Distance',
-        describe: ({job}, units) =>
+        describeVersion: ({job}, units) =>
             !job.enteredWork && formatDistance(job.distanceM, units)
     },
     {
         label: 'Passes counted',
-        describe: ({passes}) =>
+        describeVersion: ({passes}) =>
             t('{{counted}} of {{total}}', {
                 counted: passes.filter(pass => !pass.isExcluded).length,
                 total: passes.length
@@ -121,12 +121,12 @@ const ROWS = [
     {
         label: 'Implement',
         members: ['implementType', 'widthM', 'widthUnit'],
-        describe: ({job}) => formatEquipment(job)
+        describeVersion: ({job}) => formatEquipment(job)
     },
     {
         label: 'Implement’s measurements',
         members: ['implement', 'implementId'],
-        describe: ({job}) =>
+        describeVersion: ({job}) =>
             job.implement &&
             listImplementDetails(getJobImplement(job))
                 .filter(({value}) => value)
@@ -136,7 +136,7 @@ const ROWS = [
     {
         label: 'Off over covered ground',
         members: ['hasAutoShutoff', 'isShutoffAnswered'],
-        describe: ({job}) => {
+        describeVersion: ({job}) => {
             if (job.hasAutoShutoff) {
                 return t('Yes');
             }
@@ -146,24 +146,25 @@ const ROWS = [
     {
         label: 'Guidance line',
         members: ['guidance'],
-        describe: ({job}) => job.guidance?.line.name
+        describeVersion: ({job}) => job.guidance?.line.name
     },
     createTextRow('Crop', 'crop'),
     createTextRow('Target pest', 'targetPest'),
     {
         label: 'Spray volume',
         members: ['sprayVolume', 'sprayVolumeUnit'],
-        describe: ({job}) => formatRate(job.sprayVolume, job.sprayVolumeUnit)
+        describeVersion: ({job}) =>
+            formatRate(job.sprayVolume, job.sprayVolumeUnit)
     },
     {
         label: 'Loads',
         members: ['loads'],
-        describe: ({job}) => job.loads?.map(describeLoad).join('\n')
+        describeVersion: ({job}) => job.loads?.map(describeLoad).join('\n')
     },
     {
         label: 'Amount used',
         members: ['usage'],
-        describe: ({job: {usage}}) =>
+        describeVersion: ({job: {usage}}) =>
             usage &&
             t(usage.kind === 'left' ? '{{amount}} left' : '{{amount}} used', {
                 amount: formatAmount(usage)
@@ -175,7 +176,7 @@ const ROWS = [
     {
         label: 'Weather',
         members: ['weatherReadings'],
-        describe: ({job}, units) =>
+        describeVersion: ({job}, units) =>
             job.weatherReadings
                 .map(reading => describeReading(reading, units))
                 .join('\n')
@@ -206,11 +207,11 @@ export function listDifferences({device, cloud}, units) {
         ...createProductRows(device.job.products, cloud.job.products)
     ];
     const rows = allRows
-        .map(({label, members, describe}) => ({
+        .map(({label, members, describeVersion}) => ({
             label,
             members,
-            deviceText: describe(device, units) || t('None'),
-            cloudText: describe(cloud, units) || t('None')
+            deviceText: describeVersion(device, units) || t('None'),
+            cloudText: describeVersion(cloud, units) || t('None')
         }))
         .filter(row => row.deviceText !== row.cloudText);
 

@@ -12,6 +12,7 @@ export {default as FailureState} from './FailureState';
 export {default as FieldIllustration} from './FieldIllustration';
 export {default as Icon} from './Icon';
 export {default as IconButton} from './IconButton';
+export {default as ItemList} from './ItemList';
 export {default as ListRow} from './ListRow';
 export {default as LoadingState} from './LoadingState';
 export {default as MapScreen} from './MapScreen';

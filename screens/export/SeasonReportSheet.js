@@ -19,7 +19,7 @@ import {
 } from '../components';
 import ExportError from './components/ExportError';
 import ReportFilterFields from './components/ReportFilterFields';
-import {QUICK_RANGES, formatDateText} from './dateRanges';
+import {PRESET_RANGES, formatDateText} from './dateRanges';
 import useExport from './hooks/useExport';
 
 // Labels and explanations are translation keys.
@@ -48,13 +48,13 @@ const OpenSeasonReportSheet = ({onClose}) => {
     const {clock} = useAdapters();
     const units = useUnits();
     const today = getLocalTime(clock.getTime(), clock.getUtcOffsetMinutes());
-    // `quickRange` is null while the dates are the user's own.
-    const [{quickRange, ...request}, setSelection] = useState({
+    // `presetRange` is null while the dates are the user's own.
+    const [{presetRange, ...request}, setSelection] = useState({
         format: 'csv',
         customerKey: null,
         fieldId: null,
-        quickRange: QUICK_RANGES[0],
-        ...QUICK_RANGES[0].getRange(today)
+        presetRange: PRESET_RANGES[0],
+        ...PRESET_RANGES[0].getRange(today)
     });
     const {from, to, format, customerKey, fieldId} = request;
     const {
@@ -122,7 +122,7 @@ const OpenSeasonReportSheet = ({onClose}) => {
     );
 
     const rangeOptions = [
-        ...QUICK_RANGES.map(option => ({
+        ...PRESET_RANGES.map(option => ({
             value: option,
             label: t(option.label),
             description: describeRange(option.getRange(today))
@@ -150,15 +150,15 @@ const OpenSeasonReportSheet = ({onClose}) => {
             <SelectField
                 label={t('Dates')}
                 options={rangeOptions}
-                value={quickRange}
+                value={presetRange}
                 onChange={option =>
                     handleChange({
-                        quickRange: option,
+                        presetRange: option,
                         ...option?.getRange(today)
                     })
                 }
             />
-            {!quickRange && (
+            {!presetRange && (
                 <>
                     <DateField
                         label={t('From')}

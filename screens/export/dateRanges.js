@@ -9,7 +9,7 @@ const getYearRange = date => ({
 });
 
 /** Labels are translation keys. `getRange` takes today as a Day.js object. */
-export const QUICK_RANGES = [
+export const PRESET_RANGES = [
     {label: 'This year', getRange: getYearRange},
     {
         label: 'Last year',

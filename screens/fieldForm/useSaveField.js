@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import useAction from '../../hooks/useAction';
 import useServices from '../../hooks/useServices';
+import {pickChangedMembers} from '../../utils/pickChangedMembers';
 
 // Translation keys.
 const ERROR_MESSAGES = {
@@ -26,19 +27,20 @@ export default function useSaveField(field, initialValues) {
     const [savedFieldId, setSavedFieldId] = useState(null);
     const isNewField = !field.id;
 
+    const createField = field.isDriven
+        ? boundaryDrive.createField
+        : fields.createField;
+
     const saveField = async values => {
         if (savedFieldId) {
             return;
         }
-        const changes = Object.fromEntries(
-            Object.entries(values).filter(
-                ([name, text]) => text !== initialValues[name]
-            )
-        );
-        const {createField} = field.isDriven ? boundaryDrive : fields;
         const savedField = isNewField
             ? await createField({...values, boundary: field.boundary})
-            : await fields.updateField(field.id, changes);
+            : await fields.updateField(
+                  field.id,
+                  pickChangedMembers(values, initialValues)
+              );
         setSavedFieldId(savedField.id);
     };
     const action = useAction(saveField, {

@@ -8,7 +8,7 @@ import useBoundaryFile from './hooks/useBoundaryFile';
 
 const ImportFieldsScreen = ({navigation}) => {
     const {t} = useTranslation();
-    const {state, chooseFile, cancelImport} = useBoundaryFile();
+    const {state, chooseFileAction, cancelImport} = useBoundaryFile();
     const [result, setResult] = useState(null);
     const screenProps = {title: t('Import Fields'), onBack: navigation.goBack};
 
@@ -16,8 +16,8 @@ const ImportFieldsScreen = ({navigation}) => {
         <Button
             icon="folder-open-outline"
             label={label}
-            isPending={chooseFile.isPending}
-            onPress={chooseFile.run}
+            isPending={chooseFileAction.isPending}
+            onPress={chooseFileAction.run}
         />
     );
 

@@ -21,18 +21,18 @@ import AddFieldSheet from './components/AddFieldSheet';
 import FieldList from './components/FieldList';
 import FieldsMap from './FieldsMap';
 import useFieldList from './hooks/useFieldList';
+import useSearchBox from './useSearchBox';
 
 const MAP_HEIGHT_RATIO = 0.3;
 
 const FieldsScreen = ({navigation}) => {
     const {t} = useTranslation();
     const {isLandscape, height} = useLayout();
-    // Null while the search box is closed.
-    const [search, setSearch] = useState(null);
+    const {isSearching, search, setSearch, closeSearch, searchAction} =
+        useSearchBox();
     const [visibleSheet, setVisibleSheet] = useState(null);
-    const fieldList = useFieldList(search ?? '');
+    const fieldList = useFieldList(search);
     const hasFields = fieldList.status === 'ready' && !fieldList.isEmpty;
-    const isSearching = search !== null;
     const closeSheet = () => setVisibleSheet(null);
 
     const map = (
@@ -86,16 +86,10 @@ const FieldsScreen = ({navigation}) => {
                     fieldList={fieldList}
                     map={isLandscape || isSearching ? null : map}
                     isSearching={isSearching}
-                    onShowAll={() => setSearch(null)}
+                    onShowAll={closeSearch}
                 />
             </>
         );
-    };
-
-    const searchAction = {
-        icon: isSearching ? 'magnify-close' : 'magnify',
-        label: isSearching ? t('Close the search') : t('Search'),
-        onPress: () => setSearch(isSearching ? null : '')
     };
 
     // The sheets are outside Screen, whose body remounts when `isScrollable` changes.

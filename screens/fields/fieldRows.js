@@ -6,6 +6,8 @@ import {
     splitSearchTerms
 } from '../../utils/search';
 
+const getCustomerRank = ({customerKey}) => (customerKey ? 0 : 1);
+
 /** `{field, customerKey, searchText, fsaNumbers}` for each field, by customer and name. Those without a customer come last. */
 export function indexFields(fields) {
     return fields
@@ -27,7 +29,7 @@ export function indexFields(fields) {
         })
         .sort(
             (a, b) =>
-                !a.customerKey - !b.customerKey ||
+                getCustomerRank(a) - getCustomerRank(b) ||
                 compareKeys(a.customerKey, b.customerKey) ||
                 compareKeys(a.nameKey, b.nameKey)
         );

@@ -2,7 +2,6 @@ import {t} from 'i18next';
 import * as yup from 'yup';
 
 import {IMPLEMENT_QUERY} from '../../hooks/implementQueries';
-import {formatNumber} from '../../utils/format';
 import {getMaximumOverlapM} from '../../utils/implement';
 import {LIMITS} from '../../utils/limits';
 import {LENGTH_SCALES} from '../../utils/units';
@@ -10,7 +9,7 @@ import {formatWidth, getWidthError, parseWidthM} from '../../utils/width';
 import {
     createNameRule,
     createTextRule,
-    getNumberError
+    getPositiveRangeError
 } from '../components/forms/textRules';
 import {getAmbiguityError} from '../components/forms/rateRule';
 import {
@@ -78,12 +77,9 @@ function getSectionCountError(text, values) {
 const getCapacityError = (text, values) =>
     (METRIC_CAPACITY_UNITS.includes(getCapacityUnit(values)) &&
         getAmbiguityError(text)) ||
-    getNumberError(text, {
+    getPositiveRangeError(text, {
         minimum: MINIMUM_CAPACITY,
-        maximum: LIMITS.capacity,
-        rangeMessage: t('Enter more than 0, up to {{maximum}}', {
-            maximum: formatNumber(LIMITS.capacity)
-        })
+        maximum: LIMITS.capacity
     });
 
 const getOverlapError = values =>

@@ -28,15 +28,21 @@ const getCenter = ({west, south, east, north}) => ({
 
 /** `{field, distanceM}` of the current field, the selected one, then the others: the nearest first, given a `position`. */
 function sortFields(fields, {position, currentFieldId, selectedFieldId}) {
+    const getRank = ({id}) => {
+        if (id === currentFieldId) {
+            return 0;
+        }
+        return id === selectedFieldId ? 1 : 2;
+    };
     return fields
         .map(field => ({
             field,
-            rank: [selectedFieldId, currentFieldId].lastIndexOf(field.id),
+            rank: getRank(field),
             distanceM: position
                 ? getDistanceM(position, getCenter(field.bounds))
                 : 0
         }))
-        .sort((a, b) => b.rank - a.rank || a.distanceM - b.distanceM);
+        .sort((a, b) => a.rank - b.rank || a.distanceM - b.distanceM);
 }
 
 const FieldOptions = ({selectedFieldId, onSelect}) => {

@@ -13,7 +13,7 @@ import {
     splitLocalTime
 } from '../../utils/time';
 import {UNIT_SYSTEMS} from '../../utils/units';
-import {getNumberError} from '../components/forms/textRules';
+import {getRangeError} from '../components/forms/textRules';
 import {getAmbiguityError} from '../components/forms/rateRule';
 
 const MINIMUM_AREA = 0.01;
@@ -74,7 +74,7 @@ export function resolvePeriod(values, clock) {
         return null;
     }
     const endDate = getLocalTime(date, 0)
-        .add(Number(isOvernight(values)), 'day')
+        .add(isOvernight(values) ? 1 : 0, 'day')
         .format('YYYY-MM-DD');
     const {time: startedAt, utcOffsetMinutes} = resolveTime(
         {date, ...start},
@@ -119,14 +119,10 @@ function getAreaError(formValues) {
     const maximum = Math.floor(fromBase(LIMITS.enteredAreaM2));
     const textError =
         (units === 'hectares' && getAmbiguityError(enteredWork.area ?? '')) ||
-        getNumberError(getAreaText(formValues), {
+        getRangeError(getAreaText(formValues), {
             minimum: MINIMUM_AREA,
             maximum,
-            rangeMessage: t('Enter {{minimum}} to {{maximum}} {{unit}}', {
-                minimum: MINIMUM_AREA,
-                maximum: formatNumber(maximum),
-                unit: symbol
-            })
+            unit: symbol
         });
     if (!textError && field && areaM2 > MAXIMUM_FIELD_RATIO * field.areaM2) {
         return t(

@@ -1,3 +1,4 @@
+import {getDistanceM} from '../../geometry/measure';
 import {selectIsOnline} from '../../reducers/connectivity_reducer';
 import {
     selectIsTileServiceReachable,
@@ -12,3 +13,9 @@ export const selectHasSavedTiles = state =>
 export const selectIsMapOffline = state =>
     !selectIsOnline(state) ||
     (!selectIsTileServiceReachable(state) && selectHasSavedTiles(state));
+
+/** An equality function for `useSelector`, to which positions under `minimumMoveM` apart are equal. */
+export const createPositionComparator = minimumMoveM => (first, second) =>
+    first && second
+        ? getDistanceM(first, second) < minimumMoveM
+        : first === second;

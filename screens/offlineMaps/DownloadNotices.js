@@ -1,6 +1,6 @@
-import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useSelector, useStore} from 'react-redux';
+import {useEffect, useRef} from 'react';
+import {t} from 'i18next';
+import {useSelector} from 'react-redux';
 
 import {
     selectDownloadingAreaId,
@@ -10,39 +10,42 @@ import {isRouteInFront} from '../navigationRef';
 import {showToast} from '../components';
 import {getAreaStatus} from './describeArea';
 
+function showOutcome(status) {
+    if (status === 'ready') {
+        showToast({message: t('Your offline map is ready.')});
+    } else if (status === 'partial') {
+        showToast({
+            tone: 'warning',
+            title: t('Your offline map is partly saved'),
+            message: t('Open Offline Maps to see how much is missing.')
+        });
+    } else if (status === 'failed') {
+        showToast({
+            tone: 'warning',
+            title: t('The map download stopped'),
+            message: t('Open Offline Maps to see why and to retry.')
+        });
+    }
+}
+
 /** Mounted once, above the screens. Reports a download that ends behind another screen. */
 const DownloadNotices = () => {
-    const {t} = useTranslation();
-    const store = useStore();
-    const areaId = useSelector(selectDownloadingAreaId);
+    const areas = useSelector(selectOfflineAreas);
+    const downloadingId = useSelector(selectDownloadingAreaId);
+    const previousIdRef = useRef(null);
 
-    useEffect(
-        () => () => {
-            const area = selectOfflineAreas(store.getState()).find(
-                ({id}) => id === areaId
-            );
-            if (!area || isRouteInFront('OfflineMaps')) {
-                return;
-            }
-            const status = getAreaStatus(area);
-            if (status === 'ready') {
-                showToast({message: t('Your offline map is ready.')});
-            } else if (status === 'partial') {
-                showToast({
-                    tone: 'warning',
-                    title: t('Your offline map is partly saved'),
-                    message: t('Open Offline Maps to see how much is missing.')
-                });
-            } else if (status === 'failed') {
-                showToast({
-                    tone: 'warning',
-                    title: t('The map download stopped'),
-                    message: t('Open Offline Maps to see why and to retry.')
-                });
-            }
-        },
-        [areaId, store, t]
-    );
+    useEffect(() => {
+        const endedId = previousIdRef.current;
+        previousIdRef.current = downloadingId;
+        const area = areas.find(({id}) => id === endedId);
+        if (
+            area &&
+            endedId !== downloadingId &&
+            !isRouteInFront('OfflineMaps')
+        ) {
+            showOutcome(getAreaStatus(area));
+        }
+    }, [areas, downloadingId]);
 
     return null;
 };

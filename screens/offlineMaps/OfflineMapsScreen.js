@@ -26,12 +26,12 @@ const OfflineMapsScreen = ({navigation}) => {
     const downloadingAreaId = useSelector(selectDownloadingAreaId);
     const selection = useAreaSelection(lastPosition);
     const plan = useDownloadPlan(downloadingAreaId ? null : selection.area);
-    const {download, retryAction, cancelAction, deletion} =
+    const {downloadAction, retryAction, cancelAction, deleteAction} =
         useDownloadCommands();
     const [areaToDelete, setAreaToDelete] = useState(null);
 
-    // The download that runs, or the selected one if it has stopped, leads the
-    // screen and has its action in the footer.
+    // The download that runs, or the selected one if it has stopped, is first on
+    // the screen and has its action in the footer.
     const currentArea = downloadingAreaId
         ? areas.find(({id}) => id === downloadingAreaId)
         : selection.area &&
@@ -41,7 +41,7 @@ const OfflineMapsScreen = ({navigation}) => {
     const handleRetry = area => retryAction.run(area.id);
     const handleDelete = () => {
         setAreaToDelete(null);
-        deletion.run(areaToDelete.id);
+        deleteAction.run(areaToDelete.id);
     };
 
     const renderFooter = () => {
@@ -69,9 +69,13 @@ const OfflineMapsScreen = ({navigation}) => {
         return (
             <DownloadButton
                 plan={plan}
-                isPending={download.isPending}
+                isPending={downloadAction.isPending}
                 onDownload={() =>
-                    download.run({center: lastPosition, radiusMi, zoomMax})
+                    downloadAction.run({
+                        center: lastPosition,
+                        radiusMi,
+                        zoomMax
+                    })
                 }
             />
         );

@@ -58,7 +58,7 @@ function createPaintStore(getAccumulator) {
         return paintByJobId.get(jobId) ?? NO_PAINT;
     }
 
-    function subscribe(listener) {
+    function subscribeToPaint(listener) {
         const unsubscribe = emitter.subscribe(listener);
         subscriptions.add(unsubscribe);
         return () => {
@@ -71,7 +71,7 @@ function createPaintStore(getAccumulator) {
         discardPaint,
         updatePaint,
         getPaint,
-        subscribe,
+        subscribeToPaint,
         waitUntilIdle: queue.waitUntilIdle
     };
 }
@@ -139,7 +139,7 @@ export function createOpenJobs() {
     return {
         getState: observable.getState,
         subscribe: observable.subscribe,
-        subscribeToPaint: paintStore.subscribe,
+        subscribeToPaint: paintStore.subscribeToPaint,
         getPaint: paintStore.getPaint,
         getAccumulator,
         setAccumulator,

@@ -23,7 +23,7 @@ const toSample = ({lat, lon, accuracyM}) => ({lat, lon, accuracyM});
 
 /**
  * The line that is being driven from A to B; at most one. Its samples are stored
- * as they arrive, so it survives process death.
+ * as they arrive, so it persists after process death.
  *
  * The state's `draft` is null or `{jobId, kind, pointA, status}`, where `status`
  * is 'short', 'ready' or, for a curve that cannot be completed, 'curveHasGap' or 'curveTooLong'.

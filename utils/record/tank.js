@@ -177,7 +177,7 @@ function calculateAmountSince(tank, tankLevel, totals) {
     return tank.amountPerM2 * Math.max(0, areaM2);
 }
 
-export const isNoticeableAmount = (tank, amount) =>
+export const isSignificantAmount = (tank, amount) =>
     amount > tank.capacity * NEGLIGIBLE_SHARE;
 
 /** `tankLevel` less what the job has applied since, which can be negative; null like `calculateLevel`. */
@@ -206,7 +206,7 @@ export const calculateLevelWithoutOutside = (tank, tankLevel, totals) =>
 
 /** Whether the job has applied a noticeable amount since `tankLevel` or, if that is null, at all. */
 export const hasAppliedSince = (tank, tankLevel, totals) =>
-    isNoticeableAmount(tank, calculateAmountSince(tank, tankLevel, totals));
+    isSignificantAmount(tank, calculateAmountSince(tank, tankLevel, totals));
 
 /**
  * The amounts to add to a tank that holds `level`.

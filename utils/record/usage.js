@@ -7,7 +7,7 @@ import {
     getContents,
     getJobContents,
     getTank,
-    isNoticeableAmount
+    isSignificantAmount
 } from './tank';
 
 export const canEnterUsage = job =>
@@ -72,7 +72,7 @@ export function calculateLeftover(job, passes) {
     const amount = isMeasured
         ? loadedAmount - convertAmount(usage, tank.unit)
         : calculateLevel(tank, tankLevel, job);
-    return isNoticeableAmount(tank, amount)
+    return isSignificantAmount(tank, amount)
         ? {amount: Math.min(tank.capacity, amount), unit: tank.unit}
         : null;
 }

@@ -26,7 +26,7 @@ const AutoBackupRow = ({onSignInNeeded}) => {
         setIsOtherIncluded(false);
     };
 
-    const turnOn = useCloudAction(async () => {
+    const enableAction = useCloudAction(async () => {
         const summary = await backup.getSummary();
         const dueItems = [...summary.dueJobs, ...summary.dueDocuments];
         const otherAccountItems = [
@@ -39,7 +39,7 @@ const AutoBackupRow = ({onSignInNeeded}) => {
             await backup.setAutoBackup(true);
         }
     });
-    const turnOff = useCloudAction(() => backup.setAutoBackup(false));
+    const disableAction = useCloudAction(() => backup.setAutoBackup(false));
     const confirmAction = useCloudAction(async () => {
         closeDialog();
         await backup.setAutoBackup(true, {
@@ -61,7 +61,7 @@ const AutoBackupRow = ({onSignInNeeded}) => {
               });
     };
 
-    const toggle = isOn ? turnOff : turnOn;
+    const toggleAction = isOn ? disableAction : enableAction;
 
     return (
         <>
@@ -76,7 +76,7 @@ const AutoBackupRow = ({onSignInNeeded}) => {
                         : t('Off: tap Upload on each job')
                 }
                 value={isOn}
-                onChange={email ? () => toggle.run() : onSignInNeeded}
+                onChange={email ? () => toggleAction.run() : onSignInNeeded}
             />
             {prompt ? (
                 <Dialog

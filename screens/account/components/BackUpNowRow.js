@@ -30,7 +30,7 @@ const BackUpNowRow = () => {
             : t('Nothing is waiting to upload');
     };
 
-    const backUp = useCloudAction(async () => {
+    const backupAction = useCloudAction(async () => {
         try {
             await backup.backUpAll();
         } catch (error) {
@@ -57,16 +57,16 @@ const BackUpNowRow = () => {
                 description={
                     summary ? describeSummary(summary) : t('Counting…')
                 }
-                aria-busy={backUp.isPending}
+                aria-busy={backupAction.isPending}
                 trailing={
-                    backUp.isPending ? (
+                    backupAction.isPending ? (
                         <ActivityIndicator
                             aria-label={t('Uploading')}
                             color={palette.primary}
                         />
                     ) : null
                 }
-                onPress={backUp.run}
+                onPress={backupAction.run}
             />
             {summary?.errorCode ? (
                 <Banner

@@ -24,7 +24,7 @@ const LinkDialog = () => {
         navigationRef.navigate('SignIn', undefined, {pop: true});
     };
 
-    const getContent = {
+    const contentGettersByStatus = {
         checking: () => ({
             title: t('Checking your link'),
             actions: [{label: t('Signing in'), isPending: true}, closeAction]
@@ -69,7 +69,8 @@ const LinkDialog = () => {
                 closeAction
             ]
         })
-    }[link?.status];
+    };
+    const getContent = contentGettersByStatus[link?.status];
 
     return getContent ? (
         <Dialog isVisible onClose={account.dismissLink} {...getContent()} />

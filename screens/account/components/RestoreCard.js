@@ -22,7 +22,7 @@ const RestoreCard = () => {
     const navigation = useNavigation();
     const {backup} = useServices();
     const restore = useSelector(selectRestore);
-    const restoreJobs = useCloudAction(backup.restoreJobs);
+    const restoreAction = useCloudAction(backup.restoreJobs);
     const isRunning = Boolean(restore?.isRunning);
     const hasOnlyFields =
         restore?.restoredCount === 0 &&
@@ -47,7 +47,7 @@ const RestoreCard = () => {
                 icon="cloud-download-outline"
                 label={t('Restore jobs')}
                 isPending={isRunning}
-                onPress={restoreJobs.run}
+                onPress={restoreAction.run}
             />
             {isRunning && (
                 <>

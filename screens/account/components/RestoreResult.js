@@ -29,7 +29,7 @@ const RestoreResult = ({restore}) => {
 
     if (errorCode) {
         const isCancelled = errorCode === 'cancelled';
-        const advice = isCancelled
+        const hint = isCancelled
             ? t('Tap Restore jobs to get the rest.')
             : getCloudErrorMessage({code: errorCode}) ?? t('Try again.');
         return (
@@ -40,7 +40,7 @@ const RestoreResult = ({restore}) => {
                         ? t('Stopped after {{items}}', {items})
                         : t('Restore stopped')
                 }
-                message={advice}
+                message={hint}
             />
         );
     }

@@ -11,7 +11,7 @@ const SignOutDialog = ({onClose}) => {
     const {t} = useTranslation();
     const {account} = useServices();
 
-    const signOut = useInlineAction(async () => {
+    const signOutAction = useInlineAction(async () => {
         await account.signOut();
         showToast({
             message: t(
@@ -23,7 +23,7 @@ const SignOutDialog = ({onClose}) => {
     return (
         <Dialog
             isVisible
-            errorMessage={signOut.errorMessage}
+            errorMessage={signOutAction.errorMessage}
             title={t('Sign out?')}
             message={t(
                 'Your jobs and fields stay on this device. Uploads stop until you sign in again.'
@@ -31,8 +31,8 @@ const SignOutDialog = ({onClose}) => {
             actions={[
                 {
                     label: t('Yes, sign out'),
-                    isPending: signOut.isPending,
-                    onPress: signOut.run
+                    isPending: signOutAction.isPending,
+                    onPress: signOutAction.run
                 },
                 {
                     label: t('Cancel'),

@@ -1,13 +1,11 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Card, Divider, StatusLine} from '../../components';
+import {Card, StatusLine} from '../../components';
 import AutoBackupRow from './AutoBackupRow';
-import BackUpNowRow from './BackUpNowRow';
-import DeleteAccountRow from './DeleteAccountRow';
 import PendingActionsBanner from './PendingActionsBanner';
 import RestoreCard from './RestoreCard';
-import SignOutRow from './SignOutRow';
+import SignedInRows from './SignedInRows';
 
 const SignedInView = ({email}) => {
     const {t} = useTranslation();
@@ -26,12 +24,7 @@ const SignedInView = ({email}) => {
             <RestoreCard />
             <Card isFlush>
                 <AutoBackupRow />
-                <Divider />
-                <BackUpNowRow />
-                <Divider />
-                <SignOutRow />
-                <Divider />
-                <DeleteAccountRow />
+                <SignedInRows />
             </Card>
         </>
     );

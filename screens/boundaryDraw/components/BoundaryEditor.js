@@ -22,8 +22,14 @@ import PendingEdges from './PendingEdges';
 import SurroundingShapes from './SurroundingShapes';
 
 /** A translation key. */
-function getHint({canPlace, openShape, movingVertex, selectedVertex, areaM2}) {
-    if (!canPlace) {
+function getHint({
+    canSetVertex,
+    openShape,
+    movingVertex,
+    selectedVertex,
+    areaM2
+}) {
+    if (!canSetVertex) {
         return 'Zoom in on your field.';
     }
     if (movingVertex) {
@@ -54,7 +60,7 @@ const BoundaryEditor = ({field, otherFields}) => {
         fallbackBounds: otherFields[0]?.bounds
     });
     const drawing = useDrawing(field.boundary, crosshair);
-    const save = useSaveBoundary({
+    const saveAction = useSaveBoundary({
         formParams: {name: field.name, customer: field.customer}
     });
     const zoomAction = useAction(crosshair.changeZoom);
@@ -87,9 +93,9 @@ const BoundaryEditor = ({field, otherFields}) => {
                 rightButtons={<ZoomButtons onZoom={zoomAction.run} />}>
                 <DrawingControls
                     drawing={drawing}
-                    isSaving={save.isPending}
+                    isSaving={saveAction.isPending}
                     onSave={() =>
-                        save.run({
+                        saveAction.run({
                             fieldId: field.id,
                             boundary: drawing.boundary
                         })
@@ -98,8 +104,10 @@ const BoundaryEditor = ({field, otherFields}) => {
             </BoundaryLayout>
             {/* The form in front closes this screen once it has saved the field. */}
             <UnsavedChangesDialog
-                hasChanges={drawing.hasChanges && isFocused && !save.isSaved}
-                isSaving={save.isPending}
+                hasChanges={
+                    drawing.hasChanges && isFocused && !saveAction.isSaved
+                }
+                isSaving={saveAction.isPending}
             />
         </>
     );

@@ -67,8 +67,8 @@ const DrawingControls = ({drawing, isSaving, onSave}) => {
                     isLarge
                     icon={movingVertex ? 'check' : 'plus'}
                     label={movingVertex ? t('Put it here') : t('Add point')}
-                    isDisabled={!drawing.canPlace}
-                    onPress={drawing.placeVertex}
+                    isDisabled={!drawing.canSetVertex}
+                    onPress={drawing.setVertex}
                     style={styles.mainButton}
                 />
                 <Button

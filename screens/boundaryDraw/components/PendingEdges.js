@@ -3,7 +3,7 @@ import React, {useSyncExternalStore} from 'react';
 import {palette} from '../../components';
 import MapShapes, {Z_INDEXES} from '../../map/MapShapes';
 
-/** The positions before and after the vertex that the crosshair would place, or null. */
+/** The positions before and after the vertex that the crosshair would set, or null. */
 function findNeighbors({shapes, openShape, movingVertex}) {
     if (movingVertex) {
         const {positions} = shapes[movingVertex.shapeIndex];

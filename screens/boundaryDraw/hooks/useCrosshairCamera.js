@@ -5,6 +5,7 @@ import {getBounds} from '../../../geometry/measure';
 import {fitCamera} from '../../../geometry/mercator';
 import useLayout from '../../../hooks/useLayout';
 import {selectFix} from '../../../reducers/location_reducer';
+import {clampNumber} from '../../../utils/clampNumber';
 import {createObservable} from '../../../utils/createObservable';
 
 const OVERVIEW_CAMERA = {lat: 40, lon: -96, zoom: 4};
@@ -19,7 +20,7 @@ const toFixCamera = ({lat, lon}) => ({lat, lon, zoom: FIELD_ZOOM});
 
 /**
  * The camera of a map that is moved under a crosshair. It opens on `boundary`, or else on the
- * position, or else on `fallbackBounds`. `camera` is where it last rested, and `centerState` an
+ * position, or else on `fallbackBounds`. `camera` is where it last stopped, and `centerState` an
  * observable `{center}` that follows each movement.
  */
 export default function useCrosshairCamera({boundary, fallbackBounds}) {
@@ -102,9 +103,10 @@ export default function useCrosshairCamera({boundary, fallbackBounds}) {
 
         async changeZoom(step) {
             const currentCamera = await readCamera();
-            const zoom = Math.max(
+            const zoom = clampNumber(
+                currentCamera.zoom + step,
                 MINIMUM_ZOOM,
-                Math.min(currentCamera.zoom + step, MAXIMUM_ZOOM)
+                MAXIMUM_ZOOM
             );
             moveCamera({...currentCamera, zoom});
         }

@@ -25,7 +25,7 @@ const SELECTION_RADIUS_PX = 48;
 // A boundary can have thousands of vertices, and each handle is a native overlay.
 const MAXIMUM_HANDLE_COUNT = 40;
 // Farther out, a pixel is over 25 m.
-const MINIMUM_PLACING_ZOOM = 12;
+const MINIMUM_EDITING_ZOOM = 12;
 
 /**
  * The drawing and its commands. `selectedVertex` is the one under the crosshair, and
@@ -61,7 +61,7 @@ export default function useDrawing(
         nearbyVertices[0]?.distanceM <= SELECTION_RADIUS_PX * metersPerPixel;
     const selectedVertex = isSelectable ? nearbyVertices[0] : null;
 
-    const placeVertex = useAction(async () => {
+    const setVertexAction = useAction(async () => {
         const center = await readCamera();
         setDrawing(current =>
             movingVertex
@@ -80,8 +80,8 @@ export default function useDrawing(
         selectedVertex,
         movingVertex,
         hasChanges: drawing.previous !== null,
-        canPlace: camera.zoom >= MINIMUM_PLACING_ZOOM,
-        placeVertex: placeVertex.run,
+        canSetVertex: camera.zoom >= MINIMUM_EDITING_ZOOM,
+        setVertex: setVertexAction.run,
         /** The crosshair begins on the vertex, so that a small move stays small. */
         beginMove() {
             const [lon, lat] = selectedVertex.position;

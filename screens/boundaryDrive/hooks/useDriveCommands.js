@@ -19,7 +19,7 @@ export default function useDriveCommands(target) {
     const [isJobRecording, setIsJobRecording] = useState(false);
     const [result, setResult] = useState(null);
     const canStart = useSelector(selectHasLocationAccess);
-    const save = useSaveBoundary({
+    const saveAction = useSaveBoundary({
         formParams: {isDriven: true},
         onSaved: boundaryDrive.discardDrive
     });
@@ -62,7 +62,10 @@ export default function useDriveCommands(target) {
         result,
         saveResult() {
             setResult(null);
-            save.run({fieldId: result.field?.id, boundary: result.boundary});
+            saveAction.run({
+                fieldId: result.field?.id,
+                boundary: result.boundary
+            });
         },
         closeDialog() {
             setIsJobRecording(false);

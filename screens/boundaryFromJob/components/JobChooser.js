@@ -1,7 +1,6 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import {useTranslation} from 'react-i18next';
 
@@ -12,6 +11,7 @@ import {
     Card,
     EmptyState,
     FailureState,
+    ItemList,
     ListRow,
     listStyles,
     LoadingState,
@@ -85,13 +85,12 @@ const JobChooser = ({onSelect}) => {
                     onChangeText={changeSearch}
                 />
             </View>
-            <FlashList
+            <ItemList
                 data={items.filter(job => job.pointCount > 0)}
                 renderItem={renderJob}
                 keyExtractor={job => job.id}
                 ListEmptyComponent={emptyStates.ready}
                 onEndReached={loadMore}
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
             />
         </Screen>

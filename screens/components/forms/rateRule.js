@@ -1,9 +1,8 @@
 import {t} from 'i18next';
 
-import {formatNumber} from '../../../utils/format';
 import {LIMITS} from '../../../utils/limits';
 import {RATE_UNITS} from '../../../utils/record/rateUnits';
-import {createTextRule, getNumberError} from './textRules';
+import {createTextRule, getPositiveRangeError} from './textRules';
 
 // The smallest rate that the record does not print as 0.
 const MINIMUM_RATE = 0.000001;
@@ -29,15 +28,6 @@ export function getAmbiguityError(text) {
     });
 }
 
-const getRateRangeError = text =>
-    getNumberError(text, {
-        minimum: MINIMUM_RATE,
-        maximum: LIMITS.rate,
-        rangeMessage: t('Enter more than 0, up to {{maximum}}', {
-            maximum: formatNumber(LIMITS.rate)
-        })
-    });
-
 /** `getUnit(siblingValues, formValues)` returns the rate's unit, a key of RATE_UNITS. */
 export const createRateRule = getUnit =>
     createTextRule((text, siblingValues, formValues) => {
@@ -45,6 +35,10 @@ export const createRateRule = getUnit =>
             RATE_UNITS[getUnit(siblingValues, formValues)]?.units ===
             'hectares';
         return (
-            (isPerHectare && getAmbiguityError(text)) || getRateRangeError(text)
+            (isPerHectare && getAmbiguityError(text)) ||
+            getPositiveRangeError(text, {
+                minimum: MINIMUM_RATE,
+                maximum: LIMITS.rate
+            })
         );
     });

@@ -53,3 +53,13 @@ export const getRangeError = (text, {minimum, maximum, unit}) =>
             unit
         })
     });
+
+/** `minimum` is too small to print, so the message says "more than 0". */
+export const getPositiveRangeError = (text, {minimum, maximum}) =>
+    getNumberError(text, {
+        minimum,
+        maximum,
+        rangeMessage: t('Enter more than 0, up to {{maximum}}', {
+            maximum: formatNumber(maximum)
+        })
+    });

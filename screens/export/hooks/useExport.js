@@ -1,5 +1,6 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 
+import useAbortController from '../../../hooks/useAbortController';
 import useAction from '../../../hooks/useAction';
 import {ApplicationError} from '../../../utils/ApplicationError';
 import {logError} from '../../../utils/logError';
@@ -10,15 +11,11 @@ import {logError} from '../../../utils/logError';
  * because a toast would be hidden behind the sheet.
  */
 export default function useExport(exportFile, {onClose} = {}) {
-    const [controller, setController] = useState(null);
+    const {createSignal, abortTask} = useAbortController();
     const [errorCode, setErrorCode] = useState(null);
 
-    useEffect(() => () => controller?.abort(), [controller]);
-
     const {run, isPending, progress, onProgress} = useAction(async request => {
-        const nextController = new AbortController();
-        const {signal} = nextController;
-        setController(nextController);
+        const signal = createSignal();
         setErrorCode(null);
         try {
             await exportFile(request, {onProgress, signal});
@@ -35,7 +32,7 @@ export default function useExport(exportFile, {onClose} = {}) {
 
     return {
         startExport: run,
-        cancelExport: () => controller?.abort(),
+        cancelExport: abortTask,
         isPending,
         progress,
         errorCode,

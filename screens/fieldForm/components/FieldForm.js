@@ -35,11 +35,11 @@ const FieldForm = ({field}) => {
     const navigation = useNavigation();
     const customers = useQuery(CUSTOMERS_QUERY).value ?? [];
     const initialValues = useMemo(() => toFieldValues(field), [field]);
-    const save = useSaveField(field, initialValues);
+    const saveAction = useSaveField(field, initialValues);
     const formik = useFormik({
         initialValues,
         validationSchema: fieldSchema,
-        onSubmit: values => save.run(values)
+        onSubmit: values => saveAction.run(values)
     });
 
     // With only Home beneath, leaving would drop the new boundary itself.
@@ -49,8 +49,8 @@ const FieldForm = ({field}) => {
         <FormScreen
             title={field.id ? t('Edit Field') : t('New Field')}
             formik={formik}
-            hasChanges={(formik.dirty || isOnlyCopy) && !save.isSaved}
-            isSaving={save.isPending}
+            hasChanges={(formik.dirty || isOnlyCopy) && !saveAction.isSaved}
+            isSaving={saveAction.isPending}
             getErrorTarget={errors =>
                 Object.keys(initialValues).find(name => errors[name])
             }>

@@ -5,13 +5,13 @@ import useAction from '../../../hooks/useAction';
 import useServices from '../../../hooks/useServices';
 import {formatFixed} from '../../../utils/format';
 import {CancellableProgress, Button} from '../../components';
-import useAbortController from '../hooks/useAbortController';
+import useAbortController from '../../../hooks/useAbortController';
 
 /** The button that saves `items`, and then its progress. A failure or a cancel leaves the preview as it was. */
 const ImportFooter = ({items, customer, onSaved}) => {
     const {t} = useTranslation();
     const {fieldImport} = useServices();
-    const {createSignal, abort} = useAbortController();
+    const {createSignal, abortTask} = useAbortController();
 
     const saveAction = useAction(async () => {
         try {
@@ -34,7 +34,7 @@ const ImportFooter = ({items, customer, onSaved}) => {
             <CancellableProgress
                 label={t('Saving the fields')}
                 progress={saveAction.progress}
-                onCancel={abort}
+                onCancel={abortTask}
             />
         );
     }

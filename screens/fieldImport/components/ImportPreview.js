@@ -1,6 +1,5 @@
 import React, {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 
 import useLayout from '../../../hooks/useLayout';
@@ -11,6 +10,7 @@ import {
     AppText,
     Banner,
     Button,
+    ItemList,
     listStyles,
     palette,
     Screen,
@@ -22,13 +22,13 @@ import {
     UnsavedChangesDialog
 } from '../../components';
 import FieldsMap from '../../fields/FieldsMap';
+import useSearchBox from '../../fields/useSearchBox';
 import useImportSelection, {isSelectable} from '../hooks/useImportSelection';
 import ImportFooter from './ImportFooter';
 import ImportItemRow from './ImportItemRow';
 
 const MAP_HEIGHT_RATIO = 0.28;
 const NO_RESTRICTIONS = new Map();
-const UNANCHORED = {disabled: true};
 
 const SelectionSummary = ({itemCount, selection}) => {
     const {t} = useTranslation();
@@ -69,12 +69,10 @@ const SelectionSummary = ({itemCount, selection}) => {
 const ImportPreview = ({items, onSaved, onChooseAgain, ...screenProps}) => {
     const {t} = useTranslation();
     const {isLandscape, height} = useLayout();
-    // Null while the search box is closed.
-    const [search, setSearch] = useState(null);
+    const {isSearching, search, setSearch, searchAction} = useSearchBox();
     const [customer, setCustomer] = useState('');
-    const selection = useImportSelection(items, search ?? '');
+    const selection = useImportSelection(items, search);
     const {matches, selectedIds, selectedItems, toggleItem} = selection;
-    const isSearching = search !== null;
     const hasChoices = items.some(isSelectable);
     const lacksCustomer = item => item.status === 'new' && !item.customer;
 
@@ -140,11 +138,7 @@ const ImportPreview = ({items, onSaved, onChooseAgain, ...screenProps}) => {
             {...screenProps}
             isScrollable={false}
             sidePane={isLandscape && <SideMap>{map}</SideMap>}
-            action={{
-                icon: isSearching ? 'magnify-close' : 'magnify',
-                label: isSearching ? t('Close the search') : t('Search'),
-                onPress: () => setSearch(isSearching ? null : '')
-            }}
+            action={searchAction}
             footer={
                 hasChoices ? (
                     <ImportFooter
@@ -170,7 +164,7 @@ const ImportPreview = ({items, onSaved, onChooseAgain, ...screenProps}) => {
                     />
                 </View>
             )}
-            <FlashList
+            <ItemList
                 data={matches}
                 extraData={selectedIds}
                 renderItem={renderItem}
@@ -185,9 +179,6 @@ const ImportPreview = ({items, onSaved, onChooseAgain, ...screenProps}) => {
                         )}
                     </AppText>
                 }
-                maintainVisibleContentPosition={UNANCHORED}
-                keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
             />
             <UnsavedChangesDialog hasChanges={customer.trim() !== ''} />
         </Screen>

@@ -5,7 +5,7 @@ import useServices from '../../../hooks/useServices';
 import {ApplicationError} from '../../../utils/ApplicationError';
 import {logError} from '../../../utils/logError';
 import {getImportErrorMessage} from '../importErrorMessages';
-import useAbortController from './useAbortController';
+import useAbortController from '../../../hooks/useAbortController';
 
 const START = {step: 'start'};
 
@@ -15,7 +15,7 @@ const START = {step: 'start'};
  */
 export default function useBoundaryFile() {
     const {fieldImport} = useServices();
-    const {createSignal, abort} = useAbortController();
+    const {createSignal, abortTask} = useAbortController();
     const [state, setState] = useState(START);
 
     async function readFile(file) {
@@ -45,7 +45,7 @@ export default function useBoundaryFile() {
         }
     }
 
-    const chooseFile = useAction(async () => {
+    const chooseFileAction = useAction(async () => {
         const file = await fieldImport.pickFile();
         if (file) {
             // Not awaited: a stalled cloud download must not block the choice of another file.
@@ -55,9 +55,9 @@ export default function useBoundaryFile() {
 
     return {
         state,
-        chooseFile,
+        chooseFileAction,
         cancelImport() {
-            abort();
+            abortTask();
             setState(START);
         }
     };

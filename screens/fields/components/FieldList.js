@@ -1,6 +1,5 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 
 import useUnits from '../../../hooks/useUnits';
@@ -9,6 +8,7 @@ import {
     AppText,
     Button,
     EmptyState,
+    ItemList,
     listStyles,
     palette,
     SectionHeading,
@@ -17,9 +17,6 @@ import {
 } from '../../components';
 import FieldListRow from './FieldListRow';
 import NoLocationRow from '../NoLocationRow';
-
-// The field that you are in arrives at the top, and must come into view.
-const UNANCHORED = {disabled: true};
 
 const CustomerHeading = ({row: {customer, fieldCount, areaM2}}) => {
     const {t} = useTranslation();
@@ -81,16 +78,13 @@ const FieldList = ({fieldList, map, isSearching, onShowAll}) => {
     );
 
     return (
-        <FlashList
+        <ItemList
             data={rows}
             renderItem={renderRow}
             keyExtractor={row => row.key}
             getItemType={row => row.type}
             ListHeaderComponent={header}
             ListEmptyComponent={noMatch}
-            maintainVisibleContentPosition={UNANCHORED}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
             contentContainerStyle={styles.content}
         />
     );

@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 
-import {getDistanceM} from '../../../geometry/measure';
 import useLocationWatch from '../../../hooks/useLocationWatch';
 import {selectLiveFix} from '../../../reducers/location_reducer';
+import {createPositionComparator} from '../../map/selectors';
 
 const MAXIMUM_ACCURACY_M = 30;
 const MINIMUM_MOVE_M = 5;
@@ -13,10 +13,7 @@ function selectAccurateFix(state) {
     return fix && (fix.accuracyM ?? 0) <= MAXIMUM_ACCURACY_M ? fix : null;
 }
 
-const isSamePosition = (first, second) =>
-    first && second
-        ? getDistanceM(first, second) < MINIMUM_MOVE_M
-        : first === second;
+const isSamePosition = createPositionComparator(MINIMUM_MOVE_M);
 
 /** The position while it is accurate enough to distinguish adjacent fields, and otherwise null. */
 export default function useAccuratePosition() {

@@ -30,7 +30,7 @@ const JobForm = ({
 }) => {
     const {t} = useTranslation();
     const {clock} = useAdapters();
-    const save = useSaveJob(job, initialValues);
+    const saveAction = useSaveJob(job, initialValues);
     const [isRecordExpanded, setIsRecordExpanded] = useState(
         isRecordInitiallyExpanded
     );
@@ -46,7 +46,7 @@ const JobForm = ({
                 observation: listStartReadings(job?.weatherReadings)
             })
         }),
-        onSubmit: values => save.run(values)
+        onSubmit: values => saveAction.run(values)
     });
 
     /** Expands the record details if the first error is among them, and returns its field's name. */
@@ -58,10 +58,10 @@ const JobForm = ({
         return firstError?.name;
     };
 
-    const progressBar = save.isPending && save.progress > 0 && (
+    const progressBar = saveAction.isPending && saveAction.progress > 0 && (
         <ProgressBar
             label={t('Recalculating the coverage…')}
-            progress={save.progress}
+            progress={saveAction.progress}
         />
     );
 
@@ -69,8 +69,8 @@ const JobForm = ({
         <FormScreen
             title={title}
             formik={formik}
-            hasChanges={formik.dirty && !save.isSaved}
-            isSaving={save.isPending}
+            hasChanges={formik.dirty && !saveAction.isSaved}
+            isSaving={saveAction.isPending}
             progressBar={progressBar}
             getErrorTarget={revealFirstError}>
             {(hasFields || job?.field) && (

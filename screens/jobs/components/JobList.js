@@ -1,6 +1,5 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 
 import useAdapters from '../../../hooks/useAdapters';
@@ -9,6 +8,7 @@ import {getLocalTime} from '../../../utils/time';
 import {
     Button,
     EmptyState,
+    ItemList,
     listStyles,
     SectionHeading,
     sizes,
@@ -16,9 +16,6 @@ import {
 } from '../../components';
 import {groupJobs} from '../groupJobs';
 import JobRow from './JobRow';
-
-// New jobs arrive at the top, and must come into view.
-const UNANCHORED = {disabled: true};
 
 const renderRow = ({item}) => (
     <View style={listStyles.item}>
@@ -52,7 +49,7 @@ const JobList = ({jobList, header}) => {
     );
 
     return (
-        <FlashList
+        <ItemList
             data={groupJobs(items, today)}
             renderItem={renderRow}
             keyExtractor={row => row.key}
@@ -62,9 +59,6 @@ const JobList = ({jobList, header}) => {
             }
             ListEmptyComponent={noMatch}
             onEndReached={loadMore}
-            maintainVisibleContentPosition={UNANCHORED}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
             contentContainerStyle={styles.content}
         />
     );

@@ -2,8 +2,7 @@ import React, {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import useAction from '../../../hooks/useAction';
-import useAdapters from '../../../hooks/useAdapters';
+import useOpenUrl from '../../../hooks/useOpenUrl';
 import {BottomSheet, Icon, ListRow, palette, Touchable} from '../../components';
 import MapboxLogo from './MapboxLogo';
 import MapCaption from '../MapCaption';
@@ -25,9 +24,8 @@ const CREDITS_WIDTH = 304;
  */
 const MapboxAttribution = ({hasImagery, padding}) => {
     const {t} = useTranslation();
-    const {links} = useAdapters();
     const [isSheetVisible, setIsSheetVisible] = useState(false);
-    const openLink = useAction(url => links.openUrl(url));
+    const openUrl = useOpenUrl();
     const credits = hasImagery ? [...MAP_CREDITS, IMAGERY_CREDIT] : MAP_CREDITS;
 
     return (
@@ -58,7 +56,7 @@ const MapboxAttribution = ({hasImagery, padding}) => {
                                 color={palette.secondaryText}
                             />
                         }
-                        onPress={() => openLink.run(url)}
+                        onPress={() => openUrl(url)}
                     />
                 ))}
             </BottomSheet>

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import useAdapters from '../../../hooks/useAdapters';
 import {AppText, Button, Card, Icon, palette, spacing} from '../../components';
-import useOpenUrl from '../hooks/useOpenUrl';
+import useOpenUrl from '../../../hooks/useOpenUrl';
 import PassSketch from './PassSketch';
 
 const BENEFITS = [

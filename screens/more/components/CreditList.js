@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import useAdapters from '../../../hooks/useAdapters';
 import {Card, Divider, Icon, ListRow, palette} from '../../components';
-import useOpenUrl from '../hooks/useOpenUrl';
+import useOpenUrl from '../../../hooks/useOpenUrl';
 
 const MAPBOX_CREDIT = {
     icon: 'map-outline',

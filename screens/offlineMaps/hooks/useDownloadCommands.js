@@ -17,9 +17,9 @@ export default function useDownloadCommands() {
     };
 
     return {
-        download: useAction(offlineMaps.downloadArea, options),
+        downloadAction: useAction(offlineMaps.downloadArea, options),
         retryAction: useAction(offlineMaps.retryDownload, options),
         cancelAction: useAction(offlineMaps.cancelDownload),
-        deletion: useAction(offlineMaps.deleteArea)
+        deleteAction: useAction(offlineMaps.deleteArea)
     };
 }

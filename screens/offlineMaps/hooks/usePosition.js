@@ -1,15 +1,12 @@
 import {useSelector} from 'react-redux';
 
-import {getDistanceM} from '../../../geometry/measure';
 import useLocationWatch from '../../../hooks/useLocationWatch';
 import {selectFix, selectSignal} from '../../../reducers/location_reducer';
+import {createPositionComparator} from '../../map/selectors';
 
 const MINIMUM_MOVE_M = 100;
 
-const isSamePosition = (first, second) =>
-    first && second
-        ? getDistanceM(first, second) < MINIMUM_MOVE_M
-        : first === second;
+const isSamePosition = createPositionComparator(MINIMUM_MOVE_M);
 
 /**
  * `lastPosition` is the latest fix, or null; it changes only after a move that

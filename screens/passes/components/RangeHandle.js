@@ -1,6 +1,7 @@
 import React, {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {clampNumber} from '../../../utils/clampNumber';
 import {AppText, palette, radii, sizes, spacing} from '../../components';
 
 export const THUMB_SIZE = 48;
@@ -31,11 +32,9 @@ const RangeHandle = ({
 
     const handleMove = ({nativeEvent}) =>
         onChange(
-            Math.min(
-                Math.max(
-                    (nativeEvent.pageX - zeroPageXRef.current) / travel,
-                    0
-                ),
+            clampNumber(
+                (nativeEvent.pageX - zeroPageXRef.current) / travel,
+                0,
                 1
             )
         );
@@ -45,7 +44,7 @@ const RangeHandle = ({
         const isOnThumb =
             Math.abs(locationX - thumbLeft - THUMB_SIZE / 2) <=
             sizes.touchTarget / 2;
-        // A touch on the thumb leaves it where it is; one elsewhere fetches it.
+        // A touch on the thumb does not move it; one elsewhere moves it to the touch.
         // Once the finger leaves the view, only pageX stays meaningful.
         zeroPageXRef.current =
             pageX - (isOnThumb ? thumbLeft : locationX - THUMB_SIZE / 2);

@@ -1,4 +1,4 @@
-import React, {useRef, useState} from 'react';
+import React, {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -14,10 +14,7 @@ const DefaultWidthField = () => {
     const {t} = useTranslation();
     const dispatch = useDispatch();
     const {defaultWidthM, defaultWidthUnit} = useSelector(selectPreferences);
-    const initialPreferences = useRef({
-        defaultWidthM,
-        defaultWidthUnit
-    }).current;
+    const [initialPreferences] = useState({defaultWidthM, defaultWidthUnit});
     const [typedInput, setTypedInput] = useState(null);
     const input = typedInput ?? {
         text: getWidthText(defaultWidthM, defaultWidthUnit),

@@ -8,7 +8,7 @@ import {
 import {
     calculateLevelWithoutOutside,
     hasAppliedSince,
-    isNoticeableAmount
+    isSignificantAmount
 } from '../../../utils/record/tank';
 import {Banner, Button} from '../../components';
 
@@ -63,7 +63,7 @@ const LevelNotice = ({
         job.tankLevel,
         totals
     );
-    if (level === null || !isNoticeableAmount(tank, insideLevel - level)) {
+    if (level === null || !isSignificantAmount(tank, insideLevel - level)) {
         return null;
     }
     return renderNotice(

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import useAction from '../../../hooks/useAction';
-import useAdapters from '../../../hooks/useAdapters';
+import useAction from './useAction';
+import useAdapters from './useAdapters';
 
 /** Returns a function that opens a URL in the browser and shows a failure. */
 export default function useOpenUrl() {

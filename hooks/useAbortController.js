@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 
-/** `createSignal` gives the signal of a new task. `abort`, or leaving the screen, aborts the latest. */
+/** `createSignal` gives the signal of a new task. `abortTask`, or leaving the screen, aborts the latest. */
 export default function useAbortController() {
     const controllerRef = useRef(null);
 
@@ -11,6 +11,6 @@ export default function useAbortController() {
             controllerRef.current = new AbortController();
             return controllerRef.current.signal;
         },
-        abort: () => controllerRef.current?.abort()
+        abortTask: () => controllerRef.current?.abort()
     };
 }
