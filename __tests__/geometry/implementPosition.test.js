@@ -124,7 +124,18 @@ describe.each([
             EAST_SIDE
         ).getTotals();
 
-        expectWithin(totals.outsideM2, 200 * WIDTH_M, 15);
+        expectWithin(totals.outsideM2, 200 * WIDTH_M, 1);
+    });
+
+    test('paints the first step after a turn between two sparse fixes', () => {
+        const points = generatePoints(
+            [0, 200, 0].map(y => [0, y]),
+            {speedMps: 4, rateHz: 0.2}
+        );
+
+        const {areaM2} = coverWithImplement(implement, points).getTotals();
+
+        expectWithin(areaM2, 2 * 200 * WIDTH_M, 1);
     });
 });
 

@@ -74,12 +74,10 @@ export function createImplementTracker(implement, state = INITIAL_STATE) {
 
     /** The swing of an offset implement round a machine that turns on the spot is not painted. */
     function startAfterTurnaround(nextChord) {
-        const [first, ...rest] = nextChord.samples;
+        const {start, samples} = nextChord;
+        const startSample = {...samples[0], ...start, startsSegment: true};
         return hasOffset(implement)
-            ? {
-                  ...nextChord,
-                  samples: [{...first, startsSegment: true}, ...rest]
-              }
+            ? {...nextChord, samples: [startSample, ...samples]}
             : nextChord;
     }
 
