@@ -1,7 +1,9 @@
 const MANIFEST_KEY = 'manifest';
-const FORMAT_VERSION = 8;
+const FORMAT_VERSION = 9;
 const CHECKSUM_MODULUS = 16777213;
 const CHECKSUM_MULTIPLIER = 31;
+/** About 0.1 mm, which is finer than the coverage plane. */
+const DEGREE_SCALE = 1e9;
 
 function hashEntry(key, value) {
     const text = key + value;
@@ -9,6 +11,19 @@ function hashEntry(key, value) {
     for (let index = 0; index < text.length; index += 1) {
         hash =
             (hash * CHECKSUM_MULTIPLIER + text.charCodeAt(index)) %
+            CHECKSUM_MODULUS;
+    }
+    return hash;
+}
+
+/** Formatting a detailed boundary as text would take longer than projecting it. */
+function hashRing(ring) {
+    let hash = 0;
+    for (const position of ring) {
+        hash =
+            (hash * CHECKSUM_MULTIPLIER ** 2 +
+                Math.round(position[0] * DEGREE_SCALE) * CHECKSUM_MULTIPLIER +
+                Math.round(position[1] * DEGREE_SCALE)) %
             CHECKSUM_MODULUS;
     }
     return hash;
@@ -24,15 +39,18 @@ export function hasOtherFormat(cacheEntries) {
 /**
  * The `{key, value}` entries that a coverage is cached as. A manifest holds the sum of the other
  * entries' hashes, so a missing, stale or damaged entry is detected here, and each is parsed only
- * when read. Entries are valid only for the `settings` that they were computed with.
+ * when read. Entries are valid only for the `settings` and `boundary` that they were computed with.
  */
-export function createCacheStore({cacheEntries, settings}) {
+export function createCacheStore({cacheEntries, settings, boundary}) {
     const restoredValues = new Map(
         cacheEntries.map(({key, value}) => [key, value])
     );
     const hashes = new Map();
     const pendingWrites = new Map();
-    const settingsHash = hashEntry(MANIFEST_KEY, JSON.stringify(settings));
+    const settingsHash = hashEntry(
+        MANIFEST_KEY,
+        JSON.stringify([settings, boundary?.map(rings => rings.map(hashRing))])
+    );
     let checksum = 0;
 
     const formatManifest = () =>

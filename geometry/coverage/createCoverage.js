@@ -59,10 +59,7 @@ export function createCoverage({boundary = null, cacheEntries = [], ...job}) {
     const settings = getCoverageSettings(job);
     const {widthM, implement} = settings;
     const boom = createBoom(settings);
-    const store = createCacheStore({
-        cacheEntries,
-        settings: {...settings, boundary}
-    });
+    const store = createCacheStore({cacheEntries, settings, boundary});
     const plane = createPlane(store);
     const grid = createGrid({store, widthM});
     const field = createFieldMask({

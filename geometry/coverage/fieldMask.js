@@ -1,3 +1,4 @@
+import {getBoundsCenter} from '../boundary/boundaryPlane';
 import {subtractRings} from '../polygons/clipping';
 import {
     isThickerThan,
@@ -21,12 +22,14 @@ const TOP_LEVEL = 3;
 const TOLERANCE_WIDTH_RATIO = 0.003;
 const MIN_TOLERANCE_M = 0.02;
 const MAX_TOLERANCE_M = 0.1;
-const MIN_EXCLUDED_THICKNESS = toUnits(0.003);
+const MIN_THICKNESS = toUnits(0.003);
 /** Ground between paint and boundary under this many tolerances thick is a remainder of simplification. */
 const REMAINDER_TOLERANCE_RATIO = 1.5;
 const NO_RINGS = [];
 
 function projectBoundary(boundary, plane) {
+    // This opens the plane's first zone, so that the grid does not depend on where a ring starts.
+    plane.toVertex(getBoundsCenter(boundary));
     return boundary.flatMap(polygon =>
         polygon.map((coordinates, index) => {
             const ring = toExterior(
@@ -51,7 +54,7 @@ export function createFieldMask({boundary, plane, cellSize, widthM}) {
     );
     const getSize = level => cellSize * SQUARES_PER_SIDE ** level;
     const topSquares = cutIntoSquares(
-        projectBoundary(boundary ?? [], plane),
+        boundary?.length > 0 ? projectBoundary(boundary, plane) : [],
         getSize(TOP_LEVEL)
     );
     const childrenByParentRings = new Map();
@@ -82,16 +85,15 @@ export function createFieldMask({boundary, plane, cellSize, widthM}) {
     function getExcludedRings(key) {
         if (!excludedRingsByKey.has(key)) {
             const box = getSquareBox(key, cellSize);
-            const rings = subtractRings(
-                [toBoxRing(box)],
-                getFieldRings(key, 0)
-            );
+            const fieldRings = simplifyInBox(getFieldRings(key, 0), box, {
+                tolerance,
+                minThickness: MIN_THICKNESS
+            });
             excludedRingsByKey.set(
                 key,
-                simplifyInBox(rings, box, {
-                    tolerance,
-                    minThickness: MIN_EXCLUDED_THICKNESS
-                })
+                subtractRings([toBoxRing(box)], fieldRings).filter(ring =>
+                    isThickerThan(ring, MIN_THICKNESS)
+                )
             );
         }
         return excludedRingsByKey.get(key);

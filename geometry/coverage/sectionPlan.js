@@ -5,7 +5,7 @@ import {
     getSectionRanges,
     mergeActiveRanges
 } from '../../utils/sections';
-import {uniteRings} from '../polygons/clipping';
+import {intersectRings, uniteRings} from '../polygons/clipping';
 import {getArea} from '../polygons/rings';
 import {listSquareKeys} from '../polygons/squares';
 import {getDirection, interpolateVectors} from '../polygons/vectors';
@@ -38,32 +38,30 @@ const intersectRanges = (ranges, otherRanges) =>
         )
         .filter(({start, end}) => start < end);
 
-function splitIntoSteps(edge, stepLength) {
-    const count = Math.max(1, Math.round(edge.length / stepLength));
-    return Array.from({length: count}, (_, index) => ({
-        ...edge,
-        start: interpolateVectors(edge.start, edge.end, index / count),
-        end: interpolateVectors(edge.start, edge.end, (index + 1) / count),
-        length: edge.length / count
-    }));
-}
-
 /** Groups consecutive steps with equal states into runs, `{states, edges}`. */
-function groupIntoRuns(steps, getStates) {
+function groupIntoRuns(edges, listStepStates) {
     const runs = [];
-    for (const step of steps) {
-        const states = getStates(step);
-        if (states !== runs.at(-1)?.states) {
-            runs.push({states, edges: []});
-        }
-        const {edges} = runs.at(-1);
-        const lastEdge = edges.at(-1);
-        if (lastEdge?.direction === step.direction) {
-            lastEdge.end = step.end;
-            lastEdge.length += step.length;
-        } else {
-            edges.push({...step});
-        }
+    for (const edge of edges) {
+        const stepStates = listStepStates(edge);
+        const count = stepStates.length;
+        const getPosition = index =>
+            interpolateVectors(edge.start, edge.end, index / count);
+        let startIndex = 0;
+        stepStates.forEach((states, index) => {
+            if (states === stepStates[index + 1]) {
+                return;
+            }
+            if (states !== runs.at(-1)?.states) {
+                runs.push({states, edges: []});
+            }
+            runs.at(-1).edges.push({
+                ...edge,
+                start: getPosition(startIndex),
+                end: getPosition(index + 1),
+                length: (edge.length * (index + 1 - startIndex)) / count
+            });
+            startIndex = index + 1;
+        });
     }
     return runs;
 }
@@ -99,33 +97,27 @@ export function planSections({batch, boom, grid, field}) {
         const rings = listSquareKeys(fullSwath, grid.cellSize).flatMap(key =>
             grid.getCell(key).covered.concat(field.getExcludedRings(key))
         );
-        return groupIntoRuns(
-            edges.flatMap(edge => splitIntoSteps(edge, batch.stepLength)),
-            step =>
-                decideShutoff(
-                    step,
-                    spans.map(span => narrowSpan(span, step)),
-                    rings
-                )
+        return groupIntoRuns(edges, edge =>
+            decideShutoff({
+                edge,
+                stepCount: Math.max(
+                    1,
+                    Math.round(edge.length / batch.stepLength)
+                ),
+                spans: spans.map(span => narrowSpan(span, edge)),
+                rings
+            })
         );
     }
 
-    const runs = boom.hasAutoShutoff
-        ? listShutoffRuns()
-        : [{states: '1'.repeat(sectionRanges.length), edges}];
+    const manualRuns = [{states: '1'.repeat(sectionRanges.length), edges}];
+    const runs = boom.hasAutoShutoff ? listShutoffRuns() : manualRuns;
     const hasPlainSwath = !batch.sections && !edges.some(isNarrowed);
-    const isFullWidth =
-        hasPlainSwath && runs.every(({states}) => !states.includes('0'));
+    const hasShutoff = runs.some(({states}) => states.includes('0'));
 
-    function buildRings({margin = 0, hasJoint = true} = {}) {
-        if (isFullWidth) {
-            return buildSwath(
-                hasJoint ? batch : {...batch, leadIn: null},
-                halfWidth + margin
-            );
-        }
+    function buildRunRings(runList, {margin = 0, hasJoint = true} = {}) {
         const firstDirection = hasJoint ? leadInDirection : null;
-        return runs.flatMap((run, index) =>
+        return runList.flatMap((run, index) =>
             intersectRanges(
                 manualRanges,
                 mergeActiveRanges(sectionRanges, run.states)
@@ -133,10 +125,33 @@ export function planSections({batch, boom, grid, field}) {
                 buildSpanRings(
                     run.edges,
                     toSpan(range, margin),
-                    runs[index - 1]?.edges.at(-1).direction ?? firstDirection
+                    runList[index - 1]?.edges.at(-1).direction ?? firstDirection
                 )
             )
         );
+    }
+
+    function buildRings({margin = 0, hasJoint = true}) {
+        return hasPlainSwath && !hasShutoff
+            ? buildSwath(
+                  hasJoint ? batch : {...batch, leadIn: null},
+                  halfWidth + margin
+              )
+            : buildRunRings(runs, {margin, hasJoint});
+    }
+
+    /**
+     * Inside a turn, the square ends of two runs reach beyond the miter of one. The intersection keeps
+     * automatic shut-off from painting ground that stays unpainted without it.
+     */
+    function buildPaintedRings() {
+        const manualRings = hasPlainSwath
+            ? fullSwath
+            : buildRunRings(manualRuns);
+        if (hasShutoff) {
+            return intersectRings(buildRunRings(runs), manualRings);
+        }
+        return hasPlainSwath ? manualRings : uniteRings(manualRings);
     }
 
     /** In a tight turn `fullSwath` includes the lead-in, which the swath of a span does not. */
@@ -176,7 +191,7 @@ export function planSections({batch, boom, grid, field}) {
             .flatMap(span => buildSpanRings(edges, span, leadInDirection));
 
     return {
-        swath: isFullWidth ? fullSwath : uniteRings(buildRings()),
+        swath: buildPaintedRings(),
         getSweptArea,
         buildRings,
         outerSpan:

@@ -1,79 +1,82 @@
-import {getLeftNormal, interpolateVectors} from '../polygons/vectors';
+import {clampNumber} from '../../utils/clampNumber';
 
 const MAX_UNCOVERED_SHARE = 0.1;
-/** The outermost of five lines lie a tenth of a step from its ends, exactly at the threshold. */
-const LINES_PER_STEP = 5;
-
-const isOn = uncoveredShare => uncoveredShare > MAX_UNCOVERED_SHARE;
-
-/** Positive to the left of the line through `origin` along `direction`. */
-const getSide = ({x, y}, origin, direction) =>
-    (y - origin.y) * direction.x - (x - origin.x) * direction.y;
 
 /**
- * Where the line through `origin` along `direction` crosses `rings`: a `distance`, and a `sign` that
- * is -1 on entering and 1 on leaving.
+ * Calls `onPiece(stepIndex, share, low, high)` for each part of an edge of `rings` that lies abreast of
+ * one step. `low` and `high` are the offsets of its ends to the left of the step, and `share` is the part of the
+ * step's length that it spans: positive if the ring's interior is to its right.
  */
-function findSignedCrossings(rings, origin, direction) {
-    const crossings = [];
+function visitPieces(rings, {start, direction, length}, stepCount, onPiece) {
+    const stepsPerUnit = stepCount / length;
     for (const ring of rings) {
-        let a = ring[ring.length - 1];
-        let sideA = getSide(a, origin, direction);
-        for (let index = 0; index < ring.length; index += 1) {
-            const b = ring[index];
-            const sideB = getSide(b, origin, direction);
-            if (sideA > 0 !== sideB > 0) {
-                const {x, y} = interpolateVectors(
-                    a,
-                    b,
-                    sideA / (sideA - sideB)
+        let alongA = 0;
+        let acrossA = 0;
+        for (let index = 0; index <= ring.length; index += 1) {
+            const vertex = ring[index % ring.length];
+            const x = vertex.x - start.x;
+            const y = vertex.y - start.y;
+            const alongB = (x * direction.x + y * direction.y) * stepsPerUnit;
+            const acrossB = y * direction.x - x * direction.y;
+            const isForward = alongA < alongB;
+            const end = Math.min(stepCount, isForward ? alongB : alongA);
+            let from = Math.max(0, isForward ? alongA : alongB);
+            while (index > 0 && from < end) {
+                const stepIndex = Math.floor(from);
+                const to = Math.min(end, stepIndex + 1);
+                const slope = (acrossB - acrossA) / (alongB - alongA);
+                const fromOffset = acrossA + slope * (from - alongA);
+                const toOffset = acrossA + slope * (to - alongA);
+                onPiece(
+                    stepIndex,
+                    isForward ? from - to : to - from,
+                    Math.min(fromOffset, toOffset),
+                    Math.max(fromOffset, toOffset)
                 );
-                crossings.push({
-                    distance:
-                        (x - origin.x) * direction.x +
-                        (y - origin.y) * direction.y,
-                    sign: sideB > 0 ? 1 : -1
-                });
+                from = to;
             }
-            a = b;
-            sideA = sideB;
+            alongA = alongB;
+            acrossA = acrossB;
         }
     }
-    return crossings;
 }
 
-function getCoveredShare(crossings, {right, left}) {
-    let length = 0;
-    for (const {distance, sign} of crossings) {
-        length += sign * Math.min(left, Math.max(right, distance));
-    }
-    return length / (left - right);
+/** The mean share of a span that lies to the right of a line whose offset runs from `low` to `high`. */
+function getShareToRight({right, left}, low, high) {
+    const start = clampNumber(right, low, high);
+    const end = clampNumber(left, low, high);
+    const middleShare = ((start + end) / 2 - right) / (left - right);
+    return low === high
+        ? middleShare
+        : ((end - start) * middleShare + high - end) / (high - low);
 }
 
 /**
- * The section states for one step: off where at least 90% of the section's ground lies in `rings`,
- * which must not overlap. It measures that along lines across the boom.
+ * The section states for each of `stepCount` equal steps along `edge`: off where at least 90% of the
+ * section's ground lies in `rings`, which must not overlap. That area is the sum of the signed trapezoids
+ * between each edge of the rings and the section's right end.
  *
- * @param spans the `{right, left}` of each section, to the left of the step
+ * @param spans the `{right, left}` of each section, to the left of the edge
  */
-export function decideShutoff({start, end, direction}, spans, rings) {
-    const normal = getLeftNormal(direction);
-    const uncoveredShares = spans.map(() => 0);
-    for (
-        let line = 0;
-        line < LINES_PER_STEP && !uncoveredShares.every(isOn);
-        line += 1
-    ) {
-        const origin = interpolateVectors(
-            start,
-            end,
-            (line + 0.5) / LINES_PER_STEP
-        );
-        const crossings = findSignedCrossings(rings, origin, normal);
-        spans.forEach((span, index) => {
-            uncoveredShares[index] +=
-                (1 - getCoveredShare(crossings, span)) / LINES_PER_STEP;
-        });
-    }
-    return uncoveredShares.map(share => (isOn(share) ? '1' : '0')).join('');
+export function decideShutoff({edge, stepCount, spans, rings}) {
+    const sharesByStep = Array.from({length: stepCount}, () =>
+        Array(spans.length).fill(0)
+    );
+    const boomRight = Math.min(spans[0].right, spans.at(-1).right);
+    visitPieces(rings, edge, stepCount, (stepIndex, share, low, high) => {
+        const shares = sharesByStep[stepIndex];
+        for (let index = 0; high > boomRight && index < spans.length; index++) {
+            const span = spans[index];
+            if (low >= span.left) {
+                shares[index] += share;
+            } else if (high > span.right) {
+                shares[index] += share * getShareToRight(span, low, high);
+            }
+        }
+    });
+    return sharesByStep.map(shares =>
+        shares
+            .map(share => (1 - share > MAX_UNCOVERED_SHARE ? '1' : '0'))
+            .join('')
+    );
 }
