@@ -53,10 +53,10 @@ const OpenDialog = ({
                             </AppText>
                         ) : null}
                         {children}
-                        {errorMessage ? (
-                            <Banner tone="error" message={errorMessage} />
-                        ) : null}
                     </ScrollView>
+                    {errorMessage ? (
+                        <Banner tone="error" message={errorMessage} />
+                    ) : null}
                     <View style={[styles.actions, isShort && styles.actionRow]}>
                         {actions.map(action => (
                             <Button
@@ -75,7 +75,8 @@ const OpenDialog = ({
 /**
  * A question that needs an answer. `actions` are Button props, the main one
  * first. Android's back button calls `onClose`. A tap outside does nothing,
- * since a moving cab causes accidental taps.
+ * since a moving cab causes accidental taps. `errorMessage` stays in view above
+ * the actions.
  */
 const Dialog = ({isVisible, ...dialogProps}) =>
     isVisible ? (
