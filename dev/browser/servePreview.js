@@ -21,7 +21,8 @@ async function servePreview() {
         configFile: path.join(__dirname, '../preview/vite.config.mjs'),
         logLevel: 'error',
         build: {outDir: outputDirectory, emptyOutDir: false},
-        preview: {port: 0}
+        // Vite would otherwise compress 8 MB again for each page that loads.
+        preview: {port: 0, headers: {'Content-Encoding': 'identity'}}
     };
     const {build, preview} = await import('vite');
     await build(config);
