@@ -9,6 +9,7 @@ import {
 } from '../support/cloud';
 import {createTestApplication} from '../support/createTestApplication';
 import {createEmail} from '../support/sharedServer';
+import {suspendRetryTimers} from '../support/suspendRetryTimers';
 
 // Past the headers, and well short of the body of a 1,000-point job.
 const PARTIAL_BODY_BYTES = 1500;
@@ -37,6 +38,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
+    suspendRetryTimers();
     email = createEmail();
     device = await createDevice();
     job = await recordSprayJob(device, {lengthM: 4000});

@@ -112,7 +112,11 @@ test('a failing server saves no tile, and Retry completes the area once it is ba
 
     await setTileFault(page, null);
     await pressButton(page, 'Retry');
-    await callPreview(page, 'services.offlineMaps.waitUntilIdle');
+    await page.waitForFunction(
+        () =>
+            window.swathline.services.offlineMaps.getState().areas[0].state ===
+            'ready'
+    );
 
     const {
         areas: [area]

@@ -12,6 +12,7 @@ import {
     signIn,
     waitForLaunch
 } from '../../dev/browser';
+import {waitUntilRendered} from '../../dev/browser/waitUntilRendered';
 import {generateStraightDrive} from '../../dev/drives';
 import {getFieldOrigin} from '../../dev/sampleJobs/farmDrive';
 import {setUpBrowser} from '../support/setUpBrowser';
@@ -43,11 +44,13 @@ async function startNewJob({name, widthFt}) {
     return app;
 }
 
-/** Speeds the route up only once its progress shows, since a short one could otherwise end unseen. */
-async function playRouteToEnd() {
+const getDeviceFrame = () => page.mainFrame().childFrames()[0];
+
+/** Calls `raiseTimeScale` only once the route's progress shows, since the route could otherwise end unseen. */
+async function playRouteToEnd(raiseTimeScale) {
     const progress = page.getByRole('progressbar', {name: 'Route progress'});
     await progress.waitFor();
-    await pressButton(page, '100×');
+    await raiseTimeScale();
     await progress.waitFor({state: 'hidden', timeout: 0});
 }
 
@@ -59,7 +62,9 @@ async function reloadApp() {
 test('a job goes from New Job to an exported file of the whole field', async () => {
     const app = await startNewJob({name: 'Home field', widthFt: '90'});
     await pressButton(page, 'Drive field');
-    await playRouteToEnd();
+    await playRouteToEnd(() =>
+        callPreview(getDeviceFrame(), 'simulator.setTimeScale', 1000)
+    );
     await pressButton(app, 'Finish');
     await pressButton(app, 'Finish job');
     await pressButton(app, 'Export');
@@ -99,9 +104,11 @@ test('a track CSV loaded in the panel paints its acre', async () => {
             )
         )
     });
-    await playRouteToEnd();
+    await playRouteToEnd(() => pressButton(page, '100×'));
     await pressButton(app, 'Pause');
     await app.getByRole('button', {name: 'Resume'}).waitFor();
+    await callPreview(getDeviceFrame(), 'services.recorder.waitUntilIdle');
+    await waitUntilRendered(getDeviceFrame());
 
     expect(
         await app

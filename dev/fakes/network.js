@@ -17,9 +17,9 @@ function rejectOnAbort(promise, signal) {
 
 /**
  * A network that is online, offline, or stalled: reported as online, while no
- * request gets a response. `probeSource({url, signal})` resolves to a status.
+ * request gets a response.
  */
-export function createFakeNetwork({probeSource = async () => HTTP_OK} = {}) {
+export function createFakeNetwork() {
     const emitter = createEmitter();
     let isOnline = true;
     let isStalled = false;
@@ -40,7 +40,7 @@ export function createFakeNetwork({probeSource = async () => HTTP_OK} = {}) {
             listener(isOnline);
             return emitter.subscribe(listener);
         },
-        probeUrl: request => sendRequest(request, probeSource),
+        probeUrl: request => sendRequest(request, async () => HTTP_OK),
 
         sendRequest,
         isOnline: () => isOnline,

@@ -54,7 +54,9 @@ export default defineConfig(({mode}) => ({
         chunkSizeWarningLimit: Infinity,
         rolldownOptions: {
             input: [resolvePath('index.html'), resolvePath('device.html')],
-            moduleTypes: JSX_MODULE_TYPES
+            moduleTypes: JSX_MODULE_TYPES,
+            // A smaller script loads faster, and stack traces keep their function names.
+            output: {minify: {compress: false, mangle: false}}
         }
     },
     server: {host: '127.0.0.1', fs: {allow: [resolvePath('../..')]}},

@@ -1,4 +1,4 @@
-const FIRST_RETRY_DELAY_MS = 5000;
+export const FIRST_RETRY_DELAY_MS = 5000;
 const MAXIMUM_RETRY_DELAY_MS = 15 * 60 * 1000;
 
 /**

@@ -9,6 +9,7 @@ import {
     waitForCloud
 } from '../cloud';
 import {createDirectApi} from '../releasedBackup';
+import {suspendRetryTimers} from '../suspendRetryTimers';
 import {
     ACTIONS,
     getFields,
@@ -263,6 +264,7 @@ export async function runSyncModel({
     const history = [];
     // The app logs the injected faults.
     const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const timerSpy = suspendRetryTimers();
     try {
         await shareFirstItems(world);
         await expectInvariants(world);
@@ -278,5 +280,6 @@ export async function runSyncModel({
         );
     } finally {
         warn.mockRestore();
+        timerSpy.mockRestore();
     }
 }

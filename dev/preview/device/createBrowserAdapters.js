@@ -37,11 +37,6 @@ export const createDownloadSource =
         };
     };
 
-async function fetchStatus({url, signal}) {
-    return (await fetch(url, {method: 'HEAD', cache: 'no-store', signal}))
-        .status;
-}
-
 async function readFontFile(fontName) {
     const response = await fetch(FONT_URLS[fontName]);
     return new Uint8Array(await response.arrayBuffer());
@@ -79,7 +74,7 @@ function createFiles(network, persistence) {
 
 export async function createBrowserAdapters(settings, persistence) {
     const {serverUrl, tileServerUrl} = settings;
-    const network = createFakeNetwork({probeSource: fetchStatus});
+    const network = createFakeNetwork();
     const files = createFiles(network, persistence);
     const sqlDriver = await createSqlDriver({
         bytes: persistence.databaseBytes,
