@@ -110,7 +110,7 @@ export default [
         name: 'everything-on-overlap-alert',
         isFullest: true,
         async arrange(page) {
-            const {fix} = await openGuidedJob(page);
+            const fix = await openGuidedJob(page);
             await driveFixes(
                 page,
                 generateStraightDrive({lengthM: 80, origin: fix, accuracyM: 16})
