@@ -80,10 +80,8 @@ async function openGuidedJob(page, options) {
 }
 
 /** The guided job with flags and an alert. */
-async function openJobWithAllFeatures(page) {
-    await openGuidedJob(page, {hasFlagAhead: true});
-    await page.getByText(/^Rock ahead/).waitFor();
-}
+const openJobWithAllFeatures = page =>
+    openGuidedJob(page, {hasFlagAhead: true});
 
 export default [
     {

@@ -61,7 +61,11 @@ export async function openFieldJob(
         await addFlag(page, job, getDestination(fix, 40, fix.headingDeg + 12));
     }
     await driveFixes(page, fixes.slice(-LIVE_FIX_COUNT));
-    await page.getByLabel(/ left · /).waitFor();
+    // On a small phone, the flag's alert replaces the totals.
+    await (hasFlagAhead
+        ? page.getByText(/^Rock ahead/)
+        : page.getByLabel(/ left · /)
+    ).waitFor();
     return {job, fix};
 }
 
@@ -86,7 +90,6 @@ export default [
         async arrange(page) {
             const {job, fix} = await openFieldJob(page, {hasFlagAhead: true});
             await addGuidanceLine(page, job, fix);
-            await page.getByText(/^Rock ahead/).waitFor();
         }
     },
     {
