@@ -1,11 +1,11 @@
-// Packages that ship ES modules or untranspiled React Native source.
-const TRANSFORMED_PACKAGES = [
-    '(jest-)?react-native[^/]*',
-    '@react-native[^/]*',
+// Packages that ship untranspiled React Native source, which only Babel can read.
+const BABEL_PACKAGES = ['(jest-)?react-native[^/]*', '@react-native[^/]*'];
+
+// Packages that ship ES modules. esbuild converts them many times faster.
+const ESBUILD_PACKAGES = [
     '@react-navigation',
     '@reduxjs/toolkit',
     '@shopify/flash-list',
-    '@cantoo',
     '@exodus',
     'clipper2-ts',
     'fast-xml-builder',
@@ -15,10 +15,14 @@ const TRANSFORMED_PACKAGES = [
     'uuid'
 ];
 
+const ESBUILD_TRANSFORMER = '<rootDir>/__tests__/support/esbuildTransformer.js';
+
 const COMMON_OPTIONS = {
     modulePathIgnorePatterns: ['<rootDir>/server/'],
     transformIgnorePatterns: [
-        `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`
+        `node_modules/(?!(${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join(
+            '|'
+        )})/)`
     ],
     // Reading a global in Jest's sandbox is slow; geometry runs four times faster with these injected.
     sandboxInjectedGlobals: [
@@ -37,7 +41,7 @@ const COMMON_OPTIONS = {
 
 const NODE_OPTIONS = {
     ...COMMON_OPTIONS,
-    transform: {'\\.js$': '<rootDir>/__tests__/support/esbuildTransformer.js'}
+    transform: {'\\.js$': ESBUILD_TRANSFORMER}
 };
 
 const createBrowserProject = directory => ({
@@ -64,6 +68,15 @@ module.exports = {
             ...COMMON_OPTIONS,
             displayName: 'ui',
             preset: '@react-native/jest-preset',
+            transform: {
+                [`node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.js$`]:
+                    ESBUILD_TRANSFORMER
+            },
+            // As Metro resolves it. Gesture Handler imports from `src`, so `main` would load a second copy.
+            moduleNameMapper: {
+                '^react-native-reanimated$':
+                    '<rootDir>/node_modules/react-native-reanimated/src/index'
+            },
             resolver: 'react-native-reanimated/jest/resolver',
             testMatch: [
                 '<rootDir>/__tests__/**/*.ui.test.js',

@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
+import {openDatabase} from '../../database/openDatabase';
 import {assembleFakeAdapters} from './assembleFakeAdapters';
 import {createFakeFiles} from './files';
 import {createFakeNetwork} from './network';
@@ -13,6 +14,18 @@ async function readFontFile(fontName) {
     );
 }
 
+let migratedBytes;
+
+/** A driver on an empty database. The migrations run once, since they cost more than most tests. */
+async function createMigratedDriver() {
+    if (!migratedBytes) {
+        const sqlDriver = await createSqlDriver();
+        await openDatabase(sqlDriver);
+        migratedBytes = sqlDriver.exportBytes();
+    }
+    return createSqlDriver({bytes: migratedBytes});
+}
+
 /**
  * Builds every adapter except MapView, for Node. An entry of `overrides`
  * replaces that adapter; `configuration` is merged over the defaults.
@@ -22,7 +35,7 @@ export async function createFakeAdapters(overrides = {}) {
 
     return assembleFakeAdapters({
         network,
-        sqlDriver: overrides.sqlDriver ?? (await createSqlDriver()),
+        sqlDriver: overrides.sqlDriver ?? (await createMigratedDriver()),
         files: createFakeFiles({network, readFontFile}),
         ...overrides
     });
