@@ -103,6 +103,8 @@ describe('updateJob', () => {
 });
 
 describe('deleteJob', () => {
+    afterEach(() => jest.restoreAllMocks());
+
     test.each([
         'jobs',
         'passes',
@@ -133,6 +135,22 @@ describe('deleteJob', () => {
         });
         expect(adapters.geolocation.getWatchCount()).toBe(0);
         expect(adapters.backgroundService.notification).toBeNull();
+    });
+
+    test('ends a running build of its outline', async () => {
+        const {jobs, coverage, database, jobId} = await launchFinished();
+        await coverage.invalidateOutline(database, jobId);
+        // Each step then ends a time slice, as in a long job.
+        let timeMs = 0;
+        jest.spyOn(performance, 'now').mockImplementation(
+            () => (timeMs += 1000)
+        );
+
+        const build = coverage.getOutline(jobId, {
+            onProgress: () => jobs.deleteJob(jobId)
+        });
+
+        await expect(build).rejects.toMatchObject({code: 'jobNotFound'});
     });
 
     test('keeps the job when inTransaction fails', async () => {

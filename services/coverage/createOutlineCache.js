@@ -84,9 +84,17 @@ async function prepareOutlineWrite(jobId, outline) {
  */
 export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
     const buildQueue = createKeyedQueue();
-    // Incremented when the coverage changes, which marks a running build as stale.
+    // Incremented when the coverage changes or the job is deleted, which marks a running build as stale.
     const versionByJobId = new Map();
     const getVersion = jobId => versionByJobId.get(jobId) ?? 0;
+    const incrementVersion = jobId =>
+        versionByJobId.set(jobId, getVersion(jobId) + 1);
+
+    jobEvents.subscribe(({type, jobId}) => {
+        if (type === 'deleted') {
+            incrementVersion(jobId);
+        }
+    });
 
     async function buildOutline(jobId, onProgress) {
         const accumulator = await accumulatorStorage.loadAccumulator(jobId, {
@@ -148,7 +156,7 @@ export function createOutlineCache({database, accumulatorStorage, jobEvents}) {
 
     /** Call in each transaction that changes which ground is covered. */
     function invalidateOutline(connection, jobId) {
-        versionByJobId.set(jobId, getVersion(jobId) + 1);
+        incrementVersion(jobId);
         return deleteOutline(connection, jobId);
     }
 
