@@ -17,6 +17,7 @@ import {
 } from '../support/jobForm';
 import {recordJob} from '../support/recordJob';
 import {renderApp} from '../support/renderApp';
+import {rotateWindow} from '../support/rotateWindow';
 
 const renderEditor = () =>
     renderApp({
@@ -198,6 +199,17 @@ describe('Job Detail', () => {
             )
         );
         expect(screen.queryByText(/were turns/)).toBeNull();
+    });
+
+    test('Undo is still offered after a rotation', async () => {
+        const app = await renderImplementJob({drives: REPEATED_DRIVES});
+        await app.tapButton(/were turns/);
+        await app.tapButton('Yes');
+        await screen.findByRole('button', {name: 'Undo'});
+
+        await rotateWindow();
+
+        expect(screen.getByRole('button', {name: 'Undo'})).toBeOnTheScreen();
     });
 
     test('a changed implement is applied on request', async () => {

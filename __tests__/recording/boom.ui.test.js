@@ -9,6 +9,7 @@ import {
 import {createProjection} from '../../geometry/projection';
 import {selectManualSections} from '../../reducers/recording_reducer';
 import {renderRecordingScreen} from '../support/recordingScreen';
+import {rotateWindow} from '../support/rotateWindow';
 
 const {projectPosition} = createProjection(DEFAULT_ORIGIN);
 const NORTH_DRIVE = generateStraightDrive({lengthM: 60});
@@ -82,6 +83,15 @@ test('a double tap on a half does not switch it on again', async () => {
     await app.tapAgain('Full boom');
 
     expect(getStates(app)).toBe('11100');
+});
+
+test('a rotation leaves the sections open', async () => {
+    const app = await renderSprayer();
+    await app.tapButton('Boom sections');
+
+    await rotateWindow();
+
+    expect(screen.getByText('10 m · 5 of 5 sections on')).toBeOnTheScreen();
 });
 
 test('quick taps narrow the boom by a section each', async () => {

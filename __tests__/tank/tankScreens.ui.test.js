@@ -1,9 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {renderRecordingScreen} from '../support/recordingScreen';
 import {generateStrip} from '../support/recordingServices';
 import {renderApp} from '../support/renderApp';
+import {rotateWindow} from '../support/rotateWindow';
 import {recordTankJob, SPRAYER_DETAILS} from '../support/tank';
 
 const preferences = {units: 'hectares'};
@@ -161,21 +161,11 @@ test('after another job has loaded the implement, the tile asks for the level', 
     expect(await screen.findByText('Adds 60 L')).toBeOnTheScreen();
 });
 
-describe('after a rotation', () => {
-    const window = Dimensions.get('window');
+test('Refill keeps the chosen load after a rotation', async () => {
+    const app = await openRefill();
+    await app.user.press(screen.getByRole('radio', {name: 'Part load'}));
 
-    afterEach(() => act(async () => Dimensions.set({window})));
+    await rotateWindow();
 
-    test('Refill keeps the chosen load', async () => {
-        const app = await openRefill();
-        await app.user.press(screen.getByRole('radio', {name: 'Part load'}));
-
-        await act(async () =>
-            Dimensions.set({
-                window: {...window, width: window.height, height: window.width}
-            })
-        );
-
-        expect(screen.getByText('50 L')).toBeOnTheScreen();
-    });
+    expect(screen.getByText('50 L')).toBeOnTheScreen();
 });

@@ -4,7 +4,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import useLayout from '../../../hooks/useLayout';
 import {sizes, spacing} from '../../components';
-import ImplementRow from './hud/ImplementRow';
 import SideHud from './hud/SideHud';
 import MapWindow from './MapWindow';
 
@@ -13,7 +12,7 @@ const CONTROLS_WIDTH = 2 * sizes.touchTarget + spacing.sm;
 const SHORT_PANELS_WIDTH = 392;
 
 /** The controls beside the map. `onWindowChange` reports the part of the map between them. */
-const LandscapeOverlay = ({job, status, slots, onWindowChange}) => {
+const LandscapeOverlay = ({job, slots, onWindowChange}) => {
     const insets = useSafeAreaInsets();
     const {isShort} = useLayout();
     const [columnX, setColumnX] = useState(0);
@@ -45,11 +44,7 @@ const LandscapeOverlay = ({job, status, slots, onWindowChange}) => {
                     }>
                     {slots.notices}
                 </MapWindow>
-                <View style={panelsStyle}>
-                    <ImplementRow job={job} status={status}>
-                        {slots.tankTile}
-                    </ImplementRow>
-                </View>
+                <View style={panelsStyle}>{slots.implementRow}</View>
             </View>
             <View
                 style={[

@@ -5,7 +5,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useLayout from '../../../hooks/useLayout';
 import {palette, sizes, spacing} from '../../components';
 import useIsCompact from '../../driving/useIsCompact';
-import ImplementRow from './hud/ImplementRow';
 import TopHud from './hud/TopHud';
 import MapWindow from './MapWindow';
 
@@ -14,7 +13,7 @@ import MapWindow from './MapWindow';
  * map between them. A tall notice replaces the totals on a phone. On a small
  * phone any notice does, and the buttons keep to one row below it.
  */
-const PortraitOverlay = ({job, status, slots, noticeSize, onWindowChange}) => {
+const PortraitOverlay = ({job, slots, noticeSize, onWindowChange}) => {
     const insets = useSafeAreaInsets();
     const isCompact = useIsCompact();
     const {isTablet} = useLayout();
@@ -41,9 +40,7 @@ const PortraitOverlay = ({job, status, slots, noticeSize, onWindowChange}) => {
                 {slots.notices}
             </MapWindow>
             <View style={styles.panels}>
-                <ImplementRow job={job} status={status}>
-                    {slots.tankTile}
-                </ImplementRow>
+                {slots.implementRow}
                 {slots.recordButtons}
             </View>
         </View>

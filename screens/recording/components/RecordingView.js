@@ -18,11 +18,13 @@ import useGuidance from '../hooks/useGuidance';
 import useMapPadding from '../hooks/useMapPadding';
 import useRecordingCommands from '../hooks/useRecordingCommands';
 import useResumePoint from '../hooks/useResumePoint';
+import BoomSheet from './boom/BoomSheet';
 import ContextButton from './controls/ContextButton';
 import FlagButton from './controls/FlagButton';
 import RecordButtons from '../../driving/RecordButtons';
 import FinishPrompts from './finish/FinishPrompts';
 import BaselineBar from './hud/BaselineBar';
+import ImplementRow from './hud/ImplementRow';
 import Lightbar from './hud/Lightbar';
 import LandscapeOverlay from './LandscapeOverlay';
 import RecordingMap from './map/RecordingMap';
@@ -44,6 +46,7 @@ const RecordingView = ({job, shouldStart}) => {
     const {t} = useTranslation();
     const {isLandscape} = useLayout();
     const [areToolsVisible, setAreToolsVisible] = useState(false);
+    const [isBoomSheetVisible, setIsBoomSheetVisible] = useState(false);
     const [isTankSheetVisible, setIsTankSheetVisible] = useState(false);
     const [confirmedOutsideM2, setConfirmedOutsideM2] = useState(0);
     const [noticeSize, setNoticeSize] = useState(null);
@@ -74,8 +77,16 @@ const RecordingView = ({job, shouldStart}) => {
     };
 
     const slots = {
-        tankTile: (
-            <TankTile job={job} onPress={() => setIsTankSheetVisible(true)} />
+        implementRow: (
+            <ImplementRow
+                job={job}
+                status={status}
+                onOpenSections={() => setIsBoomSheetVisible(true)}>
+                <TankTile
+                    job={job}
+                    onPress={() => setIsTankSheetVisible(true)}
+                />
+            </ImplementRow>
         ),
         toolsButton: !problem && (
             <MapButton
@@ -138,7 +149,6 @@ const RecordingView = ({job, shouldStart}) => {
             />
             <Overlay
                 job={job}
-                status={status}
                 slots={slots}
                 noticeSize={noticeSize}
                 onWindowChange={onWindowChange}
@@ -150,6 +160,12 @@ const RecordingView = ({job, shouldStart}) => {
                 guidanceControls={guidanceControls}
                 fieldLayers={fieldLayers}
             />
+            {isBoomSheetVisible && (
+                <BoomSheet
+                    job={job}
+                    onClose={() => setIsBoomSheetVisible(false)}
+                />
+            )}
             {isTankSheetVisible && (
                 <TankSheet
                     job={job}

@@ -1,10 +1,8 @@
-import React, {useState} from 'react';
+import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 
-import useAction from '../../../../hooks/useAction';
 import useLayout from '../../../../hooks/useLayout';
-import useServices from '../../../../hooks/useServices';
 import {
     Icon,
     JOB_STATUSES,
@@ -21,9 +19,9 @@ import {
     listSections
 } from '../../boomSections';
 import useBoom from '../../hooks/useBoom';
+import useSectionCommand from '../../hooks/useSectionCommand';
 import StatusIcon from '../hud/StatusIcon';
 import OverlayPanel from '../../../driving/OverlayPanel';
-import BoomSheet from './BoomSheet';
 import {describeSectionCount, formatActiveWidth} from './describeBoom';
 import SectionStrip from './SectionStrip';
 
@@ -74,22 +72,10 @@ const SideButton = ({side, boom: {widthsM, manualStates}, onChange}) => {
 };
 
 /** The sections over a button for each half. The status between them opens the sheet for single sections. */
-const BoomControl = ({job, status}) => {
+const BoomControl = ({job, status, onOpenSheet}) => {
     const {t} = useTranslation();
-    const {recorder} = useServices();
     const boom = useBoom(job);
-    const [isSheetVisible, setIsSheetVisible] = useState(false);
-    const {run: setStates} = useAction(
-        states => recorder.setSections(job.id, states),
-        {
-            getErrorMessage: error =>
-                error.code === 'storageFull'
-                    ? t(
-                          'The boom is set, but this phone is out of storage. Free some space to save it.'
-                      )
-                    : undefined
-        }
-    );
+    const setStates = useSectionCommand(job);
     const statusText = t(JOB_STATUSES[status].label);
     const widthText = formatActiveWidth(job, boom.appliedStates);
 
@@ -102,7 +88,7 @@ const BoomControl = ({job, status}) => {
                     boom.appliedStates
                 )}`}
                 style={[styles.cell, styles.status]}
-                onPress={() => setIsSheetVisible(true)}>
+                onPress={onOpenSheet}>
                 <CellText aria-live="polite">{statusText}</CellText>
                 <View style={styles.width}>
                     <StatusIcon status={status} size={14} />
@@ -119,13 +105,6 @@ const BoomControl = ({job, status}) => {
                 sections={listSections(boom)}
                 height={STRIP_HEIGHT}
                 style={styles.strip}
-            />
-            <BoomSheet
-                isVisible={isSheetVisible}
-                job={job}
-                boom={boom}
-                onChange={setStates}
-                onClose={() => setIsSheetVisible(false)}
             />
         </OverlayPanel>
     );

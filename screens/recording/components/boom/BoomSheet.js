@@ -13,6 +13,8 @@ import {
 } from '../../../components';
 import OverlayText from '../../../map/OverlayText';
 import {getFullStates, listSections} from '../../boomSections';
+import useBoom from '../../hooks/useBoom';
+import useSectionCommand from '../../hooks/useSectionCommand';
 import OverlayPanel from '../../../driving/OverlayPanel';
 import {describeSectionCount, formatActiveWidth} from './describeBoom';
 import EndStepper from './EndStepper';
@@ -43,13 +45,15 @@ const LegendItem = ({state}) => {
 };
 
 /** Narrows and widens the boom by one section at either end. */
-const BoomSheet = ({isVisible, job, boom, onChange, onClose}) => {
+const BoomSheet = ({job, onClose}) => {
     const {t} = useTranslation();
     const {isShort} = useLayout();
+    const boom = useBoom(job);
+    const setStates = useSectionCommand(job);
     const {manualStates, appliedStates} = boom;
 
     const handleFull = () => {
-        onChange(getFullStates(manualStates));
+        setStates(getFullStates(manualStates));
         onClose();
     };
 
@@ -64,10 +68,7 @@ const BoomSheet = ({isVisible, job, boom, onChange, onClose}) => {
     );
 
     return (
-        <BottomSheet
-            isVisible={isVisible}
-            title={t('Boom sections')}
-            onClose={onClose}>
+        <BottomSheet isVisible title={t('Boom sections')} onClose={onClose}>
             <OverlayPanel style={styles.diagram}>
                 <OverlayText variant="strong" aria-live="polite">
                     {`${formatActiveWidth(
@@ -86,13 +87,13 @@ const BoomSheet = ({isVisible, job, boom, onChange, onClose}) => {
                 <EndStepper
                     side="left"
                     states={manualStates}
-                    onChange={onChange}
+                    onChange={setStates}
                 />
                 {isShort && fullButton}
                 <EndStepper
                     side="right"
                     states={manualStates}
-                    onChange={onChange}
+                    onChange={setStates}
                 />
             </View>
             <AppText variant="small" color={palette.secondaryText}>

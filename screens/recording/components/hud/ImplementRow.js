@@ -40,10 +40,14 @@ const StatusPanel = ({job, status}) => {
 };
 
 /** The row below the map: whether the implement is painting, and how wide. `children` follow it. */
-const ImplementRow = ({job, status, children}) => (
+const ImplementRow = ({job, status, onOpenSections, children}) => (
     <View style={styles.row}>
         {getSectionWidthsM(job).length > 1 ? (
-            <BoomControl job={job} status={status} />
+            <BoomControl
+                job={job}
+                status={status}
+                onOpenSheet={onOpenSections}
+            />
         ) : (
             <StatusPanel job={job} status={status} />
         )}
