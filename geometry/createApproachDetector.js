@@ -17,7 +17,7 @@ const STEP_M = 2;
 const MAX_STEP_M = 50;
 /** The direction of travel is that of a chord of this length; two such chords measure a turn. */
 const CHORD_M = 10;
-/** Between these two angles of the chords, GPS noise cannot be told from a bend, and nothing is decided. */
+/** Between these two angles of the chords, GPS noise cannot be distinguished from a bend, and nothing is decided. */
 const MAX_STRAIGHT_ANGLE_DEG = 12;
 const MIN_TURN_ANGLE_DEG = 30;
 /**

@@ -91,7 +91,7 @@ test('no fix arrives while the permission is denied', () => {
 
 test('a placed vehicle parks before its repeated fix counts as frozen', () => {
     const {simulator, fixes} = startSimulator();
-    simulator.placeVehicle(TRACK.at(-1));
+    simulator.setVehiclePosition(TRACK.at(-1));
 
     jest.advanceTimersByTime(9000);
 

@@ -144,7 +144,7 @@ test('ground between the start of a pass and the headland is missed', () => {
     );
 });
 
-test('a pocket that three passes enclose is missed', () => {
+test('a gap that three passes enclose is missed', () => {
     const drives = [
         [
             [-30, 0],

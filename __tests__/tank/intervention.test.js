@@ -102,10 +102,10 @@ describe('after another job has taken 20 L', () => {
         expect(tank.getState().warning).toBeNull();
     });
 
-    test('the outdated level is no leftover for a third job', async () => {
+    test('the outdated level is no carryover for a third job', async () => {
         await recordStrips(jobId);
 
-        expect(await tank.findLeftover(await createOtherJob())).toBeNull();
+        expect(await tank.findCarryover(await createOtherJob())).toBeNull();
     });
 
     test('a confirmed level is current', async () => {

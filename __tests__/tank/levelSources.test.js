@@ -54,11 +54,11 @@ describe('with paint outside the field', () => {
     });
 });
 
-describe("the previous job's leftover", () => {
+describe("the previous job's carryover", () => {
     const implementId = '00000000-0000-4000-8000-000000000001';
 
-    const findLeftover = async details =>
-        tank.findLeftover(
+    const findCarryover = async details =>
+        tank.findCarryover(
             await createJobId(services, {
                 ...SPRAYER_DETAILS,
                 implementId,
@@ -74,7 +74,7 @@ describe("the previous job's leftover", () => {
     });
 
     test('is its calculated level', async () => {
-        expect(await findLeftover()).toEqual({
+        expect(await findCarryover()).toEqual({
             amount: expect.closeTo(80, 0),
             unit: 'L',
             jobName: 'North field',
@@ -88,22 +88,22 @@ describe("the previous job's leftover", () => {
     ])('follows the amount %s', async (kind, amount, expected) => {
         await tank.setUsage(jobId, {kind, amount});
 
-        expect((await findLeftover()).amount).toBeCloseTo(expected);
+        expect((await findCarryover()).amount).toBeCloseTo(expected);
     });
 
     test('is null after the tank was emptied', async () => {
         await tank.setUsage(jobId, {kind: 'left', amount: 0});
 
-        expect(await findLeftover()).toBeNull();
+        expect(await findCarryover()).toBeNull();
     });
 
     test('is of another mix when a rate differs', async () => {
         const products = [createProduct(3, 'L/ha', 'Glyphosate')];
 
-        expect((await findLeftover({products})).isSameMix).toBe(false);
+        expect((await findCarryover({products})).isSameMix).toBe(false);
     });
 
     test('is null for another implement', async () => {
-        expect(await findLeftover({implementId: null})).toBeNull();
+        expect(await findCarryover({implementId: null})).toBeNull();
     });
 });

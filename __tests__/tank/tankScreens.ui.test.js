@@ -114,7 +114,7 @@ test('Finish asks what is left when loads were logged', async () => {
     expect(await screen.findByLabelText('Left in the tank')).toBeOnTheScreen();
 });
 
-test("Refill lists the product for the part above the previous job's leftover", async () => {
+test("Refill lists the product for the part above the previous job's carryover", async () => {
     const implementId = '00000000-0000-4000-8000-000000000001';
     const app = await renderApp({
         async prepare(application) {

@@ -91,7 +91,7 @@ describe('the amount used', () => {
         expect(await getLevel()).toBe(36);
     });
 
-    test('leaves out a leftover that was drained before Continue', async () => {
+    test('leaves out a carryover that was drained before Continue', async () => {
         await finishWith('left', 56);
         await tank.setLevel(jobId, 0);
         await logLoad(30);

@@ -17,7 +17,7 @@ function listCaptures({only = [''], variant}) {
         );
     }
     const getVariants = scenario =>
-        scenario.isFullest ? Object.keys(VARIANTS) : ['phone'];
+        scenario.hasAllVariants ? Object.keys(VARIANTS) : ['phone'];
     const captures = listScenarios(feature =>
         only.some(text => !text.includes('/') || text.startsWith(`${feature}/`))
     )

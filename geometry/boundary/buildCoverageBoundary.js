@@ -10,7 +10,7 @@ const MITER_LIMIT = 2;
 const MAXIMUM_TILE_VERTEX_COUNT = 400;
 const POSITIONS_PER_STEP = 1000;
 
-const growBox = ({left, top, right, bottom}, margin) => ({
+const expandBox = ({left, top, right, bottom}, margin) => ({
     left: left - margin,
     top: top - margin,
     right: right + margin,
@@ -65,7 +65,7 @@ function* closeGaps(rings, box, {radius, start, share}) {
     const nearbyRings = [];
     let vertexCount = 0;
     for (const ring of rings) {
-        for (const piece of rectClip(growBox(box, margin), [ring])) {
+        for (const piece of rectClip(expandBox(box, margin), [ring])) {
             nearbyRings.push(piece);
             vertexCount += piece.length;
         }

@@ -10,7 +10,7 @@ const MINIMUM_BOUNDARY_AREA_M2 = 1;
 /** All the ground that a ring encloses, in either direction and however often. */
 export const fillRing = ring => union([ring], FillRule.NonZero);
 
-/** The boundary of rings on `plane` that do not cross, without specks; empty when it has no area. */
+/** The boundary of rings on `plane` that do not cross, without rings below the minimum area; empty when it has no area. */
 export function toValidBoundary(rings, plane) {
     if (toSquareMeters(getArea(rings)) < MINIMUM_BOUNDARY_AREA_M2) {
         return [];

@@ -163,8 +163,9 @@ export function createMotionDetector() {
     }
 
     function selectEstimates(fix) {
-        const hasFallenToZero = fix.speedMps === 0 && trail.at(-1).speedMps > 0;
-        if (isReportedSlow(fix) || hasFallenToZero) {
+        const hasReachedZeroSpeed =
+            fix.speedMps === 0 && trail.at(-1).speedMps > 0;
+        if (isReportedSlow(fix) || hasReachedZeroSpeed) {
             stopPosition ??= lastSelected;
             return [];
         }

@@ -10,7 +10,7 @@ import {createProjection} from '../projection';
 import {getIntervalS} from './fix';
 import {createJitterEstimator} from './jitterEstimator';
 import {createMotionModel} from './motionModel';
-import {isFromWorseSource} from './sourceSelector';
+import {isFromLessAccurateSource} from './sourceSelector';
 
 /** A fix may be a jump if it misses its prediction by this, and by this many times the jitter. */
 const MIN_JUMP_M = 1.5;
@@ -71,7 +71,7 @@ export function createSmoother(firstFix) {
         );
     }
 
-    function isSuspect(fix) {
+    function isOutlierCandidate(fix) {
         const intervalS = getIntervalS(lastFix, fix);
         const error = getError(fix);
         const toleranceM =
@@ -80,7 +80,7 @@ export function createSmoother(firstFix) {
         return (
             model.hasVelocity() &&
             !isMistimed(fix) &&
-            !isFromWorseSource(lastFix, fix) &&
+            !isFromLessAccurateSource(lastFix, fix) &&
             intervalS <= MAX_STEP_RATIO * lastIntervalS &&
             // An error that has built up over several fixes is the model's lag.
             [error, subtractVectors(error, lastResidual)].every(
@@ -94,7 +94,7 @@ export function createSmoother(firstFix) {
         const hasReturned =
             getLength(model.getError(fix, fix.position)) <
             getLength(getError(fix)) / 2;
-        if (hasReturned || isFromWorseSource(lastFix, fix)) {
+        if (hasReturned || isFromLessAccurateSource(lastFix, fix)) {
             offset = ZERO;
         } else if (fix.measuredMs - jumpStartMs > MAX_JUMP_DURATION_MS) {
             const decay = Math.exp(
@@ -118,8 +118,8 @@ export function createSmoother(firstFix) {
     /** `error` is that of an outlier, which is replaced by the predicted position. */
     function estimateFix(fix, error = ZERO) {
         if (
-            isFromWorseSource(lastFix, fix) ||
-            isFromWorseSource(fix, lastFix)
+            isFromLessAccurateSource(lastFix, fix) ||
+            isFromLessAccurateSource(fix, lastFix)
         ) {
             jitterEstimator = createJitterEstimator(fix.accuracyM);
         }
@@ -157,7 +157,7 @@ export function createSmoother(firstFix) {
         );
     }
 
-    function resolveSuspect(fix, nextFix) {
+    function resolveOutlierCandidate(fix, nextFix) {
         const error = getError(fix);
         const nextError = getError(nextFix);
         const toleranceM = getLength(error) / 2;
@@ -191,9 +191,11 @@ export function createSmoother(firstFix) {
             lastFix = fix;
             return [toEstimate(fix)];
         }
-        const estimates = bufferedFix ? [resolveSuspect(bufferedFix, fix)] : [];
+        const estimates = bufferedFix
+            ? [resolveOutlierCandidate(bufferedFix, fix)]
+            : [];
         updateOffset(fix);
-        bufferedFix = isSuspect(fix) ? fix : null;
+        bufferedFix = isOutlierCandidate(fix) ? fix : null;
         return bufferedFix ? estimates : [...estimates, estimateFix(fix)];
     }
 

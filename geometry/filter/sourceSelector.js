@@ -8,12 +8,12 @@ const MAX_RECEIVER_ACCURACY_M = 2.5;
 const SOURCE_TIMEOUT_MS = 2500;
 
 /** Whether `fix` is so much less accurate than `otherFix` that it comes from another source. */
-export const isFromWorseSource = (fix, otherFix) =>
+export const isFromLessAccurateSource = (fix, otherFix) =>
     otherFix?.accuracyM > 0 &&
     fix.accuracyM >= SOURCE_ACCURACY_RATIO * otherFix.accuracyM;
 
 /** A phone always reports an accuracy, so a fix without one comes from a receiver. */
-function isWorseInterleavedFix(fix, otherFix) {
+function isLessAccurateInterleavedFix(fix, otherFix) {
     const otherAccuracyM = otherFix?.accuracyM ?? 0;
     return (
         fix.t - otherFix?.t < MAX_INTERLEAVED_STEP_MS &&
@@ -43,8 +43,8 @@ export function createSourceSelector() {
 
     function addFix(fix) {
         if (
-            !isFromWorseSource(fix, lastSelectedFix) &&
-            !isWorseInterleavedFix(fix, lastSelectedFix)
+            !isFromLessAccurateSource(fix, lastSelectedFix) &&
+            !isLessAccurateInterleavedFix(fix, lastSelectedFix)
         ) {
             return selectFixes([fix]);
         }

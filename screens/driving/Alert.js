@@ -21,7 +21,7 @@ function shouldInlineActions({actions, message, onDismiss, isCompact}) {
 /**
  * Something that needs the operator. `title` and `message` are translation
  * keys, filled with `values`; `actions` are Button props, the main one first.
- * `isBrief` leaves out the message and the actions.
+ * `isTitleOnly` leaves out the message and the actions.
  */
 const Alert = ({
     tone,
@@ -31,12 +31,12 @@ const Alert = ({
     messageLineCount,
     values,
     actions,
-    isBrief = false,
+    isTitleOnly = false,
     onDismiss
 }) => {
     const {t} = useTranslation();
     const isError = tone === 'error';
-    const hasActions = Boolean(actions) && !isBrief;
+    const hasActions = Boolean(actions) && !isTitleOnly;
     const isCompact = useIsCompact();
     const isInline =
         hasActions &&
@@ -81,7 +81,7 @@ const Alert = ({
                         numberOfLines={isInline ? 3 : 2}>
                         {t(title, values)}
                     </OverlayText>
-                    {message && !isBrief ? (
+                    {message && !isTitleOnly ? (
                         <OverlayText numberOfLines={messageLineCount}>
                             {t(message, values)}
                         </OverlayText>

@@ -18,7 +18,7 @@ import {clampNumber} from '../../utils/clampNumber';
 import {subscribeToPose} from './subscribeToPose';
 
 const MINIMUM_ZOOM = 3;
-// Farther out the paint is a speck, so Center also restores the zoom.
+// Farther out the paint is too small to read, so Center also restores the zoom.
 const MINIMUM_CENTERED_ZOOM = 11;
 const MAXIMUM_ZOOM = 20;
 const MAXIMUM_INITIAL_ZOOM = 18.5;
@@ -76,7 +76,7 @@ export default function useFollowCamera(job) {
     );
     const [zoom, setZoom] = useState(() => getInitialZoom(job));
     const [isFollowing, setIsFollowing] = useState(true);
-    const [restingHeadingDeg, setRestingHeadingDeg] = useState(0);
+    const [manualHeadingDeg, setManualHeadingDeg] = useState(0);
     const zoomBeforeFitRef = useRef(null);
     const hasPosition = useSelector(
         state => selectPosition(state, job) !== null
@@ -114,13 +114,13 @@ export default function useFollowCamera(job) {
         isFollowing,
         isHeadingUp,
         /** The heading at the top of the map; null while it turns with the vehicle. */
-        headingDeg: isFollowing ? followingHeadingDeg : restingHeadingDeg,
+        headingDeg: isFollowing ? followingHeadingDeg : manualHeadingDeg,
         handleUserGesture: () => setIsFollowing(false),
         handleCameraChange(camera) {
             // While following, the camera can rest short of an interrupted animation's target.
             if (!isFollowing) {
                 setZoom(camera.zoom);
-                setRestingHeadingDeg(camera.headingDeg);
+                setManualHeadingDeg(camera.headingDeg);
             }
         },
         changeZoom(step) {
@@ -134,7 +134,7 @@ export default function useFollowCamera(job) {
             zoomBeforeFitRef.current ??= zoom;
             setIsFollowing(false);
             setZoom(camera.zoom);
-            setRestingHeadingDeg(camera.headingDeg);
+            setManualHeadingDeg(camera.headingDeg);
             mapRef.current.moveCamera(camera, ZOOM_ANIMATION);
         },
         recenterCamera() {

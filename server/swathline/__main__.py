@@ -9,12 +9,12 @@ from pydantic import ValidationError
 from swathline.body_limit import MAXIMUM_BODY_BYTES
 from swathline.settings import KEEP_ALIVE_TIMEOUT_S, ProductionSettings
 
-# A worker that parses the largest upload on a loaded host must not be taken for a hung one.
+# A worker that parses the largest upload on a loaded host must not be treated as unresponsive.
 WORKER_HEALTHCHECK_TIMEOUT_S = 30
 
 
 def check_settings() -> None:
-    """Exit before workers start, since uvicorn would restart a failing worker forever."""
+    """Exit before workers start, since uvicorn would restart a failing worker indefinitely."""
     try:
         ProductionSettings()
     except ValidationError as error:

@@ -5,7 +5,7 @@ import {
 } from '../../geometry/filter/fix';
 import {
     createSourceSelector,
-    isFromWorseSource
+    isFromLessAccurateSource
 } from '../../geometry/filter/sourceSelector';
 import {getBearingDeg, getDistanceM} from '../../geometry/measure';
 import {createReversalDetector} from './createReversalDetector';
@@ -83,7 +83,8 @@ export function createFixTracker() {
     /** Until a better fix has followed a worse one, a drop in accuracy shows at once. */
     function isSelected(fix) {
         hasTwoSources ||=
-            lastReportedFix !== null && isFromWorseSource(lastReportedFix, fix);
+            lastReportedFix !== null &&
+            isFromLessAccurateSource(lastReportedFix, fix);
         lastReportedFix = fix;
         const selectedCount = sourceSelector.addFix(fix).length;
         hasTwoSources &&= selectedCount <= 1;

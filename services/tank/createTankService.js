@@ -8,7 +8,7 @@ import {ApplicationError} from '../../utils/ApplicationError';
 import {hasSameMixContents} from '../../utils/implement';
 import {LIMITS} from '../../utils/limits';
 import {getJobContents, getTank} from '../../utils/record/tank';
-import {calculateLeftover, countStoredPoints} from '../../utils/record/usage';
+import {calculateCarryover, countStoredPoints} from '../../utils/record/usage';
 import {formatIsoTime} from '../../utils/time';
 import {createTankMonitor} from './createTankMonitor';
 import {findIntervention} from './findIntervention';
@@ -128,7 +128,7 @@ export function createTankService({
         ...monitor,
 
         /** What the implement's previous job left in the tank, as `{amount, unit, jobName, isSameMix}`; or null. */
-        async findLeftover(jobId) {
+        async findCarryover(jobId) {
             const job = await requireJob(database, jobId);
             const previousJob = await findPreviousImplementJob(database, job);
             if (
@@ -137,13 +137,13 @@ export function createTankService({
             ) {
                 return null;
             }
-            const leftover = calculateLeftover(
+            const carryover = calculateCarryover(
                 previousJob,
                 await listPassRows(database, previousJob.id)
             );
             return (
-                leftover && {
-                    ...leftover,
+                carryover && {
+                    ...carryover,
                     jobName: previousJob.name,
                     isSameMix: hasSameMixContents(previousJob, job)
                 }

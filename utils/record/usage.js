@@ -58,7 +58,7 @@ export function findUsageProblem(job, passes) {
 }
 
 /** What the job left in its tank, as `{amount, unit}`; null if that is unknown or negligible. */
-export function calculateLeftover(job, passes) {
+export function calculateCarryover(job, passes) {
     const tank = getTank(job);
     if (!tank || tank.problem) {
         return null;

@@ -40,7 +40,7 @@ export function createControls({application, settings, persistence}) {
     /** Runs a task that emits fixes itself, and leaves the vehicle at the last of them. */
     async function runDrive(fixes, task) {
         const result = await simulator.runSuspended(task);
-        simulator.placeVehicle(fixes.at(-1));
+        simulator.setVehiclePosition(fixes.at(-1));
         return result;
     }
 

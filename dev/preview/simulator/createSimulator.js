@@ -13,7 +13,7 @@ const TICK_INTERVAL_MS = 50;
 const MAXIMUM_SCALED_TICK_MS = 250;
 // Long enough for a screenshot, and under the 10 s after which the recorder
 // takes a repeated position with a speed for a frozen receiver.
-const PLACED_SPEED_DURATION_MS = 6000;
+const INITIAL_SPEED_DURATION_MS = 6000;
 
 /** Moves a simulated vehicle and reports its fixes to the fake geolocation adapter. */
 export function createSimulator({geolocation, permissions, clock}) {
@@ -136,10 +136,10 @@ export function createSimulator({geolocation, permissions, clock}) {
         },
 
         /** Ends any route. The vehicle then stays at `fix`, whose speed it reports for a few seconds. */
-        placeVehicle(fix) {
+        setVehiclePosition(fix) {
             endRoute();
             vehicle = {...vehicle, ...fix};
-            parkingTime = clock.getTime() + PLACED_SPEED_DURATION_MS;
+            parkingTime = clock.getTime() + INITIAL_SPEED_DURATION_MS;
             restartSchedule();
         },
 

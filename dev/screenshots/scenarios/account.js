@@ -65,7 +65,7 @@ const arrangeRestore = (createFault, expectedText) => async page => {
 export default [
     {
         name: 'signed-out',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: page => navigate(page, 'SignIn')
     },
     {
@@ -89,7 +89,7 @@ export default [
     {name: 'link-sent', arrange: requestLink},
     {
         name: 'wrong-code',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await requestLink(page);
             await page.getByLabel('6-digit code').fill('123456');
@@ -144,7 +144,7 @@ export default [
     },
     {
         name: 'restored',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: arrangeRestore(null, '4 jobs restored')
     },
     {
@@ -180,7 +180,7 @@ export default [
     },
     {
         name: 'sign-out',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await signIn(page);
             const [, {id}] = await loadSampleJobs(page);

@@ -178,13 +178,13 @@ export default [
             });
         }
     },
-    {name: 'conflict', isFullest: true, arrange: openConflict},
+    {name: 'conflict', hasAllVariants: true, arrange: openConflict},
     {
         name: 'conflict-postponed',
         arrange: arrangeWithPresses(openConflict, 'Decide later')
     },
     {name: 'share-prompt', arrange: arrangeWithPresses(openJob, 'Share link')},
-    {name: 'shared', isFullest: true, arrange: openSharedJob},
+    {name: 'shared', hasAllVariants: true, arrange: openSharedJob},
     {
         name: 'revocation-pending',
         async arrange(page) {

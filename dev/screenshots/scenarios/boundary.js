@@ -107,7 +107,7 @@ const createScenario = (name, steps, options) => ({
     }
 });
 const expectText = text => page => waitForText(page, text);
-const FULLEST = {isFullest: true};
+const ALL_VARIANTS = {hasAllVariants: true};
 
 export default [
     createScenario('draw', [drawCorners]),
@@ -116,7 +116,7 @@ export default [
         page => setOnline(page, false),
         openEditor
     ]),
-    createScenario('edit-point', [selectCorner], FULLEST),
+    createScenario('edit-point', [selectCorner], ALL_VARIANTS),
     createScenario('edit-moving', [
         selectCorner,
         'Move',
@@ -148,7 +148,7 @@ export default [
         openDrive,
         expectText('Location is not allowed')
     ]),
-    createScenario('drive-recording', [driveLap], FULLEST),
+    createScenario('drive-recording', [driveLap], ALL_VARIANTS),
     createScenario('drive-closed', [
         page => driveLap(page, LAP),
         'Pause',
@@ -210,6 +210,6 @@ export default [
                 }),
             expectText('Name the field')
         ],
-        FULLEST
+        ALL_VARIANTS
     )
 ];

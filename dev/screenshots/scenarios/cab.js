@@ -86,12 +86,12 @@ const openJobWithAllFeatures = page =>
 export default [
     {
         name: 'everything-on',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: openJobWithAllFeatures
     },
     {
         name: 'everything-on-road-offer',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const fix = await openGuidedJob(page);
             const road = generateStraightDrive({
@@ -106,7 +106,7 @@ export default [
     },
     {
         name: 'everything-on-overlap-alert',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const fix = await openGuidedJob(page);
             await driveFixes(
@@ -126,7 +126,7 @@ export default [
     },
     {
         name: 'nothing-on',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: page => openJob(page, {products: []})
     },
     {
@@ -149,7 +149,7 @@ export default [
     {name: 'automatic-shutoff', arrange: openShutoffJob},
     {
         name: 'boom-sections',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openShutoffJob(page);
             await pressButton(page, 'Boom sections');

@@ -19,10 +19,14 @@ export default [
             await pressButton(page, 'Save');
         }
     },
-    {name: 'edit', isFullest: true, arrange: page => openJob(page, 'JobForm')},
+    {
+        name: 'edit',
+        hasAllVariants: true,
+        arrange: page => openJob(page, 'JobForm')
+    },
     {
         name: 'detail',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: page => openJob(page, 'JobDetail')
     },
     {name: 'list', arrange: page => enterJob(page)},

@@ -31,7 +31,7 @@ async function openFieldsMenu(page) {
 export default [
     {
         name: 'formats',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: async page => openExportSheet(page, await recordJob(page))
     },
     {
@@ -77,7 +77,7 @@ export default [
     },
     {
         name: 'field',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const field = (await loadSampleFields(page))['Home place'];
             await navigate(page, 'Field', {fieldId: field.id});
@@ -95,10 +95,10 @@ export default [
             await page.getByText('out of storage').waitFor();
         }
     },
-    {name: 'season-report', isFullest: true, arrange: openSeasonReport},
+    {name: 'season-report', hasAllVariants: true, arrange: openSeasonReport},
     {
         name: 'season-report-dates',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openSeasonReport(page);
             await chooseOption(page, 'Dates', 'Choose dates');

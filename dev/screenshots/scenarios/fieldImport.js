@@ -70,7 +70,7 @@ export default [
     },
     {
         name: 'preview',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openFile(page, FARM_FILE);
             await pressControl(

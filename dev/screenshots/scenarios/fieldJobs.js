@@ -71,7 +71,7 @@ async function openNewJobInField(page) {
 }
 
 export default [
-    {name: 'new-job', isFullest: true, arrange: openNewJobInField},
+    {name: 'new-job', hasAllVariants: true, arrange: openNewJobInField},
     {
         name: 'new-job-without-location',
         async arrange(page) {
@@ -83,7 +83,7 @@ export default [
     },
     {
         name: 'new-job-with-paused-job',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const {fieldId} = await recordFieldJob(page, {status: 'paused'});
             await navigate(page, 'JobForm', {fieldId});
@@ -104,7 +104,7 @@ export default [
     },
     {
         name: 'detail',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: async page => openJob(page, await recordFieldJob(page))
     },
     {

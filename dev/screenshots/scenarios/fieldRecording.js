@@ -86,7 +86,7 @@ async function openFinishDialog(page) {
 export default [
     {
         name: 'flag-ahead',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const {job, fix} = await openFieldJob(page, {hasFlagAhead: true});
             await addGuidanceLine(page, job, fix);
@@ -94,7 +94,7 @@ export default [
     },
     {
         name: 'flag-dropped',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const {job, fix} = await openFieldJob(page);
             await addGuidanceLine(page, job, fix);
@@ -135,7 +135,7 @@ export default [
             await pressButton(page, 'Tools');
         }
     },
-    {name: 'finish', isFullest: true, arrange: openFinishDialog},
+    {name: 'finish', hasAllVariants: true, arrange: openFinishDialog},
     {
         name: 'what-is-left',
         async arrange(page) {

@@ -68,7 +68,7 @@ async function openNewFieldForm(page) {
 
 export default [
     {name: 'empty', arrange: openFieldsTab},
-    {name: 'list', isFullest: true, arrange: openSampleFields},
+    {name: 'list', hasAllVariants: true, arrange: openSampleFields},
     {name: 'five-hundred', arrange: openManyFields},
     {
         name: 'zoomed',
@@ -109,7 +109,7 @@ export default [
     },
     {
         name: 'field',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await loadSampleJobs(page);
             await openField(page);
@@ -149,7 +149,7 @@ export default [
     },
     {
         name: 'flag-sheet',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openField(page, 'Home place', 'FieldFlags');
             await pressButton(page, '1. Rock');
@@ -157,7 +157,7 @@ export default [
     },
     {
         name: 'form',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: page => openField(page, 'Creek bottom', 'FieldForm')
     },
     {

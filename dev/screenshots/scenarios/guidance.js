@@ -10,7 +10,7 @@ import {
 export default [
     {
         name: 'lightbar',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: page => openGuidedJob(page, 'recording')
     },
     {
@@ -30,7 +30,7 @@ export default [
     },
     {
         name: 'everything-active',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const origin = await openGuidedJob(page, 'paused');
             await driveFixes(
@@ -48,7 +48,7 @@ export default [
     },
     {
         name: 'tools',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openGuidedJob(page, 'recording');
             await pressButton(page, 'Tools');
@@ -67,7 +67,7 @@ export default [
     },
     {
         name: 'b-too-close',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openRecordedJob(page);
             await setPointA(page, 'New A-B line');

@@ -135,7 +135,7 @@ export default [
     },
     {
         name: 'saved',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const {addLines, openRecording} = await createFieldJob(page);
             await addLines();
@@ -145,7 +145,7 @@ export default [
     },
     {
         name: 'pick-edge',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await (await createFieldJob(page)).openRecording();
             await pressTool(page, 'Guidance line');
@@ -157,7 +157,7 @@ export default [
     },
     {
         name: 'offer',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const {field, details, createDrive, addLines} =
                 await createFieldJob(page, {status: 'finished'});

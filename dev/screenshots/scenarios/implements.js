@@ -83,7 +83,7 @@ export default [
     {name: 'empty', arrange: page => openTab(page, 'No implements yet')},
     {
         name: 'list',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await loadSampleImplements(page);
             await createImplement(page, {
@@ -93,10 +93,10 @@ export default [
         }
     },
     {name: 'new', arrange: page => navigate(page, 'ImplementForm')},
-    {name: 'editor', isFullest: true, arrange: page => openEditor(page)},
+    {name: 'editor', hasAllVariants: true, arrange: page => openEditor(page)},
     {
         name: 'editor-end',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openEditor(page, {hasAutoShutoff: true});
             await scrollToText(page, 'Off over covered ground');
@@ -173,7 +173,7 @@ export default [
             await pressButton(page, 'Delete');
         }
     },
-    {name: 'mix', isFullest: true, arrange: openMix},
+    {name: 'mix', hasAllVariants: true, arrange: openMix},
     {
         name: 'mix-errors',
         async arrange(page) {
@@ -191,7 +191,7 @@ export default [
     },
     {
         name: 'new-job',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openNewJob(page);
             await pressControl(page.getByRole('button', {name: 'Implement: '}));
@@ -219,7 +219,7 @@ export default [
     },
     {
         name: 'shutoff-offer',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openJob(page);
             await getShutoffOffer(page).waitFor();

@@ -79,13 +79,13 @@ export default [
     },
     {
         name: 'restricted-entry',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openJob(page, recordJob(page));
             await page.getByText(/^No entry until/).waitFor();
         }
     },
-    {name: 'finished', isFullest: true, arrange: openJobWithPasses},
+    {name: 'finished', hasAllVariants: true, arrange: openJobWithPasses},
     {
         name: 'passes',
         async arrange(page) {
@@ -108,7 +108,7 @@ export default [
     },
     {
         name: 'pass-part-mixed',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await removePart(page);
             await touchSlider(page, 'End of the part', 0.85);

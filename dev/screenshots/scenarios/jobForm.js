@@ -43,7 +43,7 @@ async function fillWeather(page, expectedText) {
 }
 
 export default [
-    {name: 'new', isFullest: true, arrange: page => openNewJob(page)},
+    {name: 'new', hasAllVariants: true, arrange: page => openNewJob(page)},
     {name: 'edit', arrange: page => openRecordedJob(page, 'jobId')},
     {name: 'repeat', arrange: page => openRecordedJob(page, 'templateJobId')},
     {
@@ -63,7 +63,7 @@ export default [
     },
     {
         name: 'products',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openRecordedJob(page, 'jobId');
             await scrollToText(page, 'Product 2');
@@ -71,7 +71,7 @@ export default [
     },
     {
         name: 'keep-or-clear',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openRecordedJob(page, 'templateJobId');
             await page
@@ -143,7 +143,7 @@ export default [
     },
     {
         name: 'keyboard-open',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openNewJob(page, {'Job name': 'North quarter'});
             await showKeyboard(page);

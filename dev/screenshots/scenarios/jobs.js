@@ -52,7 +52,7 @@ async function arrangeBackupStates(page) {
 export default [
     {
         name: 'first-launch',
-        isFullest: true,
+        hasAllVariants: true,
         options: {preferences: {hasSeenWarnings: false}},
         arrange: page =>
             page
@@ -79,10 +79,10 @@ export default [
     },
     {
         name: 'empty',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: page => page.getByText('No jobs yet').waitFor()
     },
-    {name: 'list', isFullest: true, arrange: loadSampleJobs},
+    {name: 'list', hasAllVariants: true, arrange: loadSampleJobs},
     {
         name: 'recording',
         async arrange(page) {
@@ -155,7 +155,7 @@ export default [
     },
     {
         name: 'menu',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await createJob(page);
             await pressButton(page, 'Menu');

@@ -11,7 +11,7 @@ async function scrollToText(page, text) {
 export default [
     {
         name: 'antenna',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: page => navigate(page, 'More')
     },
     {
@@ -28,7 +28,7 @@ export default [
     },
     {
         name: 'accuracy',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await scrollToText(page, 'GPS accuracy now');
             await driveFixes(page, generateStraightDrive({lengthM: 20}));

@@ -107,7 +107,11 @@ export default [
     {
         name: 'no-imagery',
         async arrange(page) {
-            await callPreview(page, 'simulator.placeVehicle', SASKATCHEWAN);
+            await callPreview(
+                page,
+                'simulator.setVehiclePosition',
+                SASKATCHEWAN
+            );
             await openScreen(page, 'No imagery here');
         }
     },
@@ -120,7 +124,7 @@ export default [
     },
     {
         name: 'estimate',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openWithAreas(page, [EASTERN_AREA]);
             await selectOption(page, '30 mi');
@@ -136,7 +140,7 @@ export default [
     },
     {
         name: 'downloading',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: page => startPartialDownload(page, 'stall')
     },
     {
@@ -156,7 +160,7 @@ export default [
     },
     {
         name: 'partly-saved',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await startPartialDownload(page, 'notFound');
             await page.getByText('Partly saved').waitFor();

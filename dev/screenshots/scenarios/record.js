@@ -17,7 +17,7 @@ const scrollToText = (page, text, block) =>
 export default [
     {
         name: 'products',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openJobDetail(page);
             await scrollToText(page, 'Totals are the rate', 'end');
@@ -58,7 +58,7 @@ export default [
     },
     {
         name: 'reading-time',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openJobDetail(page);
             await pressControl(page.getByRole('button', {name: /^Start:/}));
@@ -69,7 +69,7 @@ export default [
     },
     {
         name: 'remove-reading',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openJobDetail(page);
             await pressControl(page.getByRole('button', {name: /^Start:/}));
@@ -78,7 +78,7 @@ export default [
     },
     {
         name: 'end-weather-sheet',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openJobDetail(page, {hasJustFinished: true});
             await pressButton(page, 'Add end weather');

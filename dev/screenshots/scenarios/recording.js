@@ -20,9 +20,9 @@ import {
     waitForFix
 } from '../recordingSteps';
 
-const createPermissionScenario = (name, permission, isFullest) => ({
+const createPermissionScenario = (name, permission, hasAllVariants) => ({
     name,
-    isFullest,
+    hasAllVariants,
     async arrange(page) {
         await setPermission(page, permission);
         await openDraft(page);
@@ -70,7 +70,7 @@ export default [
     },
     {
         name: 'ready',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openDraft(page);
             await waitForFix(page);
@@ -190,7 +190,7 @@ export default [
     },
     {
         name: 'not-painting',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const fixes = FIXES.map((fix, index) =>
                 index < FIXES.length - 15 ? fix : {...FIXES.at(-16), t: fix.t}
@@ -212,7 +212,7 @@ export default [
     },
     {
         name: 'road-offer',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const origin = await openGuidedJob(page, 'recording');
             await driveFixes(
@@ -248,7 +248,7 @@ export default [
     },
     {
         name: 'overlap-unreliable',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             const origin = await openGuidedJob(page, 'recording');
             await driveFixes(

@@ -38,7 +38,7 @@ export default [
             await waitForUndo(page);
         }
     },
-    {name: 'offer-at-finish', isFullest: true, arrange: openFinishDialog},
+    {name: 'offer-at-finish', hasAllVariants: true, arrange: openFinishDialog},
     {
         name: 'removed-at-finish',
         async arrange(page) {

@@ -3,7 +3,7 @@ import {navigate} from '../../browser';
 export default [
     {
         name: 'signed-out',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: page => navigate(page, 'Settings')
     },
     {

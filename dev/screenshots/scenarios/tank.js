@@ -129,7 +129,7 @@ export default [
     {name: 'level', arrange: page => openRecording(page)},
     {
         name: 'low',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openRecording(page, {amount: 185});
             await page.getByText('Tank low').waitFor();
@@ -145,7 +145,7 @@ export default [
     },
     {
         name: 'refill-field',
-        isFullest: true,
+        hasAllVariants: true,
         arrange: page => openFieldRefill(page, 1600)
     },
     {
@@ -163,8 +163,8 @@ export default [
         page => pressControl(page.getByRole('radio', {name: 'Part load'}))
     ),
     {
-        name: 'refill-leftover',
-        isFullest: true,
+        name: 'refill-carryover',
+        hasAllVariants: true,
         async arrange(page) {
             const details = copyImplement(
                 (await loadSampleImplements(page)).spray
@@ -179,7 +179,7 @@ export default [
     {name: 'level-outdated', arrange: openOutdatedJob},
     {
         name: 'refill-level-outdated',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openOutdatedJob(page);
             await openRefill(page);
@@ -200,7 +200,7 @@ export default [
         ...createRefillScenario('correct-level', {}, page =>
             pressButton(page, 'Correct level')
         ),
-        isFullest: true
+        hasAllVariants: true
     },
     {
         name: 'finish-offer',
@@ -211,7 +211,7 @@ export default [
     },
     {
         name: 'amount-used-sheet',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openJobDetail(page, {hasJustFinished: true});
             await page.getByLabel('Left in the tank').fill('20');
@@ -228,7 +228,7 @@ export default [
     },
     {
         name: 'record',
-        isFullest: true,
+        hasAllVariants: true,
         async arrange(page) {
             await openJobDetail(page, {leftAmount: 20});
             await scrollToText(page, 'Spray mix, with its water');

@@ -36,7 +36,7 @@ export function createResolutionTests({batch, cellSize, field, changes}) {
         );
     }
 
-    function canResolvePocket(ring) {
+    function canResolveEnclosedGap(ring) {
         const minWidth = getMinWidth(ring[0]);
         if (!isThickerThan(ring, minWidth)) {
             return false;
@@ -50,5 +50,5 @@ export function createResolutionTests({batch, cellSize, field, changes}) {
         );
     }
 
-    return {canResolveGap, canResolvePocket};
+    return {canResolveGap, canResolveEnclosedGap};
 }

@@ -98,7 +98,7 @@ function buildUnresolvedRings(probes, margin) {
 /**
  * Finds the missed strips along the `borders` of a swath by probing outward for covered ground. The
  * returned rings still include some paint. `hasIrregularGap` reports a gap of a strip's width whose
- * sides are not parallel, which may be part of a pocket. `canResolveGap(edge, normal, gapWidth)`
+ * sides are not parallel, which may be part of an enclosed gap. `canResolveGap(edge, normal, gapWidth)`
  * returns whether a gap is wide enough to count; `listUnresolvedRings()` covers those that are not.
  */
 export function findStrips({

@@ -2,7 +2,7 @@ import {cutIntoSquares} from '../../polygons/squares';
 import {getDotProduct} from '../../polygons/vectors';
 import {mirrorSpan} from '../sectionPlan';
 import {getEndBorder, getEndDirection, getSideBorders} from './borders';
-import {findPockets} from './pockets';
+import {findEnclosedGaps} from './enclosedGaps';
 import {createResolutionTests} from './resolution';
 import {findStrips, MAX_STRIP_WIDTH_RATIO, MIN_STRIP_WIDTH} from './strips';
 
@@ -33,7 +33,7 @@ function listEndBorders({leadIn, vertices, endsSegment}, span) {
 
 /**
  * Erases the missed ground that a batch covers and adds the missed ground that it borders.
- * Returns what the next batch needs: `{direction, mayBorderPocket}`.
+ * Returns what the next batch needs: `{direction, mayBorderEnclosedGap}`.
  */
 export function updateMissed(context) {
     const {
@@ -54,7 +54,7 @@ export function updateMissed(context) {
         : batch.vertices;
     const direction = getEndDirection(line);
     if (swath.length === 0) {
-        return {direction, mayBorderPocket: true};
+        return {direction, mayBorderEnclosedGap: true};
     }
     const span = plan.outerSpan;
     const touchesMissed = [...swathParts].some(([key, rings]) =>
@@ -63,10 +63,11 @@ export function updateMissed(context) {
     const canResolveStrip =
         batch.accuracy < MAX_STRIP_WIDTH_RATIO * 2 * halfWidth;
     if (!canResolveStrip && !touchesMissed) {
-        return {direction, mayBorderPocket: false};
+        return {direction, mayBorderEnclosedGap: false};
     }
 
-    const {canResolveGap, canResolvePocket} = createResolutionTests(context);
+    const {canResolveGap, canResolveEnclosedGap} =
+        createResolutionTests(context);
     const previousDirection = isContinuation ? previousBatch.direction : null;
     const strips = findStrips({
         borders: [
@@ -82,24 +83,25 @@ export function updateMissed(context) {
     const isStraight =
         isContinuation &&
         getDotProduct(previousDirection, direction) >= MIN_STRAIGHT_COSINE;
-    // The search for pockets costs more than the rest, and a straight run beside strips encloses none.
-    const mayBorderPocket = strips.hasIrregularGap || !isStraight;
-    const pockets =
-        mayBorderPocket || previousBatch.mayBorderPocket
-            ? findPockets({
+    // The search for enclosed gaps costs more than the rest, and a straight run beside strips encloses none.
+    const mayBorderEnclosedGap = strips.hasIrregularGap || !isStraight;
+    const enclosedGaps =
+        mayBorderEnclosedGap || previousBatch.mayBorderEnclosedGap
+            ? findEnclosedGaps({
                   swath,
                   halfWidth,
                   cellSize,
                   getCovered: key => changes.getCell(key).covered,
-                  canResolvePocket
+                  canResolveEnclosedGap
               })
             : [];
     if (touchesMissed) {
         eraseUnderSwath(context, strips);
     }
     const gaps = plan.buildGapRings(Math.max(MIN_STRIP_WIDTH, batch.accuracy));
-    cutIntoSquares([...strips.rings, ...pockets, ...gaps], cellSize).forEach(
-        (rings, key) => changes.addMissed(key, rings)
-    );
-    return {direction, mayBorderPocket};
+    cutIntoSquares(
+        [...strips.rings, ...enclosedGaps, ...gaps],
+        cellSize
+    ).forEach((rings, key) => changes.addMissed(key, rings));
+    return {direction, mayBorderEnclosedGap};
 }

@@ -15,7 +15,7 @@ export default function useFlagDrop({id: jobId, fieldId}) {
     const store = useStore();
     const [drop, setDrop] = useState(null);
 
-    const dropFlag = useAction(async () => {
+    const dropFlagAction = useAction(async () => {
         const {lat, lon} = selectFix(store.getState());
         const flag = await flags.createFlag({
             fieldId,
@@ -26,7 +26,7 @@ export default function useFlagDrop({id: jobId, fieldId}) {
         });
         setDrop({flag, timeoutMs: CHOICE_TIMEOUT_MS});
     });
-    const setType = useAction(async type => {
+    const setTypeAction = useAction(async type => {
         await flags.updateFlag(drop.flag.id, {type});
         setDrop({flag: {...drop.flag, type}, timeoutMs: CORRECTION_TIMEOUT_MS});
     });
@@ -42,8 +42,8 @@ export default function useFlagDrop({id: jobId, fieldId}) {
 
     return {
         droppedFlag: drop?.flag ?? null,
-        dropFlag: dropFlag.run,
-        setType: setType.run,
+        dropFlag: dropFlagAction.run,
+        setType: setTypeAction.run,
         undoDrop: undoAction.run
     };
 }

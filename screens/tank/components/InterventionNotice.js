@@ -7,20 +7,20 @@ import {
 } from '../../../utils/record/formatTank';
 import {Banner} from '../../components';
 
-/** Why the level is asked for, with the `leftover` of the implement's last job if that is known. */
-const InterventionNotice = ({tank, intervention, leftover}) => {
+/** Why the level is asked for, with the `carryover` of the implement's last job if that is known. */
+const InterventionNotice = ({tank, intervention, carryover}) => {
     const {t} = useTranslation();
     const names = getContainerNames(tank.unit);
 
     const getMessage = () => {
-        if (!leftover) {
+        if (!carryover) {
             return t('Look in the {{tank}}, and set its level.', names);
         }
         return t(
-            leftover.isSameMix
+            carryover.isSameMix
                 ? 'About {{amount}} should be left. Look in the {{tank}} before you save.'
                 : 'About {{amount}} of another mix should be left. Count only this job’s mix.',
-            {...names, amount: formatAmount(leftover)}
+            {...names, amount: formatAmount(carryover)}
         );
     };
 

@@ -18,7 +18,7 @@ const LevelNotice = ({
     tank,
     level,
     totals,
-    leftover,
+    carryover,
     onSetLevel,
     onFullStart
 }) => {
@@ -37,18 +37,18 @@ const LevelNotice = ({
             onPress: onFullStart
         });
     }
-    if (leftover && job.tankLevel === null) {
+    if (carryover && job.tankLevel === null) {
         const values = {
             ...names,
-            amount: formatAmount(leftover),
-            name: leftover.jobName
+            amount: formatAmount(carryover),
+            name: carryover.jobName
         };
-        return leftover.level
+        return carryover.level
             ? renderNotice(
                   t('{{name}} left about {{amount}} of this mix.', values),
                   {
                       label: t('It is still in the {{tank}}', names),
-                      onPress: () => onSetLevel(leftover.level)
+                      onPress: () => onSetLevel(carryover.level)
                   }
               )
             : renderNotice(

@@ -13,7 +13,7 @@ import {
     getContainerNames
 } from '../../../utils/record/formatTank';
 import {AppText, Banner, BottomSheet, Button, FormRow} from '../../components';
-import useLeftover from '../hooks/useLeftover';
+import useCarryover from '../hooks/useCarryover';
 import useRefillChoice from '../hooks/useRefillChoice';
 import useTankAction from '../hooks/useTankAction';
 import {roundLevel} from '../levelSteps';
@@ -37,10 +37,10 @@ const RefillSheet = ({job, tank, level, totals, intervention, onClose}) => {
     const action = useTankAction(command => command());
     const names = getContainerNames(tank.unit);
     const shownLevel = roundLevel(level ?? 0, tank.capacity);
-    const leftover = useLeftover(job, tank);
+    const carryover = useCarryover(job, tank);
     const isEditingLevel = editedLevel !== null || intervention !== null;
     const draftLevel =
-        editedLevel ?? roundLevel(leftover?.level ?? 0, tank.capacity);
+        editedLevel ?? roundLevel(carryover?.level ?? 0, tank.capacity);
     // A fixed footer would offer Loaded while it hides some of the products.
     const isFooterFixed = !isShort || isEditingLevel;
 
@@ -138,7 +138,7 @@ const RefillSheet = ({job, tank, level, totals, intervention, onClose}) => {
                 <InterventionNotice
                     tank={tank}
                     intervention={intervention}
-                    leftover={leftover}
+                    carryover={carryover}
                 />
             )}
             {isEditingLevel ? (
@@ -155,7 +155,7 @@ const RefillSheet = ({job, tank, level, totals, intervention, onClose}) => {
                         tank={tank}
                         level={level}
                         totals={totals}
-                        leftover={leftover}
+                        carryover={carryover}
                         onSetLevel={handleSetLevel}
                         onFullStart={handleFullStart}
                     />

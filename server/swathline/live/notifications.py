@@ -31,7 +31,7 @@ class ChangeListener:
         self._channels_by_user_id: dict[str, AccountChannel] = {}
 
     @contextmanager
-    def subscribe(
+    def subscribe_to_page(
         self, user_id: UUID, page_key: str
     ) -> Iterator[tuple[AccountChannel, asyncio.Event]]:
         """Yield the account's channel, and an event that is set whenever it may have changed."""

@@ -75,7 +75,7 @@ async def cancel_on_disconnect(websocket: WebSocket, cancel_scope: anyio.CancelS
 async def send_versions(websocket: WebSocket, context: Context, page: Page) -> None:
     read_versions = partial(read_page_versions, context, page.user_id)
     sent_version = None
-    with context.change_listener.subscribe(page.user_id, page.key) as (channel, changed):
+    with context.change_listener.subscribe_to_page(page.user_id, page.key) as (channel, changed):
         while (version := (await channel.get_versions(read_versions)).get(page.key)) is not None:
             if version != sent_version:
                 await websocket.send_json({"version": version})

@@ -43,7 +43,7 @@ class PositionedFeature(NamedTuple):
     size: float
 
     @property
-    def is_tiny(self) -> bool:
+    def is_below_minimum_size(self) -> bool:
         return self.size < MINIMUM_SHAPE_SIZE
 
 

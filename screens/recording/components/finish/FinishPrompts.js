@@ -49,7 +49,7 @@ const FinishPrompts = ({confirmedOutsideM2, onConfirmOutside, ...props}) => {
     const outsideM2 = useSelector(state =>
         selectTotal(state, job.id, 'outsideM2')
     );
-    const changeField = useAction(async field => {
+    const changeFieldAction = useAction(async field => {
         setIsChoosingField(false);
         const previousField = await fields.getField(job.fieldId);
         await jobs.updateJob(
@@ -57,7 +57,7 @@ const FinishPrompts = ({confirmedOutsideM2, onConfirmOutside, ...props}) => {
             getTextsInField(job, previousField, field),
             {
                 field,
-                onProgress: changeField.onProgress
+                onProgress: changeFieldAction.onProgress
             }
         );
         onConfirmOutside(0);
@@ -68,12 +68,12 @@ const FinishPrompts = ({confirmedOutsideM2, onConfirmOutside, ...props}) => {
             <FieldSheet
                 isVisible
                 selectedFieldId={job.fieldId}
-                onSelect={changeField.run}
+                onSelect={changeFieldAction.run}
                 onClose={() => setIsChoosingField(false)}
             />
         );
     }
-    if (changeField.isPending) {
+    if (changeFieldAction.isPending) {
         return (
             <Dialog
                 isVisible
@@ -82,7 +82,7 @@ const FinishPrompts = ({confirmedOutsideM2, onConfirmOutside, ...props}) => {
                 onClose={onClose}>
                 <ProgressBar
                     label={t('Calculating the area')}
-                    progress={changeField.progress}
+                    progress={changeFieldAction.progress}
                 />
             </Dialog>
         );

@@ -66,7 +66,7 @@ const Notices = ({
                 <Alert
                     key={alert.id}
                     {...alert}
-                    isBrief={Boolean(droppedFlag)}
+                    isTitleOnly={Boolean(droppedFlag)}
                 />
             )}
             {problem ? (

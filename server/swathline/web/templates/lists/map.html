@@ -14,7 +14,7 @@
       {% for item in map.features %}
       {% set feature = item.feature %}
       <a class="feature-{{ feature.kind }}" href="{{ feature.url }}" tabindex="-1"><title>{{ feature.name|escape }}</title>
-        {%- if item.is_tiny %}<circle cx="{{ item.x }}" cy="{{ item.y }}" r="4"/>
+        {%- if item.is_below_minimum_size %}<circle cx="{{ item.x }}" cy="{{ item.y }}" r="4"/>
         {%- else %}<path transform="translate({{ item.x }} {{ item.y }}) scale({{ item.scale }})" d="{{ feature.shape["path"] }}"/>{% endif -%}
       </a>
       {% endfor %}

@@ -12,12 +12,12 @@ const containsCircle = (ring, radius) =>
  * Finds unpainted ground near a swath that paint encloses on all sides and that is nowhere as wide
  * as the widest strip, such as the triangle between two turns and a headland pass.
  */
-export function findPockets({
+export function findEnclosedGaps({
     swath,
     halfWidth,
     cellSize,
     getCovered,
-    canResolvePocket
+    canResolveEnclosedGap
 }) {
     const maxHalfWidth = MAX_STRIP_WIDTH_RATIO * halfWidth;
     const nearbyRings = listSquareKeys(
@@ -30,6 +30,7 @@ export function findPockets({
         .map(toExterior)
         .filter(
             ring =>
-                canResolvePocket(ring) && !containsCircle(ring, maxHalfWidth)
+                canResolveEnclosedGap(ring) &&
+                !containsCircle(ring, maxHalfWidth)
         );
 }
