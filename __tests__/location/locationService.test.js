@@ -1,3 +1,4 @@
+import {MAX_GAP_MS} from '../../geometry/filter/fix';
 import {generateStrip, launchTestServices} from '../support/recordingServices';
 
 const POLL_INTERVAL_MS = 2000;
@@ -44,6 +45,19 @@ describe('the watch', () => {
 
         expect(geolocation.getWatchCount()).toBe(0);
         expect(jest.getTimerCount()).toBe(0);
+    });
+
+    test('reports no loss after a fix listener has released it', async () => {
+        const {location, geolocation, release} = await launchWatching();
+        location.subscribeToFixes(release);
+
+        geolocation.emitFix(FIRST_FIX);
+        await jest.advanceTimersByTimeAsync(MAX_GAP_MS);
+
+        expect(location.getState()).toMatchObject({
+            fix: null,
+            signal: 'waiting'
+        });
     });
 
     test.each([

@@ -39,7 +39,10 @@ export function createLocationService({
             if (isValidFix(reportedFix)) {
                 const fix = dateCorrector.correctFix(normalizeFix(reportedFix));
                 fixEmitter.emit(fix);
-                signalMonitor.addFix(fix);
+                // A listener can have stopped the watch.
+                if (stopWatch) {
+                    signalMonitor.addFix(fix);
+                }
             }
         }, handleWatchError);
         stopWatch = () => {
