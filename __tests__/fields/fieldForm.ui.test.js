@@ -50,6 +50,7 @@ describe('a new field', () => {
         const {adapters, services, tapButton} = await renderNewField({
             name: 'Creek'
         });
+        jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
         adapters.sqlDriver.setDiskFull(true);
         await tapButton('Save');
         await screen.findByText(/out of storage/);

@@ -79,6 +79,7 @@ describe('earlier jobs', () => {
 
     test('a full disk attaches none and says why', async () => {
         const {adapters, services, field, tapButton} = await openOffer();
+        jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
         adapters.sqlDriver.setDiskFull(true);
 
         await tapButton('Attach 2 jobs');
@@ -110,6 +111,7 @@ describe('deletion', () => {
 
     test('that fails says so in the prompt', async () => {
         const app = await renderFieldRoute('Field');
+        jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
         app.adapters.sqlDriver.setDiskFull(true);
 
         await confirmDeletion(app);
@@ -169,6 +171,7 @@ describe('a flag', () => {
             await screen.findByLabelText('Note'),
             'Large'
         );
+        jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
         adapters.sqlDriver.setDiskFull(true);
 
         await tapButton('Save');
