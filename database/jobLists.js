@@ -106,7 +106,8 @@ export async function findPreviousImplementJob(connection, {id, implementId}) {
 
 /**
  * The first work or tank reading of another job with the implement of `job`, after `from`
- * and up to `to`, as `{jobName, usedAt}`; or null.
+ * and up to `to`, as `{jobName, usedAt}`; or null. A pass that `job` has too, as the copy
+ * from a backup conflict does, is its own work.
  */
 export async function findNextImplementUse(
     connection,
@@ -122,10 +123,11 @@ export async function findNextImplementUse(
             SELECT name AS jobName, started_at AS usedAt
             FROM others JOIN passes ON job_id = others.id
             WHERE NOT is_excluded AND passes.duration_s > 0
+                AND started_at NOT IN (SELECT started_at FROM passes WHERE job_id = ?)
             UNION ALL SELECT name, ${ENTERED_START} FROM others
             UNION ALL SELECT name, json_extract(tank_level, '$.readAt') FROM others
         ) WHERE usedAt > ? AND usedAt <= ? ORDER BY usedAt LIMIT 1`,
-        [implementId, id, from, to]
+        [implementId, id, id, from, to]
     );
     return rows[0] ?? null;
 }

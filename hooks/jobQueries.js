@@ -12,6 +12,17 @@ export const createJobQuery = read => ({
         })
 });
 
+/** A query whose value also depends on other jobs, which a synchronization can change at any time. */
+export const createCrossJobQuery = read => ({
+    read,
+    subscribe: ({jobs}, jobId, listener) =>
+        jobs.subscribe(event => {
+            if (event.jobId !== jobId || event.type !== 'deleted') {
+                listener();
+            }
+        })
+});
+
 export const JOB_QUERY = createJobQuery(({jobs}, jobId) =>
     jobId ? jobs.getJob(jobId) : null
 );

@@ -86,6 +86,28 @@ test("another job's load ends the warning of an empty tank", async () => {
     expect(tank.getState().warning).toBeNull();
 });
 
+test('a copy of the job does not intervene', async () => {
+    const snapshot = await services.jobs.readJobSnapshot(jobId);
+
+    await services.jobs.importJobSnapshot({
+        ...snapshot,
+        job: {...snapshot.job, id: services.adapters.createId()}
+    });
+
+    expect(await tank.findIntervention(jobId)).toBeNull();
+});
+
+test('what an earlier job left, entered later, does not intervene', async () => {
+    await recordStrips(otherJobId);
+    await services.recorder.finishJob(otherJobId);
+    await tank.setLevel(jobId, 60);
+    advanceClock();
+
+    await tank.setUsage(otherJobId, {kind: 'left', amount: 60});
+
+    expect(await tank.findIntervention(jobId)).toBeNull();
+});
+
 describe('after another job has taken 20 L', () => {
     beforeEach(() => recordStrips(otherJobId));
 
@@ -100,6 +122,17 @@ describe('after another job has taken 20 L', () => {
         await tank.waitUntilIdle();
 
         expect(tank.getState().warning).toBeNull();
+    });
+
+    test('deleting that job restores the warning', async () => {
+        await recordStrips(jobId, 4);
+        await services.recorder.startRecording(jobId);
+        await tank.waitUntilIdle();
+
+        await services.jobs.deleteJob(otherJobId);
+        await tank.waitUntilIdle();
+
+        expect(tank.getState().warning).toMatchObject({kind: 'empty'});
     });
 
     test('the outdated level is no carryover for a third job', async () => {

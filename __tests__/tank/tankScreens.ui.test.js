@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {renderRecordingScreen} from '../support/recordingScreen';
 import {generateStrip} from '../support/recordingServices';
@@ -159,6 +159,28 @@ test('after another job has loaded the implement, the tile asks for the level', 
     await app.tapButton('Save level');
 
     expect(await screen.findByText('Adds 60 L')).toBeOnTheScreen();
+});
+
+test("the tile asks for the level when another job's load arrives", async () => {
+    const implementId = '00000000-0000-4000-8000-000000000001';
+    const details = {...SPRAYER_DETAILS, widthM: 10, implementId};
+    const {services, adapters} = await renderApp({
+        async prepare({services: {jobs, tank}}) {
+            const job = await jobs.createJob({...details, name: 'First'});
+            await tank.logLoad(job.id, {amount: 100});
+            return job;
+        },
+        route: job => ({name: 'Recording', params: {jobId: job.id}})
+    });
+    await screen.findByLabelText(/^Refill: 100 L/);
+    adapters.clock.setTime(adapters.clock.getTime() + 60000);
+
+    await act(async () => {
+        const {id} = await services.jobs.createJob({...details, name: 'Creek'});
+        await services.tank.logLoad(id, {amount: 40});
+    });
+
+    expect(await screen.findByText('Check level')).toBeOnTheScreen();
 });
 
 test('Refill keeps the chosen load after a rotation', async () => {

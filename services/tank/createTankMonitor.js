@@ -149,9 +149,9 @@ export function createTankMonitor({
             queueUpdate();
         }
     });
-    // Another job's load can outdate the level of a warning.
+    // Another job's load can outdate the level of a warning, and its deletion can restore the level.
     jobEvents.subscribe(event => {
-        if (event.jobId === jobId || getState().warning) {
+        if (event.jobId === jobId || getState().warning || isLevelOutdated) {
             queueUpdate();
         }
     });

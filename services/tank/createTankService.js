@@ -233,10 +233,15 @@ export function createTankService({
                 return {
                     usage: {kind, amount, unit, isSprayMix, pointCount},
                     ...(kind === 'left' && {
-                        tankLevel: createRemainderLevel(job, progress, {
-                            amount,
-                            unit
-                        })
+                        tankLevel: createRemainderLevel(
+                            job,
+                            passRows,
+                            progress,
+                            {
+                                amount,
+                                unit
+                            }
+                        )
                     })
                 };
             });

@@ -1,4 +1,5 @@
 // Each function returns the changes of a job's `loads`, `tankLevel` and `usage`.
+import {hasCountedPoints} from '../../utils/passes';
 import {convertAmount} from '../../utils/record/amountUnits';
 import {
     calculateBalance,
@@ -144,11 +145,21 @@ export function confirmOutdatedLevel(job, tank, progress, {id, amount}) {
     };
 }
 
-/** What the job left at its end. That precedes an intervening job, and so must the reading. */
-export const createRemainderLevel = (job, progress, quantity) => ({
-    ...createTankLevel(progress, quantity),
-    ...(progress.intervention && {readAt: job.tankLevel.readAt})
-});
+/**
+ * What the job left at its end. `readAt` is that of its last work or reading: the time
+ * of entry, which can be weeks later, would outdate the level of a job in between.
+ */
+export function createRemainderLevel(job, passes, progress, quantity) {
+    const times = [
+        job.tankLevel?.readAt,
+        job.enteredWork?.endedAt,
+        ...passes.filter(hasCountedPoints).map(pass => pass.endedAt)
+    ].filter(time => time && time <= progress.time);
+    return {
+        ...createTankLevel(progress, quantity),
+        readAt: times.sort().at(-1) ?? progress.time
+    };
+}
 
 /** The level follows an edit of the load that set it, and of any load after it. */
 function shiftLevel(tankLevel, loads, editedLoads) {

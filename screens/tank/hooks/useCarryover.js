@@ -1,8 +1,8 @@
-import {createJobQuery} from '../../../hooks/jobQueries';
+import {createCrossJobQuery} from '../../../hooks/jobQueries';
 import useQuery from '../../../hooks/useQuery';
 import {convertAmount} from '../../../utils/record/amountUnits';
 
-const CARRYOVER_QUERY = createJobQuery(({tank}, jobId) =>
+const CARRYOVER_QUERY = createCrossJobQuery(({tank}, jobId) =>
     tank.findCarryover(jobId)
 );
 

@@ -1,7 +1,7 @@
-import {createJobQuery} from '../../../hooks/jobQueries';
+import {createCrossJobQuery} from '../../../hooks/jobQueries';
 import useQuery from '../../../hooks/useQuery';
 
-const INTERVENTION_QUERY = createJobQuery(({tank}, jobId) =>
+const INTERVENTION_QUERY = createCrossJobQuery(({tank}, jobId) =>
     tank.findIntervention(jobId)
 );
 
