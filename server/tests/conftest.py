@@ -13,7 +13,7 @@ from swathline.app import create_app
 from swathline.database import create_database_engine
 from swathline.models import metadata
 from swathline.settings import Settings
-from swathline.web.cookies import ACCESS_COOKIE, get_cookie_key
+from swathline.web.cookies import ACCESS_COOKIE, BROWSER_ACCESS_LIFETIME, get_cookie_key
 from tests.support.accounts import Account, issue_access_token
 from tests.support.clock import ManualClock
 from tests.support.constants import OWNER_EMAIL, PUBLIC_URL, SECRET_KEY, TILE_URL
@@ -124,7 +124,8 @@ def other_user(client):
 @pytest.fixture
 def browser(client):
     cookie_key = get_cookie_key(client.app.state.context, ACCESS_COOKIE)
-    client.cookies.set(cookie_key, issue_access_token(client, OWNER_EMAIL), client.base_url.host)
+    access_token = issue_access_token(client, OWNER_EMAIL, BROWSER_ACCESS_LIFETIME)
+    client.cookies.set(cookie_key, access_token, client.base_url.host)
     return client
 
 

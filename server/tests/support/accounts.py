@@ -37,11 +37,11 @@ class Account:
         return [item["name"] for item in self.request("GET", "/jobs").json()["items"]]
 
 
-def issue_access_token(client, email):
+def issue_access_token(client, email, lifetime=ACCESS_LIFETIME):
     """Sign in without mail and requests, which take longer than most tests."""
     context = client.app.state.context
     with context.database.begin() as session:
-        return grant_access(context, session, email, ACCESS_LIFETIME).access_token
+        return grant_access(context, session, email, lifetime).access_token
 
 
 def get_link_token(link):
