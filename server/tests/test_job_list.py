@@ -193,6 +193,38 @@ def test_jobs_are_sorted_by_the_new_name_of_their_field(browser, owner):
     assert list_job_names(browser.get("/backups?sort=field&order=asc")) == ["Burndown", "Urea"]
 
 
+@pytest.fixture
+def renamed_and_deleted_field(owner):
+    """Its latest job has the new name, which the table shows for both jobs."""
+    renamed_field = HOME | {"name": "Airport"}
+    owner.upload_jobs(
+        generate_job("Burndown", field=HOME),
+        generate_job("Fungicide", field=renamed_field, start_times=[JUNE_3]),
+        generate_job("Urea", field=CREEK),
+    )
+    owner.write_field(renamed_field, owner.write_field(renamed_field), is_deleted=True)
+
+
+@pytest.mark.usefixtures("renamed_and_deleted_field")
+def test_jobs_are_found_by_the_last_name_of_a_deleted_field(browser):
+    assert list_job_names(browser.get("/backups?q=airport")) == ["Fungicide", "Burndown"]
+
+
+@pytest.mark.usefixtures("renamed_and_deleted_field")
+def test_jobs_are_sorted_by_the_last_name_of_a_deleted_field(browser):
+    response = browser.get("/backups?sort=field&order=asc")
+    assert list_job_names(response) == ["Fungicide", "Burndown", "Urea"]
+
+
+@pytest.mark.parametrize("column", ["job", "field", "customer", "product", "operator"])
+def test_names_are_sorted_without_accents_and_with_numbers_by_value(browser, owner, column):
+    names = ["Étang", "Pass 2", "pass 10"]
+    for name in names:
+        field, products = generate_field(name, name), [create_product(name)]
+        owner.upload_jobs(generate_job(name, field=field, products=products, operator=name))
+    assert list_job_names(browser.get(f"/backups?sort={column}&order=asc")) == names
+
+
 @pytest.mark.parametrize("path", ["/backups", "/fields", "/no-entry", f"/fields/{HOME['id']}"])
 def test_markup_in_names_stays_text(browser, owner, clock, path):
     text = '"><img src=x>'

@@ -10,6 +10,7 @@ from swathline.listings.text import (
     build_customer_key,
     build_name_key,
     build_search_text,
+    build_sort_key,
     collapse_whitespace,
     get_first_line,
 )
@@ -28,6 +29,7 @@ def build_job_columns(job: Job, summary: Summary, polygons: MultiPolygon) -> dic
         "field_area_m2": job.field.area_m2 if job.field else None,
         "area_m2": None if job.has_coverage_failed else job.area_m2,
         "name": job.name,
+        "name_sort_key": build_sort_key(job.name),
         "implement_type": job.implement_type,
         "width_unit": job.width_unit,
         "field_name": job.field.name if job.field else "",
@@ -110,6 +112,5 @@ def build_field_columns(content_json: bytes) -> dict[str, Any]:
         "name": field.name,
         "customer": get_first_line(field.customer),
         "area_m2": field.area_m2,
-        "search_text": build_search_text(field.name),
         "shape": build_map_shape(field.outline),
     }

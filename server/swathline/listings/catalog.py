@@ -1,10 +1,9 @@
 """The fields and names of an account, which every list needs whatever its filters."""
 
-import re
 from collections import Counter
 from dataclasses import dataclass
 from datetime import date
-from functools import lru_cache
+from functools import cached_property, lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -17,7 +16,7 @@ from swathline.context import Context
 from swathline.database import begin_snapshot
 from swathline.jobs.job_schemas import Job
 from swathline.listings.models import FieldListing, JobListing
-from swathline.listings.text import fold_text
+from swathline.listings.text import build_search_text, build_sort_key
 from swathline.maps.shapes import MapShape
 from swathline.sync.models import StoredTombstone
 
@@ -35,6 +34,10 @@ class FarmField:
     shape: MapShape | None
     status: Literal["backed_up", "not_backed_up", "deleted"]
 
+    @cached_property
+    def search_text(self) -> str:
+        return build_search_text(self.name)
+
 
 @dataclass(frozen=True)
 class FieldOption:
@@ -50,6 +53,7 @@ class FieldOption:
 class Catalog:
     """Each dictionary is in alphabetical order. A name has its most frequent spelling."""
 
+    user_id: UUID
     fields_by_id: dict[UUID, FarmField]
     field_options: list[FieldOption]
     customers_by_key: dict[str, str]
@@ -80,7 +84,9 @@ def get_catalog(context: Context, user: User) -> Catalog:
 def read_catalog(database: sessionmaker[Session], user_id: UUID, revision: int) -> Catalog:
     """`revision` is part of the cache key only: every change of the account raises it."""
     with begin_snapshot(database) as session:
-        fields = sorted(read_fields(session, user_id), key=lambda item: build_sort_key(item.name))
+        fields = sorted(
+            read_fields(session, user_id), key=lambda item: (build_sort_key(item.name), item.id)
+        )
         dates: list[date] = list(
             session.scalars(
                 select(func.unnest(JobListing.day_dates))
@@ -89,6 +95,7 @@ def read_catalog(database: sessionmaker[Session], user_id: UUID, revision: int) 
             )
         )
         return Catalog(
+            user_id=user_id,
             fields_by_id={field.id: field for field in fields},
             field_options=read_field_options(session, user_id, fields),
             customers_by_key=read_names(
@@ -107,11 +114,6 @@ def read_catalog(database: sessionmaker[Session], user_id: UUID, revision: int) 
         )
 
 
-def build_sort_key(name: str) -> str:
-    """Order "Field 2" before "field 10"."""
-    return re.sub(r"\d+", lambda match: match[0].zfill(12), fold_text(name))
-
-
 def read_names(
     session: Session, user_id: UUID, key: SQLColumnExpression[str], name: SQLColumnExpression[str]
 ) -> dict[str, str]:
@@ -126,7 +128,7 @@ def read_names(
     )
     # The last spelling of a key, which is the most frequent, replaces the others.
     names_by_key: dict[str, str] = dict(session.execute(statement).all())
-    return dict(sorted(names_by_key.items(), key=lambda item: build_sort_key(item[1])))
+    return dict(sorted(names_by_key.items(), key=lambda item: (build_sort_key(item[1]), item[0])))
 
 
 def read_field_options(

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from swathline.documents.field_schemas import FieldContent
 from swathline.documents.models import StoredDocument
+from swathline.listings.catalog import Catalog
 from swathline.listings.models import JobListing
 from swathline.listings.selection import JobSelection
 from swathline.maps.shapes import MapShape
@@ -50,11 +51,11 @@ def read_activity_by_field(session: Session, user_id: UUID) -> dict[UUID, FieldA
     return {row.field_id: FieldActivity(*row[1:]) for row in session.execute(statement)}
 
 
-def read_latest_job_ids(session: Session, user_id: UUID, selection: JobSelection) -> set[UUID]:
+def read_latest_job_ids(session: Session, catalog: Catalog, selection: JobSelection) -> set[UUID]:
     """Return the latest selected job of each field, which has its latest boundary."""
     statement = (
         select(JobListing.id)
-        .where(selection.build_condition(user_id), JobListing.field_id.is_not(None))
+        .where(selection.build_condition(catalog), JobListing.field_id.is_not(None))
         .ext(distinct_on(JobListing.field_id))
         .order_by(JobListing.field_id, JobListing.ended_at.desc(), JobListing.id)
     )
@@ -62,12 +63,12 @@ def read_latest_job_ids(session: Session, user_id: UUID, selection: JobSelection
 
 
 def list_unassigned_shapes(
-    session: Session, user_id: UUID, selection: JobSelection
+    session: Session, catalog: Catalog, selection: JobSelection
 ) -> list[JobShape]:
     """Return the shapes of the latest jobs without a field."""
     statement = (
         select(JobListing.id, JobListing.name, JobListing.shape)
-        .where(selection.build_condition(user_id))
+        .where(selection.build_condition(catalog))
         .where(JobListing.field_id.is_(None), JobListing.shape.is_not(None))
         .order_by(JobListing.ended_at.desc())
         .limit(MAXIMUM_UNASSIGNED_JOB_COUNT)

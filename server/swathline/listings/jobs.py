@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from swathline.jobs.job_schemas import Job, Summary
 from swathline.jobs.models import StoredJob
 from swathline.listings.amounts import ProductAmount
+from swathline.listings.catalog import Catalog
 from swathline.listings.models import JobListing
 from swathline.listings.selection import JobSelection
 
@@ -43,16 +44,16 @@ class JobTotals:
         return len(self.field_ids) - (None in self.field_ids)
 
 
-def select_job_ids(user_id: UUID, selection: JobSelection) -> Select[UUID]:
+def select_job_ids(catalog: Catalog, selection: JobSelection) -> Select[UUID]:
     return (
         select(JobListing.id)
-        .where(selection.build_condition(user_id))
-        .order_by(*selection.build_ordering(user_id))
+        .where(selection.build_condition(catalog))
+        .order_by(*selection.build_ordering(catalog))
     )
 
 
 def read_job_rows(
-    session: Session, user_id: UUID, selection: JobSelection, job_ids: list[UUID]
+    session: Session, catalog: Catalog, selection: JobSelection, job_ids: list[UUID]
 ) -> list[JobRow]:
     """Return the rows in the order of `job_ids`, without the jobs that have left `selection`."""
     statement: Select[*tuple[Any, ...]] = (
@@ -66,10 +67,10 @@ def read_job_rows(
             selection.build_share_column().label("share"),
             selection.contains_whole_job().label("is_whole_job"),
             # In the WHERE clause, this can make PostgreSQL scan the selection, not `job_ids`.
-            selection.build_condition(user_id).label("is_selected"),
+            selection.build_condition(catalog).label("is_selected"),
         )
         .join_from(JobListing, StoredJob)
-        .where(JobListing.user_id == user_id)
+        .where(JobListing.user_id == catalog.user_id)
         .where(JobListing.id.in_(job_ids), StoredJob.id.in_(job_ids))
     )
     rows_by_id = {
@@ -88,7 +89,7 @@ def read_job_rows(
     return [rows_by_id[job_id] for job_id in job_ids if job_id in rows_by_id]
 
 
-def sum_jobs(session: Session, user_id: UUID, selection: JobSelection) -> JobTotals:
+def sum_jobs(session: Session, catalog: Catalog, selection: JobSelection) -> JobTotals:
     """All totals come from one evaluation of the selection's condition."""
     jobs = (
         select(
@@ -101,7 +102,7 @@ def sum_jobs(session: Session, user_id: UUID, selection: JobSelection) -> JobTot
             selection.build_share_column().label("share"),
             selection.contains_whole_job().label("is_whole_job"),
         )
-        .where(selection.build_condition(user_id))
+        .where(selection.build_condition(catalog))
         .cte()
     )
     statement = select(

@@ -38,6 +38,8 @@ class JobListing(Base):
     last_date: Mapped[date]
 
     name: Mapped[str]
+    # Compared by code point, whatever the database's locale.
+    name_sort_key: Mapped[str] = mapped_column(String(collation="C"))
     implement_type: Mapped[str]
     width_unit: Mapped[str]
     field_name: Mapped[str]
@@ -79,5 +81,4 @@ class FieldListing(Base):
     name: Mapped[str]
     customer: Mapped[str]
     area_m2: Mapped[float] = mapped_column(Double)
-    search_text: Mapped[str]
     shape: Mapped[MapShape] = mapped_column(JSON)

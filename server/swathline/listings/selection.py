@@ -1,5 +1,6 @@
 """Which of an account's jobs a page or a download covers, and in which order."""
 
+from collections.abc import Iterable
 from datetime import date
 from typing import Annotated, Any, Literal, Self
 from uuid import UUID
@@ -8,8 +9,10 @@ from pydantic import BaseModel, ConfigDict, Field, field_validator, model_valida
 from sqlalchemy import (
     ColumnElement,
     Double,
+    Integer,
     SQLColumnExpression,
     String,
+    Uuid,
     and_,
     case,
     cast,
@@ -18,8 +21,10 @@ from sqlalchemy import (
     or_,
     select,
 )
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 
-from swathline.listings.models import FieldListing, JobListing
+from swathline.listings.catalog import Catalog
+from swathline.listings.models import JobListing
 from swathline.listings.text import build_name_key, split_search_terms
 from swathline.schemas import NO_NUL_PATTERN
 
@@ -118,8 +123,8 @@ class JobSelection(BaseModel):
             return literal(1.0)
         return case((self.contains_whole_job(), 1.0), else_=self.sum_days(JobListing.day_shares))
 
-    def build_condition(self, user_id: UUID) -> ColumnElement[bool]:
-        conditions = [JobListing.user_id == user_id]
+    def build_condition(self, catalog: Catalog) -> ColumnElement[bool]:
+        conditions = [JobListing.user_id == catalog.user_id]
         if self.has_dates:
             conditions += [
                 JobListing.last_date >= (self.first_date or date.min),
@@ -135,60 +140,58 @@ class JobSelection(BaseModel):
             conditions.append(JobListing.operator_key == self.operator)
         if self.product:
             conditions.append(JobListing.product_keys.contains([self.product]))
-        conditions += [build_term_condition(user_id, term) for term in self.list_search_terms()]
+        conditions += [build_term_condition(catalog, term) for term in self.list_search_terms()]
         return and_(*conditions)
 
     def list_search_terms(self) -> list[str]:
         return list(dict.fromkeys(split_search_terms(self.search)))
 
-    def build_ordering(self, user_id: UUID) -> list[ColumnElement[Any]]:
+    def build_ordering(self, catalog: Catalog) -> list[ColumnElement[Any]]:
         """Absent values come last in both directions; ties are in order of date, newest first."""
         if self.sort == "date":
             columns = (JobListing.last_date, JobListing.ended_at, JobListing.id)
             return [item.asc() if self.order == "asc" else item.desc() for item in columns]
-        column = self.build_sort_column(user_id)
+        column = self.build_sort_column(catalog)
         return [
             (column.asc() if self.order == "asc" else column.desc()).nulls_last(),
             JobListing.ended_at.desc(),
             JobListing.id.desc(),
         ]
 
-    def build_sort_column(self, user_id: UUID) -> SQLColumnExpression[Any]:
-        text_columns: dict[str, SQLColumnExpression[Any]] = {
-            "job": func.lower(JobListing.name),
-            "field": build_field_name_column(user_id),
-            "customer": JobListing.customer_key,
+    def build_sort_column(self, catalog: Catalog) -> SQLColumnExpression[Any]:
+        """Names are in the catalog's order, which the filters' options have too."""
+        if self.sort == "field":
+            field_ids = (option.value for option in catalog.field_options)
+            return build_rank_column(cast(JobListing.field_id, String), field_ids)
+        if self.sort == "customer":
+            return build_rank_column(JobListing.customer_key, catalog.customers_by_key)
+        if self.sort == "product":
+            return build_rank_column(JobListing.product_keys[1], catalog.products_by_key)
+        if self.sort == "operator":
+            return build_rank_column(JobListing.operator_key, catalog.operators_by_key)
+        columns: dict[str, SQLColumnExpression[Any]] = {
+            "job": JobListing.name_sort_key,
             "work": JobListing.implement_type,
-            "product": JobListing.product_keys[1],
-            "operator": JobListing.operator_key,
+            "field_area": JobListing.field_area_m2,
+            "area": self.build_area_column(),
         }
-        if self.sort in text_columns:
-            return func.nullif(text_columns[self.sort], "")
-        return self.build_area_column() if self.sort == "area" else JobListing.field_area_m2
+        return columns[self.sort]
 
 
-def build_field_name_column(user_id: UUID) -> ColumnElement[str]:
-    """The name that the job's field has now, in lower case."""
-    # Read once for all jobs. A join becomes a nested loop while the tables have no statistics.
-    names_by_id = (
-        select(func.jsonb_object_agg(FieldListing.id, func.lower(FieldListing.name)))
-        .where(FieldListing.user_id == user_id)
-        .scalar_subquery()
-    )
-    return func.coalesce(
-        names_by_id.op("->>", return_type=String)(cast(JobListing.field_id, String)),
-        func.lower(JobListing.field_name),
-    )
+def build_rank_column(
+    key_column: SQLColumnExpression[str], ordered_keys: Iterable[str]
+) -> ColumnElement[int]:
+    """The index of the value of `key_column` in `ordered_keys`; null if it is not among them."""
+    # A JSON object is searched by bisection; `array_position` would scan the keys for each job.
+    ranks_by_key = literal({key: rank for rank, key in enumerate(ordered_keys)}, JSONB)
+    return cast(ranks_by_key.op("->>")(key_column), Integer)
 
 
-def build_term_condition(user_id: UUID, term: str) -> ColumnElement[bool]:
-    """A job also matches by the name that its field has now."""
-    matching_field_ids = (
-        select(FieldListing.id)
-        .where(FieldListing.user_id == user_id)
-        .where(FieldListing.search_text.contains(term, autoescape=True))
-    )
+def build_term_condition(catalog: Catalog, term: str) -> ColumnElement[bool]:
+    """A job also matches by the name that its field has in `catalog`, which the table shows."""
+    field_ids = [field.id for field in catalog.fields_by_id.values() if term in field.search_text]
     return or_(
         JobListing.search_text.contains(term, autoescape=True),
-        JobListing.field_id.in_(matching_field_ids),
+        # With `= ANY`, tables without statistics are scanned and sorted, not read in index order.
+        JobListing.field_id.in_(select(func.unnest(literal(field_ids, ARRAY(Uuid))))),
     )

@@ -1,4 +1,4 @@
-"""The forms in which names are compared and searched, matching the app's."""
+"""The forms in which names are compared, sorted and searched, matching the app's."""
 
 import re
 import unicodedata
@@ -28,6 +28,11 @@ def build_customer_key(customer: str | None) -> str:
 def fold_text(text: str) -> str:
     """Remove case, accents and apostrophes."""
     return IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFD", text)).lower()
+
+
+def build_sort_key(name: str) -> str:
+    """Order "Field 2" before "field 10"."""
+    return re.sub(r"\d+", lambda match: match[0].zfill(12), fold_text(name))
 
 
 def build_search_text(*texts: str | None) -> str:

@@ -10,7 +10,7 @@ from fastapi import APIRouter, Query, Request, Response
 from swathline.context import AppContext
 from swathline.database import begin_snapshot
 from swathline.errors import ApiError
-from swathline.listings.catalog import FarmField, build_sort_key, get_catalog
+from swathline.listings.catalog import FarmField, get_catalog
 from swathline.listings.fields import JobShape, find_field_content, read_activity_by_field
 from swathline.listings.restrictions import (
     index_by_field,
@@ -18,7 +18,12 @@ from swathline.listings.restrictions import (
     list_unknown_restrictions,
 )
 from swathline.listings.selection import JobSelection, Search
-from swathline.listings.text import build_customer_key, build_search_text, split_search_terms
+from swathline.listings.text import (
+    build_customer_key,
+    build_search_text,
+    build_sort_key,
+    split_search_terms,
+)
 from swathline.web.farm_map import build_farm_map, list_map_features
 from swathline.web.job_table import read_job_table
 from swathline.web.owner import Owner, read_owner_units, render_owner_page
@@ -100,7 +105,7 @@ def show_field(
     paging = JobSelection(sort=query.sort, order=query.order, page=query.page)
     selection = paging.model_copy(update={"field_id": field_id})
     with begin_snapshot(context.database) as session:
-        table = read_job_table(session, owner.id, selection, units)
+        table = read_job_table(session, catalog, selection, units)
         content = find_field_content(session, owner.id, field_id)
         restrictions = list_restrictions(session, owner.id, now)
     features = list_map_features([field], [], restrictions)

@@ -35,10 +35,10 @@ def show_job_list(
     catalog = get_catalog(context, owner)
     now = context.clock.get_time()
     with begin_snapshot(context.database) as session:
-        table = read_job_table(session, owner.id, selection, units)
+        table = read_job_table(session, catalog, selection, units)
         restrictions = list_restrictions(session, owner.id, now)
         field_ids = table.totals.field_ids
-        jobs = list_unassigned_shapes(session, owner.id, selection) if None in field_ids else []
+        jobs = list_unassigned_shapes(session, catalog, selection) if None in field_ids else []
     features = list_map_features(
         (field for field in catalog.fields_by_id.values() if field.id in field_ids),
         jobs,
@@ -63,13 +63,13 @@ async def limit_downloads(context: AppContext, owner: Owner) -> AsyncIterator[No
 
 
 def prepare_download(context: AppContext, owner: Owner, selection: Selection) -> DownloadSource:
+    catalog = get_catalog(context, owner)
     return DownloadSource(
         context=context,
-        user_id=owner.id,
         selection=selection,
         units=read_owner_units(context, owner),
-        catalog=get_catalog(context, owner),
-        batches=list_batches(context, owner.id, selection),
+        catalog=catalog,
+        batches=list_batches(context, catalog, selection),
     )
 
 

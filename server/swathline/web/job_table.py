@@ -2,11 +2,11 @@
 
 import math
 from dataclasses import dataclass
-from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from swathline.listings.amounts import ProductSum, sum_products
+from swathline.listings.catalog import Catalog
 from swathline.listings.jobs import (
     JobRow,
     JobTotals,
@@ -30,18 +30,18 @@ class JobTable:
 
 
 def read_job_table(
-    session: Session, user_id: UUID, selection: JobSelection, units: UnitSystem
+    session: Session, catalog: Catalog, selection: JobSelection, units: UnitSystem
 ) -> JobTable:
     """A page past the end, as after a deletion, gives the last one."""
-    totals = sum_jobs(session, user_id, selection)
+    totals = sum_jobs(session, catalog, selection)
     page_count = max(1, math.ceil(totals.job_count / selection.page_size))
     page = min(selection.page, page_count)
     offset = (page - 1) * selection.page_size
     job_ids = session.scalars(
-        select_job_ids(user_id, selection).offset(offset).limit(selection.page_size)
+        select_job_ids(catalog, selection).offset(offset).limit(selection.page_size)
     )
     return JobTable(
-        rows=read_job_rows(session, user_id, selection, list(job_ids)),
+        rows=read_job_rows(session, catalog, selection, list(job_ids)),
         totals=totals,
         products=sum_products(totals.product_amounts, units.name),
         page=page,

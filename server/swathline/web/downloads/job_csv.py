@@ -69,10 +69,10 @@ def stream_csv(source: DownloadSource) -> Iterator[bytes]:
         [{key: text.format(unit) for key, text in HEADINGS.items()}]
     )
     with source.context.database.begin() as session:
-        latest_job_ids = read_latest_job_ids(session, source.user_id, source.selection)
+        latest_job_ids = read_latest_job_ids(session, source.catalog, source.selection)
     for job_ids in source.batches:
         with source.context.database.begin() as session:
-            rows = read_job_rows(session, source.user_id, source.selection, job_ids)
+            rows = read_job_rows(session, source.catalog, source.selection, job_ids)
         yield encode_lines(
             line for row in rows for line in build_lines(source, row, row.job.id in latest_job_ids)
         )

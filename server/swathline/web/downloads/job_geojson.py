@@ -43,10 +43,10 @@ def stream_geojson(source: DownloadSource) -> Iterator[bytes]:
 
 def read_batch(source: DownloadSource, job_ids: list[UUID]) -> list[tuple[JobRow, bytes]]:
     statement = select(StoredJob.id, StoredJob.outline_gzip).where(
-        StoredJob.user_id == source.user_id, StoredJob.id.in_(job_ids)
+        StoredJob.user_id == source.catalog.user_id, StoredJob.id.in_(job_ids)
     )
     with begin_snapshot(source.context.database) as session:
-        rows = read_job_rows(session, source.user_id, source.selection, job_ids)
+        rows = read_job_rows(session, source.catalog, source.selection, job_ids)
         outlines_by_id = dict(session.execute(statement).all())
     return [(row, outlines_by_id[row.job.id]) for row in rows]
 

@@ -29,7 +29,6 @@ class DownloadSource:
     """Names have the spelling of the account's lists, so that a spreadsheet groups them alike."""
 
     context: Context
-    user_id: UUID
     selection: JobSelection
     units: UnitSystem
     catalog: Catalog
@@ -65,14 +64,14 @@ class DownloadSource:
         return "-".join(words)[:MAXIMUM_FILE_NAME_LENGTH]
 
 
-def list_batches(context: Context, user_id: UUID, selection: JobSelection) -> list[list[UUID]]:
+def list_batches(context: Context, catalog: Catalog, selection: JobSelection) -> list[list[UUID]]:
     size_bytes = (
         select(StoredJob.size_bytes)
-        .where(StoredJob.user_id == user_id, StoredJob.id == JobListing.id)
+        .where(StoredJob.user_id == catalog.user_id, StoredJob.id == JobListing.id)
         .scalar_subquery()
     )
     with context.database.begin() as session:
-        sizes = session.execute(select_job_ids(user_id, selection).add_columns(size_bytes)).all()
+        sizes = session.execute(select_job_ids(catalog, selection).add_columns(size_bytes)).all()
     return list(split_batches(dict(sizes)))
 
 
