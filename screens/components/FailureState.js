@@ -5,11 +5,14 @@ import Button from './Button';
 import EmptyState from './EmptyState';
 
 /** Stored data could not be read. `title` says which. */
-const FailureState = ({title, onRetry}) => {
+const FailureState = ({title, hint, onRetry}) => {
     const {t} = useTranslation();
 
     return (
-        <EmptyState icon="alert" title={title} hint={t('Nothing was erased.')}>
+        <EmptyState
+            icon="alert"
+            title={title}
+            hint={hint ?? t('Nothing was erased.')}>
             <Button
                 variant="outline"
                 label={t('Try again')}

@@ -2,7 +2,7 @@ import React from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {Button, EmptyState, LoadingState, Screen} from '../components';
+import {FailureState, LoadingState, Screen} from '../components';
 
 /** The whole screen while a job is loading, has failed to load or does not exist. */
 const JobUnavailable = ({status, onRetry}) => {
@@ -14,16 +14,11 @@ const JobUnavailable = ({status, onRetry}) => {
             {status === 'loading' ? (
                 <LoadingState label={t('Opening the job')} />
             ) : (
-                <EmptyState
-                    icon="alert"
+                <FailureState
                     title={t('This job did not open')}
-                    hint={t('Try again, or go back to your jobs.')}>
-                    <Button
-                        variant="outline"
-                        label={t('Try again')}
-                        onPress={onRetry}
-                    />
-                </EmptyState>
+                    hint={t('Try again, or go back to your jobs.')}
+                    onRetry={onRetry}
+                />
             )}
         </Screen>
     );
