@@ -5,7 +5,7 @@ import {
 } from '../../dev/screenshots/scenarioRunner';
 import {getSharedPreview} from '../support/setUpBrowser';
 
-const MINIMUM_MAP_SHARE = 0.4;
+const MINIMUM_MAP_HEIGHT_SHARE = 0.4;
 const SCENARIOS = listScenarios(feature => feature === 'cab');
 
 let runner;
@@ -23,7 +23,7 @@ const inspectScenario = (name, variant, inspectPage) =>
     );
 
 /** The share of the screen's height between the alert and the controls below the map. */
-async function measureMapShare(page) {
+async function measureMapHeightShare(page) {
     const [alertBottom, windowBottom] = await Promise.all(
         ['driving-alert', 'map-window'].map(async testId => {
             const {y, height} = await page.getByTestId(testId).boundingBox();
@@ -38,10 +38,10 @@ describe.each(['phone', 'small'])('at the size %s', variant => {
         'everything-on',
         'everything-on-road-offer',
         'everything-on-overlap-alert'
-    ])('cab/%s: the map keeps 40%% of the screen', async name => {
+    ])('cab/%s: the map keeps 40%% of the height', async name => {
         expect(
-            await inspectScenario(name, variant, measureMapShare)
-        ).toBeGreaterThanOrEqual(MINIMUM_MAP_SHARE);
+            await inspectScenario(name, variant, measureMapHeightShare)
+        ).toBeGreaterThanOrEqual(MINIMUM_MAP_HEIGHT_SHARE);
     });
 });
 
